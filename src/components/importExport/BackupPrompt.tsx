@@ -1,0 +1,3 @@
+export function BackupPrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DataSettingsSection(): null {
+  return null;
+}

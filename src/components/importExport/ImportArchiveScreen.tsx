@@ -1,0 +1,3 @@
+export function ImportArchiveScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportSpreadsheetScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PurchaseHost(): null {
+  return null;
+}

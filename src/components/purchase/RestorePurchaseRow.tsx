@@ -1,0 +1,3 @@
+export function RestorePurchaseRow(): null {
+  return null;
+}

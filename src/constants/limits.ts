@@ -1,0 +1,13 @@
+export const FREE_PLANT_LIMIT = 10;
+
+/** In Unicode code points, after trimming. */
+export const MAX_NAME_LENGTH = 80;
+
+export const MIN_INTERVAL_DAYS = 1;
+export const MAX_INTERVAL_DAYS = 365;
+
+/** In hundredths of the currency unit. */
+export const MAX_PRICE_AMOUNT = 99_999_999_999;
+
+export const MIN_CALENDAR_DATE = '1900-01-01';
+export const MAX_CALENDAR_DATE = '2999-12-31';

@@ -1,0 +1,3 @@
+export const PHOTO_JPEG_OPTIONS = { maxEdgeLength: 4096, quality: 0.85 } as const;
+
+export const THUMBNAIL_JPEG_OPTIONS = { maxEdgeLength: 480, quality: 0.8 } as const;

@@ -1,0 +1,32 @@
+export const SEASONS = ['spring', 'summer', 'autumn', 'winter'] as const;
+
+export const SEASON_MODES = ['north', 'south', 'custom'] as const;
+
+/** Months are numbered from 1 (January) to 12. */
+export const HEMISPHERE_START_MONTHS = {
+  north: { spring: 3, summer: 6, autumn: 9, winter: 12 },
+  south: { spring: 9, summer: 12, autumn: 3, winter: 6 },
+} as const;
+
+export const SEASON_INTERVAL_FIELDS = {
+  spring: 'intervalSpring',
+  summer: 'intervalSummer',
+  autumn: 'intervalAutumn',
+  winter: 'intervalWinter',
+} as const;
+
+export const SEASON_ICONS = {
+  spring: 'flower',
+  summer: 'white-balance-sunny',
+  autumn: 'leaf-maple',
+  winter: 'snowflake',
+} as const;
+
+/** Starting values by growth season, in days. `null` means no watering in that season. */
+export const INTERVAL_PRESETS = [
+  { id: 'summer', days: { spring: 14, summer: 7, autumn: 21, winter: null } },
+  { id: 'winter', days: { spring: 14, summer: null, autumn: 10, winter: 10 } },
+  { id: 'springAutumn', days: { spring: 10, summer: 21, autumn: 10, winter: 30 } },
+] as const;
+
+export const SNOOZE_DAY_COUNTS = [1, 3, 7] as const;

@@ -1,0 +1,28 @@
+import type { Session } from '../database/Database';
+import { selectSettings, upsertSettings } from '../database/settingsQueries';
+import type { Settings } from '../domain/settings';
+import { type ClockReading, readClock } from '../services/Clock';
+import type { CommandContext } from './CommandContext';
+
+export interface CollectionTransaction extends ClockReading {
+  session: Session;
+  settings: Settings;
+}
+
+/**
+ * Runs a write to plants, logs or photos in one transaction, with one clock reading, and records
+ * that the collection has an unexported change.
+ */
+export function changeCollection<Result>(
+  { database, clock }: CommandContext,
+  task: (transaction: CollectionTransaction) => Promise<Result>,
+): Promise<Result> {
+  const { now, today } = readClock(clock);
+  return database.transaction(async (session) => {
+    const settings = await selectSettings(session);
+    if (settings.firstUnexportedChangeAt === null) {
+      await upsertSettings(session, { firstUnexportedChangeAt: now });
+    }
+    return task({ session, settings, now, today });
+  });
+}

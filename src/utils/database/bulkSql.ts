@@ -1,0 +1,85 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Session } from './Database';
+
+// drizzle allocates several objects per value, which dominates large reads and writes on Hermes.
+// These helpers pass all values as one JSON parameter, so SQLite's limit of 32,766 parameters
+// does not apply either.
+
+const ROWS_PER_STATEMENT = 2000;
+
+type Row = Record<string, unknown>;
+type ColumnEntry = [key: string, column: SQLiteColumn];
+
+/** Yields JSON arrays of at most `ROWS_PER_STATEMENT` rows, each an array of column values. */
+function* serializeBatches(rows: readonly object[], columns: ColumnEntry[]): Generator<string> {
+  const keys = columns.map(([key]) => key);
+  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT) as Row[];
+    yield JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
+  }
+}
+
+function listColumnNames(columns: ColumnEntry[]): SQL {
+  return sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
+}
+
+function listBatchValues(columns: ColumnEntry[]): SQL {
+  return sql.raw(columns.map((_, index) => `batch.value ->> ${index}`).join(', '));
+}
+
+/** Like drizzle's `inArray`, for any number of `values`. */
+export function isInList(column: SQLiteColumn, values: readonly string[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+export async function insertRows<Table extends SQLiteTable>(
+  session: Session,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): Promise<void> {
+  const columns: ColumnEntry[] = Object.entries(getTableColumns(table));
+  for (const batch of serializeBatches(rows, columns)) {
+    await session.run(sql`
+      insert into ${table} (${listColumnNames(columns)})
+      select ${listBatchValues(columns)} from json_each(${batch}) as batch`);
+  }
+}
+
+/** Updates rows by `id`. Every patch must have the same keys. */
+export async function updateRows<Table extends SQLiteTable & { id: SQLiteColumn }>(
+  session: Session,
+  table: Table,
+  patches: readonly (Partial<Table['$inferSelect']> & { id: string })[],
+): Promise<void> {
+  const patchKeys = Object.keys(patches[0] ?? {});
+  const tableColumns: ColumnEntry[] = Object.entries(getTableColumns(table));
+  const columns = tableColumns.filter(([key]) => key !== 'id' && patchKeys.includes(key));
+  const idIndex = sql.raw(String(columns.length));
+  for (const batch of serializeBatches(patches, [...columns, ['id', table.id]])) {
+    await session.run(sql`
+      update ${table} set (${listColumnNames(columns)}) = (${listBatchValues(columns)})
+      from json_each(${batch}) as batch where ${table.id} = batch.value ->> ${idIndex}`);
+  }
+}
+
+/**
+ * Converts the result of `select(fields).values()` to objects. Values are not decoded, so a
+ * boolean column holds 0 or 1.
+ */
+export function mapValuesToRows<Result>(
+  fields: Record<keyof Result, unknown>,
+  valueLists: unknown[][],
+): Result[] {
+  const keys = Object.keys(fields);
+  const emptyRow: Row = Object.fromEntries(keys.map((key) => [key, null]));
+  return valueLists.map((values) => {
+    // Copying one template is faster than adding each property to an empty object.
+    const row = { ...emptyRow };
+    for (let index = 0; index < keys.length; index += 1) {
+      row[keys[index] as string] = values[index];
+    }
+    return row as Result;
+  });
+}

@@ -1,0 +1,41 @@
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { CareLog, CareLogFields } from '../domain/careLog';
+import { AppError } from '../domain/errors';
+import { insertRows, isInList, mapValuesToRows } from './bulkSql';
+import type { Session } from './Database';
+import { careLogs } from './schema';
+
+/** Returns the plant's logs, the latest first. */
+export async function selectCareLogs(session: Session, plantId: string): Promise<CareLog[]> {
+  const query = session
+    .select()
+    .from(careLogs)
+    .where(eq(careLogs.plantId, plantId))
+    .orderBy(desc(careLogs.date), desc(careLogs.createdAt), desc(sql`rowid`));
+  return mapValuesToRows<CareLog>(getTableColumns(careLogs), await query.values());
+}
+
+export async function requireCareLog(session: Session, careLogId: string): Promise<CareLog> {
+  const [careLog] = await session.select().from(careLogs).where(eq(careLogs.id, careLogId));
+  if (!careLog) {
+    throw new AppError('recordNotFound', `No care log has id "${careLogId}"`);
+  }
+  return careLog;
+}
+
+export function insertCareLogs(session: Session, records: CareLog[]): Promise<void> {
+  return insertRows(session, careLogs, records);
+}
+
+export async function updateCareLog(
+  session: Session,
+  careLogId: string,
+  fields: CareLogFields,
+): Promise<void> {
+  await session.update(careLogs).set(fields).where(eq(careLogs.id, careLogId));
+}
+
+export async function deleteCareLogRows(session: Session, careLogIds: string[]): Promise<void> {
+  await session.delete(careLogs).where(isInList(careLogs.id, careLogIds));
+}

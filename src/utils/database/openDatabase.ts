@@ -1,0 +1,31 @@
+import { drizzle } from 'drizzle-orm/sqlite-proxy';
+
+import { createTaskQueue } from '../domain/taskQueue';
+import type { SqlConnection } from '../services/SqlConnection';
+import type { Database } from './Database';
+import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
+import { runTransaction } from './runTransaction';
+
+/** Configures and migrates `connection`. On failure, closes it and leaves the data as it was. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  try {
+    await connection.executeSql('PRAGMA busy_timeout = 5000');
+    await connection.executeSql('PRAGMA journal_mode = WAL');
+    await migrateDatabase(connection, MIGRATIONS);
+  } catch (error) {
+    await connection.close().catch(() => undefined);
+    throw error;
+  }
+
+  const session = drizzle(async (sql, params, method) => {
+    const rows = await connection.executeSql(sql, params);
+    return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+  });
+  const enqueueTask = createTaskQueue();
+
+  return {
+    read: (task) => enqueueTask(() => task(session)),
+    transaction: (task) => enqueueTask(() => runTransaction(connection, () => task(session))),
+    close: () => enqueueTask(() => connection.close()),
+  };
+}

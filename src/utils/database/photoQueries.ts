@@ -1,0 +1,48 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+
+import type { CalendarDate } from '../domain/calendarDate';
+import { AppError } from '../domain/errors';
+import type { Photo } from '../domain/photo';
+import { insertRows, mapValuesToRows } from './bulkSql';
+import type { Session } from './Database';
+import { deletePendingFileDeletions, insertPendingFileDeletions } from './fileJournalQueries';
+import { photos } from './schema';
+
+/** Returns the plant's photos, the earliest first. */
+export async function selectPhotos(session: Session, plantId: string): Promise<Photo[]> {
+  const query = session
+    .select()
+    .from(photos)
+    .where(eq(photos.plantId, plantId))
+    .orderBy(photos.takenAt, photos.addedAt, sql`rowid`);
+  return mapValuesToRows<Photo>(getTableColumns(photos), await query.values());
+}
+
+export async function requirePhoto(session: Session, photoId: string): Promise<Photo> {
+  const [photo] = await session.select().from(photos).where(eq(photos.id, photoId));
+  if (!photo) {
+    throw new AppError('recordNotFound', `No photo has id "${photoId}"`);
+  }
+  return photo;
+}
+
+/** Inserts the rows and removes their files from the deletion journal. */
+export async function insertPhotos(session: Session, records: Photo[]): Promise<void> {
+  const fileNames = records.map(({ fileName }) => fileName);
+  await insertRows(session, photos, records);
+  await deletePendingFileDeletions(session, fileNames);
+}
+
+export async function updatePhotoDate(
+  session: Session,
+  photoId: string,
+  takenAt: CalendarDate,
+): Promise<void> {
+  await session.update(photos).set({ takenAt }).where(eq(photos.id, photoId));
+}
+
+/** Deletes the row and lists its file in the deletion journal. */
+export async function deletePhotoRow(session: Session, photo: Photo): Promise<void> {
+  await insertPendingFileDeletions(session, [photo.fileName]);
+  await session.delete(photos).where(eq(photos.id, photo.id));
+}

@@ -1,0 +1,91 @@
+import { count, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+
+import { calculateRemainingCapacity } from '../domain/entitlement';
+import { AppError } from '../domain/errors';
+import type { Plant, PlantRecord } from '../domain/plant';
+import type { PlantPatch } from '../domain/undo';
+import { insertRows, isInList, mapValuesToRows, updateRows } from './bulkSql';
+import type { Session } from './Database';
+import { selectEntitlement } from './entitlementQueries';
+import { plants } from './schema';
+
+const PLANT_FIELDS = {
+  ...getTableColumns(plants),
+  lastWateringDate: sql`(
+    select max(date) from care_logs where plant_id = plants.id and type = 'watering')`,
+  coverFileName: sql`(select file_name from photos where id = plants.cover_photo_id)`,
+};
+
+async function selectPlantsWhere(session: Session, condition?: SQL): Promise<Plant[]> {
+  const query = session
+    .select(PLANT_FIELDS)
+    .from(plants)
+    .where(condition)
+    .orderBy(sql`rowid`);
+  const rows = mapValuesToRows<Plant>(PLANT_FIELDS, await query.values());
+  for (const row of rows) {
+    row.reminderEnabled = Boolean(row.reminderEnabled);
+  }
+  return rows;
+}
+
+/** Returns every plant in insertion order. */
+export function selectPlants(session: Session): Promise<Plant[]> {
+  return selectPlantsWhere(session);
+}
+
+/** Ignores ids that have no row. */
+export function selectPlantsByIds(session: Session, plantIds: string[]): Promise<Plant[]> {
+  return selectPlantsWhere(session, isInList(plants.id, plantIds));
+}
+
+export async function selectPlant(session: Session, plantId: string): Promise<Plant | null> {
+  const [plant] = await selectPlantsWhere(session, eq(plants.id, plantId));
+  return plant ?? null;
+}
+
+export async function requirePlant(session: Session, plantId: string): Promise<Plant> {
+  const plant = await selectPlant(session, plantId);
+  if (!plant) {
+    throw new AppError('recordNotFound', `No plant has id "${plantId}"`);
+  }
+  return plant;
+}
+
+export function selectChildPlants(session: Session, parentPlantId: string): Promise<Plant[]> {
+  return selectPlantsWhere(session, eq(plants.parentPlantId, parentPlantId));
+}
+
+export async function countPlants(session: Session): Promise<number> {
+  const [row] = await session.select({ plantCount: count() }).from(plants);
+  return row?.plantCount ?? 0;
+}
+
+/** Returns the number of plants that can still be added; `Infinity` when unlocked. */
+export async function selectRemainingCapacity(session: Session): Promise<number> {
+  return calculateRemainingCapacity(await selectEntitlement(session), await countPlants(session));
+}
+
+/** The only function that inserts plants, so that every path enforces the free limit. */
+export async function insertPlants(session: Session, records: PlantRecord[]): Promise<void> {
+  const remainingCapacity = await selectRemainingCapacity(session);
+  if (records.length > remainingCapacity) {
+    throw new AppError(
+      'plantLimit',
+      `Cannot insert ${records.length} plants: remaining capacity is ${remainingCapacity}`,
+    );
+  }
+  // A cover photo or a parent may be inserted later in the same transaction.
+  await session.run(sql`PRAGMA defer_foreign_keys = ON`);
+  await insertRows(session, plants, records);
+}
+
+/** Every patch must have the same keys. */
+export function updatePlants(session: Session, patches: PlantPatch[]): Promise<void> {
+  return updateRows(session, plants, patches);
+}
+
+/** Cascades to the plant's logs and photo rows, and detaches its children. */
+export async function deletePlantRow(session: Session, plantId: string): Promise<void> {
+  await session.delete(plants).where(eq(plants.id, plantId));
+}

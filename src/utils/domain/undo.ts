@@ -1,0 +1,11 @@
+import type { PlantRecord } from './plant';
+
+/** New values for some columns of one plant. */
+export type PlantPatch = Pick<PlantRecord, 'id'> & Partial<PlantRecord>;
+
+/** The data needed to revert one write. */
+export interface UndoRecord {
+  createdLogIds: string[];
+  /** The previous values of the columns that the write changed. */
+  previousPlants: PlantPatch[];
+}

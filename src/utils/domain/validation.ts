@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import { CARE_TYPES } from '../../constants/careTypes';
+import {
+  MAX_INTERVAL_DAYS,
+  MAX_NAME_LENGTH,
+  MAX_PRICE_AMOUNT,
+  MIN_INTERVAL_DAYS,
+} from '../../constants/limits';
+import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../constants/plants';
+import { type CalendarDate, isCalendarDate } from './calendarDate';
+import type { CareLogFields } from './careLog';
+import type { PlantFields } from './plant';
+
+// Forms and importers share these schemas. Each issue message is a key under `validation` in
+// the locale files.
+
+export const calendarDateSchema = z.string('invalidDate').refine(isCalendarDate, 'invalidDate');
+
+/** Trims, and converts empty text to `null`. */
+const optionalTextSchema = z
+  .string()
+  .nullable()
+  .transform((text) => text?.trim() || null);
+
+const intervalSchema = z
+  .int('invalidInterval')
+  .min(MIN_INTERVAL_DAYS, 'invalidInterval')
+  .max(MAX_INTERVAL_DAYS, 'invalidInterval')
+  .nullable();
+
+export const plantFieldsSchema = z.object({
+  name: z
+    .string('nameRequired')
+    .trim()
+    .min(1, 'nameRequired')
+    .refine((name) => [...name].length <= MAX_NAME_LENGTH, 'nameTooLong'),
+  variety: optionalTextSchema,
+  source: z.enum(PLANT_SOURCES).nullable(),
+  priceAmount: z
+    .int('invalidPrice')
+    .min(0, 'invalidPrice')
+    .max(MAX_PRICE_AMOUNT, 'priceTooHigh')
+    .nullable(),
+  currency: z
+    .string('invalidCurrency')
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'invalidCurrency'),
+  purchaseDate: calendarDateSchema.nullable(),
+  location: optionalTextSchema,
+  status: z.enum(PLANT_STATUSES),
+  notes: optionalTextSchema,
+  intervalSpring: intervalSchema,
+  intervalSummer: intervalSchema,
+  intervalAutumn: intervalSchema,
+  intervalWinter: intervalSchema,
+  nextWateringDate: calendarDateSchema.nullable(),
+  nextWateringSource: z.enum(NEXT_WATERING_SOURCES),
+  reminderEnabled: z.boolean(),
+  accessionNumber: optionalTextSchema,
+  fieldNumber: optionalTextSchema,
+  locality: optionalTextSchema,
+  seller: optionalTextSchema,
+  statusChangedDate: calendarDateSchema.nullable(),
+  statusReason: optionalTextSchema,
+}) satisfies z.ZodType<PlantFields>;
+
+export function createLogDateSchema(today: CalendarDate): z.ZodType<CalendarDate, string> {
+  return calendarDateSchema.refine((date) => date <= today, 'futureDate');
+}
+
+export function createCareLogFieldsSchema(
+  today: CalendarDate,
+): z.ZodType<CareLogFields, CareLogFields> {
+  return z.object({
+    type: z.enum(CARE_TYPES),
+    date: createLogDateSchema(today),
+    note: optionalTextSchema,
+  });
+}

@@ -1,0 +1,108 @@
+import { SEASON_INTERVAL_FIELDS } from '../../constants/watering';
+import { addCalendarDays, type CalendarDate } from './calendarDate';
+import { isActiveStatus, type Plant, type PlantFields, type WateringIntervals } from './plant';
+import {
+  getSeasonOfDate,
+  listNextSeasonStarts,
+  type Season,
+  type SeasonConfig,
+  type SeasonStart,
+} from './seasons';
+
+export type WateringSchedule = Pick<PlantFields, 'nextWateringDate' | 'nextWateringSource'>;
+
+export function getSeasonInterval(intervals: WateringIntervals, season: Season): number | null {
+  return intervals[SEASON_INTERVAL_FIELDS[season]];
+}
+
+export function getIntervalOnDate(
+  date: CalendarDate,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): number | null {
+  return getSeasonInterval(intervals, getSeasonOfDate(date, seasonConfig));
+}
+
+/** Returns `null` when there is no last watering or its season has no interval. */
+export function calculateNextWateringDate(
+  lastWateringDate: CalendarDate | null,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  if (lastWateringDate === null) return null;
+  const interval = getIntervalOnDate(lastWateringDate, intervals, seasonConfig);
+  return interval === null ? null : addCalendarDays(lastWateringDate, interval);
+}
+
+export function calculateAutoSchedule(
+  lastWateringDate: CalendarDate | null,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): WateringSchedule {
+  return {
+    nextWateringDate: calculateNextWateringDate(lastWateringDate, intervals, seasonConfig),
+    nextWateringSource: 'auto',
+  };
+}
+
+/** Returns the start of the first season after `date` that has an interval. */
+export function findNextWateringSeason(
+  date: CalendarDate,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): SeasonStart | null {
+  const seasonStarts = listNextSeasonStarts(date, seasonConfig);
+  return seasonStarts.find(({ season }) => getSeasonInterval(intervals, season) !== null) ?? null;
+}
+
+/**
+ * Watering in a season with no interval leaves a plant without a next date. For such a plant,
+ * returns the first day of the next season that has an interval. A result on or before `today`
+ * means that the plant is ready to resume.
+ */
+export function calculateResumeDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  const { nextWateringDate, lastWateringDate, status } = plant;
+  if (nextWateringDate !== null || lastWateringDate === null || !isActiveStatus(status)) {
+    return null;
+  }
+  const isResting = getIntervalOnDate(today, plant, seasonConfig) === null;
+  const restDate = isResting ? today : lastWateringDate;
+  return findNextWateringSeason(restDate, plant, seasonConfig)?.date ?? null;
+}
+
+/** Returns the next watering date or else the resume date. The result can precede `today`. */
+export function getPlannedWateringDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  return plant.nextWateringDate ?? calculateResumeDate(plant, today, seasonConfig);
+}
+
+export function isPlantDue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
+  return nextWateringDate !== null && nextWateringDate <= today;
+}
+
+export function isReadyToResume(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): boolean {
+  const resumeDate = calculateResumeDate(plant, today, seasonConfig);
+  return resumeDate !== null && resumeDate <= today;
+}
+
+/** Counts from `today` for a due plant, and from the next watering date for any other. */
+export function calculateSnoozedDate(
+  nextWateringDate: CalendarDate | null,
+  today: CalendarDate,
+  dayCount: number,
+): CalendarDate {
+  const startDate =
+    nextWateringDate !== null && nextWateringDate > today ? nextWateringDate : today;
+  return addCalendarDays(startDate, dayCount);
+}

@@ -1,0 +1,3 @@
+import type { Billing } from '../services/Billing';
+
+export const nativeBilling: Billing = { restore: async () => [] };

@@ -1,0 +1,3 @@
+import type { DocumentPicker } from '../services/DocumentPicker';
+
+export const nativeDocumentPicker: DocumentPicker = { pickDocument: async () => null };

@@ -1,0 +1,3 @@
+export interface Billing {
+  restore(): Promise<string[]>;
+}

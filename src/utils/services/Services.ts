@@ -1,0 +1,28 @@
+import type { Billing } from './Billing';
+import type { Clock } from './Clock';
+import type { DocumentPicker } from './DocumentPicker';
+import type { FileStore } from './FileStore';
+import type { ImageProcessor } from './ImageProcessor';
+import type { PhotoPicker } from './PhotoPicker';
+import type { Printer } from './Printer';
+import type { Reminders } from './Reminders';
+import type { Sharing } from './Sharing';
+import type { SqlConnection } from './SqlConnection';
+import type { SystemUi } from './SystemUi';
+
+/** The platform functions that an entry point passes to the app. */
+export interface Services {
+  openSqlConnection: () => Promise<SqlConnection>;
+  /** Returns a random UUID. */
+  generateId: () => string;
+  billing: Billing;
+  clock: Clock;
+  documentPicker: DocumentPicker;
+  fileStore: FileStore;
+  imageProcessor: ImageProcessor;
+  photoPicker: PhotoPicker;
+  printer: Printer;
+  reminders: Reminders;
+  sharing: Sharing;
+  systemUi: SystemUi;
+}

@@ -1,0 +1,4 @@
+export interface Sharing {
+  /** Opens the share sheet. Resolves identically on success and on cancel. */
+  shareFile(uri: string, fileType: 'zip' | 'pdf'): Promise<void>;
+}

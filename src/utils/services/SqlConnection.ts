@@ -1,0 +1,7 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** Runs one statement and returns its rows, each as an array of column values. */
+  executeSql(sql: string, params?: SqlValue[]): Promise<SqlValue[][]>;
+  close(): Promise<void>;
+}

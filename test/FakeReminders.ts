@@ -1,0 +1,79 @@
+import { createPlantReminder, type Reminder } from '../src/utils/domain/reminder';
+import type { Clock } from '../src/utils/services/Clock';
+import type { ReminderPermission, Reminders, ReminderTap } from '../src/utils/services/Reminders';
+
+/** iOS silently drops pending requests past this count. */
+const PENDING_REQUEST_LIMIT = 64;
+
+export class FakeReminders implements Reminders {
+  permissionState: ReminderPermission = 'granted';
+  /** The user's answer to the system prompt. */
+  promptAnswer: ReminderPermission = 'granted';
+  channelName: string | null = null;
+  /** Reported to each new subscriber, like the tap that launched the app. */
+  launchTap: ReminderTap | null = null;
+  private readonly remindersById = new Map<string, Reminder>();
+  private readonly tapListeners = new Set<(tap: ReminderTap) => void>();
+
+  constructor(private readonly clock: Clock) {}
+
+  get scheduled(): Reminder[] {
+    return [...this.remindersById.values()];
+  }
+
+  async configureChannel(name: string): Promise<void> {
+    this.channelName = name;
+  }
+
+  async permission(): Promise<ReminderPermission> {
+    return this.permissionState;
+  }
+
+  async requestPermission(): Promise<ReminderPermission> {
+    if (this.permissionState === 'undetermined') {
+      this.permissionState = this.promptAnswer;
+    }
+    return this.permissionState;
+  }
+
+  async schedule(plantId: string, title: string, fireAt: Date): Promise<string | null> {
+    return this.addReminder(createPlantReminder(plantId, title, fireAt));
+  }
+
+  async scheduleSummary(
+    id: string,
+    title: string,
+    body: string,
+    fireAt: Date,
+  ): Promise<string | null> {
+    return this.addReminder({ id, plantId: null, title, body, fireAt });
+  }
+
+  async cancel(id: string): Promise<void> {
+    this.remindersById.delete(id);
+  }
+
+  async listScheduled(): Promise<Reminder[]> {
+    return this.scheduled;
+  }
+
+  subscribeToTaps(listener: (tap: ReminderTap) => void): () => void {
+    this.tapListeners.add(listener);
+    if (this.launchTap) listener(this.launchTap);
+    return () => this.tapListeners.delete(listener);
+  }
+
+  emitTap(tap: ReminderTap): void {
+    this.tapListeners.forEach((listener) => listener(tap));
+  }
+
+  private addReminder(reminder: Reminder): string | null {
+    if (this.permissionState !== 'granted' || reminder.fireAt <= this.clock.getNow()) {
+      return null;
+    }
+    if (this.remindersById.has(reminder.id) || this.remindersById.size < PENDING_REQUEST_LIMIT) {
+      this.remindersById.set(reminder.id, reminder);
+    }
+    return reminder.id;
+  }
+}

@@ -1,0 +1,22 @@
+import '@shopify/flash-list/jestSetup';
+import fc from 'fast-check';
+import 'react-native-gesture-handler/jestSetup';
+
+fc.configureGlobal({ seed: 20270109 });
+
+// FlashList 2.0.2's jestSetup replaces FlashList with an export that does not exist.
+jest.doMock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));
+
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-haptics');
+jest.mock('expo-localization', () => jest.requireActual('../fakeLocalization'));
