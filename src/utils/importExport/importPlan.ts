@@ -1,0 +1,100 @@
+import type { CareLog } from '../domain/careLog';
+import type { Photo } from '../domain/photo';
+import type { PlantRecord } from '../domain/plant';
+import type { Settings } from '../domain/settings';
+
+export interface RowLocation {
+  fileName: string;
+  /** One-based, as a spreadsheet app shows it. */
+  rowNumber: number;
+}
+
+/** A valid record with its new id, and the row that it came from. */
+export interface PlannedRecord<Value> extends RowLocation {
+  record: Value;
+}
+
+/** Each reason has a message for users under `archive.skipReasons` in the locale files. */
+export type SkipReason =
+  | 'plantNameMissing'
+  | 'plantNameTooLong'
+  | 'plantIdInvalid'
+  | 'plantDateInvalid'
+  | 'plantValueInvalid'
+  | 'plantOverLimit'
+  | 'plantAlreadyPresent'
+  | 'totalsRow'
+  | 'logIdInvalid'
+  | 'logTypeInvalid'
+  | 'logDateInvalid'
+  | 'logDateInFuture'
+  | 'logPlantUnknown'
+  | 'logPlantSkipped'
+  | 'photoIdInvalid'
+  | 'photoDateInvalid'
+  | 'photoMissing'
+  | 'photoDamaged'
+  | 'photoPlantUnknown'
+  | 'photoPlantSkipped';
+
+export interface SkippedRecord {
+  reason: SkipReason;
+  fileName: string;
+  /** `null` for an archive entry that no row lists. */
+  rowNumber: number | null;
+  /** The invalid cell, or else text that identifies the record, such as its plant's name. */
+  value: string | null;
+}
+
+/** What an import will add, in file order. Every log and photo belongs to one of `plants`. */
+export interface ImportPlan<PhotoRecord = Photo> {
+  plants: PlannedRecord<PlantRecord>[];
+  careLogs: PlannedRecord<CareLog>[];
+  photos: PlannedRecord<PhotoRecord>[];
+  skippedRecords: SkippedRecord[];
+  /** Applied only to an empty collection. */
+  settings?: Partial<Settings>;
+}
+
+/** The records that an import added, and those that it did not. */
+export interface ImportResult {
+  plants: PlantRecord[];
+  careLogs: CareLog[];
+  photos: Photo[];
+  skippedRecords: SkippedRecord[];
+  areSettingsRestored: boolean;
+}
+
+/** Each code has a message for users under `archive.refusals` in the locale files. */
+export type RefusalCode =
+  | 'notAnExport'
+  | 'archiveTooNew'
+  | 'tooManyPlants'
+  | 'tooManyCareLogs'
+  | 'tooManyEntries'
+  | 'entryTooLarge'
+  | 'spreadsheetTooLarge'
+  | 'spreadsheetUnreadable'
+  | 'workbookTooLarge'
+  | 'tooManyRows'
+  | 'noRows';
+
+export interface RefusalValues {
+  /** The exceeded limit: a count, or a size in MiB. */
+  limit?: number;
+  fileName?: string;
+}
+
+/** Rejects a whole file. `message` is for developers; `code` and `values` select the user's text. */
+export class ImportRefusalError extends Error {
+  readonly code: RefusalCode;
+  readonly values: RefusalValues;
+
+  constructor(code: RefusalCode, message: string, options: RefusalValues & ErrorOptions = {}) {
+    const { cause, ...values } = options;
+    super(message, { cause });
+    this.name = 'ImportRefusalError';
+    this.code = code;
+    this.values = values;
+  }
+}

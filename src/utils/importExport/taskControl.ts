@@ -1,0 +1,39 @@
+/** Connects a long-running task to its progress bar and Cancel button. */
+export interface TaskControl {
+  signal?: AbortSignal;
+  /** `fraction` is between 0 and 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export class TaskCancelledError extends Error {
+  constructor() {
+    super('The task was cancelled through its AbortSignal');
+    this.name = 'TaskCancelledError';
+  }
+}
+
+/** React Native's `AbortSignal` has no `throwIfAborted`. */
+export function throwIfCancelled({ signal }: TaskControl): void {
+  if (signal?.aborted) throw new TaskCancelledError();
+}
+
+/** Records `unitCount` more units of completed work. Throws when the task is cancelled. */
+export type ProgressCounter = (unitCount: number) => void;
+
+/** Calls `onProgress` once per percent, so that thousands of files cause at most 100 renders. */
+export function createProgressCounter(
+  control: TaskControl,
+  totalUnitCount: number,
+): ProgressCounter {
+  let completedUnitCount = 0;
+  let reportedPercent = 0;
+  return (unitCount) => {
+    throwIfCancelled(control);
+    completedUnitCount += unitCount;
+    const percent = Math.min(100, Math.floor((100 * completedUnitCount) / totalUnitCount));
+    if (percent > reportedPercent) {
+      reportedPercent = percent;
+      control.onProgress?.(percent / 100);
+    }
+  };
+}
