@@ -1,0 +1,43 @@
+import Papa from 'papaparse';
+
+export interface Dialect {
+  /** `null` when the text has a single column. */
+  delimiter: string | null;
+  /** `\n` also ends the rows of text that has CRLF or mixed line endings. */
+  newline: '\n' | '\r';
+}
+
+// On a tie the earlier delimiter wins, because it is less likely to occur inside a value.
+const DELIMITERS = ['\t', ';', ',', '|'];
+const SAMPLE_LENGTH = 64 * 1024;
+const SAMPLE_ROW_COUNT = 100;
+
+/**
+ * Counts the rows that `delimiter` splits, and again those that have the most frequent cell count.
+ * Returns 0 when it occurs only here and there, as punctuation does.
+ */
+function scoreDelimiter(sample: string, delimiter: string, newline: Dialect['newline']): number {
+  const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: SAMPLE_ROW_COUNT });
+  const cellCounts = data.filter((cells) => cells.join('').trim()).map((cells) => cells.length);
+  const splitCellCounts = cellCounts.filter((cellCount) => cellCount > 1);
+  const titleRowCount = cellCounts.findIndex((cellCount) => cellCount > 1);
+  const splitsMostRows =
+    splitCellCounts.length > Math.max(1, (cellCounts.length - titleRowCount) / 2);
+  if (titleRowCount !== 0 && !splitsMostRows) return 0;
+
+  const frequencies = splitCellCounts.map(
+    (cellCount) => splitCellCounts.filter((otherCount) => otherCount === cellCount).length,
+  );
+  return splitCellCounts.length + Math.max(...frequencies);
+}
+
+/** Papa Parse's own delimiter detection fails on title rows and on decimal commas. */
+export function detectDialect(text: string): Dialect {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const { linebreak } = Papa.parse(sample, { delimiter: ',', preview: 1 }).meta;
+  const newline = linebreak === '\r' ? '\r' : '\n';
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sample, delimiter, newline));
+  const bestScore = Math.max(...scores);
+  const delimiter = bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : undefined;
+  return { delimiter: delimiter ?? null, newline };
+}

@@ -1,0 +1,102 @@
+import { MONTH_NAMES, WEEKDAY_NAMES } from '../../../constants/tables/dateWords';
+import {
+  addCalendarDays,
+  type CalendarDate,
+  createCalendarDate,
+  isCalendarDate,
+} from '../../domain/calendarDate';
+import { foldText } from '../../domain/text';
+
+/** How to read `03/04/05`. It has no effect on a date that starts with a four-digit year. */
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
+
+/** The time of day, with its zone, that can follow a date. Matches folded text. */
+export const TIME_SUFFIX_PATTERN =
+  /(?:t|,? (?:at |um )?)(?:(?:午前|午後|上午|下午|오전|오후) ?)?\d{1,2}:\d\d.*$/;
+
+const MAX_DATE_TEXT_LENGTH = 80;
+const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
+// Five digits cover 1927 to 2091, and leave out a bare year.
+const SERIAL_NUMBER_PATTERN = /^([1-6]\d{4})(?:[.,]\d+)?$/;
+const SERIAL_NUMBER_EPOCH = '1899-12-30';
+const NUMERIC_DATE_PATTERN =
+  /^(\d{1,4}) ?([-–./ 年년]) ?(\d{1,2}) ?[-–./ 月월] ?(\d{1,4}) ?[.日일号號]?(?: ?\(\p{L}+\)| ?\p{L}(?:曜日|요일)| ?星期\p{L})?$/u;
+const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th|er|o)\b/g;
+const FILLER_WORD_PATTERN = /^(?:de|del|of|the)$/;
+const TWO_DIGIT_YEAR_PIVOT = 50;
+
+const foldedMonthNames = MONTH_NAMES.map((names) => names.map(foldText));
+const foldedWeekdayNames = WEEKDAY_NAMES.split('|').map(foldText);
+
+function isWeekdayWord(word: string): boolean {
+  return foldedWeekdayNames.some((name) => name.startsWith(word));
+}
+
+/** Returns 1 to 12, or `null` when `word` abbreviates no month or several. */
+function findMonth(word: string): number | null {
+  if (word.length < 3) return null;
+  const months = foldedMonthNames.flatMap((names, index) =>
+    names.some((name) => name.startsWith(word)) ? [index + 1] : [],
+  );
+  return months.length === 1 ? (months[0] ?? null) : null;
+}
+
+function buildDate(yearText: string, month: number, dayText: string): CalendarDate | null {
+  let year = Number(yearText);
+  if (yearText.length === 2) year += year < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900;
+  const date = createCalendarDate({ year, month, day: Number(dayText) });
+  return isCalendarDate(date) ? date : null;
+}
+
+function parseNumericDate(text: string, dateOrder: DateOrder): CalendarDate | null {
+  const [, first, separator, second = '', third = ''] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
+  if (first === undefined) return null;
+  if (first.length === 4 || separator === '年' || separator === '년' || dateOrder === 'yearFirst') {
+    return buildDate(first, Number(second), third);
+  }
+  return dateOrder === 'dayFirst'
+    ? buildDate(third, Number(second), first)
+    : buildDate(third, Number(first), second);
+}
+
+/** Reads `2 Nov 2024`, `November 2nd, 2024`, `2 de noviembre de 2024` and `2024-Nov-02`. */
+function parseNamedMonthDate(text: string): CalendarDate | null {
+  const tokens = (
+    text.replace(ORDINAL_SUFFIX_PATTERN, '$1').match(/\d+|[^\d\s,./'-]+/g) ?? []
+  ).filter((token) => !FILLER_WORD_PATTERN.test(token));
+  const [first = '', second = '', third = ''] = tokens.slice(-3);
+  // Long formats start with a weekday: "Saturday, 2 November 2024".
+  if (!tokens.slice(0, -3).every(isWeekdayWord)) return null;
+
+  const middleMonth = findMonth(second);
+  if (middleMonth !== null) {
+    return first.length === 4
+      ? buildDate(first, middleMonth, third)
+      : buildDate(third, middleMonth, first);
+  }
+  const leadingMonth = findMonth(first);
+  return leadingMonth === null ? null : buildDate(third, leadingMonth, second);
+}
+
+/** Reads `20241102`, and the day count that a workbook stores for a date. */
+function parseNumberAsDate(text: string): CalendarDate | null {
+  const [, serialNumber] = SERIAL_NUMBER_PATTERN.exec(text) ?? [];
+  if (serialNumber) return addCalendarDays(SERIAL_NUMBER_EPOCH, Number(serialNumber));
+  const [, year, month, day = ''] = COMPACT_DATE_PATTERN.exec(text) ?? [];
+  return year ? buildDate(year, Number(month), day) : null;
+}
+
+/**
+ * Reads a date as people and spreadsheet apps write it, ignoring a time of day. Returns `null`
+ * unless `text` gives a year, a month and a day that exist.
+ */
+export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate | null {
+  if (isCalendarDate(text)) return text;
+  if (text.length > MAX_DATE_TEXT_LENGTH) return null;
+  const dateText = foldText(text).replace(/\s+/g, ' ').trim().replace(TIME_SUFFIX_PATTERN, '');
+  return (
+    parseNumericDate(dateText, dateOrder) ??
+    parseNumberAsDate(dateText) ??
+    parseNamedMonthDate(dateText)
+  );
+}

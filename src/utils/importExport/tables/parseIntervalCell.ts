@@ -1,0 +1,28 @@
+import {
+  INTERVAL_PREFIXES,
+  INTERVAL_SUFFIXES,
+  INTERVAL_UNIT_DAY_COUNTS,
+  INTERVAL_UNIT_WORDS,
+} from '../../../constants/tables/cellWords';
+import { foldText } from '../../domain/text';
+import { createWordIndex } from './createWordIndex';
+
+export type IntervalUnit = keyof typeof INTERVAL_UNIT_DAY_COUNTS;
+
+const INTERVAL_PATTERN = new RegExp(
+  `^(?:${INTERVAL_PREFIXES})? ?(?:(\\d+)(?:[.,]0+)?)?[ -]?(\\p{L}*?)\\.? ?(?:${INTERVAL_SUFFIXES})?$`,
+  'u',
+);
+
+const unitsByWord = createWordIndex(INTERVAL_UNIT_WORDS, foldText);
+
+/**
+ * Reads `10`, `10 days`, `every 2 weeks` or `monthly` as a day count, without checking its range.
+ * Returns `null` for any other text, including a range such as `7-10`.
+ */
+export function parseIntervalCell(text: string, defaultUnit: IntervalUnit = 'day'): number | null {
+  const [, digits, unitWord] = INTERVAL_PATTERN.exec(foldText(text.trim())) ?? [];
+  if (!digits && !unitWord) return null;
+  const unit = unitWord ? unitsByWord.get(unitWord) : defaultUnit;
+  return unit ? Number(digits ?? 1) * INTERVAL_UNIT_DAY_COUNTS[unit] : null;
+}
