@@ -1,0 +1,97 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { PERMISSION_TEXTS } from './config/permissionTexts';
+import { PRIVACY_MANIFEST } from './config/privacyManifest';
+import { withAndroidAccentColor } from './config/withAndroidAccentColor';
+import { withoutPushEntitlement } from './config/withoutPushEntitlement';
+import { version } from './package.json';
+import { DEFAULT_LANGUAGE, LANGUAGES } from './src/constants/languages';
+
+const LIGHT_COLORS = { background: '#F7F4ED', primary: '#27563F' };
+const DARK_COLORS = { background: '#111713', primary: '#9CD1AE' };
+
+const APPLICATION_ID = 'app.areole.ledger';
+
+const { APP_VARIANT, EAS_BUILD_PLATFORM, EAS_BUILD_PROFILE, PLAY_LICENSE_KEY } = process.env;
+
+/** The development variant differs only in having network access, which Metro requires. */
+const isDevelopment = APP_VARIANT === 'development';
+
+if (EAS_BUILD_PLATFORM === 'android' && EAS_BUILD_PROFILE === 'production' && !PLAY_LICENSE_KEY) {
+  throw new Error('PLAY_LICENSE_KEY is not set, so this build could not verify a purchase');
+}
+
+const config: ExpoConfig = {
+  name: 'Areole',
+  slug: 'areole',
+  scheme: 'areole',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: LIGHT_COLORS.primary,
+  icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { ios: PERMISSION_TEXTS[language] }]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    icon: {
+      light: './assets/icon.png',
+      dark: './assets/icon-dark.png',
+      tinted: './assets/icon-tinted.png',
+    },
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: isDevelopment,
+      },
+    },
+    privacyManifests: PRIVACY_MANIFEST,
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: LIGHT_COLORS.primary,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      ...(isDevelopment ? [] : ['android.permission.INTERNET']),
+    ],
+  },
+  plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: PERMISSION_TEXTS[DEFAULT_LANGUAGE].NSCameraUsageDescription,
+        photosPermission: PERMISSION_TEXTS[DEFAULT_LANGUAGE].NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_COLORS.primary }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: LIGHT_COLORS.background,
+        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_COLORS.background },
+      },
+    ],
+  ],
+};
+
+export default withAndroidAccentColor(withoutPushEntitlement(config), {
+  light: LIGHT_COLORS.primary,
+  dark: DARK_COLORS.primary,
+});

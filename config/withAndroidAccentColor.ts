@@ -1,0 +1,35 @@
+import type { ExpoConfig } from 'expo/config';
+import {
+  AndroidConfig,
+  withAndroidColors,
+  withAndroidColorsNight,
+  withAndroidStyles,
+} from 'expo/config-plugins';
+
+const { Colors, Styles } = AndroidConfig;
+
+const name = 'colorAccent';
+
+/** Sets the color of Android's native dialog buttons, date picker and text selection handles. */
+export function withAndroidAccentColor(
+  config: ExpoConfig,
+  { light, dark }: { light: string; dark: string },
+): ExpoConfig {
+  config = withAndroidColors(config, (modConfig) => {
+    modConfig.modResults = Colors.assignColorValue(modConfig.modResults, { name, value: light });
+    return modConfig;
+  });
+  config = withAndroidColorsNight(config, (modConfig) => {
+    modConfig.modResults = Colors.assignColorValue(modConfig.modResults, { name, value: dark });
+    return modConfig;
+  });
+  return withAndroidStyles(config, (modConfig) => {
+    modConfig.modResults = Styles.assignStylesValue(modConfig.modResults, {
+      add: true,
+      parent: Styles.getAppThemeGroup(),
+      name,
+      value: `@color/${name}`,
+    });
+    return modConfig;
+  });
+}

@@ -1,0 +1,39 @@
+import { exportBundle, inspectNativeConfig } from './inspectRelease';
+import {
+  type BundleReport,
+  findBundleViolations,
+  findNativeConfigViolations,
+  PLATFORMS,
+} from './releaseRules';
+
+function printSize(label: string, byteSize: number): void {
+  const kibibyteCount = Math.ceil(byteSize / 1024);
+  console.log(`${kibibyteCount.toLocaleString('en').padStart(8)} KiB  ${label}`);
+}
+
+function printBundleSizes(bundle: BundleReport): void {
+  const format = bundle.isBytecode ? 'Hermes bytecode' : 'JavaScript';
+  const assetByteSize = bundle.assets.reduce((sum, asset) => sum + asset.byteSize, 0);
+  console.log(bundle.platform);
+  printSize(`bundle (${format}, ${bundle.sourcePaths.length} source files)`, bundle.byteSize);
+  printSize(`assets (${bundle.assets.length} files)`, assetByteSize);
+}
+
+async function checkRelease(): Promise<void> {
+  const violations = findNativeConfigViolations(await inspectNativeConfig());
+  for (const platform of PLATFORMS) {
+    const bundle = exportBundle(platform);
+    printBundleSizes(bundle);
+    violations.push(...findBundleViolations(bundle));
+  }
+  if (violations.length > 0) {
+    console.error(violations.join('\n'));
+    process.exitCode = 1;
+    return;
+  }
+  console.log(
+    'Permissions, entitlements, linked modules, bundled files and fonts are as expected.',
+  );
+}
+
+void checkRelease();

@@ -1,0 +1,100 @@
+import { execSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { chromium } from '@playwright/test';
+
+const LIGHT_COLORS = { primary: '#27563F' };
+
+interface IconDefinition {
+  fileName: string;
+  /** The width and height in pixels. */
+  size: number;
+  /** SVG content in the coordinates of rosette.svg. */
+  artwork: string;
+  /** The artwork's width as a fraction of `size`. */
+  scale: number;
+  background?: string;
+}
+
+const ASSETS_DIRECTORY = path.resolve(__dirname, '../../assets');
+
+const rosetteSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'rosette.svg'), 'utf8');
+/** One SVG group per leaf, outermost first. */
+const leaves = rosetteSvg.match(/<g .*?<\/g>/g) ?? [];
+const rosette = leaves.join('');
+
+/** Android reads only the alpha channel of these icons, so the leaf outlines are transparent. */
+function createSilhouette(leafGroups: string[], outlineWidth: number): string {
+  return `
+    <style>
+      mask path { fill: white; stroke: black; stroke-width: ${outlineWidth}px;
+        stroke-linejoin: round; vector-effect: non-scaling-stroke; }
+      mask path + path { display: none; }
+    </style>
+    <mask id="silhouette">${leafGroups.join('')}</mask>
+    <circle r="100" fill="white" mask="url(#silhouette)" />`;
+}
+
+const ICONS: IconDefinition[] = [
+  {
+    fileName: 'icon.png',
+    size: 1024,
+    artwork: rosette,
+    scale: 0.82,
+    background: LIGHT_COLORS.primary,
+  },
+  { fileName: 'icon-dark.png', size: 1024, artwork: rosette, scale: 0.82 },
+  {
+    fileName: 'icon-tinted.png',
+    size: 1024,
+    artwork: `<g style="filter: grayscale(1) brightness(1.15)">${rosette}</g>`,
+    scale: 0.82,
+    background: 'black',
+  },
+  // A launcher's mask is certain to keep only the central 66 of an adaptive icon's 108 dp.
+  { fileName: 'adaptive-icon.png', size: 1024, artwork: rosette, scale: 0.56 },
+  {
+    fileName: 'adaptive-icon-monochrome.png',
+    size: 1024,
+    artwork: createSilhouette(leaves, 9),
+    scale: 0.54,
+  },
+  // At 24 dp, the outlines of all the leaves would merge.
+  {
+    fileName: 'notification-icon.png',
+    size: 96,
+    artwork: createSilhouette(leaves.slice(0, 8), 3.5),
+    scale: 1.04,
+  },
+  { fileName: 'splash-icon.png', size: 1024, artwork: rosette, scale: 0.96 },
+];
+
+function createIconHtml({ artwork, scale, background = 'transparent' }: IconDefinition): string {
+  // The top leaf is the longest, so the translation centers the rosette's bounding box.
+  return `
+    <body style="margin: 0; background: ${background}">
+      <svg viewBox="-100 -100 200 200" style="display: block">
+        <g transform="scale(${scale}) translate(4 4)">${artwork}</g>
+      </svg>
+    </body>`;
+}
+
+async function generateIcons(): Promise<void> {
+  const executablePath = execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  const browser = await chromium.launch({ executablePath });
+  try {
+    const page = await browser.newPage();
+    for (const icon of ICONS) {
+      await page.setViewportSize({ width: icon.size, height: icon.size });
+      await page.setContent(createIconHtml(icon));
+      const filePath = path.join(ASSETS_DIRECTORY, icon.fileName);
+      await page.screenshot({ path: filePath, omitBackground: true });
+      console.log(`Wrote assets/${icon.fileName}`);
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+void generateIcons();
