@@ -1,6 +1,26 @@
-import type { DocumentPicker } from '../../src/utils/services/DocumentPicker';
-import type { FileStore } from '../../src/utils/services/FileStore';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
 
+import { withWriteHandle } from '../../src/utils/importExport/fileHandles';
+import type { DocumentPicker } from '../../src/utils/services/DocumentPicker';
+import { FILE_CHUNK_BYTE_SIZE, type FileStore } from '../../src/utils/services/FileStore';
+
+/** Copies the file from the browser's file input into `fileStore`. */
 export function createBrowserDocumentPicker(fileStore: FileStore): DocumentPicker {
-  return { pickDocument: async () => fileStore && null };
+  return {
+    async pickDocument(validateSelection) {
+      const file = (await getDocumentAsync()).assets?.[0]?.file;
+      if (!file) return null;
+      validateSelection({ fileName: file.name, byteSize: file.size });
+
+      const uri = fileStore.getFileUri('temporary', randomUUID());
+      await withWriteHandle(fileStore, uri, async (handle) => {
+        for (let byteOffset = 0; byteOffset < file.size; byteOffset += FILE_CHUNK_BYTE_SIZE) {
+          const chunk = file.slice(byteOffset, byteOffset + FILE_CHUNK_BYTE_SIZE);
+          await handle.writeBytes(new Uint8Array(await chunk.arrayBuffer()));
+        }
+      });
+      return { uri, fileName: file.name };
+    },
+  };
 }

@@ -1,5 +1,64 @@
+import { count, getTableColumns, gt, sql } from 'drizzle-orm';
+
+import type { Timestamp } from '../domain/calendarDate';
+import type { CareLog } from '../domain/careLog';
+import type { Photo } from '../domain/photo';
+import type { PlantRecord } from '../domain/plant';
+import type { Settings } from '../domain/settings';
+import { mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
-import { plants } from './schema';
+import { countPlants, selectPlants } from './plantQueries';
+import { careLogs, photos, plants } from './schema';
+import { selectSettings } from './settingsQueries';
+
+/** Every record, in insertion order. */
+export interface CollectionSnapshot {
+  plants: PlantRecord[];
+  careLogs: CareLog[];
+  photos: Photo[];
+  settings: Settings;
+}
+
+export interface CollectionTotals {
+  plantCount: number;
+  careLogCount: number;
+  photoCount: number;
+  photoByteSize: number;
+}
+
+const INSERTION_ORDER = sql`rowid`;
+
+export async function selectCollectionSnapshot(session: Session): Promise<CollectionSnapshot> {
+  const careLogQuery = session.select().from(careLogs).orderBy(INSERTION_ORDER);
+  const photoQuery = session.select().from(photos).orderBy(INSERTION_ORDER);
+  return {
+    plants: await selectPlants(session),
+    careLogs: mapValuesToRows<CareLog>(getTableColumns(careLogs), await careLogQuery.values()),
+    photos: mapValuesToRows<Photo>(getTableColumns(photos), await photoQuery.values()),
+    settings: await selectSettings(session),
+  };
+}
+
+export async function selectCollectionTotals(session: Session): Promise<CollectionTotals> {
+  const [photoTotals] = await session
+    .select({ photoCount: count(), photoByteSize: sql<number>`total(${photos.byteSize})` })
+    .from(photos);
+  return {
+    plantCount: await countPlants(session),
+    careLogCount: await session.$count(careLogs),
+    photoCount: photoTotals?.photoCount ?? 0,
+    photoByteSize: photoTotals?.photoByteSize ?? 0,
+  };
+}
+
+/** True when a plant was added or edited, or a log or photo was added, after `time`. */
+export async function hasRecordsNewerThan(session: Session, time: Timestamp): Promise<boolean> {
+  return (
+    (await session.$count(plants, gt(plants.updatedAt, time))) > 0 ||
+    (await session.$count(careLogs, gt(careLogs.createdAt, time))) > 0 ||
+    (await session.$count(photos, gt(photos.addedAt, time))) > 0
+  );
+}
 
 /** Returns the id of every plant, keyed by its `originalPlantId`. */
 export async function selectPlantIdsByOriginalId(session: Session): Promise<Map<string, string>> {

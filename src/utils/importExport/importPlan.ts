@@ -24,6 +24,8 @@ export type SkipReason =
   | 'plantOverLimit'
   | 'plantAlreadyPresent'
   | 'totalsRow'
+  | 'rowQuoteInvalid'
+  | 'rowTooLong'
   | 'logIdInvalid'
   | 'logTypeInvalid'
   | 'logDateInvalid'
@@ -68,6 +70,8 @@ export interface ImportResult {
 /** Each code has a message for users under `archive.refusals` in the locale files. */
 export type RefusalCode =
   | 'notAnExport'
+  | 'tableUnreadable'
+  | 'columnMissing'
   | 'archiveTooNew'
   | 'tooManyPlants'
   | 'tooManyCareLogs'
@@ -83,6 +87,7 @@ export interface RefusalValues {
   /** The exceeded limit: a count, or a size in MiB. */
   limit?: number;
   fileName?: string;
+  columnName?: string;
 }
 
 /** Rejects a whole file. `message` is for developers; `code` and `values` select the user's text. */

@@ -37,3 +37,9 @@ export function createProgressCounter(
     }
   };
 }
+
+/** Lets the event loop deliver touches during a long calculation. Throws when cancelled. */
+export async function yieldToEventLoop(control: TaskControl): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  throwIfCancelled(control);
+}

@@ -1,0 +1,74 @@
+import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../../constants/plants';
+import { createPlantFields, type PlantFields } from '../../domain/plant';
+import { plantFieldsSchema } from '../../domain/validation';
+import { parseBooleanCell } from '../tables/parseBooleanCell';
+import { parseIntervalCell } from '../tables/parseIntervalCell';
+import { parsePriceCell } from '../tables/parsePriceCell';
+import { type CellParser, createEnumParser, memoizeCellParser } from './cellParsers';
+import { type CellReader, type PlanningContext, rejectRow, type RowRejection } from './planRows';
+import type { PlantColumn } from './tableFormat';
+
+type PlantField = keyof PlantFields;
+type FieldParsers = { [Field in PlantField]: CellParser<PlantFields[Field]> };
+
+export type PlantFieldsParser = (readCell: CellReader<PlantColumn>) => PlantFields | RowRejection;
+
+function parseText(text: string): string {
+  return text;
+}
+
+function createFieldParsers({ parseDate }: PlanningContext): FieldParsers {
+  const parseInterval = memoizeCellParser(parseIntervalCell);
+  return {
+    name: parseText,
+    variety: parseText,
+    source: createEnumParser(PLANT_SOURCES),
+    priceAmount: memoizeCellParser((text) => parsePriceCell(text)?.priceAmount ?? null),
+    currency: (text) => text.toUpperCase(),
+    purchaseDate: parseDate,
+    location: parseText,
+    status: createEnumParser(PLANT_STATUSES),
+    notes: parseText,
+    intervalSpring: parseInterval,
+    intervalSummer: parseInterval,
+    intervalAutumn: parseInterval,
+    intervalWinter: parseInterval,
+    nextWateringDate: parseDate,
+    nextWateringSource: createEnumParser(NEXT_WATERING_SOURCES),
+    reminderEnabled: parseBooleanCell,
+    accessionNumber: parseText,
+    fieldNumber: parseText,
+    locality: parseText,
+    seller: parseText,
+    statusChangedDate: parseDate,
+    statusReason: parseText,
+  };
+}
+
+/** An empty or absent cell gets the default of a new plant. Any invalid cell rejects the row. */
+export function createPlantFieldsParser(context: PlanningContext): PlantFieldsParser {
+  const fieldParsers = createFieldParsers(context);
+  const fieldNames = Object.keys(fieldParsers) as PlantField[];
+
+  function rejectField(field: PlantField, text: string): RowRejection {
+    if (field === 'name') {
+      return text.trim() ? rejectRow('plantNameTooLong', text) : rejectRow('plantNameMissing');
+    }
+    const isDate = fieldParsers[field] === context.parseDate;
+    return rejectRow(isDate ? 'plantDateInvalid' : 'plantValueInvalid', `${field}: ${text}`);
+  }
+
+  return (readCell) => {
+    const fields = createPlantFields('', context.defaultCurrency);
+    for (const field of fieldNames) {
+      const text = readCell(field);
+      if (text === '') continue;
+      const value = fieldParsers[field](text);
+      if (value === null) return rejectField(field, text);
+      (fields as Record<PlantField, unknown>)[field] = value;
+    }
+    const [issue] = plantFieldsSchema.safeParse(fields).error?.issues ?? [];
+    const invalidField = issue?.path[0] as PlantField | undefined;
+    return invalidField ? rejectField(invalidField, readCell(invalidField)) : fields;
+  };
+}

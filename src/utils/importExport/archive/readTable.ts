@@ -1,0 +1,81 @@
+import { MAX_CSV_MEBIBYTES } from '../../../constants/archive';
+import { ImportRefusalError } from '../importPlan';
+import { decodeText } from '../tables/decodeText';
+import { forEachDelimitedRow, type TableRow } from '../tables/delimitedRows';
+import { normalizeHeader } from '../tables/normalizeHeader';
+import type { ArchiveEntries } from './archiveEntries';
+import { assertEntrySize, assertRowCount } from './archiveLimits';
+import type { TableFormat } from './tableFormat';
+import { readZipEntry } from './zipReader';
+
+export interface ArchiveTable<Column extends string> {
+  format: TableFormat<Column>;
+  /** The header's cells after `normalizeHeader`. */
+  headerKeys: string[];
+  /** The rows below the header. */
+  rows: TableRow[];
+}
+
+/** Numbers writes the table's name above the header, and people add titles. */
+const MAX_TITLE_ROW_COUNT = 20;
+
+async function readTableText(entries: ArchiveEntries, fileName: string): Promise<string> {
+  const entry = entries.get(fileName);
+  if (!entry) {
+    throw new ImportRefusalError('tableUnreadable', `No entry is "${fileName}"`, { fileName });
+  }
+  assertEntrySize(fileName, entry.uncompressedSize, MAX_CSV_MEBIBYTES);
+  try {
+    return decodeText(await readZipEntry(entry));
+  } catch (cause) {
+    const message = `Cannot decode "${fileName}"`;
+    throw new ImportRefusalError('tableUnreadable', message, { fileName, cause });
+  }
+}
+
+function listMissingColumns(format: TableFormat<string>, cells: string[]): string[] {
+  const keys = cells.map(normalizeHeader);
+  return format.requiredColumns.filter((column) => !keys.includes(normalizeHeader(column)));
+}
+
+function createHeaderError(format: TableFormat<string>, rows: string[][]): ImportRefusalError {
+  const { fileName, requiredColumns } = format;
+  const [columnName = requiredColumns[0]] = listMissingColumns(format, rows.flat());
+  const message = `"${fileName}" has no header with column "${columnName}"`;
+  return new ImportRefusalError('columnMissing', message, { fileName, columnName });
+}
+
+export function createEmptyTable<Column extends string>(
+  format: TableFormat<Column>,
+): ArchiveTable<Column> {
+  return { format, headerKeys: [], rows: [] };
+}
+
+/** The header is the first row that has every required column. */
+export async function readTable<Column extends string>(
+  entries: ArchiveEntries,
+  format: TableFormat<Column>,
+): Promise<ArchiveTable<Column>> {
+  const table = createEmptyTable(format);
+  const titleRows: string[][] = [];
+  forEachDelimitedRow(await readTableText(entries, format.fileName), (row) => {
+    const { cells } = row;
+    if (table.headerKeys.length > 0) {
+      assertRowCount(format, table.rows.length + 1);
+      table.rows.push(row);
+    } else if (listMissingColumns(format, cells).length === 0) {
+      table.headerKeys = cells.map(normalizeHeader);
+    } else if (titleRows.length < MAX_TITLE_ROW_COUNT) {
+      titleRows.push(cells);
+    } else {
+      throw createHeaderError(format, titleRows);
+    }
+  });
+  if (table.headerKeys.length === 0) throw createHeaderError(format, titleRows);
+  return table;
+}
+
+/** Returns -1 when the table lacks `column`. */
+export function getColumnIndex(table: ArchiveTable<string>, column: string): number {
+  return table.headerKeys.indexOf(normalizeHeader(column));
+}
