@@ -15,12 +15,13 @@ const DARK_COLORS = { background: '#111713', primary: '#9CD1AE' };
 
 const APPLICATION_ID = 'app.areole.ledger';
 
-const { APP_VARIANT, EAS_BUILD_PLATFORM, EAS_BUILD_PROFILE, PLAY_LICENSE_KEY } = process.env;
-
 /** The development variant differs only in having network access, which Metro requires. */
-const isDevelopment = APP_VARIANT === 'development';
+const isDevelopment = process.env.APP_VARIANT === 'development';
 
-if (EAS_BUILD_PLATFORM === 'android' && EAS_BUILD_PROFILE === 'production' && !PLAY_LICENSE_KEY) {
+const isPlayStoreBuild =
+  process.env.EAS_BUILD_PLATFORM === 'android' && process.env.EAS_BUILD_PROFILE === 'production';
+
+if (isPlayStoreBuild && !process.env.PLAY_LICENSE_KEY) {
   throw new Error('PLAY_LICENSE_KEY is not set, so this build could not verify a purchase');
 }
 

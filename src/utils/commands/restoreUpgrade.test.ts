@@ -33,8 +33,9 @@ it('returns "cancelled" when the user cancels the sign-in prompt', async () => {
   expect(await restoreUpgrade(context)).toBe('cancelled');
 });
 
-it('rejects when the purchase list is empty and the product lookup fails', async () => {
+it.each([[[]], [null]])('rejects when an offline store answers %p', async (ownedProductIds) => {
   const context = await createTestContext();
+  jest.spyOn(context.billing, 'restore').mockResolvedValue(ownedProductIds);
   const networkError = new AppError('storeUnreachable', 'NETWORK_ERROR');
   jest.spyOn(context.billing, 'getProduct').mockRejectedValue(networkError);
 

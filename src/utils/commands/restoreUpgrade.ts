@@ -6,12 +6,12 @@ export type RestoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'notFound';
 
 export async function restoreUpgrade(context: CommandContext): Promise<RestoreOutcome> {
   const ownedProductIds = await context.billing.restore();
-  if (ownedProductIds === null) return 'cancelled';
-  if (!ownedProductIds.includes(PRO_PRODUCT_ID)) {
-    // Offline, Google Play can answer from an empty cache. A product lookup then rejects, so that
-    // an owner reads "Store unreachable" and not that there is no purchase.
+  if (!ownedProductIds?.includes(PRO_PRODUCT_ID)) {
+    // Offline, Google Play can answer from an empty cache and StoreKit can report a cancellation.
+    // The product lookup then rejects, so that the user reads "Store unreachable".
     await context.billing.getProduct(PRO_PRODUCT_ID);
   }
+  if (ownedProductIds === null) return 'cancelled';
   const ownership = await syncEntitlement(context);
   return ownership === 'purchased' || ownership === 'pending' ? ownership : 'notFound';
 }
