@@ -1,15 +1,42 @@
-const ASCII_PATTERN = /^[ -~]*$/;
-const LATIN_DIACRITICS_PATTERN = /[\u0300-\u036f]/g;
+const NON_ASCII_PATTERN = /[^\t-~]/;
+const DIACRITIC_OR_INVISIBLE_PATTERN = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g;
+const QUOTE_PATTERN = /["`´ʼ‘-‟′″‹›«»「-』〈-》＂＇｀｢｣]/g;
+const HIRAGANA_PATTERN = /[ぁ-ゖゝゞ]/g;
+const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 
-/** Returns a comparison key that ignores letter case, accents and character width. */
+/** Latin letters that Unicode normalization does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+};
+const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+
+function convertToKatakana(hiragana: string): string {
+  return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);
+}
+
+/** Returns a comparison key that ignores letter case, accents, character width and kana type. */
 export function foldText(text: string): string {
   // `normalize` is slow on Hermes, and most text is ASCII.
-  if (ASCII_PATTERN.test(text)) {
+  if (!NON_ASCII_PATTERN.test(text)) {
     return text.toLowerCase();
   }
   return text
     .normalize('NFKD')
-    .replace(LATIN_DIACRITICS_PATTERN, '')
+    .replace(DIACRITIC_OR_INVISIBLE_PATTERN, '')
     .normalize('NFC')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(HIRAGANA_PATTERN, convertToKatakana);
+}
+
+/** Removes the style of quotes and apostrophes, as well as what `foldText` ignores. */
+export function foldTextAndQuotes(text: string): string {
+  // Quotes go first, because normalization turns the acute accent "´" into a space.
+  return foldText(text.replace(QUOTE_PATTERN, "'"));
 }

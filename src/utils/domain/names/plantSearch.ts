@@ -1,7 +1,7 @@
-import type { PlantFields } from '../plant';
-import { foldText } from '../text';
+import { getFullName, type PlantFields } from '../plant';
 import type { MatchType } from './matchNames';
 import { createNameIndex, findNameMatches, type NameIndex } from './nameIndex';
+import { normalizeSearchText } from './searchText';
 
 export type SearchFields = Pick<
   PlantFields,
@@ -18,56 +18,87 @@ export type SearchFields = Pick<
 
 export interface SearchResult {
   entryIndex: number;
+  /** `none` for an entry that only contains the query's words. */
   matchType: MatchType;
+}
+
+/** The normalized text of one entry. */
+interface SearchDocument {
+  nameText: string;
+  fullText: string;
 }
 
 export interface SearchIndex {
   nameIndex: NameIndex;
-  texts: string[];
+  documents: SearchDocument[];
 }
 
+const TEXT_RANK = { namePrefix: 0, name: 1, phrase: 2, words: 3 } as const;
+
 export function getSearchFields(plant: SearchFields): SearchFields {
-  const {
-    name,
-    variety,
-    location,
-    notes,
-    accessionNumber,
-    fieldNumber,
-    locality,
-    seller,
-    statusReason,
-  } = plant;
   return {
-    name,
-    variety,
-    location,
-    notes,
-    accessionNumber,
-    fieldNumber,
-    locality,
-    seller,
-    statusReason,
+    name: plant.name,
+    variety: plant.variety,
+    location: plant.location,
+    notes: plant.notes,
+    accessionNumber: plant.accessionNumber,
+    fieldNumber: plant.fieldNumber,
+    locality: plant.locality,
+    seller: plant.seller,
+    statusReason: plant.statusReason,
+  };
+}
+
+function createDocument(entry: SearchFields): SearchDocument {
+  return {
+    nameText: normalizeSearchText(getFullName(entry)),
+    fullText: normalizeSearchText(Object.values(getSearchFields(entry)).join('\n')),
   };
 }
 
 export function createSearchIndex(entries: SearchFields[]): SearchIndex {
-  const texts = entries.map((entry) => foldText(Object.values(getSearchFields(entry)).join('\n')));
-  return { nameIndex: createNameIndex(entries), texts };
+  return { nameIndex: createNameIndex(entries), documents: entries.map(createDocument) };
 }
 
-export function searchPlants(index: SearchIndex, query: string): SearchResult[] {
-  const results: SearchResult[] = findNameMatches(index.nameIndex, {
-    name: query,
-    variety: null,
-    fieldNumber: null,
-  });
-  const matchedIndexes = new Set(results.map((result) => result.entryIndex));
-  const words = foldText(query).split(/\s+/);
-  index.texts.forEach((text, entryIndex) => {
-    if (!matchedIndexes.has(entryIndex) && words.every((word) => text.includes(word))) {
-      results.push({ entryIndex, matchType: 'none' });
+/** A final dot is dropped, so that "E. lo" finds "Echeveria 'Lola'". */
+function splitQuery(phrase: string): string[] {
+  return [...new Set(phrase.split(/\.?(?:[\s,、・×]|$)/))].filter((word) => word !== '');
+}
+
+function containsWords(text: string, words: string[]): boolean {
+  return words.every((word) => text.includes(word));
+}
+
+function getTextRank(
+  { nameText, fullText }: SearchDocument,
+  phrase: string,
+  words: string[],
+): number {
+  if (nameText.startsWith(phrase)) return TEXT_RANK.namePrefix;
+  if (containsWords(nameText, words)) return TEXT_RANK.name;
+  return fullText.includes(phrase) ? TEXT_RANK.phrase : TEXT_RANK.words;
+}
+
+/** Returns the indexes of the documents that contain every word of `query`, best first. */
+function findTextMatches(documents: SearchDocument[], query: string): number[] {
+  const phrase = normalizeSearchText(query).trim();
+  const words = splitQuery(phrase);
+  const entryIndexesByRank = Object.values(TEXT_RANK).map((): number[] => []);
+  documents.forEach((document, entryIndex) => {
+    if (containsWords(document.fullText, words)) {
+      entryIndexesByRank[getTextRank(document, phrase, words)]?.push(entryIndex);
     }
   });
+  return entryIndexesByRank.flat();
+}
+
+/** Returns the name matches, then the text matches. A blank `query` matches every entry. */
+export function searchPlants(index: SearchIndex, query: string): SearchResult[] {
+  const nameQuery = { name: query, variety: null, fieldNumber: null };
+  const results: SearchResult[] = findNameMatches(index.nameIndex, nameQuery);
+  const nameMatchIndexes = new Set(results.map((result) => result.entryIndex));
+  for (const entryIndex of findTextMatches(index.documents, query)) {
+    if (!nameMatchIndexes.has(entryIndex)) results.push({ entryIndex, matchType: 'none' });
+  }
   return results;
 }
