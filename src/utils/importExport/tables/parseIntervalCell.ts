@@ -26,3 +26,9 @@ export function parseIntervalCell(text: string, defaultUnit: IntervalUnit = 'day
   const unit = unitWord ? unitsByWord.get(unitWord) : defaultUnit;
   return unit ? Number(digits ?? 1) * INTERVAL_UNIT_DAY_COUNTS[unit] : null;
 }
+
+/** Returns the unit that a header such as "Interval (weeks)" gives to the numbers below it. */
+export function findIntervalUnit(header: string): IntervalUnit {
+  const words = foldText(header).split(/[\s()[\]_/.]+/);
+  return words.map((word) => unitsByWord.get(word)).findLast(Boolean) ?? 'day';
+}

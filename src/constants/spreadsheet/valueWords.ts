@@ -1,0 +1,66 @@
+// Words that cells hold in the app's ten languages, separated by `|`. Comparison ignores letter
+// case, accents, spaces and punctuation.
+
+export const STATUS_WORDS = {
+  growing:
+    'growing|alive|living|active|wächst|wachsend|im Wachstum|lebt|lebend|aktiv|creciendo|en crecimiento|viva|vivo|' +
+    'activa|activo|en croissance|vivant|vivante|in crescita|crescendo|em crescimento|' +
+    '生育中|成長中|生長中|育成中|栽培中|성장 중|생장 중|生长中|存活',
+  dormant:
+    'dormant|dormancy|resting|ruhend|ruht|Ruhe|in Ruhe|Ruhephase|Ruhezeit|Winterruhe|en reposo|reposo|latente|' +
+    'en dormance|dormante|au repos|en repos|a riposo|in riposo|dormiente|dormente|em dormência|' +
+    '休眠|休眠中|休眠期|휴면|휴면 중',
+  propagating:
+    'propagating|propagation|Vermehrung|in Vermehrung|propagación|en propagación|en multiplication|' +
+    'multiplication|propagazione|in propagazione|propagação|em propagação|繁殖|繁殖中|번식|번식 중',
+  given_away:
+    'given away|gave away|gifted|rehomed|verschenkt|abgegeben|regalada|regalado|donné|donnée|' +
+    'regalata|regalato|doada|doado|譲渡|譲渡済|譲渡済み|나눔|나눔함|已送出|已送人|送人|已赠送|已贈送',
+  dead:
+    'dead|died|deceased|rip|tot|eingegangen|gestorben|abgestorben|muerta|muerto|mort|morte|morta|morto|' +
+    '枯死|枯れた|枯れ|죽음|고사|死亡|已死亡|已枯死',
+};
+
+/** These say more than the status does, so the cell also goes into the notes. */
+export const APPROXIMATE_STATUS_WORDS = {
+  propagating:
+    'cutting|leaf cutting|rooting|Steckling|esqueje|bouture|talea|estaca|葉挿し|挿し木|発根管理中|잎꽂이|삽목|叶插|葉插|扦插',
+  given_away:
+    'sold|traded|swapped|donated|verkauft|getauscht|vendida|vendido|vendu|vendue|venduta|venduto|' +
+    '売却|売却済み|판매됨|판매 완료|분양|已售|已售出',
+  dead: 'lost|rotted|killed|verfault|vertrocknet|erfroren|podrida|pourrie|marcita',
+};
+
+export const SOURCE_WORDS = {
+  market:
+    'market|plant market|plant fair|fair|Markt|Pflanzenmarkt|Börse|Pflanzenbörse|mercado|mercado de plantas|' +
+    'mercadillo|feria|marché|marché aux plantes|foire|mercato|mercatino|fiera|feira|feira de plantas|' +
+    '即売会|植物市|市場|マーケット|시장|식물 마켓|花市|市场|市集',
+  shop:
+    'shop|store|plant shop|Laden|Geschäft|tienda|magasin|boutique|negozio|loja|' +
+    '店|店舗|ショップ|園芸店|가게|매장|상점|商店|实体店|實體店|花店',
+  online:
+    'online|internet|web|online shop|online store|en línea|en ligne|' +
+    'オンライン|ネット|通販|ネット通販|온라인|인터넷|网购|網購|线上|線上|网店|網路',
+  nursery: 'nursery|Gärtnerei|vivero|pépinière|vivaio|viveiro|ナーセリー|農園|농장|농원|苗圃|大棚',
+  other: 'other|Sonstige|Sonstiges|andere|otro|otra|autre|altro|outro|outra|その他|기타|其他',
+};
+
+/** These say more than the source does, so the cell also goes into the notes. */
+export const APPROXIMATE_SOURCE_WORDS = {
+  market: 'show|plant show|plant sale|farmers market|flea market|Flohmarkt|Kakteenbörse',
+  shop:
+    'garden centre|garden center|supermarket|florist|Gartencenter|Baumarkt|Supermarkt|supermercado|' +
+    'jardinerie|supermercato|ホームセンター|화원',
+  other:
+    'gift|swap|trade|friend|seed|cutting|Geschenk|Tausch|Aussaat|regalo|intercambio|cadeau|échange|' +
+    'scambio|presente|troca|もらい物|交換|実生|선물|교환|赠送|贈送|交换',
+};
+
+export const FREE_PRICE_WORDS = 'free|gratis|kostenlos|gratuit|gratuito|無料|무료|免费|免費';
+
+/** In place of a name, these mark a row that sums up the others. */
+export const TOTALS_WORDS =
+  'total|totals|subtotal|grand total|sum|average|total plants|total cost|total spent|total value|' +
+  'Summe|Gesamt|Gesamtsumme|Zwischensumme|insgesamt|Ergebnis|Gesamtergebnis|suma|totales|total general|somme|totaux|totale|soma|total geral|' +
+  '合計|小計|総計|集計|計|합계|소계|총계|合计|小计|总计|總計';

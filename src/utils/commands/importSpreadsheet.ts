@@ -1,0 +1,94 @@
+import { selectPlants } from '../database/plantQueries';
+import { selectSettings } from '../database/settingsQueries';
+import { createNameIndex, findNameMatches } from '../domain/names/nameIndex';
+import { withReadHandle } from '../importExport/fileHandles';
+import type { ImportPlan, ImportResult } from '../importExport/importPlan';
+import {
+  inferSheetDateOrder,
+  type SheetImport,
+} from '../importExport/spreadsheet/createRowConverter';
+import type { TextEncoding } from '../importExport/spreadsheet/encodingAmbiguity';
+import { planSheetImport } from '../importExport/spreadsheet/planSheetImport';
+import { proposeMapping, proposeSheet } from '../importExport/spreadsheet/proposeMapping';
+import { readSpreadsheet } from '../importExport/spreadsheet/readSpreadsheet';
+import type { Spreadsheet } from '../importExport/spreadsheet/spreadsheet';
+import { getLocaleDateOrder } from '../importExport/tables/dateOrder';
+import type { TaskControl } from '../importExport/taskControl';
+import { readClock } from '../services/Clock';
+import type { PickedDocument } from '../services/DocumentPicker';
+import type { CommandContext } from './CommandContext';
+import { commitImportPlan } from './commitImportPlan';
+
+export interface SheetPreview {
+  /** Before the plant limit is applied. */
+  plan: ImportPlan;
+  /** How many of the planned plants have a name that matches one in the collection. */
+  ownedPlantCount: number;
+}
+
+export interface LocaleDefaults {
+  /** A BCP 47 tag, which decides the order of ambiguous dates. */
+  locale: string;
+  /** ISO 4217 code. */
+  currency: string;
+}
+
+/** Reads the file into memory and changes nothing. `encoding` replaces the detected one. */
+export function openSpreadsheet(
+  { fileStore }: CommandContext,
+  document: PickedDocument,
+  encoding?: TextEncoding,
+): Promise<Spreadsheet> {
+  return withReadHandle(fileStore, document.uri, (handle) =>
+    readSpreadsheet(handle, document.fileName, encoding),
+  );
+}
+
+async function createPlan(
+  { database, clock, generateId }: CommandContext,
+  sheetImport: SheetImport,
+  control: TaskControl,
+): Promise<ImportPlan> {
+  const seasonConfig = await database.read(selectSettings);
+  return planSheetImport({ ...readClock(clock), seasonConfig, generateId }, sheetImport, control);
+}
+
+/** Returns what `importSheet` would add, and changes nothing. */
+export async function previewSheet(
+  context: CommandContext,
+  sheetImport: SheetImport,
+  control: TaskControl = {},
+): Promise<SheetPreview> {
+  const plan = await createPlan(context, sheetImport, control);
+  const nameIndex = createNameIndex(await context.database.read(selectPlants));
+  const ownedPlants = plan.plants.filter(
+    ({ record }) => findNameMatches(nameIndex, record).length > 0,
+  );
+  return { plan, ownedPlantCount: ownedPlants.length };
+}
+
+export async function importSheet(
+  context: CommandContext,
+  sheetImport: SheetImport,
+  control: TaskControl = {},
+): Promise<ImportResult> {
+  return commitImportPlan(context, await createPlan(context, sheetImport, control));
+}
+
+/** Imports a file as a user does who accepts every proposal. */
+export async function importSpreadsheet(
+  context: CommandContext,
+  document: PickedDocument,
+  { locale, currency }: LocaleDefaults,
+): Promise<ImportResult> {
+  const sheet = proposeSheet(await openSpreadsheet(context, document));
+  const mapping = proposeMapping(sheet);
+  const { dateOrder } = inferSheetDateOrder(sheet, mapping, getLocaleDateOrder(locale));
+  return importSheet(context, {
+    fileName: document.fileName,
+    sheet,
+    mapping,
+    dateOrder,
+    defaultCurrency: currency,
+  });
+}

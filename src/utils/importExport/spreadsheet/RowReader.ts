@@ -1,0 +1,80 @@
+import type { ColumnField, SheetRow } from './spreadsheet';
+
+/** The columns of a sheet, by index. */
+export interface SheetLayout {
+  headers: string[];
+  fields: ColumnField[];
+}
+
+// People type a dash to say that a cell is empty.
+const PLACEHOLDERS = new Set(['-', '--', '---', '–', '—', '―', 'ー', '－']);
+const TRAILING_COLON_PATTERN = /\s*[:：]$/;
+
+/** Reads a row by field, and tracks which cells are consumed so that the rest go into the notes. */
+export class RowReader {
+  /** A consumed cell is empty. */
+  private readonly cells: string[];
+
+  constructor(
+    private readonly layout: SheetLayout,
+    private readonly row: SheetRow,
+  ) {
+    this.cells = row.cells.map((cell, index) =>
+      PLACEHOLDERS.has(cell) || layout.fields[index] === 'ignored' ? '' : cell,
+    );
+  }
+
+  getHeader(field: ColumnField): string {
+    return this.layout.headers[this.layout.fields.indexOf(field)] ?? '';
+  }
+
+  /** Does not consume the cell. */
+  peekText(field: ColumnField): string {
+    return this.cells[this.layout.fields.indexOf(field)] ?? '';
+  }
+
+  /** Consumes the cell unless `parseCell` returns `null`. `number` is a workbook's exact value. */
+  consumeValue<Value>(
+    field: ColumnField,
+    parseCell: (text: string, number?: number) => Value | null,
+  ): Value | null {
+    const index = this.layout.fields.indexOf(field);
+    const text = this.cells[index];
+    const value = text ? parseCell(text, this.row.numbers?.[index]) : null;
+    if (value !== null) this.cells[index] = '';
+    return value;
+  }
+
+  /** Returns whether the cell was consumed. */
+  consumeIf(field: ColumnField, predicate: (text: string) => boolean): boolean {
+    return this.consumeValue(field, (text) => (predicate(text) ? text : null)) !== null;
+  }
+
+  /** Consumes the cell of every column that has `field`, and joins them with spaces. */
+  consumeText(field: ColumnField): string {
+    const { fields } = this.layout;
+    const texts: string[] = [];
+    for (
+      let index = fields.indexOf(field);
+      index !== -1;
+      index = fields.indexOf(field, index + 1)
+    ) {
+      const text = this.cells[index];
+      if (!text) continue;
+      texts.push(text);
+      this.cells[index] = '';
+    }
+    return texts.join(' ');
+  }
+
+  /** Returns the notes cell, then a "Header: value" line for each cell that is not consumed. */
+  consumeNotes(): string {
+    const lines = [this.consumeText('notes')];
+    this.cells.forEach((cell, index) => {
+      if (!cell) return;
+      const header = this.layout.headers[index]?.replace(TRAILING_COLON_PATTERN, '');
+      lines.push(header ? `${header}: ${cell}` : cell);
+    });
+    return lines.join('\n');
+  }
+}

@@ -1,0 +1,49 @@
+import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../constants/spreadsheet/columnFields';
+import { parseIntervalCell } from '../tables/parseIntervalCell';
+import { parseCurrencyCell, parsePriceCell } from '../tables/parsePriceCell';
+import type { Column } from './listColumns';
+import {
+  type HeaderField,
+  type HeaderMatch,
+  isNameField,
+  MATCH_SCORES,
+  matchHeader,
+} from './matchHeader';
+import { hasLetter, isOneOf } from './spreadsheet';
+
+const CURRENCY_HEADER_PATTERN = /^(?:\p{Sc}|[A-Z]{3})$/u;
+
+function canHoldValue(field: HeaderField, text: string): boolean {
+  if (isOneOf(field, DATE_FIELDS)) return /\d\d/.test(text);
+  if (field.startsWith('interval')) return parseIntervalCell(text) !== null;
+  if (field === 'priceAmount') return parsePriceCell(text) !== null;
+  if (field === 'accessionNumber') return /\d/.test(text);
+  return field === 'fieldNumber' || field === 'location' || field === 'status' || hasLetter(text);
+}
+
+/** A header that is not exact needs a value that suits its field: "Winter rest" is no interval. */
+function matchColumn({ header, samples }: Column): HeaderMatch | undefined {
+  const isCurrency = CURRENCY_HEADER_PATTERN.test(header) && parseCurrencyCell(header) !== null;
+  const matches: HeaderMatch[] = isCurrency
+    ? [{ field: 'priceAmount', score: MATCH_SCORES.vague }]
+    : matchHeader(header);
+  return (
+    matches.find(({ field }) => samples.some((sample) => canHoldValue(field, sample))) ??
+    matches.find(({ field, score }) => score === MATCH_SCORES.exact && !isNameField(field))
+  );
+}
+
+/** Gives each field to its best column, and on a tie to the leftmost. */
+export function matchColumns(columns: Column[]): HeaderField[] {
+  const matches = columns.map(matchColumn);
+  const bestMatches = new Map<HeaderField, HeaderMatch>();
+  for (const match of matches) {
+    if (match && match.score > (bestMatches.get(match.field)?.score ?? 0))
+      bestMatches.set(match.field, match);
+  }
+  return matches.map((match) =>
+    match && (isOneOf(match.field, REPEATABLE_FIELDS) || bestMatches.get(match.field) === match)
+      ? match.field
+      : 'unmapped',
+  );
+}

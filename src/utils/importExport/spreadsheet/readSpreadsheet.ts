@@ -1,0 +1,82 @@
+import { BYTES_PER_MEBIBYTE } from '../../../constants/archive';
+import { MAX_SPREADSHEET_MEBIBYTES } from '../../../constants/spreadsheet/spreadsheetLimits';
+import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
+import { ImportRefusalError } from '../importPlan';
+import { decodeText, detectEncoding } from '../tables/decodeText';
+import { findEncodingAmbiguity, type TextEncoding } from './encodingAmbiguity';
+import { expandWorkbook } from './expandWorkbook';
+import { findHeaderIndex } from './findHeaderIndex';
+import { readTextSheet } from './readTextSheet';
+import { assertDataRowCount } from './rowLimit';
+import { getDataRows, type Sheet, type Spreadsheet } from './spreadsheet';
+
+interface FileContents extends Pick<Spreadsheet, 'encodingAmbiguity'> {
+  sheets: Sheet[];
+}
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+
+async function readWorkbook(handle: ReadHandle): Promise<FileContents> {
+  const bytes = await expandWorkbook(handle);
+  // SheetJS is large, and most launches never need it.
+  const { readWorkbookSheets } = await import('./readWorkbookSheets');
+  return { sheets: readWorkbookSheets(bytes), encodingAmbiguity: null };
+}
+
+async function readTextFile(
+  handle: ReadHandle,
+  chosenEncoding?: TextEncoding,
+): Promise<FileContents> {
+  const bytes = new Uint8Array(handle.byteSize);
+  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += FILE_CHUNK_BYTE_SIZE) {
+    bytes.set(await handle.readBytes(byteOffset, FILE_CHUNK_BYTE_SIZE), byteOffset);
+  }
+  const encoding = chosenEncoding ?? detectEncoding(bytes);
+  // Legacy text is almost never valid Unicode by accident.
+  const isCertain = !chosenEncoding && /^utf/i.test(encoding);
+  return {
+    sheets: [readTextSheet(decodeText(bytes, encoding))],
+    encodingAmbiguity: isCertain ? null : findEncodingAmbiguity(bytes, encoding),
+  };
+}
+
+async function readContents(handle: ReadHandle, encoding?: TextEncoding): Promise<FileContents> {
+  const signature = String.fromCharCode(...(await handle.readBytes(0, ZIP_SIGNATURE.length)));
+  try {
+    return await (signature === ZIP_SIGNATURE
+      ? readWorkbook(handle)
+      : readTextFile(handle, encoding));
+  } catch (cause) {
+    if (cause instanceof ImportRefusalError) throw cause;
+    throw new ImportRefusalError(
+      'spreadsheetUnreadable',
+      `Cannot read the file: ${String(cause)}`,
+      { cause },
+    );
+  }
+}
+
+/** Reads a CSV, TSV or .xlsx file, whatever its extension. Rejects with `ImportRefusalError`. */
+export async function readSpreadsheet(
+  handle: ReadHandle,
+  fileName: string,
+  encoding?: TextEncoding,
+): Promise<Spreadsheet> {
+  const limit = MAX_SPREADSHEET_MEBIBYTES;
+  if (handle.byteSize > limit * BYTES_PER_MEBIBYTE) {
+    throw new ImportRefusalError(
+      'spreadsheetTooLarge',
+      `byteSize ${handle.byteSize} exceeds ${limit} MiB`,
+      { limit },
+    );
+  }
+
+  const { sheets, encodingAmbiguity } = await readContents(handle, encoding);
+  const [firstSheet, ...otherSheets] = sheets.filter((sheet) => {
+    const dataRowCount = getDataRows(sheet, findHeaderIndex(sheet)).length;
+    assertDataRowCount(dataRowCount);
+    return dataRowCount > 0;
+  });
+  if (!firstSheet) throw new ImportRefusalError('noRows', `"${fileName}" has no data rows`);
+  return { fileName, sheets: [firstSheet, ...otherSheets], encodingAmbiguity };
+}

@@ -1,0 +1,11 @@
+import { MAX_SPREADSHEET_ROW_COUNT } from '../../../constants/spreadsheet/spreadsheetLimits';
+import { ImportRefusalError } from '../importPlan';
+
+export function assertDataRowCount(dataRowCount: number): void {
+  const limit = MAX_SPREADSHEET_ROW_COUNT;
+  if (dataRowCount > limit) {
+    throw new ImportRefusalError('tooManyRows', `dataRowCount ${dataRowCount} exceeds ${limit}`, {
+      limit,
+    });
+  }
+}
