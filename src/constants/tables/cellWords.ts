@@ -8,18 +8,21 @@ export const BOOLEAN_WORDS = {
 
 export const INTERVAL_UNIT_DAY_COUNTS = { day: 1, week: 7, fortnight: 14, month: 30 };
 
-/** Without a number, each word means one unit: "weekly", "every month". */
 export const INTERVAL_UNIT_WORDS = {
-  day:
-    'd|day|days|daily|t|tag|tage|tagen|tägig|täglich|día|días|diario|j|jour|jours|quotidien|' +
-    'g|gg|giorno|giorni|日|일|天',
+  day: 'd|day|days|t|tag|tage|tagen|tägig|día|días|j|jour|jours|gg|giorno|giorni|日|일|天',
   week:
-    'w|wk|wks|week|weeks|weekly|wo|woche|wochen|wöchentlich|sem|semana|semanas|semanal|' +
-    'semaine|semaines|hebdomadaire|settimana|settimane|settimanale|週|週間|주|주일|周|星期|个星期|個星期',
-  fortnight: 'fortnight|fortnights|fortnightly|vierzehntägig|zweiwöchentlich',
-  month:
-    'mo|month|months|monthly|monat|monate|monatlich|mes|meses|mensual|mois|mensuel|mese|mesi|' +
-    'mensile|mensal|月|ヶ月|か月|カ月|ヵ月|달|개월|월|个月|個月',
+    'w|wk|wks|week|weeks|wo|woche|wochen|sem|semana|semanas|semaine|semaines|settimana|settimane|' +
+    '週|週間|주|주일|周|星期|个星期|個星期',
+  fortnight: 'fortnight|fortnights',
+  month: 'mo|month|months|monat|monate|mes|meses|mois|mese|mesi|ヶ月|か月|カ月|ヵ月|달|개월|个月|個月',
+};
+
+/** Each word means an interval of one unit. */
+export const FREQUENCY_WORDS = {
+  day: 'daily|täglich|diario|quotidien|giornaliero|毎日|매일',
+  week: 'weekly|wöchentlich|semanal|hebdomadaire|settimanale|週1回|주 1회',
+  fortnight: 'fortnightly|vierzehntägig|zweiwöchentlich|隔週|격주',
+  month: 'monthly|monatlich|mensual|mensuel|mensile|mensal|毎月|月1回|매월|월 1회|每月|每月一次',
 };
 
 /** Words before an interval that do not change it: "every 10 days". */

@@ -1,22 +1,19 @@
 import Papa from 'papaparse';
 
 import { detectDialect } from './detectDialect';
+import { splitLeniently } from './splitLeniently';
 
 export interface TableRow {
   /** 1-based, as a spreadsheet app shows it: empty rows count, line breaks in a cell do not. */
   rowNumber: number;
   /** Untrimmed. Rows of one table can differ in length. */
   cells: string[];
-  /** A quoted cell is not closed properly, so it may contain the text of following rows. */
+  /** The row has or follows a quote that is not closed properly, and was read from one line. */
   hasQuoteError: boolean;
 }
 
 // Excel reads this first line as the delimiter, and does not show it as a row.
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
-
-// Papa Parse searches the remaining input for the delimiter after each quoted row. Chunks keep
-// that linear when the delimiter never occurs.
-const SINGLE_COLUMN_CONFIG = { delimiter: Papa.UNIT_SEP, chunkSize: 64 * 1024 };
 
 function removeTrailingCarriageReturn(cells: string[]): void {
   const lastCell = cells[cells.length - 1];
@@ -31,18 +28,37 @@ export function hasText(cell: string): boolean {
 export function forEachDelimitedRow(text: string, onRow: (row: TableRow) => void): void {
   const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE_PATTERN.exec(text) ?? [];
   const body = text.slice(separatorLine.length);
-  const dialect = detectDialect(body);
-  const delimiter = declaredDelimiter ?? dialect.delimiter;
+  const { newline, delimiter: detectedDelimiter } = detectDialect(body);
+  const delimiter = declaredDelimiter ?? detectedDelimiter;
   let rowNumber = 0;
 
+  function emitRow(cells: string[], hasQuoteError: boolean): void {
+    rowNumber += 1;
+    if (!cells.some(hasText)) return;
+    removeTrailingCarriageReturn(cells);
+    onRow({ rowNumber, cells, hasQuoteError });
+  }
+
+  // Papa Parse takes quadratic time on quoted rows when the delimiter never occurs.
+  if (delimiter === null) {
+    splitLeniently(body, newline).forEach((cell) => emitRow([cell], false));
+    return;
+  }
+
+  let rowOffset = 0;
   Papa.parse<string[]>(body, {
-    ...(delimiter === null ? SINGLE_COLUMN_CONFIG : { delimiter }),
-    newline: dialect.newline,
-    step: ({ data: cells, errors }) => {
-      rowNumber += 1;
-      if (!cells.some(hasText)) return;
-      removeTrailingCarriageReturn(cells);
-      onRow({ rowNumber, cells, hasQuoteError: errors.length > 0 });
+    delimiter,
+    newline,
+    step: ({ data: cells, errors, meta }) => {
+      if (errors.length === 0) {
+        emitRow(cells, false);
+      } else {
+        // After a stray quote, Papa Parse reads the following lines into the same cell.
+        const lines = body.slice(rowOffset, meta.cursor).split(newline);
+        if (lines.at(-1) === '') lines.pop();
+        lines.forEach((line) => emitRow(splitLeniently(line, delimiter), true));
+      }
+      rowOffset = meta.cursor;
     },
   });
 }

@@ -1,4 +1,5 @@
 import {
+  FREQUENCY_WORDS,
   INTERVAL_PREFIXES,
   INTERVAL_SUFFIXES,
   INTERVAL_UNIT_DAY_COUNTS,
@@ -10,19 +11,24 @@ import { createWordIndex } from './createWordIndex';
 export type IntervalUnit = keyof typeof INTERVAL_UNIT_DAY_COUNTS;
 
 const INTERVAL_PATTERN = new RegExp(
-  `^(?:${INTERVAL_PREFIXES})? ?(?:(\\d+)(?:[.,]0+)?)?[ -]?(\\p{L}*?)\\.? ?(?:${INTERVAL_SUFFIXES})?$`,
+  `^(${INTERVAL_PREFIXES})? ?(?:(\\d+)(?:[.,]0+)?)?[ -]?(\\p{L}*?)\\.? ?(?:${INTERVAL_SUFFIXES})?$`,
   'u',
 );
 
 const unitsByWord = createWordIndex(INTERVAL_UNIT_WORDS, foldText);
+const unitsByFrequencyWord = createWordIndex(FREQUENCY_WORDS, foldText);
 
 /**
  * Reads `10`, `10 days`, `every 2 weeks` or `monthly` as a day count, without checking its range.
  * Returns `null` for any other text, including a range such as `7-10`.
  */
 export function parseIntervalCell(text: string, defaultUnit: IntervalUnit = 'day'): number | null {
-  const [, digits, unitWord] = INTERVAL_PATTERN.exec(foldText(text.trim())) ?? [];
-  if (!digits && !unitWord) return null;
+  const foldedText = foldText(text.trim());
+  const frequencyUnit = unitsByFrequencyWord.get(foldedText);
+  if (frequencyUnit) return INTERVAL_UNIT_DAY_COUNTS[frequencyUnit];
+
+  const [, prefix, digits, unitWord] = INTERVAL_PATTERN.exec(foldedText) ?? [];
+  if (!digits && !(prefix && unitWord)) return null;
   const unit = unitWord ? unitsByWord.get(unitWord) : defaultUnit;
   return unit ? Number(digits ?? 1) * INTERVAL_UNIT_DAY_COUNTS[unit] : null;
 }
