@@ -8,7 +8,7 @@ export interface TableRow {
   rowNumber: number;
   /** Untrimmed. Rows of one table can differ in length. */
   cells: string[];
-  /** The row has or follows a quote that is not closed properly, and was read from one line. */
+  /** The row has a quote that is not closed properly, which `cells` keep as text. */
   hasQuoteError: boolean;
 }
 
@@ -56,7 +56,10 @@ export function forEachDelimitedRow(text: string, onRow: (row: TableRow) => void
         // After a stray quote, Papa Parse reads the following lines into the same cell.
         const lines = body.slice(rowOffset, meta.cursor).split(newline);
         if (lines.at(-1) === '') lines.pop();
-        lines.forEach((line) => emitRow(splitLeniently(line, delimiter), true));
+        for (const line of lines) {
+          const lineErrors = Papa.parse(line.trimEnd(), { delimiter, newline }).errors;
+          emitRow(splitLeniently(line, delimiter), lineErrors.length > 0);
+        }
       }
       rowOffset = meta.cursor;
     },
