@@ -7,13 +7,17 @@ import type { CommandContext } from '../src/utils/commands/CommandContext';
 import { importSpreadsheet } from '../src/utils/commands/importSpreadsheet';
 import { withWriteHandle } from '../src/utils/importExport/fileHandles';
 import { createTestContext } from './createTestContext';
+import { seedCollection } from './recordFixtures';
 
 export function readSpreadsheetFixture(fileName: string) {
   return readFileSync(path.join(__dirname, 'fixtures', 'spreadsheets', fileName));
 }
 
 /** A cell is a value or a SheetJS cell object. */
-export function createWorkbookBytes(rowsBySheetName: Record<string, unknown[][]>, editWorkbook?: (workbook: WorkBook) => void) {
+export function createWorkbookBytes(
+  rowsBySheetName: Record<string, unknown[][]>,
+  editWorkbook?: (workbook: WorkBook) => void,
+) {
   const workbook = utils.book_new();
   for (const [name, rows] of Object.entries(rowsBySheetName)) {
     utils.book_append_sheet(workbook, utils.aoa_to_sheet(rows), name);
@@ -30,8 +34,12 @@ export async function writeDocument({ fileStore }: CommandContext, content: stri
 
 /** Imports a file into an empty, unlocked collection with the proposed mapping. */
 export async function importContent(content: string | Uint8Array, locale = 'en-US') {
-  const context = await createUnlockedContext();
-  return importSpreadsheet(context, await writeDocument(context, content), { locale, currency: 'USD' });
+  const context = await createTestContext();
+  await seedCollection(context.database, { isUnlocked: true });
+  return importSpreadsheet(context, await writeDocument(context, content), {
+    locale,
+    currency: 'USD',
+  });
 }
 
 /** Imports `lines` as a UTF-8 file with a byte-order mark. */

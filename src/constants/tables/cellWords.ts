@@ -14,7 +14,8 @@ export const INTERVAL_UNIT_WORDS = {
     'w|wk|wks|week|weeks|wo|woche|wochen|sem|semana|semanas|semaine|semaines|settimana|settimane|' +
     '週|週間|주|주일|周|星期|个星期|個星期',
   fortnight: 'fortnight|fortnights',
-  month: 'mo|month|months|monat|monate|mes|meses|mois|mese|mesi|ヶ月|か月|カ月|ヵ月|달|개월|个月|個月',
+  month:
+    'mo|month|months|monat|monate|mes|meses|mois|mese|mesi|ヶ月|か月|カ月|ヵ月|달|개월|个月|個月',
 };
 
 /** Each word means an interval of one unit. */

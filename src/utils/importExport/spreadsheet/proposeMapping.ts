@@ -64,12 +64,18 @@ export function proposeMapping(sheet: Sheet, headerIndex = findHeaderIndex(sheet
   return { headerIndex, fields };
 }
 
-/** Returns the sheet with the most recognized columns, and on a tie the first. */
+/** Counts the rows that name a genus, and the columns whose header names a field. */
+function scoreSheet(sheet: Sheet): number {
+  const plantRows = sheet.rows.filter(({ cells }) => cells.some(startsWithGenus));
+  const headerFields = matchColumns(listColumns(sheet, findHeaderIndex(sheet)));
+  return plantRows.length + headerFields.filter((field) => field !== 'unmapped').length;
+}
+
+/** Returns the sheet that most resembles a plant list, and on a tie the first. */
 export function proposeSheet({ sheets }: Spreadsheet): Sheet {
-  const fieldCounts = sheets.map(
-    (sheet) => proposeMapping(sheet).fields.filter((field) => field !== 'unmapped').length,
-  );
-  return sheets[fieldCounts.indexOf(Math.max(...fieldCounts))] ?? sheets[0];
+  if (sheets.length === 1) return sheets[0];
+  const scores = sheets.map(scoreSheet);
+  return sheets[scores.indexOf(Math.max(...scores))] ?? sheets[0];
 }
 
 /** Gives `field` to one column. The column that had it goes into the notes. */

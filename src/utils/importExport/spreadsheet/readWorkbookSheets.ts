@@ -19,6 +19,8 @@ function getCellText(cell: CellObject | undefined, date1904: boolean): string {
   if (cell.t === 's') return String(cell.v).trim();
   const date = cell.t === 'n' && hasDateFormat(cell) && SSF.parse_date_code(cell.v, { date1904 });
   if (date) return createCalendarDate({ year: date.y, month: date.m, day: date.d });
+  // The General format shows a long label number in scientific notation.
+  if (cell.t === 'n' && cell.z === 'General' && Number.isInteger(cell.v)) return String(cell.v);
   return (cell.w ?? String(cell.v)).trim();
 }
 

@@ -8,7 +8,10 @@ function readCells(text: string) {
 }
 
 it.each([',', ';', '\t', '|'])('detects the delimiter %j', (delimiter) => {
-  expect(readCells(`Name${delimiter}Pot\nAloe${delimiter}7`)).toEqual([['Name', 'Pot'], ['Aloe', '7']]);
+  expect(readCells(`Name${delimiter}Pot\nAloe${delimiter}7`)).toEqual([
+    ['Name', 'Pot'],
+    ['Aloe', '7'],
+  ]);
 });
 
 it('does not take decimal commas for the delimiter', () => {
@@ -24,7 +27,9 @@ it('keeps an occasional comma inside a single column', () => {
 });
 
 it('takes the delimiter from a sep= line, which is not a row', () => {
-  expect(readDelimitedRows('sep=:\r\nName:Pot')).toMatchObject([{ rowNumber: 1, cells: ['Name', 'Pot'] }]);
+  expect(readDelimitedRows('sep=:\r\nName:Pot')).toMatchObject([
+    { rowNumber: 1, cells: ['Name', 'Pot'] },
+  ]);
 });
 
 it('omits empty rows and counts them in row numbers', () => {
@@ -41,7 +46,11 @@ it.each([
   ['CR', 'a,b\rc,d\re,f'],
   ['mixed', 'a,b\r\nc,"d"\ne,f\r\n'],
 ])('reads %s line endings', (_description, text) => {
-  expect(readCells(text)).toEqual([['a', 'b'], ['c', 'd'], ['e', 'f']]);
+  expect(readCells(text)).toEqual([
+    ['a', 'b'],
+    ['c', 'd'],
+    ['e', 'f'],
+  ]);
 });
 
 it('keeps the rows below an unclosed quote', () => {
@@ -68,7 +77,14 @@ it('reads a quoted single column of 20,000 rows', () => {
 
 it('returns any cells that were written with any delimiter, quoting and line ending', () => {
   const cell = fc.string({ unit: fc.constantFrom(...'aé葉 ,;\t|"\n') });
-  const rows = fc.array(fc.tuple(cell.map((text) => `x${text}`), cell, cell), { maxLength: 8 });
+  const rows = fc.array(
+    fc.tuple(
+      cell.map((text) => `x${text}`),
+      cell,
+      cell,
+    ),
+    { maxLength: 8 },
+  );
   const config = fc.record({
     delimiter: fc.constantFrom(',', ';', '\t'),
     newline: fc.constantFrom('\n', '\r\n'),

@@ -16,9 +16,12 @@ export function splitLeniently(text: string, separator: string): string[] {
   let start = 0;
   while (start <= text.length) {
     const quoteIndex = text[start] === '"' ? findClosingQuote(text, start) : -1;
-    const isQuoted = quoteIndex !== -1 && [separator, '\r', undefined].includes(text[quoteIndex + 1]);
+    const isQuoted =
+      quoteIndex !== -1 && [separator, '\r', undefined].includes(text[quoteIndex + 1]);
     const end = findCellEnd(text, separator, isQuoted ? quoteIndex : start);
-    cells.push(isQuoted ? text.slice(start + 1, quoteIndex).replaceAll('""', '"') : text.slice(start, end));
+    cells.push(
+      isQuoted ? text.slice(start + 1, quoteIndex).replaceAll('""', '"') : text.slice(start, end),
+    );
     start = end + 1;
   }
   return cells;

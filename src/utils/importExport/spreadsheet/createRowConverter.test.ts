@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+
+import { importLines } from '../../../../test/spreadsheetFixtures';
+import { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
+import { createRowConverter } from './createRowConverter';
+
+async function importPlant(header: string, row: string) {
+  const { plants } = await importLines(`Name,${header}`, `Aloe vera,${row}`);
+  return plants[0];
+}
+
+async function importNames(...lines: string[]) {
+  const { plants } = await importLines(...lines);
+  return plants.map(({ name }) => name);
+}
+
+describe('name', () => {
+  it.each([
+    ['Mammillaria,vetula,ssp. gracilis', 'Mammillaria vetula ssp. gracilis'],
+    ['Aloe,Aloe vera,', 'Aloe vera'],
+    ['Aloe,A. vera,', 'Aloe vera'],
+    ['Aloe,-,-', 'Aloe'],
+  ])('joins %s', async (row, expectedName) => {
+    expect(await importNames('Genus,Species,Subspecies', row)).toEqual([expectedName]);
+  });
+
+  it.each(['', '〃'])('continues the genus above for the cell %j', async (genusCell) => {
+    expect(await importNames('Genus,Species', 'Aloe,vera', `${genusCell},ferox`)).toEqual([
+      'Aloe vera',
+      'Aloe ferox',
+    ]);
+  });
+
+  it('falls back to the common name', async () => {
+    expect(
+      await importNames('Common name,Botanical name', 'Jade,Crassula ovata', 'Panda,'),
+    ).toEqual(['Crassula ovata', 'Panda']);
+  });
+
+  it('truncates a long name and keeps it whole in the notes', async () => {
+    const { plants } = await importLines('Name,Price', `${'a'.repeat(81)},3`);
+    expect(plants[0]).toMatchObject({
+      name: `${'a'.repeat(79)}…`,
+      notes: `Name: ${'a'.repeat(81)}`,
+    });
+  });
+});
+
+describe('fields', () => {
+  it.each([
+    ['Price (€)', '4', { priceAmount: 400, currency: 'EUR' }],
+    ['Price,Currency', '4,chf', { priceAmount: 400, currency: 'CHF' }],
+    ['Price', 'Free', { priceAmount: 0 }],
+    ['No.', '"=""007"""', { accessionNumber: '007' }],
+    ['Water every (weeks),Winter', '2,30', { intervalSpring: 14, intervalWinter: 30 }],
+    ['Alive?', 'no', { status: 'dead' }],
+    ['Date died', '2026-02-01', { status: 'dead', statusChangedDate: '2026-02-01' }],
+    [
+      'Next watering',
+      '2027-08-01',
+      { nextWateringDate: '2027-08-01', nextWateringSource: 'manual' },
+    ],
+    ['Last watered,Summer', '2027-07-01,7', { nextWateringDate: '2027-07-08' }],
+  ])('reads %s: %s', async (header, row, expectedFields) => {
+    expect(await importPlant(header, row)).toMatchObject({ ...expectedFields, notes: null });
+  });
+
+  it('gives a bare amount the currency of most prices', async () => {
+    const { plants } = await importLines('Name,Price', 'Aloe,£4', 'Agave,£9', 'Sedum,2');
+    expect(plants[2].currency).toBe('GBP');
+  });
+
+  it('turns "Last watered" into a watering log', async () => {
+    const { plants, careLogs } = await importLines('Name,Last watered', 'Aloe,2027-07-01');
+    expect(careLogs).toMatchObject([
+      { plantId: plants[0].id, type: 'watering', date: '2027-07-01' },
+    ]);
+  });
+});
+
+describe('notes', () => {
+  it.each([
+    ['Pot size', '7 cm'],
+    ['Purchased', '17.05.20233'],
+    ['Status', 'Sulking'],
+    ['Source', 'Mesa Garden'],
+    ['Price', '3 for 10'],
+    ['Price', '99999999999999'],
+    ['Winter', '400'],
+    ['Last watered', '2030-01-01'],
+  ])('keep "%s: %s"', async (header, cell) => {
+    expect((await importPlant(header, cell)).notes).toBe(`${header}: ${cell}`);
+  });
+
+  it('start with the notes column', async () => {
+    expect((await importPlant('Pot,Notes', '7,Offsets')).notes).toBe('Offsets\nPot: 7');
+  });
+
+  it('keep a cell that has no header', async () => {
+    expect((await importPlant('Price', '4,sunburnt')).notes).toBe('sunburnt');
+  });
+
+  it('keep a word that says more than its status', async () => {
+    expect(await importPlant('Status', 'Sold')).toMatchObject({
+      status: 'given_away',
+      notes: 'Status: Sold',
+    });
+  });
+
+  it('keep the next watering date of a dead plant', async () => {
+    expect((await importPlant('Status,Next watering', 'Dead,2027-08-01')).notes).toBe(
+      'Next watering: 2027-08-01',
+    );
+  });
+
+  it('keep a price with three decimals', async () => {
+    const { plants } = await importLines('Name,Price', 'Aloe,3.333', 'Agave,4.50');
+    expect(plants[0]).toMatchObject({ priceAmount: null, notes: 'Price: 3.333' });
+  });
+
+  it('keep whatever no field holds, under any mapping', () => {
+    const fields = Object.values(COLUMN_FIELD_GROUPS)
+      .flat()
+      .filter((field) => field !== 'ignored');
+    const column = fc.record({
+      field: fc.constantFrom(...fields),
+      cell: fc.stringMatching(/^q[a-z]{3,45}( z[a-z]{3})?$/),
+    });
+    fc.assert(
+      fc.property(fc.array(column, { maxLength: 20, size: 'max' }), (columns) => {
+        const row = { rowNumber: 1, cells: ['Aloe', ...columns.map(({ cell }) => cell)] };
+        const convertRow = createRowConverter(
+          {
+            fileName: 'plants.csv',
+            sheet: { name: null, rows: [row] },
+            mapping: { headerIndex: null, fields: ['name', ...columns.map(({ field }) => field)] },
+            dateOrder: 'dayFirst',
+            defaultCurrency: 'EUR',
+          },
+          '2027-07-10',
+        );
+        const plantText = JSON.stringify(convertRow(row));
+        expect(row.cells.filter((cell) => !plantText.includes(cell))).toEqual([]);
+      }),
+    );
+  });
+});
+
+describe('skipped rows', () => {
+  it.each([
+    [',4', 'plantNameMissing'],
+    ['#N/A,4', 'plantNameMissing'],
+    ['Name,Price', 'plantNameMissing'],
+    ['Total:,4', 'totalsRow'],
+    [`${'A footnote. '.repeat(8)},`, 'plantNameTooLong'],
+  ])('include "%s" as %s, with its row number', async (row, reason) => {
+    const { skippedRecords } = await importLines('Name,Price', 'Aloe,4', '', row);
+    expect(skippedRecords).toMatchObject([{ reason, rowNumber: 4 }]);
+  });
+});

@@ -1,0 +1,86 @@
+import { assignField, proposeMapping } from './proposeMapping';
+import { readTextSheet } from './readTextSheet';
+
+function proposeForLines(...lines: string[]) {
+  return proposeMapping(readTextSheet(lines.join('\n')));
+}
+
+describe('header row', () => {
+  it.each([
+    ['below title rows', ['Plants,,', 'Updated,2025-01-03,', 'Name,Price,Pot', 'Aloe,3,7'], 2],
+    ['below a title that starts with a genus', ['Haworthia list,', 'Name,Pot', 'Haworthia,7'], 1],
+    ['below the title of a single column', ['My plants', 'Name', 'Aloe vera'], 1],
+    ['in an unsupported language', ['Naam,Prijs', 'Aloe vera,3', 'Agave parryi,9'], 0],
+    ['nowhere in a column of names', ['Haworthia species', 'Jade plant', 'No name'], null],
+    ['nowhere when values are header words', ['Aeonium,Nursery,Winter', 'Aloe,Shop,Summer'], null],
+  ])('is found %s', (_description, lines, expectedIndex) => {
+    expect(proposeForLines(...lines).headerIndex).toBe(expectedIndex);
+  });
+});
+
+describe('fields', () => {
+  it.each([
+    'Plant name,Cultivar,Date of purchase,Price paid,Location,Comments',
+    'Pflanzenname,Sorte,gekauft am,Kaufpreis in €,Standort,Notizen',
+    'Nombre de la planta,Variedad,Fecha de compra,Precio de compra,Ubicación,Observaciones',
+    'Nom de la plante,Variété,Date d’achat,Prix d’achat,Emplacement,Remarques',
+    'Nome della pianta,Varietà,Data di acquisto,Prezzo,Posizione,Note',
+    'Nome da planta,Variedade,Data da compra,Preço (R$),Local,Observações',
+    '植物の名前,品種名,購入日,購入価格,置き場所,備考',
+    '식물 이름,품종,구입일자,구입 가격,위치,비고',
+    '植物名称,品种,购买日期,购买价格,摆放位置,备注',
+    '植物名稱,品種,購買日期,購買價格,擺放位置,備註',
+  ])('maps %s', (header) => {
+    expect(proposeForLines(header, 'Echeveria,Lola,2025-01-03,4,Sill,Pink').fields).toEqual([
+      'name',
+      'variety',
+      'purchaseDate',
+      'priceAmount',
+      'location',
+      'notes',
+    ]);
+  });
+
+  it.each([
+    ['#', '12', 'accessionNumber'],
+    ['Acc. No.', '2019.001', 'accessionNumber'],
+    ['Field #', 'SB 1234', 'fieldNumber'],
+    ['Seller name', 'Mesa', 'seller'],
+    ['Where bought', 'Mesa', 'seller'],
+    ['summer_watering_frequency', '7', 'intervalSummer'],
+    ['lastWateredDate', '2025-01-03', 'lastWateringDate'],
+    ['Summer location', 'Patio', 'location'],
+    ['€', '4', 'priceAmount'],
+    ['Winter min. temp', '5', 'unmapped'],
+    ['Waterings per month', '2', 'unmapped'],
+    ['Family name', 'Cactaceae', 'unmapped'],
+    ['Sale price', '4', 'unmapped'],
+    ['Date repotted', '2025-01-03', 'unmapped'],
+    ['Number of heads', '3', 'unmapped'],
+  ])('maps "%s" holding %s to %s', (header, value, expectedField) => {
+    expect(proposeForLines(`Plant,${header}`, `Aloe,${value}`).fields).toEqual([
+      'name',
+      expectedField,
+    ]);
+  });
+
+  it.each([
+    ['Name,Latin name', 'Jade,Crassula ovata', ['commonName', 'name']],
+    ['Name,Species', 'Kevin,Crassula ovata', ['commonName', 'name']],
+    ['Name,Genus,Species', 'Jade,Crassula,ovata', ['commonName', 'genus', 'species']],
+  ])('prefers the botanical name in %s', (header, row, expectedFields) => {
+    expect(proposeForLines(header, row).fields).toEqual(expectedFields);
+  });
+
+  it('finds the name column of a sheet without a header by its genera', () => {
+    expect(proposeForLines('Sill,Aloe vera', 'Patio,Agave parryi').fields).toEqual([
+      'unmapped',
+      'name',
+    ]);
+  });
+});
+
+it('takes an assigned field from the column that had it', () => {
+  const mapping = assignField({ headerIndex: 0, fields: ['name', 'notes'] }, 1, 'name');
+  expect(mapping.fields).toEqual(['unmapped', 'name']);
+});
