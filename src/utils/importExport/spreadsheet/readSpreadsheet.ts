@@ -7,6 +7,7 @@ import { findEncodingAmbiguity, type TextEncoding } from './encodingAmbiguity';
 import { expandWorkbook } from './expandWorkbook';
 import { findHeaderIndex } from './findHeaderIndex';
 import { readTextSheet } from './readTextSheet';
+import type * as WorkbookModule from './readWorkbookSheets';
 import { assertDataRowCount } from './rowLimit';
 import { getDataRows, type Sheet, type Spreadsheet } from './spreadsheet';
 
@@ -18,8 +19,8 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 
 async function readWorkbook(handle: ReadHandle): Promise<FileContents> {
   const bytes = await expandWorkbook(handle);
-  // SheetJS is large, and most launches never need it.
-  const { readWorkbookSheets } = await import('./readWorkbookSheets');
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- loads SheetJS on demand
+  const { readWorkbookSheets }: typeof WorkbookModule = require('./readWorkbookSheets');
   return { sheets: readWorkbookSheets(bytes), encodingAmbiguity: null };
 }
 
