@@ -18,7 +18,7 @@ const SAMPLE_ROW_COUNT = 100;
  */
 function scoreDelimiter(sample: string, delimiter: string, newline: Dialect['newline']): number {
   const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: SAMPLE_ROW_COUNT });
-  const cellCounts = data.filter((cells) => cells.join('').trim()).map((cells) => cells.length);
+  const cellCounts = data.filter((cells) => cells.length > 1 || cells[0]?.trim()).map((cells) => cells.length);
   const splitCellCounts = cellCounts.filter((cellCount) => cellCount > 1);
   const titleRowCount = cellCounts.findIndex((cellCount) => cellCount > 1);
   const splitsMostRows =
