@@ -37,6 +37,20 @@ describe('name', () => {
     ).toEqual(['Crassula ovata', 'Panda']);
   });
 
+  it('prefers a binomial under Species to a nickname', async () => {
+    const names = await importNames(
+      'Name,Species',
+      'Aloe,vera',
+      'Agave,parryi',
+      'Jade,Crassula ovata',
+    );
+    expect(names).toEqual(['Aloe vera', 'Agave parryi', 'Crassula ovata']);
+  });
+
+  it('keeps the text after a NUL character', async () => {
+    expect(await importNames('Name', 'Aloe\0 vera')).toEqual(['Aloe vera']);
+  });
+
   it('truncates a long name and keeps it whole in the notes', async () => {
     const { plants } = await importLines('Name,Price', `${'a'.repeat(81)},3`);
     expect(plants[0]).toMatchObject({

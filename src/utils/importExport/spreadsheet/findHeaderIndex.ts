@@ -5,8 +5,12 @@ import { startsWithGenus } from './startsWithGenus';
 
 const MAX_SCORED_CELL_COUNT = 100;
 
+function isNumeric(cell: string): boolean {
+  return /\d/.test(cell) && !hasLetter(cell);
+}
+
 function isDataCell(cell: string): boolean {
-  return startsWithGenus(cell) || (/\d/.test(cell) && !hasLetter(cell));
+  return startsWithGenus(cell) || isNumeric(cell);
 }
 
 function isNameHeader({ field, score }: HeaderMatch): boolean {
@@ -25,20 +29,24 @@ function scoreHeaderRow(cells: string[]): number {
   return [...scoresByField.values()].reduce((sum, score) => sum + MATCH_SCORES.exact + score, 0);
 }
 
-/** Finds a header without known words: a first row of several text cells, above rows of data. */
+/** Finds a header without known words: a first row of text, one cell of it above numbers. */
 function findHeaderIndexByShape(rows: string[][]): number | null {
-  const index = rows.findIndex((cells) => cells.length > 1);
-  if (index === -1 || rows[index]?.some(isDataCell)) return null;
-  const followingRows = rows.slice(index + 1);
-  const dataRowCount = followingRows.filter((cells) => cells.some(isDataCell)).length;
-  return dataRowCount > followingRows.length / 2 ? index : null;
+  const rowIndex = rows.findIndex((cells) => cells.filter(Boolean).length > 1);
+  const headers = rows[rowIndex];
+  if (!headers || headers.some(isDataCell)) return null;
+  const dataRows = rows.slice(rowIndex + 1);
+  const hasNumericColumn = headers.some((header, columnIndex) => {
+    const numericRows = dataRows.filter((cells) => isNumeric(cells[columnIndex] ?? ''));
+    return hasLetter(header) && numericRows.length > dataRows.length / 2;
+  });
+  return hasNumericColumn ? rowIndex : null;
 }
 
 /** Returns the index of the header in `sheet.rows`, or `null` when the sheet has none. */
 export function findHeaderIndex(sheet: Sheet): number | null {
   const rows = sheet.rows
     .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map(({ cells }) => cells.filter(Boolean).slice(0, MAX_SCORED_CELL_COUNT));
+    .map(({ cells }) => cells.slice(0, MAX_SCORED_CELL_COUNT));
   // One row that starts with a genus can be a title. From the second on, the rows are plants.
   const [, secondPlantRow] = rows.filter((cells) => cells.some(startsWithGenus));
   const candidateRows = secondPlantRow ? rows.slice(0, rows.indexOf(secondPlantRow)) : rows;

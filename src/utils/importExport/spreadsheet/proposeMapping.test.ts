@@ -12,6 +12,7 @@ describe('header row', () => {
     ['below the title of a single column', ['My plants', 'Name', 'Aloe vera'], 1],
     ['in an unsupported language', ['Naam,Prijs', 'Aloe vera,3', 'Agave parryi,9'], 0],
     ['nowhere in a column of names', ['Haworthia species', 'Jade plant', 'No name'], null],
+    ['nowhere when the first plant has a common name', ['Jade,Sill', 'Aloe vera,Patio'], null],
     ['nowhere when values are header words', ['Aeonium,Nursery,Winter', 'Aloe,Shop,Summer'], null],
   ])('is found %s', (_description, lines, expectedIndex) => {
     expect(proposeForLines(...lines).headerIndex).toBe(expectedIndex);

@@ -44,6 +44,7 @@ function selectNameFields(reader: RowReader, genus: string): ColumnField[] {
   if (wholeName) {
     // A one-word name beside an epithet is the genus, and beside a genus it is the epithet.
     const isOneWord = !wholeName.includes(' ');
+    if (isOneWord && startsWithGenus(species)) return ['species', 'subspecies'];
     if (isOneWord && species) return ['name', 'species', 'subspecies'];
     if (isOneWord && genus && !startsWithGenus(wholeName)) return ['genus', 'name', 'subspecies'];
     return containsWords(wholeName, peekNamePart(reader, 'subspecies'))
@@ -76,7 +77,7 @@ export function readName(reader: RowReader, genus: string): string {
   for (const field of nameFields) {
     reader.consumeIf(field, isUsableName);
   }
-  for (const field of ['genus', 'species', 'subspecies'] as const) {
+  for (const field of ['name', 'genus', 'species', 'subspecies'] as const) {
     reader.consumeIf(field, (text) => containsWords(name, text));
   }
   reader.consumeIf('commonName', (text) => text === name);

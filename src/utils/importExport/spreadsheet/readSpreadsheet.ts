@@ -8,7 +8,7 @@ import { expandWorkbook } from './expandWorkbook';
 import { findHeaderIndex } from './findHeaderIndex';
 import { readTextSheet } from './readTextSheet';
 import type * as WorkbookModule from './readWorkbookSheets';
-import { assertDataRowCount } from './rowLimit';
+import { assertDataRowCount, assertTextRowCount } from './rowLimit';
 import { getDataRows, type Sheet, type Spreadsheet } from './spreadsheet';
 
 interface FileContents extends Pick<Spreadsheet, 'encodingAmbiguity'> {
@@ -32,6 +32,8 @@ async function readTextFile(
   for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += FILE_CHUNK_BYTE_SIZE) {
     bytes.set(await handle.readBytes(byteOffset, FILE_CHUNK_BYTE_SIZE), byteOffset);
   }
+  // Detection is slow and does not change the row count, so the limit comes first.
+  assertTextRowCount(decodeText(bytes, 'windows-1252'));
   const encoding = chosenEncoding ?? detectEncoding(bytes);
   // Legacy text is almost never valid Unicode by accident.
   const isCertain = !chosenEncoding && /^utf/i.test(encoding);

@@ -1,29 +1,28 @@
-import { HEADER_SEARCH_ROW_COUNT } from '../../../constants/spreadsheet/spreadsheetLimits';
 import { ImportRefusalError } from '../importPlan';
 import { forEachDelimitedRow } from '../tables/delimitedRows';
-import { assertDataRowCount } from './rowLimit';
+import { cleanCell } from './cleanCell';
 import type { Sheet, SheetRow } from './spreadsheet';
 
-// Control characters mark a binary file. PDF, RTF, HTML, XML and JSON have a recognizable start.
-const OTHER_FORMAT_PATTERN = /[\0-\x08]|^\s*(?:%PDF|\{\\rtf|<[!?a-z]|(?:\[\s*)?\{\s*")/i;
+// The start of a PDF, RTF, HTML, XML or JSON file.
+const OTHER_FORMAT_PATTERN = /^\s*(?:%PDF|\{\\rtf|<[!?a-z]|(?:\[\s*)?\{\s*")/i;
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08]/g;
 const FORMAT_SAMPLE_LENGTH = 1024;
-// Exporters write ="007" so that Excel keeps the leading zeros.
-const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
+const MAX_CONTROL_CHARACTER_COUNT = 3;
 
-function cleanCell(cell: string): string {
-  const text = cell.trim();
-  return text.startsWith('=') ? text.replace(TEXT_FORMULA_PATTERN, '$1') : text;
+function isDelimitedText(text: string): boolean {
+  const sample = text.slice(0, FORMAT_SAMPLE_LENGTH);
+  const controlCharacterCount = sample.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0;
+  return controlCharacterCount <= MAX_CONTROL_CHARACTER_COUNT && !OTHER_FORMAT_PATTERN.test(sample);
 }
 
 /** Reads the decoded text of a CSV or TSV file. */
 export function readTextSheet(text: string): Sheet {
-  if (OTHER_FORMAT_PATTERN.test(text.slice(0, FORMAT_SAMPLE_LENGTH))) {
+  if (!isDelimitedText(text)) {
     throw new ImportRefusalError('spreadsheetUnreadable', 'The file is not delimited text');
   }
   const rows: SheetRow[] = [];
   forEachDelimitedRow(text, ({ rowNumber, cells }) => {
     rows.push({ rowNumber, cells: cells.map(cleanCell) });
-    assertDataRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
   });
   return { name: null, rows };
 }

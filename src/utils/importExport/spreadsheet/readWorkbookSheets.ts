@@ -2,6 +2,7 @@ import { type CellObject, read, SSF, type WorkSheet } from '@e965/xlsx';
 
 import { createCalendarDate } from '../../domain/calendarDate';
 import { hasText } from '../tables/delimitedRows';
+import { cleanCell } from './cleanCell';
 import type { Sheet, SheetRow } from './spreadsheet';
 
 type CellGrid = (CellObject | undefined)[][];
@@ -16,7 +17,7 @@ function hasDateFormat({ z: format }: CellObject): boolean {
 
 function getCellText(cell: CellObject | undefined, date1904: boolean): string {
   if (cell?.v === undefined) return '';
-  if (cell.t === 's') return String(cell.v).trim();
+  if (cell.t === 's') return cleanCell(String(cell.v));
   const date = cell.t === 'n' && hasDateFormat(cell) && SSF.parse_date_code(cell.v, { date1904 });
   if (date) return createCalendarDate({ year: date.y, month: date.m, day: date.d });
   // The General format shows a long label number in scientific notation.

@@ -1,5 +1,9 @@
-import { MAX_SPREADSHEET_ROW_COUNT } from '../../../constants/spreadsheet/spreadsheetLimits';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_SPREADSHEET_ROW_COUNT,
+} from '../../../constants/spreadsheet/spreadsheetLimits';
 import { ImportRefusalError } from '../importPlan';
+import { forEachDelimitedRow } from '../tables/delimitedRows';
 
 export function assertDataRowCount(dataRowCount: number): void {
   const limit = MAX_SPREADSHEET_ROW_COUNT;
@@ -8,4 +12,13 @@ export function assertDataRowCount(dataRowCount: number): void {
       limit,
     });
   }
+}
+
+/** Stops at the first row that exceeds the limit wherever the header is. */
+export function assertTextRowCount(text: string): void {
+  let rowCount = 0;
+  forEachDelimitedRow(text, () => {
+    rowCount += 1;
+    assertDataRowCount(rowCount - HEADER_SEARCH_ROW_COUNT);
+  });
 }
