@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 export interface Dialect {
   /** `null` when the text has a single column. */
   delimiter: string | null;
@@ -11,14 +9,14 @@ export interface Dialect {
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 100;
+const QUOTED_CELL_PATTERN = /(^|[\t;,|\r\n])"[^"]*(?:""[^"]*)*"(?=[\t;,|\r\n]|$)/g;
 
 /**
  * Counts the rows that `delimiter` splits, and again those that have the most frequent cell count.
  * Returns 0 when it occurs only here and there, as punctuation does.
  */
-function scoreDelimiter(sample: string, delimiter: string, newline: Dialect['newline']): number {
-  const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: SAMPLE_ROW_COUNT });
-  const cellCounts = data.filter((cells) => cells.length > 1 || cells[0]?.trim()).map((cells) => cells.length);
+function scoreDelimiter(lines: string[], delimiter: string): number {
+  const cellCounts = lines.map((line) => line.split(delimiter).length);
   const splitCellCounts = cellCounts.filter((cellCount) => cellCount > 1);
   const titleRowCount = cellCounts.findIndex((cellCount) => cellCount > 1);
   const splitsMostRows =
@@ -33,10 +31,13 @@ function scoreDelimiter(sample: string, delimiter: string, newline: Dialect['new
 
 /** Papa Parse's own delimiter detection fails on title rows and on decimal commas. */
 export function detectDialect(text: string): Dialect {
-  const sample = text.slice(0, SAMPLE_LENGTH);
-  const { linebreak } = Papa.parse(sample, { delimiter: ',', preview: 1 }).meta;
-  const newline = linebreak === '\r' ? '\r' : '\n';
-  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sample, delimiter, newline));
+  const sample = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_CELL_PATTERN, '$1""');
+  const newline = sample.includes('\r') && !sample.includes('\n') ? '\r' : '\n';
+  const lines = sample
+    .split(newline)
+    .filter((line) => line.trim())
+    .slice(0, SAMPLE_ROW_COUNT);
+  const scores = DELIMITERS.map((delimiter) => scoreDelimiter(lines, delimiter));
   const bestScore = Math.max(...scores);
   const delimiter = bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : undefined;
   return { delimiter: delimiter ?? null, newline };
