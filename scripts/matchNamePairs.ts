@@ -3,7 +3,7 @@ import { createNameIndex, findNameMatches } from '../src/utils/domain/names/name
 import { decodeText } from '../src/utils/importExport/tables/decodeText';
 import { normalizeHeader } from '../src/utils/importExport/tables/normalizeHeader';
 
-export function matchNamePair(ownedName: string, queryName: string): MatchType {
+function matchNamePair(ownedName: string, queryName: string): MatchType {
   const index = createNameIndex([{ name: ownedName, variety: null, fieldNumber: null }]);
   const [match] = findNameMatches(index, { name: queryName, variety: null, fieldNumber: null });
   return match?.matchType ?? 'none';

@@ -3,19 +3,32 @@ export function isWithinEditDistance(first: string, second: string, maxDistance:
   if (first === second) return true;
   if (maxDistance === 0 || Math.abs(first.length - second.length) > maxDistance) return false;
 
+  // Try each kind of edit at the first character that differs.
   let offset = 0;
   while (first[offset] === second[offset]) offset += 1;
-  const isRestWithinDistance = (firstSkipCount: number, secondSkipCount: number): boolean =>
-    isWithinEditDistance(
-      first.slice(offset + firstSkipCount),
-      second.slice(offset + secondSkipCount),
-      maxDistance - 1,
-    );
+  const firstRest = first.slice(offset + 1);
+  const secondRest = second.slice(offset + 1);
+  const restDistance = maxDistance - 1;
   const isSwap = first[offset] === second[offset + 1] && first[offset + 1] === second[offset];
   return (
-    isRestWithinDistance(1, 1) ||
-    isRestWithinDistance(1, 0) ||
-    isRestWithinDistance(0, 1) ||
-    (isSwap && isRestWithinDistance(2, 2))
+    isWithinEditDistance(firstRest, secondRest, restDistance) ||
+    isWithinEditDistance(firstRest, second.slice(offset), restDistance) ||
+    isWithinEditDistance(first.slice(offset), secondRest, restDistance) ||
+    (isSwap && isWithinEditDistance(firstRest.slice(1), secondRest.slice(1), restDistance))
   );
+}
+
+/** Returns one bit per letter that occurs in `word`. An edit changes at most two bits. */
+export function getLetterMask(word: string): number {
+  let mask = 0;
+  for (let index = 0; index < word.length; index += 1) {
+    mask |= 1 << (word.charCodeAt(index) % 30);
+  }
+  return mask;
+}
+
+export function countBits(mask: number): number {
+  let bitCount = 0;
+  for (let rest = mask; rest !== 0; rest &= rest - 1) bitCount += 1;
+  return bitCount;
 }

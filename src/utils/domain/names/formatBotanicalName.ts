@@ -20,7 +20,7 @@ type WordRole = 'genus' | 'epithet' | 'connector' | 'other';
 const GENUS_PATTERN = /^\s*(?:[×+]\s*|[xX]\s+|x(?=[A-Z]))?([A-Za-zÀ-ÖØ-öø-ž]+)/;
 const STRAIGHT_QUOTES_PATTERN = /(^|[\s(])(['"])(\S.{0,160}?)\2(?=$|[\s),.;])/g;
 /** A quoted or parenthesised phrase, a hybrid sign or a word. */
-const WORD_PATTERN = /['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)|\([^)]*\)?|[×,]|[^\s(×,‘“]+/g;
+const WORD_PATTERN = /['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)|\([^)]*\)?|[×,]|[^\s(×,‘“.]+\.?/g;
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
 const CAPITALISED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
@@ -35,7 +35,7 @@ function isConnector(term: string): boolean {
 function isCultivarWord(word: string, nextWord = ''): boolean {
   const term = getTerm(word);
   const isFieldNumberCode = /^[A-Z]+\.?$|^Lau$/.test(word) && /^\d/.test(nextWord);
-  const isTerm = isConnector(term) || CULTIVAR_RANKS.has(term) || GROWTH_FORMS.has(term);
+  const isTerm = isConnector(term) || CULTIVAR_RANKS.has(term) || GROWTH_FORMS.has(word);
   return !isTerm && !isFieldNumberCode && !/[\d(]/.test(word);
 }
 

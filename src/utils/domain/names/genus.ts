@@ -2,11 +2,18 @@ import { GENERA } from '../../../constants/genera';
 import { GENUS_MOVES } from '../../../constants/genusMoves';
 import { isWithinEditDistance } from './editDistance';
 import { appendValue, collectValues, type Multimap } from './multimap';
-import { createSpelling, getBlockingKeys, isSimilarSpelling, type Spelling } from './spelling';
+import {
+  areComparable,
+  createSpelling,
+  isSimilarSpelling,
+  isSimilarWord,
+  type Spelling,
+} from './spelling';
+import { createSpellingIndex, findSimilarWords, type SpellingIndex } from './spellingIndex';
 
 interface Move {
   genera: string[];
-  epithets: Spelling[] | null;
+  epithets: string[] | null;
 }
 
 /** The folded first word of a name, resolved against the known genera. */
@@ -18,15 +25,16 @@ export interface Genus {
   /** `expansions`, and the known genera that the word may misspell. */
   candidates: string[];
   moves: Move[];
-  /** The first letters of the word and of its candidates. */
-  initials: string[];
-  /** `initials`, and the first letters of the genera in `moves`. */
-  relatedInitials: string[];
+  /** `candidates`, and the genera of `moves`. */
+  relatedGenera: string[];
 }
 
 const MAX_ABBREVIATION_LENGTH = 7;
 /** A genus that lacks only its last letter is misspelled, not abbreviated. */
 const MIN_OMITTED_LETTER_COUNT = 2;
+const MAX_SHORT_GENUS_LENGTH = 4;
+const LETTERS_PER_EDIT = 4;
+const MAX_EDIT_COUNT = 3;
 const MAX_CACHE_SIZE = 5_000;
 
 function splitWords(wordList: string): string[] {
@@ -39,6 +47,7 @@ export const KNOWN_GENERA: readonly string[] = [
 ];
 
 const foldedGenera = new Set(KNOWN_GENERA.map((genus) => genus.toLowerCase()));
+const shortGenera = [...foldedGenera].filter((genus) => genus.length <= MAX_SHORT_GENUS_LENGTH);
 
 export function isKnownGenus(foldedWord: string): boolean {
   return foldedGenera.has(foldedWord);
@@ -46,7 +55,7 @@ export function isKnownGenus(foldedWord: string): boolean {
 
 interface GenusTables {
   generaByAbbreviation: Multimap<string>;
-  spellingsByBlockingKey: Multimap<Spelling>;
+  spellings: SpellingIndex;
   movesByGenus: Multimap<Move>;
 }
 
@@ -58,28 +67,30 @@ function createGenusTables(): GenusTables {
       appendValue(generaByAbbreviation, genus.slice(0, length), genus);
     }
   }
-  const spellingsByBlockingKey: Multimap<Spelling> = new Map();
-  for (const spelling of [...foldedGenera].map(createSpelling)) {
-    getBlockingKeys(spelling).forEach((key) => appendValue(spellingsByBlockingKey, key, spelling));
-  }
   const movesByGenus: Multimap<Move> = new Map();
   for (const { genera, epithets } of GENUS_MOVES) {
     const move = {
       genera: splitWords(genera.toLowerCase()),
-      epithets: epithets ? splitWords(epithets).map(createSpelling) : null,
+      epithets: epithets ? splitWords(epithets) : null,
     };
     move.genera.forEach((genus) => appendValue(movesByGenus, genus, move));
   }
-  return { generaByAbbreviation, spellingsByBlockingKey, movesByGenus };
+  return { generaByAbbreviation, spellings: createSpellingIndex(foldedGenera), movesByGenus };
 }
 
-function getInitials(words: string[]): string[] {
-  return [...new Set(words.map((word) => word.charAt(0)))];
-}
-
-/** Even a genus as short as Aloe tolerates one edit, because the epithet has to match as well. */
+/** A genus tolerates more edits than an epithet, because the epithet has to match as well. */
 function isMisspelledGenus(word: Spelling, genus: Spelling): boolean {
-  return isWithinEditDistance(word.text, genus.text, 1) || isSimilarSpelling(word, genus);
+  if (!areComparable(word, genus)) return false;
+  const maxEditCount = Math.min(MAX_EDIT_COUNT, Math.round(word.text.length / LETTERS_PER_EDIT));
+  return (
+    isSimilarSpelling(word, genus) || isWithinEditDistance(word.text, genus.text, maxEditCount)
+  );
+}
+
+function findCorrections(spellings: SpellingIndex, word: Spelling): string[] {
+  // One edit can change every blocking key of a genus as short as Aloe.
+  const shortMatches = shortGenera.filter((genus) => isWithinEditDistance(word.text, genus, 1));
+  return [...findSimilarWords(spellings, word, isMisspelledGenus), ...shortMatches];
 }
 
 // Created on first use, to keep them out of the app's launch.
@@ -87,20 +98,16 @@ let genusTables: GenusTables | undefined;
 
 function createGenus(foldedWord: string): Genus {
   genusTables ??= createGenusTables();
-  const { generaByAbbreviation, spellingsByBlockingKey, movesByGenus } = genusTables;
+  const { generaByAbbreviation, spellings, movesByGenus } = genusTables;
   const spelling = createSpelling(foldedWord);
   const isKnown = isKnownGenus(foldedWord);
   const expansions = isKnown ? [foldedWord] : (generaByAbbreviation.get(foldedWord) ?? []);
-  const corrections = isKnown
-    ? []
-    : [...collectValues(spellingsByBlockingKey, getBlockingKeys(spelling))]
-        .filter((knownSpelling) => isMisspelledGenus(spelling, knownSpelling))
-        .map((knownSpelling) => knownSpelling.text);
-  const candidates = [...expansions, ...corrections];
+  const candidates = isKnown
+    ? expansions
+    : [...expansions, ...findCorrections(spellings, spelling)];
   const moves = [...collectValues(movesByGenus, candidates)];
-  const initials = getInitials([foldedWord, ...candidates]);
-  const relatedInitials = getInitials([...initials, ...moves.flatMap((move) => move.genera)]);
-  return { spelling, isKnown, expansions, candidates, moves, initials, relatedInitials };
+  const relatedGenera = [...new Set([...candidates, ...moves.flatMap((move) => move.genera)])];
+  return { spelling, isKnown, expansions, candidates, moves, relatedGenera };
 }
 
 const genusCache = new Map<string, Genus>();
@@ -116,10 +123,10 @@ export function resolveGenus(foldedWord: string): Genus {
 }
 
 /** True if the species named `epithet` is sold under both genera. */
-export function hasSharedMove(first: Genus, second: Genus, epithet: Spelling): boolean {
+export function hasSharedMove(first: Genus, second: Genus, epithet: string): boolean {
   return first.moves.some(
     (move) =>
       second.moves.includes(move) &&
-      (move.epithets?.some((movedEpithet) => isSimilarSpelling(movedEpithet, epithet)) ?? true),
+      (move.epithets?.some((movedEpithet) => isSimilarWord(movedEpithet, epithet)) ?? true),
   );
 }

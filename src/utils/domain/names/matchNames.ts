@@ -1,9 +1,9 @@
 import { NAME_QUALIFIERS } from '../../../constants/nameTerms';
 import type { PlantFields } from '../plant';
 import { isWithinEditDistance } from './editDistance';
-import { hasSharedMove } from './genus';
+import { hasSharedMove, isKnownGenus, resolveGenus } from './genus';
 import type { ParsedName } from './parseName';
-import { getLatinStem, isSimilarSpelling } from './spelling';
+import { getLatinStem, isSimilarSpelling, isSimilarWord } from './spelling';
 
 export type MatchType = 'exact' | 'synonym' | 'fuzzy' | 'none';
 export type PlantNameFields = Pick<PlantFields, 'name' | 'variety' | 'fieldNumber'>;
@@ -19,17 +19,16 @@ function isInitialOf(initial: string, word: string): boolean {
 }
 
 function measureGenusDistance(first: ParsedName, second: ParsedName): number {
-  const { genus, epithet } = first;
-  const otherGenus = second.genus;
-  const word = genus.spelling.text;
-  const otherWord = otherGenus.spelling.text;
-  if (word === otherWord) return DISTANCE.exact;
+  if (first.genus === second.genus) return DISTANCE.exact;
+  const { epithet } = first;
+  const genus = resolveGenus(first.genus);
+  const otherGenus = resolveGenus(second.genus);
   if (genus.isKnown && otherGenus.isKnown) {
     return hasSharedMove(genus, otherGenus, epithet) ? DISTANCE.synonym : DISTANCE.none;
   }
   const isAbbreviated =
-    isInitialOf(word, otherWord) ||
-    isInitialOf(otherWord, word) ||
+    isInitialOf(first.genus, second.genus) ||
+    isInitialOf(second.genus, first.genus) ||
     genus.expansions.some((name) => otherGenus.expansions.includes(name));
   if (isAbbreviated) return DISTANCE.exact;
   const isSimilar =
@@ -43,9 +42,10 @@ function getSuffixStems({ parts }: ParsedName): string {
   return parts.slice(1).map(getLatinStem).join('');
 }
 
-/** Finds a typo even if it changed how the suffix splits into parts. */
-function hasMisspelledSuffix({ suffix }: ParsedName, other: ParsedName): boolean {
+/** Finds a typo that changed how the suffix splits into parts. */
+function hasMisspelledSuffix({ parts, suffix }: ParsedName, other: ParsedName): boolean {
   return (
+    parts.length !== other.parts.length &&
     suffix.length >= MIN_MULTIWORD_SUFFIX_LENGTH &&
     isWithinEditDistance(suffix, other.suffix, 1) &&
     !/\d/.test(suffix + other.suffix)
@@ -53,15 +53,15 @@ function hasMisspelledSuffix({ suffix }: ParsedName, other: ParsedName): boolean
 }
 
 /** False for "Echeveria" and "Echeveria sp.", which name no particular plant. */
-export function hasEpithet({ epithet }: ParsedName): boolean {
-  return epithet.text !== '' && !NAME_QUALIFIERS.has(epithet.text);
+function hasEpithet({ epithet }: ParsedName): boolean {
+  return epithet !== '' && !NAME_QUALIFIERS.has(epithet);
 }
 
 function measureSingleWordDistance(first: ParsedName, second: ParsedName): number {
   const isMisspelled =
     first.suffix === second.suffix &&
-    !(first.genus.isKnown && second.genus.isKnown) &&
-    isSimilarSpelling(first.genus.spelling, second.genus.spelling);
+    !(isKnownGenus(first.genus) && isKnownGenus(second.genus)) &&
+    isSimilarWord(first.genus, second.genus);
   return isMisspelled ? DISTANCE.misspelling : DISTANCE.none;
 }
 
@@ -73,13 +73,12 @@ export function measureNameDistance(first: ParsedName, second: ParsedName): numb
   const genusDistance = measureGenusDistance(first, second);
   if (genusDistance === DISTANCE.none || first.suffix === second.suffix) return genusDistance;
 
-  const areBinomials = first.parts.length === 2 && second.parts.length === 2;
-  const isSameSpecies = isSimilarSpelling(first.epithet, second.epithet);
-  if (isSameSpecies && getSuffixStems(first) === getSuffixStems(second)) {
-    // Latin endings change with the genus. Within one genus, another ending is a misspelling.
-    return genusDistance === DISTANCE.synonym ? DISTANCE.synonym : DISTANCE.misspelling;
+  // Latin endings change with the genus. Within one genus, another ending is a misspelling.
+  if (genusDistance === DISTANCE.synonym && getSuffixStems(first) === getSuffixStems(second)) {
+    return DISTANCE.synonym;
   }
-  if (areBinomials) return isSameSpecies ? DISTANCE.misspelling : DISTANCE.none;
   if (hasMisspelledSuffix(first, second)) return DISTANCE.misspelling;
-  return isSameSpecies ? DISTANCE.relative : DISTANCE.none;
+  if (!isSimilarWord(first.epithet, second.epithet)) return DISTANCE.none;
+  const areBinomials = first.parts.length === 2 && second.parts.length === 2;
+  return areBinomials ? DISTANCE.misspelling : DISTANCE.relative;
 }

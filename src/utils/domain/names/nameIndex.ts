@@ -1,102 +1,86 @@
-import { getFullName } from '../plant';
-import {
-  DISTANCE,
-  hasEpithet,
-  measureNameDistance,
-  type MatchType,
-  type PlantNameFields,
-} from './matchNames';
+import { createCandidateIndex, iterateCandidates, type CandidateIndex } from './candidateIndex';
+import { isKnownGenus } from './genus';
+import { DISTANCE, measureNameDistance, type MatchType, type PlantNameFields } from './matchNames';
 import { appendValue, collectValues, type Multimap } from './multimap';
 import {
-  isDistinctivePart,
+  listFragments,
   listEntryVariants,
   listQueryVariants,
   type NameVariant,
 } from './nameVariants';
 import type { ParsedName } from './parseName';
-import { getBlockingKeys } from './spelling';
 
 export interface NameMatch {
   entryIndex: number;
   matchType: Exclude<MatchType, 'none'>;
 }
 
-/** A variant, and the entries that share it. */
-interface Posting {
-  variant: NameVariant;
-  entryIndexes: number[];
+interface EntryVariant extends NameVariant {
+  entryIndex: number;
+}
+
+interface EntryDistance {
+  entryIndex: number;
+  distance: number;
 }
 
 export interface NameIndex {
-  postingsByKey: Multimap<Posting>;
-  postingsByFragment: Multimap<Posting>;
-  postingsByBlockingKey: Multimap<Posting>;
-}
-
-/** Returns the keys that a label without a Latin genus may have, such as "Lola" or "白鯨". */
-function listFragments({ parts, suffix, genus, epithet }: ParsedName): string[] {
-  const fragments = parts.slice(1).filter(isDistinctivePart);
-  return parts.length > 2 ? [...fragments, suffix, genus.spelling.text + epithet.text] : fragments;
-}
-
-function listBlockingKeys(name: ParsedName, genusInitials: string[]): string[] {
-  const keys: string[] = [];
-  for (const wordKey of getBlockingKeys(hasEpithet(name) ? name.epithet : name.genus.spelling)) {
-    genusInitials.forEach((initial) => keys.push(initial + wordKey));
-  }
-  return keys;
-}
-
-function addPosting(index: NameIndex, posting: Posting): void {
-  const { name, minDistance } = posting.variant;
-  appendValue(index.postingsByKey, name.key, posting);
-  for (const key of listBlockingKeys(name, name.genus.initials)) {
-    appendValue(index.postingsByBlockingKey, key, posting);
-  }
-  if (minDistance === DISTANCE.exact) {
-    listFragments(name).forEach((key) => appendValue(index.postingsByFragment, key, posting));
-  }
+  variantsByKey: Multimap<EntryVariant>;
+  variantsByFragment: Multimap<EntryVariant>;
+  candidateIndex: CandidateIndex<EntryVariant>;
 }
 
 export function createNameIndex(entries: PlantNameFields[]): NameIndex {
-  const index: NameIndex = {
-    postingsByKey: new Map(),
-    postingsByFragment: new Map(),
-    postingsByBlockingKey: new Map(),
-  };
-  const entryIndexesByText: Multimap<number> = new Map();
-  entries.forEach((entry, entryIndex) => {
-    const text = `${getFullName(entry)}\0${entry.fieldNumber ?? ''}`;
-    const entryIndexes = entryIndexesByText.get(text) ?? [];
-    if (entryIndexes.length === 0) {
-      entryIndexesByText.set(text, entryIndexes);
-      listEntryVariants(entry).forEach((variant) => addPosting(index, { variant, entryIndexes }));
+  const variants = entries.flatMap((entry, entryIndex) =>
+    listEntryVariants(entry).map(({ name, minDistance, isShortened }) => ({
+      name,
+      minDistance,
+      isShortened,
+      entryIndex,
+    })),
+  );
+  const variantsByKey: Multimap<EntryVariant> = new Map();
+  const variantsByFragment: Multimap<EntryVariant> = new Map();
+  for (const variant of variants) {
+    appendValue(variantsByKey, variant.name.key, variant);
+    if (variant.minDistance === DISTANCE.exact) {
+      listFragments(variant.name).forEach((key) => appendValue(variantsByFragment, key, variant));
     }
-    entryIndexes.push(entryIndex);
-  });
-  return index;
-}
-
-function findCandidates(index: NameIndex, name: ParsedName): Set<Posting> {
-  const blockingKeys = listBlockingKeys(name, name.genus.relatedInitials);
-  const candidates = collectValues(index.postingsByBlockingKey, blockingKeys);
-  index.postingsByKey.get(name.key)?.forEach((posting) => candidates.add(posting));
-  return candidates;
+  }
+  return { variantsByKey, variantsByFragment, candidateIndex: createCandidateIndex(variants) };
 }
 
 /** Finds the entries that are a fragment of `name`, or of which `name` is a fragment. */
-function findFragmentMatches(index: NameIndex, name: ParsedName): Posting[] {
-  const shorterNames = [...collectValues(index.postingsByKey, listFragments(name))].filter(
-    ({ variant }) => !variant.name.genus.isKnown,
+function findFragmentMatches(index: NameIndex, name: ParsedName): EntryVariant[] {
+  const shorterVariants = [...collectValues(index.variantsByKey, listFragments(name))].filter(
+    (variant) => !isKnownGenus(variant.name.genus),
   );
-  const longerNames = name.genus.isKnown ? [] : (index.postingsByFragment.get(name.key) ?? []);
-  return shorterNames.concat(longerNames);
+  if (isKnownGenus(name.genus)) return shorterVariants;
+  return shorterVariants.concat(index.variantsByFragment.get(name.key) ?? []);
 }
 
-function measureVariantDistance(first: NameVariant, second: NameVariant): number {
-  if (first.isShortened && second.isShortened) return DISTANCE.none;
-  const nameDistance = measureNameDistance(first.name, second.name);
-  return Math.max(nameDistance, first.minDistance, second.minDistance);
+function* compareVariants(
+  queryVariant: NameVariant,
+  entryVariants: Iterable<EntryVariant>,
+): Generator<EntryDistance> {
+  for (const { name, minDistance, isShortened, entryIndex } of entryVariants) {
+    if (isShortened && queryVariant.isShortened) continue;
+    const nameDistance = measureNameDistance(queryVariant.name, name);
+    const distance = Math.max(nameDistance, minDistance, queryVariant.minDistance);
+    if (distance !== DISTANCE.none) yield { entryIndex, distance };
+  }
+}
+
+/** Yields the matches that are cheapest to find first. An entry can occur more than once. */
+function* iterateMatches(index: NameIndex, query: PlantNameFields): Generator<EntryDistance> {
+  for (const variant of listQueryVariants(query)) {
+    yield* compareVariants(variant, index.variantsByKey.get(variant.name.key) ?? []);
+    yield* compareVariants(variant, iterateCandidates(index.candidateIndex, variant.name));
+    if (variant.minDistance !== DISTANCE.exact) continue;
+    for (const { entryIndex } of findFragmentMatches(index, variant.name)) {
+      yield { entryIndex, distance: DISTANCE.relative };
+    }
+  }
 }
 
 function getMatchType(distance: number): NameMatch['matchType'] {
@@ -106,28 +90,19 @@ function getMatchType(distance: number): NameMatch['matchType'] {
 
 /** Returns the entries that match `query`: the closest first, then in the order of the entries. */
 export function findNameMatches(index: NameIndex, query: PlantNameFields): NameMatch[] {
-  const distancesByEntryIndex = new Map<number, number>();
-  const recordMatch = ({ entryIndexes }: Posting, distance: number): void => {
-    if (distance === DISTANCE.none) return;
-    for (const entryIndex of entryIndexes) {
-      const previousDistance = distancesByEntryIndex.get(entryIndex) ?? DISTANCE.none;
-      distancesByEntryIndex.set(entryIndex, Math.min(distance, previousDistance));
-    }
-  };
-
-  for (const variant of listQueryVariants(query)) {
-    for (const posting of findCandidates(index, variant.name)) {
-      recordMatch(posting, measureVariantDistance(variant, posting.variant));
-    }
-    if (variant.minDistance === DISTANCE.exact) {
-      for (const posting of findFragmentMatches(index, variant.name)) {
-        recordMatch(posting, DISTANCE.relative);
-      }
-    }
+  const closestMatches = new Map<number, EntryDistance>();
+  for (const match of iterateMatches(index, query)) {
+    const previousDistance = closestMatches.get(match.entryIndex)?.distance ?? DISTANCE.none;
+    if (match.distance < previousDistance) closestMatches.set(match.entryIndex, match);
   }
-  return Array.from(distancesByEntryIndex, ([entryIndex, distance]) => ({ entryIndex, distance }))
+  return [...closestMatches.values()]
     .sort(
       (first, second) => first.distance - second.distance || first.entryIndex - second.entryIndex,
     )
     .map(({ entryIndex, distance }) => ({ entryIndex, matchType: getMatchType(distance) }));
+}
+
+/** True if `findNameMatches` would return a match. It stops at the first one. */
+export function hasNameMatch(index: NameIndex, query: PlantNameFields): boolean {
+  return !iterateMatches(index, query).next().done;
 }

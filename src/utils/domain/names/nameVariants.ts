@@ -1,12 +1,11 @@
 import { GENERIC_EPITHETS, GROWTH_FORMS, NAME_QUALIFIERS } from '../../../constants/nameTerms';
-import { SPECIES_SYNONYMS } from '../../../constants/speciesSynonyms';
 import { getFullName } from '../plant';
 import { foldText } from '../text';
 import { removeAuthorCitations } from './authorCitation';
 import { isKnownGenus } from './genus';
-import { DISTANCE, measureNameDistance, type PlantNameFields } from './matchNames';
-import { appendValue, type Multimap } from './multimap';
+import { DISTANCE, type PlantNameFields } from './matchNames';
 import { parseName, type ParsedName } from './parseName';
+import { listSpeciesSynonyms } from './speciesSynonyms';
 import { splitName } from './splitName';
 
 /** One of the names under which a plant can be found. */
@@ -26,7 +25,7 @@ function createVariant(parts: string[], minDistance: number, isShortened = false
 }
 
 /** True if `part` can identify a plant without its species, unlike "variegata" or "2". */
-export function isDistinctivePart(part: string): boolean {
+function isDistinctivePart(part: string): boolean {
   return (
     part.length > 1 &&
     !GROWTH_FORMS.has(part) &&
@@ -61,67 +60,51 @@ function listPartialVariants(parts: string[]): NameVariant[] {
   return variants;
 }
 
-/** Returns the variants to look up for a query, starting with the name as written. */
-export function listQueryVariants(fields: PlantNameFields): NameVariant[] {
+/** Returns the parts of the name as written, and without its author citations if it has any. */
+function splitFullName(fields: PlantNameFields): string[][] {
   const fullName = getFullName(fields);
-  const nameParts = fullName.length > MAX_PARSED_LENGTH ? [] : splitName(fullName);
-  if (nameParts.length === 0) {
+  const parts = fullName.length > MAX_PARSED_LENGTH ? [] : splitName(fullName);
+  if (parts.length === 0) {
     const text = foldText(fullName).trim();
-    const parts = appendFieldNumber(text ? [text] : [], fields.fieldNumber);
-    return parts.length > 0 ? [createVariant(parts, DISTANCE.exact)] : [];
+    return [text === '' ? [] : [text]];
   }
-  let parts = appendFieldNumber(nameParts, fields.fieldNumber);
-  const variants = [createVariant(parts, DISTANCE.exact)];
   const uncitedName = removeAuthorCitations(fullName);
-  if (uncitedName !== fullName) {
-    parts = appendFieldNumber(splitName(uncitedName), fields.fieldNumber);
-    variants.push(createVariant(parts, DISTANCE.exact));
-  }
-  return variants.concat(listPartialVariants(parts));
+  return uncitedName === fullName ? [parts] : [parts, splitName(uncitedName)];
 }
 
-interface SpeciesSynonym {
-  name: ParsedName;
-  otherNames: ParsedName[];
+function listWrittenVariants(parts: string[]): NameVariant[] {
+  if (parts.length === 0) return [];
+  return [createVariant(parts, DISTANCE.exact)].concat(listPartialVariants(parts));
 }
 
-function indexSpeciesSynonyms(): Multimap<SpeciesSynonym> {
-  const synonyms: Multimap<SpeciesSynonym> = new Map();
-  for (const group of SPECIES_SYNONYMS) {
-    const names = group.map((name) => parseName(splitName(name)));
-    for (const name of names) {
-      const otherNames = names.filter((otherName) => otherName !== name);
-      appendValue(synonyms, name.epithet.phoneticStem, { name, otherNames });
-    }
-  }
-  return synonyms;
-}
-
-// Created on first use, to keep it out of the app's launch.
-let synonymsByStem: Multimap<SpeciesSynonym> | undefined;
-
-/** "Aloe barbadensis" is also "Aloe vera". */
-function listSynonymVariants({ name, minDistance, isShortened }: NameVariant): NameVariant[] {
-  synonymsByStem ??= indexSpeciesSynonyms();
-  const synonyms = synonymsByStem.get(name.epithet.phoneticStem);
-  if (!synonyms || isShortened) return [];
-  const species = parseName(name.parts.slice(0, 2));
-  return synonyms.flatMap((synonym) => {
-    const speciesDistance = measureNameDistance(species, synonym.name);
-    if (speciesDistance === DISTANCE.none) return [];
-    const distance = Math.max(DISTANCE.synonym, speciesDistance, minDistance);
-    return synonym.otherNames.map(({ parts }) =>
-      createVariant([...parts, ...name.parts.slice(2)], distance),
-    );
+/** Returns the variants to index for a plant. */
+export function listEntryVariants(fields: PlantNameFields): NameVariant[] {
+  return splitFullName(fields).flatMap((nameParts) => {
+    const parts = appendFieldNumber(nameParts, fields.fieldNumber);
+    const variants = listWrittenVariants(parts);
+    // An equal name and variety is an exact match for a query that states no field number.
+    return parts === nameParts ? variants : [...variants, createVariant(nameParts, DISTANCE.exact)];
   });
 }
 
-/** Returns the variants to index for a plant, starting with the name as written. */
-export function listEntryVariants(fields: PlantNameFields): NameVariant[] {
-  const variants = listQueryVariants(fields);
-  if (fields.fieldNumber) {
-    // An equal name and variety is an exact match for a query that states no field number.
-    variants.push(...listQueryVariants({ ...fields, fieldNumber: null }));
-  }
-  return variants.concat(...variants.map(listSynonymVariants));
+function listSynonymVariants({ name, minDistance, isShortened }: NameVariant): NameVariant[] {
+  if (isShortened) return [];
+  return listSpeciesSynonyms(name).map(({ parts, distance }) =>
+    createVariant(parts, Math.max(distance, minDistance)),
+  );
+}
+
+/** Returns the variants to look up for a query. */
+export function listQueryVariants(fields: PlantNameFields): NameVariant[] {
+  const variants = splitFullName(fields).flatMap((nameParts) =>
+    listWrittenVariants(appendFieldNumber(nameParts, fields.fieldNumber)),
+  );
+  return variants.concat(variants.flatMap(listSynonymVariants));
+}
+
+/** Returns the keys that a label without a Latin genus may have, such as "Lola" or "白鯨". */
+export function listFragments({ parts, genus, epithet, suffix }: ParsedName): string[] {
+  const fragments = parts.slice(1).filter(isDistinctivePart);
+  // Japanese labels often join the genus and the species into one word.
+  return parts.length > 2 ? fragments.concat(suffix, genus + epithet) : fragments;
 }

@@ -1,3 +1,4 @@
+import { BOTANICAL_RANKS, CULTIVAR_RANKS } from '../../../constants/nameTerms';
 import { getFullName, type PlantFields } from '../plant';
 import type { MatchType } from './matchNames';
 import { createNameIndex, findNameMatches, type NameIndex } from './nameIndex';
@@ -60,9 +61,17 @@ export function createSearchIndex(entries: SearchFields[]): SearchIndex {
   return { nameIndex: createNameIndex(entries), documents: entries.map(createDocument) };
 }
 
-/** A final dot is dropped, so that "E. lo" finds "Echeveria 'Lola'". */
+function isAbbreviatedRank(word: string): boolean {
+  const rank = word.slice(0, -1);
+  return word.endsWith('.') && (BOTANICAL_RANKS.has(rank) || CULTIVAR_RANKS.has(rank));
+}
+
+/** Ranks and final dots are dropped, so that "E. cv. Lo" finds "Echeveria 'Lola'". */
 function splitQuery(phrase: string): string[] {
-  return [...new Set(phrase.split(/\.?(?:[\s,、・×]|$)/))].filter((word) => word !== '');
+  return [...new Set(phrase.split(/[\s,、・×]/))]
+    .filter((word, wordIndex) => wordIndex === 0 || !isAbbreviatedRank(word))
+    .map((word) => word.replace(/\.$/, ''))
+    .filter((word) => word !== '');
 }
 
 function containsWords(text: string, words: string[]): boolean {

@@ -1,4 +1,4 @@
-import { isWithinEditDistance } from './editDistance';
+import { countBits, getLetterMask, isWithinEditDistance } from './editDistance';
 
 const LATIN_ENDING_PATTERN =
   /(?:[aiu]s|um|a|i|ae|[ae]ns|ense|[ai]le|are|forme|[do]es|ides|o[nrs]|[aeioy]x|ys|ps|[bfg]er|gne)$/;
@@ -9,7 +9,7 @@ const MIN_EPITHET_LENGTH = 4;
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const MIN_LENGTH_FOR_PHONETIC_EDIT = 6;
-const MAX_SHORT_WORD_LENGTH = 7;
+const MAX_UNSHARED_LETTER_COUNT = 4;
 
 /** Spellings that sound alike in botanical Latin. */
 const PHONETIC_REPLACEMENTS: Record<string, string> = {
@@ -66,15 +66,24 @@ export interface Spelling {
   rootLength: number;
   /** A number has no misspellings: C046 and C047 are different plants. */
   hasDigit: boolean;
+  letterMask: number;
 }
 
 export function createSpelling(text: string): Spelling {
+  const phoneticStem = getPhoneticKey(getLatinStem(text));
   return {
     text,
-    phoneticStem: getPhoneticKey(getLatinStem(text)),
+    phoneticStem,
     rootLength: text.replace(COMMON_SUFFIX_PATTERN, '').length,
     hasDigit: /\d/.test(text),
+    letterMask: getLetterMask(phoneticStem),
   };
+}
+
+/** Rules out most pairs at a fraction of the cost of an edit distance. */
+export function areComparable(first: Spelling, second: Spelling): boolean {
+  const unsharedLetterCount = countBits(first.letterMask ^ second.letterMask);
+  return unsharedLetterCount <= MAX_UNSHARED_LETTER_COUNT && !first.hasDigit && !second.hasDigit;
 }
 
 function isTypingError(first: Spelling, second: Spelling): boolean {
@@ -84,32 +93,25 @@ function isTypingError(first: Spelling, second: Spelling): boolean {
 }
 
 function isPhoneticError(first: Spelling, second: Spelling): boolean {
-  const stemLength = Math.min(first.phoneticStem.length, second.phoneticStem.length);
-  const isLong =
-    Math.min(stemLength, Math.max(first.rootLength, second.rootLength)) >=
-    MIN_LENGTH_FOR_PHONETIC_EDIT;
+  if (first.phoneticStem === second.phoneticStem) return first.phoneticStem.length > 1;
   return (
-    stemLength > 1 && isWithinEditDistance(first.phoneticStem, second.phoneticStem, isLong ? 1 : 0)
+    Math.max(first.phoneticStem.length, second.phoneticStem.length) >=
+      MIN_LENGTH_FOR_PHONETIC_EDIT &&
+    Math.max(first.rootLength, second.rootLength) >= MIN_LENGTH_FOR_PHONETIC_EDIT &&
+    isWithinEditDistance(first.phoneticStem, second.phoneticStem, 1)
   );
 }
 
 /** True if the words are equal, or one is a likely misspelling of the other. */
 export function isSimilarSpelling(first: Spelling, second: Spelling): boolean {
   if (first.text === second.text) return true;
-  if (first.hasDigit || second.hasDigit) return false;
   return (
+    areComparable(first, second) &&
     (isTypingError(first, second) || isPhoneticError(first, second)) &&
     !hasContrastingRoots(first.text, second.text)
   );
 }
 
-/**
- * Returns the keys under which to index or look up a word: its start and its end. A misspelling
- * rarely changes both, so only words that share a key need to be compared. In a short word one
- * error can change both, so its first letter is a key too.
- */
-export function getBlockingKeys({ text, phoneticStem, hasDigit }: Spelling): string[] {
-  if (hasDigit) return [text];
-  const keys = [`^${phoneticStem.slice(0, 2)}`, `${phoneticStem.slice(-2)}$`];
-  return text.length > MAX_SHORT_WORD_LENGTH ? keys : [...keys, text.charAt(0)];
+export function isSimilarWord(first: string, second: string): boolean {
+  return first === second || isSimilarSpelling(createSpelling(first), createSpelling(second));
 }

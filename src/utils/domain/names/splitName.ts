@@ -33,12 +33,23 @@ function normalizeNumber(token: string): string {
 }
 
 function removeLeadingHybridSign(foldedName: string): string {
-  const [sign, space, word = ''] = /^x(\s*)(?=([a-z]*))/.exec(foldedName) ?? [];
-  return sign && (space || isKnownGenus(word)) ? foldedName.slice(sign.length) : foldedName;
+  if (!foldedName.startsWith('x')) return foldedName;
+  const rest = foldedName.slice(1);
+  const [word = ''] = rest.split(' ', 1);
+  return rest.startsWith(' ') || isKnownGenus(word) ? rest : foldedName;
 }
 
-function isLatinScript(token: string): boolean {
-  return token >= 'a' && token < '{';
+type TokenKind = 'separator' | 'cultivarStart' | 'cultivarWord' | 'number' | 'qualifier' | 'part';
+
+function getTokenKind(token: string, isFirstWord: boolean, isInCultivar: boolean): TokenKind {
+  if (SEPARATORS.has(token)) return 'separator';
+  if (token === OPENING_QUOTE || CULTIVAR_RANKS.has(token)) return 'cultivarStart';
+  if (/\d/.test(token)) return 'number';
+  if (isFirstWord) return 'part';
+  if (token === 'x' || BOTANICAL_RANKS.has(token)) return 'separator';
+  if (NAME_QUALIFIERS.has(token)) return 'qualifier';
+  if (!/^[a-z]/.test(token) || GROWTH_FORMS.has(token) || isKnownGenus(token)) return 'part';
+  return isInCultivar || !hasLatinEnding(token) ? 'cultivarWord' : 'part';
 }
 
 /**
@@ -51,40 +62,20 @@ export function splitName(name: string): string[] {
   const text = removeLeadingHybridSign(foldTextAndQuotes(name).trim());
   const parts: string[] = [];
   const qualifiers: string[] = [];
-  // The words read so far of a cultivar name, or null outside one.
-  let cultivar: string | null = null;
-
-  const closeCultivar = (): void => {
-    if (cultivar) parts.push(cultivar);
-    cultivar = null;
-  };
-  const addPart = (part: string): void => {
-    closeCultivar();
-    parts.push(part);
-  };
-
+  let previousKind: TokenKind = 'separator';
   for (const token of text.match(TOKEN_PATTERN) ?? []) {
-    if (SEPARATORS.has(token)) {
-      closeCultivar();
-    } else if (token === OPENING_QUOTE || CULTIVAR_RANKS.has(token)) {
-      closeCultivar();
-      cultivar = '';
-    } else if (/\d$/.test(token)) {
-      addPart(normalizeNumber(token));
-    } else if (parts.length === 0) {
-      addPart(token);
-    } else if (token === 'x' || BOTANICAL_RANKS.has(token)) {
-      closeCultivar();
-    } else if (NAME_QUALIFIERS.has(token)) {
+    const isInCultivar = previousKind === 'cultivarStart' || previousKind === 'cultivarWord';
+    const kind = getTokenKind(token, parts.length === 0, isInCultivar);
+    if (kind === 'cultivarWord' && previousKind === 'cultivarWord') {
+      parts[parts.length - 1] += token;
+    } else if (kind === 'cultivarWord' || kind === 'part') {
+      parts.push(token);
+    } else if (kind === 'number') {
+      parts.push(normalizeNumber(token));
+    } else if (kind === 'qualifier') {
       qualifiers.push(token);
-    } else if (!isLatinScript(token) || GROWTH_FORMS.has(token) || isKnownGenus(token)) {
-      addPart(token);
-    } else if (cultivar === null && hasLatinEnding(token)) {
-      addPart(token);
-    } else {
-      cultivar = (cultivar ?? '') + token;
     }
+    previousKind = kind;
   }
-  closeCultivar();
-  return [...parts, ...qualifiers];
+  return parts.concat(qualifiers);
 }

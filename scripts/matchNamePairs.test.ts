@@ -1,0 +1,29 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { matchNamePairs } from './matchNamePairs';
+
+describe('matchNamePairs', () => {
+  it('returns the expected column of cases.tsv', () => {
+    const fileBytes = readFileSync(join(__dirname, '../test/fixtures/names/cases.tsv'));
+    const [, ...lines] = fileBytes.toString().trim().split('\n');
+
+    expect(matchNamePairs(fileBytes)).toEqual(lines.map((line) => line.split('\t')[2]));
+  });
+
+  it('reads a file with a byte order mark and CRLF line ends', () => {
+    const text = '\ufeffQuery\tOwned\r\naloe vera\tAloe vera\r\n';
+
+    expect(matchNamePairs(Buffer.from(text))).toEqual(['exact']);
+  });
+
+  it('keeps rows apart after an unbalanced quote', () => {
+    const text = 'owned\tquery\n"Lola\tLola\nAloe vera\tSedum acre\n';
+
+    expect(matchNamePairs(Buffer.from(text))).toEqual(['exact', 'none']);
+  });
+
+  it('names a missing column', () => {
+    expect(() => matchNamePairs(Buffer.from('owned\tname\n'))).toThrow('no column "query"');
+  });
+});
