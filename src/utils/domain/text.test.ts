@@ -1,4 +1,4 @@
-import { foldText, foldTextAndQuotes } from './text';
+import { foldText, foldNameText } from './text';
 
 describe('foldText', () => {
   it.each([
@@ -6,7 +6,6 @@ describe('foldText', () => {
     ['Weiße Køhres', 'weisse kohres'],
     ['Ｌｏｌａ', 'lola'],
     ['ｱｶﾞﾍﾞ', 'アガベ'],
-    ['あがべ', 'アガベ'],
     ['에케베리아', '에케베리아'],
     ['Eche\u00adveria\u200b', 'echeveria'],
   ])('folds %s to %s', (text, expectedText) => {
@@ -14,8 +13,12 @@ describe('foldText', () => {
   });
 });
 
-describe('foldTextAndQuotes', () => {
+describe('foldNameText', () => {
+  it('folds hiragana to katakana', () => {
+    expect(foldNameText('あがべ')).toBe('アガベ');
+  });
+
   it.each(['‘Lola’', '„Lola“', '«Lola»', '「Lola」', '´Lola`'])('straightens %s', (text) => {
-    expect(foldTextAndQuotes(text)).toBe("'lola'");
+    expect(foldNameText(text)).toBe("'lola'");
   });
 });

@@ -20,7 +20,7 @@ function convertToKatakana(hiragana: string): string {
   return String.fromCharCode(hiragana.charCodeAt(0) + HIRAGANA_TO_KATAKANA_OFFSET);
 }
 
-/** Returns a comparison key that ignores letter case, accents, character width and kana type. */
+/** Returns a comparison key that ignores letter case, accents and character width. */
 export function foldText(text: string): string {
   // `normalize` is slow on Hermes, and most text is ASCII.
   if (!NON_ASCII_PATTERN.test(text)) {
@@ -31,12 +31,11 @@ export function foldText(text: string): string {
     .replace(DIACRITIC_OR_INVISIBLE_PATTERN, '')
     .normalize('NFC')
     .toLowerCase()
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    .replace(HIRAGANA_PATTERN, convertToKatakana);
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
-/** Removes the style of quotes and apostrophes, as well as what `foldText` ignores. */
-export function foldTextAndQuotes(text: string): string {
+/** Like `foldText`, but also ignores kana type and the style of quotes and apostrophes. */
+export function foldNameText(text: string): string {
   // Quotes go first, because normalization turns the acute accent "´" into a space.
-  return foldText(text.replace(QUOTE_PATTERN, "'"));
+  return foldText(text.replace(QUOTE_PATTERN, "'")).replace(HIRAGANA_PATTERN, convertToKatakana);
 }

@@ -5,7 +5,7 @@ import {
   NAME_QUALIFIERS,
 } from '../../../constants/nameTerms';
 import { getFullName, type PlantFields } from '../plant';
-import { foldText, foldTextAndQuotes } from '../text';
+import { foldText, foldNameText } from '../text';
 import { isKnownGenus } from './genus';
 import { hasLatinEnding } from './spelling';
 
@@ -22,6 +22,9 @@ const STRAIGHT_QUOTES_PATTERN = /(^|[\s(])(['"])(\S.{0,160}?)\2(?=$|[\s),.;])/g;
 /** A quoted or parenthesised phrase, a hybrid sign or a word. */
 const WORD_PATTERN = /['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)|\([^)]*\)?|[×,]|[^\s(×,‘“.]+\.?/g;
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
+/** Shops capitalise epithets. These endings are too rare in cultivar names to be one. */
+const CAPITALISED_EPITHET_PATTERN =
+  /^[A-Z][a-z]+(?:ii|eri|oides|ensis|escens|formis|(?:at|[a-z]os|foli|flor|[a-z]ian)(?:a|us|um))$/;
 const CAPITALISED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
 function getTerm(word: string): string {
@@ -36,14 +39,16 @@ function isCultivarWord(word: string, nextWord = ''): boolean {
   const term = getTerm(word);
   const isFieldNumberCode = /^[A-Z]+\.?$|^Lau$/.test(word) && /^\d/.test(nextWord);
   const isTerm = isConnector(term) || CULTIVAR_RANKS.has(term) || GROWTH_FORMS.has(word);
-  return !isTerm && !isFieldNumberCode && !/[\d(]/.test(word);
+  // In "V Type" the capital is not a rank.
+  const isCapital = /^[FV]$/.test(word);
+  return (!isTerm || isCapital) && !isFieldNumberCode && !/[\d(]/.test(word);
 }
 
 /** Puts quotes around the capitalised words that start `variety`, unless they are marked already. */
 function quoteCultivar(name: string, variety: string): string {
   const lastTerm = getTerm(name.slice(name.lastIndexOf(' ') + 1));
   const followsRank = BOTANICAL_RANKS.has(lastTerm) || CULTIVAR_RANKS.has(lastTerm);
-  if (followsRank || foldTextAndQuotes(`${name} ${variety}`).includes(" '")) return variety;
+  if (followsRank || foldNameText(`${name} ${variety}`).includes(" '")) return variety;
 
   const words = variety.split(' ');
   const endIndex = words.findIndex((word, index) => !isCultivarWord(word, words[index + 1]));
@@ -57,6 +62,7 @@ function getWordRole(word: string, previousRole: WordRole, nextWord = ''): WordR
   const term = getTerm(word);
   if (isConnector(term)) return 'connector';
   if (previousRole === 'other') return 'other';
+  if (CAPITALISED_EPITHET_PATTERN.test(word)) return 'epithet';
   if (!LOWER_CASE_WORD_PATTERN.test(word)) {
     return previousRole === 'connector' && (isKnownGenus(term) || /^[A-Z]\.$/.test(word))
       ? 'genus'

@@ -1,6 +1,6 @@
-import { foldTextAndQuotes } from '../text';
+import { foldNameText } from '../text';
 
 /** Returns the form in which text is searched by substring: folded, and without quotes. */
 export function normalizeSearchText(text: string): string {
-  return foldTextAndQuotes(text).replaceAll("'", '');
+  return foldNameText(text).replaceAll("'", '');
 }

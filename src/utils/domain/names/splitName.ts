@@ -4,7 +4,7 @@ import {
   GROWTH_FORMS,
   NAME_QUALIFIERS,
 } from '../../../constants/nameTerms';
-import { foldTextAndQuotes } from '../text';
+import { foldNameText } from '../text';
 import { isKnownGenus } from './genus';
 import { hasLatinEnding } from './spelling';
 
@@ -59,7 +59,7 @@ function getTokenKind(token: string, isFirstWord: boolean, isInCultivar: boolean
  * "Agave aff. titanota 'White Ice' FO-076" gives agave, titanota, whiteice, fo76#, aff.
  */
 export function splitName(name: string): string[] {
-  const text = removeLeadingHybridSign(foldTextAndQuotes(name).trim());
+  const text = removeLeadingHybridSign(foldNameText(name).trim());
   const parts: string[] = [];
   const qualifiers: string[] = [];
   let previousKind: TokenKind = 'separator';
