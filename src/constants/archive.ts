@@ -3,6 +3,9 @@ export const ARCHIVE_FORMAT_VERSION = 1;
 export const MANIFEST_FILE_NAME = 'manifest.json';
 export const PHOTO_DIRECTORY_PREFIX = 'photos/';
 
+/** The ZIP compression method of an uncompressed entry. */
+export const STORED_COMPRESSION_METHOD = 0;
+
 export const BYTES_PER_MEBIBYTE = 1024 * 1024;
 
 export const MAX_ENTRY_COUNT = 250_000;

@@ -1,12 +1,11 @@
-import type { FileEntry } from '@zip.js/zip.js';
-
 import { PLANTS_TABLE } from '../../../constants/archive';
 import type { ReadHandle } from '../../services/FileStore';
 import { ImportRefusalError } from '../importPlan';
+import type { ZipEntry } from './zipEntry';
 import { listZipEntries } from './zipReader';
 
 /** Keyed by `normalizeEntryPath` of the path relative to the directory that holds `plants.csv`. */
-export type ArchiveEntries = ReadonlyMap<string, FileEntry>;
+export type ArchiveEntries = ReadonlyMap<string, ZipEntry>;
 
 const MACOS_METADATA_PATTERN = /(^|\/)(__macosx\/|\._)/;
 
@@ -35,9 +34,9 @@ function findRootPrefix(paths: string[]): string {
 }
 
 export async function readArchiveEntries(handle: ReadHandle): Promise<ArchiveEntries> {
-  const entriesByPath = new Map<string, FileEntry>();
+  const entriesByPath = new Map<string, ZipEntry>();
   for (const entry of await listZipEntries(handle)) {
-    const path = normalizeEntryPath(entry.filename);
+    const path = normalizeEntryPath(entry.name);
     if (!MACOS_METADATA_PATTERN.test(path)) entriesByPath.set(path, entry);
   }
   const rootPrefix = findRootPrefix([...entriesByPath.keys()]);

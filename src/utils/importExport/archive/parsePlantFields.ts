@@ -13,6 +13,13 @@ type FieldParsers = { [Field in PlantField]: CellParser<PlantFields[Field]> };
 
 export type PlantFieldsParser = (readCell: CellReader<PlantColumn>) => PlantFields | RowRejection;
 
+/** `1.234` has either a third decimal or a grouping separator. */
+const AMBIGUOUS_PRICE_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+function parsePrice(text: string): number | null {
+  return AMBIGUOUS_PRICE_PATTERN.test(text) ? null : (parsePriceCell(text)?.priceAmount ?? null);
+}
+
 function parseText(text: string): string {
   return text;
 }
@@ -23,7 +30,7 @@ function createFieldParsers({ parseDate }: PlanningContext): FieldParsers {
     name: parseText,
     variety: parseText,
     source: createEnumParser(PLANT_SOURCES),
-    priceAmount: memoizeCellParser((text) => parsePriceCell(text)?.priceAmount ?? null),
+    priceAmount: memoizeCellParser(parsePrice),
     currency: (text) => text.toUpperCase(),
     purchaseDate: parseDate,
     location: parseText,

@@ -9,12 +9,12 @@ import type { PlantsByArchiveId } from './planPlants';
 import { type CellReader, type PlanningContext, planRows, rejectRow } from './planRows';
 import type { ArchiveContents } from './readArchive';
 import type { PhotoColumn } from './tableFormat';
+import type { ZipEntry } from './zipEntry';
 
 /** A photo with its new id, whose data is still in the archive. */
 export interface ArchivedPhoto extends Omit<Photo, 'crc32' | 'md5'> {
   archiveId: string;
-  /** A key of `ArchiveEntries`. */
-  entryPath: string;
+  entry: ZipEntry;
   /** The checksums that `photos.csv` declares. */
   crc32: number | null;
   md5: string | null;
@@ -59,7 +59,7 @@ export async function planPhotos(
     if (readCell('id') === '' || plannedPaths.has(entryPath)) return rejectRow('photoIdInvalid');
     if (takenAt === null) return rejectRow('photoDateInvalid', readCell('takenAt'));
     if (!entry) return rejectRow('photoMissing', getFullName(plant));
-    assertEntrySize(entry.filename, entry.uncompressedSize, MAX_PHOTO_MEBIBYTES);
+    assertEntrySize(entry.name, entry.byteSize, MAX_PHOTO_MEBIBYTES);
     plannedPaths.add(entryPath);
 
     const id = context.generateId();
@@ -70,15 +70,15 @@ export async function planPhotos(
       fileName: getPhotoFileName(id),
       takenAt,
       addedAt,
-      byteSize: entry.uncompressedSize,
+      byteSize: entry.byteSize,
       archiveId: readCell('id'),
-      entryPath,
+      entry,
       crc32: Number(readCell('crc32')) || null,
       md5: MD5_PATTERN.test(md5) ? md5 : null,
     };
   });
 
-  for (const [entryPath, { filename: fileName }] of entries) {
+  for (const [entryPath, { name: fileName }] of entries) {
     if (isPhotoPath(entryPath) && !listedPaths.has(entryPath)) {
       context.skippedRecords.push({ fileName, rowNumber: null, ...rejectRow('photoPlantUnknown') });
     }

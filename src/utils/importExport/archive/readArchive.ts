@@ -11,7 +11,7 @@ import { type ArchiveEntries, readArchiveEntries } from './archiveEntries';
 import { assertSupportedVersion, DEFAULT_MANIFEST, type Manifest, parseManifest } from './manifest';
 import { type ArchiveTable, createEmptyTable, getColumnIndex, readTable } from './readTable';
 import type { CareLogColumn, PhotoColumn, PlantColumn } from './tableFormat';
-import { readZipEntry } from './zipReader';
+import { readEntryBytes } from './zipEntry';
 
 export interface ArchiveContents {
   entries: ArchiveEntries;
@@ -22,11 +22,11 @@ export interface ArchiveContents {
 }
 
 /** An unreadable manifest costs only the settings, so it does not block the records. */
-async function readManifest(entries: ArchiveEntries): Promise<Manifest> {
+async function readManifest(handle: ReadHandle, entries: ArchiveEntries): Promise<Manifest> {
   const entry = entries.get(MANIFEST_FILE_NAME);
-  if (!entry || entry.uncompressedSize > BYTES_PER_MEBIBYTE) return DEFAULT_MANIFEST;
+  if (!entry || entry.byteSize > BYTES_PER_MEBIBYTE) return DEFAULT_MANIFEST;
   try {
-    return parseManifest(decodeText(await readZipEntry(entry), 'utf-8'));
+    return parseManifest(decodeText(await readEntryBytes(handle, entry), 'utf-8'));
   } catch {
     return DEFAULT_MANIFEST;
   }
@@ -35,15 +35,15 @@ async function readManifest(entries: ArchiveEntries): Promise<Manifest> {
 /** Reads everything but the photo data. Rejects with `ImportRefusalError`. */
 export async function readArchive(handle: ReadHandle): Promise<ArchiveContents> {
   const entries = await readArchiveEntries(handle);
-  const manifest = await readManifest(entries);
+  const manifest = await readManifest(handle, entries);
   assertSupportedVersion(manifest);
   return {
     entries,
     manifest,
-    plantTable: await readTable(entries, PLANTS_TABLE),
-    careLogTable: await readTable(entries, CARE_LOGS_TABLE),
+    plantTable: await readTable(handle, entries, PLANTS_TABLE),
+    careLogTable: await readTable(handle, entries, CARE_LOGS_TABLE),
     photoTable: entries.has(PHOTOS_TABLE.fileName)
-      ? await readTable(entries, PHOTOS_TABLE)
+      ? await readTable(handle, entries, PHOTOS_TABLE)
       : createEmptyTable(PHOTOS_TABLE),
   };
 }

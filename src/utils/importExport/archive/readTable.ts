@@ -1,4 +1,5 @@
 import { MAX_CSV_MEBIBYTES } from '../../../constants/archive';
+import type { ReadHandle } from '../../services/FileStore';
 import { ImportRefusalError } from '../importPlan';
 import { decodeText } from '../tables/decodeText';
 import { forEachDelimitedRow, type TableRow } from '../tables/delimitedRows';
@@ -6,7 +7,7 @@ import { normalizeHeader } from '../tables/normalizeHeader';
 import type { ArchiveEntries } from './archiveEntries';
 import { assertEntrySize, assertRowCount } from './archiveLimits';
 import type { TableFormat } from './tableFormat';
-import { readZipEntry } from './zipReader';
+import { readEntryBytes } from './zipEntry';
 
 export interface ArchiveTable<Column extends string> {
   format: TableFormat<Column>;
@@ -19,14 +20,21 @@ export interface ArchiveTable<Column extends string> {
 /** Numbers writes the table's name above the header, and people add titles. */
 const MAX_TITLE_ROW_COUNT = 20;
 
-async function readTableText(entries: ArchiveEntries, fileName: string): Promise<string> {
+const DELIMITERS = [',', ';', '\t'];
+const FIRST_LINE_PATTERN = /^.{0,4096}/;
+
+async function readTableText(
+  handle: ReadHandle,
+  entries: ArchiveEntries,
+  fileName: string,
+): Promise<string> {
   const entry = entries.get(fileName);
   if (!entry) {
     throw new ImportRefusalError('tableUnreadable', `No entry is "${fileName}"`, { fileName });
   }
-  assertEntrySize(fileName, entry.uncompressedSize, MAX_CSV_MEBIBYTES);
+  assertEntrySize(fileName, entry.byteSize, MAX_CSV_MEBIBYTES);
   try {
-    return decodeText(await readZipEntry(entry));
+    return decodeText(await readEntryBytes(handle, entry));
   } catch (cause) {
     const message = `Cannot decode "${fileName}"`;
     throw new ImportRefusalError('tableUnreadable', message, { fileName, cause });
@@ -36,6 +44,18 @@ async function readTableText(entries: ArchiveEntries, fileName: string): Promise
 function listMissingColumns(format: TableFormat<string>, cells: string[]): string[] {
   const keys = cells.map(normalizeHeader);
   return format.requiredColumns.filter((column) => !keys.includes(normalizeHeader(column)));
+}
+
+/**
+ * When the first line is the header, declares its delimiter in a `sep=` line. Detection from the
+ * rows is statistical, and notes full of semicolons and line breaks can mislead it.
+ */
+function declareDelimiter(format: TableFormat<string>, text: string): string {
+  const [firstLine = ''] = FIRST_LINE_PATTERN.exec(text) ?? [];
+  const delimiter = DELIMITERS.find(
+    (candidate) => listMissingColumns(format, firstLine.split(candidate)).length === 0,
+  );
+  return delimiter ? `sep=${delimiter}\n${text}` : text;
 }
 
 function createHeaderError(format: TableFormat<string>, rows: string[][]): ImportRefusalError {
@@ -53,12 +73,14 @@ export function createEmptyTable<Column extends string>(
 
 /** The header is the first row that has every required column. */
 export async function readTable<Column extends string>(
+  handle: ReadHandle,
   entries: ArchiveEntries,
   format: TableFormat<Column>,
 ): Promise<ArchiveTable<Column>> {
   const table = createEmptyTable(format);
   const titleRows: string[][] = [];
-  forEachDelimitedRow(await readTableText(entries, format.fileName), (row) => {
+  const text = await readTableText(handle, entries, format.fileName);
+  forEachDelimitedRow(declareDelimiter(format, text), (row) => {
     const { cells } = row;
     if (table.headerKeys.length > 0) {
       assertRowCount(format, table.rows.length + 1);

@@ -1,14 +1,13 @@
-import type { FileEntry } from '@zip.js/zip.js';
 import CRC32 from 'crc-32';
 
 import { PHOTO_JPEG_OPTIONS } from '../../../constants/photos';
 import { hasErrorCode } from '../../domain/errors';
 import type { Photo } from '../../domain/photo';
-import { FILE_CHUNK_BYTE_SIZE, type FileStore } from '../../services/FileStore';
+import { FILE_CHUNK_BYTE_SIZE, type FileStore, type ReadHandle } from '../../services/FileStore';
 import type { Services } from '../../services/Services';
 import { withReadHandle, withWriteHandle } from '../fileHandles';
 import type { ArchivedPhoto } from './planPhotos';
-import { DamagedEntryError, streamZipEntry } from './zipReader';
+import { DamagedEntryError, readEntryChunks } from './zipEntry';
 
 export type StagingServices = Pick<Services, 'fileStore' | 'imageProcessor'>;
 
@@ -16,19 +15,18 @@ type FileDigest = Pick<Photo, 'byteSize' | 'crc32' | 'md5'>;
 
 const JPEG_START_MARKER = [0xff, 0xd8];
 
-/** Returns true when the entry is a JPEG file. */
-function extractEntry(
+/** Returns true when the written file is a JPEG. */
+function writeChunks(
   fileStore: FileStore,
-  entry: FileEntry,
-  targetUri: string,
-  options: { shouldVerifyCrc32: boolean },
+  uri: string,
+  chunks: AsyncIterable<Uint8Array>,
 ): Promise<boolean> {
-  return withWriteHandle(fileStore, targetUri, async (handle) => {
+  return withWriteHandle(fileStore, uri, async (handle) => {
     let isJpeg: boolean | undefined;
-    await streamZipEntry(entry, options, (chunk) => {
+    for await (const chunk of chunks) {
       isJpeg ??= JPEG_START_MARKER.every((byte, index) => chunk[index] === byte);
-      return handle.writeBytes(chunk);
-    });
+      await handle.writeBytes(chunk);
+    }
     return isJpeg ?? false;
   });
 }
@@ -47,7 +45,7 @@ function calculateFileDigest(fileStore: FileStore, uri: string): Promise<FileDig
 /** Replaces the extracted file with a JPEG in the stored form. */
 async function reencodePhoto(
   { fileStore, imageProcessor }: StagingServices,
-  { fileName, entryPath }: ArchivedPhoto,
+  { fileName, entry }: ArchivedPhoto,
 ): Promise<FileDigest> {
   const photoUri = fileStore.getFileUri('photos', fileName);
   const sourceUri = fileStore.getFileUri('temporary', fileName);
@@ -58,7 +56,7 @@ async function reencodePhoto(
     const encodedUri = await imageProcessor
       .encodeJpeg(imageUri, PHOTO_JPEG_OPTIONS)
       .catch((error) => {
-        throw hasErrorCode(error, 'storageFull') ? error : new DamagedEntryError(entryPath, error);
+        throw hasErrorCode(error, 'storageFull') ? error : new DamagedEntryError(entry, error);
       });
     temporaryUris.push(encodedUri);
     await fileStore.moveFile(encodedUri, photoUri);
@@ -76,21 +74,22 @@ async function reencodePhoto(
  */
 export async function stagePhoto(
   services: StagingServices,
+  archiveHandle: ReadHandle,
   photo: ArchivedPhoto,
-  entry: FileEntry,
 ): Promise<Photo> {
   const { fileStore } = services;
-  const { archiveId, entryPath, md5, crc32, ...fields } = photo;
+  const { archiveId, entry, md5, crc32, ...fields } = photo;
   const uri = fileStore.getFileUri('photos', photo.fileName);
 
   // MD5 is native and CRC-32 is interpreted, so MD5 suffices when both declared CRC-32s agree.
-  const shouldVerifyCrc32 = md5 === null || crc32 !== entry.signature;
-  const isJpeg = await extractEntry(fileStore, entry, uri, { shouldVerifyCrc32 });
+  const shouldVerifyCrc32 = md5 === null || crc32 !== entry.crc32;
+  const chunks = readEntryChunks(archiveHandle, entry, { shouldVerifyCrc32 });
+  const isJpeg = await writeChunks(fileStore, uri, chunks);
   const actualMd5 = md5 === null ? null : await fileStore.calculateMd5(uri);
   if (actualMd5 !== md5) {
-    throw new DamagedEntryError(entryPath, `MD5 mismatch: expected ${md5}, actual ${actualMd5}`);
+    throw new DamagedEntryError(entry, `MD5 mismatch: expected ${md5}, actual ${actualMd5}`);
   }
   return md5 !== null && isJpeg
-    ? { ...fields, crc32: entry.signature, md5 }
+    ? { ...fields, crc32: entry.crc32, md5 }
     : { ...fields, ...(await reencodePhoto(services, photo)) };
 }

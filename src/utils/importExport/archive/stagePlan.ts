@@ -3,11 +3,10 @@ import { getFullName } from '../../domain/plant';
 import type { ReadHandle } from '../../services/FileStore';
 import type { ImportPlan, PlannedRecord } from '../importPlan';
 import { createProgressCounter, type TaskControl } from '../taskControl';
-import { readArchiveEntries } from './archiveEntries';
 import type { ArchivePlan } from './planArchive';
 import { repairCovers } from './repairCovers';
 import { stagePhoto, type StagingServices } from './stagePhoto';
-import { DamagedEntryError } from './zipReader';
+import { DamagedEntryError } from './zipEntry';
 
 /**
  * Stores the file of each photo, skips the damaged ones, and returns a plan that is ready to commit.
@@ -19,7 +18,6 @@ export async function stagePlan(
   plan: ArchivePlan,
   control: TaskControl,
 ): Promise<ImportPlan> {
-  const entries = await readArchiveEntries(archiveHandle);
   const plantNamesById = new Map(plan.plants.map(({ record }) => [record.id, getFullName(record)]));
   const countPhotos = createProgressCounter(control, plan.photos.length);
   const photos: PlannedRecord<Photo>[] = [];
@@ -27,9 +25,7 @@ export async function stagePlan(
 
   for (const { record, ...location } of plan.photos) {
     try {
-      const entry = entries.get(record.entryPath);
-      if (!entry) throw new Error(`Entry "${record.entryPath}" is planned but absent`);
-      photos.push({ ...location, record: await stagePhoto(services, record, entry) });
+      photos.push({ ...location, record: await stagePhoto(services, archiveHandle, record) });
     } catch (error) {
       if (!(error instanceof DamagedEntryError)) throw error;
       const value = plantNamesById.get(record.plantId) ?? null;

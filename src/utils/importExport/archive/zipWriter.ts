@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 
+import { STORED_COMPRESSION_METHOD } from '../../../constants/archive';
 import { FILE_CHUNK_BYTE_SIZE, type WriteHandle } from '../../services/FileStore';
 
 export interface ZipEntryWriter {
@@ -15,8 +16,6 @@ export interface ZipWriter {
   /** Writes the central directory. */
   close(): Promise<void>;
 }
-
-const STORED_COMPRESSION_METHOD = 0;
 
 // fflate 0.8.4 omits the data-descriptor bit from the central directory, which 7-Zip reports as
 // "Headers Error". It shifts `flag` left by one, so 4 sets that bit. Remove once fflate sets it.

@@ -1,0 +1,19 @@
+import type { CommandContext } from '../src/utils/commands/CommandContext';
+import { openCollection } from '../src/utils/commands/openCollection';
+import { createNodeServices } from '../test/createNodeServices';
+import { seedCollection } from '../test/recordFixtures';
+
+/** Runs `task` on an empty, unlocked collection, and then deletes its files. */
+export async function withEmptyCollection<Result>(
+  task: (context: CommandContext) => Promise<Result>,
+): Promise<Result> {
+  const services = createNodeServices();
+  const context = await openCollection(services);
+  try {
+    await seedCollection(context.database, { isUnlocked: true });
+    return await task(context);
+  } finally {
+    await context.database.close();
+    services.deleteAllFiles();
+  }
+}

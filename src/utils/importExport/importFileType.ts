@@ -1,0 +1,38 @@
+import { BYTES_PER_MEBIBYTE } from '../../constants/archive';
+import { MAX_SPREADSHEET_MEBIBYTES } from '../../constants/spreadsheet/spreadsheetLimits';
+import type { PickedDocument } from '../services/DocumentPicker';
+import type { FileStore } from '../services/FileStore';
+import { withReadHandle } from './fileHandles';
+import { ImportRefusalError } from './importPlan';
+
+export type ImportFileType = 'archive' | 'spreadsheet';
+
+const SPREADSHEET_EXTENSION_PATTERN = /\.(csv|tsv|txt|xls[xmb]?|ods|numbers)$/i;
+const ARCHIVE_EXTENSION_PATTERN = /\.zip$/i;
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+
+export function hasSpreadsheetExtension(fileName: string): boolean {
+  return SPREADSHEET_EXTENSION_PATTERN.test(fileName);
+}
+
+export function assertSpreadsheetSize(byteSize: number): void {
+  const limit = MAX_SPREADSHEET_MEBIBYTES;
+  if (byteSize > limit * BYTES_PER_MEBIBYTE) {
+    const message = `byteSize ${byteSize} exceeds ${limit} MiB`;
+    throw new ImportRefusalError('spreadsheetTooLarge', message, { limit });
+  }
+}
+
+/** The extension comes first because a workbook is a ZIP file too. Some apps drop the extension. */
+export async function detectImportFileType(
+  fileStore: FileStore,
+  { uri, fileName }: PickedDocument,
+): Promise<ImportFileType> {
+  if (hasSpreadsheetExtension(fileName)) return 'spreadsheet';
+  if (ARCHIVE_EXTENSION_PATTERN.test(fileName)) return 'archive';
+  const leadingBytes = await withReadHandle(fileStore, uri, (handle) =>
+    handle.readBytes(0, ZIP_SIGNATURE.length),
+  );
+  const isZip = ZIP_SIGNATURE.every((byte, index) => leadingBytes[index] === byte);
+  return isZip ? 'archive' : 'spreadsheet';
+}
