@@ -2,12 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type {
-  PhotoPicker,
-  PhotoPickResult,
-  PhotoSource,
-  PickedPhoto,
-} from '../src/utils/services/PhotoPicker';
+import type { PickedPhoto } from '../src/utils/domain/photo';
+import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../src/utils/services/PhotoPicker';
 import { toFileUri } from './NodeFileStore';
 
 export class FakePhotoPicker implements PhotoPicker {
@@ -19,10 +15,10 @@ export class FakePhotoPicker implements PhotoPicker {
   constructor(private readonly cacheDirectory: string) {}
 
   /** Copies `sourcePath` into the cache, as the system picker does. */
-  createPickedPhoto(sourcePath: string, exif: PickedPhoto['exif'] = null): PickedPhoto {
+  createPickedPhoto(sourcePath: string, takenAt: PickedPhoto['takenAt'] = null): PickedPhoto {
     const copyPath = path.join(this.cacheDirectory, `${randomUUID()}.jpg`);
     writeFileSync(copyPath, readFileSync(sourcePath));
-    return { uri: toFileUri(copyPath), exif };
+    return { uri: toFileUri(copyPath), takenAt };
   }
 
   async pickPhotos(source: PhotoSource): Promise<PhotoPickResult> {

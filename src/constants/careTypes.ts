@@ -16,16 +16,6 @@ export const CARE_TYPE_ICONS = {
   other: 'note-text-outline',
 } as const;
 
-/** For dots and icons in both themes. The contrast is too low for text. */
-export const CARE_TYPE_COLORS = {
-  watering: '#1F86B5',
-  repotting: '#CC5A22',
-  fertilizing: '#A88400',
-  pesticide: '#9265CF',
-  leaf_propagation: '#2F9256',
-  other: '#7A837C',
-} as const;
-
 /** The theme tone for text and backgrounds that name a care type. */
 export const CARE_TYPE_TONES = {
   watering: 'water',

@@ -23,3 +23,7 @@ export const SYSTEM_FONT_LANGUAGES: Language[] = ['ja', 'ko', 'zh-Hans', 'zh-Han
 
 /** Used when the device reports no currency. */
 export const DEFAULT_CURRENCY = 'USD';
+
+/** Offered in Settings, where any other ISO 4217 code can be typed. */
+export const COMMON_CURRENCIES =
+  'USD EUR GBP JPY CNY TWD KRW HKD AUD CAD NZD CHF BRL MXN CZK PLN SEK THB INR ZAR'.split(' ');

@@ -11,3 +11,6 @@ export const MAX_PRICE_AMOUNT = 99_999_999_999;
 
 export const MIN_CALENDAR_DATE = '1900-01-01';
 export const MAX_CALENDAR_DATE = '2999-12-31';
+
+/** iOS silently drops pending notifications past 64. */
+export const MAX_PENDING_REMINDERS = 60;

@@ -30,3 +30,12 @@ export const INTERVAL_PRESETS = [
 ] as const;
 
 export const SNOOZE_DAY_COUNTS = [1, 3, 7] as const;
+
+export const SEASON_TONES = {
+  spring: 'primary',
+  summer: 'warning',
+  autumn: 'danger',
+  winter: 'dormant',
+} as const;
+
+export const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];

@@ -1,4 +1,8 @@
+import { resetStores } from '../resettableZustand';
+import { setDeviceLocale } from '../fakeLocalization';
 import '@shopify/flash-list/jestSetup';
+import { notifyManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -20,3 +24,20 @@ jest.mock(
 );
 jest.mock('expo-haptics');
 jest.mock('expo-localization', () => jest.requireActual('../fakeLocalization'));
+jest.mock('zustand', () => jest.requireActual('../resettableZustand'));
+
+// Generous, because a slow machine must not fail a query that is only waiting for a render.
+configure({ asyncUtilTimeout: 15_000 });
+
+// TanStack Query notifies React from timers, outside the `act` scope of the user's action.
+notifyManager.setNotifyFunction((notify) => {
+  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  notify();
+  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
+});
+
+beforeEach(() => {
+  resetStores();
+  setDeviceLocale();
+});

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../domain/calendarDate';
 import { AppError } from '../domain/errors';
@@ -8,13 +8,13 @@ import type { Session } from './Database';
 import { deletePendingFileDeletions, insertPendingFileDeletions } from './fileJournalQueries';
 import { photos } from './schema';
 
-/** Returns the plant's photos, the earliest first. */
+/** Returns the plant's photos, the newest first. */
 export async function selectPhotos(session: Session, plantId: string): Promise<Photo[]> {
   const query = session
     .select()
     .from(photos)
     .where(eq(photos.plantId, plantId))
-    .orderBy(photos.takenAt, photos.addedAt, sql`rowid`);
+    .orderBy(desc(photos.takenAt), desc(photos.addedAt), desc(sql`rowid`));
   return mapValuesToRows<Photo>(getTableColumns(photos), await query.values());
 }
 

@@ -59,3 +59,8 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
 }
+
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

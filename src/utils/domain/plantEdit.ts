@@ -6,6 +6,18 @@ import { calculateAutoSchedule, getSeasonInterval } from './watering';
 
 export type PlantEdit = Partial<PlantFields>;
 
+/**
+ * Returns only the fields that differ from `plant`, so that saving a form does not overwrite a
+ * change made while it was open. An `auto` date is left for `applyPlantEdit` to calculate.
+ */
+export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
+  const { nextWateringDate, ...otherFields } = fields;
+  const entries = Object.entries(fields.nextWateringSource === 'auto' ? otherFields : fields);
+  return Object.fromEntries(
+    entries.filter(([key, value]) => value !== plant[key as keyof PlantFields]),
+  );
+}
+
 /** Applies `edit` and its consequences for the next watering date and the status date. */
 export function applyPlantEdit(
   plant: Plant,

@@ -1,5 +1,5 @@
 import { HEMISPHERE_START_MONTHS, type SEASON_MODES, SEASONS } from '../../constants/watering';
-import { type CalendarDate, createCalendarDate, getDateParts } from './calendarDate';
+import { type CalendarDate, compareDates, createCalendarDate, getDateParts } from './calendarDate';
 
 export type Season = (typeof SEASONS)[number];
 export type SeasonMode = (typeof SEASON_MODES)[number];
@@ -62,5 +62,5 @@ export function listNextSeasonStarts(date: CalendarDate, config: SeasonConfig): 
     const startMonth = startMonths[season];
     const startYear = startMonth > month ? year : year + 1;
     return { season, date: createCalendarDate({ year: startYear, month: startMonth, day: 1 }) };
-  }).sort((first, second) => (first.date < second.date ? -1 : 1));
+  }).sort((first, second) => compareDates(first.date, second.date));
 }

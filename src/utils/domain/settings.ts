@@ -1,3 +1,4 @@
+import type { PlantDraft } from './plantForm';
 import type { Language } from '../../constants/languages';
 import { HEMISPHERE_START_MONTHS } from '../../constants/watering';
 import type { Timestamp } from './calendarDate';
@@ -7,6 +8,9 @@ import type { SeasonConfig } from './seasons';
 
 export type Appearance = 'system' | 'light' | 'dark';
 export type PlantLayout = 'list' | 'gallery';
+
+/** Where picked photos go: to a saved plant, or into an open plant form. */
+export type PhotoTarget = { plantId: string } | { draft: PlantDraft };
 
 export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   reminderHour: number;
@@ -23,6 +27,10 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   /** The time of the oldest change that no backup contains. */
   firstUnexportedChangeAt: Timestamp | null;
   backupPromptDismissedAt: Timestamp | null;
+  /** Identifies the last notification tap that was handled. */
+  lastReminderDeliveryId: string | null;
+  /** Set while the photo picker is open, during which Android may restart the app. */
+  photoPickerTarget: PhotoTarget | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -42,4 +50,6 @@ export const DEFAULT_SETTINGS: Settings = {
   lastBackupAt: null,
   firstUnexportedChangeAt: null,
   backupPromptDismissedAt: null,
+  lastReminderDeliveryId: null,
+  photoPickerTarget: null,
 };

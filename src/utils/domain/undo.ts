@@ -9,3 +9,7 @@ export interface UndoRecord {
   /** The previous values of the columns that the write changed. */
   previousPlants: PlantPatch[];
 }
+
+export function getChangedPlantIds(record: UndoRecord): string[] {
+  return record.previousPlants.map(({ id }) => id);
+}

@@ -1,5 +1,5 @@
 import { SEASON_INTERVAL_FIELDS } from '../../constants/watering';
-import { addCalendarDays, type CalendarDate } from './calendarDate';
+import { addCalendarDays, type CalendarDate, compareDates } from './calendarDate';
 import { isActiveStatus, type Plant, type PlantFields, type WateringIntervals } from './plant';
 import {
   getSeasonOfDate,
@@ -83,8 +83,39 @@ export function getPlannedWateringDate(
   return plant.nextWateringDate ?? calculateResumeDate(plant, today, seasonConfig);
 }
 
+/** Groups plants by their planned watering date. Overdue plants belong to `today`. */
+export function groupPlantsByWateringDate(
+  plants: Plant[],
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): Map<CalendarDate, Plant[]> {
+  const plantsByDate = new Map<CalendarDate, Plant[]>();
+  for (const plant of plants) {
+    const plannedDate = getPlannedWateringDate(plant, today, seasonConfig);
+    if (plannedDate === null) continue;
+    const date = plannedDate < today ? today : plannedDate;
+    const datePlants = plantsByDate.get(date) ?? [];
+    datePlants.push(plant);
+    plantsByDate.set(date, datePlants);
+  }
+  return plantsByDate;
+}
+
 export function isPlantDue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
   return nextWateringDate !== null && nextWateringDate <= today;
+}
+
+export function isPlantOverdue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
+  return nextWateringDate !== null && nextWateringDate < today;
+}
+
+/** Returns the due plants, the most overdue first. Plants with equal dates keep their order. */
+export function filterDuePlants(plants: Plant[], today: CalendarDate): Plant[] {
+  return plants
+    .filter((plant) => isPlantDue(plant, today))
+    .sort((first, second) =>
+      compareDates(first.nextWateringDate ?? today, second.nextWateringDate ?? today),
+    );
 }
 
 export function isReadyToResume(

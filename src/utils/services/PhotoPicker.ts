@@ -1,10 +1,6 @@
-export type PhotoSource = 'camera' | 'library';
+import type { PickedPhoto } from '../domain/photo';
 
-export interface PickedPhoto {
-  /** The picker's copy of the photo, which the caller deletes. */
-  uri: string;
-  exif: Record<string, unknown> | null;
-}
+export type PhotoSource = 'camera' | 'library';
 
 export type PhotoPickResult =
   { status: 'picked'; photos: PickedPhoto[] } | { status: 'cancelled' } | { status: 'denied' };

@@ -1,4 +1,5 @@
 export interface PrintDocument {
+  fileName: string;
   html: string;
   /** In points (1/72 inch). */
   pageWidth: number;
@@ -8,6 +9,6 @@ export interface PrintDocument {
 export interface Printer {
   /** Opens the system print dialog. Resolves identically on success and on cancel. */
   printDocument(document: PrintDocument): Promise<void>;
-  /** Renders a PDF named `fileName` and opens it in the share sheet. */
-  sharePdf(document: PrintDocument, fileName: string): Promise<void>;
+  /** Renders a PDF and opens it in the share sheet. */
+  sharePdf(document: PrintDocument): Promise<void>;
 }

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+
+const PHONE_SIZE = { width: 390, height: 844 };
+const MIN_FRAMED_WIDTH = 760;
+
+/** In a wide window, shows `children` at phone size beside `panel`. Otherwise they fill it. */
+export function PhoneFrame({
+  panel,
+  children,
+}: {
+  panel: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WIDTH;
+  return (
+    <View style={[styles.window, isFramed && styles.wideWindow]}>
+      <View style={isFramed ? styles.phone : styles.window}>{children}</View>
+      {isFramed && <ScrollView style={styles.panel}>{panel}</ScrollView>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  wideWindow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 32,
+    padding: 16,
+    backgroundColor: '#D9D4C7',
+  },
+  phone: {
+    ...PHONE_SIZE,
+    maxHeight: '100%',
+    borderRadius: 28,
+    overflow: 'hidden',
+    boxShadow: '0 16px 48px rgba(28, 38, 32, 0.25)',
+  },
+  panel: { flexGrow: 0, width: 304, maxHeight: '100%' },
+});

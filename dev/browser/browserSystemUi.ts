@@ -1,0 +1,35 @@
+import type { Appearance } from '../../src/utils/domain/settings';
+import type { ConfirmationRequest, SystemUi } from '../../src/utils/services/SystemUi';
+import { create } from 'zustand';
+
+interface DialogState {
+  dialog: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;
+  appearance: Appearance;
+}
+
+export const useDialogStore = create<DialogState>(() => ({ dialog: null, appearance: 'system' }));
+
+async function requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+  const isConfirmed = await new Promise<boolean>((resolve) =>
+    useDialogStore.setState({ dialog: { ...request, resolve } }),
+  );
+  useDialogStore.setState({ dialog: null });
+  return isConfirmed;
+}
+
+export function createBrowserSystemUi(): SystemUi {
+  return {
+    requestConfirmation,
+    async openAppSettings() {
+      const isConfirmed = await requestConfirmation({
+        title: 'System settings',
+        message: 'A phone opens its settings here. Grant every permission and restart the preview?',
+        confirmLabel: 'Grant',
+        cancelLabel: 'Cancel',
+        isDestructive: false,
+      });
+      if (isConfirmed) location.assign('/?notifications=granted&photoAccess=granted');
+    },
+    setAppearance: (appearance) => useDialogStore.setState({ appearance }),
+  };
+}

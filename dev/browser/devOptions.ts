@@ -1,0 +1,63 @@
+import { BILLING_MODES, FakeBilling } from '../FakeBilling';
+import { BrowserFileStore } from './BrowserFileStore';
+import { BrowserPhotoPicker } from './BrowserPhotoPicker';
+import { FakeReminders } from '../../test/FakeReminders';
+import { type Scenario, SCENARIOS } from '../scenarios/seedScenario';
+
+/** The values of each option. The first is the default. Each key is also a URL parameter. */
+export const DEV_OPTION_VALUES = {
+  scenario: SCENARIOS,
+  billing: BILLING_MODES,
+  notifications: ['granted', 'undetermined', 'denied'],
+  photoAccess: ['granted', 'cameraDenied', 'libraryDenied'],
+  storage: ['available', 'full', 'unreadable'],
+} as const;
+
+export type DevOptionKey = keyof typeof DEV_OPTION_VALUES;
+export type DevOptions = { [Key in DevOptionKey]: (typeof DEV_OPTION_VALUES)[Key][number] };
+
+export interface ConfigurableFakes {
+  billing: FakeBilling;
+  fileStore: BrowserFileStore;
+  photoPicker: BrowserPhotoPicker;
+  reminders: FakeReminders;
+}
+
+export const DEV_OPTION_KEYS = Object.keys(DEV_OPTION_VALUES) as DevOptionKey[];
+
+const DENIED_SOURCES = { granted: null, cameraDenied: 'camera', libraryDenied: 'library' } as const;
+
+export function saveDevOption(key: DevOptionKey, value: string): void {
+  localStorage.setItem(key, value);
+}
+
+/** Stores the options given in the URL, so that they survive navigation and reloads. */
+export function loadDevOptions(): DevOptions {
+  const parameters = new URLSearchParams(location.search);
+  const entries = DEV_OPTION_KEYS.map((key) => {
+    const values: readonly string[] = DEV_OPTION_VALUES[key];
+    const requestedValue = parameters.get(key) ?? localStorage.getItem(key);
+    const value =
+      values.find((candidate) => candidate === requestedValue) ?? DEV_OPTION_VALUES[key][0];
+    saveDevOption(key, value);
+    return [key, value];
+  });
+  return Object.fromEntries(entries);
+}
+
+export function applyDevOptions(options: DevOptions, fakes: ConfigurableFakes): void {
+  fakes.billing.mode = options.billing;
+  fakes.fileStore.isFull = options.storage === 'full';
+  fakes.photoPicker.deniedSource = DENIED_SOURCES[options.photoAccess];
+  fakes.reminders.permissionState = options.notifications;
+}
+
+/** Returns the scenario from which the stored collection started. */
+export function getSeededScenario(): string | null {
+  return localStorage.getItem('seededScenario');
+}
+
+/** With `null`, the next launch replaces the stored collection. */
+export function setSeededScenario(scenario: Scenario | null): void {
+  localStorage.setItem('seededScenario', scenario ?? '');
+}

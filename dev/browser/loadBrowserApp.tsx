@@ -1,0 +1,77 @@
+import { App } from '../../src/components/App';
+import {
+  applyDevOptions,
+  type ConfigurableFakes,
+  getSeededScenario,
+  loadDevOptions,
+  setSeededScenario,
+} from './devOptions';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserFileStore } from './BrowserFileStore';
+import { BrowserPhotoPicker } from './BrowserPhotoPicker';
+import { browserPrinter } from './browserPrinter';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
+import { createBrowserSharing } from './createBrowserSharing';
+import { createBrowserSystemUi } from './browserSystemUi';
+import {
+  DATABASE_NAME,
+  openNativeSqlConnection,
+} from '../../src/utils/native/openNativeSqlConnection';
+import { DevPanel } from './DevPanel';
+import { FakeBilling } from '../FakeBilling';
+import { FakeReminders } from '../../test/FakeReminders';
+import { nativeClock } from '../../src/utils/native/nativeClock';
+import { nativeImageProcessor } from '../../src/utils/native/nativeImageProcessor';
+import { PhoneFrame } from './PhoneFrame';
+import { seedOnFirstLaunch } from '../scenarios/seedScenario';
+import type { Services } from '../../src/utils/services/Services';
+import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { ComponentType } from 'react';
+
+/** Returns the app with stand-ins for what a browser lacks. */
+export async function loadBrowserApp(): Promise<ComponentType> {
+  const systemUi = createBrowserSystemUi();
+  const fakes: ConfigurableFakes = {
+    billing: new FakeBilling(),
+    fileStore: new BrowserFileStore(),
+    photoPicker: new BrowserPhotoPicker(),
+    reminders: new FakeReminders(nativeClock),
+  };
+  const services: Services = {
+    ...fakes,
+    openSqlConnection: openNativeSqlConnection,
+    generateId: randomUUID,
+    clock: nativeClock,
+    documentPicker: createBrowserDocumentPicker(fakes.fileStore),
+    imageProcessor: nativeImageProcessor,
+    printer: browserPrinter,
+    sharing: createBrowserSharing(fakes.fileStore),
+    systemUi,
+  };
+
+  const options = loadDevOptions();
+  if (options.scenario !== getSeededScenario()) {
+    // Rejects when there is no database yet.
+    await deleteDatabaseAsync(DATABASE_NAME).catch(() => undefined);
+    await fakes.fileStore.deleteAllFiles();
+    await seedOnFirstLaunch(services, options.scenario);
+    setSeededScenario(options.scenario);
+  }
+  applyDevOptions(options, fakes);
+  services.openSqlConnection = async () => {
+    if (loadDevOptions().storage === 'unreadable')
+      throw new Error('The storage option is "unreadable"');
+    return openNativeSqlConnection();
+  };
+
+  return function BrowserApp() {
+    return (
+      <PhoneFrame panel={<DevPanel fakes={fakes} />}>
+        <App services={services} DateTimePicker={BrowserDateTimePicker} />
+        <ConfirmationDialog />
+      </PhoneFrame>
+    );
+  };
+}

@@ -1,0 +1,15 @@
+import { App } from '../src/components/App';
+import { FakeBilling } from './FakeBilling';
+import { NativeDateTimePicker } from '../src/components/ui/NativeDateTimePicker';
+import { nativeServices } from '../src/utils/native/nativeServices';
+import { seedOnFirstLaunch } from './scenarios/seedScenario';
+import type { ComponentType } from 'react';
+
+/** Returns the app on the native services, with a fake store and the demo collection. */
+export async function loadPhoneApp(): Promise<ComponentType> {
+  const services = { ...nativeServices, billing: new FakeBilling() };
+  await seedOnFirstLaunch(services, 'demo');
+  return function PhoneApp() {
+    return <App services={services} DateTimePicker={NativeDateTimePicker} />;
+  };
+}

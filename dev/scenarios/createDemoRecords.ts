@@ -1,0 +1,82 @@
+import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendarDate';
+import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/watering';
+import type { CareLog, CareLogFields } from '../../src/utils/domain/careLog';
+import type { ClockReading } from '../../src/utils/services/Clock';
+import {
+  createPlantFields,
+  createPlantRecord,
+  type PlantFields,
+  type PlantRecord,
+} from '../../src/utils/domain/plant';
+import { DEFAULT_SETTINGS } from '../../src/utils/domain/settings';
+import type { DemoPlant } from './demoPlants';
+
+const HISTORY_DAY_COUNT = 365;
+const DEFAULT_INTERVAL_DAYS = 14;
+
+/** Returns a year of waterings at the plant's intervals, the latest first. */
+function listWateringDates(
+  fields: PlantFields,
+  dueInDays: number,
+  firstDate: CalendarDate,
+  today: CalendarDate,
+): CalendarDate[] {
+  const dates: CalendarDate[] = [];
+  const currentInterval =
+    getIntervalOnDate(today, fields, DEFAULT_SETTINGS) ?? DEFAULT_INTERVAL_DAYS;
+  let date = addCalendarDays(today, Math.min(-1, dueInDays - currentInterval));
+  while (date >= firstDate) {
+    const interval = getIntervalOnDate(date, fields, DEFAULT_SETTINGS);
+    if (interval !== null) dates.push(date);
+    date = addCalendarDays(date, -(interval ?? DEFAULT_INTERVAL_DAYS));
+  }
+  return dates;
+}
+
+export function createDemoRecords(
+  demoPlant: DemoPlant,
+  plantId: string,
+  { now, today }: ClockReading,
+): { plant: PlantRecord; careLogs: CareLog[] } {
+  const { ownedDayCount, dueInDays, otherCare } = demoPlant;
+  const [intervalSpring, intervalSummer, intervalAutumn, intervalWinter] = demoPlant.intervals;
+  const fields: PlantFields = {
+    ...createPlantFields(demoPlant.name, 'EUR'),
+    intervalSpring,
+    intervalSummer,
+    intervalAutumn,
+    intervalWinter,
+    purchaseDate: addCalendarDays(today, -ownedDayCount),
+    statusChangedDate: addCalendarDays(today, -60),
+    ...demoPlant.fields,
+  };
+
+  const firstDate = addCalendarDays(today, -Math.min(ownedDayCount, HISTORY_DAY_COUNT));
+  const wateringDates = listWateringDates(fields, dueInDays, firstDate, today);
+  const logs: CareLogFields[] = [
+    ...wateringDates.map((date) => ({ type: 'watering' as const, date, note: null })),
+    ...otherCare.map(([type, ageDays, note]) => ({
+      type,
+      date: addCalendarDays(today, -ageDays),
+      note,
+    })),
+  ];
+
+  const isResting = getIntervalOnDate(today, fields, DEFAULT_SETTINGS) === null;
+  const nextWateringDate = isResting ? null : addCalendarDays(today, dueInDays);
+  const calculatedDate = calculateNextWateringDate(
+    wateringDates[0] ?? null,
+    fields,
+    DEFAULT_SETTINGS,
+  );
+  const nextWateringSource = isResting || nextWateringDate === calculatedDate ? 'auto' : 'manual';
+  return {
+    plant: createPlantRecord(plantId, { ...fields, nextWateringDate, nextWateringSource }, now),
+    careLogs: logs.map((log, index) => ({
+      ...log,
+      id: `${plantId}-${index}`,
+      plantId,
+      createdAt: now,
+    })),
+  };
+}

@@ -1,0 +1,73 @@
+import { addCalendarDays } from '../../src/utils/domain/calendarDate';
+import { addPhotos } from '../../src/utils/commands/addPhotos';
+import { changeCollection } from '../../src/utils/commands/changeCollection';
+import type { CommandContext } from '../../src/utils/commands/CommandContext';
+import { createDemoRecords } from './createDemoRecords';
+import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
+import { insertCareLogs } from '../../src/utils/database/careLogQueries';
+import { insertGeneratedCollection } from './generateCollection';
+import { insertPlants } from '../../src/utils/database/plantQueries';
+import { openDatabase } from '../../src/utils/database/openDatabase';
+import { readClock } from '../../src/utils/services/Clock';
+import type { Services } from '../../src/utils/services/Services';
+import { Asset } from 'expo-asset';
+
+export const SCENARIOS = ['demo', 'empty', 'atPlantLimit', 'largeCollection'] as const;
+
+export type Scenario = (typeof SCENARIOS)[number];
+
+const LATEST_PHOTO_AGE_DAYS = 9;
+
+/** Spreads the growth stages from the purchase until recently. The last one becomes the cover. */
+async function seedDemoPhotos(
+  context: CommandContext,
+  plantId: string,
+  { images, ownedDayCount }: DemoPlant,
+): Promise<void> {
+  const { today } = readClock(context.clock);
+  const assets = await Asset.loadAsync(images);
+  const stepDayCount = (ownedDayCount - LATEST_PHOTO_AGE_DAYS) / Math.max(1, images.length - 1);
+  const photos = assets.map((asset, index) => ({
+    uri: asset.localUri ?? asset.uri,
+    takenAt: addCalendarDays(today, Math.round(index * stepDayCount) - ownedDayCount),
+  }));
+  await addPhotos(context, { plantId, photos: photos.toReversed() });
+}
+
+async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]): Promise<void> {
+  for (const [index, demoPlant] of demoPlants.entries()) {
+    const plantId = `demo-${index + 1}`;
+    await changeCollection(context, async ({ session, now, today }) => {
+      const { plant, careLogs } = createDemoRecords(demoPlant, plantId, { now, today });
+      await insertPlants(session, [{ ...plant, accessionNumber: String(index + 1) }]);
+      await insertCareLogs(session, careLogs);
+    });
+    await seedDemoPhotos(context, plantId, demoPlant);
+  }
+}
+
+async function seedLargeCollection(context: CommandContext): Promise<void> {
+  await seedDemoPlants(context, DEMO_PLANTS);
+  await insertGeneratedCollection(context, {
+    plantCount: 1000 - DEMO_PLANTS.length,
+    logsPerPlant: 20,
+    firstAccessionNumber: DEMO_PLANTS.length + 1,
+  });
+}
+
+const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
+  demo: (context) => seedDemoPlants(context, DEMO_PLANTS),
+  empty: async () => undefined,
+  atPlantLimit: (context) => seedDemoPlants(context, [...DEMO_PLANTS, ...EXTRA_DEMO_PLANTS]),
+  largeCollection: seedLargeCollection,
+};
+
+/** Seeds `scenario` unless the database already exists. */
+export async function seedOnFirstLaunch(services: Services, scenario: Scenario): Promise<void> {
+  const connection = await services.openSqlConnection();
+  const tables = await connection.executeSql('SELECT name FROM sqlite_schema');
+  if (tables.length === 0) {
+    await SEEDERS[scenario]({ ...services, database: await openDatabase(connection) });
+  }
+  await connection.close();
+}

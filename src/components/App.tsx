@@ -1,0 +1,44 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { Services } from '../utils/services/Services';
+import { CollectionGate } from './startup/CollectionGate';
+import { DateTimePickerContext, type DateTimePickerProps } from './ui/DateTimePicker';
+
+export interface AppProps {
+  services: Services;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // All data is local and changes only through commands, which invalidate their queries.
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      // A finished mutation can hold a whole import plan.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+export function App({ services, DateTimePicker }: AppProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <DateTimePickerContext value={DateTimePicker}>
+              <CollectionGate services={services} />
+            </DateTimePickerContext>
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,85 @@
+import { CardSegment, getSegmentPosition, RowCard } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { joinDetails } from '../../utils/localization/joinDetails';
+import { List } from '../ui/List';
+import { PlantSummary } from '../plants/PlantSummary';
+import { RadioRow } from '../ui/ListRow';
+import { type ReactElement, useState } from 'react';
+import { Screen } from '../ui/Screen';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SearchField } from '../ui/SearchField';
+import { setCalendarPlantId, useCalendarPlant } from '../../hooks/useCalendar';
+import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../ui/Touchable';
+import { useNavigation } from '@react-navigation/native';
+import { usePlantSearch } from '../../hooks/usePlantSearch';
+import { usePlantTexts } from '../../hooks/usePlantTexts';
+import { useSortedPlants } from '../../hooks/usePlants';
+import { useTranslation } from 'react-i18next';
+
+export function CalendarFilterScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { describeAccessionNumber } = usePlantTexts();
+  const selectedPlant = useCalendarPlant();
+  const [searchText, setSearchText] = useState('');
+  const sortedPlants = useSortedPlants({ sortKey: 'name', sortAsc: true });
+  const plants = usePlantSearch(searchText)?.map(({ plant }) => plant) ?? sortedPlants;
+
+  function applyFilter(plantId: string | null): void {
+    setCalendarPlantId(plantId);
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('calendar.filterTitle')} />
+      <View style={styles.controls}>
+        <SearchField
+          placeholder={t('common.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        <RowCard>
+          <RadioRow
+            label={t('plants.sections.all')}
+            isSelected={selectedPlant === null}
+            onPress={() => applyFilter(null)}
+          />
+        </RowCard>
+      </View>
+      <List
+        data={plants}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: plant, index }) => (
+          <CardSegment {...getSegmentPosition(index, plants.length)}>
+            <Touchable
+              role="radio"
+              aria-checked={plant === selectedPlant}
+              onPress={() => applyFilter(plant.id)}
+            >
+              <PlantSummary
+                plant={plant}
+                details={joinDetails([describeAccessionNumber(plant), plant.location])}
+                accessory={plant === selectedPlant && <Icon name="check" color="primary" />}
+              />
+            </Touchable>
+          </CardSegment>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="magnify"
+            title={t('plants.noResultsTitle')}
+            message={t('calendar.noPlantsMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+});

@@ -1,0 +1,113 @@
+import type { CalendarDate } from '../../utils/domain/calendarDate';
+import { Chip } from '../ui/Chip';
+import { type DayEntry, DayEntryRow } from './DayEntryRow';
+import { getFullName } from '../../utils/domain/plant';
+import { getSegmentPosition } from '../ui/Card';
+import { List } from '../ui/List';
+import { MonthCard } from './MonthCard';
+import { Notice } from '../ui/Notice';
+import { QueryFallback } from '../ui/QueryStates';
+import { type ReactElement, useMemo, useState } from 'react';
+import { Screen } from '../ui/Screen';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { SectionHeader } from '../ui/Section';
+import { StyleSheet, View } from 'react-native';
+import { TabHeader } from '../ui/ScreenHeader';
+import { useCalendarPlant, useCareLogsOnDate, useDuePlantsByDate } from '../../hooks/useCalendar';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNavigation } from '@react-navigation/native';
+import { usePlantsById } from '../../hooks/usePlants';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+
+function PlantFilterChip(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plant = useCalendarPlant();
+  return (
+    <View style={styles.filter}>
+      <Chip
+        hasMenu
+        label={plant ? getFullName(plant) : t('plants.sections.all')}
+        isSelected={plant !== null}
+        onPress={() =>
+          navigation.navigate('Tabs', {
+            screen: 'CalendarTab',
+            params: { screen: 'CalendarFilter' },
+          })
+        }
+      />
+    </View>
+  );
+}
+
+export function CalendarScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  // `null` follows today across midnight.
+  const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
+  const date = pickedDate ?? today;
+  const plantsById = usePlantsById();
+  const duePlantsByDate = useDuePlantsByDate();
+  const logsQuery = useCareLogsOnDate(date);
+
+  const entries = useMemo((): DayEntry[] => {
+    if (!logsQuery.data) return [];
+    const dueEntries = (duePlantsByDate.get(date) ?? []).map((plant) => ({ plant }));
+    const logEntries = logsQuery.data.flatMap((careLog) => {
+      const plant = plantsById.get(careLog.plantId);
+      return plant ? { plant, careLog } : [];
+    });
+    return [...dueEntries, ...logEntries];
+  }, [date, duePlantsByDate, logsQuery.data, plantsById]);
+
+  return (
+    <Screen>
+      <TabHeader title={t('calendar.title')}>
+        <PlantFilterChip />
+      </TabHeader>
+      <List
+        data={entries}
+        keyExtractor={({ plant, careLog }) => careLog?.id ?? plant.id}
+        renderItem={({ item, index }) => (
+          <DayEntryRow {...item} {...getSegmentPosition(index, entries.length)} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.margins}>
+            <MonthCard
+              selectedDate={date}
+              duePlantsByDate={duePlantsByDate}
+              onSelect={(newDate) => setPickedDate(newDate === today ? null : newDate)}
+            />
+            <SectionHeader
+              title={formatDate(date, 'weekdayDayMonth')}
+              detail={
+                entries.length > 0 ? t('calendar.entries', { count: entries.length }) : undefined
+              }
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          logsQuery.data ? (
+            <View style={styles.margins}>
+              <Notice
+                icon="calendar-blank-outline"
+                tone="neutral"
+                title={t('calendar.emptyTitle')}
+                message={t('calendar.emptyMessage')}
+              />
+            </View>
+          ) : (
+            <QueryFallback query={logsQuery} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { maxWidth: '52%' },
+  margins: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
+});

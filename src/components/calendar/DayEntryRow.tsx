@@ -1,0 +1,51 @@
+import { CardSegment, type SegmentPosition } from '../ui/Card';
+import { CARE_TYPE_TONES } from '../../constants/careTypes';
+import type { CareLog } from '../../utils/domain/careLog';
+import { isPlantOverdue } from '../../utils/domain/watering';
+import { memo, type ReactElement } from 'react';
+import type { Plant } from '../../utils/domain/plant';
+import { PlantLinkRow } from '../plants/PlantLinkRow';
+import { Text } from '../ui/Text';
+import type { Tone } from '../../constants/theme';
+import { usePlantTexts } from '../../hooks/usePlantTexts';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+
+/** Without `careLog`, the entry is a planned watering. */
+export interface DayEntry {
+  plant: Plant;
+  careLog?: CareLog;
+}
+
+export const DayEntryRow = memo(function DayEntryRow({
+  plant,
+  careLog,
+  ...position
+}: DayEntry & SegmentPosition): ReactElement {
+  const { t } = useTranslation();
+  const { describeDueDate } = usePlantTexts();
+  const today = useToday();
+
+  function describeEntry(): { text: string; tone: Tone } {
+    if (careLog)
+      return { text: t(`careDone.${careLog.type}`), tone: CARE_TYPE_TONES[careLog.type] };
+    if (isPlantOverdue(plant, today))
+      return { text: describeDueDate(plant.nextWateringDate ?? today), tone: 'danger' };
+    return { text: t('calendar.wateringDue'), tone: 'water' };
+  }
+
+  const { text, tone } = describeEntry();
+  return (
+    <CardSegment {...position}>
+      <PlantLinkRow
+        plant={plant}
+        lead={
+          <Text variant="label" color={tone}>
+            {text}
+          </Text>
+        }
+        details={careLog ? careLog.note : plant.location}
+      />
+    </CardSegment>
+  );
+});

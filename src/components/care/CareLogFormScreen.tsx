@@ -1,0 +1,128 @@
+import { Button } from '../ui/Button';
+import { CARE_TYPE_ICONS, CARE_TYPES } from '../../constants/careTypes';
+import type { CareLogFields } from '../../utils/domain/careLog';
+import { ChipGroup } from '../ui/ChipGroup';
+import { createCareLogFieldsSchema } from '../../utils/domain/validation';
+import { DateField } from '../ui/DateField';
+import { endSelection } from '../../hooks/useSelectionStore';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormScreen } from '../ui/FormScreen';
+import { getFullName, isActiveStatus } from '../../utils/domain/plant';
+import type { ReactElement } from 'react';
+import type { RootScreenProps } from '../navigation/routes';
+import { setWateringSuggestion } from '../../hooks/useWateringSuggestionStore';
+import { TextField } from '../ui/TextField';
+import type { UndoRecord } from '../../utils/domain/undo';
+import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDeleteCareLog, useEditCareLog, useLogCare } from '../../hooks/useCareLogs';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { usePlantsWithIds } from '../../hooks/usePlants';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+import { useUndoOffer } from '../../hooks/useUndo';
+import { zodResolver } from '@hookform/resolvers/zod';
+
+function CareLogInputs(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { field } = useController<CareLogFields, 'type'>({ name: 'type' });
+  return (
+    <>
+      <ChipGroup
+        label={t('careLog.type')}
+        options={CARE_TYPES.map((value) => ({
+          value,
+          label: t(`careType.${value}`),
+          icon: CARE_TYPE_ICONS[value],
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <DateField isRequired name="date" label={t('careLog.date')} maximumDate={today} />
+      <TextField
+        multiline
+        name="note"
+        label={t('careLog.note')}
+        placeholder={t('common.optional')}
+      />
+    </>
+  );
+}
+
+export function CareLogFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CareLogForm'>): ReactElement {
+  const { plantIds, careLog } = route.params;
+  const { t } = useTranslation();
+  const today = useToday();
+  const plants = usePlantsWithIds(plantIds);
+  const singlePlant = plants.length === 1 ? plants[0] : undefined;
+  const logCare = useLogCare();
+  const editCareLog = useEditCareLog();
+  const deleteCareLog = useDeleteCareLog();
+  const offerUndo = useUndoOffer();
+  const requestConfirmation = useConfirmation();
+  const form = useForm<CareLogFields, unknown, CareLogFields>({
+    defaultValues: careLog ?? { type: 'watering', date: today, note: null },
+    resolver: zodResolver(createCareLogFieldsSchema(today)),
+  });
+  const { isSaving, submitForm, disableGuard } = useFormSubmission(form);
+
+  function closeForm(): void {
+    disableGuard();
+    navigation.goBack();
+  }
+
+  function handleLogAdded(undoRecord: UndoRecord): void {
+    closeForm();
+    const isRescheduled = undoRecord.previousPlants.length > 0;
+    if (singlePlant && isActiveStatus(singlePlant.status) && isRescheduled) {
+      endSelection();
+      setWateringSuggestion({ plantId: singlePlant.id, undoRecord });
+    } else {
+      offerUndo(t('careLog.added', { count: undoRecord.createdLogIds.length }), undoRecord);
+    }
+  }
+
+  function saveLog(): void {
+    if (careLog) {
+      submitForm((fields) => editCareLog.mutateAsync({ careLogId: careLog.id, fields }), closeForm);
+    } else {
+      submitForm((fields) => logCare.mutateAsync({ plantIds, fields }), handleLogAdded);
+    }
+  }
+
+  async function confirmDeletion(careLogId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('careLog.deleteTitle'),
+      message: t('common.cannotUndo'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) deleteCareLog.mutate(careLogId, { onSuccess: closeForm });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={careLog ? t('careLog.edit') : t('careLog.add')}
+        subtitle={
+          singlePlant ? getFullName(singlePlant) : t('plants.count', { count: plants.length })
+        }
+        isSaving={isSaving}
+        onSave={saveLog}
+      >
+        <CareLogInputs />
+        {careLog && (
+          <Button
+            variant="tinted"
+            tone="danger"
+            icon="trash-can-outline"
+            label={t('careLog.delete')}
+            onPress={() => void confirmDeletion(careLog.id)}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,71 @@
+import { CardSegment, type SegmentPosition } from '../ui/Card';
+import { CARE_TYPE_ICONS, CARE_TYPE_TONES } from '../../constants/careTypes';
+import type { CareLog } from '../../utils/domain/careLog';
+import { IconBadge } from '../ui/IconBadge';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+interface CareLogRowProps extends SegmentPosition {
+  careLog: CareLog;
+}
+
+export const CareLogRow = memo(function CareLogRow({
+  careLog,
+  ...position
+}: CareLogRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const { plantId, type, date, note } = careLog;
+  return (
+    <CardSegment {...position}>
+      <Touchable
+        onPress={() => navigation.navigate('CareLogForm', { plantIds: [plantId], careLog })}
+        style={styles.row}
+      >
+        <IconBadge
+          icon={CARE_TYPE_ICONS[type]}
+          tone={CARE_TYPE_TONES[type]}
+          iconColor={type}
+          size={40}
+        />
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            <Text variant="button">{t(`careDone.${type}`)}</Text>
+            <Text variant="callout" color="textSecondary">
+              {formatDate(date)}
+            </Text>
+          </View>
+          {note !== null && (
+            <Text variant="callout" color="textSecondary" numberOfLines={4}>
+              {note}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

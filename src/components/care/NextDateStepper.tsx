@@ -1,0 +1,62 @@
+import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { IconButton } from '../ui/IconButton';
+import { RADII } from '../../constants/theme';
+import type { ReactElement } from 'react';
+import { Text } from '../ui/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+interface NextDateStepperProps {
+  date: CalendarDate;
+  minimumDate: CalendarDate;
+  caption: string;
+  onChange: (date: CalendarDate) => void;
+}
+
+export function NextDateStepper({
+  date,
+  minimumDate,
+  caption,
+  onChange,
+}: NextDateStepperProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="minus"
+        label={t('suggestion.earlier')}
+        isDisabled={date <= minimumDate}
+        onPress={() => onChange(addCalendarDays(date, -1))}
+      />
+      <View accessible aria-live="polite" style={styles.texts}>
+        <Text variant="headline" align="center">
+          {formatDate(date, 'shortWeekdayDayMonth')}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center">
+          {caption}
+        </Text>
+      </View>
+      <IconButton
+        icon="plus"
+        label={t('suggestion.later')}
+        onPress={() => onChange(addCalendarDays(date, 1))}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    padding: 14,
+    borderRadius: RADII.card,
+    backgroundColor: colors.background,
+  },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,19 @@
+import { PLANT_LIST_PARAMS } from '../navigation/routes';
+import { setSearchText } from '../../hooks/useSearchStore';
+import { useNavigation } from '@react-navigation/native';
+import { useReminderSync } from '../../hooks/useReminderSync';
+import { useReminderTaps } from '../../hooks/useReminderTaps';
+
+export function ReminderHost(): null {
+  const navigation = useNavigation();
+  useReminderSync();
+  useReminderTaps((plantId) => {
+    if (plantId === null) {
+      setSearchText(null);
+      navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });
+    } else {
+      navigation.navigate('PlantDetail', { plantId });
+    }
+  });
+  return null;
+}

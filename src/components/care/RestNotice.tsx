@@ -1,0 +1,41 @@
+import { Button } from '../ui/Button';
+import type { CalendarDate } from '../../utils/domain/calendarDate';
+import { findNextWateringSeason, getIntervalOnDate } from '../../utils/domain/watering';
+import { getSeasonOfDate } from '../../utils/domain/seasons';
+import { Notice } from '../ui/Notice';
+import type { Plant } from '../../utils/domain/plant';
+import type { ReactElement } from 'react';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSettings } from '../../hooks/useSettings';
+import { useTranslation } from 'react-i18next';
+
+interface RestNoticeProps {
+  plant: Plant;
+  date: CalendarDate;
+  onPick: (date: CalendarDate) => void;
+}
+
+/** When `date` lies in a season with no interval, offers the start of the next one that has one. */
+export function RestNotice({ plant, date, onPick }: RestNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const settings = useSettings();
+  if (getIntervalOnDate(date, plant, settings) !== null) return null;
+  const resumeDate = findNextWateringSeason(date, plant, settings)?.date;
+  return (
+    <Notice
+      icon="weather-night"
+      tone="dormant"
+      title={t(`suggestion.noInterval.${getSeasonOfDate(date, settings)}`)}
+    >
+      {resumeDate && (
+        <Button
+          variant="text"
+          tone="dormant"
+          label={t('suggestion.restUntil', { date: formatDate(resumeDate, 'dayMonth') })}
+          onPress={() => onPick(resumeDate)}
+        />
+      )}
+    </Notice>
+  );
+}

@@ -1,0 +1,61 @@
+import { createThemedStyles } from '../../hooks/useTheme';
+import { getSeasonInterval } from '../../utils/domain/watering';
+import { getSeasonOfDate } from '../../utils/domain/seasons';
+import type { Plant } from '../../utils/domain/plant';
+import { RADII } from '../../constants/theme';
+import type { ReactElement } from 'react';
+import { SEASONS } from '../../constants/watering';
+import { Text } from '../ui/Text';
+import { useSettings } from '../../hooks/useSettings';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+/** The plant's four intervals, with the current season highlighted. */
+export function SeasonIntervals({ plant }: { plant: Plant }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const currentSeason = getSeasonOfDate(useToday(), useSettings());
+  const hasIntervals = SEASONS.some((season) => getSeasonInterval(plant, season) !== null);
+  const emptyText = hasIntervals ? t('watering.rest') : '–';
+  return (
+    <View style={styles.seasons}>
+      {SEASONS.map((season) => {
+        const interval = getSeasonInterval(plant, season);
+        const isCurrent = season === currentSeason;
+        return (
+          <View
+            key={season}
+            accessible
+            aria-selected={isCurrent}
+            style={[styles.season, isCurrent && styles.currentSeason]}
+          >
+            <Text
+              variant={isCurrent ? 'label' : 'caption'}
+              color={isCurrent ? 'water' : 'textSecondary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {t(`season.${season}`)}
+            </Text>
+            <Text variant="calloutStrong" color={isCurrent ? 'water' : 'text'} align="center">
+              {interval === null ? emptyText : t('common.days', { count: interval })}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  seasons: { flexDirection: 'row', gap: 4 },
+  season: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 6,
+    borderRadius: RADII.field,
+    backgroundColor: colors.background,
+  },
+  currentSeason: { backgroundColor: colors.waterTint },
+}));

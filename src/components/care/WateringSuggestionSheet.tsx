@@ -1,0 +1,136 @@
+import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
+import { Button } from '../ui/Button';
+import { DatePicker } from '../ui/DateTimePicker';
+import { getFullName, type Plant } from '../../utils/domain/plant';
+import { getSeasonOfDate } from '../../utils/domain/seasons';
+import { IconBadge } from '../ui/IconBadge';
+import { joinDetails } from '../../utils/localization/joinDetails';
+import { NextDateStepper } from './NextDateStepper';
+import { type ReactElement, useState } from 'react';
+import { RestNotice } from './RestNotice';
+import { Section } from '../ui/Section';
+import {
+  setWateringSuggestion,
+  useWateringSuggestionStore,
+} from '../../hooks/useWateringSuggestionStore';
+import { Sheet } from '../ui/Sheet';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+import type { UndoRecord } from '../../utils/domain/undo';
+import { useEditPlants } from '../../hooks/usePlantCommands';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePlants } from '../../hooks/usePlants';
+import { usePlantTexts } from '../../hooks/usePlantTexts';
+import { useSettings } from '../../hooks/useSettings';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+import { useUndoChange } from '../../hooks/useUndo';
+
+interface WateringSuggestionSheetProps {
+  plant: Plant;
+  undoRecord: UndoRecord;
+}
+
+function WateringSuggestionSheet({
+  plant,
+  undoRecord,
+}: WateringSuggestionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatCompactDate } = useFormatters();
+  const { describeDueDate } = usePlantTexts();
+  const today = useToday();
+  const editPlants = useEditPlants();
+  const undoChange = useUndoChange();
+  const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  const wateringDate = plant.lastWateringDate ?? today;
+  const season = getSeasonOfDate(wateringDate, useSettings());
+  const minimumDate = addCalendarDays(wateringDate, 1);
+  const nextDate = pickedDate ?? plant.nextWateringDate;
+  const isEdited = nextDate !== plant.nextWateringDate;
+
+  function saveAndClose(nextWateringDate: CalendarDate | null): void {
+    setWateringSuggestion(null);
+    if (nextWateringDate !== plant.nextWateringDate) {
+      editPlants.mutate({
+        plantIds: [plant.id],
+        edit: { nextWateringDate, nextWateringSource: 'manual' },
+      });
+    }
+  }
+
+  function undoWatering(): void {
+    setWateringSuggestion(null);
+    undoChange.mutate(undoRecord);
+  }
+
+  if (isPickerOpen) {
+    return (
+      <DatePicker
+        title={t('fields.nextWatering')}
+        value={nextDate ?? minimumDate}
+        minimumDate={minimumDate}
+        onChange={setPickedDate}
+        onClose={() => setIsPickerOpen(false)}
+      />
+    );
+  }
+  return (
+    <Sheet onClose={() => saveAndClose(nextDate)}>
+      <View style={styles.header}>
+        <IconBadge icon="check" tone="water" />
+        <View style={styles.titles}>
+          <Text variant="title" role="heading">
+            {wateringDate === today
+              ? t('suggestion.wateredToday')
+              : t('suggestion.wateredOn', { date: formatCompactDate(wateringDate, today) })}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {getFullName(plant)}
+          </Text>
+        </View>
+        <Button variant="text" label={t('common.undo')} onPress={undoWatering} />
+      </View>
+      {nextDate !== null && (
+        <Section label={t('fields.nextWatering')}>
+          <NextDateStepper
+            date={nextDate}
+            minimumDate={minimumDate}
+            caption={joinDetails([
+              describeDueDate(nextDate),
+              isEdited ? null : t(`suggestion.interval.${season}`),
+            ])}
+            onChange={setPickedDate}
+          />
+        </Section>
+      )}
+      {!isEdited && (
+        <RestNotice plant={plant} date={nextDate ?? wateringDate} onPick={saveAndClose} />
+      )}
+      <View style={styles.actions}>
+        <Button label={t('common.done')} onPress={() => saveAndClose(nextDate)} />
+        <Button
+          variant="text"
+          label={nextDate === null ? t('suggestion.pickDate') : t('suggestion.pickAnotherDate')}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+export function WateringSuggestionHost(): ReactElement | null {
+  const suggestion = useWateringSuggestionStore((state) => state.suggestion);
+  const plants = usePlants();
+  const plant = suggestion && plants.find(({ id }) => id === suggestion.plantId);
+  return plant ? (
+    <WateringSuggestionSheet plant={plant} undoRecord={suggestion.undoRecord} />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  titles: { flex: 1 },
+  actions: { gap: 4, marginTop: 4 },
+});

@@ -1,0 +1,99 @@
+import { AreaChart } from './TimeCharts';
+import { BarList } from './BarList';
+import {
+  calculateSizeHistory,
+  calculateSpending,
+  countPlantsByGenus,
+} from '../../utils/domain/insights';
+import { Card } from '../ui/Card';
+import { Fragment, type ReactElement } from 'react';
+import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendarMonth';
+import { InsightSection } from './InsightSection';
+import type { Plant } from '../../utils/domain/plant';
+import { Text } from '../ui/Text';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+
+const VISIBLE_GENUS_COUNT = 8;
+
+interface InsightProps {
+  plants: Plant[];
+}
+
+export function SizeInsight({ plants }: InsightProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const history = calculateSizeHistory(plants, today);
+  const [firstMonth = getMonthOfDate(today), firstCount] = history[0] ?? [];
+  const plantCount = history.at(-1)?.[1] ?? 0;
+  const startLabel = formatDate(getFirstDate(firstMonth), 'shortMonthYear');
+  return (
+    <InsightSection id="size" hasData={history.length > 1}>
+      <Card>
+        <Text variant="headline">{t('plants.count', { count: plantCount })}</Text>
+        <AreaChart
+          values={history.map(([, value]) => value)}
+          description={t('insights.size.description', {
+            first: firstCount,
+            date: startLabel,
+            last: plantCount,
+          })}
+          startLabel={startLabel}
+          endLabel={t('common.today')}
+        />
+      </Card>
+    </InsightSection>
+  );
+}
+
+export function GenusInsight({ plants }: InsightProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const counts = countPlantsByGenus(plants);
+  return (
+    <InsightSection id="genus" hasData={counts.length > 1}>
+      <Card>
+        <BarList
+          bars={counts.slice(0, VISIBLE_GENUS_COUNT).map(([label, value]) => ({ label, value }))}
+          formatValue={formatNumber}
+        />
+        {counts.length > VISIBLE_GENUS_COUNT && (
+          <Text variant="caption" color="textSecondary">
+            {t('common.andMore', { count: counts.length - VISIBLE_GENUS_COUNT })}
+          </Text>
+        )}
+      </Card>
+    </InsightSection>
+  );
+}
+
+export function SpendingInsight({ plants }: InsightProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const spending = calculateSpending(plants);
+  return (
+    <InsightSection id="spending" hasData={spending.length > 0}>
+      <Card>
+        {spending.map(({ currency, amountsByYear }) => (
+          <Fragment key={currency}>
+            <Text variant="headline">
+              {formatPrice(
+                amountsByYear.reduce((total, [, amount]) => total + amount, 0),
+                currency,
+              )}
+            </Text>
+            <BarList
+              bars={amountsByYear.map(([year, value]) => ({
+                label: year || t('insights.spending.noDate'),
+                value,
+              }))}
+              formatValue={(amount) => formatPrice(amount, currency)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </InsightSection>
+  );
+}

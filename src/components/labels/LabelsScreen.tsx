@@ -1,0 +1,92 @@
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { getSheetLayout } from '../../utils/importExport/labels/labelLayout';
+import { joinDetails } from '../../utils/localization/joinDetails';
+import { LabelPreview } from './LabelPreview';
+import { LETTER_REGIONS, type PaperSize } from '../../constants/labels';
+import { ProgressBar } from '../ui/ProgressBar';
+import { type ReactElement, useState } from 'react';
+import type { RootScreenProps } from '../navigation/routes';
+import { Screen, ScreenContent, ScreenFooter } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Section } from '../ui/Section';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { StyleSheet } from 'react-native';
+import { Text } from '../ui/Text';
+import { useLabelPrinting } from '../../hooks/useLabelPrinting';
+import { usePlantsWithIds } from '../../hooks/usePlants';
+import { useTranslation } from 'react-i18next';
+import { useLocales } from 'expo-localization';
+
+const PREVIEW_LABEL_COUNT = 4;
+
+export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement {
+  const { t } = useTranslation();
+  const plants = usePlantsWithIds(route.params.plantIds);
+  const [{ regionCode }] = useLocales();
+  const [paperSize, setPaperSize] = useState<PaperSize>(
+    LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4',
+  );
+  const { progress, startPrinting, cancelPrinting } = useLabelPrinting();
+  const pageCount = Math.ceil(plants.length / getSheetLayout(paperSize).labelsPerPage);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('labels.title')}
+        subtitle={joinDetails([
+          t('labels.count', { count: plants.length }),
+          t('labels.pages', { count: pageCount }),
+        ])}
+      />
+      <ScreenContent>
+        <Text color="textSecondary">{t('labels.hint')}</Text>
+        <Section label={t('labels.paperSize')}>
+          <SegmentedControl<PaperSize>
+            options={[
+              { value: 'a4', label: t('labels.a4') },
+              { value: 'letter', label: t('labels.letter') },
+            ]}
+            value={paperSize}
+            onChange={setPaperSize}
+          />
+        </Section>
+        <Section label={t('labels.preview')}>
+          <Card style={styles.previews}>
+            {plants.slice(0, PREVIEW_LABEL_COUNT).map((plant) => (
+              <LabelPreview key={plant.id} plant={plant} />
+            ))}
+            {plants.length > PREVIEW_LABEL_COUNT && (
+              <Text variant="caption" color="textSecondary">
+                {t('common.andMore', { count: plants.length - PREVIEW_LABEL_COUNT })}
+              </Text>
+            )}
+          </Card>
+        </Section>
+      </ScreenContent>
+      {progress === null ? (
+        <ScreenFooter>
+          <Button
+            icon="printer-outline"
+            label={t('labels.print')}
+            onPress={() => startPrinting({ plants, paperSize, output: 'print' })}
+          />
+          <Button
+            variant="text"
+            label={t('labels.share')}
+            onPress={() => startPrinting({ plants, paperSize, output: 'share' })}
+          />
+        </ScreenFooter>
+      ) : (
+        <ScreenFooter>
+          <Text color="textSecondary" align="center">
+            {t('labels.preparing')}
+          </Text>
+          <ProgressBar label={t('labels.preparing')} fraction={progress} />
+          <Button variant="text" label={t('common.cancel')} onPress={cancelPrinting} />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ previews: { alignItems: 'center', paddingHorizontal: 0 } });

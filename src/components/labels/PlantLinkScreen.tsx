@@ -1,0 +1,43 @@
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { PLANT_LIST_PARAMS, type RootScreenProps } from '../navigation/routes';
+import { QueryFallback } from '../ui/QueryStates';
+import { type ReactElement, useEffect } from 'react';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { usePlantsQuery } from '../../hooks/usePlants';
+import { useTranslation } from 'react-i18next';
+
+/** The target of a label's QR code. It forwards to the plant, or explains that there is none. */
+export function PlantLinkScreen({ navigation, route }: RootScreenProps<'PlantLink'>): ReactElement {
+  const { t } = useTranslation();
+  const query = usePlantsQuery();
+  const plantId = query.data?.find(
+    (plant) => plant.originalPlantId === route.params.originalPlantId,
+  )?.id;
+
+  useEffect(() => {
+    if (plantId) navigation.replace('PlantDetail', { plantId });
+  }, [navigation, plantId]);
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      {query.data && !plantId ? (
+        <EmptyState
+          icon="qrcode-remove"
+          tone="warning"
+          title={t('labels.unknownTitle')}
+          message={t('labels.unknownMessage')}
+        >
+          <Button
+            label={t('labels.viewPlants')}
+            onPress={() => navigation.popTo('Tabs', PLANT_LIST_PARAMS)}
+          />
+        </EmptyState>
+      ) : (
+        <QueryFallback query={query} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ReminderHost } from '../care/ReminderHost';
+import { WateringSuggestionHost } from '../care/WateringSuggestionSheet';
+import { PhotoProgressHost } from '../photos/PhotoProgressHost';
+import { PhotoRecoveryHost } from '../photos/PhotoRecoveryHost';
+import { PurchaseHost } from '../purchase/PurchaseHost';
+
+/** Subscriptions and sheets that outlive any one screen. Mounted once the navigator is ready. */
+export function AppHosts(): ReactElement {
+  return (
+    <>
+      <ReminderHost />
+      <WateringSuggestionHost />
+      <PhotoRecoveryHost />
+      <PhotoProgressHost />
+      <PurchaseHost />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { CareLogFormScreen } from '../care/CareLogFormScreen';
+import { ExportScreen } from '../importExport/ExportScreen';
+import { ImportArchiveScreen } from '../importExport/ImportArchiveScreen';
+import { ImportSpreadsheetScreen } from '../importExport/ImportSpreadsheetScreen';
+import { LabelsScreen } from '../labels/LabelsScreen';
+import { PlantLinkScreen } from '../labels/PlantLinkScreen';
+import { CompareScreen } from '../photos/compare/CompareScreen';
+import { PhotoViewerScreen } from '../photos/PhotoViewerScreen';
+import { PlantDetailScreen } from '../plants/detail/PlantDetailScreen';
+import { BulkEditScreen } from '../plants/form/BulkEditScreen';
+import { PlantFormScreen } from '../plants/form/PlantFormScreen';
+import { CurrencyScreen } from '../settings/CurrencyScreen';
+import { SeasonsScreen } from '../settings/SeasonsScreen';
+import type { RootStackParams } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+// No screen uses the `modal` presentation: on iOS it would cover the sheets and toasts.
+export function RootStack(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
+      <Stack.Screen name="PlantLink" component={PlantLinkScreen} />
+      <Stack.Screen name="Labels" component={LabelsScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
+      <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />
+      <Stack.Screen name="ImportSpreadsheet" component={ImportSpreadsheetScreen} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+        <Stack.Screen name="PlantForm" component={PlantFormScreen} />
+        <Stack.Screen name="BulkEdit" component={BulkEditScreen} />
+        <Stack.Screen name="CareLogForm" component={CareLogFormScreen} />
+        <Stack.Screen name="Seasons" component={SeasonsScreen} />
+        <Stack.Screen name="Currency" component={CurrencyScreen} />
+      </Stack.Group>
+      {/* Horizontal drags on these screens belong to the photo, not to swipe back. */}
+      <Stack.Group
+        screenOptions={{ animation: 'fade', animationDuration: 200, gestureEnabled: false }}
+      >
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

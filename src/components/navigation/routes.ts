@@ -1,0 +1,66 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CareLog } from '../../utils/domain/careLog';
+import type { PlantDraft } from '../../utils/domain/plantForm';
+import type { PickedDocument } from '../../utils/services/DocumentPicker';
+
+export type BulkEditKind = 'location' | 'status' | 'intervals';
+
+export type PlantsStackParams = {
+  PlantList: undefined;
+  Insights: undefined;
+};
+
+export type CalendarStackParams = {
+  Calendar: undefined;
+  CalendarFilter: undefined;
+};
+
+export type SettingsStackParams = {
+  Settings: undefined;
+  Language: undefined;
+  About: undefined;
+};
+
+export type TabParams = {
+  PlantsTab: NavigatorScreenParams<PlantsStackParams> | undefined;
+  CalendarTab: NavigatorScreenParams<CalendarStackParams> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+/** Screens other than `Tabs` cover the tab bar and open from any tab. */
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PlantDetail: { plantId: string };
+  PlantLink: { originalPlantId: string };
+  PlantForm: PlantDraft;
+  BulkEdit: { plantIds: string[]; kind: BulkEditKind };
+  /** With `careLog`, edits that log; otherwise adds one to each plant. */
+  CareLogForm: { plantIds: string[]; careLog?: CareLog };
+  PhotoViewer: { plantId: string; photoId: string };
+  Compare: { plantId: string };
+  Labels: { plantIds: string[] };
+  Seasons: undefined;
+  Currency: undefined;
+  Export: undefined;
+  ImportArchive: { document: PickedDocument };
+  ImportSpreadsheet: { document: PickedDocument };
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<
+  RootStackParams,
+  Name
+>;
+
+/** Pass to `navigate('Tabs', …, { pop: true })` or `popTo('Tabs', …)` to show the plant list. */
+export const PLANT_LIST_PARAMS: RootStackParams['Tabs'] = {
+  screen: 'PlantsTab',
+  params: { screen: 'PlantList', pop: true },
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types `useNavigation`.
+    interface RootParamList extends RootStackParams {}
+  }
+}

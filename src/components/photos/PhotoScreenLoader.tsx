@@ -1,0 +1,58 @@
+import { BackButton, ScreenHeader } from '../ui/ScreenHeader';
+import { ColorSchemeContext } from '../../hooks/useTheme';
+import { EmptyState } from '../ui/EmptyState';
+import type { Photo } from '../../utils/domain/photo';
+import type { Plant } from '../../utils/domain/plant';
+import { PlantLoader } from '../plants/PlantLoader';
+import { QueryFallback } from '../ui/QueryStates';
+import type { ReactElement } from 'react';
+import { Screen } from '../ui/Screen';
+import { StatusBar } from 'expo-status-bar';
+import { useIsFocused } from '@react-navigation/native';
+import { usePhotos } from '../../hooks/usePhotos';
+import { useTranslation } from 'react-i18next';
+
+interface PhotoScreenLoaderProps {
+  plantId: string;
+  minimumPhotoCount: number;
+  /** `photos` is ordered newest first. */
+  children: (plant: Plant, photos: Photo[]) => ReactElement;
+}
+
+/** A screen about a plant's photos. It is dark in both themes. */
+export function PhotoScreenLoader({
+  plantId,
+  minimumPhotoCount,
+  children,
+}: PhotoScreenLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const query = usePhotos(plantId);
+
+  function renderContent(plant: Plant): ReactElement {
+    if (query.data && query.data.length >= minimumPhotoCount) return children(plant, query.data);
+    return (
+      <>
+        <ScreenHeader leading={<BackButton icon="close" />} />
+        {query.data ? (
+          <EmptyState
+            icon="image-multiple-outline"
+            title={t('photos.emptyTitle')}
+            message={t('photos.emptyMessage')}
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ColorSchemeContext value="dark">
+      {isFocused && <StatusBar style="light" />}
+      <PlantLoader plantId={plantId}>
+        {(plant) => <Screen>{renderContent(plant)}</Screen>}
+      </PlantLoader>
+    </ColorSchemeContext>
+  );
+}

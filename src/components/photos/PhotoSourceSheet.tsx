@@ -1,0 +1,66 @@
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import type { PhotoTarget } from '../../utils/domain/settings';
+import type { PickedPhoto } from '../../utils/domain/photo';
+import type { ReactElement, ReactNode } from 'react';
+import { Sheet } from '../ui/Sheet';
+import { SystemSettingsButton } from '../ui/SystemSettingsButton';
+import { usePickPhotos } from '../../hooks/usePhotoPicker';
+import { useTranslation } from 'react-i18next';
+
+const SOURCES = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'library', icon: 'image-multiple-outline' },
+] as const;
+
+interface PhotoSourceSheetProps {
+  target: PhotoTarget;
+  onPick: (photos: PickedPhoto[]) => void;
+  onClose: () => void;
+  /** Further actions, shown below the sources. */
+  children?: ReactNode;
+}
+
+/** Stays open behind the system picker, to show its busy state or a denied permission. */
+export function PhotoSourceSheet({
+  target,
+  onPick,
+  onClose,
+  children,
+}: PhotoSourceSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const pick = usePickPhotos((result) => {
+    if (result.status === 'picked') {
+      onClose();
+      onPick(result.photos);
+    }
+  });
+  const deniedSource = pick.data?.status === 'denied' ? pick.variables?.source : undefined;
+
+  return (
+    <Sheet title={t('photos.add')} onClose={onClose}>
+      {deniedSource && (
+        <Notice
+          icon="lock-outline"
+          tone="warning"
+          title={t(`photos.denied.${deniedSource}.title`)}
+          message={t(`photos.denied.${deniedSource}.message`)}
+        >
+          <SystemSettingsButton />
+        </Notice>
+      )}
+      {SOURCES.map(({ source, icon }) => (
+        <Button
+          key={source}
+          variant={deniedSource && source !== deniedSource ? 'filled' : 'tinted'}
+          icon={icon}
+          label={t(`photos.sources.${source}`)}
+          isDisabled={pick.isPending}
+          isBusy={pick.isPending && pick.variables.source === source}
+          onPress={() => pick.mutate({ source, target })}
+        />
+      ))}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,88 @@
+import { AlignControls } from './AlignControls';
+import { BackButton, ScreenHeader } from '../../ui/ScreenHeader';
+import { Button } from '../../ui/Button';
+import { CompareStage } from './CompareStage';
+import { describeTimeSpan } from '../../../utils/localization/timeSpan';
+import { getFullName, type Plant } from '../../../utils/domain/plant';
+import type { Photo } from '../../../utils/domain/photo';
+import { type PhotoPair, replacePairIndex } from '../../../utils/domain/photoPair';
+import { PhotoScreenLoader } from '../PhotoScreenLoader';
+import { PhotoStrip } from './PhotoStrip';
+import { type ReactElement, useMemo, useState } from 'react';
+import type { RootScreenProps } from '../../navigation/routes';
+import { ScreenFooter } from '../../ui/Screen';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { usePhotoAlignment } from '../../../hooks/usePhotoAlignment';
+import { useTranslation } from 'react-i18next';
+
+/** `photos` is ordered newest first and has at least two entries. */
+function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): ReactElement {
+  const { t } = useTranslation();
+  const timeline = useMemo(() => photos.toReversed(), [photos]);
+  const [pair, setPair] = useState<PhotoPair>({ older: 0, newer: timeline.length - 1 });
+  const [isAligning, setIsAligning] = useState(false);
+  const alignment = usePhotoAlignment();
+  const olderPhoto = timeline[pair.older] as Photo;
+  const newerPhoto = timeline[pair.newer] as Photo;
+
+  function selectPhoto(side: keyof PhotoPair, index: number): void {
+    if (index === pair[side]) return;
+    alignment.resetAlignment();
+    setPair(replacePairIndex(pair, side, index, timeline.length));
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('compare.title')}
+        subtitle={getFullName(plant)}
+        leading={<BackButton icon="close" />}
+        trailing={
+          <Button
+            size="small"
+            variant={isAligning ? 'filled' : 'text'}
+            label={isAligning ? t('common.done') : t('compare.align')}
+            onPress={() => setIsAligning(!isAligning)}
+          />
+        }
+      />
+      <CompareStage
+        olderPhoto={olderPhoto}
+        newerPhoto={newerPhoto}
+        alignment={alignment}
+        isAligning={isAligning}
+      />
+      <ScreenFooter>
+        {/* The controls overlay the strips, so that the stage keeps its size in both modes. */}
+        <View>
+          <View aria-hidden={isAligning} style={styles.strips}>
+            <Text variant="title" align="center" aria-live="polite">
+              {describeTimeSpan(olderPhoto.takenAt, newerPhoto.takenAt, t)}
+            </Text>
+            {(['older', 'newer'] as const).map((side) => (
+              <PhotoStrip
+                key={side}
+                label={t(`compare.${side}`)}
+                photos={timeline}
+                selectedIndex={pair[side]}
+                onSelect={(index) => selectPhoto(side, index)}
+              />
+            ))}
+          </View>
+          {isAligning && <AlignControls alignment={alignment} />}
+        </View>
+      </ScreenFooter>
+    </>
+  );
+}
+
+export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactElement {
+  return (
+    <PhotoScreenLoader plantId={route.params.plantId} minimumPhotoCount={2}>
+      {(plant, photos) => <PhotoComparison key={photos.length} plant={plant} photos={photos} />}
+    </PhotoScreenLoader>
+  );
+}
+
+const styles = StyleSheet.create({ strips: { gap: 8, paddingVertical: 4 } });

@@ -1,0 +1,19 @@
+import { Icon } from '../ui/Icon';
+import { PlantSummary, type PlantSummaryProps } from './PlantSummary';
+import type { ReactElement } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Touchable } from '../ui/Touchable';
+
+/** A row that opens the plant's detail screen, also on top of another plant's. */
+export function PlantLinkRow(props: Omit<PlantSummaryProps, 'accessory'>): ReactElement {
+  const navigation = useNavigation();
+  const openAction = StackActions.push('PlantDetail', { plantId: props.plant.id });
+  return (
+    <Touchable onPress={() => navigation.dispatch(openAction)}>
+      <PlantSummary
+        {...props}
+        accessory={<Icon name="chevron-right" size={20} color="textSecondary" />}
+      />
+    </Touchable>
+  );
+}

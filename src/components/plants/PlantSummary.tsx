@@ -1,0 +1,61 @@
+import type { Plant } from '../../utils/domain/plant';
+import { PlantName } from './PlantName';
+import { PlantThumbnail } from './PlantCover';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+
+export interface PlantSummaryProps {
+  plant: Plant;
+  isCompact?: boolean;
+  /** Starts the line below the name: a badge or emphasised text. */
+  lead?: ReactNode;
+  details?: string | null;
+  accessory?: ReactNode;
+}
+
+/** The content of a row that shows one plant. */
+export function PlantSummary({
+  plant,
+  isCompact,
+  lead,
+  details,
+  accessory,
+}: PlantSummaryProps): ReactElement {
+  return (
+    <View style={[styles.row, isCompact && styles.compactRow]}>
+      <PlantThumbnail plant={plant} size={isCompact ? 44 : 60} />
+      <View style={styles.texts}>
+        <PlantName plant={plant} />
+        <View style={styles.detailLine}>
+          {lead}
+          {details ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
+              {details}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      {accessory}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+  },
+  compactRow: { paddingVertical: 6 },
+  texts: { flex: 1, gap: 3 },
+  detailLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 2,
+  },
+});

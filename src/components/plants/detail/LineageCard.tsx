@@ -1,0 +1,52 @@
+import { Button } from '../../ui/Button';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import type { Plant } from '../../../utils/domain/plant';
+import { PlantLinkRow } from '../PlantLinkRow';
+import { type ReactElement, useState } from 'react';
+import { RowCard } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { useLineage } from '../../../hooks/usePlants';
+import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { useTranslation } from 'react-i18next';
+
+const COLLAPSED_CHILD_COUNT = 3;
+
+function RelativeRow({ plant, relation }: { plant: Plant; relation: string }): ReactElement {
+  const { t } = useTranslation();
+  const { describeAccessionNumber } = usePlantTexts();
+  return (
+    <PlantLinkRow
+      plant={plant}
+      lead={
+        <Text variant="label" color="primary">
+          {relation}
+        </Text>
+      }
+      details={joinDetails([describeAccessionNumber(plant), t(`status.${plant.status}`)])}
+    />
+  );
+}
+
+export function LineageCard({ plant }: { plant: Plant }): ReactElement | null {
+  const { t } = useTranslation();
+  const { parent = null, children = [] } = useLineage(plant).data ?? {};
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleChildren = isExpanded ? children : children.slice(0, COLLAPSED_CHILD_COUNT);
+
+  if (!parent && children.length === 0) return null;
+  return (
+    <RowCard>
+      {parent && <RelativeRow plant={parent} relation={t('lineage.parent')} />}
+      {visibleChildren.map((child) => (
+        <RelativeRow key={child.id} plant={child} relation={t('lineage.offspring')} />
+      ))}
+      {visibleChildren.length < children.length && (
+        <Button
+          variant="text"
+          label={t('common.showAll', { total: children.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowCard>
+  );
+}

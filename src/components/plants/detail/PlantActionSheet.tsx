@@ -1,0 +1,53 @@
+import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
+import { type MenuAction, MenuSheet } from '../../ui/MenuSheet';
+import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
+import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
+import { useTranslation } from 'react-i18next';
+
+interface PlantActionSheetProps {
+  plant: Plant;
+  onSnooze: () => void;
+  onClose: () => void;
+}
+
+export function PlantActionSheet({
+  plant,
+  onSnooze,
+  onClose,
+}: PlantActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openNewPlantForm = useOpenNewPlantForm();
+  const deletePlant = usePlantDeletion();
+  const snoozeAction: MenuAction = {
+    icon: 'alarm-snooze',
+    label: t('snooze.title'),
+    onPress: onSnooze,
+  };
+  return (
+    <MenuSheet
+      actions={[
+        ...(isActiveStatus(plant.status) ? [snoozeAction] : []),
+        {
+          icon: 'source-branch',
+          label: t('lineage.propagate'),
+          onPress: () => openNewPlantForm({ parentPlantId: plant.id }),
+        },
+        {
+          icon: 'qrcode',
+          label: t('labels.printOne'),
+          onPress: () => navigation.navigate('Labels', { plantIds: [plant.id] }),
+        },
+        {
+          icon: 'trash-can-outline',
+          tone: 'danger',
+          label: t('plantDeletion.action'),
+          onPress: () => void deletePlant(plant, () => navigation.goBack()),
+        },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

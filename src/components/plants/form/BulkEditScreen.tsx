@@ -1,0 +1,62 @@
+import type { BulkEditKind, RootScreenProps } from '../../navigation/routes';
+import { FormProvider, useForm } from 'react-hook-form';
+import { FormScreen } from '../../ui/FormScreen';
+import { IntervalFields } from './IntervalFields';
+import { LocationField } from './LocationField';
+import { partialPlantFormSchema, type PlantFormValues } from '../../../utils/domain/plantForm';
+import type { ReactElement } from 'react';
+import { StatusFields } from './StatusFields';
+import { Text } from '../../ui/Text';
+import { useEditPlants } from '../../../hooks/usePlantCommands';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { useTranslation } from 'react-i18next';
+import { useUndoOffer } from '../../../hooks/useUndo';
+import { zodResolver } from '@hookform/resolvers/zod';
+
+const DEFAULT_VALUES: Record<BulkEditKind, Partial<PlantFormValues>> = {
+  location: { location: '' },
+  status: { status: 'growing', statusChangedDate: null, statusReason: '' },
+  intervals: { intervalSpring: '', intervalSummer: '', intervalAutumn: '', intervalWinter: '' },
+};
+
+/** Sets one group of the plant form's fields on all selected plants. */
+export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'>): ReactElement {
+  const { plantIds, kind } = route.params;
+  const { t } = useTranslation();
+  const offerUndo = useUndoOffer();
+  const editPlants = useEditPlants();
+  const form = useForm({
+    defaultValues: DEFAULT_VALUES[kind],
+    resolver: zodResolver(partialPlantFormSchema),
+    mode: 'onChange',
+  });
+  const { isSaving, submitForm } = useFormSubmission(form);
+
+  function saveEdit(): void {
+    submitForm(
+      (edit) => editPlants.mutateAsync({ plantIds, edit }),
+      (record) => {
+        navigation.goBack();
+        offerUndo(t('bulk.updated', { count: record.previousPlants.length }), record);
+      },
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={t(`bulk.${kind}`)}
+        subtitle={t('plants.count', { count: plantIds.length })}
+        isSaving={isSaving}
+        onSave={saveEdit}
+      >
+        {kind === 'location' && <LocationField />}
+        {kind === 'status' && <StatusFields />}
+        {kind === 'intervals' && <IntervalFields />}
+        <Text variant="caption" color="textSecondary">
+          {t('bulk.replacesValues')}
+        </Text>
+      </FormScreen>
+    </FormProvider>
+  );
+}

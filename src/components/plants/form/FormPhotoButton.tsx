@@ -1,0 +1,92 @@
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import { Icon } from '../../ui/Icon';
+import { Image } from 'expo-image';
+import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import type { PickedPhoto } from '../../../utils/domain/photo';
+import type { PlantDraft } from '../../../utils/domain/plantForm';
+import { RADII } from '../../../constants/theme';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Touchable } from '../../ui/Touchable';
+import { useImageUri } from '../../../hooks/useImageUri';
+import { useTranslation } from 'react-i18next';
+
+interface FormPhotoButtonProps {
+  photos: PickedPhoto[];
+  /** Returns the form's current state, which is stored while the picker is open. */
+  getDraft: () => PlantDraft;
+  onChange: (photos: PickedPhoto[]) => void;
+}
+
+/** Collects photos that are added when the form is saved. */
+export function FormPhotoButton({
+  photos,
+  getDraft,
+  onChange,
+}: FormPhotoButtonProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  // Not `null` while the sheet is open.
+  const [draft, setDraft] = useState<PlantDraft | null>(null);
+  const previewUri = useImageUri(photos[0]?.uri ?? null).data;
+
+  function removePhotos(): void {
+    setDraft(null);
+    onChange([]);
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('photos.add')}
+        onPress={() => setDraft(getDraft())}
+        style={styles.button}
+      >
+        {previewUri ? (
+          <Image
+            source={previewUri}
+            cachePolicy="none"
+            enforceEarlyResizing
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="camera-plus-outline" size={28} color="primary" />
+        )}
+        {photos.length > 1 && (
+          <Badge tone="overlay" label={String(photos.length)} style={styles.count} />
+        )}
+      </Touchable>
+      {draft && (
+        <PhotoSourceSheet
+          target={{ draft }}
+          onPick={(pickedPhotos) => onChange([...photos, ...pickedPhotos])}
+          onClose={() => setDraft(null)}
+        >
+          {photos.length > 0 && (
+            <Button
+              variant="text"
+              tone="danger"
+              label={t('photos.removePicked', { count: photos.length })}
+              onPress={removePhotos}
+            />
+          )}
+        </PhotoSourceSheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.field,
+    backgroundColor: colors.primaryTint,
+    overflow: 'hidden',
+  },
+  count: { position: 'absolute', right: 4, bottom: 4 },
+}));

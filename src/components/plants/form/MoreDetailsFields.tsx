@@ -1,0 +1,88 @@
+import { findPlantByAccessionNumber } from '../../../utils/domain/accessionNumber';
+import { getFullName } from '../../../utils/domain/plant';
+import { Icon } from '../../ui/Icon';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { type ReactElement, useState } from 'react';
+import { SectionHeader } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { Touchable } from '../../ui/Touchable';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { usePlants } from '../../../hooks/usePlants';
+import { useTranslation } from 'react-i18next';
+
+interface RepeatedNumberWarningProps {
+  accessionNumber: string;
+  plantId: string | undefined;
+}
+
+function RepeatedNumberWarning({
+  accessionNumber,
+  plantId,
+}: RepeatedNumberWarningProps): ReactElement | null {
+  const { t } = useTranslation();
+  const otherPlants = usePlants().filter(({ id }) => id !== plantId);
+  const otherPlant = findPlantByAccessionNumber(otherPlants, accessionNumber);
+  if (!otherPlant) return null;
+  return (
+    <Text variant="caption" color="warning" aria-live="polite">
+      {t('plantForm.repeatedAccessionNumber', { name: getFullName(otherPlant) })}
+    </Text>
+  );
+}
+
+export function MoreDetailsFields({ plantId }: { plantId: string | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<PlantFormValues>();
+  const accessionNumber = useWatch({ control, name: 'accessionNumber' });
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <>
+      <Touchable
+        aria-label={t('plantForm.moreDetails')}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <SectionHeader
+          title={t('plantForm.moreDetails')}
+          detail={
+            accessionNumber && !isExpanded
+              ? t('plants.accessionNumber', { number: accessionNumber })
+              : undefined
+          }
+          action={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
+        />
+      </Touchable>
+      {isExpanded && (
+        <>
+          <TextField
+            name="accessionNumber"
+            label={t('fields.accessionNumber')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <RepeatedNumberWarning accessionNumber={accessionNumber ?? ''} plantId={plantId} />
+          <TextField
+            name="fieldNumber"
+            label={t('fields.fieldNumber')}
+            placeholder={t('plantForm.fieldNumberPlaceholder')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <TextField
+            name="locality"
+            label={t('fields.locality')}
+            placeholder={t('plantForm.localityPlaceholder')}
+            autoCorrect={false}
+          />
+          <TextField
+            name="seller"
+            label={t('fields.seller')}
+            autoCapitalize="words"
+            autoCorrect={false}
+          />
+        </>
+      )}
+    </>
+  );
+}

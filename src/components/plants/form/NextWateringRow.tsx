@@ -1,0 +1,64 @@
+import type { CalendarDate } from '../../../utils/domain/calendarDate';
+import { DatePicker } from '../../ui/DateTimePicker';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import type { Plant } from '../../../utils/domain/plant';
+import { type PlantFormValues, previewNextWateringDate } from '../../../utils/domain/plantForm';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useSettings } from '../../../hooks/useSettings';
+import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+
+/** Shows the date that saving would store. Picking a date overrides the calculated one. */
+export function NextWateringRow({ plant }: { plant: Plant | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const settings = useSettings();
+  const { control, setValue } = useFormContext<PlantFormValues>();
+  const values = useWatch({ control }) as PlantFormValues;
+  const date = previewNextWateringDate(values, plant, today, settings);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function setManualDate(pickedDate: CalendarDate): void {
+    setValue('nextWateringDate', pickedDate, { shouldDirty: true });
+    setValue('nextWateringSource', 'manual', { shouldDirty: true });
+  }
+
+  return (
+    <View style={styles.line}>
+      <View style={styles.row}>
+        <ListRow
+          label={t('fields.nextWatering')}
+          value={date === null ? t('common.notSet') : formatDate(date)}
+          accessory={null}
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
+      {values.nextWateringSource === 'manual' && (
+        <IconButton
+          variant="subtle"
+          icon="close-circle"
+          label={t('plantForm.useCalculatedDate')}
+          onPress={() => setValue('nextWateringSource', 'auto', { shouldDirty: true })}
+        />
+      )}
+      {isPickerOpen && (
+        <DatePicker
+          title={t('fields.nextWatering')}
+          value={date ?? today}
+          onChange={setManualDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  row: { flex: 1 },
+});

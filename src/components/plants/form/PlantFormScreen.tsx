@@ -1,0 +1,110 @@
+import { Button } from '../../ui/Button';
+import { FormPhotoButton } from './FormPhotoButton';
+import { FormProvider } from 'react-hook-form';
+import { FormScreen } from '../../ui/FormScreen';
+import { getFullName } from '../../../utils/domain/plant';
+import { LocationField } from './LocationField';
+import { MoreDetailsFields } from './MoreDetailsFields';
+import { NameFields } from './NameFields';
+import { ParentFields } from './ParentFields';
+import { PurchaseFields } from './PurchaseFields';
+import { type ReactElement, useState } from 'react';
+import type { RootScreenProps } from '../../navigation/routes';
+import { StatusFields } from './StatusFields';
+import { TextField } from '../../ui/TextField';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { usePlantCapacity } from '../../../hooks/usePlantCapacity';
+import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
+import { usePlantForm } from '../../../hooks/usePlantForm';
+import { useToast } from '../../../hooks/useToast';
+import { useTranslation } from 'react-i18next';
+import { WateringFields } from './WateringFields';
+
+export function PlantFormScreen({
+  navigation,
+  route: { params: draft },
+}: RootScreenProps<'PlantForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { showMessage } = useToast();
+  const { form, plant, parent, savePlant } = usePlantForm(draft);
+  const [photos, setPhotos] = useState(draft.photos ?? []);
+  // Only a draft that was recovered after a restart has `photos`, and its input is unsaved.
+  const hasExtraChanges = photos.length > 0 || draft.photos !== undefined;
+  const { isSaving, submitForm, disableGuard } = useFormSubmission(form, hasExtraChanges);
+  const deletePlant = usePlantDeletion();
+  const remainingCapacity = usePlantCapacity().data?.remainingCapacity ?? 0;
+
+  function saveAndContinue(onSaved: (plantId: string) => void): void {
+    submitForm((output) => savePlant(output, photos), onSaved);
+  }
+
+  function showDetail(plantId: string): void {
+    if (plant) navigation.goBack();
+    else navigation.replace('PlantDetail', { plantId });
+  }
+
+  /** Consecutive new plants usually share their purchase and location. */
+  function showNextForm(): void {
+    const { source, seller, currency, purchaseDate, location, ...values } = form.getValues();
+    showMessage(t('plantForm.added', { name: getFullName(values) }));
+    navigation.replace('PlantForm', {
+      parentPlantId: draft.parentPlantId,
+      values: { source, seller, currency, purchaseDate, location },
+    });
+  }
+
+  function closeFormAndDetail(): void {
+    disableGuard();
+    navigation.pop(2);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen
+        title={plant ? t('plantForm.editTitle') : t('plants.new')}
+        isSaving={isSaving}
+        onSave={() => saveAndContinue(showDetail)}
+      >
+        {parent && <ParentFields parent={parent} />}
+        <NameFields
+          ignoredPlantId={plant?.id ?? parent?.id}
+          photoButton={
+            <FormPhotoButton
+              photos={photos}
+              getDraft={() => ({ ...draft, values: form.getValues(), photos })}
+              onChange={setPhotos}
+            />
+          }
+        />
+        <PurchaseFields />
+        <LocationField />
+        <StatusFields />
+        <WateringFields plant={plant} />
+        <TextField
+          multiline
+          name="notes"
+          label={t('fields.notes')}
+          placeholder={t('plantForm.notesPlaceholder')}
+        />
+        <MoreDetailsFields plantId={plant?.id} />
+        {!plant && remainingCapacity > 1 && (
+          <Button
+            variant="tinted"
+            label={t('plantForm.saveAndAddAnother')}
+            isDisabled={isSaving}
+            onPress={() => saveAndContinue(showNextForm)}
+          />
+        )}
+        {plant && (
+          <Button
+            variant="tinted"
+            tone="danger"
+            icon="trash-can-outline"
+            label={t('plantDeletion.action')}
+            onPress={() => void deletePlant(plant, closeFormAndDetail)}
+          />
+        )}
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import { ChipGroup } from '../../ui/ChipGroup';
+import { DateField } from '../../ui/DateField';
+import { isActiveStatus, type PlantStatus } from '../../../utils/domain/plant';
+import { PLANT_STATUSES } from '../../../constants/plants';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import type { ReactElement } from 'react';
+import { TextField } from '../../ui/TextField';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+
+export function StatusFields(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { control, getValues, setValue } = useFormContext<PlantFormValues>();
+  const status = useWatch({ control, name: 'status' });
+
+  function changeStatus(newStatus: PlantStatus): void {
+    if (!isActiveStatus(newStatus) && !getValues('statusChangedDate')) {
+      setValue('statusChangedDate', today);
+    }
+    setValue('status', newStatus, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      <ChipGroup
+        label={t('fields.status')}
+        options={PLANT_STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+        value={status}
+        onChange={changeStatus}
+      />
+      {!isActiveStatus(status) && (
+        <>
+          <DateField
+            isRequired
+            name="statusChangedDate"
+            label={t('fields.statusChangedDate')}
+            maximumDate={today}
+          />
+          <TextField
+            name="statusReason"
+            label={t('fields.statusReason')}
+            placeholder={t('common.optional')}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { DateField } from '../../ui/DateField';
+import { IntervalFields } from './IntervalFields';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
+import { NextWateringRow } from './NextWateringRow';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import type { ReactElement } from 'react';
+import { ReminderPermissionNotice } from '../../care/ReminderPermissionNotice';
+import { SectionHeader } from '../../ui/Section';
+import { SwitchRow } from '../../ui/ListRow';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useReminderPermission } from '../../../hooks/useReminderPermission';
+import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+/** `plant` is `undefined` for a new plant. */
+export function WateringFields({ plant }: { plant: Plant | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { requestPermission } = useReminderPermission();
+  const { control, setValue } = useFormContext<PlantFormValues>();
+  const [status, reminderEnabled] = useWatch({ control, name: ['status', 'reminderEnabled'] });
+  const isActive = isActiveStatus(status);
+
+  function changeReminder(isEnabled: boolean): void {
+    setValue('reminderEnabled', isEnabled, { shouldDirty: true });
+    if (isEnabled) requestPermission();
+  }
+
+  return (
+    <>
+      <View>
+        <SectionHeader title={t('plantForm.wateringTitle')} />
+        <IntervalFields>
+          {isActive && <NextWateringRow plant={plant} />}
+          {isActive && (
+            <SwitchRow
+              label={t('plantForm.remindMe')}
+              isOn={reminderEnabled}
+              onChange={changeReminder}
+            />
+          )}
+        </IntervalFields>
+      </View>
+      {isActive && reminderEnabled && <ReminderPermissionNotice />}
+      {!plant && (
+        <DateField name="lastWateringDate" label={t('fields.lastWatered')} maximumDate={today} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { Button } from '../../ui/Button';
+import { getFullName } from '../../../utils/domain/plant';
+import type { IconName } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
+import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/ownership';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../../constants/theme';
+import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
+import { useTranslation } from 'react-i18next';
+
+const VERDICT_STYLES: Record<OwnershipVerdict, { icon: IconName; tone: Tone }> = {
+  owned: { icon: 'check-circle', tone: 'primary' },
+  probablyOwned: { icon: 'check-circle', tone: 'primary' },
+  similar: { icon: 'approximately-equal-box', tone: 'warning' },
+  ownedBefore: { icon: 'history', tone: 'neutral' },
+  notOwned: { icon: 'sprout-outline', tone: 'neutral' },
+};
+
+export function OwnershipNotice({ answer }: { answer: OwnershipAnswer }): ReactElement | null {
+  const { t } = useTranslation();
+  const { verdict, bestMatch } = answer;
+  if (verdict === null) return null;
+  return (
+    <View style={styles.notice}>
+      <Notice
+        {...VERDICT_STYLES[verdict]}
+        titleVariant="title"
+        title={t(`ownership.${verdict}.title`)}
+        message={t(`ownership.${verdict}.message`, { name: bestMatch && getFullName(bestMatch) })}
+      />
+    </View>
+  );
+}
+
+interface AddSearchedPlantButtonProps {
+  answer: OwnershipAnswer;
+  searchText: string;
+}
+
+export function AddSearchedPlantButton({
+  answer: { verdict },
+  searchText,
+}: AddSearchedPlantButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const openNewPlantForm = useOpenNewPlantForm();
+  const isOwned = verdict === 'owned' || verdict === 'probablyOwned';
+  return (
+    <Button
+      variant={verdict === 'notOwned' ? 'filled' : 'tinted'}
+      icon="plus"
+      label={isOwned ? t('plants.addAnother') : t('plants.add')}
+      onPress={() => openNewPlantForm({ values: { name: searchText.trim() } })}
+      style={styles.addButton}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginTop: 8 }, addButton: { marginTop: 16 } });

@@ -1,0 +1,100 @@
+import { AddSearchedPlantButton, OwnershipNotice } from './OwnershipNotice';
+import { BackupPrompt } from '../../importExport/BackupPrompt';
+import { Button } from '../../ui/Button';
+import { CardSegment, getSegmentPosition } from '../../ui/Card';
+import { createListItems, type PlantListItem } from './listItems';
+import type { FlashListRef } from '@shopify/flash-list';
+import { GalleryRow } from './GalleryRow';
+import { List } from '../../ui/List';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import type { OwnershipAnswer } from '../../../utils/domain/ownership';
+import { PlantRow } from './PlantRow';
+import type { PlantSection } from '../../../hooks/usePlantSections';
+import { PlantSectionHeader } from './PlantSectionHeader';
+import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { useSettings } from '../../../hooks/useSettings';
+import { useTranslation } from 'react-i18next';
+import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
+
+interface PlantListProps {
+  sections: PlantSection[];
+  answer: OwnershipAnswer | null;
+  searchText: string;
+}
+
+export const PlantList = memo(function PlantList({
+  sections,
+  answer,
+  searchText,
+}: PlantListProps): ReactElement {
+  const { t } = useTranslation();
+  const { plantLayout, locationFilter } = useSettings();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const items = useMemo(
+    () => createListItems(sections, plantLayout, isExpanded),
+    [sections, plantLayout, isExpanded],
+  );
+  const listRef = useRef<FlashListRef<PlantListItem>>(null);
+  const waterPlants = useWaterPlantsWithUndo();
+
+  useScrollToTop(listRef);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [searchText, locationFilter]);
+
+  function renderItem({ item }: { item: PlantListItem }): ReactElement {
+    const { section } = item;
+    switch (item.type) {
+      case 'header':
+        return <PlantSectionHeader section={section} onWater={waterPlants} />;
+      case 'galleryRow':
+        return <GalleryRow plants={item.plants} sectionKey={section.key} />;
+      case 'row':
+        return (
+          <PlantRow
+            plant={item.plant}
+            sectionKey={section.key}
+            onWater={waterPlants}
+            {...getSegmentPosition(item.index, section.plants.length)}
+          />
+        );
+      case 'expander':
+        return (
+          <CardSegment isFirst={false} isLast>
+            <Button
+              variant="text"
+              label={t('common.showAll', { total: section.plants.length })}
+              onPress={() => setIsExpanded(true)}
+            />
+          </CardSegment>
+        );
+    }
+  }
+
+  return (
+    <List
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={
+        <View style={styles.margins}>
+          {answer && <OwnershipNotice answer={answer} />}
+          {!answer && <ReminderPermissionPrompt />}
+          {!answer && <BackupPrompt />}
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.margins}>
+          {answer && <AddSearchedPlantButton answer={answer} searchText={searchText} />}
+        </View>
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({ margins: { gap: 8, paddingHorizontal: SCREEN_MARGIN } });

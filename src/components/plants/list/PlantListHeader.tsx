@@ -1,0 +1,101 @@
+import { Button } from '../../ui/Button';
+import { FilterChips } from './FilterChips';
+import { IconButton } from '../../ui/IconButton';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { MenuSheet } from '../../ui/MenuSheet';
+import { type ReactElement, useState } from 'react';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { SearchField } from '../../ui/SearchField';
+import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
+import { setSelection } from '../../../hooks/useSelectionStore';
+import { TabHeader } from '../../ui/ScreenHeader';
+import { useNavigation } from '@react-navigation/native';
+import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
+import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
+import { useTranslation } from 'react-i18next';
+
+function TitleBar(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isGallery = useSettings().plantLayout === 'gallery';
+  const updateSettings = useUpdateSettings();
+  const openNewPlantForm = useOpenNewPlantForm();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  return (
+    <TabHeader title={t('plants.title')}>
+      <IconButton
+        icon="dots-horizontal"
+        label={t('common.more')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <IconButton
+        icon={isGallery ? 'format-list-bulleted' : 'view-grid-outline'}
+        label={isGallery ? t('plants.showList') : t('plants.showGallery')}
+        onPress={() => updateSettings.mutate({ plantLayout: isGallery ? 'list' : 'gallery' })}
+      />
+      <IconButton variant="filled" icon="plus" label={t('plants.new')} onPress={openNewPlantForm} />
+      {isMenuOpen && (
+        <MenuSheet
+          actions={[
+            {
+              icon: 'checkbox-multiple-marked-circle-outline',
+              label: t('selection.start'),
+              onPress: () => setSelection([]),
+            },
+            {
+              icon: 'chart-box-outline',
+              label: t('insights.title'),
+              onPress: () =>
+                navigation.navigate('Tabs', {
+                  screen: 'PlantsTab',
+                  params: { screen: 'Insights' },
+                }),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </TabHeader>
+  );
+}
+
+export function PlantListHeader(): ReactElement {
+  const { t } = useTranslation();
+  const searchText = useSearchStore((state) => state.searchText);
+  const isSearching = searchText !== null;
+
+  function closeSearch(): void {
+    Keyboard.dismiss();
+    setSearchText(null);
+  }
+
+  return (
+    <>
+      {!isSearching && <TitleBar />}
+      <View style={[styles.controls, isSearching && styles.searchingControls]}>
+        <View style={styles.searchLine}>
+          <View style={styles.searchField}>
+            <SearchField
+              placeholder={t('plants.searchPlaceholder')}
+              value={searchText ?? ''}
+              isActive={isSearching}
+              onChangeText={setSearchText}
+              onFocus={() => setSearchText(searchText ?? '')}
+            />
+          </View>
+          {isSearching && (
+            <Button variant="text" label={t('common.cancel')} onPress={closeSearch} />
+          )}
+        </View>
+        {!searchText?.trim() && <FilterChips />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 4, paddingHorizontal: SCREEN_MARGIN },
+  searchingControls: { paddingTop: 8, paddingBottom: 4 },
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  searchField: { flex: 1 },
+});

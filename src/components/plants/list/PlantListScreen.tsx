@@ -1,0 +1,44 @@
+import { EmptyCollection } from './EmptyCollection';
+import { endSelection, useIsSelecting } from '../../../hooks/useSelectionStore';
+import { PlantList } from './PlantList';
+import { PlantListHeader } from './PlantListHeader';
+import { QueryFallback } from '../../ui/QueryStates';
+import { type ReactElement, useDeferredValue } from 'react';
+import { Screen } from '../../ui/Screen';
+import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
+import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { useIsFocused } from '@react-navigation/native';
+import { usePlantSections } from '../../../hooks/usePlantSections';
+import { usePlantsQuery } from '../../../hooks/usePlants';
+
+function Collection(): ReactElement {
+  const searchText = useSearchStore((state) => state.searchText);
+  const deferredSearchText = useDeferredValue(searchText ?? '');
+  const { sections, answer } = usePlantSections(deferredSearchText);
+  const isSelecting = useIsSelecting();
+  const isFocused = useIsFocused();
+
+  useBackButton(isFocused && (isSelecting || searchText !== null), () =>
+    isSelecting ? endSelection() : setSearchText(null),
+  );
+
+  return (
+    <>
+      {isSelecting ? <SelectionHeader sections={sections} /> : <PlantListHeader />}
+      <PlantList sections={sections} answer={answer} searchText={deferredSearchText} />
+      {isSelecting && <SelectionBar />}
+    </>
+  );
+}
+
+export function PlantListScreen(): ReactElement {
+  const query = usePlantsQuery();
+  return (
+    <Screen>
+      {!query.data && <QueryFallback query={query} />}
+      {query.data && (query.data.length === 0 ? <EmptyCollection /> : <Collection />)}
+    </Screen>
+  );
+}

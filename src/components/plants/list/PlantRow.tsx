@@ -1,0 +1,129 @@
+import { CardSegment, type SegmentPosition } from '../../ui/Card';
+import { getFullName, type Plant } from '../../../utils/domain/plant';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { isPlantOverdue } from '../../../utils/domain/watering';
+import { isWateringSection } from './listItems';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { memo, type ReactElement } from 'react';
+import type { PlantSectionKey } from '../../../hooks/usePlantSections';
+import { PlantSummary } from '../PlantSummary';
+import { SelectablePlant, SelectionMark } from './SelectablePlant';
+import { StatusBadge } from '../StatusBadge';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
+import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { useRowDetails } from '../../../hooks/useRowDetails';
+import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from 'react-i18next';
+
+interface RowContentProps {
+  plant: Plant;
+  details: string;
+  /** Present during multi-select. */
+  selectionMark: ReactElement | null;
+}
+
+function DueRowContent({ plant, details, selectionMark }: RowContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { describeDueDate } = usePlantTexts();
+  const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'water';
+  const dueText =
+    plant.nextWateringDate === null
+      ? t('watering.restOver')
+      : describeDueDate(plant.nextWateringDate);
+  return (
+    <SelectablePlant plantId={plant.id} label={joinDetails([getFullName(plant), dueText, details])}>
+      <PlantSummary
+        plant={plant}
+        lead={
+          <Text variant="label" color={color}>
+            {dueText}
+          </Text>
+        }
+        details={details}
+        accessory={selectionMark}
+      />
+    </SelectablePlant>
+  );
+}
+
+function StatusRowContent({ plant, details, selectionMark }: RowContentProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'textSecondary';
+  const date = plant.nextWateringDate && formatDate(plant.nextWateringDate, 'dayMonth');
+  const label = joinDetails([
+    getFullName(plant),
+    t(`status.${plant.status}`),
+    details,
+    date && t('watering.nextOn', { date }),
+  ]);
+  const dateLabel = date !== null && (
+    <View style={styles.date}>
+      <Icon name="water-outline" size={14} color={color} />
+      <Text variant="caption" color={color}>
+        {date}
+      </Text>
+    </View>
+  );
+  return (
+    <SelectablePlant plantId={plant.id} label={label}>
+      <PlantSummary
+        plant={plant}
+        lead={<StatusBadge status={plant.status} />}
+        details={details}
+        accessory={selectionMark ?? dateLabel}
+      />
+    </SelectablePlant>
+  );
+}
+
+interface PlantRowProps extends SegmentPosition {
+  plant: Plant;
+  sectionKey: PlantSectionKey;
+  onWater: (plantIds: string[]) => void;
+}
+
+export const PlantRow = memo(function PlantRow({
+  plant,
+  sectionKey,
+  onWater,
+  ...position
+}: PlantRowProps): ReactElement {
+  const { t } = useTranslation();
+  const details = useRowDetails(plant, sectionKey);
+  const isSelecting = useIsSelecting();
+  const isSelected = useIsSelected(plant.id);
+  const isDueRow = isWateringSection(sectionKey);
+  const RowContent = isDueRow ? DueRowContent : StatusRowContent;
+  return (
+    <CardSegment {...position} isHighlighted={isSelected}>
+      <View style={styles.row}>
+        <RowContent
+          plant={plant}
+          details={details}
+          selectionMark={isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
+        />
+        {isDueRow && !isSelecting && (
+          <View style={styles.waterButton}>
+            <IconButton
+              variant="water"
+              icon="water"
+              label={t('watering.waterPlant', { name: getFullName(plant) })}
+              onPress={() => onWater([plant.id])}
+            />
+          </View>
+        )}
+      </View>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  date: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '30%' },
+  waterButton: { marginRight: 12 },
+});

@@ -1,0 +1,67 @@
+import { Button } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { isWateringSection } from './listItems';
+import type { PlantSection } from '../../../hooks/usePlantSections';
+import type { ReactElement } from 'react';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { SectionHeader } from '../../ui/Section';
+import { SortButton } from './SortButton';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsSelecting } from '../../../hooks/useSelectionStore';
+import { useTranslation } from 'react-i18next';
+import { useUpdateSettings } from '../../../hooks/useSettings';
+
+function NoFilterResults(): ReactElement {
+  const { t } = useTranslation();
+  const updateSettings = useUpdateSettings();
+  return (
+    <EmptyState
+      icon="filter-outline"
+      title={t('plants.noResultsTitle')}
+      message={t('plants.noResultsMessage')}
+    >
+      <Button
+        variant="tinted"
+        label={t('plants.clearFilters')}
+        onPress={() => updateSettings.mutate({ statusFilter: [], locationFilter: null })}
+      />
+    </EmptyState>
+  );
+}
+
+interface PlantSectionHeaderProps {
+  section: PlantSection;
+  onWater: (plantIds: string[]) => void;
+}
+
+export function PlantSectionHeader({
+  section: { key, plants },
+  onWater,
+}: PlantSectionHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isSelecting = useIsSelecting();
+  const action = isWateringSection(key) ? (
+    <Button
+      variant="text"
+      tone="water"
+      label={t('watering.waterAll')}
+      onPress={() => onWater(plants.map(({ id }) => id))}
+    />
+  ) : (
+    key === 'all' && <SortButton />
+  );
+  return (
+    <View style={styles.header}>
+      <SectionHeader
+        title={t(`plants.sections.${key}`)}
+        detail={formatNumber(plants.length)}
+        action={!isSelecting && action}
+      />
+      {plants.length === 0 && <NoFilterResults />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 6 } });

@@ -1,0 +1,46 @@
+import { Button } from '../../ui/Button';
+import { endSelection, setSelection, useSelectionStore } from '../../../hooks/useSelectionStore';
+import { IconButton } from '../../ui/IconButton';
+import { isWateringSection } from './listItems';
+import type { PlantSection } from '../../../hooks/usePlantSections';
+import type { ReactElement } from 'react';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../ui/Text';
+import { useTranslation } from 'react-i18next';
+
+export function SelectionHeader({ sections }: { sections: PlantSection[] }): ReactElement {
+  const { t } = useTranslation();
+  const selectedIds = useSelectionStore((state) => state.selectedIds);
+  // The watering sections ignore the status filter, which "Select all" must respect.
+  const listedPlants = sections.flatMap(({ key, plants }) =>
+    isWateringSection(key) ? [] : plants,
+  );
+  const areAllSelected = listedPlants.every(({ id }) => selectedIds?.has(id));
+  return (
+    <View style={styles.header}>
+      <IconButton icon="close" label={t('selection.end')} onPress={endSelection} />
+      <Text variant="title" role="heading" aria-live="polite" style={styles.title}>
+        {t('selection.count', { count: selectedIds?.size ?? 0 })}
+      </Text>
+      <Button
+        variant="text"
+        label={areAllSelected ? t('selection.deselectAll') : t('selection.selectAll')}
+        onPress={() => setSelection(areAllSelected ? [] : listedPlants.map(({ id }) => id))}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  },
+  title: { flexGrow: 1 },
+  action: { maxWidth: '36%' },
+});

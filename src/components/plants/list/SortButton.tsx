@@ -1,0 +1,45 @@
+import { Button } from '../../ui/Button';
+import { OptionSheet } from '../../ui/MenuSheet';
+import { PLANT_SORT_KEYS } from '../../../constants/plants';
+import { type ReactElement, useState } from 'react';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
+import { useTranslation } from 'react-i18next';
+
+export function SortButton(): ReactElement {
+  const { t } = useTranslation();
+  const { sortKey, sortAsc } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const keyLabel = t(`sort.keys.${sortKey}`);
+  return (
+    <>
+      <Button
+        variant="text"
+        icon={sortAsc ? 'arrow-up' : 'arrow-down'}
+        label={keyLabel}
+        accessibilityLabel={t('sort.current', { key: keyLabel })}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title={t('sort.title')}
+          header={
+            <SegmentedControl
+              options={[
+                { value: true, label: t('sort.ascending') },
+                { value: false, label: t('sort.descending') },
+              ]}
+              value={sortAsc}
+              onChange={(isAscending) => updateSettings.mutate({ sortAsc: isAscending })}
+            />
+          }
+          options={PLANT_SORT_KEYS.map((key) => ({ value: key, label: t(`sort.keys.${key}`) }))}
+          value={sortKey}
+          onChange={(key) => updateSettings.mutate({ sortKey: key })}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { ListRow } from '../ui/ListRow';
+import type { ReactElement } from 'react';
+import { Rosette } from '../ui/Rosette';
+import { RowCard } from '../ui/Card';
+import { Screen, ScreenContent } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Section } from '../ui/Section';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../ui/Text';
+import { useTranslation } from 'react-i18next';
+import Constants from 'expo-constants';
+
+const PRIVACY_TOPICS = [
+  { id: 'device', icon: 'cellphone-lock' },
+  { id: 'photos', icon: 'map-marker-off-outline' },
+  { id: 'backup', icon: 'backup-restore' },
+  { id: 'purchase', icon: 'storefront-outline' },
+] as const;
+
+export function AboutScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('about.title')} />
+      <ScreenContent>
+        <View style={styles.identity}>
+          <Rosette size={112} />
+          <Text variant="display">{t('about.name')}</Text>
+          <Text variant="callout" color="textSecondary">
+            {t('about.version', { version: Constants.expoConfig?.version })}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t('about.nameOrigin')}
+          </Text>
+        </View>
+        <Section label={t('about.privacyTitle')}>
+          <RowCard>
+            {PRIVACY_TOPICS.map(({ id, icon }) => (
+              <ListRow
+                key={id}
+                icon={icon}
+                label={t(`about.privacy.${id}.title`)}
+                description={t(`about.privacy.${id}.message`)}
+              />
+            ))}
+          </RowCard>
+        </Section>
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ identity: { alignItems: 'center', gap: 4, padding: 12 } });

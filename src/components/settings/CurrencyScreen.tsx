@@ -1,0 +1,60 @@
+import { ChipGroup } from '../ui/ChipGroup';
+import { COMMON_CURRENCIES } from '../../constants/languages';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { FormScreen } from '../ui/FormScreen';
+import { plantFieldsSchema } from '../../utils/domain/validation';
+import type { ReactElement } from 'react';
+import type { RootScreenProps } from '../navigation/routes';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { useDefaultCurrency, useDeviceCurrency, useUpdateSettings } from '../../hooks/useSettings';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useTranslation } from 'react-i18next';
+import { zodResolver } from '@hookform/resolvers/zod';
+
+const currencyFormSchema = plantFieldsSchema.pick({ currency: true });
+
+export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>): ReactElement {
+  const { t } = useTranslation();
+  const deviceCurrency = useDeviceCurrency();
+  const updateSettings = useUpdateSettings();
+  const form = useForm({
+    defaultValues: { currency: useDefaultCurrency() },
+    resolver: zodResolver(currencyFormSchema),
+  });
+  const typedCurrency = useWatch({ control: form.control, name: 'currency' });
+  const { isSaving, submitForm } = useFormSubmission(form);
+  const currencies = [...new Set([deviceCurrency, ...COMMON_CURRENCIES])];
+
+  function saveCurrency(): void {
+    submitForm(
+      ({ currency }) =>
+        updateSettings.mutateAsync({ currency: currency === deviceCurrency ? null : currency }),
+      () => navigation.goBack(),
+    );
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={t('fields.currency')} isSaving={isSaving} onSave={saveCurrency}>
+        <Text color="textSecondary">{t('settings.currencyHint')}</Text>
+        <TextField
+          name="currency"
+          label={t('settings.currencyCode')}
+          maxLength={3}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          selectTextOnFocus
+        />
+        <ChipGroup
+          label={t('settings.commonCurrencies')}
+          options={currencies.map((value) => ({ value, label: value }))}
+          value={typedCurrency.toUpperCase()}
+          onChange={(value) =>
+            form.setValue('currency', value, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      </FormScreen>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,70 @@
+import type { Appearance } from '../../utils/domain/settings';
+import { type Language, LANGUAGE_NAMES } from '../../constants/languages';
+import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/MenuSheet';
+import { type ReactElement, useState } from 'react';
+import { RestorePurchaseRow } from '../purchase/RestorePurchaseRow';
+import { RowCard } from '../ui/Card';
+import { Section } from '../ui/Section';
+import type { SettingsStackParams } from '../navigation/routes';
+import { useDefaultCurrency, useSettings, useUpdateSettings } from '../../hooks/useSettings';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
+
+export function GeneralSettingsSection(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const { appearance } = useSettings();
+  const currency = useDefaultCurrency();
+  const updateSettings = useUpdateSettings();
+  const [isAppearanceSheetOpen, setIsAppearanceSheetOpen] = useState(false);
+
+  function openSettingsScreen(screen: keyof SettingsStackParams): void {
+    navigation.navigate('Tabs', { screen: 'SettingsTab', params: { screen } });
+  }
+
+  return (
+    <Section label={t('settings.general')}>
+      <RowCard>
+        <ListRow
+          icon="translate"
+          label={t('settings.language')}
+          value={LANGUAGE_NAMES[i18n.language as Language]}
+          onPress={() => openSettingsScreen('Language')}
+        />
+        <ListRow
+          icon="cash-multiple"
+          label={t('fields.currency')}
+          value={currency}
+          onPress={() => navigation.navigate('Currency')}
+        />
+        <ListRow
+          icon="theme-light-dark"
+          label={t('settings.appearance')}
+          value={t(`settings.appearances.${appearance}`)}
+          onPress={() => setIsAppearanceSheetOpen(true)}
+        />
+        <RestorePurchaseRow />
+        <ListRow
+          icon="information-outline"
+          label={t('about.title')}
+          onPress={() => openSettingsScreen('About')}
+        />
+      </RowCard>
+      {isAppearanceSheetOpen && (
+        <OptionSheet
+          title={t('settings.appearance')}
+          options={APPEARANCES.map((value) => ({
+            value,
+            label: t(`settings.appearances.${value}`),
+          }))}
+          value={appearance}
+          onChange={(value) => updateSettings.mutate({ appearance: value })}
+          onClose={() => setIsAppearanceSheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import {
+  areSeasonStartMonthsValid,
+  getSeasonStartMonths,
+  type Season,
+  type SeasonConfig,
+} from '../../utils/domain/seasons';
+import { FieldError } from '../ui/Field';
+import { FormScreen } from '../ui/FormScreen';
+import { ListRow, RadioRow } from '../ui/ListRow';
+import {
+  MONTH_NUMBERS,
+  SEASON_ICONS,
+  SEASON_MODES,
+  SEASON_TONES,
+  SEASONS,
+} from '../../constants/watering';
+import { OptionSheet } from '../ui/MenuSheet';
+import { type ReactElement, useState } from 'react';
+import type { RootScreenProps } from '../navigation/routes';
+import { RowCard } from '../ui/Card';
+import { SeasonPreview } from './SeasonPreview';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { useForm } from 'react-hook-form';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useSettings, useUpdateSeasons } from '../../hooks/useSettings';
+import { useTranslation } from 'react-i18next';
+import { useWatch } from 'react-hook-form';
+
+export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonthName } = useFormatters();
+  const { seasonMode, customSeasonStartMonths } = useSettings();
+  const updateSeasons = useUpdateSeasons();
+  const form = useForm<SeasonConfig>({ defaultValues: { seasonMode, customSeasonStartMonths } });
+  const config = useWatch({ control: form.control }) as SeasonConfig;
+  const { isSaving, submitForm } = useFormSubmission(form);
+  const [editedSeason, setEditedSeason] = useState<Season | null>(null);
+  const isCustom = config.seasonMode === 'custom';
+  const startMonths = getSeasonStartMonths(config);
+  const isValid = areSeasonStartMonthsValid(startMonths);
+
+  function saveSeasons(): void {
+    if (!isValid) return;
+    // Outside custom mode the edited months are hidden, and may be invalid.
+    submitForm(
+      () => updateSeasons.mutateAsync(isCustom ? config : { ...config, customSeasonStartMonths }),
+      () => navigation.goBack(),
+    );
+  }
+
+  return (
+    <FormScreen title={t('seasons.title')} isSaving={isSaving} onSave={saveSeasons}>
+      <Text color="textSecondary">{t('seasons.hint')}</Text>
+      <RowCard role="radiogroup">
+        {SEASON_MODES.map((mode) => (
+          <RadioRow
+            key={mode}
+            label={t(`seasons.modes.${mode}`)}
+            isSelected={mode === config.seasonMode}
+            onPress={() => form.setValue('seasonMode', mode, { shouldDirty: true })}
+          />
+        ))}
+      </RowCard>
+      {isCustom && (
+        <Section label={t('seasons.firstMonth')}>
+          <RowCard>
+            {SEASONS.map((season) => (
+              <ListRow
+                key={season}
+                icon={SEASON_ICONS[season]}
+                tone={SEASON_TONES[season]}
+                label={t(`season.${season}`)}
+                value={formatMonthName(startMonths[season], 'month')}
+                onPress={() => setEditedSeason(season)}
+              />
+            ))}
+          </RowCard>
+        </Section>
+      )}
+      {isValid ? (
+        <SeasonPreview startMonths={startMonths} />
+      ) : (
+        <FieldError message={t('seasons.invalid')} />
+      )}
+      {editedSeason && (
+        <OptionSheet
+          title={t(`season.${editedSeason}`)}
+          options={MONTH_NUMBERS.map((month) => ({
+            value: month,
+            label: formatMonthName(month, 'month'),
+          }))}
+          value={startMonths[editedSeason]}
+          onChange={(month) =>
+            form.setValue(`customSeasonStartMonths.${editedSeason}`, month, { shouldDirty: true })
+          }
+          onClose={() => setEditedSeason(null)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import { ListRow, SwitchRow } from '../ui/ListRow';
+import { type ReactElement, useState } from 'react';
+import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
+import { RowCard } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { TimePicker } from '../ui/DateTimePicker';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNavigation } from '@react-navigation/native';
+import { usePlants } from '../../hooks/usePlants';
+import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
+import { useTranslation } from 'react-i18next';
+
+export function WateringSettingsSection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormatters();
+  const { reminderHour, reminderMinute, dailySummaryEnabled, seasonMode } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const hasReminders = usePlants().some((plant) => plant.reminderEnabled);
+  const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
+  const reminderTime = { hour: reminderHour, minute: reminderMinute };
+  return (
+    <Section label={t('plantForm.wateringTitle')}>
+      <RowCard>
+        <ListRow
+          icon="bell-outline"
+          label={t('settings.reminderTime')}
+          value={formatTime(reminderTime)}
+          onPress={() => setIsTimePickerOpen(true)}
+        />
+        <SwitchRow
+          icon="format-list-checks"
+          label={t('settings.dailySummary')}
+          description={t('settings.dailySummaryHint')}
+          isOn={dailySummaryEnabled}
+          onChange={(isOn) => updateSettings.mutate({ dailySummaryEnabled: isOn })}
+        />
+        <ListRow
+          icon="earth"
+          label={t('seasons.title')}
+          value={t(`seasons.shortModes.${seasonMode}`)}
+          onPress={() => navigation.navigate('Seasons')}
+        />
+      </RowCard>
+      {hasReminders && <ReminderPermissionNotice />}
+      {isTimePickerOpen && (
+        <TimePicker
+          title={t('settings.reminderTime')}
+          value={reminderTime}
+          onChange={({ hour, minute }) =>
+            updateSettings.mutate({ reminderHour: hour, reminderMinute: minute })
+          }
+          onClose={() => setIsTimePickerOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,43 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+import { useAppFonts } from '../../hooks/useAppFonts';
+import { useCollection } from '../../hooks/useCollection';
+import { ServicesContext } from '../../hooks/useServices';
+import { TodayContext, useCurrentDate } from '../../hooks/useToday';
+import { DEFAULT_SETTINGS } from '../../utils/domain/settings';
+import type { Services } from '../../utils/services/Services';
+import { AppNavigation } from '../navigation/AppNavigation';
+import { DatabaseErrorScreen } from './DatabaseErrorScreen';
+import { ErrorBoundary } from './ErrorBoundary';
+import { LocaleProvider } from './LocaleProvider';
+import { SettingsProvider } from './SettingsProvider';
+
+/** Keeps the splash screen up until the fonts and the database are ready or have failed. */
+export function CollectionGate({ services }: { services: Services }): ReactElement | null {
+  const { context, settings, error, retry } = useCollection(services);
+  const today = useCurrentDate(services.clock);
+  const isReady = useAppFonts() && (settings !== undefined || error !== null);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SettingsProvider settings={settings ?? DEFAULT_SETTINGS} systemUi={services.systemUi}>
+      <LocaleProvider>
+        <ErrorBoundary>
+          {context && settings ? (
+            <ServicesContext value={context}>
+              <TodayContext value={today}>
+                <AppNavigation />
+              </TodayContext>
+            </ServicesContext>
+          ) : (
+            <DatabaseErrorScreen error={error} onRetry={retry} />
+          )}
+        </ErrorBoundary>
+      </LocaleProvider>
+    </SettingsProvider>
+  );
+}

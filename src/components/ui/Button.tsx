@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ButtonProps {
+  label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
+  onPress: () => void;
+  variant?: 'filled' | 'tinted' | 'text';
+  tone?: Tone;
+  size?: 'large' | 'small';
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner in place of `icon` and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  accessibilityLabel = label,
+  onPress,
+  variant = 'filled',
+  tone = 'primary',
+  size = 'large',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const contentColor = variant === 'filled' ? 'onPrimary' : tone;
+  const backgroundColors = { filled: colors[tone], tinted: colors[`${tone}Tint`], text: undefined };
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        styles[size],
+        variant === 'text' && styles.textOnly,
+        { backgroundColor: backgroundColors[variant] },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator color={colors[contentColor]} />}
+      {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
+      <Text variant="button" color={contentColor} align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingVertical: 6,
+    borderRadius: RADII.round,
+  },
+  large: { minHeight: 52, paddingHorizontal: 24 },
+  small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18 },
+  textOnly: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2, gap: 4 },
+});

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
+import type { Option } from './Option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant={isSelected ? 'button' : 'body'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.surfaceMuted },
+  touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADII.field - 3 },
+  selected: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,32 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../constants/queryKeys';
+import { deleteCareLog, editCareLog, type EditCareLogInput } from '../utils/commands/editCareLog';
+import { logCare, type LogCareInput, logWatering } from '../utils/commands/logCare';
+import { selectCareLogs } from '../utils/database/careLogQueries';
+import type { CareLog } from '../utils/domain/careLog';
+import { getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
+import { type Mutation, useCommand } from './useCommand';
+import { useDatabaseQuery } from './useDatabaseQuery';
+import type { UndoRecordHandler } from './usePlantCommands';
+
+export function useCareLogs(plantId: string): UseQueryResult<CareLog[]> {
+  return useDatabaseQuery([...QUERY_KEYS.careLogs, plantId], (session) =>
+    selectCareLogs(session, plantId),
+  );
+}
+
+export function useLogWatering(onSuccess: UndoRecordHandler): Mutation<string[], UndoRecord> {
+  return useCommand(logWatering, { getChangedPlantIds, onSuccess });
+}
+
+export function useLogCare(): Mutation<LogCareInput, UndoRecord> {
+  return useCommand(logCare, { getChangedPlantIds });
+}
+
+export function useEditCareLog(): Mutation<EditCareLogInput> {
+  return useCommand(editCareLog);
+}
+
+export function useDeleteCareLog(): Mutation<string> {
+  return useCommand(deleteCareLog);
+}

@@ -1,0 +1,89 @@
+import {
+  type QueryClient,
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { QUERY_KEYS } from '../constants/queryKeys';
+import type { CommandContext } from '../utils/commands/CommandContext';
+import type { Database } from '../utils/database/Database';
+import { selectPlantsByIds } from '../utils/database/plantQueries';
+import type { Plant } from '../utils/domain/plant';
+import { useServices } from './useServices';
+import { hideUndoToast, useToast } from './useToast';
+
+export type Command<Input, Result> = (context: CommandContext, input: Input) => Promise<Result>;
+export type Mutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
+
+export interface CommandOptions<Input, Result> {
+  /** The key prefix of the queries to refetch. Defaults to every database query. */
+  invalidates?: QueryKey;
+  /** When the command changes known plants only, the plant list rereads just those. */
+  getChangedPlantIds?: (result: Result, input: Input) => string[];
+  /** Runs after the queries have refetched, even if the component has unmounted. */
+  onSuccess?: (result: Result, input: Input) => void;
+  /** Replaces the default, which shows the error's translated message in a toast. */
+  onError?: (error: Error) => void;
+}
+
+async function refreshChangedPlants(
+  queryClient: QueryClient,
+  database: Database,
+  plantIds: string[],
+): Promise<void> {
+  const changedPlants = await database.read((session) => selectPlantsByIds(session, plantIds));
+  const plantsById = new Map(changedPlants.map((plant) => [plant.id, plant]));
+  queryClient.setQueryData<Plant[]>(QUERY_KEYS.plantList, (plants) =>
+    plants?.map((plant) => plantsById.get(plant.id) ?? plant),
+  );
+  const plantListQuery = queryClient.getQueryCache().find({ queryKey: QUERY_KEYS.plantList });
+  await queryClient.invalidateQueries({
+    queryKey: QUERY_KEYS.all,
+    predicate: (query) => query !== plantListQuery,
+  });
+}
+
+/** Wraps a command in a mutation that refreshes the affected queries and reports failures. */
+export function useCommand<Input, Result>(
+  command: Command<Input, Result>,
+  options: CommandOptions<Input, Result> = {},
+): Mutation<Input, Result> {
+  const context = useServices();
+  const queryClient = useQueryClient();
+  const { showError } = useToast();
+  const {
+    invalidates = QUERY_KEYS.all,
+    getChangedPlantIds,
+    onSuccess,
+    onError = showError,
+  } = options;
+
+  function invalidateQueries(): Promise<void> {
+    return queryClient.invalidateQueries({ queryKey: invalidates });
+  }
+
+  return useMutation({
+    mutationFn: (input) => command(context, input),
+    onMutate: () => {
+      // An undo record is valid only until the next write to the collection.
+      if (invalidates === QUERY_KEYS.all) hideUndoToast();
+    },
+    onSuccess: async (result, input) => {
+      if (getChangedPlantIds) {
+        const plantIds = getChangedPlantIds(result, input);
+        await refreshChangedPlants(queryClient, context.database, plantIds).catch(
+          invalidateQueries,
+        );
+      } else {
+        await invalidateQueries();
+      }
+      onSuccess?.(result, input);
+    },
+    onError: async (error) => {
+      onError(error);
+      // A command with several transactions may have committed some of them.
+      await invalidateQueries();
+    },
+  });
+}

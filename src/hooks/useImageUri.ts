@@ -1,0 +1,24 @@
+import { resolveThumbnail } from '../utils/commands/resolveThumbnail';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useServices } from './useServices';
+import { skipToken } from '@tanstack/react-query';
+
+/** The data is `null` for a missing file. A `null` `uri` disables the query. */
+export function useImageUri(uri: string | null): UseQueryResult<string | null> {
+  const { fileStore } = useServices();
+  return useQuery({
+    queryKey: ['imageUri', uri],
+    queryFn: uri === null ? skipToken : () => fileStore.resolveImageUri(uri),
+  });
+}
+
+/** A cell that scrolls away aborts its query, so its thumbnail leaves the encoding queue. */
+export function useThumbnailUri(fileName: string): UseQueryResult<string | null> {
+  const context = useServices();
+  return useQuery({
+    queryKey: ['thumbnailUri', fileName],
+    queryFn: ({ signal }) => resolveThumbnail(context, fileName, signal),
+    // The system can purge a thumbnail at any time, so each mount checks for it again.
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,34 @@
+import { type Mutation, useCommand } from './useCommand';
+import type { PhotoPickResult } from '../utils/services/PhotoPicker';
+import {
+  pickPhotos,
+  type PickPhotosInput,
+  type RecoveredPick,
+  recoverPickedPhotos,
+} from '../utils/commands/pickPhotos';
+import { QUERY_KEYS } from '../constants/queryKeys';
+import { useEffect } from 'react';
+import { useForegroundEffect } from './useForegroundEffect';
+import { usePlantsQuery } from './usePlants';
+
+export function usePickPhotos(
+  onSuccess: (result: PhotoPickResult) => void,
+): Mutation<PickPhotosInput, PhotoPickResult> {
+  return useCommand(pickPhotos, { invalidates: QUERY_KEYS.settings, onSuccess });
+}
+
+/** Checks at launch and on foreground for a pick that a restart of the app interrupted. */
+export function usePhotoRecovery(onRecovered: (pick: RecoveredPick) => void): void {
+  const arePlantsLoaded = usePlantsQuery().isSuccess;
+  const { mutate } = useCommand(recoverPickedPhotos, {
+    invalidates: QUERY_KEYS.settings,
+    onSuccess: (pick) => pick && onRecovered(pick),
+  });
+
+  useForegroundEffect(() => {
+    if (arePlantsLoaded) mutate({ isLaunch: false });
+  });
+  useEffect(() => {
+    if (arePlantsLoaded) mutate({ isLaunch: true });
+  }, [arePlantsLoaded, mutate]);
+}

@@ -1,0 +1,20 @@
+import { joinDetails } from '../utils/localization/joinDetails';
+import { isActiveStatus, type Plant } from '../utils/domain/plant';
+import { useFormatters } from './useFormatters';
+import type { PlantSectionKey } from './usePlantSections';
+import { usePlantTexts } from './usePlantTexts';
+
+/** Returns the secondary text of a plant in the list. Search results add the price. */
+export function useRowDetails(plant: Plant, sectionKey: PlantSectionKey): string {
+  const { formatDate } = useFormatters();
+  const { describePrice } = usePlantTexts();
+  const { status, statusChangedDate, statusReason, fieldNumber, location } = plant;
+  if (!isActiveStatus(status)) {
+    return joinDetails([
+      statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'),
+      statusReason,
+    ]);
+  }
+  const isSearchResult = sectionKey === 'owned' || sectionKey === 'similar';
+  return joinDetails([fieldNumber, location, isSearchResult ? describePrice(plant) : null]);
+}

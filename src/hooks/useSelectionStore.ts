@@ -1,0 +1,32 @@
+import { create } from 'zustand';
+
+interface SelectionState {
+  /** `null` outside multi-select. */
+  selectedIds: ReadonlySet<string> | null;
+}
+
+export const useSelectionStore = create<SelectionState>(() => ({ selectedIds: null }));
+
+/** Enters multi-select if needed. */
+export function setSelection(plantIds: Iterable<string>): void {
+  useSelectionStore.setState({ selectedIds: new Set(plantIds) });
+}
+
+/** Enters multi-select if needed. */
+export function toggleSelection(plantId: string): void {
+  const selectedIds = new Set(useSelectionStore.getState().selectedIds);
+  if (!selectedIds.delete(plantId)) selectedIds.add(plantId);
+  useSelectionStore.setState({ selectedIds });
+}
+
+export function endSelection(): void {
+  useSelectionStore.setState({ selectedIds: null });
+}
+
+export function useIsSelecting(): boolean {
+  return useSelectionStore(({ selectedIds }) => selectedIds !== null);
+}
+
+export function useIsSelected(plantId: string): boolean {
+  return useSelectionStore(({ selectedIds }) => selectedIds?.has(plantId) ?? false);
+}

@@ -1,0 +1,106 @@
+import { type CalendarDate, getDateParts } from '../domain/calendarDate';
+import type { TimeOfDay } from '../domain/timeZone';
+
+const DATE_STYLES = {
+  /** 14 Jul */
+  dayMonth: { day: 'numeric', month: 'short' },
+  /** 14 Jul 2027 */
+  medium: { day: 'numeric', month: 'short', year: 'numeric' },
+  /** 14 July 2027 */
+  long: { day: 'numeric', month: 'long', year: 'numeric' },
+  /** Wed 14 July */
+  shortWeekdayDayMonth: { weekday: 'short', day: 'numeric', month: 'long' },
+  /** Wednesday 14 July */
+  weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  monthYear: { month: 'long', year: 'numeric' },
+  shortMonthYear: { month: 'short', year: 'numeric' },
+  month: { month: 'long' },
+  shortMonth: { month: 'short' },
+  narrowWeekday: { weekday: 'narrow' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+export interface LocalePreferences {
+  locale: string;
+  decimalSeparator: string;
+  /** 0 (Sunday) to 6. */
+  firstWeekday: number;
+  /** `null` leaves the choice to `locale`. */
+  uses24HourClock: boolean | null;
+}
+
+export interface Formatters extends LocalePreferences {
+  collator: Intl.Collator;
+  formatDate: (date: CalendarDate, style?: DateStyle) => string;
+  /** Omits the year when it is the year of `today`. */
+  formatCompactDate: (date: CalendarDate, today: CalendarDate) => string;
+  /** `month` is 1 (January) to 12. */
+  formatMonthName: (month: number, style: 'month' | 'shortMonth') => string;
+  formatTime: (time: TimeOfDay) => string;
+  formatNumber: (value: number) => string;
+  /** `priceAmount` is in hundredths. */
+  formatPrice: (priceAmount: number, currency: string) => string;
+}
+
+/** Constructing an `Intl` format is a slow native call on Hermes. */
+function memoizeByOptions<Options, Format>(
+  createFormat: (options: Options) => Format,
+): (options: Options) => Format {
+  const formatsByKey = new Map<string, Format>();
+  return (options) => {
+    const key = JSON.stringify(options);
+    const format = formatsByKey.get(key) ?? createFormat(options);
+    formatsByKey.set(key, format);
+    return format;
+  };
+}
+
+export function createFormatters(preferences: LocalePreferences): Formatters {
+  const { locale, uses24HourClock } = preferences;
+  // Values are built and formatted in UTC, so the device's time zone cannot shift them.
+  const getDateFormat = memoizeByOptions(
+    (options: Intl.DateTimeFormatOptions) =>
+      new Intl.DateTimeFormat(locale, { ...options, calendar: 'gregory', timeZone: 'UTC' }),
+  );
+  const getNumberFormat = memoizeByOptions(
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+  );
+
+  function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
+    const { year, month, day } = getDateParts(date);
+    return getDateFormat(DATE_STYLES[style]).format(Date.UTC(year, month - 1, day));
+  }
+
+  function formatTime({ hour, minute }: TimeOfDay): string {
+    const hourCycle = uses24HourClock ? 'h23' : 'h12';
+    return getDateFormat({
+      hour: uses24HourClock ? '2-digit' : 'numeric',
+      minute: '2-digit',
+      ...(uses24HourClock !== null && { hourCycle }),
+    }).format(Date.UTC(2000, 0, 1, hour, minute));
+  }
+
+  function formatPrice(priceAmount: number, currency: string): string {
+    // A currency without minor units, such as JPY, would otherwise round an entered fraction.
+    const fractionOptions = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+    return getNumberFormat({
+      style: 'currency',
+      currency,
+      ...(priceAmount % 100 !== 0 && fractionOptions),
+    }).format(priceAmount / 100);
+  }
+
+  return {
+    ...preferences,
+    collator: new Intl.Collator(locale, { numeric: true }),
+    formatDate,
+    formatCompactDate: (date, today) =>
+      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium'),
+    formatMonthName: (month, style) =>
+      getDateFormat(DATE_STYLES[style]).format(Date.UTC(2000, month - 1)),
+    formatTime,
+    formatNumber: (value) => getNumberFormat({}).format(value),
+    formatPrice,
+  };
+}

@@ -1,0 +1,38 @@
+import { defineScreenshots } from './screenshotTest';
+
+defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {
+  await openApp('scenario=demo', '/plant/demo-3');
+  await captureScreen('detail');
+  await pressButton(t('watering.waterNow'));
+  await captureScreen('suggestion');
+  await pressButton(t('common.done'));
+  await openTab(t('careLog.title'));
+  await scrollBy(400);
+  await captureScreen('detail-care-log');
+  await pressButton(t('careLog.add'));
+  await captureScreen('log-form');
+  await pressButton(t('common.cancel'));
+  await pressButton(t('common.more'));
+  await captureScreen('detail-actions');
+  await pressButton(t('lineage.propagate'));
+  await captureScreen('form-propagate');
+  await pressButton(t('common.save'));
+  await captureScreen('detail-offspring');
+  await openApp('scenario=demo', '/plant/demo-5');
+  await captureScreen('detail-all-fields');
+});
+
+defineScreenshots('photos', async ({ t, openApp, pressButton, captureScreen }) => {
+  await openApp('scenario=demo&photoAccess=cameraDenied', '/plant/demo-3');
+  await pressButton(t('photos.cover'));
+  await captureScreen('photo-viewer');
+  await pressButton(t('common.close'));
+  await pressButton(t('compare.title'));
+  await captureScreen('compare');
+  await pressButton(t('compare.align'));
+  await captureScreen('compare-align');
+  await pressButton(t('common.close'));
+  await pressButton(t('photos.add'));
+  await pressButton(t('photos.sources.camera'));
+  await captureScreen('photo-camera-denied');
+});

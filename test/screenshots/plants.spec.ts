@@ -1,0 +1,139 @@
+import { defineScreenshots } from './screenshotTest';
+
+defineScreenshots(
+  'plant list',
+  async ({ t, openApp, pressButton, findByRole, scrollBy, captureScreen }) => {
+    await openApp();
+    await captureScreen('list');
+    await pressButton(t('sort.current', { key: t('sort.keys.name') }));
+    await captureScreen('list-sort');
+    await findByRole('radio', t('sort.keys.name')).click();
+    await pressButton(t('fields.location'));
+    await captureScreen('list-locations');
+    await findByRole('radio', t('plants.allLocations')).click();
+    await pressButton(t('watering.waterAll'));
+    await pressButton(t('plants.showGallery'));
+    await scrollBy(-2000);
+    await captureScreen('list-gallery-undo');
+    await findByRole('checkbox', t('status.dead')).click();
+    await captureScreen('list-no-results');
+  },
+);
+
+defineScreenshots(
+  'multi-select',
+  async ({ t, openApp, pressButton, findByRole, captureScreen }) => {
+    await openApp();
+    await findByRole('button', /^Haworthiopsis fasciata ·/).click({ delay: 900 });
+    await findByRole('checkbox', /^Mammillaria/).click();
+    await captureScreen('selection');
+    await pressButton(t('selection.selectAll'));
+    await pressButton(t('common.more'));
+    await captureScreen('selection-actions');
+    await pressButton(t('bulk.intervals'));
+    await captureScreen('selection-intervals');
+    await pressButton(t('common.cancel'));
+    await pressButton(t('common.more'));
+    await pressButton(t('labels.title'));
+    await captureScreen('labels');
+    await pressButton(t('common.back'));
+    await pressButton(t('common.more'));
+    await pressButton(t('snooze.title'));
+    await captureScreen('selection-snooze');
+  },
+);
+
+defineScreenshots('search', async ({ page, openApp, captureScreen }) => {
+  await openApp('scenario=atPlantLimit');
+  const queries = {
+    owned: 'E. Lola',
+    synonym: 'haworthia fasciata',
+    similar: 'Mamilaria haniana',
+    none: 'Ariocarpus retusus',
+    text: 'balc',
+  };
+  for (const [name, query] of Object.entries(queries)) {
+    await page.getByRole('searchbox').fill(query);
+    await captureScreen(`search-${name}`);
+  }
+});
+
+defineScreenshots(
+  'plant form',
+  async ({ t, openApp, pressButton, findByRole, scrollBy, captureScreen }) => {
+    await openApp('scenario=demo&notifications=denied');
+    await pressButton(t('plants.new'));
+    await findByRole('textbox', t('fields.price')).fill('6.505');
+    await pressButton(t('common.save'));
+    await captureScreen('form-errors');
+    await findByRole('textbox', t('fields.price')).fill('6.50');
+    await findByRole('radio', t('source.market')).click();
+    await pressButton(new RegExp(`^${t('fields.purchaseDate')}`));
+    await captureScreen('form-date-picker');
+    await pressButton(/^(?=.*\d{4}).*(?<!\d)15(?!\d)/);
+    await findByRole('textbox', t('fields.name')).fill('Lithops lesliei');
+    await captureScreen('form');
+    await findByRole('radio', t('plantForm.presets.springAutumn')).click();
+    await findByRole('switch', t('plantForm.remindMe')).click();
+    await captureScreen('form-watering');
+    await pressButton(t('plantForm.moreDetails'));
+    await findByRole('textbox', t('fields.accessionNumber')).fill('3');
+    await scrollBy(2000);
+    await captureScreen('form-more-details');
+    await pressButton(t('common.cancel'));
+    await captureScreen('form-discard');
+  },
+);
+
+defineScreenshots(
+  'empty collection and long text',
+  async ({ t, openApp, openTab, pressButton, findByRole, captureScreen }) => {
+    await openApp('scenario=empty');
+    await captureScreen('empty');
+    await openTab(t('calendar.title'));
+    await captureScreen('calendar-empty');
+    await openTab(t('plants.title'));
+    await pressButton(t('plants.add'));
+    await findByRole('textbox', t('fields.name')).fill(
+      'Turbinicarpus pseudomacrochele subsp. krainzianus var. sphacellatus f. minimus',
+    );
+    await findByRole('textbox', t('fields.variety')).fill('Monstrous Variegated Giant');
+    await findByRole('textbox', t('fields.location')).fill(
+      'Second shelf from the top in the unheated greenhouse behind the garage',
+    );
+    await pressButton(t('common.save'));
+    await captureScreen('long-detail');
+    await pressButton(t('watering.waterNow'));
+    await captureScreen('suggestion-no-interval');
+    await pressButton(t('common.done'));
+    await pressButton(t('common.back'));
+    await captureScreen('long-list');
+    await pressButton(t('common.more'));
+    await pressButton(t('insights.title'));
+    await captureScreen('insights-empty');
+  },
+);
+
+defineScreenshots(
+  'large collection',
+  async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {
+    await openApp('scenario=largeCollection');
+    await scrollBy(800);
+    await captureScreen('large-list');
+    await pressButton(t('common.more'));
+    await pressButton(t('insights.title'));
+    for (const pageNumber of [1, 2, 3]) {
+      await captureScreen(`insights-${pageNumber}`);
+      await scrollBy(680);
+    }
+    await openTab(t('calendar.title'));
+    await captureScreen('large-calendar');
+  },
+);
+
+defineScreenshots('failures', async ({ openApp, captureScreen }) => {
+  await openApp('scenario=empty', '/plant/unknown');
+  await captureScreen('unknown-label');
+  await openApp('storage=unreadable');
+  await captureScreen('database-error');
+});

@@ -1,0 +1,56 @@
+import { createI18n } from '../../src/utils/localization/createI18n';
+import type { Language } from '../../src/constants/languages';
+import { test as base, type Page } from '@playwright/test';
+
+// Example: SCREENSHOT_VARIANTS=light-320-de,dark-390-ja npm run screenshots
+const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-390-en,dark-390-en').split(',');
+
+/** Lets sheet animations end and images decode. */
+const SETTLE_DELAY_MS = 600;
+
+function createDriver(page: Page, variant: string, language: Language) {
+  const { t } = createI18n(language);
+  const findByRole = (role, name) =>
+    page.getByRole(role, { name, exact: typeof name === 'string' }).first();
+  return {
+    page,
+    t,
+    findByRole,
+    /** `query` holds dev options, such as `scenario=empty&billing=slow`. */
+    async openApp(query = 'scenario=demo', path = '/') {
+      await page.goto(`${path}?${query}`);
+      await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+    },
+    pressButton: (name: string | RegExp) => findByRole('button', name).click(),
+    openTab: (name: string) => findByRole('tab', name).click(),
+    async scrollBy(distance: number) {
+      await page.mouse.move(6, 400);
+      await page.mouse.wheel(0, distance);
+    },
+    async captureScreen(name: string) {
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.screenshot({ path: `artifacts/screenshots/${variant}/${name}.png` });
+    },
+  };
+}
+
+export type ScreenDriver = ReturnType<typeof createDriver>;
+
+/** Registers `captureScreens` once per variant of colour scheme, width and language. */
+export function defineScreenshots(
+  title: string,
+  captureScreens: (driver: ScreenDriver) => Promise<void>,
+) {
+  for (const variant of VARIANTS) {
+    const [colorScheme, width, ...languageSubtags] = variant.split('-');
+    const language = languageSubtags.join('-');
+    base.describe(variant, () => {
+      base.use({
+        colorScheme,
+        locale: language === 'en' ? 'en-GB' : language,
+        viewport: { width: Number(width), height: width === '320' ? 640 : 844 },
+      });
+      base(title, ({ page }) => captureScreens(createDriver(page, variant, language)));
+    });
+  }
+}

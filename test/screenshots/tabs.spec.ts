@@ -1,0 +1,42 @@
+import { defineScreenshots } from './screenshotTest';
+
+defineScreenshots(
+  'calendar',
+  async ({ t, openApp, openTab, pressButton, findByRole, captureScreen }) => {
+    await openApp();
+    await openTab(t('calendar.title'));
+    await captureScreen('calendar');
+    await pressButton(t('plants.sections.all'));
+    await captureScreen('calendar-filter');
+    await findByRole('radio', /Haworthiopsis/).click();
+    await pressButton(t('calendar.previousMonth'));
+    await captureScreen('calendar-filtered');
+  },
+);
+
+defineScreenshots(
+  'settings',
+  async ({ t, openApp, openTab, pressButton, findByRole, scrollBy, captureScreen }) => {
+    const pressRow = (label) => pressButton(new RegExp(`^${label}`));
+    await openApp();
+    await openTab(t('settings.title'));
+    await captureScreen('settings');
+    await pressRow(t('settings.reminderTime'));
+    await captureScreen('settings-time');
+    await pressButton(t('common.done'));
+    await pressRow(t('seasons.title'));
+    await findByRole('radio', t('seasons.modes.custom')).click();
+    await captureScreen('settings-seasons');
+    await pressButton(t('common.save'));
+    await pressRow(t('settings.language'));
+    await captureScreen('settings-language');
+    await pressButton(t('common.back'));
+    await pressRow(t('fields.currency'));
+    await captureScreen('settings-currency');
+    await pressButton(t('common.cancel'));
+    await scrollBy(2000);
+    await captureScreen('settings-general');
+    await pressRow(t('about.title'));
+    await captureScreen('settings-about');
+  },
+);
