@@ -3,7 +3,8 @@ import { zipSync } from 'fflate';
 import { BYTES_PER_MEBIBYTE } from '../../../constants/archive';
 import { MAX_EXPANDED_WORKBOOK_MEBIBYTES } from '../../../constants/spreadsheet/spreadsheetLimits';
 import type { ReadHandle } from '../../services/FileStore';
-import { listZipEntries, readZipEntry } from '../archive/zipReader';
+import { readEntryBytes } from '../archive/zipEntry';
+import { listZipEntries } from '../archive/zipReader';
 import { ImportRefusalError } from '../importPlan';
 
 const WORKBOOK_ENTRY_PATTERN = /^xl[/\\]workbook\.xml$/i;
@@ -17,11 +18,11 @@ export async function expandWorkbook(handle: ReadHandle): Promise<Uint8Array> {
   const entries = await listZipEntries(handle).catch((cause: unknown) => {
     throw new ImportRefusalError('spreadsheetUnreadable', 'Cannot list the ZIP entries', { cause });
   });
-  if (!entries.some(({ filename }) => WORKBOOK_ENTRY_PATTERN.test(filename))) {
+  if (!entries.some(({ name }) => WORKBOOK_ENTRY_PATTERN.test(name))) {
     throw new ImportRefusalError('spreadsheetUnreadable', 'The ZIP has no xl/workbook.xml');
   }
 
-  const byteCount = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  const byteCount = entries.reduce((sum, entry) => sum + entry.byteSize, 0);
   const limit = MAX_EXPANDED_WORKBOOK_MEBIBYTES;
   if (byteCount > limit * BYTES_PER_MEBIBYTE) {
     throw new ImportRefusalError(
@@ -32,8 +33,8 @@ export async function expandWorkbook(handle: ReadHandle): Promise<Uint8Array> {
   }
 
   const bytesByName: Record<string, Uint8Array> = {};
-  for (const entry of entries.filter(({ filename }) => XML_ENTRY_PATTERN.test(filename))) {
-    bytesByName[entry.filename] = await readZipEntry(entry);
+  for (const entry of entries.filter(({ name }) => XML_ENTRY_PATTERN.test(name))) {
+    bytesByName[entry.name] = await readEntryBytes(handle, entry);
   }
   return zipSync(bytesByName, { level: 0 });
 }
