@@ -1,9 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import CRC32 from 'crc-32';
-import { strToU8, zipSync } from 'fflate';
 
 import type { CommandContext } from '../src/utils/commands/CommandContext';
 import { exportArchive } from '../src/utils/commands/exportArchive';
@@ -21,8 +19,7 @@ import type { ArchiveReadingOptions } from '../src/utils/importExport/archive/pl
 import type { ImportResult } from '../src/utils/importExport/importPlan';
 import type { TaskControl } from '../src/utils/importExport/taskControl';
 import { toFilePath } from './NodeFileStore';
-
-export type ZipContents = Record<string, string | Uint8Array>;
+import { createJpegBytes } from './zipFixtures';
 
 export interface ImportOptions extends Partial<ArchiveReadingOptions> {
   mode?: ImportMode;
@@ -33,16 +30,6 @@ export const READING_OPTIONS: ArchiveReadingOptions = {
   defaultCurrency: 'EUR',
   localeDateOrder: 'dayFirst',
 };
-
-/** Returns `content` between the JPEG start and end markers. */
-export function createJpegBytes(content: string | Uint8Array = randomUUID()): Uint8Array {
-  const body = typeof content === 'string' ? strToU8(content) : content;
-  const bytes = new Uint8Array(body.length + 4);
-  bytes.set([0xff, 0xd8]);
-  bytes.set(body, 2);
-  bytes.set([0xff, 0xd9], body.length + 2);
-  return bytes;
-}
 
 /** Stores a photo's file and row. A plant's first photo becomes its cover. */
 export async function seedStoredPhoto(
@@ -77,24 +64,6 @@ export function readFileBytes(uri: string): Uint8Array {
 
 export function readSnapshot({ database }: CommandContext): Promise<CollectionSnapshot> {
   return database.read(selectCollectionSnapshot);
-}
-
-/** Returns a ZIP file with deflated entries, as desktop tools write it. */
-export function createZip(contents: ZipContents): Uint8Array {
-  const entries = Object.entries(contents).map(([entryName, content]) => [
-    entryName,
-    typeof content === 'string' ? new Uint8Array(strToU8(content)) : content,
-  ]);
-  return zipSync(Object.fromEntries(entries), { mtime: '2027-07-10T12:00:00' });
-}
-
-/** Returns an archive that has plant `p1`, "Aloe", and no logs, unless `contents` replaces them. */
-export function createArchive(contents: ZipContents = {}): Uint8Array {
-  return createZip({
-    'plants.csv': 'id,name\np1,Aloe',
-    'care_logs.csv': 'id,plantId,type,date',
-    ...contents,
-  });
 }
 
 export async function exportToBytes(
@@ -159,10 +128,6 @@ export async function describeCollection(context: CommandContext) {
         .digest('hex'),
     })),
   };
-}
-
-export function readArchiveFixture(fileName: string): Buffer {
-  return readFileSync(path.join(__dirname, 'fixtures', 'archives', fileName));
 }
 
 /** Returns every row, journal entry and file name, to show that a failure changed nothing. */

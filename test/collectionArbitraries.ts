@@ -4,8 +4,8 @@ import { CARE_TYPES } from '../src/constants/careTypes';
 import { MAX_CALENDAR_DATE, MAX_PRICE_AMOUNT, MIN_CALENDAR_DATE } from '../src/constants/limits';
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../src/constants/plants';
 import { applyStatusRules } from '../src/utils/domain/plant';
-import { createJpegBytes } from './archiveFixtures';
 import { createCareLogFixture, createPlantFixture } from './recordFixtures';
+import { createJpegBytes } from './zipFixtures';
 
 const CSV_SYNTAX = [
   '"',

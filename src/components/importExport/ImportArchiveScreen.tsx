@@ -1,3 +1,65 @@
-export function ImportArchiveScreen(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useArchivePreview, useImportArchive, useImportTarget } from '../../hooks/useArchiveImport';
+import { useDocumentCleanup } from '../../hooks/useDocumentCleanup';
+import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
+import type { RootScreenProps } from '../navigation/routes';
+import { QueryFallback } from '../ui/QueryStates';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { ArchivePreviewView } from './ArchivePreviewView';
+import { ImportFailureView } from './ImportFailureView';
+import { ImportResultView } from './ImportResultView';
+import { TaskProgressView } from './TaskProgressView';
+
+function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [chosenDateOrder, setChosenDateOrder] = useState<DateOrder>();
+  const previewQuery = useArchivePreview(uri, chosenDateOrder);
+  const targetQuery = useImportTarget();
+  const { start, cancel, reset, isRunning, fraction, result, error } = useImportArchive();
+  const preview = previewQuery.data;
+
+  if (result) return <ImportResultView result={result} />;
+  if (error) return <ImportFailureView error={error} onRetry={reset} />;
+  if (isRunning) {
+    return (
+      <TaskProgressView title={t('archive.import.running')} fraction={fraction} onCancel={cancel} />
+    );
+  }
+  if (previewQuery.error) {
+    return (
+      <ImportFailureView error={previewQuery.error} onRetry={() => void previewQuery.refetch()} />
+    );
+  }
+  if (!preview) {
+    return (
+      <TaskProgressView title={t('archive.import.reading')} onCancel={() => navigation.goBack()} />
+    );
+  }
+  if (!targetQuery.data) return <QueryFallback query={targetQuery} />;
+  return (
+    <ArchivePreviewView
+      preview={preview}
+      target={targetQuery.data}
+      dateOrder={chosenDateOrder ?? preview.dateOrder}
+      onDateOrderChange={setChosenDateOrder}
+      onImport={(mode) => start({ uri, plan: preview.plan, mode })}
+    />
+  );
+}
+
+export function ImportArchiveScreen({ route }: RootScreenProps<'ImportArchive'>): ReactElement {
+  const { document } = route.params;
+  const { t } = useTranslation();
+  useDocumentCleanup(document);
+  return (
+    <Screen>
+      <ScreenHeader title={t('archive.settings.importArchive')} subtitle={document.fileName} />
+      <ImportArchiveStep uri={document.uri} />
+    </Screen>
+  );
 }

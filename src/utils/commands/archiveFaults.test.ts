@@ -1,14 +1,8 @@
 import { readdirSync } from 'node:fs';
 
-import {
-  createArchive,
-  createJpegBytes,
-  exportToBytes,
-  importFromBytes,
-  readArchiveFixture,
-  readStoredState,
-} from '../../../test/archiveFixtures';
+import { exportToBytes, importFromBytes, readStoredState } from '../../../test/archiveFixtures';
 import { createTestContext, createTestServices } from '../../../test/createTestContext';
+import { createArchive, createJpegBytes, readArchiveFixture } from '../../../test/zipFixtures';
 import { TaskCancelledError } from '../importExport/taskControl';
 
 const OWN_ARCHIVE = readArchiveFixture('format-1.zip');

@@ -5,7 +5,6 @@ import {
   describeCollection,
   exportToBytes,
   importFromBytes,
-  readArchiveFixture,
   readSnapshot,
   seedStoredPhoto,
 } from '../../../test/archiveFixtures';
@@ -16,6 +15,7 @@ import {
   createPlantFixture,
   seedCollection,
 } from '../../../test/recordFixtures';
+import { readArchiveFixture } from '../../../test/zipFixtures';
 import { CARE_LOGS_TABLE, PHOTOS_TABLE, PLANTS_TABLE } from '../../constants/archive';
 import * as schema from '../database/schema';
 

@@ -3,7 +3,6 @@ import { writeFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 
 import {
-  createJpegBytes,
   exportToBytes,
   importFromBytes,
   readFileBytes,
@@ -13,6 +12,7 @@ import {
 import { createTestContext } from '../../../test/createTestContext';
 import { toFilePath } from '../../../test/NodeFileStore';
 import { createPlantFixture, seedCollection } from '../../../test/recordFixtures';
+import { createJpegBytes } from '../../../test/zipFixtures';
 import { TaskCancelledError } from '../importExport/taskControl';
 import { exportArchive } from './exportArchive';
 import { logWatering } from './logCare';

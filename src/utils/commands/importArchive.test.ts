@@ -1,17 +1,11 @@
-import {
-  createArchive,
-  createJpegBytes,
-  exportToBytes,
-  importFromBytes,
-  readArchiveFixture,
-  readSnapshot,
-} from '../../../test/archiveFixtures';
+import { exportToBytes, importFromBytes, readSnapshot } from '../../../test/archiveFixtures';
 import { createTestContext } from '../../../test/createTestContext';
 import {
   createPlantFixture,
   createPlantFixtures,
   seedCollection,
 } from '../../../test/recordFixtures';
+import { createArchive, createJpegBytes, readArchiveFixture } from '../../../test/zipFixtures';
 import { deletePlant } from './deletePlant';
 
 async function createCollection(plants) {

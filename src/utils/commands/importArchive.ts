@@ -10,7 +10,6 @@ import {
   planArchive,
 } from '../importExport/archive/planArchive';
 import { readArchive } from '../importExport/archive/readArchive';
-import { stagePlan } from '../importExport/archive/stagePlan';
 import { withReadHandle } from '../importExport/fileHandles';
 import type { ImportResult } from '../importExport/importPlan';
 import { type TaskControl, throwIfCancelled } from '../importExport/taskControl';
@@ -18,6 +17,7 @@ import { readClock } from '../services/Clock';
 import type { CommandContext } from './CommandContext';
 import { commitImportPlan } from './commitImportPlan';
 import { deleteJournaledFiles } from './deleteJournaledFiles';
+import { stageArchivePlan } from './stageArchivePlan';
 
 export interface PreviewArchiveInput extends ArchiveReadingOptions {
   uri: string;
@@ -63,7 +63,7 @@ export async function importArchive(
   );
   try {
     const stagedPlan = await withReadHandle(fileStore, input.uri, (handle) =>
-      stagePlan(context, handle, plan, control),
+      stageArchivePlan(context, handle, plan, control),
     );
     throwIfCancelled(control);
     const result = await commitImportPlan(context, stagedPlan);

@@ -2,16 +2,15 @@ import fc from 'fast-check';
 import { unzipSync } from 'fflate';
 
 import {
-  createZip,
   describeCollection,
   exportToBytes,
   importFromBytes,
-  readArchiveFixture,
   readStoredState,
   withTemporaryFile,
 } from '../../../test/archiveFixtures';
 import { createTestContext } from '../../../test/createTestContext';
 import { createWorkbookBytes, readSpreadsheetFixture } from '../../../test/spreadsheetFixtures';
+import { createZip, readArchiveFixture } from '../../../test/zipFixtures';
 import { ImportRefusalError } from '../importExport/importPlan';
 import { importSpreadsheet } from './importSpreadsheet';
 

@@ -1,10 +1,6 @@
-import {
-  createArchive,
-  importFromBytes,
-  type ImportOptions,
-  type ZipContents,
-} from '../../../../test/archiveFixtures';
+import { importFromBytes, type ImportOptions } from '../../../../test/archiveFixtures';
 import { createTestContext } from '../../../../test/createTestContext';
+import { createArchive, type ZipContents } from '../../../../test/zipFixtures';
 import { createPlantFields } from '../../domain/plant';
 
 async function importContents(contents: ZipContents, options?: ImportOptions) {

@@ -1,16 +1,15 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
+import { describeCollection, importFromBytes } from '../../../../test/archiveFixtures';
+import { createTestContext } from '../../../../test/createTestContext';
 import {
   createArchive,
   createJpegBytes,
   createZip,
-  describeCollection,
-  importFromBytes,
   readArchiveFixture,
   type ZipContents,
-} from '../../../../test/archiveFixtures';
-import { createTestContext } from '../../../../test/createTestContext';
+} from '../../../../test/zipFixtures';
 
 const ORIGINAL_ENTRIES = Object.entries(
   unzipSync(new Uint8Array(readArchiveFixture('format-1.zip'))),

@@ -1,19 +1,20 @@
-import type { Photo } from '../../domain/photo';
-import { getFullName } from '../../domain/plant';
-import type { ReadHandle } from '../../services/FileStore';
-import type { ImportPlan, PlannedRecord } from '../importPlan';
-import { createProgressCounter, type TaskControl } from '../taskControl';
-import type { ArchivePlan } from './planArchive';
-import { repairCovers } from './repairCovers';
-import { stagePhoto, type StagingServices } from './stagePhoto';
-import { DamagedEntryError } from './zipEntry';
+import type { Photo } from '../domain/photo';
+import { getFullName } from '../domain/plant';
+import type { ArchivePlan } from '../importExport/archive/planArchive';
+import { repairCovers } from '../importExport/archive/repairCovers';
+import { DamagedEntryError } from '../importExport/archive/zipEntry';
+import type { ImportPlan, PlannedRecord } from '../importExport/importPlan';
+import { createProgressCounter, type TaskControl } from '../importExport/taskControl';
+import type { ReadHandle } from '../services/FileStore';
+import type { CommandContext } from './CommandContext';
+import { stageArchivedPhoto } from './stageArchivedPhoto';
 
 /**
  * Stores the file of each photo, skips the damaged ones, and returns a plan that is ready to commit.
  * The caller lists the file names in the deletion journal first.
  */
-export async function stagePlan(
-  services: StagingServices,
+export async function stageArchivePlan(
+  context: CommandContext,
   archiveHandle: ReadHandle,
   plan: ArchivePlan,
   control: TaskControl,
@@ -25,7 +26,10 @@ export async function stagePlan(
 
   for (const { record, ...location } of plan.photos) {
     try {
-      photos.push({ ...location, record: await stagePhoto(services, archiveHandle, record) });
+      photos.push({
+        ...location,
+        record: await stageArchivedPhoto(context, archiveHandle, record),
+      });
     } catch (error) {
       if (!(error instanceof DamagedEntryError)) throw error;
       const value = plantNamesById.get(record.plantId) ?? null;

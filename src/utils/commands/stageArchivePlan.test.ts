@@ -2,15 +2,15 @@ import { createHash } from 'node:crypto';
 
 import CRC32 from 'crc-32';
 
+import { importFromBytes } from '../../../test/archiveFixtures';
+import { createTestContext } from '../../../test/createTestContext';
 import {
   createArchive,
   createJpegBytes,
-  importFromBytes,
   readArchiveFixture,
   type ZipContents,
-} from '../../../../test/archiveFixtures';
-import { createTestContext } from '../../../../test/createTestContext';
-import { PHOTO_JPEG_OPTIONS } from '../../../constants/photos';
+} from '../../../test/zipFixtures';
+import { PHOTO_JPEG_OPTIONS } from '../../constants/photos';
 
 const JPEG_BYTES = createJpegBytes('pixels');
 const FOREIGN_PHOTO = { 'photos.csv': 'id,plantId\nf1,p1', 'photos/f1.jpg': JPEG_BYTES };

@@ -1,0 +1,125 @@
+// Checks a user's file: imports it into an empty, unlocked collection and prints the result.
+import { copyFileSync, mkdirSync, statSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { DEFAULT_CURRENCY } from '../src/constants/languages';
+import type { CommandContext } from '../src/utils/commands/CommandContext';
+import { exportArchive } from '../src/utils/commands/exportArchive';
+import { importArchive, previewArchive } from '../src/utils/commands/importArchive';
+import { importSpreadsheet } from '../src/utils/commands/importSpreadsheet';
+import { serializePriceAmount } from '../src/utils/domain/price';
+import { detectImportFileType } from '../src/utils/importExport/importFileType';
+import { ImportRefusalError, type ImportResult } from '../src/utils/importExport/importPlan';
+import { getLocaleDateOrder } from '../src/utils/importExport/tables/dateOrder';
+import { createI18n } from '../src/utils/localization/createI18n';
+import { getRefusalText } from '../src/utils/localization/refusalText';
+import type { Clock } from '../src/utils/services/Clock';
+import { toFilePath, toFileUri } from '../test/NodeFileStore';
+import { createJpegCopier } from './createJpegCopier';
+import { withEmptyCollection } from './withEmptyCollection';
+
+const USAGE = 'Usage: npm run -s import-file -- FILE [--locale de-DE] [--export OUT.zip]';
+
+const ID_KEYS = ['id', 'plantId', 'originalPlantId', 'parentPlantId', 'coverPhotoId'];
+const TIMESTAMP_KEYS = ['createdAt', 'updatedAt', 'addedAt'];
+
+/** A phone reports its region's currency. Node's `Intl` has no such lookup. */
+const REGIONS_BY_CURRENCY = {
+  EUR: 'AT BE DE ES FI FR GR IE IT LU NL PT',
+  AUD: 'AU',
+  BRL: 'BR',
+  CAD: 'CA',
+  CHF: 'CH',
+  CNY: 'CN',
+  GBP: 'GB',
+  HKD: 'HK',
+  JPY: 'JP',
+  KRW: 'KR',
+  MXN: 'MX',
+  NZD: 'NZ',
+  TWD: 'TW',
+  ZAR: 'ZA',
+};
+
+const systemClock: Clock = {
+  getNow: () => new Date(),
+  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+};
+
+function getLocaleCurrency(locale: string): string {
+  const { region } = new Intl.Locale(locale).maximize();
+  const [currency = DEFAULT_CURRENCY] =
+    Object.entries(REGIONS_BY_CURRENCY).find(([, regions]) => region && regions.includes(region)) ??
+    [];
+  return currency;
+}
+
+async function importFile(
+  context: CommandContext,
+  filePath: string,
+  locale: string,
+): Promise<ImportResult> {
+  const uri = toFileUri(path.resolve(filePath));
+  const document = { uri, fileName: path.basename(filePath) };
+  const currency = getLocaleCurrency(locale);
+  if ((await detectImportFileType(context.fileStore, document)) === 'spreadsheet') {
+    return importSpreadsheet(context, document, { locale, currency });
+  }
+  const readingOptions = { defaultCurrency: currency, localeDateOrder: getLocaleDateOrder(locale) };
+  const { plan } = await previewArchive(context, { uri, ...readingOptions });
+  return importArchive(context, { uri, plan, mode: 'all' });
+}
+
+function omitGeneratedFields(record: object): object {
+  const isGenerated = (key: string): boolean =>
+    ID_KEYS.includes(key) || TIMESTAMP_KEYS.includes(key);
+  return Object.fromEntries(Object.entries(record).filter(([key]) => !isGenerated(key)));
+}
+
+function serializeResult({ plants, careLogs, photos, skippedRecords }: ImportResult): string {
+  const output = {
+    plants: plants.map((plant) => ({
+      ...omitGeneratedFields(plant),
+      priceAmount: plant.priceAmount === null ? null : serializePriceAmount(plant.priceAmount),
+    })),
+    careLogs: careLogs.map(omitGeneratedFields),
+    // A photo's file name is its new id.
+    photos: photos.map(({ fileName, ...photo }) => omitGeneratedFields(photo)),
+    skippedRecords,
+  };
+  return JSON.stringify(output, null, 2);
+}
+
+function describeError(error: unknown): string {
+  if (!(error instanceof ImportRefusalError)) return String(error);
+  const { title, message } = getRefusalText(error, createI18n('en').t);
+  return `${title}\n${message}`;
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { locale: { type: 'string', default: 'en-US' }, export: { type: 'string' } },
+    allowPositionals: true,
+  });
+  const [filePath] = positionals;
+  if (filePath === undefined || positionals.length > 1) throw new Error(USAGE);
+  if (!statSync(filePath).isFile()) throw new Error(`FILE "${filePath}" is not a regular file`);
+
+  await withEmptyCollection(async (emptyCollection) => {
+    const imageProcessor = createJpegCopier(emptyCollection.fileStore);
+    const context = { ...emptyCollection, clock: systemClock, imageProcessor };
+    const result = await importFile(context, filePath, values.locale);
+    if (values.export !== undefined) {
+      const { uri } = await exportArchive(context, { includesPhotos: true });
+      mkdirSync(path.dirname(values.export), { recursive: true });
+      copyFileSync(toFilePath(uri), values.export);
+    }
+    console.log(serializeResult(result));
+  });
+}
+
+main().catch((error: unknown) => {
+  console.error(describeError(error));
+  process.exitCode = 1;
+});

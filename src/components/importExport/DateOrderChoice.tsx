@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import type { DateAmbiguity } from '../../utils/importExport/tables/dateOrder';
+import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
+import { RowCard } from '../ui/Card';
+import { RadioRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+interface DateOrderChoiceProps {
+  ambiguity: DateAmbiguity;
+  value: DateOrder;
+  onChange: (dateOrder: DateOrder) => void;
+}
+
+/** Asks how to read one date of the file. The answer applies to all of them. */
+export function DateOrderChoice({
+  ambiguity,
+  value,
+  onChange,
+}: DateOrderChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const question = t('archive.dateOrder.question', { text: ambiguity.text });
+  return (
+    <Section label={question}>
+      <RowCard role="radiogroup" aria-label={question}>
+        {ambiguity.readings.map(({ dateOrder, date }) => (
+          <RadioRow
+            key={dateOrder}
+            label={formatDate(date, 'long')}
+            isSelected={dateOrder === value}
+            onPress={() => onChange(dateOrder)}
+          />
+        ))}
+      </RowCard>
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { groupSkippedRecords } from '../../utils/importExport/groupSkippedRecords';
+import type { SkippedRecord } from '../../utils/importExport/importPlan';
+import { RowCard } from '../ui/Card';
+import { SectionHeader } from '../ui/Section';
+import { PagedLines } from './PagedLines';
+import { WarningRow } from './WarningRow';
+
+interface SkippedRecordListProps {
+  title: string;
+  skippedRecords: SkippedRecord[];
+}
+
+/** Lists each record's file and row under its reason. Renders nothing for an empty list. */
+export function SkippedRecordList({
+  title,
+  skippedRecords,
+}: SkippedRecordListProps): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const groups = useMemo(() => [...groupSkippedRecords(skippedRecords)], [skippedRecords]);
+
+  function formatLocation({ fileName, rowNumber, value }: SkippedRecord): string {
+    if (rowNumber === null) return fileName;
+    return value
+      ? t('archive.result.rowWithValue', { fileName, rowNumber, value })
+      : t('archive.result.row', { fileName, rowNumber });
+  }
+
+  if (groups.length === 0) return null;
+  return (
+    <View>
+      <SectionHeader title={title} detail={formatNumber(skippedRecords.length)} />
+      <RowCard>
+        {groups.map(([reason, records]) => (
+          <WarningRow
+            key={reason}
+            title={t(`archive.skipReasons.${reason}`, { count: records.length })}
+          >
+            <PagedLines items={records} formatItem={formatLocation} />
+          </WarningRow>
+        ))}
+      </RowCard>
+    </View>
+  );
+}

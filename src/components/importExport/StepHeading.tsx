@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../../constants/theme';
+import type { IconName } from '../ui/Icon';
+import { IconBadge } from '../ui/IconBadge';
+import { Text } from '../ui/Text';
+
+interface StepHeadingProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+}
+
+/** The top of each step of an import or export. */
+export function StepHeading({ icon, tone, title, message }: StepHeadingProps): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <IconBadge icon={icon} tone={tone} size={84} />
+      <Text
+        variant="headline"
+        role="heading"
+        aria-live="polite"
+        align="center"
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'center', gap: 4, paddingHorizontal: 8, paddingBottom: 4 },
+  title: { marginTop: 12 },
+});

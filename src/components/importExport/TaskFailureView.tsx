@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ImportRefusalError } from '../../utils/importExport/importPlan';
+import { getErrorMessage } from '../../utils/localization/errorMessages';
+import { getRefusalText } from '../../utils/localization/refusalText';
+import { EmptyState } from '../ui/EmptyState';
+import { ScreenContent } from '../ui/Screen';
+
+interface TaskFailureViewProps {
+  error: unknown;
+  /** Used unless `error` is a refusal, which has its own title. */
+  title: string;
+  /** Actions. */
+  children: ReactNode;
+}
+
+/** Explains a refused file or a failed task. Fills a `Screen` below its header. */
+export function TaskFailureView({ error, title, children }: TaskFailureViewProps): ReactElement {
+  const { t } = useTranslation();
+  const text =
+    error instanceof ImportRefusalError
+      ? getRefusalText(error, t)
+      : { title, message: getErrorMessage(error, t) };
+  return (
+    <ScreenContent>
+      <EmptyState icon="file-alert-outline" tone="danger" {...text}>
+        {children}
+      </EmptyState>
+    </ScreenContent>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { useTheme } from '../../hooks/useTheme';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ProgressBar } from '../ui/ProgressBar';
+import { ScreenContent, ScreenFooter } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { KeepAwake } from './KeepAwake';
+
+interface TaskProgressViewProps {
+  title: string;
+  /** 0 to 1. Without it, a spinner replaces the bar. */
+  fraction?: number;
+  onCancel: () => void;
+}
+
+/** Fills a `Screen` below its header, and keeps the display awake while it is mounted. */
+export function TaskProgressView({
+  title,
+  fraction,
+  onCancel,
+}: TaskProgressViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <>
+      <KeepAwake />
+      <ScreenContent>
+        <EmptyState title={title} message={t('archive.progress.message')}>
+          {fraction === undefined ? (
+            <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
+          ) : (
+            <View style={styles.progress}>
+              <ProgressBar label={title} fraction={fraction} />
+              <Text variant="label" color="textSecondary" align="center" aria-hidden>
+                {t('archive.progress.percent', { percent: Math.round(fraction * 100) })}
+              </Text>
+            </View>
+          )}
+        </EmptyState>
+      </ScreenContent>
+      <ScreenFooter>
+        {/* At 100% only the final write remains, and it cannot be interrupted. */}
+        <Button
+          variant="tinted"
+          label={t('common.cancel')}
+          isDisabled={fraction === 1}
+          onPress={onCancel}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: 10 },
+});

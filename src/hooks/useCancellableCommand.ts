@@ -1,0 +1,56 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { CommandContext } from '../utils/commands/CommandContext';
+import { TaskCancelledError, type TaskControl } from '../utils/importExport/taskControl';
+import { type CommandOptions, useCommand } from './useCommand';
+
+export interface CancellableCommand<Input, Result> {
+  start: (input: Input) => void;
+  cancel: () => void;
+  /** Clears `result` and `error`. */
+  reset: () => void;
+  isRunning: boolean;
+  /** 0 to 1. */
+  fraction: number;
+  result: Result | undefined;
+  /** A cancellation is not an error. */
+  error: Error | null;
+}
+
+/** Runs a long command with progress. Unmounting cancels it. The caller displays `error`. */
+export function useCancellableCommand<Input, Result>(
+  command: (context: CommandContext, input: Input, control: TaskControl) => Promise<Result>,
+  options: Omit<CommandOptions<Input, Result>, 'onError'> = {},
+): CancellableCommand<Input, Result> {
+  const controllerRef = useRef<AbortController | null>(null);
+  const [fraction, setFraction] = useState(0);
+  const mutation = useCommand<Input, Result>(
+    (context, input) =>
+      command(context, input, { signal: controllerRef.current?.signal, onProgress: setFraction }),
+    { ...options, onError: () => undefined },
+  );
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function start(input: Input): void {
+    // The second press of a double tap arrives before the button is replaced.
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    setFraction(0);
+    mutation.mutate(input, {
+      onSettled: () => {
+        controllerRef.current = null;
+      },
+    });
+  }
+
+  return {
+    start,
+    cancel: () => controllerRef.current?.abort(),
+    reset: mutation.reset,
+    isRunning: mutation.isPending,
+    fraction,
+    result: mutation.data,
+    error: mutation.error instanceof TaskCancelledError ? null : mutation.error,
+  };
+}

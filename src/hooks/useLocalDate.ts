@@ -1,0 +1,9 @@
+import type { CalendarDate, Timestamp } from '../utils/domain/calendarDate';
+import { getDateInTimeZone } from '../utils/domain/timeZone';
+import { useServices } from './useServices';
+
+/** Returns the date of `timestamp` in the device's time zone. */
+export function useLocalDate(timestamp: Timestamp | null): CalendarDate | null {
+  const { clock } = useServices();
+  return timestamp === null ? null : getDateInTimeZone(new Date(timestamp), clock.getTimeZone());
+}

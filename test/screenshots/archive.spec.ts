@@ -1,0 +1,72 @@
+import { addDays } from 'date-fns/addDays';
+
+import { chooseArchive } from '../browserArchiveActions';
+import { createArchive, createLongArchive, readArchiveFixture } from '../zipFixtures';
+import { defineScreenshots } from './screenshotTest';
+
+const EDITED_ARCHIVE = createArchive({
+  'plants.csv': [
+    'id,name,purchaseDate',
+    'p1,Agave deserti,03/04/2026',
+    'p2,,',
+    ...['Aloe', 'Crassula', 'Gasteria', 'Rebutia', 'Sedum', 'Senecio', 'Stapelia'].map(
+      (name) => `${name},${name},`,
+    ),
+  ].join('\n'),
+  'care_logs.csv': 'id,plantId,type,date\nl1,p1,watering,31/02/2026\nl2,p1,watering,05/06/2026',
+  'photos.csv': 'id,plantId\nf1,p1',
+});
+
+defineScreenshots('export', async ({ page, t, openApp, openTab, pressButton, captureScreen }) => {
+  await openApp();
+  await page.clock.setSystemTime(addDays(new Date(), 31));
+  await openApp();
+  await captureScreen('backup-prompt');
+  await pressButton(t('archive.prompt.export'));
+  await captureScreen('export');
+  await pressButton(t('archive.export.start'));
+  await captureScreen('export-ready');
+  await pressButton(t('archive.export.saveToDirectory'));
+  await captureScreen('export-saved');
+  await openApp('storage=full');
+  await openTab(t('settings.title'));
+  await captureScreen('settings-last-backup');
+  await pressButton(new RegExp(`^${t('archive.settings.export')}`));
+  await captureScreen('export-no-space');
+  await pressButton(t('archive.export.startAnyway'));
+  await captureScreen('export-failed');
+});
+
+defineScreenshots('import', async ({ page, t, openApp, openTab, pressButton, captureScreen }) => {
+  await openApp('scenario=empty');
+  await chooseArchive(page, t('archive.importButton'), Buffer.from('Shopping list'));
+  await captureScreen('import-refused');
+  await chooseArchive(
+    page,
+    t('archive.import.chooseAnotherFile'),
+    readArchiveFixture('format-1.zip'),
+  );
+  await captureScreen('import-preview');
+  await pressButton(t('archive.import.start'));
+  await captureScreen('import-result');
+  await pressButton(t('archive.result.viewPlants'));
+  await openTab(t('settings.title'));
+
+  await chooseArchive(page, t('archive.settings.importArchive'), createLongArchive());
+  await pressButton(t('archive.import.start'));
+  await captureScreen('import-progress');
+  await pressButton(t('common.back'));
+
+  await chooseArchive(page, t('archive.settings.importArchive'), EDITED_ARCHIVE);
+  await captureScreen('import-preview-edited');
+  await pressButton(t('archive.import.start'));
+  await captureScreen('import-result-skipped');
+  await pressButton(t('common.back'));
+
+  await chooseArchive(
+    page,
+    t('archive.settings.importArchive'),
+    readArchiveFixture('format-1.zip'),
+  );
+  await captureScreen('import-preview-present');
+});
