@@ -9,9 +9,7 @@ import { withAndroidAccentColor } from './config/withAndroidAccentColor';
 import { withoutPushEntitlement } from './config/withoutPushEntitlement';
 import { version } from './package.json';
 import { DEFAULT_LANGUAGE, LANGUAGES } from './src/constants/languages';
-
-const LIGHT_COLORS = { background: '#F7F4ED', primary: '#27563F' };
-const DARK_COLORS = { background: '#111713', primary: '#9CD1AE' };
+import { COLORS } from './src/constants/theme';
 
 const APPLICATION_ID = 'app.areole.ledger';
 
@@ -33,7 +31,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  primaryColor: LIGHT_COLORS.primary,
+  primaryColor: COLORS.light.primary,
   icon: './assets/icon.png',
   locales: Object.fromEntries(
     LANGUAGES.map((language) => [language, { ios: PERMISSION_TEXTS[language] }]),
@@ -61,7 +59,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
-      backgroundColor: LIGHT_COLORS.primary,
+      backgroundColor: COLORS.light.primary,
     },
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
@@ -79,20 +77,20 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: LIGHT_COLORS.primary }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: COLORS.light.primary }],
     [
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',
         imageWidth: 160,
-        backgroundColor: LIGHT_COLORS.background,
-        dark: { image: './assets/splash-icon.png', backgroundColor: DARK_COLORS.background },
+        backgroundColor: COLORS.light.background,
+        dark: { image: './assets/splash-icon.png', backgroundColor: COLORS.dark.background },
       },
     ],
   ],
 };
 
 export default withAndroidAccentColor(withoutPushEntitlement(config), {
-  light: LIGHT_COLORS.primary,
-  dark: DARK_COLORS.primary,
+  light: COLORS.light.primary,
+  dark: COLORS.dark.primary,
 });

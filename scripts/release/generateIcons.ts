@@ -1,10 +1,10 @@
-import { execSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-const LIGHT_COLORS = { primary: '#27563F' };
+import playwrightConfig from '../../playwright.config';
+import { COLORS } from '../../src/constants/theme';
 
 interface IconDefinition {
   fileName: string;
@@ -42,7 +42,7 @@ const ICONS: IconDefinition[] = [
     size: 1024,
     artwork: rosette,
     scale: 0.82,
-    background: LIGHT_COLORS.primary,
+    background: COLORS.light.primary,
   },
   { fileName: 'icon-dark.png', size: 1024, artwork: rosette, scale: 0.82 },
   {
@@ -81,8 +81,7 @@ function createIconHtml({ artwork, scale, background = 'transparent' }: IconDefi
 }
 
 async function generateIcons(): Promise<void> {
-  const executablePath = execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Tone } from '../../constants/theme';
+import type { PurchaseNoticeType } from '../../hooks/useUpgradeOffer';
+import type { IconName } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+
+const APPEARANCES: Record<PurchaseNoticeType, { icon: IconName; tone: Tone }> = {
+  slow: { icon: 'timer-sand', tone: 'neutral' },
+  pending: { icon: 'clock-outline', tone: 'warning' },
+  notFound: { icon: 'information-outline', tone: 'neutral' },
+  unreachable: { icon: 'cloud-off-outline', tone: 'danger' },
+  notSaved: { icon: 'alert-circle-outline', tone: 'danger' },
+};
+
+export function PurchaseNotice({ type }: { type: PurchaseNoticeType }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      {...APPEARANCES[type]}
+      title={t(`purchase.notices.${type}.title`)}
+      message={t(`purchase.notices.${type}.message`)}
+    />
+  );
+}
