@@ -1,3 +1,4 @@
+import { browserImageProcessor } from './browserImageProcessor';
 import { App } from '../../src/components/App';
 import {
   applyDevOptions,
@@ -22,7 +23,6 @@ import { DevPanel } from './DevPanel';
 import { FakeBilling } from '../FakeBilling';
 import { FakeReminders } from '../../test/FakeReminders';
 import { nativeClock } from '../../src/utils/native/nativeClock';
-import { nativeImageProcessor } from '../../src/utils/native/nativeImageProcessor';
 import { PhoneFrame } from './PhoneFrame';
 import { seedOnFirstLaunch } from '../scenarios/seedScenario';
 import type { Services } from '../../src/utils/services/Services';
@@ -45,7 +45,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
     generateId: randomUUID,
     clock: nativeClock,
     documentPicker: createBrowserDocumentPicker(fakes.fileStore),
-    imageProcessor: nativeImageProcessor,
+    imageProcessor: browserImageProcessor,
     printer: browserPrinter,
     sharing: createBrowserSharing(fakes.fileStore),
     systemUi,

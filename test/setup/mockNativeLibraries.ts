@@ -1,3 +1,4 @@
+import { act } from 'react';
 import { resetStores } from '../resettableZustand';
 import { setDeviceLocale } from '../fakeLocalization';
 import '@shopify/flash-list/jestSetup';
@@ -30,12 +31,9 @@ jest.mock('zustand', () => jest.requireActual('../resettableZustand'));
 configure({ asyncUtilTimeout: 15_000 });
 
 // TanStack Query notifies React from timers, outside the `act` scope of the user's action.
-notifyManager.setNotifyFunction((notify) => {
-  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
-});
+notifyManager.setBatchNotifyFunction((notify) =>
+  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
+);
 
 beforeEach(() => {
   resetStores();
