@@ -1,14 +1,14 @@
 import { selectPlants } from '../database/plantQueries';
 import { selectSettings } from '../database/settingsQueries';
-import { createNameIndex, findNameMatches } from '../domain/names/nameIndex';
 import { withReadHandle } from '../importExport/fileHandles';
 import type { ImportPlan, ImportResult } from '../importExport/importPlan';
+import { countOwnedPlants } from '../importExport/spreadsheet/countOwnedPlants';
 import {
   inferSheetDateOrder,
   type SheetImport,
 } from '../importExport/spreadsheet/createRowConverter';
 import type { TextEncoding } from '../importExport/spreadsheet/encodingAmbiguity';
-import { planSheetImport } from '../importExport/spreadsheet/planSheetImport';
+import { planSheetImport, type SheetPreview } from '../importExport/spreadsheet/planSheetImport';
 import { proposeMapping, proposeSheet } from '../importExport/spreadsheet/proposeMapping';
 import { readSpreadsheet } from '../importExport/spreadsheet/readSpreadsheet';
 import type { Spreadsheet } from '../importExport/spreadsheet/spreadsheet';
@@ -18,13 +18,6 @@ import { readClock } from '../services/Clock';
 import type { PickedDocument } from '../services/DocumentPicker';
 import type { CommandContext } from './CommandContext';
 import { commitImportPlan } from './commitImportPlan';
-
-export interface SheetPreview {
-  /** Before the plant limit is applied. */
-  plan: ImportPlan;
-  /** How many of the planned plants have a name that matches one in the collection. */
-  ownedPlantCount: number;
-}
 
 export interface LocaleDefaults {
   /** A BCP 47 tag, which decides the order of ambiguous dates. */
@@ -60,11 +53,8 @@ export async function previewSheet(
   control: TaskControl = {},
 ): Promise<SheetPreview> {
   const plan = await createPlan(context, sheetImport, control);
-  const nameIndex = createNameIndex(await context.database.read(selectPlants));
-  const ownedPlants = plan.plants.filter(
-    ({ record }) => findNameMatches(nameIndex, record).length > 0,
-  );
-  return { plan, ownedPlantCount: ownedPlants.length };
+  const existingPlants = await context.database.read(selectPlants);
+  return { plan, ownedPlantCount: await countOwnedPlants(plan, existingPlants, control) };
 }
 
 export async function importSheet(

@@ -3,17 +3,23 @@ import type { SeasonConfig } from '../../domain/seasons';
 import { calculateAutoSchedule } from '../../domain/watering';
 import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan, RowLocation } from '../importPlan';
-import { createProgressCounter, type TaskControl } from '../taskControl';
+import type { TaskControl } from '../taskControl';
 import { createRowConverter, type SheetImport } from './createRowConverter';
+import { forEachInBatches } from './forEachInBatches';
 import type { SheetPlant } from './readPlant';
-import { getDataRows } from './spreadsheet';
+import { getDataRows, summarizeCells } from './spreadsheet';
 
 export interface PlanningContext extends ClockReading {
   seasonConfig: SeasonConfig;
   generateId: () => string;
 }
 
-const ROWS_PER_YIELD = 500;
+export interface SheetPreview {
+  /** Before the plant limit is applied. */
+  plan: ImportPlan;
+  /** How many of the planned plants have the name of a living plant in the collection. */
+  ownedPlantCount: number;
+}
 
 function appendPlant(
   plan: ImportPlan,
@@ -45,7 +51,6 @@ function appendPlant(
   });
 }
 
-/** Converts every data row, yielding to the event loop so that progress and Cancel work. */
 export async function planSheetImport(
   context: PlanningContext,
   sheetImport: SheetImport,
@@ -53,23 +58,20 @@ export async function planSheetImport(
 ): Promise<ImportPlan> {
   const rows = getDataRows(sheetImport.sheet, sheetImport.mapping.headerIndex);
   const convertRow = createRowConverter(sheetImport, context.today);
-  const countProgress = createProgressCounter(control, rows.length);
   const plan: ImportPlan = { plants: [], careLogs: [], photos: [], skippedRecords: [] };
 
-  for (const [rowIndex, row] of rows.entries()) {
-    if (rowIndex % ROWS_PER_YIELD === 0) await new Promise((resolve) => setTimeout(resolve, 0));
+  await forEachInBatches(rows, control, (row) => {
     const location = { fileName: sheetImport.fileName, rowNumber: row.rowNumber };
     const result = convertRow(row);
     if (typeof result === 'string') {
       plan.skippedRecords.push({
         ...location,
         reason: result,
-        value: row.cells.filter(Boolean).join(', '),
+        value: summarizeCells(row.cells),
       });
     } else {
       appendPlant(plan, location, result, context);
     }
-    countProgress(1);
-  }
+  });
   return plan;
 }

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
 import type { RowReader } from './RowReader';
-import { collapseWhitespace, type ColumnField, hasLetter } from './spreadsheet';
+import { collapseWhitespace, type ColumnField, hasLetter, truncateText } from './spreadsheet';
 import { startsWithGenus } from './startsWithGenus';
 
 const FORMULA_ERROR_PATTERN = /^#(?:N\/?[ADV]|[A-Z/0]+[!?])$/;
@@ -55,12 +55,12 @@ function selectNameFields(reader: RowReader, genus: string): ColumnField[] {
   return peekNamePart(reader, 'commonName') ? ['commonName'] : ['variety'];
 }
 
-export function isNameTooLong(name: string): boolean {
-  return name.length > MAX_NAME_LENGTH && [...name].length > MAX_NAME_LENGTH;
+export function truncateName(name: string): string {
+  return truncateText(name, MAX_NAME_LENGTH);
 }
 
-export function truncateName(name: string): string {
-  return isNameTooLong(name) ? `${[...name].slice(0, MAX_NAME_LENGTH - 1).join('')}…` : name;
+export function isNameTooLong(name: string): boolean {
+  return truncateName(name) !== name;
 }
 
 /**

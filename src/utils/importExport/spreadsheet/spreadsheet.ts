@@ -35,6 +35,8 @@ export interface ColumnMapping {
   fields: ColumnField[];
 }
 
+const MAX_SUMMARY_LENGTH = 70;
+
 export function isOneOf(field: string, fields: readonly ColumnField[]): boolean {
   return fields.some((otherField) => otherField === field);
 }
@@ -54,4 +56,16 @@ export function collapseWhitespace(text: string): string {
 
 export function hasLetter(text: string): boolean {
   return /\p{L}/u.test(text);
+}
+
+/** Returns the start of `cells` as one short line. */
+export function summarizeCells(cells: string[]): string {
+  return truncateText(collapseWhitespace(cells.filter(Boolean).join(' · ')), MAX_SUMMARY_LENGTH);
+}
+
+/** `maxLength` is in code points, and includes the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const codePoints = [...text];
+  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }

@@ -1,0 +1,75 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Tone } from '../../../constants/theme';
+import { type Column, getColumnLetters } from '../../../utils/importExport/spreadsheet/listColumns';
+import {
+  type ColumnField,
+  summarizeCells,
+} from '../../../utils/importExport/spreadsheet/spreadsheet';
+import { Badge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+const FIELD_TONES: Partial<Record<ColumnField, Tone>> = { unmapped: 'neutral', ignored: 'warning' };
+
+interface ColumnRowProps {
+  column: Column;
+  field: ColumnField;
+  onPress: () => void;
+}
+
+export function getColumnTitle({ header, index }: Column, t: TFunction): string {
+  return (
+    summarizeCells([header]) ||
+    t('spreadsheet.mapping.column', { letters: getColumnLetters(index) })
+  );
+}
+
+export function ColumnRow({ column, field, onPress }: ColumnRowProps): ReactElement {
+  const { t } = useTranslation();
+  const title = getColumnTitle(column, t);
+  const fieldLabel = t(`spreadsheet.fields.${field}`);
+  const samples = summarizeCells(column.samples);
+  return (
+    <Touchable
+      aria-label={t('spreadsheet.mapping.columnLabel', { column: title, field: fieldLabel })}
+      accessibilityHint={samples}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <Text variant="button">{title}</Text>
+          <Badge label={fieldLabel} tone={FIELD_TONES[field] ?? 'primary'} />
+        </View>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {samples}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={20} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
+  texts: { flex: 1, gap: 4 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    rowGap: 4,
+  },
+});

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type {
+  EncodingAmbiguity,
+  TextEncoding,
+} from '../../../utils/importExport/spreadsheet/encodingAmbiguity';
+import { Button } from '../../ui/Button';
+import { RowCard } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { OptionSheet } from '../../ui/MenuSheet';
+import { Section } from '../../ui/Section';
+
+interface EncodingChoiceProps {
+  ambiguity: EncodingAmbiguity;
+  isBusy: boolean;
+  onChange: (encoding: TextEncoding) => void;
+}
+
+/** Shows one cell as it was decoded, and offers its other readings. */
+export function EncodingChoice({ ambiguity, isBusy, onChange }: EncodingChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const currentReading = ambiguity.readings.find(({ text }) => text === ambiguity.text);
+  return (
+    <Section label={t('spreadsheet.encoding.label')}>
+      <RowCard>
+        <ListRow
+          icon="translate"
+          label={ambiguity.text}
+          accessory={
+            <Button
+              variant="text"
+              label={t('spreadsheet.encoding.change')}
+              isBusy={isBusy}
+              onPress={() => setIsOpen(true)}
+            />
+          }
+        />
+      </RowCard>
+      {isOpen && (
+        <OptionSheet
+          title={t('spreadsheet.encoding.question')}
+          options={ambiguity.readings.map(({ encoding, text }) => ({
+            value: encoding,
+            label: text,
+            description: t(`spreadsheet.encoding.names.${encoding}`),
+          }))}
+          value={currentReading?.encoding}
+          onChange={(encoding) => encoding && onChange(encoding)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

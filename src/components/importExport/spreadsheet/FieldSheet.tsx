@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
+import type { Column } from '../../../utils/importExport/spreadsheet/listColumns';
+import {
+  type ColumnField,
+  type ColumnFieldGroup,
+  summarizeCells,
+} from '../../../utils/importExport/spreadsheet/spreadsheet';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { getColumnTitle } from './ColumnRow';
+
+const GROUPS = Object.keys(COLUMN_FIELD_GROUPS) as ColumnFieldGroup[];
+
+interface FieldSheetProps {
+  column: Column;
+  field: ColumnField;
+  onSelect: (field: ColumnField) => void;
+  onClose: () => void;
+}
+
+export function FieldSheet({ column, field, onSelect, onClose }: FieldSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t('spreadsheet.mapping.fieldQuestion', { column: getColumnTitle(column, t) })}
+      onClose={onClose}
+    >
+      <Text variant="callout" color="textSecondary" numberOfLines={2}>
+        {summarizeCells(column.samples)}
+      </Text>
+      {GROUPS.map((group) => (
+        <ChipGroup
+          key={group}
+          label={t(`spreadsheet.fieldGroups.${group}`)}
+          options={COLUMN_FIELD_GROUPS[group].map((value) => ({
+            value,
+            label: t(`spreadsheet.fields.${value}`),
+          }))}
+          value={field}
+          onChange={onSelect}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../../hooks/useFormatters';
+import { joinDetails, usePlantTexts } from '../../../hooks/usePlantTexts';
+import type { PlantRecord } from '../../../utils/domain/plant';
+import type { ImportPlan } from '../../../utils/importExport/importPlan';
+import { PlantSummary } from '../../plants/PlantSummary';
+import { StatusBadge } from '../../plants/StatusBadge';
+import { RowCard } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+
+const PREVIEW_PLANT_COUNT = 5;
+
+function PreviewPlant({ record }: { record: PlantRecord }): ReactElement {
+  const { formatDate } = useFormatters();
+  const { describeAccessionNumber, describePrice } = usePlantTexts();
+  const plant = { ...record, lastWateringDate: null, coverFileName: null };
+  const details = joinDetails([
+    describeAccessionNumber(plant),
+    plant.fieldNumber,
+    plant.location,
+    describePrice(plant),
+    plant.purchaseDate && formatDate(plant.purchaseDate),
+  ]);
+  return (
+    <View accessible>
+      <PlantSummary plant={plant} lead={<StatusBadge status={plant.status} />} details={details} />
+      {plant.notes !== null && (
+        <View style={styles.notes}>
+          <Icon name="note-text-outline" size={16} color="textSecondary" />
+          <Text variant="caption" color="textSecondary" numberOfLines={4}>
+            {plant.notes}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Shows the first plants of an import. Renders nothing when there are none. */
+export function PreviewPlants({ plants }: Pick<ImportPlan, 'plants'>): ReactElement | null {
+  const { t } = useTranslation();
+  const hiddenPlantCount = plants.length - PREVIEW_PLANT_COUNT;
+  if (plants.length === 0) return null;
+  return (
+    <Section label={t('spreadsheet.preview.firstPlants')}>
+      <RowCard>
+        {plants.slice(0, PREVIEW_PLANT_COUNT).map(({ record, rowNumber }) => (
+          <PreviewPlant key={rowNumber} record={record} />
+        ))}
+        {hiddenPlantCount > 0 && (
+          <Text variant="callout" color="textSecondary" align="center" style={styles.more}>
+            {t('spreadsheet.preview.morePlants', { count: hiddenPlantCount })}
+          </Text>
+        )}
+      </RowCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: { flexDirection: 'row', gap: 8, paddingHorizontal: 14, paddingBottom: 12 },
+  more: { padding: 12 },
+});

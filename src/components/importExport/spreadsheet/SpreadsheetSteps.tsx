@@ -1,0 +1,84 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useSheetChoices } from '../../../hooks/useSheetChoices';
+import { useImportSheet } from '../../../hooks/useSpreadsheetImport';
+import type { TextEncoding } from '../../../utils/importExport/spreadsheet/encodingAmbiguity';
+import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
+import { ImportFailureView } from '../ImportFailureView';
+import { ImportResultView } from '../ImportResultView';
+import { TaskProgressView } from '../TaskProgressView';
+import { EncodingChoice } from './EncodingChoice';
+import { MappingStep } from './MappingStep';
+import { PreviewStep } from './PreviewStep';
+import { SheetStep } from './SheetStep';
+
+type Step = 'sheet' | 'mapping' | 'preview';
+
+interface SpreadsheetStepsProps {
+  spreadsheet: Spreadsheet;
+  /** True while `spreadsheet` still has the previous encoding. */
+  isRereading: boolean;
+  onEncodingChange: (encoding: TextEncoding) => void;
+}
+
+export function SpreadsheetSteps({
+  spreadsheet,
+  isRereading,
+  onEncodingChange,
+}: SpreadsheetStepsProps): ReactElement {
+  const { sheets, encodingAmbiguity } = spreadsheet;
+  const { t } = useTranslation();
+  const firstStep = sheets.length > 1 ? 'sheet' : 'mapping';
+  const [step, setStep] = useState<Step>(firstStep);
+  const choices = useSheetChoices(spreadsheet);
+  const { start, cancel, reset, isRunning, fraction, result, error } = useImportSheet();
+
+  // The back button, swipe back and Android's Back all return to the previous step.
+  usePreventRemove(step !== firstStep && !result, () => {
+    if (isRunning) cancel();
+    else if (error) reset();
+    else setStep(step === 'preview' ? 'mapping' : 'sheet');
+  });
+  useDiscardGuard(step === firstStep && choices.hasEditedMapping);
+
+  function selectSheet(sheetIndex: number): void {
+    choices.setSheetIndex(sheetIndex);
+    setStep('mapping');
+  }
+
+  if (result) return <ImportResultView result={result} />;
+  if (error) return <ImportFailureView error={error} onRetry={reset} />;
+  if (isRunning)
+    return (
+      <TaskProgressView title={t('archive.import.running')} fraction={fraction} onCancel={cancel} />
+    );
+  if (step === 'sheet') return <SheetStep sheets={sheets} onSelect={selectSheet} />;
+
+  const encodingChoice = encodingAmbiguity && (
+    <EncodingChoice
+      ambiguity={encodingAmbiguity}
+      isBusy={isRereading}
+      onChange={onEncodingChange}
+    />
+  );
+  return step === 'mapping' ? (
+    <MappingStep
+      sheet={choices.sheetImport.sheet}
+      mapping={choices.sheetImport.mapping}
+      encodingChoice={encodingChoice}
+      onChange={choices.setMapping}
+      onContinue={() => setStep('preview')}
+    />
+  ) : (
+    <PreviewStep
+      spreadsheet={spreadsheet}
+      choices={choices}
+      encodingChoice={encodingChoice}
+      isRereading={isRereading}
+      onImport={() => start(choices.sheetImport)}
+    />
+  );
+}
