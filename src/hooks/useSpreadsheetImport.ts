@@ -1,6 +1,11 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { importSheet, openSpreadsheet, previewSheet } from '../utils/commands/importSpreadsheet';
+import {
+  importSheet,
+  type ImportSheetInput,
+  openSpreadsheet,
+  previewSheet,
+} from '../utils/commands/importSpreadsheet';
 import type { ImportResult } from '../utils/importExport/importPlan';
 import type { SheetImport } from '../utils/importExport/spreadsheet/createRowConverter';
 import type { TextEncoding } from '../utils/importExport/spreadsheet/encodingAmbiguity';
@@ -42,6 +47,6 @@ export function useSheetPreview(
   });
 }
 
-export function useImportSheet(): CancellableCommand<SheetImport, ImportResult> {
+export function useImportSheet(): CancellableCommand<ImportSheetInput, ImportResult> {
   return useCancellableCommand(importSheet);
 }

@@ -1,8 +1,10 @@
 import { selectPlants } from '../database/plantQueries';
 import { selectSettings } from '../database/settingsQueries';
+import type { ImportMode } from '../importExport/archive/narrowPlan';
 import { withReadHandle } from '../importExport/fileHandles';
 import type { ImportPlan, ImportResult } from '../importExport/importPlan';
-import { countOwnedPlants } from '../importExport/spreadsheet/countOwnedPlants';
+import { listOwnedPlants } from '../importExport/spreadsheet/listOwnedPlants';
+import { excludePlants } from '../importExport/excludePlants';
 import {
   inferSheetDateOrder,
   type SheetImport,
@@ -18,6 +20,10 @@ import { readClock } from '../services/Clock';
 import type { PickedDocument } from '../services/DocumentPicker';
 import type { CommandContext } from './CommandContext';
 import { commitImportPlan } from './commitImportPlan';
+
+export interface ImportSheetInput extends SheetImport {
+  mode: ImportMode;
+}
 
 export interface LocaleDefaults {
   /** A BCP 47 tag, which decides the order of ambiguous dates. */
@@ -54,15 +60,20 @@ export async function previewSheet(
 ): Promise<SheetPreview> {
   const plan = await createPlan(context, sheetImport, control);
   const existingPlants = await context.database.read(selectPlants);
-  return { plan, ownedPlantCount: await countOwnedPlants(plan, existingPlants, control) };
+  const ownedPlants = await listOwnedPlants(plan, existingPlants, { signal: control.signal });
+  return { plan, ownedPlants };
 }
 
 export async function importSheet(
   context: CommandContext,
-  sheetImport: SheetImport,
+  { mode, ...sheetImport }: ImportSheetInput,
   control: TaskControl = {},
 ): Promise<ImportResult> {
-  return commitImportPlan(context, await createPlan(context, sheetImport, control));
+  if (mode === 'all') {
+    return commitImportPlan(context, await createPlan(context, sheetImport, control));
+  }
+  const { plan, ownedPlants } = await previewSheet(context, sheetImport, control);
+  return commitImportPlan(context, excludePlants(plan, ownedPlants, 'plantAlreadyPresent'));
 }
 
 /** Imports a file as a user does who accepts every proposal. */
@@ -80,5 +91,6 @@ export async function importSpreadsheet(
     mapping,
     dateOrder,
     defaultCurrency: currency,
+    mode: 'all',
   });
 }

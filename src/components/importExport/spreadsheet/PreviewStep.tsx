@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlantCapacity } from '../../../hooks/usePlantCapacity';
 import type { SheetChoices } from '../../../hooks/useSheetChoices';
 import { useSheetPreview } from '../../../hooks/useSpreadsheetImport';
+import type { ImportMode } from '../../../utils/importExport/archive/narrowPlan';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
@@ -23,7 +24,7 @@ interface PreviewStepProps {
   choices: SheetChoices;
   encodingChoice: ReactNode;
   isRereading: boolean;
-  onImport: () => void;
+  onImport: (mode: ImportMode) => void;
 }
 
 export function PreviewStep({
@@ -50,6 +51,8 @@ export function PreviewStep({
   if (!capacityQuery.data) return <QueryFallback query={capacityQuery} />;
 
   const { plants, skippedRecords } = preview.plan;
+  const ownedPlantCount = preview.ownedPlants.length;
+  const isUpdating = isRereading || isFetching;
   const addedPlantCount = Math.min(plants.length, capacityQuery.data.remainingCapacity);
   return (
     <>
@@ -66,11 +69,11 @@ export function PreviewStep({
           />
         )}
         <PlantLimitNotice skippedPlantCount={plants.length - addedPlantCount} />
-        {preview.ownedPlantCount > 0 && (
+        {ownedPlantCount > 0 && (
           <Notice
             icon="content-copy"
             tone="warning"
-            title={t('spreadsheet.preview.ownedTitle', { count: preview.ownedPlantCount })}
+            title={t('spreadsheet.preview.ownedTitle', { count: ownedPlantCount })}
             message={t('spreadsheet.preview.ownedMessage')}
           />
         )}
@@ -96,9 +99,17 @@ export function PreviewStep({
               : t('archive.import.start')
           }
           isDisabled={addedPlantCount === 0}
-          isBusy={isRereading || isFetching}
-          onPress={onImport}
+          isBusy={isUpdating}
+          onPress={() => onImport('all')}
         />
+        {ownedPlantCount > 0 && ownedPlantCount < plants.length && (
+          <Button
+            variant="tinted"
+            label={t('archive.import.addOnlyNew')}
+            isDisabled={addedPlantCount === 0 || isUpdating}
+            onPress={() => onImport('onlyNew')}
+          />
+        )}
       </ScreenFooter>
     </>
   );

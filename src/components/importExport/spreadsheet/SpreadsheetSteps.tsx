@@ -78,7 +78,7 @@ export function SpreadsheetSteps({
       choices={choices}
       encodingChoice={encodingChoice}
       isRereading={isRereading}
-      onImport={() => start(choices.sheetImport)}
+      onImport={(mode) => start({ ...choices.sheetImport, mode })}
     />
   );
 }

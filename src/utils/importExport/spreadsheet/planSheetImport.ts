@@ -17,8 +17,8 @@ export interface PlanningContext extends ClockReading {
 export interface SheetPreview {
   /** Before the plant limit is applied. */
   plan: ImportPlan;
-  /** How many of the planned plants have the name of a living plant in the collection. */
-  ownedPlantCount: number;
+  /** Those of `plan.plants` that look like plants in the collection. */
+  ownedPlants: ImportPlan['plants'];
 }
 
 function appendPlant(
