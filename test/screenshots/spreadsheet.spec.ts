@@ -1,0 +1,85 @@
+import path from 'node:path';
+
+import { defineScreenshots, type ScreenDriver } from './screenshotTest';
+
+const FIXTURE_DIRECTORY = path.join(__dirname, '..', 'fixtures', 'spreadsheets');
+
+function createCsvFile(lines: string[]) {
+  return {
+    name: 'My plants.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(`\ufeff${lines.join('\n')}`),
+  };
+}
+
+async function chooseFile(
+  { page, pressButton }: ScreenDriver,
+  buttonName: string,
+  file: string | ReturnType<typeof createCsvFile>,
+) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(buttonName);
+  await (await fileChooser).setFiles(file);
+}
+
+defineScreenshots('spreadsheet import from CSV', async (driver) => {
+  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  await openApp('scenario=empty');
+  await chooseFile(driver, t('archive.importButton'), createCsvFile(['%PDF-1.7']));
+  await captureScreen('spreadsheet-refused');
+  await chooseFile(
+    driver,
+    t('archive.import.chooseAnotherFile'),
+    path.join(FIXTURE_DIRECTORY, 'german-windows-1252.csv'),
+  );
+  await captureScreen('spreadsheet-mapping');
+  await pressButton(t('spreadsheet.encoding.change'));
+  await captureScreen('spreadsheet-encoding');
+  await findByRole('radio', /Nürnberg/).click();
+  await pressButton(/Gattung/);
+  await captureScreen('spreadsheet-field');
+  await findByRole('radio', t('spreadsheet.fields.genus')).click();
+  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await captureScreen('spreadsheet-preview');
+});
+
+defineScreenshots('spreadsheet import from a workbook', async (driver) => {
+  const { t, openApp, openTab, pressButton, findByRole, scrollBy, captureScreen } = driver;
+  await openApp('scenario=empty');
+  await chooseFile(
+    driver,
+    t('archive.importButton'),
+    path.join(FIXTURE_DIRECTORY, 'two-sheets.xlsx'),
+  );
+  await findByRole('button', /^Cacti/).waitFor();
+  await captureScreen('spreadsheet-sheets');
+  await pressButton(/^Cacti/);
+  await captureScreen('spreadsheet-mapping-workbook');
+  await pressButton(new RegExp(`^${t('spreadsheet.headerRow.label')}`));
+  await captureScreen('spreadsheet-header-row');
+  await findByRole('radio', /Acc\. no\./).click();
+  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('spreadsheet.preview.import', { count: 7 }));
+  await captureScreen('spreadsheet-result');
+
+  await pressButton(t('archive.result.viewPlants'));
+  await openTab(t('settings.title'));
+  const names = [
+    'Rebutia heliosa',
+    'Aloe vera',
+    'Agave parryi',
+    '',
+    'Sedum',
+    'Lithops',
+    'Gasteria',
+  ];
+  await chooseFile(
+    driver,
+    t('archive.settings.importSpreadsheet'),
+    createCsvFile(['Name,Bought', ...names.map((name) => `${name},03/04/2026`)]),
+  );
+  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await captureScreen('spreadsheet-preview-notices');
+  await scrollBy(2000);
+  await captureScreen('spreadsheet-preview-skipped');
+});
