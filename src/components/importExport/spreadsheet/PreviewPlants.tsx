@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
-import { joinDetails, usePlantTexts } from '../../../hooks/usePlantTexts';
+import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { joinDetails } from '../../../utils/localization/joinDetails';
 import type { PlantRecord } from '../../../utils/domain/plant';
 import type { ImportPlan } from '../../../utils/importExport/importPlan';
 import { PlantSummary } from '../../plants/PlantSummary';
