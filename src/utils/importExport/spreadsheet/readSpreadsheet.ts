@@ -1,6 +1,5 @@
-import { BYTES_PER_MEBIBYTE } from '../../../constants/archive';
-import { MAX_SPREADSHEET_MEBIBYTES } from '../../../constants/spreadsheet/spreadsheetLimits';
 import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
+import { assertSpreadsheetSize } from '../importFileType';
 import { ImportRefusalError } from '../importPlan';
 import { decodeText, detectEncoding } from '../tables/decodeText';
 import { findEncodingAmbiguity, type TextEncoding } from './encodingAmbiguity';
@@ -65,15 +64,7 @@ export async function readSpreadsheet(
   fileName: string,
   encoding?: TextEncoding,
 ): Promise<Spreadsheet> {
-  const limit = MAX_SPREADSHEET_MEBIBYTES;
-  if (handle.byteSize > limit * BYTES_PER_MEBIBYTE) {
-    throw new ImportRefusalError(
-      'spreadsheetTooLarge',
-      `byteSize ${handle.byteSize} exceeds ${limit} MiB`,
-      { limit },
-    );
-  }
-
+  assertSpreadsheetSize(handle.byteSize);
   const { sheets, encodingAmbiguity } = await readContents(handle, encoding);
   const [firstSheet, ...otherSheets] = sheets.filter((sheet) => {
     const dataRowCount = getDataRows(sheet, findHeaderIndex(sheet)).length;
