@@ -1,15 +1,15 @@
 import { selectPlants } from '../database/plantQueries';
 import { selectSettings } from '../database/settingsQueries';
 import type { ImportMode } from '../importExport/archive/narrowPlan';
+import { excludePlants } from '../importExport/excludePlants';
 import { withReadHandle } from '../importExport/fileHandles';
 import type { ImportPlan, ImportResult } from '../importExport/importPlan';
-import { listOwnedPlants } from '../importExport/spreadsheet/listOwnedPlants';
-import { excludePlants } from '../importExport/excludePlants';
 import {
   inferSheetDateOrder,
   type SheetImport,
 } from '../importExport/spreadsheet/createRowConverter';
 import type { TextEncoding } from '../importExport/spreadsheet/encodingAmbiguity';
+import { listOwnedPlants } from '../importExport/spreadsheet/listOwnedPlants';
 import { planSheetImport, type SheetPreview } from '../importExport/spreadsheet/planSheetImport';
 import { proposeMapping, proposeSheet } from '../importExport/spreadsheet/proposeMapping';
 import { readSpreadsheet } from '../importExport/spreadsheet/readSpreadsheet';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePlantTexts } from '../../../hooks/usePlantTexts';
-import { joinDetails } from '../../../utils/localization/joinDetails';
 import type { PlantRecord } from '../../../utils/domain/plant';
 import type { ImportPlan } from '../../../utils/importExport/importPlan';
+import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../plants/PlantSummary';
 import { StatusBadge } from '../../plants/StatusBadge';
 import { RowCard } from '../../ui/Card';
