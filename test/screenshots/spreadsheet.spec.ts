@@ -40,6 +40,7 @@ defineScreenshots('spreadsheet import from CSV', async (driver) => {
   await captureScreen('spreadsheet-field');
   await findByRole('radio', t('spreadsheet.fields.genus')).click();
   await pressButton(t('spreadsheet.mapping.showPreview'));
+  await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
   await captureScreen('spreadsheet-preview');
 });
 
@@ -60,6 +61,7 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
   await findByRole('radio', /Acc\. no\./).click();
   await pressButton(t('spreadsheet.mapping.showPreview'));
   await pressButton(t('spreadsheet.preview.import', { count: 7 }));
+  await findByRole('heading', t('archive.result.title')).waitFor();
   await captureScreen('spreadsheet-result');
 
   await pressButton(t('archive.result.viewPlants'));
@@ -79,6 +81,7 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
     createCsvFile(['Name,Bought', ...names.map((name) => `${name},03/04/2026`)]),
   );
   await pressButton(t('spreadsheet.mapping.showPreview'));
+  await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
   await captureScreen('spreadsheet-preview-notices');
   await scrollBy(2000);
   await captureScreen('spreadsheet-preview-skipped');

@@ -10,34 +10,38 @@ import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../plants/PlantSummary';
 import { StatusBadge } from '../../plants/StatusBadge';
 import { RowCard } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { Icon, type IconName } from '../../ui/Icon';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 const PREVIEW_PLANT_COUNT = 5;
 
+function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
+  return (
+    <View style={styles.detailLine}>
+      <Icon name={icon} size={16} color="textSecondary" />
+      <Text variant="caption" color="textSecondary" numberOfLines={4}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 function PreviewPlant({ record }: { record: PlantRecord }): ReactElement {
   const { formatDate } = useFormatters();
   const { describeAccessionNumber, describePrice } = usePlantTexts();
   const plant = { ...record, lastWateringDate: null, coverFileName: null };
-  const details = joinDetails([
-    describeAccessionNumber(plant),
-    plant.fieldNumber,
-    plant.location,
+  const details = joinDetails([describeAccessionNumber(plant), plant.fieldNumber, plant.location]);
+  const purchase = joinDetails([
     describePrice(plant),
     plant.purchaseDate && formatDate(plant.purchaseDate),
+    plant.seller,
   ]);
   return (
     <View accessible>
       <PlantSummary plant={plant} lead={<StatusBadge status={plant.status} />} details={details} />
-      {plant.notes !== null && (
-        <View style={styles.notes}>
-          <Icon name="note-text-outline" size={16} color="textSecondary" />
-          <Text variant="caption" color="textSecondary" numberOfLines={4}>
-            {plant.notes}
-          </Text>
-        </View>
-      )}
+      {purchase !== '' && <DetailLine icon="tag-outline" text={purchase} />}
+      {plant.notes !== null && <DetailLine icon="note-text-outline" text={plant.notes} />}
     </View>
   );
 }
@@ -64,6 +68,12 @@ export function PreviewPlants({ plants }: Pick<ImportPlan, 'plants'>): ReactElem
 }
 
 const styles = StyleSheet.create({
-  notes: { flexDirection: 'row', gap: 8, paddingHorizontal: 14, paddingBottom: 12 },
+  detailLine: {
+    flexDirection: 'row',
+    gap: 12,
+    paddingLeft: 56,
+    paddingRight: 12,
+    paddingBottom: 10,
+  },
   more: { padding: 12 },
 });
