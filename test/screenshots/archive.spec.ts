@@ -25,6 +25,7 @@ defineScreenshots('export', async ({ page, t, openApp, openTab, pressButton, cap
   await pressButton(t('archive.prompt.export'));
   await captureScreen('export');
   await pressButton(t('archive.export.start'));
+  await page.getByText(t('archive.export.confirmTitle')).waitFor();
   await captureScreen('export-ready');
   await pressButton(t('archive.export.saveToDirectory'));
   await captureScreen('export-saved');
@@ -48,18 +49,21 @@ defineScreenshots('import', async ({ page, t, openApp, openTab, pressButton, cap
   );
   await captureScreen('import-preview');
   await pressButton(t('archive.import.start'));
+  await page.getByText(t('archive.result.title')).waitFor();
   await captureScreen('import-result');
   await pressButton(t('archive.result.viewPlants'));
   await openTab(t('settings.title'));
 
   await chooseArchive(page, t('archive.settings.importArchive'), createLongArchive());
   await pressButton(t('archive.import.start'));
+  await page.getByText(/^[1-9]\d?\s?%$/).waitFor();
   await captureScreen('import-progress');
   await pressButton(t('common.back'));
 
   await chooseArchive(page, t('archive.settings.importArchive'), EDITED_ARCHIVE);
   await captureScreen('import-preview-edited');
   await pressButton(t('archive.import.start'));
+  await page.getByText(t('archive.result.title')).waitFor();
   await captureScreen('import-result-skipped');
   await pressButton(t('common.back'));
 

@@ -62,6 +62,10 @@ export function ArchivePreviewView({
             photos: plan.photos.length,
           }}
         />
+        <PlantLimitNotice
+          skippedPlantCount={summary.overLimitPlantCount}
+          skippedNewPlantCount={presentPlantCount > 0 ? summary.overLimitNewPlantCount : undefined}
+        />
         {dateAmbiguity && (
           <DateOrderChoice
             ambiguity={dateAmbiguity}
@@ -85,10 +89,6 @@ export function ArchivePreviewView({
             message={t('archive.import.presentMessage')}
           />
         )}
-        <PlantLimitNotice
-          skippedPlantCount={summary.overLimitPlantCount}
-          skippedNewPlantCount={presentPlantCount > 0 ? summary.overLimitNewPlantCount : undefined}
-        />
         <LowSpaceNotice
           requiredByteCount={summary.photoByteSize}
           availableByteCount={availableByteCount}

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FREE_PLANT_LIMIT } from '../../constants/limits';
+import { usePurchaseStore } from '../../hooks/usePurchaseStore';
+import { useStoreRequest } from '../../hooks/useStoreRequest';
 import { useUpgradeSheetStore } from '../../hooks/useUpgradeSheetStore';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -19,6 +21,8 @@ export function PlantLimitNotice({
 }: PlantLimitNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const openUpgradeSheet = useUpgradeSheetStore((state) => state.openUpgradeSheet);
+  const startStoreRequest = useStoreRequest();
+  const isRestoring = usePurchaseStore((state) => state.activeRequest === 'restore');
 
   function getTitle(): string {
     if (skippedNewPlantCount === undefined) {
@@ -40,7 +44,12 @@ export function PlantLimitNotice({
       title={getTitle()}
       message={t('archive.plantLimit.message', { limit: FREE_PLANT_LIMIT })}
     >
-      <Button variant="text" label={t('archive.plantLimit.restore')} onPress={openUpgradeSheet} />
+      <Button
+        variant="text"
+        label={t('archive.plantLimit.restore')}
+        isBusy={isRestoring}
+        onPress={() => startStoreRequest('restore')}
+      />
       <Button variant="text" label={t('archive.plantLimit.upgrade')} onPress={openUpgradeSheet} />
     </Notice>
   );

@@ -65,6 +65,7 @@ export async function importArchive(
     const stagedPlan = await withReadHandle(fileStore, input.uri, (handle) =>
       stageArchivePlan(context, handle, plan, control),
     );
+    control.onProgress?.(1);
     throwIfCancelled(control);
     const result = await commitImportPlan(context, stagedPlan);
     result.photos.forEach(({ fileName }) => uncommittedFileNames.delete(fileName));

@@ -1,6 +1,7 @@
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../../constants/plants';
 import { createPlantFields, type PlantFields } from '../../domain/plant';
 import { plantFieldsSchema } from '../../domain/validation';
+import { normalizeHeader } from '../tables/normalizeHeader';
 import { parseBooleanCell } from '../tables/parseBooleanCell';
 import { parseIntervalCell } from '../tables/parseIntervalCell';
 import { parsePriceCell } from '../tables/parsePriceCell';
@@ -31,7 +32,7 @@ function createFieldParsers({ parseDate }: PlanningContext): FieldParsers {
     variety: parseText,
     source: createEnumParser(PLANT_SOURCES),
     priceAmount: memoizeCellParser(parsePrice),
-    currency: (text) => text.toUpperCase(),
+    currency: memoizeCellParser((text) => normalizeHeader(text).toUpperCase()),
     purchaseDate: parseDate,
     location: parseText,
     status: createEnumParser(PLANT_STATUSES),
