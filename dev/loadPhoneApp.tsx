@@ -1,9 +1,9 @@
+import type { ComponentType } from 'react';
 import { App } from '../src/components/App';
-import { FakeBilling } from './FakeBilling';
 import { NativeDateTimePicker } from '../src/components/ui/NativeDateTimePicker';
 import { nativeServices } from '../src/utils/native/nativeServices';
+import { FakeBilling } from './FakeBilling';
 import { seedOnFirstLaunch } from './scenarios/seedScenario';
-import type { ComponentType } from 'react';
 
 /** Returns the app on the native services, with a fake store and the demo collection. */
 export async function loadPhoneApp(): Promise<ComponentType> {

@@ -1,5 +1,5 @@
-import type { DateTimePickerProps } from '../src/components/ui/DateTimePicker';
 import { TextInput } from 'react-native';
+import type { DateTimePickerProps } from '../src/components/ui/DateTimePicker';
 
 /** Confirms the text it receives: `YYYY-MM-DD` for a date, `HH:mm` for a time. */
 export function FakeDateTimePicker({ mode, onConfirm }: DateTimePickerProps) {

@@ -1,11 +1,11 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../src/components/App';
-import { type CollectionSeed, seedCollection } from './recordFixtures';
+import type { SqlConnection, SqlValue } from '../src/utils/services/SqlConnection';
+import type { NodeServices } from './createNodeServices';
 import { createTestContext, createTestServices } from './createTestContext';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
-import type { NodeServices } from './createNodeServices';
+import { type CollectionSeed, seedCollection } from './recordFixtures';
 import { resetStores } from './resettableZustand';
-import type { SqlConnection, SqlValue } from '../src/utils/services/SqlConnection';
-import { render, screen, waitFor } from '@testing-library/react-native';
 
 /** Renders the app on whatever `services` has stored, and waits for its first screen. */
 export async function launchApp(services: NodeServices) {

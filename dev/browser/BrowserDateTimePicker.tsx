@@ -1,10 +1,9 @@
-import {
-  addCalendarMonths,
-  getFirstDate,
-  getMonthOfDate,
-} from '../../src/utils/domain/calendarMonth';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MonthGrid } from '../../src/components/calendar/MonthGrid';
 import { Button } from '../../src/components/ui/Button';
-import { type CalendarDate, getDateParts } from '../../src/utils/domain/calendarDate';
+import { RowCard } from '../../src/components/ui/Card';
 import { Chip } from '../../src/components/ui/Chip';
 import {
   type DateTimePickerProps,
@@ -12,14 +11,15 @@ import {
   toPickerValue,
 } from '../../src/components/ui/DateTimePicker';
 import { IconButton } from '../../src/components/ui/IconButton';
-import { MonthGrid } from '../../src/components/calendar/MonthGrid';
-import { type ReactElement, useState } from 'react';
-import { RowCard } from '../../src/components/ui/Card';
 import { Sheet } from '../../src/components/ui/Sheet';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '../../src/components/ui/Text';
 import { useFormatters } from '../../src/hooks/useFormatters';
-import { useTranslation } from 'react-i18next';
+import { type CalendarDate, getDateParts } from '../../src/utils/domain/calendarDate';
+import {
+  addCalendarMonths,
+  getFirstDate,
+  getMonthOfDate,
+} from '../../src/utils/domain/calendarMonth';
 
 const TIME_STEPS = [
   { unit: 'Hour', minuteCount: 60 },

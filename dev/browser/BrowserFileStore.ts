@@ -1,3 +1,6 @@
+import { md5 } from '@noble/hashes/legacy';
+import { bytesToHex } from '@noble/hashes/utils';
+import * as blobStore from 'idb-keyval';
 import { AppError } from '../../src/utils/domain/errors';
 import type {
   FileStore,
@@ -5,9 +8,6 @@ import type {
   StorageDirectory,
   WriteHandle,
 } from '../../src/utils/services/FileStore';
-import { md5 } from '@noble/hashes/legacy';
-import { bytesToHex } from '@noble/hashes/utils';
-import * as blobStore from 'idb-keyval';
 
 const URI_PREFIX = 'indexeddb://';
 

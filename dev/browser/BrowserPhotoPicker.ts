@@ -1,10 +1,10 @@
+import type { PickedPhoto } from '../../src/utils/domain/photo';
 import { nativePhotoPicker } from '../../src/utils/native/nativePhotoPicker';
 import type {
   PhotoPicker,
   PhotoPickResult,
   PhotoSource,
 } from '../../src/utils/services/PhotoPicker';
-import type { PickedPhoto } from '../../src/utils/domain/photo';
 
 /** Uses the file chooser for both sources, and can simulate a denied permission. */
 export class BrowserPhotoPicker implements PhotoPicker {

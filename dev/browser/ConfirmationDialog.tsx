@@ -1,12 +1,11 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useColorScheme, View } from 'react-native';
 import { Button } from '../../src/components/ui/Button';
 import { Card } from '../../src/components/ui/Card';
+import { Text } from '../../src/components/ui/Text';
 import { COLORS, RADII } from '../../src/constants/theme';
 import { ColorSchemeContext } from '../../src/hooks/useTheme';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../src/components/ui/Text';
 import { useDialogStore } from './browserSystemUi';
-import { useColorScheme } from 'react-native';
 
 /** Stands in for the native alert. */
 export function ConfirmationDialog(): ReactElement | null {

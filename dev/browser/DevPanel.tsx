@@ -1,3 +1,10 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../src/components/ui/Card';
+import { Chip } from '../../src/components/ui/Chip';
+import { ChipGroup } from '../../src/components/ui/ChipGroup';
+import { Section } from '../../src/components/ui/Section';
+import { Text } from '../../src/components/ui/Text';
 import {
   applyDevOptions,
   type ConfigurableFakes,
@@ -8,13 +15,6 @@ import {
   saveDevOption,
   setSeededScenario,
 } from './devOptions';
-import { Card } from '../../src/components/ui/Card';
-import { Chip } from '../../src/components/ui/Chip';
-import { ChipGroup } from '../../src/components/ui/ChipGroup';
-import { type ReactElement, useState } from 'react';
-import { Section } from '../../src/components/ui/Section';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../src/components/ui/Text';
 
 const OPTION_LABELS: Record<DevOptionKey, string> = {
   scenario: 'Scenario',

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const MIN_FRAMED_WIDTH = 760;

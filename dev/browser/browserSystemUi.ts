@@ -1,6 +1,6 @@
+import { create } from 'zustand';
 import type { Appearance } from '../../src/utils/domain/settings';
 import type { ConfirmationRequest, SystemUi } from '../../src/utils/services/SystemUi';
-import { create } from 'zustand';
 
 interface DialogState {
   dialog: (ConfirmationRequest & { resolve: (isConfirmed: boolean) => void }) | null;

@@ -1,5 +1,25 @@
-import { browserImageProcessor } from './browserImageProcessor';
+import { randomUUID } from 'expo-crypto';
+import { deleteDatabaseAsync } from 'expo-sqlite';
+import type { ComponentType } from 'react';
 import { App } from '../../src/components/App';
+import { nativeClock } from '../../src/utils/native/nativeClock';
+import {
+  DATABASE_NAME,
+  openNativeSqlConnection,
+} from '../../src/utils/native/openNativeSqlConnection';
+import type { Services } from '../../src/utils/services/Services';
+import { FakeReminders } from '../../test/FakeReminders';
+import { FakeBilling } from '../FakeBilling';
+import { seedOnFirstLaunch } from '../scenarios/seedScenario';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { BrowserFileStore } from './BrowserFileStore';
+import { browserImageProcessor } from './browserImageProcessor';
+import { BrowserPhotoPicker } from './BrowserPhotoPicker';
+import { browserPrinter } from './browserPrinter';
+import { createBrowserSystemUi } from './browserSystemUi';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
+import { createBrowserSharing } from './createBrowserSharing';
 import {
   applyDevOptions,
   type ConfigurableFakes,
@@ -7,28 +27,8 @@ import {
   loadDevOptions,
   setSeededScenario,
 } from './devOptions';
-import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { BrowserFileStore } from './BrowserFileStore';
-import { BrowserPhotoPicker } from './BrowserPhotoPicker';
-import { browserPrinter } from './browserPrinter';
-import { ConfirmationDialog } from './ConfirmationDialog';
-import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
-import { createBrowserSharing } from './createBrowserSharing';
-import { createBrowserSystemUi } from './browserSystemUi';
-import {
-  DATABASE_NAME,
-  openNativeSqlConnection,
-} from '../../src/utils/native/openNativeSqlConnection';
 import { DevPanel } from './DevPanel';
-import { FakeBilling } from '../FakeBilling';
-import { FakeReminders } from '../../test/FakeReminders';
-import { nativeClock } from '../../src/utils/native/nativeClock';
 import { PhoneFrame } from './PhoneFrame';
-import { seedOnFirstLaunch } from '../scenarios/seedScenario';
-import type { Services } from '../../src/utils/services/Services';
-import { randomUUID } from 'expo-crypto';
-import { deleteDatabaseAsync } from 'expo-sqlite';
-import type { ComponentType } from 'react';
 
 /** Returns the app with stand-ins for what a browser lacks. */
 export async function loadBrowserApp(): Promise<ComponentType> {

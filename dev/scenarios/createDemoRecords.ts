@@ -1,7 +1,5 @@
 import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendarDate';
-import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/watering';
 import type { CareLog, CareLogFields } from '../../src/utils/domain/careLog';
-import type { ClockReading } from '../../src/utils/services/Clock';
 import {
   createPlantFields,
   createPlantRecord,
@@ -9,6 +7,8 @@ import {
   type PlantRecord,
 } from '../../src/utils/domain/plant';
 import { DEFAULT_SETTINGS } from '../../src/utils/domain/settings';
+import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/watering';
+import type { ClockReading } from '../../src/utils/services/Clock';
 import type { DemoPlant } from './demoPlants';
 
 const HISTORY_DAY_COUNT = 365;

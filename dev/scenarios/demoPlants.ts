@@ -1,6 +1,6 @@
 import type { CareType } from '../../src/utils/domain/careLog';
-import { DEMO_IMAGES } from './demoImages';
 import type { PlantFields } from '../../src/utils/domain/plant';
+import { DEMO_IMAGES } from './demoImages';
 
 export interface DemoPlant {
   name: string;

@@ -1,8 +1,12 @@
-import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendarDate';
 import { CARE_TYPES } from '../../src/constants/careTypes';
-import type { CareLog, CareType } from '../../src/utils/domain/careLog';
-import { type ClockReading, readClock } from '../../src/utils/services/Clock';
+import { PLANT_SOURCES, PLANT_STATUSES } from '../../src/constants/plants';
+import { PRO_PRODUCT_ID } from '../../src/constants/products';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
+import { insertCareLogs } from '../../src/utils/database/careLogQueries';
+import { replaceEntitlement } from '../../src/utils/database/entitlementQueries';
+import { insertPlants } from '../../src/utils/database/plantQueries';
+import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendarDate';
+import type { CareLog, CareType } from '../../src/utils/domain/careLog';
 import {
   createPlantFields,
   createPlantRecord,
@@ -10,11 +14,7 @@ import {
   type PlantRecord,
   type PlantStatus,
 } from '../../src/utils/domain/plant';
-import { insertCareLogs } from '../../src/utils/database/careLogQueries';
-import { insertPlants } from '../../src/utils/database/plantQueries';
-import { PLANT_SOURCES, PLANT_STATUSES } from '../../src/constants/plants';
-import { PRO_PRODUCT_ID } from '../../src/constants/products';
-import { replaceEntitlement } from '../../src/utils/database/entitlementQueries';
+import { type ClockReading, readClock } from '../../src/utils/services/Clock';
 
 export interface GenerationOptions {
   plantCount: number;

@@ -1,16 +1,16 @@
-import { addCalendarDays } from '../../src/utils/domain/calendarDate';
+import { Asset } from 'expo-asset';
 import { addPhotos } from '../../src/utils/commands/addPhotos';
 import { changeCollection } from '../../src/utils/commands/changeCollection';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
-import { createDemoRecords } from './createDemoRecords';
-import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
 import { insertCareLogs } from '../../src/utils/database/careLogQueries';
-import { insertGeneratedCollection } from './generateCollection';
-import { insertPlants } from '../../src/utils/database/plantQueries';
 import { openDatabase } from '../../src/utils/database/openDatabase';
+import { insertPlants } from '../../src/utils/database/plantQueries';
+import { addCalendarDays } from '../../src/utils/domain/calendarDate';
 import { readClock } from '../../src/utils/services/Clock';
 import type { Services } from '../../src/utils/services/Services';
-import { Asset } from 'expo-asset';
+import { createDemoRecords } from './createDemoRecords';
+import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
+import { insertGeneratedCollection } from './generateCollection';
 
 export const SCENARIOS = ['demo', 'empty', 'atPlantLimit', 'largeCollection'] as const;
 

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { addPhotos, type AddPhotosInput, type AddPhotosResult } from '../utils/commands/addPhotos';
 import type { CommandContext } from '../utils/commands/CommandContext';
-import { create } from 'zustand';
 import type { PickedPhoto } from '../utils/domain/photo';
 import { useCommand } from './useCommand';
 import { useToast } from './useToast';
-import { useTranslation } from 'react-i18next';
 
 interface PhotoProgress {
   processedCount: number;

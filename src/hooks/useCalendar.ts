@@ -1,19 +1,19 @@
-import type { CalendarDate } from '../utils/domain/calendarDate';
-import type { CalendarMonth } from '../utils/domain/calendarMonth';
-import type { CareLog } from '../utils/domain/careLog';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import { QUERY_KEYS } from '../constants/queryKeys';
 import {
   type CareTypesByDate,
   selectCareLogsOnDate,
   selectCareTypesByDate,
 } from '../utils/database/calendarQueries';
-import { create } from 'zustand';
-import { groupPlantsByWateringDate } from '../utils/domain/watering';
+import type { CalendarDate } from '../utils/domain/calendarDate';
+import type { CalendarMonth } from '../utils/domain/calendarMonth';
+import type { CareLog } from '../utils/domain/careLog';
 import type { Plant } from '../utils/domain/plant';
-import { QUERY_KEYS } from '../constants/queryKeys';
+import { groupPlantsByWateringDate } from '../utils/domain/watering';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useMemo } from 'react';
 import { usePlants } from './usePlants';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 

@@ -1,13 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../constants/queryKeys';
+import { selectLastActivityDates, selectMonthlyCareCounts } from '../utils/database/insightQueries';
 import {
   addCalendarMonths,
   type CalendarMonth,
   getMonthOfDate,
 } from '../utils/domain/calendarMonth';
 import type { LastActivityDates, MonthlyCareCount } from '../utils/domain/insights';
-import { QUERY_KEYS } from '../constants/queryKeys';
-import { selectLastActivityDates, selectMonthlyCareCounts } from '../utils/database/insightQueries';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useToday } from './useToday';
 
 export interface CareHistory {

@@ -1,7 +1,6 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { resolveThumbnail } from '../utils/commands/resolveThumbnail';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from './useServices';
-import { skipToken } from '@tanstack/react-query';
 
 /** The data is `null` for a missing file. A `null` `uri` disables the query. */
 export function useImageUri(uri: string | null): UseQueryResult<string | null> {

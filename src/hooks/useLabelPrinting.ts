@@ -1,9 +1,9 @@
-import { printLabels, type PrintLabelsInput } from '../utils/commands/printLabels';
-import { useEffect, useRef, useState } from 'react';
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { printLabels, type PrintLabelsInput } from '../utils/commands/printLabels';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
-import { useTranslation } from 'react-i18next';
 
 type PrintRequest = Pick<PrintLabelsInput, 'plants' | 'paperSize' | 'output'>;
 

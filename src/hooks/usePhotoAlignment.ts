@@ -1,6 +1,5 @@
-import { Gesture } from 'react-native-gesture-handler';
 import { useMemo } from 'react';
-import type { ComposedGesture } from 'react-native-gesture-handler';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 export interface PhotoTransform {

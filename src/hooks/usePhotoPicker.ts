@@ -1,13 +1,13 @@
-import { type Mutation, useCommand } from './useCommand';
-import type { PhotoPickResult } from '../utils/services/PhotoPicker';
+import { useEffect } from 'react';
+import { QUERY_KEYS } from '../constants/queryKeys';
 import {
   pickPhotos,
   type PickPhotosInput,
   type RecoveredPick,
   recoverPickedPhotos,
 } from '../utils/commands/pickPhotos';
-import { QUERY_KEYS } from '../constants/queryKeys';
-import { useEffect } from 'react';
+import type { PhotoPickResult } from '../utils/services/PhotoPicker';
+import { type Mutation, useCommand } from './useCommand';
 import { useForegroundEffect } from './useForegroundEffect';
 import { usePlantsQuery } from './usePlants';
 

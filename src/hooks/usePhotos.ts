@@ -1,15 +1,15 @@
-import { type Command, type Mutation, useCommand } from './useCommand';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../constants/queryKeys';
 import {
   deletePhoto,
   setCoverPhoto,
   setPhotoDate,
   type SetPhotoDateInput,
 } from '../utils/commands/editPhoto';
-import type { Photo } from '../utils/domain/photo';
-import { QUERY_KEYS } from '../constants/queryKeys';
 import { selectPhotos } from '../utils/database/photoQueries';
+import type { Photo } from '../utils/domain/photo';
+import { type Command, type Mutation, useCommand } from './useCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import type { UseQueryResult } from '@tanstack/react-query';
 
 /** Returns the plant's photos, the newest first. */
 export function usePhotos(plantId: string): UseQueryResult<Photo[]> {

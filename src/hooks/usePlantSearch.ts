@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import type { PlantNameFields } from '../utils/domain/names/matchNames';
 import { findNameMatches } from '../utils/domain/names/nameIndex';
 import {
@@ -11,19 +12,29 @@ import {
 } from '../utils/domain/names/plantSearch';
 import type { PlantMatch } from '../utils/domain/ownership';
 import type { Plant } from '../utils/domain/plant';
-import { usePlantProjection, usePlants } from './usePlants';
+import { usePlants } from './usePlants';
 
-// Built at the first query, and kept until a searchable field of some plant changes.
-const indexesByEntries = new WeakMap<SearchFields[], SearchIndex>();
+let cache: { plants: Plant[]; entries: SearchFields[]; index: SearchIndex } | undefined;
 
-function getSearchIndex(entries: SearchFields[]): SearchIndex {
-  const index = indexesByEntries.get(entries) ?? createSearchIndex(entries);
-  indexesByEntries.set(entries, index);
-  return index;
+/** Every screen shares one index, which is rebuilt only after a searchable field has changed. */
+function getSearchIndex(plants: Plant[]): SearchIndex {
+  if (cache?.plants !== plants) {
+    const entries = replaceEqualDeep(cache?.entries, plants.map(getSearchFields));
+    const index = cache?.entries === entries ? cache.index : createSearchIndex(entries);
+    cache = { plants, entries, index };
+  }
+  return cache.index;
 }
 
-function listSearchFields(plants: Plant[]): SearchFields[] {
-  return plants.map(getSearchFields);
+/** While `isInputOpen`, builds the index ahead of the first keystroke. */
+function useIndexedPlants(isInputOpen: boolean): Plant[] {
+  const plants = usePlants();
+  useEffect(() => {
+    if (!isInputOpen) return undefined;
+    const timer = setTimeout(() => getSearchIndex(plants), 0);
+    return () => clearTimeout(timer);
+  }, [isInputOpen, plants]);
+  return plants;
 }
 
 function toPlantMatches(results: SearchResult[], plants: Plant[]): PlantMatch[] {
@@ -33,24 +44,24 @@ function toPlantMatches(results: SearchResult[], plants: Plant[]): PlantMatch[] 
   }));
 }
 
-/** Returns the plants that match `searchText` by name or contain it; `null` for blank text. */
-export function usePlantSearch(searchText: string): PlantMatch[] | null {
-  const plants = usePlants();
-  const entries = usePlantProjection(listSearchFields);
-  const query = searchText.trim();
+/**
+ * Returns the plants that match `searchText` by name or contain it. Returns `null` for blank text
+ * and for a closed search field, whose `searchText` is `null`.
+ */
+export function usePlantSearch(searchText: string | null): PlantMatch[] | null {
+  const plants = useIndexedPlants(searchText !== null);
+  const query = searchText?.trim();
   return useMemo(
-    () =>
-      query === '' ? null : toPlantMatches(searchPlants(getSearchIndex(entries), query), plants),
-    [plants, entries, query],
+    () => (query ? toPlantMatches(searchPlants(getSearchIndex(plants), query), plants) : null),
+    [plants, query],
   );
 }
 
 export function useNameMatches({ name, variety, fieldNumber }: PlantNameFields): PlantMatch[] {
-  const plants = usePlants();
-  const entries = usePlantProjection(listSearchFields);
+  const plants = useIndexedPlants(true);
   return useMemo(() => {
     if (name.trim() === '') return [];
-    const { nameIndex } = getSearchIndex(entries);
+    const { nameIndex } = getSearchIndex(plants);
     return toPlantMatches(findNameMatches(nameIndex, { name, variety, fieldNumber }), plants);
-  }, [plants, entries, name, variety, fieldNumber]);
+  }, [plants, name, variety, fieldNumber]);
 }

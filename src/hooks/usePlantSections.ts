@@ -40,7 +40,7 @@ function useBrowseSections(): PlantSection[] {
 }
 
 /** Returns the sections of the plant list. A search ignores the filters. */
-export function usePlantSections(searchText: string): PlantSections {
+export function usePlantSections(searchText: string | null): PlantSections {
   const browseSections = useBrowseSections();
   const matches = usePlantSearch(searchText);
   return useMemo(() => {

@@ -1,7 +1,6 @@
-import { Gesture } from 'react-native-gesture-handler';
-import { useMemo, useState } from 'react';
 import * as Haptics from 'expo-haptics';
-import type { PanGesture } from 'react-native-gesture-handler';
+import { useMemo, useState } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 

@@ -1,6 +1,6 @@
-import { createI18n } from '../../src/utils/localization/createI18n';
+import { type Page, test as base } from '@playwright/test';
 import type { Language } from '../../src/constants/languages';
-import { test as base, type Page } from '@playwright/test';
+import { createI18n } from '../../src/utils/localization/createI18n';
 
 // Example: SCREENSHOT_VARIANTS=light-320-de,dark-390-ja npm run screenshots
 const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-390-en,dark-390-en').split(',');

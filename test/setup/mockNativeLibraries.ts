@@ -1,11 +1,10 @@
-import { act } from 'react';
-import { resetStores } from '../resettableZustand';
-import { setDeviceLocale } from '../fakeLocalization';
 import '@shopify/flash-list/jestSetup';
-import { notifyManager } from '@tanstack/react-query';
+import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
-import 'react-native-gesture-handler/jestSetup';
+import { act } from 'react';
+import { setDeviceLocale } from '../fakeLocalization';
+import { resetStores } from '../resettableZustand';
 
 fc.configureGlobal({ seed: 20270109 });
 
@@ -30,12 +29,9 @@ jest.mock('zustand', () => jest.requireActual('../resettableZustand'));
 // Generous, because a slow machine must not fail a query that is only waiting for a render.
 configure({ asyncUtilTimeout: 15_000 });
 
-// TanStack Query notifies React from timers, outside the `act` scope of the user's action.
-notifyManager.setBatchNotifyFunction((notify) =>
-  globalThis.IS_REACT_ACT_ENVIRONMENT ? act(notify) : notify(),
-);
-
 beforeEach(() => {
+  // The app runs on real timers, so queries, lists and navigators update outside `act`.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   resetStores();
   setDeviceLocale();
 });

@@ -1,23 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { setCalendarPlantId, useCalendarPlant } from '../../hooks/useCalendar';
+import { useSortedPlants } from '../../hooks/usePlants';
+import { usePlantSearch } from '../../hooks/usePlantSearch';
+import { usePlantTexts } from '../../hooks/usePlantTexts';
+import { joinDetails } from '../../utils/localization/joinDetails';
+import { PlantSummary } from '../plants/PlantSummary';
 import { CardSegment, getSegmentPosition, RowCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { joinDetails } from '../../utils/localization/joinDetails';
 import { List } from '../ui/List';
-import { PlantSummary } from '../plants/PlantSummary';
 import { RadioRow } from '../ui/ListRow';
-import { type ReactElement, useState } from 'react';
 import { Screen } from '../ui/Screen';
-import { SCREEN_MARGIN } from '../../constants/theme';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchField } from '../ui/SearchField';
-import { setCalendarPlantId, useCalendarPlant } from '../../hooks/useCalendar';
-import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../ui/Touchable';
-import { useNavigation } from '@react-navigation/native';
-import { usePlantSearch } from '../../hooks/usePlantSearch';
-import { usePlantTexts } from '../../hooks/usePlantTexts';
-import { useSortedPlants } from '../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
 
 export function CalendarFilterScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
-import { CardSegment, type SegmentPosition } from '../ui/Card';
-import { CARE_TYPE_TONES } from '../../constants/careTypes';
-import type { CareLog } from '../../utils/domain/careLog';
-import { isPlantOverdue } from '../../utils/domain/watering';
 import { memo, type ReactElement } from 'react';
-import type { Plant } from '../../utils/domain/plant';
-import { PlantLinkRow } from '../plants/PlantLinkRow';
-import { Text } from '../ui/Text';
+import { useTranslation } from 'react-i18next';
+import { CARE_TYPE_TONES } from '../../constants/careTypes';
 import type { Tone } from '../../constants/theme';
 import { usePlantTexts } from '../../hooks/usePlantTexts';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import type { CareLog } from '../../utils/domain/careLog';
+import type { Plant } from '../../utils/domain/plant';
+import { isPlantOverdue } from '../../utils/domain/watering';
+import { PlantLinkRow } from '../plants/PlantLinkRow';
+import { CardSegment, type SegmentPosition } from '../ui/Card';
+import { Text } from '../ui/Text';
 
 /** Without `careLog`, the entry is a planned watering. */
 export interface DayEntry {

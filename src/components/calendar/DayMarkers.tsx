@@ -1,12 +1,12 @@
-import { CARE_TYPES } from '../../constants/careTypes';
-import type { CareType } from '../../utils/domain/careLog';
-import { RADII } from '../../constants/theme';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
 import type { TFunction } from 'i18next';
-import { useTheme } from '../../hooks/useTheme';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CARE_TYPES } from '../../constants/careTypes';
+import { RADII } from '../../constants/theme';
+import { useTheme } from '../../hooks/useTheme';
+import type { CareType } from '../../utils/domain/careLog';
+import { Text } from '../ui/Text';
 
 export type Marker = CareType | 'due';
 

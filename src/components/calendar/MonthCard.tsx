@@ -1,21 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useCareTypesByDate } from '../../hooks/useCalendar';
+import { useToday } from '../../hooks/useToday';
+import type { CalendarDate } from '../../utils/domain/calendarDate';
 import {
   addCalendarMonths,
   type CalendarMonth,
   getFirstDate,
   getMonthOfDate,
 } from '../../utils/domain/calendarMonth';
-import { Button } from '../ui/Button';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { DayMarkers, getMarkerLabel, type Marker, MarkerLegend, MARKERS } from './DayMarkers';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { MonthGrid } from './MonthGrid';
 import type { Plant } from '../../utils/domain/plant';
-import type { ReactElement } from 'react';
+import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
-import { StyleSheet, View } from 'react-native';
-import { useCareTypesByDate } from '../../hooks/useCalendar';
-import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import { DayMarkers, getMarkerLabel, type Marker, MarkerLegend, MARKERS } from './DayMarkers';
+import { MonthGrid } from './MonthGrid';
 
 const SWIPE_DISTANCE = 24;
 

@@ -1,3 +1,11 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import { type CalendarDate, getDateParts } from '../../utils/domain/calendarDate';
 import {
   addCalendarMonths,
   type CalendarMonth,
@@ -5,17 +13,9 @@ import {
   getMonthOfDate,
   listWeeksOfMonth,
 } from '../../utils/domain/calendarMonth';
-import { type CalendarDate, getDateParts } from '../../utils/domain/calendarDate';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import type { ReactElement, ReactNode } from 'react';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 interface MonthGridProps {
   month: CalendarMonth;

@@ -1,14 +1,14 @@
-import { CardSegment, type SegmentPosition } from '../ui/Card';
-import { CARE_TYPE_ICONS, CARE_TYPE_TONES } from '../../constants/careTypes';
-import type { CareLog } from '../../utils/domain/careLog';
-import { IconBadge } from '../ui/IconBadge';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { CARE_TYPE_ICONS, CARE_TYPE_TONES } from '../../constants/careTypes';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { CareLog } from '../../utils/domain/careLog';
+import { CardSegment, type SegmentPosition } from '../ui/Card';
+import { IconBadge } from '../ui/IconBadge';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 interface CareLogRowProps extends SegmentPosition {
   careLog: CareLog;

@@ -1,12 +1,12 @@
-import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { IconButton } from '../ui/IconButton';
-import { RADII } from '../../constants/theme';
 import type { ReactElement } from 'react';
-import { Text } from '../ui/Text';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RADII } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
 
 interface NextDateStepperProps {
   date: CalendarDate;

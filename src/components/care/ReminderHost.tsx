@@ -1,8 +1,8 @@
-import { PLANT_LIST_PARAMS } from '../navigation/routes';
-import { setSearchText } from '../../hooks/useSearchStore';
 import { useNavigation } from '@react-navigation/native';
 import { useReminderSync } from '../../hooks/useReminderSync';
 import { useReminderTaps } from '../../hooks/useReminderTaps';
+import { setSearchText } from '../../hooks/useSearchStore';
+import { PLANT_LIST_PARAMS } from '../navigation/routes';
 
 export function ReminderHost(): null {
   const navigation = useNavigation();

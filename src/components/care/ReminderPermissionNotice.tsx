@@ -1,10 +1,10 @@
-import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import type { ReactElement } from 'react';
-import { SystemSettingsButton } from '../ui/SystemSettingsButton';
+import { useTranslation } from 'react-i18next';
 import { usePlants } from '../../hooks/usePlants';
 import { useReminderPermission } from '../../hooks/useReminderPermission';
-import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { SystemSettingsButton } from '../ui/SystemSettingsButton';
 
 /** Explains why reminders cannot arrive. Renders nothing when they can. */
 export function ReminderPermissionNotice(): ReactElement | null {

@@ -1,13 +1,13 @@
-import { Button } from '../ui/Button';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
-import { findNextWateringSeason, getIntervalOnDate } from '../../utils/domain/watering';
-import { getSeasonOfDate } from '../../utils/domain/seasons';
-import { Notice } from '../ui/Notice';
-import type { Plant } from '../../utils/domain/plant';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '../../utils/domain/calendarDate';
+import type { Plant } from '../../utils/domain/plant';
+import { getSeasonOfDate } from '../../utils/domain/seasons';
+import { findNextWateringSeason, getIntervalOnDate } from '../../utils/domain/watering';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
 
 interface RestNoticeProps {
   plant: Plant;

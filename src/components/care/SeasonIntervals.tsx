@@ -1,15 +1,15 @@
-import { createThemedStyles } from '../../hooks/useTheme';
-import { getSeasonInterval } from '../../utils/domain/watering';
-import { getSeasonOfDate } from '../../utils/domain/seasons';
-import type { Plant } from '../../utils/domain/plant';
-import { RADII } from '../../constants/theme';
 import type { ReactElement } from 'react';
-import { SEASONS } from '../../constants/watering';
-import { Text } from '../ui/Text';
-import { useSettings } from '../../hooks/useSettings';
-import { useToday } from '../../hooks/useToday';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RADII } from '../../constants/theme';
+import { SEASONS } from '../../constants/watering';
+import { useSettings } from '../../hooks/useSettings';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import type { Plant } from '../../utils/domain/plant';
+import { getSeasonOfDate } from '../../utils/domain/seasons';
+import { getSeasonInterval } from '../../utils/domain/watering';
+import { Text } from '../ui/Text';
 
 /** The plant's four intervals, with the current season highlighted. */
 export function SeasonIntervals({ plant }: { plant: Plant }): ReactElement {

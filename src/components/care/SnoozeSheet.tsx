@@ -1,15 +1,15 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SNOOZE_DAY_COUNTS } from '../../constants/watering';
+import { useSnoozePlants } from '../../hooks/usePlantCommands';
+import { useToday } from '../../hooks/useToday';
+import { useUndoOffer } from '../../hooks/useUndo';
 import { addCalendarDays } from '../../utils/domain/calendarDate';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/DateTimePicker';
-import { type ReactElement, useState } from 'react';
 import { Sheet } from '../ui/Sheet';
-import { SNOOZE_DAY_COUNTS } from '../../constants/watering';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
-import { useSnoozePlants } from '../../hooks/usePlantCommands';
-import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
-import { useUndoOffer } from '../../hooks/useUndo';
 
 interface SnoozeSheetProps {
   plantIds: string[];

@@ -1,20 +1,20 @@
-import { Button } from '../ui/Button';
-import { calculateResumeDate, isPlantOverdue } from '../../utils/domain/watering';
-import { Card } from '../ui/Card';
-import { countDaysBetween } from '../../utils/domain/calendarDate';
-import type { Plant } from '../../utils/domain/plant';
 import type { ReactElement } from 'react';
-import { ReminderPermissionNotice } from './ReminderPermissionNotice';
-import { SeasonIntervals } from './SeasonIntervals';
-import { setWateringSuggestion } from '../../hooks/useWateringSuggestionStore';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlantTexts } from '../../hooks/usePlantTexts';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import { setWateringSuggestion } from '../../hooks/useWateringSuggestionStore';
 import { useWaterPlants } from '../../hooks/useWaterPlants';
+import { countDaysBetween } from '../../utils/domain/calendarDate';
+import type { Plant } from '../../utils/domain/plant';
+import { calculateResumeDate, isPlantOverdue } from '../../utils/domain/watering';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { ReminderPermissionNotice } from './ReminderPermissionNotice';
+import { SeasonIntervals } from './SeasonIntervals';
 
 function WateringStatus({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();

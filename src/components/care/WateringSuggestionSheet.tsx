@@ -1,30 +1,30 @@
-import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
-import { Button } from '../ui/Button';
-import { DatePicker } from '../ui/DateTimePicker';
-import { getFullName, type Plant } from '../../utils/domain/plant';
-import { getSeasonOfDate } from '../../utils/domain/seasons';
-import { IconBadge } from '../ui/IconBadge';
-import { joinDetails } from '../../utils/localization/joinDetails';
-import { NextDateStepper } from './NextDateStepper';
 import { type ReactElement, useState } from 'react';
-import { RestNotice } from './RestNotice';
-import { Section } from '../ui/Section';
-import {
-  setWateringSuggestion,
-  useWateringSuggestionStore,
-} from '../../hooks/useWateringSuggestionStore';
-import { Sheet } from '../ui/Sheet';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
-import type { UndoRecord } from '../../utils/domain/undo';
-import { useEditPlants } from '../../hooks/usePlantCommands';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useEditPlants } from '../../hooks/usePlantCommands';
 import { usePlants } from '../../hooks/usePlants';
 import { usePlantTexts } from '../../hooks/usePlantTexts';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
 import { useUndoChange } from '../../hooks/useUndo';
+import {
+  setWateringSuggestion,
+  useWateringSuggestionStore,
+} from '../../hooks/useWateringSuggestionStore';
+import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
+import { getFullName, type Plant } from '../../utils/domain/plant';
+import { getSeasonOfDate } from '../../utils/domain/seasons';
+import type { UndoRecord } from '../../utils/domain/undo';
+import { joinDetails } from '../../utils/localization/joinDetails';
+import { Button } from '../ui/Button';
+import { DatePicker } from '../ui/DateTimePicker';
+import { IconBadge } from '../ui/IconBadge';
+import { Section } from '../ui/Section';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { NextDateStepper } from './NextDateStepper';
+import { RestNotice } from './RestNotice';
 
 interface WateringSuggestionSheetProps {
   plant: Plant;

@@ -1,8 +1,8 @@
-import { type ColorName, RADII } from '../../constants/theme';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
+import { type ColorName, RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import { Text } from '../ui/Text';
 
 interface BarListProps {
   bars: { label: string; value: number; color?: ColorName }[];

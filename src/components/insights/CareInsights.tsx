@@ -1,24 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CARE_TYPES } from '../../constants/careTypes';
+import type { CareHistory } from '../../hooks/useCareHistory';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { getFirstDate } from '../../utils/domain/calendarMonth';
 import {
   type Activity,
   type LastActivityDates,
   rankByInactivity,
   sumByKey,
 } from '../../utils/domain/insights';
-import { BarList } from './BarList';
-import { Card, RowCard } from '../ui/Card';
-import { CARE_TYPES } from '../../constants/careTypes';
-import type { CareHistory } from '../../hooks/useCareHistory';
-import { ColumnChart } from './TimeCharts';
-import { formatDuration } from '../../utils/localization/timeSpan';
-import { getFirstDate } from '../../utils/domain/calendarMonth';
-import { InsightSection } from './InsightSection';
 import type { Plant } from '../../utils/domain/plant';
+import { formatDuration } from '../../utils/localization/timeSpan';
 import { PlantLinkRow } from '../plants/PlantLinkRow';
-import type { ReactElement } from 'react';
+import { Card, RowCard } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import { BarList } from './BarList';
+import { InsightSection } from './InsightSection';
+import { ColumnChart } from './TimeCharts';
 
 const VISIBLE_PLANT_COUNT = 5;
 

@@ -1,19 +1,19 @@
-import { AreaChart } from './TimeCharts';
-import { BarList } from './BarList';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendarMonth';
 import {
   calculateSizeHistory,
   calculateSpending,
   countPlantsByGenus,
 } from '../../utils/domain/insights';
-import { Card } from '../ui/Card';
-import { Fragment, type ReactElement } from 'react';
-import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendarMonth';
-import { InsightSection } from './InsightSection';
 import type { Plant } from '../../utils/domain/plant';
+import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import { BarList } from './BarList';
+import { InsightSection } from './InsightSection';
+import { AreaChart } from './TimeCharts';
 
 const VISIBLE_GENUS_COUNT = 8;
 

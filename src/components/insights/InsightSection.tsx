@@ -1,9 +1,9 @@
-import type { Activity } from '../../utils/domain/insights';
-import { Notice } from '../ui/Notice';
 import type { ReactElement, ReactNode } from 'react';
-import { SectionHeader } from '../ui/Section';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Activity } from '../../utils/domain/insights';
+import { Notice } from '../ui/Notice';
+import { SectionHeader } from '../ui/Section';
 
 interface InsightSectionProps {
   id: 'size' | 'genus' | 'spending' | 'care' | Activity;

@@ -1,12 +1,12 @@
-import { CareInsight, InactivityInsight } from './CareInsights';
-import { GenusInsight, SizeInsight, SpendingInsight } from './CollectionInsights';
-import { QueryFallback } from '../ui/QueryStates';
 import type { ReactElement } from 'react';
-import { Screen, ScreenContent } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { useTranslation } from 'react-i18next';
 import { useCareHistory } from '../../hooks/useCareHistory';
 import { usePlants } from '../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '../ui/QueryStates';
+import { Screen, ScreenContent } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { CareInsight, InactivityInsight } from './CareInsights';
+import { GenusInsight, SizeInsight, SpendingInsight } from './CollectionInsights';
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();

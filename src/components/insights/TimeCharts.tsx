@@ -1,9 +1,9 @@
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Text } from '../ui/Text';
-import { useFormatters } from '../../hooks/useFormatters';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useFormatters } from '../../hooks/useFormatters';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { Text } from '../ui/Text';
 
 const CHART_HEIGHT = 104;
 const LINE_WIDTH = 2;

@@ -1,17 +1,17 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { LABEL_COLORS, LABEL_SIZE } from '../../constants/labels';
+import type { Plant } from '../../utils/domain/plant';
 import {
   createLabelContent,
   LABEL_LINE_HEIGHT,
   LABEL_PADDING,
   QR_CODE_SIZE,
 } from '../../utils/importExport/labels/labelLayout';
-import { LABEL_COLORS, LABEL_SIZE } from '../../constants/labels';
-import { memo, type ReactElement } from 'react';
-import type { Plant } from '../../utils/domain/plant';
 import { PlantName } from '../plants/PlantName';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
-import { useTranslation } from 'react-i18next';
-import Svg, { Path } from 'react-native-svg';
 
 const PREVIEW_SCALE = 1.5;
 

@@ -1,22 +1,22 @@
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { useLocales } from 'expo-localization';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { LETTER_REGIONS, type PaperSize } from '../../constants/labels';
+import { useLabelPrinting } from '../../hooks/useLabelPrinting';
+import { usePlantsWithIds } from '../../hooks/usePlants';
 import { getSheetLayout } from '../../utils/importExport/labels/labelLayout';
 import { joinDetails } from '../../utils/localization/joinDetails';
-import { LabelPreview } from './LabelPreview';
-import { LETTER_REGIONS, type PaperSize } from '../../constants/labels';
-import { ProgressBar } from '../ui/ProgressBar';
-import { type ReactElement, useState } from 'react';
 import type { RootScreenProps } from '../navigation/routes';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Screen, ScreenContent, ScreenFooter } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { StyleSheet } from 'react-native';
 import { Text } from '../ui/Text';
-import { useLabelPrinting } from '../../hooks/useLabelPrinting';
-import { usePlantsWithIds } from '../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
-import { useLocales } from 'expo-localization';
+import { LabelPreview } from './LabelPreview';
 
 const PREVIEW_LABEL_COUNT = 4;
 

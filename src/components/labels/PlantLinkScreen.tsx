@@ -1,12 +1,12 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlantsQuery } from '../../hooks/usePlants';
+import { PLANT_LIST_PARAMS, type RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { PLANT_LIST_PARAMS, type RootScreenProps } from '../navigation/routes';
 import { QueryFallback } from '../ui/QueryStates';
-import { type ReactElement, useEffect } from 'react';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { usePlantsQuery } from '../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
 
 /** The target of a label's QR code. It forwards to the plant, or explains that there is none. */
 export function PlantLinkScreen({ navigation, route }: RootScreenProps<'PlantLink'>): ReactElement {

@@ -1,16 +1,16 @@
-import type { ColorName } from '../../constants/theme';
-import { DatePicker } from '../ui/DateTimePicker';
-import { Icon, type IconName } from '../ui/Icon';
-import type { Photo } from '../../utils/domain/photo';
 import { type ReactElement, useState } from 'react';
-import { ScreenFooter } from '../ui/Screen';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import type { ColorName } from '../../constants/theme';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDeletePhoto, useSetCoverPhoto, useSetPhotoDate } from '../../hooks/usePhotos';
 import { useToday } from '../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import type { Photo } from '../../utils/domain/photo';
+import { DatePicker } from '../ui/DateTimePicker';
+import { Icon, type IconName } from '../ui/Icon';
+import { ScreenFooter } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface PhotoActionProps {
   icon: IconName;

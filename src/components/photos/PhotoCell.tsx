@@ -1,14 +1,14 @@
-import { Badge } from '../ui/Badge';
-import { memo, type ReactElement } from 'react';
-import type { Photo } from '../../utils/domain/photo';
-import { PHOTO_COLUMN_COUNT } from '../../constants/photos';
-import { PhotoImage } from './PhotoImage';
-import { RADII, SCREEN_MARGIN } from '../../constants/theme';
-import { StyleSheet, View } from 'react-native';
-import { Touchable } from '../ui/Touchable';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PHOTO_COLUMN_COUNT } from '../../constants/photos';
+import { RADII, SCREEN_MARGIN } from '../../constants/theme';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Photo } from '../../utils/domain/photo';
+import { Badge } from '../ui/Badge';
+import { Touchable } from '../ui/Touchable';
+import { PhotoImage } from './PhotoImage';
 
 const GAP = 4;
 

@@ -1,12 +1,12 @@
-import { createThemedStyles } from '../../hooks/useTheme';
-import { Icon } from '../ui/Icon';
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
-import { Text } from '../ui/Text';
-import { useImageUri, useThumbnailUri } from '../../hooks/useImageUri';
-import { useServices } from '../../hooks/useServices';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useImageUri, useThumbnailUri } from '../../hooks/useImageUri';
+import { useServices } from '../../hooks/useServices';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface PhotoImageProps {
   fileName: string;

@@ -1,12 +1,11 @@
-import { IconButton } from '../ui/IconButton';
-import type { Photo } from '../../utils/domain/photo';
-import { PhotoImage } from './PhotoImage';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { SCREEN_MARGIN } from '../../constants/theme';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import type { LayoutRectangle } from 'react-native';
+import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import type { Photo } from '../../utils/domain/photo';
+import { IconButton } from '../ui/IconButton';
+import { PhotoImage } from './PhotoImage';
 
 interface PhotoPagerProps {
   photos: Photo[];

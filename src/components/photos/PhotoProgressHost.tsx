@@ -1,13 +1,13 @@
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { createThemedStyles } from '../../hooks/useTheme';
-import { MOTION_DURATION_MS } from '../../constants/theme';
-import { ProgressBar } from '../ui/ProgressBar';
 import type { ReactElement } from 'react';
-import { Text } from '../ui/Text';
-import { usePhotoProgressStore } from '../../hooks/useAddPhotos';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { MOTION_DURATION_MS } from '../../constants/theme';
+import { usePhotoProgressStore } from '../../hooks/useAddPhotos';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
 
 /** Blocks the screen while photos are added. It stays invisible when they finish quickly. */
 export function PhotoProgressHost(): ReactElement | null {

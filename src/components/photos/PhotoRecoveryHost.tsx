@@ -1,5 +1,5 @@
-import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { useNavigation } from '@react-navigation/native';
+import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { usePhotoRecovery } from '../../hooks/usePhotoPicker';
 
 /** Returns to where the user was when Android restarted the app behind the camera. */

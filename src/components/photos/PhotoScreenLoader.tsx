@@ -1,16 +1,16 @@
-import { BackButton, ScreenHeader } from '../ui/ScreenHeader';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhotos } from '../../hooks/usePhotos';
 import { ColorSchemeContext } from '../../hooks/useTheme';
-import { EmptyState } from '../ui/EmptyState';
 import type { Photo } from '../../utils/domain/photo';
 import type { Plant } from '../../utils/domain/plant';
 import { PlantLoader } from '../plants/PlantLoader';
+import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryStates';
-import type { ReactElement } from 'react';
 import { Screen } from '../ui/Screen';
-import { StatusBar } from 'expo-status-bar';
-import { useIsFocused } from '@react-navigation/native';
-import { usePhotos } from '../../hooks/usePhotos';
-import { useTranslation } from 'react-i18next';
+import { BackButton, ScreenHeader } from '../ui/ScreenHeader';
 
 interface PhotoScreenLoaderProps {
   plantId: string;

@@ -1,12 +1,12 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePickPhotos } from '../../hooks/usePhotoPicker';
+import type { PickedPhoto } from '../../utils/domain/photo';
+import type { PhotoTarget } from '../../utils/domain/settings';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import type { PhotoTarget } from '../../utils/domain/settings';
-import type { PickedPhoto } from '../../utils/domain/photo';
-import type { ReactElement, ReactNode } from 'react';
 import { Sheet } from '../ui/Sheet';
 import { SystemSettingsButton } from '../ui/SystemSettingsButton';
-import { usePickPhotos } from '../../hooks/usePhotoPicker';
-import { useTranslation } from 'react-i18next';
 
 const SOURCES = [
   { source: 'camera', icon: 'camera-outline' },

@@ -1,14 +1,14 @@
-import { BackButton, ScreenHeader } from '../ui/ScreenHeader';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
 import type { Photo } from '../../utils/domain/photo';
+import type { Plant } from '../../utils/domain/plant';
+import type { RootScreenProps } from '../navigation/routes';
+import { BackButton, ScreenHeader } from '../ui/ScreenHeader';
 import { PhotoActions } from './PhotoActions';
 import { PhotoPager } from './PhotoPager';
 import { PhotoScreenLoader } from './PhotoScreenLoader';
-import type { Plant } from '../../utils/domain/plant';
-import { type ReactElement, useState } from 'react';
-import type { RootScreenProps } from '../navigation/routes';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 interface PhotoViewerProps {
   plant: Plant;

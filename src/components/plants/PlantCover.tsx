@@ -1,10 +1,10 @@
-import { PhotoImage } from '../photos/PhotoImage';
-import type { Plant } from '../../utils/domain/plant';
-import { RADII, ROSETTE_HUES } from '../../constants/theme';
 import type { ReactElement } from 'react';
-import { Rosette } from '../ui/Rosette';
 import { StyleSheet, View } from 'react-native';
+import { RADII, ROSETTE_HUES } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
+import type { Plant } from '../../utils/domain/plant';
+import { PhotoImage } from '../photos/PhotoImage';
+import { Rosette } from '../ui/Rosette';
 
 /** Derived from `originalPlantId`, so that a plant keeps its hue on a new phone. */
 function getRosetteHue({ originalPlantId }: Plant): number | undefined {

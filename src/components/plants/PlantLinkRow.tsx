@@ -1,8 +1,8 @@
-import { Icon } from '../ui/Icon';
-import { PlantSummary, type PlantSummaryProps } from './PlantSummary';
-import type { ReactElement } from 'react';
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { PlantSummary, type PlantSummaryProps } from './PlantSummary';
 
 /** A row that opens the plant's detail screen, also on top of another plant's. */
 export function PlantLinkRow(props: Omit<PlantSummaryProps, 'accessory'>): ReactElement {

@@ -1,11 +1,11 @@
-import { EmptyState } from '../ui/EmptyState';
-import type { Plant } from '../../utils/domain/plant';
-import { QueryFallback } from '../ui/QueryStates';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlant } from '../../hooks/usePlants';
+import type { Plant } from '../../utils/domain/plant';
+import { EmptyState } from '../ui/EmptyState';
+import { QueryFallback } from '../ui/QueryStates';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { usePlant } from '../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
 
 interface PlantLoaderProps {
   plantId: string;

@@ -1,10 +1,10 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/theme';
+import { SystemFontContext } from '../../hooks/useTextStyle';
 import { formatBotanicalName } from '../../utils/domain/names/formatBotanicalName';
 import type { PlantFields } from '../../utils/domain/plant';
-import type { ReactElement } from 'react';
-import { SystemFontContext } from '../../hooks/useTextStyle';
 import { Text, type TextProps } from '../ui/Text';
-import { StyleSheet, Text as NativeText } from 'react-native';
 
 interface PlantNameProps extends TextProps {
   plant: Pick<PlantFields, 'name' | 'variety'>;

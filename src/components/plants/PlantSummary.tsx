@@ -1,9 +1,9 @@
-import type { Plant } from '../../utils/domain/plant';
-import { PlantName } from './PlantName';
-import { PlantThumbnail } from './PlantCover';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Plant } from '../../utils/domain/plant';
 import { Text } from '../ui/Text';
+import { PlantThumbnail } from './PlantCover';
+import { PlantName } from './PlantName';
 
 export interface PlantSummaryProps {
   plant: Plant;

@@ -1,8 +1,8 @@
-import { Badge } from '../ui/Badge';
-import type { PlantStatus } from '../../utils/domain/plant';
 import type { ReactElement } from 'react';
-import type { Tone } from '../../constants/theme';
 import { useTranslation } from 'react-i18next';
+import type { Tone } from '../../constants/theme';
+import type { PlantStatus } from '../../utils/domain/plant';
+import { Badge } from '../ui/Badge';
 
 const STATUS_TONES: Record<PlantStatus, Tone> = {
   growing: 'primary',

@@ -1,14 +1,14 @@
-import { ListRow } from '../ui/ListRow';
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
-import { Rosette } from '../ui/Rosette';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { RowCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Rosette } from '../ui/Rosette';
 import { Screen, ScreenContent } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Section } from '../ui/Section';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '../ui/Text';
-import { useTranslation } from 'react-i18next';
-import Constants from 'expo-constants';
 
 const PRIVACY_TOPICS = [
   { id: 'device', icon: 'cellphone-lock' },

@@ -1,16 +1,16 @@
-import { ChipGroup } from '../ui/ChipGroup';
-import { COMMON_CURRENCIES } from '../../constants/languages';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { FormScreen } from '../ui/FormScreen';
-import { plantFieldsSchema } from '../../utils/domain/validation';
+import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { COMMON_CURRENCIES } from '../../constants/languages';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useDefaultCurrency, useDeviceCurrency, useUpdateSettings } from '../../hooks/useSettings';
+import { plantFieldsSchema } from '../../utils/domain/validation';
 import type { RootScreenProps } from '../navigation/routes';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FormScreen } from '../ui/FormScreen';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { useDefaultCurrency, useDeviceCurrency, useUpdateSettings } from '../../hooks/useSettings';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useTranslation } from 'react-i18next';
-import { zodResolver } from '@hookform/resolvers/zod';
 
 const currencyFormSchema = plantFieldsSchema.pick({ currency: true });
 

@@ -1,15 +1,15 @@
-import type { Appearance } from '../../utils/domain/settings';
-import { type Language, LANGUAGE_NAMES } from '../../constants/languages';
-import { ListRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/MenuSheet';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Language, LANGUAGE_NAMES } from '../../constants/languages';
+import { useDefaultCurrency, useSettings, useUpdateSettings } from '../../hooks/useSettings';
+import type { Appearance } from '../../utils/domain/settings';
+import type { SettingsStackParams } from '../navigation/routes';
 import { RestorePurchaseRow } from '../purchase/RestorePurchaseRow';
 import { RowCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/MenuSheet';
 import { Section } from '../ui/Section';
-import type { SettingsStackParams } from '../navigation/routes';
-import { useDefaultCurrency, useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 

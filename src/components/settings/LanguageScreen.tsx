@@ -1,11 +1,11 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '../../constants/languages';
-import { RadioRow } from '../ui/ListRow';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LANGUAGE_NAMES, LANGUAGES } from '../../constants/languages';
+import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { RowCard } from '../ui/Card';
+import { RadioRow } from '../ui/ListRow';
 import { Screen, ScreenContent } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,14 +1,14 @@
-import { getSeasonOfMonth, type SeasonStartMonths } from '../../utils/domain/seasons';
-import { Icon } from '../ui/Icon';
-import { MONTH_NUMBERS, SEASON_ICONS, SEASON_TONES } from '../../constants/watering';
-import { RADII } from '../../constants/theme';
 import type { ReactElement } from 'react';
-import { Section } from '../ui/Section';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../ui/Text';
+import { RADII } from '../../constants/theme';
+import { MONTH_NUMBERS, SEASON_ICONS, SEASON_TONES } from '../../constants/watering';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTheme } from '../../hooks/useTheme';
-import { useTranslation } from 'react-i18next';
+import { getSeasonOfMonth, type SeasonStartMonths } from '../../utils/domain/seasons';
+import { Icon } from '../ui/Icon';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
 
 /** The season of each of the twelve months. */
 export function SeasonPreview({ startMonths }: { startMonths: SeasonStartMonths }): ReactElement {

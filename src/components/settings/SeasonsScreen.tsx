@@ -1,12 +1,6 @@
-import {
-  areSeasonStartMonthsValid,
-  getSeasonStartMonths,
-  type Season,
-  type SeasonConfig,
-} from '../../utils/domain/seasons';
-import { FieldError } from '../ui/Field';
-import { FormScreen } from '../ui/FormScreen';
-import { ListRow, RadioRow } from '../ui/ListRow';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import {
   MONTH_NUMBERS,
   SEASON_ICONS,
@@ -14,19 +8,24 @@ import {
   SEASON_TONES,
   SEASONS,
 } from '../../constants/watering';
-import { OptionSheet } from '../ui/MenuSheet';
-import { type ReactElement, useState } from 'react';
-import type { RootScreenProps } from '../navigation/routes';
-import { RowCard } from '../ui/Card';
-import { SeasonPreview } from './SeasonPreview';
-import { Section } from '../ui/Section';
-import { Text } from '../ui/Text';
-import { useForm } from 'react-hook-form';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSettings, useUpdateSeasons } from '../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
-import { useWatch } from 'react-hook-form';
+import {
+  areSeasonStartMonthsValid,
+  getSeasonStartMonths,
+  type Season,
+  type SeasonConfig,
+} from '../../utils/domain/seasons';
+import type { RootScreenProps } from '../navigation/routes';
+import { RowCard } from '../ui/Card';
+import { FieldError } from '../ui/Field';
+import { FormScreen } from '../ui/FormScreen';
+import { ListRow, RadioRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/MenuSheet';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { SeasonPreview } from './SeasonPreview';
 
 export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): ReactElement {
   const { t } = useTranslation();

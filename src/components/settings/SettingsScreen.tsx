@@ -1,10 +1,10 @@
-import { DataSettingsSection } from '../importExport/DataSettingsSection';
-import { GeneralSettingsSection } from './GeneralSettingsSection';
-import { PlanCard } from '../purchase/PlanCard';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DataSettingsSection } from '../importExport/DataSettingsSection';
+import { PlanCard } from '../purchase/PlanCard';
 import { Screen, ScreenContent } from '../ui/Screen';
 import { TabHeader } from '../ui/ScreenHeader';
-import { useTranslation } from 'react-i18next';
+import { GeneralSettingsSection } from './GeneralSettingsSection';
 import { WateringSettingsSection } from './WateringSettingsSection';
 
 export function SettingsScreen(): ReactElement {

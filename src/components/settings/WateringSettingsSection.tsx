@@ -1,14 +1,14 @@
-import { ListRow, SwitchRow } from '../ui/ListRow';
-import { type ReactElement, useState } from 'react';
-import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
-import { RowCard } from '../ui/Card';
-import { Section } from '../ui/Section';
-import { TimePicker } from '../ui/DateTimePicker';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '../../hooks/useFormatters';
 import { usePlants } from '../../hooks/usePlants';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
+import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
+import { RowCard } from '../ui/Card';
+import { TimePicker } from '../ui/DateTimePicker';
+import { ListRow, SwitchRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
 
 export function WateringSettingsSection(): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
-import { Button } from './Button';
 import type { ReactElement } from 'react';
-import { useServices } from '../../hooks/useServices';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { Button } from './Button';
 
 /** The action of a warning about a denied permission. */
 export function SystemSettingsButton(): ReactElement {

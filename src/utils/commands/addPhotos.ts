@@ -1,11 +1,12 @@
-import { AppError } from '../domain/errors';
-import { changeCollection } from './changeCollection';
-import type { CommandContext } from './CommandContext';
-import { deleteJournaledFiles } from './deleteJournaledFiles';
-import { getPhotoFileName, type PickedPhoto } from '../domain/photo';
 import { insertPendingFileDeletions } from '../database/fileJournalQueries';
 import { insertPhotos } from '../database/photoQueries';
 import { requirePlant, updatePlants } from '../database/plantQueries';
+import { AppError } from '../domain/errors';
+import { getPhotoFileName, type PickedPhoto } from '../domain/photo';
+import { changeCollection } from './changeCollection';
+import type { CommandContext } from './CommandContext';
+import { deleteJournaledFiles } from './deleteJournaledFiles';
+import { resolveThumbnail } from './resolveThumbnail';
 import { storePhotoFile } from './storePhotoFile';
 
 export interface AddPhotosInput {
@@ -43,6 +44,7 @@ async function addPhoto(
     await deleteJournaledFiles(context, [fileName]);
     throw error;
   }
+  await resolveThumbnail(context, fileName);
 }
 
 /** Commits each photo separately, so those added before a failure or a cancel remain. */

@@ -1,8 +1,3 @@
-import type { CalendarDate } from '../domain/calendarDate';
-import { calendarDateSchema } from '../domain/validation';
-import { changeCollection } from './changeCollection';
-import type { CommandContext } from './CommandContext';
-import { deleteJournaledFiles } from './deleteJournaledFiles';
 import {
   deletePhotoRow,
   requirePhoto,
@@ -10,6 +5,11 @@ import {
   updatePhotoDate,
 } from '../database/photoQueries';
 import { requirePlant, updatePlants } from '../database/plantQueries';
+import type { CalendarDate } from '../domain/calendarDate';
+import { calendarDateSchema } from '../domain/validation';
+import { changeCollection } from './changeCollection';
+import type { CommandContext } from './CommandContext';
+import { deleteJournaledFiles } from './deleteJournaledFiles';
 
 export interface SetPhotoDateInput {
   photoId: string;

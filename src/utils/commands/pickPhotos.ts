@@ -1,8 +1,8 @@
-import type { CommandContext } from './CommandContext';
-import type { PhotoPickResult, PhotoSource } from '../services/PhotoPicker';
-import type { PhotoTarget } from '../domain/settings';
-import type { PickedPhoto } from '../domain/photo';
 import { selectSettings } from '../database/settingsQueries';
+import type { PickedPhoto } from '../domain/photo';
+import type { PhotoTarget } from '../domain/settings';
+import type { PhotoPickResult, PhotoSource } from '../services/PhotoPicker';
+import type { CommandContext } from './CommandContext';
 import { updateSettings } from './updateSettings';
 
 export interface PickPhotosInput {

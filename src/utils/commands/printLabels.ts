@@ -1,9 +1,9 @@
-import type { CommandContext } from './CommandContext';
-import { createLabelContent } from '../importExport/labels/labelLayout';
-import { createLabelDocument, renderLabel } from '../importExport/labels/labelSheet';
+import type { TFunction } from 'i18next';
 import type { PaperSize } from '../../constants/labels';
 import type { Plant } from '../domain/plant';
-import type { TFunction } from 'i18next';
+import { createLabelContent } from '../importExport/labels/labelLayout';
+import { createLabelDocument, renderLabel } from '../importExport/labels/labelSheet';
+import type { CommandContext } from './CommandContext';
 
 export interface PrintLabelsInput {
   plants: Plant[];

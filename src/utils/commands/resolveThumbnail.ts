@@ -1,7 +1,7 @@
-import type { CommandContext } from './CommandContext';
-import { createTaskQueue } from '../domain/taskQueue';
-import { encodeJpegFile } from './storePhotoFile';
 import { THUMBNAIL_JPEG_OPTIONS } from '../../constants/photos';
+import { createTaskQueue } from '../domain/taskQueue';
+import type { CommandContext } from './CommandContext';
+import { encodeJpegFile } from './storePhotoFile';
 
 // One decode at a time bounds the memory that a grid without thumbnails needs.
 const enqueueEncoding = createTaskQueue();

@@ -1,10 +1,10 @@
+import { buf as calculateCrc32 } from 'crc-32';
+import { PHOTO_JPEG_OPTIONS } from '../../constants/photos';
 import { AppError } from '../domain/errors';
-import type { CommandContext } from './CommandContext';
+import type { Photo } from '../domain/photo';
 import { FILE_CHUNK_BYTE_SIZE, type FileStore, type ReadHandle } from '../services/FileStore';
 import type { JpegOptions } from '../services/ImageProcessor';
-import type { Photo } from '../domain/photo';
-import { PHOTO_JPEG_OPTIONS } from '../../constants/photos';
-import { buf as calculateCrc32 } from 'crc-32';
+import type { CommandContext } from './CommandContext';
 
 type PhotoChecksums = Pick<Photo, 'byteSize' | 'crc32' | 'md5'>;
 

@@ -1,10 +1,10 @@
+import { and, between, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { CalendarDate } from '../domain/calendarDate';
 import type { CalendarMonth } from '../domain/calendarMonth';
 import type { CareLog, CareType } from '../domain/careLog';
-import { careLogs } from './schema';
 import { mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
-import { and, between, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { careLogs } from './schema';
 
 export type CareTypesByDate = Partial<Record<CalendarDate, CareType[]>>;
 

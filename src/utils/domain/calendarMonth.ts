@@ -1,8 +1,8 @@
-import { addCalendarDays, type CalendarDate, fromLocalDate, toLocalDate } from './calendarDate';
+import type { Day } from 'date-fns';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import type { Day } from 'date-fns';
+import { addCalendarDays, type CalendarDate, fromLocalDate, toLocalDate } from './calendarDate';
 
 /** `YYYY-MM`. */
 export type CalendarMonth = string;

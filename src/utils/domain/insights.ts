@@ -1,5 +1,5 @@
-import { addCalendarMonths, type CalendarMonth, getMonthOfDate } from './calendarMonth';
 import { type CalendarDate, compareDates, fromLocalDate } from './calendarDate';
+import { addCalendarMonths, type CalendarMonth, getMonthOfDate } from './calendarMonth';
 import type { CareType } from './careLog';
 import { isActiveStatus, type Plant } from './plant';
 

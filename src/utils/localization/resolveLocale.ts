@@ -18,6 +18,9 @@ function matchLanguage(languageTag: string): Language | undefined {
 /** `deviceTags` is in order of preference. `override` is the language chosen in Settings. */
 export function resolveLocale(deviceTags: string[], override: Language | null): ResolvedLocale {
   const language = override ?? deviceTags.map(matchLanguage).find(Boolean) ?? DEFAULT_LANGUAGE;
-  const locale = deviceTags.find((tag) => matchLanguage(tag) === language) ?? language;
+  // Plain `en` means American date order, which would mislead users elsewhere.
+  const region = deviceTags[0]?.split('-').find((subtag) => /^[A-Z]{2}$/.test(subtag));
+  const defaultLocale = language === 'en' && region ? `en-${region}` : language;
+  const locale = deviceTags.find((tag) => matchLanguage(tag) === language) ?? defaultLocale;
   return { language, locale };
 }

@@ -1,11 +1,11 @@
-import { Button } from '../../ui/Button';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { IconButton } from '../../ui/IconButton';
-import type { PhotoAlignment } from '../../../hooks/usePhotoAlignment';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { Text } from '../../ui/Text';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { PhotoAlignment } from '../../../hooks/usePhotoAlignment';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
 
 const MOVE_STEP = 4;
 const SCALE_STEP = 1.05;

@@ -1,20 +1,20 @@
-import { AlignControls } from './AlignControls';
-import { BackButton, ScreenHeader } from '../../ui/ScreenHeader';
-import { Button } from '../../ui/Button';
-import { CompareStage } from './CompareStage';
-import { describeTimeSpan } from '../../../utils/localization/timeSpan';
-import { getFullName, type Plant } from '../../../utils/domain/plant';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePhotoAlignment } from '../../../hooks/usePhotoAlignment';
 import type { Photo } from '../../../utils/domain/photo';
 import { type PhotoPair, replacePairIndex } from '../../../utils/domain/photoPair';
-import { PhotoScreenLoader } from '../PhotoScreenLoader';
-import { PhotoStrip } from './PhotoStrip';
-import { type ReactElement, useMemo, useState } from 'react';
+import { getFullName, type Plant } from '../../../utils/domain/plant';
+import { describeTimeSpan } from '../../../utils/localization/timeSpan';
 import type { RootScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { ScreenFooter } from '../../ui/Screen';
-import { StyleSheet, View } from 'react-native';
+import { BackButton, ScreenHeader } from '../../ui/ScreenHeader';
 import { Text } from '../../ui/Text';
-import { usePhotoAlignment } from '../../../hooks/usePhotoAlignment';
-import { useTranslation } from 'react-i18next';
+import { PhotoScreenLoader } from '../PhotoScreenLoader';
+import { AlignControls } from './AlignControls';
+import { CompareStage } from './CompareStage';
+import { PhotoStrip } from './PhotoStrip';
 
 /** `photos` is ordered newest first and has at least two entries. */
 function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): ReactElement {

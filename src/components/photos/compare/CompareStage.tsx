@@ -1,17 +1,17 @@
-import { Badge } from '../../ui/Badge';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { Icon } from '../../ui/Icon';
-import { MIN_TOUCH_SIZE, RADII } from '../../../constants/theme';
-import type { Photo } from '../../../utils/domain/photo';
-import type { PhotoAlignment } from '../../../hooks/usePhotoAlignment';
-import { PhotoImage } from '../PhotoImage';
 import { type ReactElement, useState } from 'react';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useRevealSlider } from '../../../hooks/useRevealSlider';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MIN_TOUCH_SIZE, RADII } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { PhotoAlignment } from '../../../hooks/usePhotoAlignment';
+import { useRevealSlider } from '../../../hooks/useRevealSlider';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import type { Photo } from '../../../utils/domain/photo';
+import { Badge } from '../../ui/Badge';
+import { Icon } from '../../ui/Icon';
+import { PhotoImage } from '../PhotoImage';
 
 const ACCESSIBILITY_STEP = 10;
 const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

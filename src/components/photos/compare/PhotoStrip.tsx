@@ -1,13 +1,13 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { RADII } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { Photo } from '../../../utils/domain/photo';
-import { PhotoImage } from '../PhotoImage';
-import { RADII } from '../../../constants/theme';
-import { type ReactElement, useState } from 'react';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
+import { PhotoImage } from '../PhotoImage';
 
 const CELL_SIZE = 74;
 

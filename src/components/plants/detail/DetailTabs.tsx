@@ -1,12 +1,12 @@
-import { Button, type ButtonProps } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddPhotos } from '../../../hooks/useAddPhotos';
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 
 export type DetailTab = 'photos' | 'careLog';
 

@@ -1,16 +1,16 @@
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { IconButton } from '../../ui/IconButton';
-import type { Plant } from '../../../utils/domain/plant';
-import { PlantActionSheet } from './PlantActionSheet';
-import { PlantName } from '../PlantName';
-import { type ReactElement, useState } from 'react';
-import { SCREEN_MARGIN } from '../../../constants/theme';
-import { SnoozeSheet } from '../../care/SnoozeSheet';
-import { StatusBar } from 'expo-status-bar';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import type { Plant } from '../../../utils/domain/plant';
+import { SnoozeSheet } from '../../care/SnoozeSheet';
+import { IconButton } from '../../ui/IconButton';
+import { PlantName } from '../PlantName';
+import { PlantActionSheet } from './PlantActionSheet';
 
 interface DetailTopBarProps {
   plant: Plant;

@@ -1,10 +1,10 @@
-import { Card } from '../../ui/Card';
-import type { Plant } from '../../../utils/domain/plant';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { Plant } from '../../../utils/domain/plant';
+import { Card } from '../../ui/Card';
+import { Text } from '../../ui/Text';
 
 /** The fields that the title block does not show. Renders nothing when all are empty. */
 export function DetailsCard({ plant }: { plant: Plant }): ReactElement | null {

@@ -1,13 +1,13 @@
-import { Button } from '../../ui/Button';
-import { joinDetails } from '../../../utils/localization/joinDetails';
-import type { Plant } from '../../../utils/domain/plant';
-import { PlantLinkRow } from '../PlantLinkRow';
 import { type ReactElement, useState } from 'react';
-import { RowCard } from '../../ui/Card';
-import { Text } from '../../ui/Text';
+import { useTranslation } from 'react-i18next';
 import { useLineage } from '../../../hooks/usePlants';
 import { usePlantTexts } from '../../../hooks/usePlantTexts';
-import { useTranslation } from 'react-i18next';
+import type { Plant } from '../../../utils/domain/plant';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { Button } from '../../ui/Button';
+import { RowCard } from '../../ui/Card';
+import { Text } from '../../ui/Text';
+import { PlantLinkRow } from '../PlantLinkRow';
 
 const COLLAPSED_CHILD_COUNT = 3;
 

@@ -1,10 +1,10 @@
-import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
-import { type MenuAction, MenuSheet } from '../../ui/MenuSheet';
-import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
 import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
-import { useTranslation } from 'react-i18next';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
+import { type MenuAction, MenuSheet } from '../../ui/MenuSheet';
 
 interface PlantActionSheetProps {
   plant: Plant;

@@ -1,26 +1,26 @@
-import type { CareLog } from '../../../utils/domain/careLog';
-import { CareLogRow } from '../../care/CareLogRow';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { DetailsCard } from './DetailsCard';
-import { type DetailTab, DetailTabs, EmptyTab } from './DetailTabs';
-import { DetailTopBar } from './DetailTopBar';
-import { getCoverScrollDistance, PlantHero } from './PlantHero';
-import { getSegmentPosition } from '../../ui/Card';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
-import { LineageCard } from './LineageCard';
-import { List } from '../../ui/List';
-import type { Photo } from '../../../utils/domain/photo';
-import { PHOTO_COLUMN_COUNT } from '../../../constants/photos';
-import { PhotoCell } from '../../photos/PhotoCell';
-import { PlantLoader } from '../PlantLoader';
-import { QueryFallback } from '../../ui/QueryStates';
 import { type ReactElement, useState } from 'react';
-import type { RootScreenProps } from '../../navigation/routes';
+import { View } from 'react-native';
+import { PHOTO_COLUMN_COUNT } from '../../../constants/photos';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useCareLogs } from '../../../hooks/useCareLogs';
 import { usePhotos } from '../../../hooks/usePhotos';
-import { View } from 'react-native';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import type { CareLog } from '../../../utils/domain/careLog';
+import type { Photo } from '../../../utils/domain/photo';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
+import { CareLogRow } from '../../care/CareLogRow';
 import { WateringCard } from '../../care/WateringCard';
+import type { RootScreenProps } from '../../navigation/routes';
+import { PhotoCell } from '../../photos/PhotoCell';
+import { getSegmentPosition } from '../../ui/Card';
+import { List } from '../../ui/List';
+import { QueryFallback } from '../../ui/QueryStates';
+import { PlantLoader } from '../PlantLoader';
+import { DetailsCard } from './DetailsCard';
+import { type DetailTab, DetailTabs, EmptyTab } from './DetailTabs';
+import { DetailTopBar } from './DetailTopBar';
+import { LineageCard } from './LineageCard';
+import { getCoverScrollDistance, PlantHero } from './PlantHero';
 
 /** One list holds the header and the active tab's rows, so both are virtualized together. */
 function PlantDetail({ plant }: { plant: Plant }): ReactElement {

@@ -1,19 +1,19 @@
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { joinDetails } from '../../../utils/localization/joinDetails';
-import type { Plant } from '../../../utils/domain/plant';
-import { PlantCover } from '../PlantCover';
-import { PlantName } from '../PlantName';
-import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
-import type { ReactElement } from 'react';
-import { StatusBadge } from '../StatusBadge';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useNavigation } from '@react-navigation/native';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import type { Plant } from '../../../utils/domain/plant';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { PlantCover } from '../PlantCover';
+import { PlantName } from '../PlantName';
+import { StatusBadge } from '../StatusBadge';
 
 const TOP_BAR_HEIGHT = 60;
 

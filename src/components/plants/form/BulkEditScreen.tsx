@@ -1,17 +1,17 @@
-import type { BulkEditKind, RootScreenProps } from '../../navigation/routes';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { useEditPlants } from '../../../hooks/usePlantCommands';
+import { useUndoOffer } from '../../../hooks/useUndo';
+import { partialPlantFormSchema, type PlantFormValues } from '../../../utils/domain/plantForm';
+import type { BulkEditKind, RootScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../../ui/FormScreen';
+import { Text } from '../../ui/Text';
 import { IntervalFields } from './IntervalFields';
 import { LocationField } from './LocationField';
-import { partialPlantFormSchema, type PlantFormValues } from '../../../utils/domain/plantForm';
-import type { ReactElement } from 'react';
 import { StatusFields } from './StatusFields';
-import { Text } from '../../ui/Text';
-import { useEditPlants } from '../../../hooks/usePlantCommands';
-import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { useTranslation } from 'react-i18next';
-import { useUndoOffer } from '../../../hooks/useUndo';
-import { zodResolver } from '@hookform/resolvers/zod';
 
 const DEFAULT_VALUES: Record<BulkEditKind, Partial<PlantFormValues>> = {
   location: { location: '' },

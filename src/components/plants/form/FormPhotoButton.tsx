@@ -1,17 +1,17 @@
-import { Badge } from '../../ui/Badge';
-import { Button } from '../../ui/Button';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { Icon } from '../../ui/Icon';
 import { Image } from 'expo-image';
-import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RADII } from '../../../constants/theme';
+import { useImageUri } from '../../../hooks/useImageUri';
+import { createThemedStyles } from '../../../hooks/useTheme';
 import type { PickedPhoto } from '../../../utils/domain/photo';
 import type { PlantDraft } from '../../../utils/domain/plantForm';
-import { RADII } from '../../../constants/theme';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
-import { useImageUri } from '../../../hooks/useImageUri';
-import { useTranslation } from 'react-i18next';
 
 interface FormPhotoButtonProps {
   photos: PickedPhoto[];

@@ -1,7 +1,7 @@
-import { ChipGroup } from '../../ui/ChipGroup';
-import { FieldError } from '../../ui/Field';
-import { getValidationMessage } from '../../../utils/localization/errorMessages';
-import { Icon } from '../../ui/Icon';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   INTERVAL_PRESETS,
   SEASON_ICONS,
@@ -9,14 +9,14 @@ import {
   SEASONS,
 } from '../../../constants/watering';
 import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import type { ReactElement, ReactNode } from 'react';
-import { RowCard } from '../../ui/Card';
 import type { Season } from '../../../utils/domain/seasons';
-import { StyleSheet, View } from 'react-native';
+import { getValidationMessage } from '../../../utils/localization/errorMessages';
+import { RowCard } from '../../ui/Card';
+import { ChipGroup } from '../../ui/ChipGroup';
+import { FieldError } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 type IntervalPreset = (typeof INTERVAL_PRESETS)[number];
 

@@ -1,14 +1,14 @@
+import { type ReactElement, useMemo } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePlants } from '../../../hooks/usePlants';
+import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { foldText } from '../../../utils/domain/text';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
-import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
-import { foldText } from '../../../utils/domain/text';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../ui/TextField';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { usePlants } from '../../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
 
 const SUGGESTION_LIMIT = 12;
 

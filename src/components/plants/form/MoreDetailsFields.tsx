@@ -1,15 +1,15 @@
+import { type ReactElement, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePlants } from '../../../hooks/usePlants';
 import { findPlantByAccessionNumber } from '../../../utils/domain/accessionNumber';
 import { getFullName } from '../../../utils/domain/plant';
-import { Icon } from '../../ui/Icon';
 import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { type ReactElement, useState } from 'react';
+import { Icon } from '../../ui/Icon';
 import { SectionHeader } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Touchable } from '../../ui/Touchable';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { usePlants } from '../../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
 
 interface RepeatedNumberWarningProps {
   accessionNumber: string;

@@ -1,15 +1,15 @@
-import { Chip } from '../../ui/Chip';
-import { ChipScroller } from '../../ui/ChipScroller';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePlantProjection } from '../../../hooks/usePlants';
+import { suggestNames } from '../../../utils/domain/names/suggestNames';
 import type { Plant } from '../../../utils/domain/plant';
 import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { PossibleDuplicates } from './PossibleDuplicates';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { suggestNames } from '../../../utils/domain/names/suggestNames';
+import { Chip } from '../../ui/Chip';
+import { ChipScroller } from '../../ui/ChipScroller';
 import { TextField } from '../../ui/TextField';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { usePlantProjection } from '../../../hooks/usePlants';
-import { useTranslation } from 'react-i18next';
+import { PossibleDuplicates } from './PossibleDuplicates';
 
 const SUGGESTION_LIMIT = 6;
 

@@ -1,23 +1,23 @@
-import { Button } from '../../ui/Button';
-import { FormPhotoButton } from './FormPhotoButton';
-import { FormProvider } from 'react-hook-form';
-import { FormScreen } from '../../ui/FormScreen';
-import { getFullName } from '../../../utils/domain/plant';
-import { LocationField } from './LocationField';
-import { MoreDetailsFields } from './MoreDetailsFields';
-import { NameFields } from './NameFields';
-import { ParentFields } from './ParentFields';
-import { PurchaseFields } from './PurchaseFields';
 import { type ReactElement, useState } from 'react';
-import type { RootScreenProps } from '../../navigation/routes';
-import { StatusFields } from './StatusFields';
-import { TextField } from '../../ui/TextField';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { usePlantCapacity } from '../../../hooks/usePlantCapacity';
 import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
 import { usePlantForm } from '../../../hooks/usePlantForm';
 import { useToast } from '../../../hooks/useToast';
-import { useTranslation } from 'react-i18next';
+import { getFullName } from '../../../utils/domain/plant';
+import type { RootScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { FormScreen } from '../../ui/FormScreen';
+import { TextField } from '../../ui/TextField';
+import { FormPhotoButton } from './FormPhotoButton';
+import { LocationField } from './LocationField';
+import { MoreDetailsFields } from './MoreDetailsFields';
+import { NameFields } from './NameFields';
+import { ParentFields } from './ParentFields';
+import { PurchaseFields } from './PurchaseFields';
+import { StatusFields } from './StatusFields';
 import { WateringFields } from './WateringFields';
 
 export function PlantFormScreen({

@@ -1,18 +1,18 @@
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
-import { joinDetails } from '../../../utils/localization/joinDetails';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { PlantLinkRow } from '../PlantLinkRow';
-import { RADII } from '../../../constants/theme';
 import type { ReactElement } from 'react';
-import { StatusBadge } from '../StatusBadge';
-import { Text } from '../../ui/Text';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useNameMatches } from '../../../hooks/usePlantSearch';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RADII } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useNameMatches } from '../../../hooks/usePlantSearch';
+import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { Text } from '../../ui/Text';
+import { PlantLinkRow } from '../PlantLinkRow';
+import { StatusBadge } from '../StatusBadge';
 
 const VISIBLE_MATCH_COUNT = 3;
 

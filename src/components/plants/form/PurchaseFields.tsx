@@ -1,16 +1,16 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PLANT_SOURCES } from '../../../constants/plants';
+import { useTextStyle } from '../../../hooks/useTextStyle';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { getValidationMessage } from '../../../utils/localization/errorMessages';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { DateField } from '../../ui/DateField';
 import { FieldError } from '../../ui/Field';
-import { getValidationMessage } from '../../../utils/localization/errorMessages';
-import { PLANT_SOURCES } from '../../../constants/plants';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../ui/TextField';
 import { TextInput } from '../../ui/TextInput';
-import { useController } from 'react-hook-form';
-import { useTextStyle } from '../../../hooks/useTextStyle';
-import { useTranslation } from 'react-i18next';
 
 export function PurchaseFields(): ReactElement {
   const { t } = useTranslation();

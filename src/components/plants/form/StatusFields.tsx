@@ -1,13 +1,13 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { PLANT_STATUSES } from '../../../constants/plants';
+import { useToday } from '../../../hooks/useToday';
+import { isActiveStatus, type PlantStatus } from '../../../utils/domain/plant';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
 import { ChipGroup } from '../../ui/ChipGroup';
 import { DateField } from '../../ui/DateField';
-import { isActiveStatus, type PlantStatus } from '../../../utils/domain/plant';
-import { PLANT_STATUSES } from '../../../constants/plants';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import type { ReactElement } from 'react';
 import { TextField } from '../../ui/TextField';
-import { useFormContext, useWatch } from 'react-hook-form';
-import { useToday } from '../../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
 
 export function StatusFields(): ReactElement {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
-import { DateField } from '../../ui/DateField';
-import { IntervalFields } from './IntervalFields';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
-import { NextWateringRow } from './NextWateringRow';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
 import type { ReactElement } from 'react';
-import { ReminderPermissionNotice } from '../../care/ReminderPermissionNotice';
-import { SectionHeader } from '../../ui/Section';
-import { SwitchRow } from '../../ui/ListRow';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useReminderPermission } from '../../../hooks/useReminderPermission';
-import { useToday } from '../../../hooks/useToday';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReminderPermission } from '../../../hooks/useReminderPermission';
+import { useToday } from '../../../hooks/useToday';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
+import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { ReminderPermissionNotice } from '../../care/ReminderPermissionNotice';
+import { DateField } from '../../ui/DateField';
+import { SwitchRow } from '../../ui/ListRow';
+import { SectionHeader } from '../../ui/Section';
+import { IntervalFields } from './IntervalFields';
+import { NextWateringRow } from './NextWateringRow';
 
 /** `plant` is `undefined` for a new plant. */
 export function WateringFields({ plant }: { plant: Plant | undefined }): ReactElement | null {

@@ -1,12 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
+import { ImportButton } from '../../importExport/ImportButton';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { ImportButton } from '../../importExport/ImportButton';
-import type { ReactElement } from 'react';
 import { ScreenContent } from '../../ui/Screen';
 import { TabHeader } from '../../ui/ScreenHeader';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
-import { useTranslation } from 'react-i18next';
 
 export function EmptyCollection(): ReactElement {
   const { t } = useTranslation();

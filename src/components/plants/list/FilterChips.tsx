@@ -1,14 +1,14 @@
-import { Chip } from '../../ui/Chip';
-import { ChipScroller } from '../../ui/ChipScroller';
-import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
-import { OptionSheet } from '../../ui/MenuSheet';
-import { PLANT_STATUSES } from '../../../constants/plants';
-import type { PlantStatus } from '../../../utils/domain/plant';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PLANT_STATUSES } from '../../../constants/plants';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { usePlants } from '../../../hooks/usePlants';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
+import type { PlantStatus } from '../../../utils/domain/plant';
+import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
+import { Chip } from '../../ui/Chip';
+import { ChipScroller } from '../../ui/ChipScroller';
+import { OptionSheet } from '../../ui/MenuSheet';
 
 function LocationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,19 +1,19 @@
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { GALLERY_COLUMN_COUNT } from './listItems';
-import { getFullName, type Plant } from '../../../utils/domain/plant';
-import { joinDetails } from '../../../utils/localization/joinDetails';
 import { memo, type ReactElement } from 'react';
-import { PlantCover } from '../PlantCover';
-import { PlantName } from '../PlantName';
-import type { PlantSectionKey } from '../../../hooks/usePlantSections';
-import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
-import { SelectablePlant, SelectionMark } from './SelectablePlant';
-import { StatusBadge } from '../StatusBadge';
-import { Text } from '../../ui/Text';
-import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
-import { useRowDetails } from '../../../hooks/useRowDetails';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
+import type { PlantSectionKey } from '../../../hooks/usePlantSections';
+import { useRowDetails } from '../../../hooks/useRowDetails';
+import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import { getFullName, type Plant } from '../../../utils/domain/plant';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { Text } from '../../ui/Text';
+import { PlantCover } from '../PlantCover';
+import { PlantName } from '../PlantName';
+import { StatusBadge } from '../StatusBadge';
+import { GALLERY_COLUMN_COUNT } from './listItems';
+import { SelectablePlant, SelectionMark } from './SelectablePlant';
 
 interface GalleryTileProps {
   plant: Plant;

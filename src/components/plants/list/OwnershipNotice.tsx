@@ -1,13 +1,13 @@
-import { Button } from '../../ui/Button';
-import { getFullName } from '../../../utils/domain/plant';
-import type { IconName } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
-import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/ownership';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
 import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
-import { useTranslation } from 'react-i18next';
+import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/ownership';
+import { getFullName } from '../../../utils/domain/plant';
+import { Button } from '../../ui/Button';
+import type { IconName } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
 
 const VERDICT_STYLES: Record<OwnershipVerdict, { icon: IconName; tone: Tone }> = {
   owned: { icon: 'check-circle', tone: 'primary' },

@@ -1,23 +1,23 @@
-import { AddSearchedPlantButton, OwnershipNotice } from './OwnershipNotice';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import type { PlantSection } from '../../../hooks/usePlantSections';
+import { useSettings } from '../../../hooks/useSettings';
+import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
+import type { OwnershipAnswer } from '../../../utils/domain/ownership';
+import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
 import { BackupPrompt } from '../../importExport/BackupPrompt';
 import { Button } from '../../ui/Button';
 import { CardSegment, getSegmentPosition } from '../../ui/Card';
-import { createListItems, type PlantListItem } from './listItems';
-import type { FlashListRef } from '@shopify/flash-list';
-import { GalleryRow } from './GalleryRow';
 import { List } from '../../ui/List';
-import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import type { OwnershipAnswer } from '../../../utils/domain/ownership';
+import { GalleryRow } from './GalleryRow';
+import { createListItems, type PlantListItem } from './listItems';
+import { AddSearchedPlantButton, OwnershipNotice } from './OwnershipNotice';
 import { PlantRow } from './PlantRow';
-import type { PlantSection } from '../../../hooks/usePlantSections';
 import { PlantSectionHeader } from './PlantSectionHeader';
-import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
-import { SCREEN_MARGIN } from '../../../constants/theme';
-import { StyleSheet, View } from 'react-native';
-import { useScrollToTop } from '@react-navigation/native';
-import { useSettings } from '../../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
-import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
 
 interface PlantListProps {
   sections: PlantSection[];

@@ -1,18 +1,18 @@
-import { Button } from '../../ui/Button';
-import { FilterChips } from './FilterChips';
-import { IconButton } from '../../ui/IconButton';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { MenuSheet } from '../../ui/MenuSheet';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { SearchField } from '../../ui/SearchField';
+import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
 import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
 import { setSelection } from '../../../hooks/useSelectionStore';
-import { TabHeader } from '../../ui/ScreenHeader';
-import { useNavigation } from '@react-navigation/native';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { MenuSheet } from '../../ui/MenuSheet';
+import { TabHeader } from '../../ui/ScreenHeader';
+import { SearchField } from '../../ui/SearchField';
+import { FilterChips } from './FilterChips';
 
 function TitleBar(): ReactElement {
   const { t } = useTranslation();

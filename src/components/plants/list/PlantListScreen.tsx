@@ -1,21 +1,21 @@
-import { EmptyCollection } from './EmptyCollection';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue } from 'react';
+import { useBackButton } from '../../../hooks/useBackButton';
+import { usePlantsQuery } from '../../../hooks/usePlants';
+import { usePlantSections } from '../../../hooks/usePlantSections';
+import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
 import { endSelection, useIsSelecting } from '../../../hooks/useSelectionStore';
+import { QueryFallback } from '../../ui/QueryStates';
+import { Screen } from '../../ui/Screen';
+import { EmptyCollection } from './EmptyCollection';
 import { PlantList } from './PlantList';
 import { PlantListHeader } from './PlantListHeader';
-import { QueryFallback } from '../../ui/QueryStates';
-import { type ReactElement, useDeferredValue } from 'react';
-import { Screen } from '../../ui/Screen';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
-import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
-import { useBackButton } from '../../../hooks/useBackButton';
-import { useIsFocused } from '@react-navigation/native';
-import { usePlantSections } from '../../../hooks/usePlantSections';
-import { usePlantsQuery } from '../../../hooks/usePlants';
 
 function Collection(): ReactElement {
   const searchText = useSearchStore((state) => state.searchText);
-  const deferredSearchText = useDeferredValue(searchText ?? '');
+  const deferredSearchText = useDeferredValue(searchText);
   const { sections, answer } = usePlantSections(deferredSearchText);
   const isSelecting = useIsSelecting();
   const isFocused = useIsFocused();
@@ -27,7 +27,7 @@ function Collection(): ReactElement {
   return (
     <>
       {isSelecting ? <SelectionHeader sections={sections} /> : <PlantListHeader />}
-      <PlantList sections={sections} answer={answer} searchText={deferredSearchText} />
+      <PlantList sections={sections} answer={answer} searchText={deferredSearchText ?? ''} />
       {isSelecting && <SelectionBar />}
     </>
   );

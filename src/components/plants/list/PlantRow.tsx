@@ -1,23 +1,23 @@
-import { CardSegment, type SegmentPosition } from '../../ui/Card';
-import { getFullName, type Plant } from '../../../utils/domain/plant';
-import { Icon } from '../../ui/Icon';
-import { IconButton } from '../../ui/IconButton';
-import { isPlantOverdue } from '../../../utils/domain/watering';
-import { isWateringSection } from './listItems';
-import { joinDetails } from '../../../utils/localization/joinDetails';
 import { memo, type ReactElement } from 'react';
-import type { PlantSectionKey } from '../../../hooks/usePlantSections';
-import { PlantSummary } from '../PlantSummary';
-import { SelectablePlant, SelectionMark } from './SelectablePlant';
-import { StatusBadge } from '../StatusBadge';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
+import type { PlantSectionKey } from '../../../hooks/usePlantSections';
 import { usePlantTexts } from '../../../hooks/usePlantTexts';
 import { useRowDetails } from '../../../hooks/useRowDetails';
+import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
 import { useToday } from '../../../hooks/useToday';
-import { useTranslation } from 'react-i18next';
+import { getFullName, type Plant } from '../../../utils/domain/plant';
+import { isPlantOverdue } from '../../../utils/domain/watering';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { CardSegment, type SegmentPosition } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { PlantSummary } from '../PlantSummary';
+import { StatusBadge } from '../StatusBadge';
+import { isWateringSection } from './listItems';
+import { SelectablePlant, SelectionMark } from './SelectablePlant';
 
 interface RowContentProps {
   plant: Plant;

@@ -1,16 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { PlantSection } from '../../../hooks/usePlantSections';
+import { useIsSelecting } from '../../../hooks/useSelectionStore';
+import { useUpdateSettings } from '../../../hooks/useSettings';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { isWateringSection } from './listItems';
-import type { PlantSection } from '../../../hooks/usePlantSections';
-import type { ReactElement } from 'react';
-import { SCREEN_MARGIN } from '../../../constants/theme';
 import { SectionHeader } from '../../ui/Section';
+import { isWateringSection } from './listItems';
 import { SortButton } from './SortButton';
-import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../../hooks/useFormatters';
-import { useIsSelecting } from '../../../hooks/useSelectionStore';
-import { useTranslation } from 'react-i18next';
-import { useUpdateSettings } from '../../../hooks/useSettings';
 
 function NoFilterResults(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
-import { Icon } from '../../ui/Icon';
-import { PRESSED_OPACITY } from '../../../constants/theme';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { toggleSelection, useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
+import { PRESSED_OPACITY } from '../../../constants/theme';
+import { toggleSelection, useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
+import { Icon } from '../../ui/Icon';
 
 const LONG_PRESS_DELAY_MS = 400;
 

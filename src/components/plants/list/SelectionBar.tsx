@@ -1,14 +1,14 @@
-import { BulkActionSheet } from './BulkActionSheet';
-import { Button } from '../../ui/Button';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { IconButton } from '../../ui/IconButton';
 import { type ReactElement, useState } from 'react';
-import { ScreenFooter } from '../../ui/Screen';
-import { SnoozeSheet } from '../../care/SnoozeSheet';
-import { useSelectionStore } from '../../../hooks/useSelectionStore';
 import { useTranslation } from 'react-i18next';
-import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
 import { View } from 'react-native';
+import { useSelectionStore } from '../../../hooks/useSelectionStore';
+import { createThemedStyles } from '../../../hooks/useTheme';
+import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
+import { SnoozeSheet } from '../../care/SnoozeSheet';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { ScreenFooter } from '../../ui/Screen';
+import { BulkActionSheet } from './BulkActionSheet';
 
 export function SelectionBar(): ReactElement {
   const styles = useStyles();

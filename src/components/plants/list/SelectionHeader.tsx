@@ -1,13 +1,13 @@
-import { Button } from '../../ui/Button';
-import { endSelection, setSelection, useSelectionStore } from '../../../hooks/useSelectionStore';
-import { IconButton } from '../../ui/IconButton';
-import { isWateringSection } from './listItems';
-import type { PlantSection } from '../../../hooks/usePlantSections';
 import type { ReactElement } from 'react';
-import { SCREEN_MARGIN } from '../../../constants/theme';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../../ui/Text';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import type { PlantSection } from '../../../hooks/usePlantSections';
+import { endSelection, setSelection, useSelectionStore } from '../../../hooks/useSelectionStore';
+import { Button } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { Text } from '../../ui/Text';
+import { isWateringSection } from './listItems';
 
 export function SelectionHeader({ sections }: { sections: PlantSection[] }): ReactElement {
   const { t } = useTranslation();

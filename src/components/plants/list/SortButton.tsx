@@ -1,10 +1,10 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PLANT_SORT_KEYS } from '../../../constants/plants';
+import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { Button } from '../../ui/Button';
 import { OptionSheet } from '../../ui/MenuSheet';
-import { PLANT_SORT_KEYS } from '../../../constants/plants';
-import { type ReactElement, useState } from 'react';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
-import { useTranslation } from 'react-i18next';
 
 export function SortButton(): ReactElement {
   const { t } = useTranslation();

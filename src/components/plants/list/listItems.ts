@@ -1,6 +1,6 @@
+import type { PlantSection, PlantSectionKey } from '../../../hooks/usePlantSections';
 import type { Plant } from '../../../utils/domain/plant';
 import type { PlantLayout } from '../../../utils/domain/settings';
-import type { PlantSection, PlantSectionKey } from '../../../hooks/usePlantSections';
 
 export const GALLERY_COLUMN_COUNT = 2;
 

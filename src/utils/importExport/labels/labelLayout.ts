@@ -1,5 +1,5 @@
-import { formatBotanicalName, type NameSegment } from '../../domain/names/formatBotanicalName';
-import { joinDetails } from '../../localization/joinDetails';
+import type { TFunction } from 'i18next';
+import { encode } from 'uqr';
 import {
   LABEL_SIZE,
   MIN_PAGE_MARGIN,
@@ -7,9 +7,9 @@ import {
   type PaperSize,
 } from '../../../constants/labels';
 import { LINK_PREFIX, PLANT_LINK_PATH } from '../../../constants/links';
+import { formatBotanicalName, type NameSegment } from '../../domain/names/formatBotanicalName';
 import type { Plant } from '../../domain/plant';
-import type { TFunction } from 'i18next';
-import { encode } from 'uqr';
+import { joinDetails } from '../../localization/joinDetails';
 
 export interface SheetLayout {
   columnCount: number;

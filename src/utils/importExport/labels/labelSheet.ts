@@ -1,12 +1,4 @@
 import {
-  getSheetLayout,
-  LABEL_LINE_HEIGHT,
-  LABEL_PADDING,
-  LABEL_TEXT_WIDTH,
-  type LabelContent,
-  QR_CODE_SIZE,
-} from './labelLayout';
-import {
   LABEL_COLORS,
   LABEL_SIZE,
   MIN_PAGE_MARGIN,
@@ -14,6 +6,14 @@ import {
   type PaperSize,
 } from '../../../constants/labels';
 import type { PrintDocument } from '../../services/Printer';
+import {
+  getSheetLayout,
+  LABEL_LINE_HEIGHT,
+  LABEL_PADDING,
+  LABEL_TEXT_WIDTH,
+  type LabelContent,
+  QR_CODE_SIZE,
+} from './labelLayout';
 
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);

@@ -1,0 +1,20 @@
+import { writeFileSync } from 'node:fs';
+import { createTestContext } from '../../../test/createTestContext';
+import { toFilePath } from '../../../test/NodeFileStore';
+import { insertPendingFileDeletions } from '../database/fileJournalQueries';
+import { openCollection } from './openCollection';
+
+it('deletes journaled files and keeps other files that no row names', async () => {
+  const context = await createTestContext();
+  for (const fileName of ['journaled.jpg', 'unlisted.jpg']) {
+    writeFileSync(toFilePath(context.fileStore.getFileUri('photos', fileName)), '');
+  }
+  await context.database.transaction((session) =>
+    insertPendingFileDeletions(session, ['journaled.jpg']),
+  );
+  await context.database.close();
+
+  await openCollection(context);
+
+  expect(await context.fileStore.listFileNames('photos')).toEqual(['unlisted.jpg']);
+});

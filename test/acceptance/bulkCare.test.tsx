@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { waitForRowNames, waitForRows } from '../appAssertions';
+import { createPlantFixture } from '../recordFixtures';
+import { renderApp } from '../renderApp';
+import {
+  chooseOption,
+  confirmPicker,
+  enterText,
+  openPlant,
+  pressButton,
+  selectPlantRows,
+} from '../userActions';
+
+const plants = [
+  createPlantFixture({ name: 'Agave', location: 'Patio', nextWateringDate: '2027-07-08' }),
+  createPlantFixture({ name: 'Bulbine', location: 'Patio', nextWateringDate: '2027-07-20' }),
+  createPlantFixture({ name: 'Crassula', location: 'Shelf', nextWateringDate: '2027-07-08' }),
+];
+
+const BULK_ACTIONS = [
+  {
+    action: 'Move to a location',
+    async complete() {
+      await enterText('Location', 'Cellar');
+      await pressButton('Save');
+    },
+    sql: 'SELECT location FROM plants',
+    expectedRows: [['Cellar'], ['Cellar'], ['Shelf']],
+  },
+  {
+    action: 'Set status',
+    async complete() {
+      await chooseOption('Dead');
+      await enterText('Reason', 'Frost');
+      await pressButton('Save');
+    },
+    sql: "SELECT status_changed_date, status_reason, next_watering_date FROM plants WHERE status = 'dead'",
+    expectedRows: Array(2).fill(['2027-07-10', 'Frost', null]),
+  },
+  {
+    action: 'Set intervals',
+    async complete() {
+      await chooseOption('Winter');
+      await pressButton('Save');
+    },
+    sql: 'SELECT interval_winter FROM plants',
+    expectedRows: [[10], [10], [null]],
+  },
+  {
+    action: 'Log care',
+    async complete() {
+      await chooseOption('Repotting');
+      await pressButton('Save');
+    },
+    sql: 'SELECT type FROM care_logs',
+    expectedRows: [['repotting'], ['repotting']],
+  },
+  {
+    action: 'Snooze watering',
+    complete: () => pressButton('3 days'),
+    sql: 'SELECT next_watering_date FROM plants',
+    expectedRows: [['2027-07-13'], ['2027-07-23'], ['2027-07-08']],
+  },
+  {
+    action: 'Turn reminders on',
+    complete: () => screen.findByText('2 plants updated'),
+    sql: 'SELECT reminder_enabled FROM plants',
+    expectedRows: [[1], [1], [0]],
+  },
+];
+
+describe.each(BULK_ACTIONS)('$action', ({ action, complete, sql, expectedRows }) => {
+  async function applyAction() {
+    await selectPlantRows('Agave', 'Bulbine');
+    await pressButton('More actions');
+    await pressButton(action);
+    await complete();
+  }
+
+  it('changes only the selected plants', async () => {
+    const app = await renderApp({ plants });
+
+    await applyAction();
+
+    await waitForRows(app, sql, expectedRows);
+  });
+
+  it('is reverted exactly by Undo', async () => {
+    const app = await renderApp({ plants });
+    const originalRows = await app.executeSql('SELECT * FROM plants');
+    await applyAction();
+
+    await pressButton('Undo');
+
+    await waitForRows(app, 'SELECT * FROM plants', originalRows);
+    await waitForRows(app, 'SELECT * FROM care_logs', []);
+  });
+});
+
+it('waters one location in three taps', async () => {
+  const app = await renderApp({ plants });
+
+  await pressButton('Location');
+  await chooseOption(/^Shelf/);
+  await waitForRowNames(['Crassula', 'Crassula']);
+  await pressButton('Water all');
+
+  await waitForRows(app, 'SELECT plant_id FROM care_logs', [[plants[2].id]]);
+});
+
+it('rests a plant until a date from its detail screen', async () => {
+  await renderApp({ plants });
+  await openPlant('Agave');
+
+  await pressButton('More actions');
+  await pressButton('Snooze watering');
+  await pressButton('Rest until…');
+  await confirmPicker('2027-10-01');
+
+  expect(await screen.findByText(/^Water on 1 Oct/)).toBeOnTheScreen();
+});

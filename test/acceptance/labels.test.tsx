@@ -1,0 +1,79 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import decodeQrCode from 'jsqr';
+import { Linking } from 'react-native';
+import { createPlantFixture } from '../recordFixtures';
+import { renderApp } from '../renderApp';
+import { pressButton, selectPlantRows, selectSegment } from '../userActions';
+
+const PIXELS_PER_MODULE = 6;
+
+// The differing ids are those of a plant that was imported on a new phone.
+const lithops = createPlantFixture({
+  name: 'Lithops lesliei',
+  accessionNumber: '007',
+  fieldNumber: 'C 036',
+  originalPlantId: '0b9a4f0e-6c1d-4c59-9a57-3f1f1f6f2a11',
+});
+
+async function openLabelScreen() {
+  const { services } = await renderApp({ plants: [lithops] });
+  await selectPlantRows('Lithops lesliei');
+  await pressButton('More actions');
+  await pressButton('Print labels');
+  return services.printer;
+}
+
+async function printLabel() {
+  const printer = await openLabelScreen();
+  await pressButton('Print');
+  await waitFor(() => expect(printer.printedDocuments).toHaveLength(1));
+  return printer.printedDocuments[0].html;
+}
+
+/** Rasterises the rectangles of the first SVG in `html`, and decodes the image. */
+function decodeFirstCode(html) {
+  const size = Number(/viewBox="0 0 (\d+)/.exec(html)[1]) * PIXELS_PER_MODULE;
+  const pixels = new Uint8ClampedArray(size * size * 4).fill(255);
+  for (const match of html.matchAll(/M(\d+) (\d+)h(\d+)/g)) {
+    const [left, top, width] = match.slice(1).map((value) => value * PIXELS_PER_MODULE);
+    for (let y = top; y < top + PIXELS_PER_MODULE; y += 1) {
+      pixels.fill(0, (y * size + left) * 4, (y * size + left + width) * 4);
+    }
+  }
+  return decodeQrCode(pixels, size, size).data;
+}
+
+it('prints the botanical name with both numbers', async () => {
+  expect(await printLabel()).toMatch(/<i>Lithops lesliei<\/i>.*No\. 007 · C 036/s);
+});
+
+it('prints a QR code of the link to originalPlantId', async () => {
+  expect(decodeFirstCode(await printLabel())).toBe(`areole://plant/${lithops.originalPlantId}`);
+});
+
+it('shares a PDF on Letter paper', async () => {
+  const printer = await openLabelScreen();
+
+  await selectSegment('Letter');
+  await pressButton('Share as PDF');
+
+  await waitFor(() =>
+    expect(printer.sharedDocuments).toMatchObject([{ pageWidth: 612, pageHeight: 792 }]),
+  );
+});
+
+it('opens the plant from its link', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce(`areole://plant/${lithops.originalPlantId}`);
+
+  await renderApp({ plants: [lithops] });
+
+  expect(await screen.findByRole('heading', { name: 'Lithops lesliei' })).toBeOnTheScreen();
+});
+
+it('explains a link with an unknown id', async () => {
+  Linking.getInitialURL.mockResolvedValueOnce('areole://plant/unknown');
+
+  await renderApp({ plants: [lithops] });
+
+  expect(await screen.findByText('No plant has this label')).toBeOnTheScreen();
+});

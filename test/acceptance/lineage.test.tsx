@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import { waitForRows } from '../appAssertions';
+import { createPlantFixture, createPlantFixtures } from '../recordFixtures';
+import { renderApp } from '../renderApp';
+import { openPlant, pressButton, setSwitch } from '../userActions';
+
+const parent = createPlantFixture({ name: 'Echeveria laui', location: 'Tray', priceAmount: 900 });
+const child = createPlantFixture({ name: 'Leaf cutting', parentPlantId: parent.id });
+
+async function startPropagation(otherPlants = []) {
+  const app = await renderApp({ plants: [parent, ...otherPlants] });
+  await openPlant('Echeveria laui');
+  await pressButton('More actions');
+  await pressButton('Propagate');
+  return app;
+}
+
+it('creates a propagating child without the purchase of its parent', async () => {
+  const app = await startPropagation();
+
+  await pressButton('Save');
+
+  await waitForRows(
+    app,
+    'SELECT name, location, status, price_amount, parent_plant_id FROM plants WHERE rowid = 2',
+    [['Echeveria laui', 'Tray', 'propagating', null, parent.id]],
+  );
+});
+
+it('logs the leaf propagation on the parent on request', async () => {
+  const app = await startPropagation();
+
+  await setSwitch('Log leaf propagation on the parent', true);
+  await pressButton('Save');
+
+  await waitForRows(app, 'SELECT plant_id, type FROM care_logs', [[parent.id, 'leaf_propagation']]);
+});
+
+it('opens the Upgrade sheet at the plant limit', async () => {
+  await startPropagation(createPlantFixtures(9));
+
+  expect(await screen.findByText('Room for every plant')).toBeOnTheScreen();
+});
+
+it('links parent and offspring in both directions', async () => {
+  await renderApp({ plants: [parent, child] });
+  await openPlant('Echeveria laui');
+
+  await pressButton(/Leaf cutting.*Offspring/);
+
+  expect(await screen.findByRole('button', { name: /Echeveria.*Parent/ })).toBeOnTheScreen();
+});
+
+it('keeps the children of a deleted parent', async () => {
+  const app = await renderApp({ plants: [parent, child] });
+  await openPlant('Echeveria laui');
+
+  await pressButton('More actions');
+  await pressButton('Delete plant');
+
+  await waitForRows(app, 'SELECT id, parent_plant_id FROM plants', [[child.id, null]]);
+});

@@ -1,0 +1,231 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import { countRows, waitForRows } from '../appAssertions';
+import { createPickedPhotos } from '../photoFixtures';
+import { createPlantFixture } from '../recordFixtures';
+import { renderApp, restartApp } from '../renderApp';
+import { chooseOption, confirmPicker, enterText, openPlant, pressButton } from '../userActions';
+
+const COVER_DATE_SQL = 'SELECT taken_at FROM photos JOIN plants ON cover_photo_id = photos.id';
+const agave = createPlantFixture({ name: 'Agave' });
+
+async function openAgave() {
+  const app = await renderApp({ plants: [agave] });
+  await openPlant('Agave');
+  return app;
+}
+
+async function pickFromLibrary({ services }, dates) {
+  services.photoPicker.nextPhotos = createPickedPhotos(services, dates);
+  await pressButton('Add photo');
+  await pressButton('Library');
+}
+
+function listGridYears() {
+  return screen
+    .queryAllByLabelText(/^Photo from/)
+    .map((cell) => Number(cell.props.accessibilityLabel.slice(-4)));
+}
+
+async function openAgaveWithPhotos(dates = ['2026-05-02', '2025-03-01', '2027-07-03']) {
+  const app = await openAgave();
+  await pickFromLibrary(app, dates);
+  await waitFor(() => expect(listGridYears()).toHaveLength(dates.length));
+  return app;
+}
+
+describe('adding photos', () => {
+  it('makes the first photo the cover (check 3)', async () => {
+    const app = await openAgaveWithPhotos(['2026-05-02', '2025-03-01']);
+
+    await waitForRows(app, COVER_DATE_SQL, [['2026-05-02']]);
+  });
+
+  it('stamps the grid with dates, newest first, using today without EXIF (check 3)', async () => {
+    await openAgaveWithPhotos(['2025-05-02', null, '2026-01-01']);
+
+    expect(listGridYears()).toEqual([2027, 2026, 2025]);
+  });
+
+  it('works from the plant form', async () => {
+    const app = await renderApp();
+    await pressButton('Add plant');
+    await enterText('Name', 'Agave');
+
+    await pickFromLibrary(app, ['2026-05-02']);
+    await pressButton('Save');
+
+    await waitFor(() => expect(listGridYears()).toEqual([2026]));
+  });
+
+  it('explains a denied camera and offers the library', async () => {
+    const { services } = await openAgave();
+    services.photoPicker.deniedSources = ['camera'];
+
+    await pressButton('Add photo');
+    await pressButton('Camera');
+
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Library' })).toBeEnabled();
+  });
+
+  it('keeps the earlier photos of a batch when the disk fills', async () => {
+    const app = await openAgave();
+    // The first photo and its thumbnail take one write each.
+    app.services.fileStore.failingWriteIndex = 2;
+
+    await pickFromLibrary(app, ['2025-01-01', '2026-01-01']);
+
+    expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
+    await waitFor(() => expect(listGridYears()).toEqual([2025]));
+  });
+});
+
+describe('a restart behind the camera', () => {
+  async function restartDuringCapture(app) {
+    jest.spyOn(app.services.photoPicker, 'pickPhotos').mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Add photo');
+    await pressButton('Camera');
+    await waitFor(() => expect(app.services.photoPicker.pickPhotos).toHaveBeenCalled());
+    app.services.photoPicker.pendingPhotos = createPickedPhotos(app.services, [null]);
+    await restartApp(app);
+  }
+
+  it('adds the photo to its plant', async () => {
+    await restartDuringCapture(await openAgave());
+
+    await waitFor(() => expect(listGridYears()).toEqual([2027]));
+  });
+
+  it('restores the input of the plant form', async () => {
+    const app = await renderApp();
+    await pressButton('Add plant');
+    await enterText('Name', 'Lithops');
+
+    await restartDuringCapture(app);
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Lithops');
+  });
+});
+
+describe('the viewer', () => {
+  it('sets the cover', async () => {
+    const app = await openAgaveWithPhotos();
+    await pressButton('Cover photo');
+
+    await pressButton('Newer photo');
+    await pressButton('Set as cover');
+
+    await waitForRows(app, COVER_DATE_SQL, [['2027-07-03']]);
+  });
+
+  it('replaces a deleted cover with the earliest photo', async () => {
+    const app = await openAgaveWithPhotos();
+    await pressButton('Cover photo');
+
+    await pressButton('Delete');
+
+    await waitForRows(app, COVER_DATE_SQL, [['2025-03-01']]);
+  });
+
+  it('stays on a photo whose new date moves it', async () => {
+    await openAgaveWithPhotos();
+    await pressButton('Cover photo');
+
+    await pressButton('Change date');
+    await confirmPicker('2020-01-01');
+
+    expect(await screen.findByRole('heading', { name: /2020/ })).toBeOnTheScreen();
+    expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+  });
+});
+
+describe('comparing (check 4)', () => {
+  async function openComparison() {
+    await openAgaveWithPhotos();
+    await pressButton('Compare');
+    await fireEvent(await screen.findByTestId('compare-stage'), 'layout', {
+      nativeEvent: { layout: { width: 400 } },
+    });
+  }
+
+  function waitForRevealWidth(expectedWidth) {
+    return waitFor(() =>
+      expect(getAnimatedStyle(screen.getByTestId('compare-reveal')).width).toBe(expectedWidth),
+    );
+  }
+
+  it('needs two photos', async () => {
+    await openAgaveWithPhotos([null]);
+
+    expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
+  });
+
+  it('shows the dates of the oldest and the newest photo', async () => {
+    await openComparison();
+
+    expect(screen.getByText(/^1 Mar.* 2025/)).toBeOnTheScreen();
+    expect(screen.getByText(/^3 Jul.* 2027/)).toBeOnTheScreen();
+  });
+
+  it('states the time between the chosen photos', async () => {
+    await openComparison();
+
+    await chooseOption(/^Older.*2026/);
+
+    expect(await screen.findByText('1 year, 2 months apart')).toBeOnTheScreen();
+  });
+
+  it('moves the reveal with the finger', async () => {
+    await openComparison();
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('reveal-gesture'), [
+        { x: 200 },
+        { x: 150 },
+        { x: 100 },
+      ]),
+    );
+
+    await waitForRevealWidth(100);
+  });
+
+  it('moves the reveal with a screen reader', async () => {
+    await openComparison();
+
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    await waitForRevealWidth(240);
+  });
+});
+
+it('deletes the photos and thumbnails of a deleted plant (check 12)', async () => {
+  const app = await openAgaveWithPhotos();
+
+  await pressButton('More actions');
+  await pressButton('Delete plant');
+
+  await screen.findByText('No plants yet');
+  expect(await countRows(app, 'photos')).toBe(0);
+  expect(await app.services.fileStore.listFileNames('photos')).toEqual([]);
+  expect(await app.services.fileStore.listFileNames('thumbnails')).toEqual([]);
+});
+
+it('mounts no more cells for 1,000 photos than for 50', async () => {
+  async function countMountedCells(photoCount) {
+    const app = await renderApp({ plants: [agave] });
+    await app.executeSql(
+      `INSERT INTO photos SELECT key, ?, key || '.jpg', '2027-01-01', '', 0, 0, '' FROM json_each(?)`,
+      [agave.id, JSON.stringify(Array(photoCount))],
+    );
+    await openPlant('Agave');
+    const cellCount = (await screen.findAllByLabelText(/^Photo from/)).length;
+    await screen.unmount();
+    return cellCount;
+  }
+
+  expect(await countMountedCells(1000)).toBeLessThanOrEqual(await countMountedCells(50));
+});

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { waitForRowNames } from '../appAssertions';
+import { createPlantFixture } from '../recordFixtures';
+import { renderApp } from '../renderApp';
+import { enterText, pressButton } from '../userActions';
+
+const plants = [
+  createPlantFixture({ name: 'Haworthiopsis attenuata', location: 'Shelf 1', priceAmount: 400 }),
+  createPlantFixture({ name: 'Mammillaria plumosa', seller: 'Kakteen-Gärtnerei' }),
+  createPlantFixture({
+    name: 'Aloe polyphylla',
+    status: 'dead',
+    statusChangedDate: '2026-02-03',
+    statusReason: 'root rot',
+  }),
+];
+
+it.each([
+  ['H. attenuata', 'You already own this'],
+  ['haworthia attenuata', 'You probably own this'],
+  ['Mamillaria plumosa', 'You own something similar'],
+  ['Ariocarpus retusus', 'Not in your collection'],
+])('answers "%s" with "%s" despite an active filter', async (query, expectedAnswer) => {
+  await renderApp({ plants, settings: { statusFilter: ['dormant'] } });
+
+  await enterText('Search', query);
+
+  expect(await screen.findByText(expectedAnswer)).toBeOnTheScreen();
+});
+
+it('finds a substring of any text field regardless of case and accents', async () => {
+  await renderApp({ plants });
+
+  await enterText('Search', 'GARTNER');
+
+  await waitForRowNames(['Mammillaria plumosa']);
+});
+
+it('shows the location and price of a match', async () => {
+  await renderApp({ plants });
+
+  await enterText('Search', 'Haworthiopsis attenuata');
+
+  expect(await screen.findByText(/Shelf 1 · \D*4\.00/)).toBeOnTheScreen();
+});
+
+it('lists a dead plant under "Owned before" with its date and reason', async () => {
+  await renderApp({ plants });
+
+  await enterText('Search', 'Aloe polyphylla');
+
+  expect(await screen.findByRole('heading', { name: 'Owned before' })).toBeOnTheScreen();
+  expect(screen.getByText(/Feb.* 2026 · root rot/)).toBeOnTheScreen();
+});
+
+it('prefills the form with a name that is not owned', async () => {
+  await renderApp({ plants });
+  await enterText('Search', 'Ariocarpus retusus');
+
+  await pressButton('Add plant');
+
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ariocarpus retusus');
+});
+
+it('completes a genus in the name field', async () => {
+  await renderApp();
+  await pressButton('Add plant');
+  await enterText('Name', 'gymnocaly');
+
+  await pressButton('Gymnocalycium');
+
+  expect(screen.getByLabelText('Name').props.value).toBe('Gymnocalycium ');
+});
