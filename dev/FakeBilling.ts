@@ -7,7 +7,7 @@ export const BILLING_MODES = ['succeed', 'cancelled', 'slow', 'unreachable', 'pe
 
 export type BillingMode = (typeof BILLING_MODES)[number];
 
-export const SLOW_RESPONSE_DELAY_MS = 10_000;
+const SLOW_RESPONSE_DELAY_MS = 10_000;
 
 /** An in-memory store account that can hold one purchase of the only product. */
 export class FakeBilling implements Billing {

@@ -64,7 +64,7 @@ const ICONS: IconDefinition[] = [
   {
     fileName: 'notification-icon.png',
     size: 96,
-    artwork: createSilhouette(leaves.slice(0, 8), 3.5),
+    artwork: createSilhouette([...leaves.slice(0, 8), ...leaves.slice(16, 21)], 4),
     scale: 1.04,
   },
   { fileName: 'splash-icon.png', size: 1024, artwork: rosette, scale: 0.96 },

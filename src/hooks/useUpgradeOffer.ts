@@ -15,7 +15,7 @@ export interface UpgradeOffer {
   noticeType: PurchaseNoticeType | null;
 }
 
-export const SLOW_NOTICE_DELAY_MS = 4000;
+const SLOW_NOTICE_DELAY_MS = 4000;
 
 function useIsSlow(isWaiting: boolean): boolean {
   const [isSlow, setIsSlow] = useState(false);

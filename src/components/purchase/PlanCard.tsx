@@ -10,7 +10,6 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { useUpgradeSheetStore } from '../../hooks/useUpgradeSheetStore';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconBadge } from '../ui/IconBadge';
 import { Rosette } from '../ui/Rosette';
 import { Text } from '../ui/Text';
 import { PurchaseNotice } from './PurchaseNotice';
@@ -60,7 +59,6 @@ function UnlimitedPlanCard({ plantCount }: { plantCount: number }): ReactElement
           {t('purchase.plan.plantCount', { count: plantCount })}
         </Text>
       </View>
-      <IconBadge icon="check" size={32} />
     </Card>
   );
 }
