@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 type Name = string | RegExp;
 
@@ -16,7 +17,7 @@ export async function toggleCheckbox(name: Name) {
 }
 
 export async function setSwitch(name: Name, isOn: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', isOn);
+  await fireEvent.press(await screen.findByRole('switch', { name, checked: !isOn }));
 }
 
 export async function enterText(label: Name, text: string) {
@@ -52,10 +53,8 @@ export async function openPlant(fullName: string) {
 
 /** Enters multi-select with a long press on the first plant, and taps the others. */
 export async function selectPlantRows(firstName: string, ...otherNames: string[]) {
-  await fireEvent(
-    (await screen.findAllByRole('button', { name: createRowPattern(firstName) }))[0],
-    'longPress',
-  );
+  const [row] = await screen.findAllByRole('button', { name: createRowPattern(firstName) });
+  await act(async () => fireGestureHandler(getByGestureTestId(row.props.accessibilityLabel)));
   for (const name of otherNames) {
     await toggleCheckbox(createRowPattern(name));
   }

@@ -2,6 +2,7 @@ import { Asset } from 'expo-asset';
 import { addPhotos } from '../../src/utils/commands/addPhotos';
 import { changeCollection } from '../../src/utils/commands/changeCollection';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
+import { updateSettings } from '../../src/utils/commands/updateSettings';
 import { insertCareLogs } from '../../src/utils/database/careLogQueries';
 import { openDatabase } from '../../src/utils/database/openDatabase';
 import { insertPlants } from '../../src/utils/database/plantQueries';
@@ -35,6 +36,7 @@ async function seedDemoPhotos(
 }
 
 async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]): Promise<void> {
+  await updateSettings(context, { currency: 'EUR' });
   for (const [index, demoPlant] of demoPlants.entries()) {
     const plantId = `demo-${index + 1}`;
     await changeCollection(context, async ({ session, now, today }) => {

@@ -7,22 +7,24 @@ import { useConfirmation } from './useConfirmation';
  * Asks before leaving a screen while `hasChanges`. Returns the function that disables the guard,
  * to call before navigating away after a save.
  */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { t } = useTranslation();
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const canLeave =
-      isDisabledRef.current ||
-      (await requestConfirmation({
+    if (!isDisabledRef.current) {
+      const isConfirmed = await requestConfirmation({
         title: t('discard.title'),
         message: t('discard.message'),
         confirmLabel: t('discard.confirm'),
         cancelLabel: t('discard.cancel'),
-      }));
-    if (canLeave) navigation.dispatch(data.action);
+      });
+      if (!isConfirmed) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return () => {

@@ -15,15 +15,24 @@ interface FormSubmission<Output> {
   ) => void;
 }
 
-/** Handles saving a form and leaving it. `hasExtraChanges` covers state outside `form`. */
+/** Unsaved input that lives outside the form. */
+interface ExtraState {
+  hasChanges: boolean;
+  onDiscard: () => void;
+}
+
+/** Handles saving a form and leaving it. */
 export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  hasExtraChanges = false,
+  extraState?: ExtraState,
 ): FormSubmission<Output> {
   const { t } = useTranslation();
   const { showWarning } = useToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const disableGuard = useDiscardGuard(isDirty || hasExtraChanges);
+  const disableGuard = useDiscardGuard(
+    isDirty || Boolean(extraState?.hasChanges),
+    extraState?.onDiscard,
+  );
   // A second tap can arrive before the button is disabled, or while the screen is closing.
   const isSubmittedRef = useRef(false);
 

@@ -1,15 +1,18 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { QUERY_KEYS } from '../constants/queryKeys';
+import { discardPickedPhotos } from '../utils/commands/addPhotos';
 import {
   pickPhotos,
   type PickPhotosInput,
   type RecoveredPick,
   recoverPickedPhotos,
 } from '../utils/commands/pickPhotos';
+import type { PickedPhoto } from '../utils/domain/photo';
 import type { PhotoPickResult } from '../utils/services/PhotoPicker';
 import { type Mutation, useCommand } from './useCommand';
 import { useForegroundEffect } from './useForegroundEffect';
 import { usePlantsQuery } from './usePlants';
+import { useServices } from './useServices';
 
 export function usePickPhotos(
   onSuccess: (result: PhotoPickResult) => void,
@@ -31,4 +34,24 @@ export function usePhotoRecovery(onRecovered: (pick: RecoveredPick) => void): vo
   useEffect(() => {
     if (arePlantsLoaded) mutate({ isLaunch: true });
   }, [arePlantsLoaded, mutate]);
+}
+
+interface PickedPhotos {
+  photos: PickedPhoto[];
+  appendPhotos: (photos: PickedPhoto[]) => void;
+  discardPhotos: () => void;
+}
+
+/** Holds photos that are picked but not yet added to a plant. */
+export function usePickedPhotos(initialPhotos: PickedPhoto[] = []): PickedPhotos {
+  const context = useServices();
+  const [photos, setPhotos] = useState(initialPhotos);
+  return {
+    photos,
+    appendPhotos: (newPhotos) => setPhotos([...photos, ...newPhotos]),
+    discardPhotos: () => {
+      setPhotos([]);
+      void discardPickedPhotos(context, photos);
+    },
+  };
 }

@@ -54,7 +54,7 @@ export function MonthCard({
 
   return (
     <RowCard>
-      <GestureDetector gesture={swipeGesture}>
+      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.grid}>
           <MonthGrid
             month={month}

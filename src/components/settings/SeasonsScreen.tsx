@@ -1,13 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  MONTH_NUMBERS,
-  SEASON_ICONS,
-  SEASON_MODES,
-  SEASON_TONES,
-  SEASONS,
-} from '../../constants/watering';
+import { MONTH_NUMBERS, SEASON_ICONS, SEASON_MODES, SEASONS } from '../../constants/watering';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSettings, useUpdateSeasons } from '../../hooks/useSettings';
@@ -69,7 +63,7 @@ export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): React
               <ListRow
                 key={season}
                 icon={SEASON_ICONS[season]}
-                tone={SEASON_TONES[season]}
+
                 label={t(`season.${season}`)}
                 value={formatMonthName(startMonths[season], 'month')}
                 onPress={() => setEditedSeason(season)}

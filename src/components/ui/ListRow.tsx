@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Toggle } from './Toggle';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
@@ -108,19 +108,18 @@ interface SwitchRowProps extends RowContentProps {
 }
 
 export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      accessibilityHint={content.description}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <RowContent {...content} />
-      <Switch
-        aria-label={content.label}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={8}
-        trackColor={{ false: colors.switchTrack, true: colors.primary }}
-        thumbColor={isOn ? colors.onPrimary : colors.onScrim}
-      />
-    </View>
+      <Toggle isOn={isOn} />
+    </Touchable>
   );
 }
 

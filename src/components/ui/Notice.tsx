@@ -11,6 +11,8 @@ interface NoticeProps {
   title: string;
   titleVariant?: 'button' | 'title';
   message?: string;
+  /** Continues the message with an element. */
+  detail?: ReactNode;
   /** Actions, shown below the message. */
   children?: ReactNode;
 }
@@ -22,6 +24,7 @@ export function Notice({
   title,
   titleVariant = 'button',
   message,
+  detail,
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
@@ -33,6 +36,7 @@ export function Notice({
           {title}
         </Text>
         {message !== undefined && <Text variant="callout">{message}</Text>}
+        {detail}
         {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
 import { MOTION_DURATION_MS, RADII } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useSheetRegistration } from '../../hooks/useOpenSheets';
@@ -66,7 +67,11 @@ export function Sheet({
 
   useSheetRegistration();
   useBackButton(true, onClose);
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    // Either would cover the sheet.
+    Keyboard.dismiss();
+    Toast.hide();
+  }, []);
 
   return (
     <Portal>

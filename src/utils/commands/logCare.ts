@@ -28,6 +28,10 @@ async function createCareLogs(
   return careLogs.map(({ id }) => id);
 }
 
+function isWateredSince({ lastWateringDate }: Plant, date: CalendarDate): boolean {
+  return lastWateringDate !== null && lastWateringDate >= date;
+}
+
 /** A watering older than a plant's latest one does not move its next watering date. */
 function rescheduleWateredPlants(
   transaction: CollectionTransaction,
@@ -68,10 +72,9 @@ export function logWatering(context: CommandContext, plantIds: string[]): Promis
     const selectedPlants = await selectPlantsByIds(session, plantIds);
     const plants = selectedPlants.filter(
       (plant) =>
-        isActiveStatus(plant.status) &&
-        (plant.lastWateringDate !== today || isPlantDue(plant, today)),
+        isActiveStatus(plant.status) && (!isWateredSince(plant, today) || isPlantDue(plant, today)),
     );
-    const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);
+    const unwateredPlants = plants.filter((plant) => !isWateredSince(plant, today));
     const fields: CareLogFields = { type: 'watering', date: today, note: null };
     return {
       createdLogIds: await createCareLogs(context, transaction, unwateredPlants, fields),

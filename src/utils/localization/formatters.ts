@@ -75,7 +75,7 @@ export function createFormatters(preferences: LocalePreferences): Formatters {
   function formatTime({ hour, minute }: TimeOfDay): string {
     const hourCycle = uses24HourClock ? 'h23' : 'h12';
     return getDateFormat({
-      hour: uses24HourClock ? '2-digit' : 'numeric',
+      hour: uses24HourClock === false ? 'numeric' : '2-digit',
       minute: '2-digit',
       ...(uses24HourClock !== null && { hourCycle }),
     }).format(Date.UTC(2000, 0, 1, hour, minute));

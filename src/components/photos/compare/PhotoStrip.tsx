@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { PhotoImage } from '../PhotoImage';
 
-const CELL_SIZE = 74;
+const CELL_SIZE = 68;
 
 interface PhotoStripProps {
   label: string;

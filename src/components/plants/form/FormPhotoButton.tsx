@@ -17,14 +17,16 @@ interface FormPhotoButtonProps {
   photos: PickedPhoto[];
   /** Returns the form's current state, which is stored while the picker is open. */
   getDraft: () => PlantDraft;
-  onChange: (photos: PickedPhoto[]) => void;
+  onPick: (photos: PickedPhoto[]) => void;
+  onRemove: () => void;
 }
 
 /** Collects photos that are added when the form is saved. */
 export function FormPhotoButton({
   photos,
   getDraft,
-  onChange,
+  onPick,
+  onRemove,
 }: FormPhotoButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ export function FormPhotoButton({
 
   function removePhotos(): void {
     setDraft(null);
-    onChange([]);
+    onRemove();
   }
 
   return (
@@ -59,11 +61,7 @@ export function FormPhotoButton({
         )}
       </Touchable>
       {draft && (
-        <PhotoSourceSheet
-          target={{ draft }}
-          onPick={(pickedPhotos) => onChange([...photos, ...pickedPhotos])}
-          onClose={() => setDraft(null)}
-        >
+        <PhotoSourceSheet target={{ draft }} onPick={onPick} onClose={() => setDraft(null)}>
           {photos.length > 0 && (
             <Button
               variant="text"

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { usePickedPhotos } from '../../../hooks/usePhotoPicker';
 import { usePlantCapacity } from '../../../hooks/usePlantCapacity';
 import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
 import { usePlantForm } from '../../../hooks/usePlantForm';
@@ -27,10 +28,13 @@ export function PlantFormScreen({
   const { t } = useTranslation();
   const { showMessage } = useToast();
   const { form, plant, parent, savePlant } = usePlantForm(draft);
-  const [photos, setPhotos] = useState(draft.photos ?? []);
+  const { photos, appendPhotos, discardPhotos } = usePickedPhotos(draft.photos);
   // Only a draft that was recovered after a restart has `photos`, and its input is unsaved.
-  const hasExtraChanges = photos.length > 0 || draft.photos !== undefined;
-  const { isSaving, submitForm, disableGuard } = useFormSubmission(form, hasExtraChanges);
+  const hasChanges = photos.length > 0 || draft.photos !== undefined;
+  const { isSaving, submitForm, disableGuard } = useFormSubmission(form, {
+    hasChanges,
+    onDiscard: discardPhotos,
+  });
   const deletePlant = usePlantDeletion();
   const remainingCapacity = usePlantCapacity().data?.remainingCapacity ?? 0;
 
@@ -72,7 +76,8 @@ export function PlantFormScreen({
             <FormPhotoButton
               photos={photos}
               getDraft={() => ({ ...draft, values: form.getValues(), photos })}
-              onChange={setPhotos}
+              onPick={appendPhotos}
+              onRemove={discardPhotos}
             />
           }
         />

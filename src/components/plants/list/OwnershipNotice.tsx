@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
 import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
 import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/ownership';
-import { getFullName } from '../../../utils/domain/plant';
 import { Button } from '../../ui/Button';
 import type { IconName } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
+import { PlantName } from '../PlantName';
 
 const VERDICT_STYLES: Record<OwnershipVerdict, { icon: IconName; tone: Tone }> = {
   owned: { icon: 'check-circle', tone: 'primary' },
@@ -27,7 +27,8 @@ export function OwnershipNotice({ answer }: { answer: OwnershipAnswer }): ReactE
         {...VERDICT_STYLES[verdict]}
         titleVariant="title"
         title={t(`ownership.${verdict}.title`)}
-        message={t(`ownership.${verdict}.message`, { name: bestMatch && getFullName(bestMatch) })}
+        message={t(`ownership.${verdict}.message`)}
+        detail={bestMatch && <PlantName plant={bestMatch} />}
       />
     </View>
   );

@@ -94,8 +94,8 @@ export function PlantListHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 4, paddingHorizontal: SCREEN_MARGIN },
-  searchingControls: { paddingTop: 8, paddingBottom: 4 },
+  controls: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
+  searchingControls: { paddingTop: 8 },
   searchLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   searchField: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue } from 'react';
+import { type ReactElement, useDeferredValue, useEffect } from 'react';
 import { useBackButton } from '../../../hooks/useBackButton';
 import { usePlantsQuery } from '../../../hooks/usePlants';
 import { usePlantSections } from '../../../hooks/usePlantSections';
@@ -22,6 +22,15 @@ function Collection(): ReactElement {
 
   useBackButton(isFocused && (isSelecting || searchText !== null), () =>
     isSelecting ? endSelection() : setSearchText(null),
+  );
+
+  // Deleting the last plant unmounts this component, and must leave no search or selection active.
+  useEffect(
+    () => () => {
+      endSelection();
+      setSearchText(null);
+    },
+    [],
   );
 
   return (

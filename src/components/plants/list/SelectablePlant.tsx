@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import { PRESSED_OPACITY } from '../../../constants/theme';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { toggleSelection, useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
 import { Icon } from '../../ui/Icon';
+import { Touchable } from '../../ui/Touchable';
 
 const LONG_PRESS_DELAY_MS = 400;
 
@@ -26,19 +26,28 @@ export function SelectablePlant({ plantId, label, children }: SelectablePlantPro
     toggleSelection(plantId);
   }
 
+  const longPressGesture = Gesture.LongPress()
+    .withTestId(label)
+    .runOnJS(true)
+    .minDuration(LONG_PRESS_DELAY_MS)
+    .onStart(togglePlant);
+
   return (
-    <Pressable
-      accessibilityRole={isSelecting ? 'checkbox' : 'button'}
-      accessibilityLabel={label}
-      accessibilityState={isSelecting ? { checked: isSelected } : {}}
-      aria-checked={isSelecting ? isSelected : undefined}
-      delayLongPress={LONG_PRESS_DELAY_MS}
-      onPress={isSelecting ? togglePlant : () => navigation.navigate('PlantDetail', { plantId })}
-      onLongPress={togglePlant}
-      style={({ pressed }) => [styles.pressable, pressed && styles.pressed]}
-    >
-      {children}
-    </Pressable>
+    <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+      <Touchable
+        collapsable={false}
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={label}
+        aria-checked={isSelecting ? isSelected : undefined}
+        onPress={isSelecting ? togglePlant : () => navigation.navigate('PlantDetail', { plantId })}
+        // With this handler, the release of a long press does not also call `onPress`.
+        onLongPress={() => undefined}
+        delayLongPress={LONG_PRESS_DELAY_MS - 50}
+        style={styles.pressable}
+      >
+        {children}
+      </Touchable>
+    </GestureDetector>
   );
 }
 
@@ -52,4 +61,4 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ pressable: { flex: 1 }, pressed: { opacity: PRESSED_OPACITY } });
+const styles = StyleSheet.create({ pressable: { flex: 1 } });
