@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { TAB_ROLE } from '../src/components/ui/tabRole';
 
 type Name = string | RegExp;
 
@@ -29,14 +30,9 @@ export function confirmPicker(value: string) {
   return enterText('Picker value', value);
 }
 
+/** Presses a tab of the tab bar or of a segmented control. */
 export async function openTab(name: Name) {
-  await fireEvent.press(
-    await screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name }),
-  );
-}
-
-export async function selectSegment(name: Name) {
-  await fireEvent.press(await screen.findByRole('tab', { name }));
+  await fireEvent.press(await screen.findByRole(TAB_ROLE, { name }));
 }
 
 /** Matches the accessibility label of a plant's row in the list. */

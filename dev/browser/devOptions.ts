@@ -1,8 +1,8 @@
-import { FakeReminders } from '../../test/FakeReminders';
-import { BILLING_MODES, FakeBilling } from '../FakeBilling';
+import type { FakeReminders } from '../../test/FakeReminders';
+import { BILLING_MODES, type FakeBilling } from '../FakeBilling';
 import { type Scenario, SCENARIOS } from '../scenarios/seedScenario';
-import { BrowserFileStore } from './BrowserFileStore';
-import { BrowserPhotoPicker } from './BrowserPhotoPicker';
+import type { BrowserFileStore } from './BrowserFileStore';
+import type { BrowserPhotoPicker } from './BrowserPhotoPicker';
 
 /** The values of each option. The first is the default. Each key is also a URL parameter. */
 export const DEV_OPTION_VALUES = {

@@ -13,8 +13,8 @@ import {
   type PlantFormValues,
   toPlantFormValues,
 } from '../utils/domain/plantForm';
-import { useFormatters } from './useFormatters';
 import { useAddPhotos } from './useAddPhotos';
+import { useFormatters } from './useFormatters';
 import { useAddPlant, useEditPlants } from './usePlantCommands';
 import { usePlants } from './usePlants';
 import { useDefaultCurrency } from './useSettings';

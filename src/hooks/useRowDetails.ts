@@ -1,5 +1,5 @@
-import { joinDetails } from '../utils/localization/joinDetails';
 import { isActiveStatus, type Plant } from '../utils/domain/plant';
+import { joinDetails } from '../utils/localization/joinDetails';
 import { useFormatters } from './useFormatters';
 import type { PlantSectionKey } from './usePlantSections';
 import { usePlantTexts } from './usePlantTexts';

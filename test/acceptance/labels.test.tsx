@@ -3,7 +3,7 @@ import decodeQrCode from 'jsqr';
 import { Linking } from 'react-native';
 import { createPlantFixture } from '../recordFixtures';
 import { renderApp } from '../renderApp';
-import { pressButton, selectPlantRows, selectSegment } from '../userActions';
+import { openTab, pressButton, selectPlantRows } from '../userActions';
 
 const PIXELS_PER_MODULE = 6;
 
@@ -54,7 +54,7 @@ it('prints a QR code of the link to originalPlantId', async () => {
 it('shares a PDF on Letter paper', async () => {
   const printer = await openLabelScreen();
 
-  await selectSegment('Letter');
+  await openTab('Letter');
   await pressButton('Share as PDF');
 
   await waitFor(() =>

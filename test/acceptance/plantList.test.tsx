@@ -4,9 +4,9 @@ import { createPlantFixture } from '../recordFixtures';
 import { renderApp, restartApp } from '../renderApp';
 import {
   chooseOption,
+  openTab,
   pressButton,
   selectPlantRows,
-  selectSegment,
   toggleCheckbox,
 } from '../userActions';
 
@@ -26,7 +26,7 @@ it('sorts by descending price with empty prices last', async () => {
   await renderApp({ plants });
 
   await pressButton('Sort by: Name');
-  await selectSegment('Descending');
+  await openTab('Descending');
   await chooseOption('Price');
 
   await waitForRowNames(['Bulbine', 'Crassula', 'agave']);

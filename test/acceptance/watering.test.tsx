@@ -6,10 +6,10 @@ import { renderApp } from '../renderApp';
 import {
   confirmPicker,
   openPlant,
+  openTab,
   pressButton,
   returnToForeground,
   selectPlantRows,
-  selectSegment,
 } from '../userActions';
 
 const SCHEDULE_SQL = 'SELECT next_watering_date, next_watering_source FROM plants';
@@ -26,7 +26,7 @@ describe('the suggested next date', () => {
   it('is 17 July after a watering on 10 July with a summer interval of 7 (check 5)', async () => {
     await openAgave();
 
-    await selectSegment('Care log');
+    await openTab('Care log');
     await pressButton('Add log');
     await pressButton('Save');
 
@@ -86,7 +86,7 @@ describe('the suggested next date', () => {
 describe('the care log', () => {
   it('recalculates the date after the latest watering is edited', async () => {
     const app = await openAgave({}, ['2027-07-01']);
-    await selectSegment('Care log');
+    await openTab('Care log');
     await pressButton(/Watered/);
 
     await pressButton(/^Date/);
@@ -98,7 +98,7 @@ describe('the care log', () => {
 
   it('deletes a log', async () => {
     await openAgave({}, ['2027-07-01']);
-    await selectSegment('Care log');
+    await openTab('Care log');
     await pressButton(/Watered/);
 
     await pressButton('Delete log');
@@ -108,7 +108,7 @@ describe('the care log', () => {
 
   it('rejects a date after today', async () => {
     await openAgave();
-    await selectSegment('Care log');
+    await openTab('Care log');
     await pressButton('Add log');
 
     await pressButton(/^Date/);

@@ -2,7 +2,6 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { act } from 'react';
 import { setDeviceLocale } from '../fakeLocalization';
 import { resetStores } from '../resettableZustand';
 

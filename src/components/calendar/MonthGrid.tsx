@@ -14,6 +14,7 @@ import {
   listWeeksOfMonth,
 } from '../../utils/domain/calendarMonth';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -80,9 +81,9 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
   return (
     <View>
       <View style={styles.header}>
-        <Text variant="title" role="heading" aria-live="polite" style={styles.column}>
+        <LiveText variant="title" role="heading" style={styles.column}>
           {formatDate(getFirstDate(month), 'monthYear')}
-        </Text>
+        </LiveText>
         {action}
         <IconButton
           variant="plain"

@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 
 interface NextDateStepperProps {
@@ -32,10 +33,10 @@ export function NextDateStepper({
         isDisabled={date <= minimumDate}
         onPress={() => onChange(addCalendarDays(date, -1))}
       />
-      <View accessible aria-live="polite" style={styles.texts}>
-        <Text variant="headline" align="center">
+      <View accessible style={styles.texts}>
+        <LiveText variant="headline" align="center">
           {formatDate(date, 'shortWeekdayDayMonth')}
-        </Text>
+        </LiveText>
         <Text variant="caption" color="textSecondary" align="center">
           {caption}
         </Text>

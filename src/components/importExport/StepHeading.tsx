@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import type { Tone } from '../../constants/theme';
 import type { IconName } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 
 interface StepHeadingProps {
@@ -18,15 +18,9 @@ export function StepHeading({ icon, tone, title, message }: StepHeadingProps): R
   return (
     <View style={styles.heading}>
       <IconBadge icon={icon} tone={tone} size={84} />
-      <Text
-        variant="headline"
-        role="heading"
-        aria-live="polite"
-        align="center"
-        style={styles.title}
-      >
+      <LiveText variant="headline" role="heading" align="center" style={styles.title}>
         {title}
-      </Text>
+      </LiveText>
       <Text color="textSecondary" align="center">
         {message}
       </Text>

@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useIsSelecting } from '../../hooks/useSelectionStore';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
+import { TAB_ROLE } from '../ui/tabRole';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import type { TabParams } from './routes';
@@ -15,9 +16,6 @@ const TABS = {
   CalendarTab: { icon: 'calendar-month-outline', labelKey: 'calendar.title' },
   SettingsTab: { icon: 'cog-outline', labelKey: 'settings.title' },
 } as const;
-
-/** VoiceOver does not announce the `tab` role. */
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** Hidden during multi-select, when the selection bar takes its place. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {

@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
@@ -11,9 +12,9 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   return (
     <View style={styles.error}>
       <Icon name="alert-circle-outline" size={16} color="danger" />
-      <Text variant="caption" color="danger" role="alert" aria-live="polite">
+      <LiveText variant="caption" color="danger" role="alert">
         {message}
-      </Text>
+      </LiveText>
     </View>
   );
 }

@@ -3,26 +3,50 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
+import { getDateInTimeZone, getInstantInTimeZone } from '../../utils/domain/timeZone';
 import { Button } from './Button';
-import type { DateTimePickerProps } from './DateTimePicker';
+import { type DateTimePickerProps, fromPickerValue, toPickerValue } from './DateTimePicker';
 import { Sheet } from './Sheet';
 
-function AndroidPicker({ title, onConfirm, onCancel, ...pickerProps }: DateTimePickerProps): null {
+function AndroidPicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onConfirm,
+  onCancel,
+}: DateTimePickerProps): null {
   const { uses24HourClock } = useFormatters();
-  const { mode } = pickerProps;
+  const { clock } = useServices();
 
   // Opening the dialog again, as the library's component does on each render, resets its selection.
-  const openDialog = useEffectEvent(() =>
+  const openDialog = useEffectEvent(() => {
+    const commonProps = { mode, onDismiss: onCancel, onError: onCancel };
+    if (mode === 'time') {
+      DateTimePickerAndroid.open({
+        ...commonProps,
+        value,
+        timeZoneName: 'UTC',
+        is24Hour: uses24HourClock ?? undefined,
+        onValueChange: (_, pickedValue) => onConfirm(pickedValue),
+      });
+      return;
+    }
+    // The date dialog reads its limits in the device's time zone, whatever `timeZoneName` is.
+    const timeZone = clock.getTimeZone();
+    const toDeviceNoon = (date: Date): Date =>
+      getInstantInTimeZone(fromPickerValue(date), { hour: 12, minute: 0 }, timeZone);
     DateTimePickerAndroid.open({
-      ...pickerProps,
-      timeZoneName: 'UTC',
-      is24Hour: uses24HourClock ?? undefined,
-      onValueChange: (_, value) => onConfirm(value),
-      onDismiss: onCancel,
-      onError: onCancel,
-    }),
-  );
+      ...commonProps,
+      timeZoneName: timeZone,
+      value: toDeviceNoon(value),
+      minimumDate: minimumDate && toDeviceNoon(minimumDate),
+      maximumDate: maximumDate && toDeviceNoon(maximumDate),
+      onValueChange: (_, instant) => onConfirm(toPickerValue(getDateInTimeZone(instant, timeZone))),
+    });
+  });
 
   useEffect(() => {
     openDialog();

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 interface NoticeProps {
@@ -32,9 +33,7 @@ export function Notice({
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <Icon name={icon} size={titleVariant === 'title' ? 28 : 22} color={tone} />
       <View style={styles.texts}>
-        <Text variant={titleVariant} aria-live="polite">
-          {title}
-        </Text>
+        <LiveText variant={titleVariant}>{title}</LiveText>
         {message !== undefined && <Text variant="callout">{message}</Text>}
         {detail}
         {children && <View style={styles.actions}>{children}</View>}

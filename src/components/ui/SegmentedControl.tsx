@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { Option } from './Option';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -25,7 +26,7 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={String(option.value)}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}

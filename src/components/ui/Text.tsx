@@ -18,7 +18,9 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
-  const textStyle = useTextStyle(variant);
+  const { lineHeight, ...fontStyle } = useTextStyle(variant);
+  // With a fixed line height, iOS can shrink fitted text to its minimum of 4 pt.
+  const textStyle = props.adjustsFontSizeToFit ? fontStyle : { ...fontStyle, lineHeight };
   return (
     <NativeText
       maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
@@ -45,9 +46,17 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomOffset = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + SCREEN_MARGIN);
   return (
     <ColorSchemeContext value="dark">
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={bottomOffset}
+      />
     </ColorSchemeContext>
   );
 }

@@ -18,7 +18,11 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactE
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && !props['aria-busy'] && styles.disabled,
+      ]}
       {...props}
     />
   );

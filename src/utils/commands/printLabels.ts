@@ -3,6 +3,7 @@ import type { PaperSize } from '../../constants/labels';
 import type { Plant } from '../domain/plant';
 import { createLabelContent } from '../importExport/labels/labelLayout';
 import { createLabelDocument, renderLabel } from '../importExport/labels/labelSheet';
+import { yieldToEventLoop } from '../importExport/taskControl';
 import type { CommandContext } from './CommandContext';
 
 export interface PrintLabelsInput {
@@ -26,7 +27,7 @@ export async function printLabels(
     labels.push(renderLabel(createLabelContent(plant, t)));
     if (labels.length % LABELS_PER_BATCH === 0) {
       onProgress(labels.length / plants.length);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop({});
       if (signal.aborted) return;
     }
   }

@@ -2,6 +2,7 @@ import { buf as calculateCrc32 } from 'crc-32';
 import { PHOTO_JPEG_OPTIONS } from '../../constants/photos';
 import { AppError } from '../domain/errors';
 import type { Photo } from '../domain/photo';
+import { withReadHandle } from '../importExport/fileHandles';
 import { FILE_CHUNK_BYTE_SIZE, type FileStore, type ReadHandle } from '../services/FileStore';
 import type { JpegOptions } from '../services/ImageProcessor';
 import type { CommandContext } from './CommandContext';
@@ -13,9 +14,8 @@ async function hasJpegEndMarker(handle: ReadHandle): Promise<boolean> {
   return firstByte === 0xff && secondByte === 0xd9;
 }
 
-async function verifyStoredJpeg(fileStore: FileStore, uri: string): Promise<PhotoChecksums> {
-  const handle = await fileStore.openForReading(uri);
-  try {
+function verifyStoredJpeg(fileStore: FileStore, uri: string): Promise<PhotoChecksums> {
+  return withReadHandle(fileStore, uri, async (handle) => {
     // On a full disk, Android's encoder truncates the file and still reports success.
     if (!(await hasJpegEndMarker(handle))) {
       throw new AppError('storageFull', `"${uri}" has no JPEG end marker`);
@@ -29,9 +29,7 @@ async function verifyStoredJpeg(fileStore: FileStore, uri: string): Promise<Phot
       crc32: crc32 >>> 0,
       md5: await fileStore.calculateMd5(uri),
     };
-  } finally {
-    await handle.close();
-  }
+  });
 }
 
 /** Encodes `sourceUri` into `targetUri`, and leaves no intermediate file. */

@@ -1,8 +1,8 @@
-import type { PlantDraft } from './plantForm';
 import type { Language } from '../../constants/languages';
 import { HEMISPHERE_START_MONTHS } from '../../constants/watering';
 import type { Timestamp } from './calendarDate';
 import type { PlantFilter } from './plantFilter';
+import type { PlantDraft } from './plantForm';
 import type { PlantSort } from './plantSort';
 import type { SeasonConfig } from './seasons';
 

@@ -47,6 +47,12 @@ it.each([
   expect(isReadyToResume(plant, today, DEFAULT_SETTINGS)).toBe(expected);
 });
 
+it('resumes an imported plant without a date after its interval', () => {
+  const plant = createPlantFixture({ ...intervals, lastWateringDate: '2027-07-01' });
+
+  expect(getPlannedWateringDate(plant, '2027-07-02', DEFAULT_SETTINGS)).toBe('2027-07-08');
+});
+
 it('plans a later watering for every watered plant that has any interval', () => {
   fc.assert(
     fc.property(

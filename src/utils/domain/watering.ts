@@ -70,8 +70,13 @@ export function calculateResumeDate(
     return null;
   }
   const isResting = getIntervalOnDate(today, plant, seasonConfig) === null;
-  const restDate = isResting ? today : lastWateringDate;
-  return findNextWateringSeason(restDate, plant, seasonConfig)?.date ?? null;
+  if (isResting) return findNextWateringSeason(today, plant, seasonConfig)?.date ?? null;
+  // An imported plant can lack its date although the season of its last watering has an interval.
+  return (
+    calculateNextWateringDate(lastWateringDate, plant, seasonConfig) ??
+    findNextWateringSeason(lastWateringDate, plant, seasonConfig)?.date ??
+    null
+  );
 }
 
 /** Returns the next watering date or else the resume date. The result can precede `today`. */

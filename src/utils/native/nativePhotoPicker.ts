@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import { type PickedPhoto, readExifDate } from '../domain/photo';
 import type { PhotoPicker, PhotoSource } from '../services/PhotoPicker';
+import { getNativeErrorCode } from './getNativeErrorCode';
 
 const PERMISSION_ERROR_CODE_PATTERN = /PERMISSION/;
 
@@ -32,7 +33,7 @@ export const nativePhotoPicker: PhotoPicker = {
         : { status: 'picked', photos: toPickedPhotos(result) };
     } catch (error) {
       // Android 7 to 9 also ask for storage permission, and reject when it is refused.
-      if (PERMISSION_ERROR_CODE_PATTERN.test((error as { code?: string }).code ?? '')) {
+      if (PERMISSION_ERROR_CODE_PATTERN.test(getNativeErrorCode(error))) {
         return { status: 'denied' };
       }
       throw error;

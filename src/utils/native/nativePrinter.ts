@@ -1,6 +1,7 @@
 import * as Print from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { PrintDocument, Printer } from '../services/Printer';
+import { getNativeErrorCode } from './getNativeErrorCode';
 import { nativeFileStore } from './nativeFileStore';
 import { runFileWrite } from './runFileWrite';
 
@@ -14,8 +15,9 @@ async function renderPdf({
   pageHeight,
   fileName,
 }: PrintDocument): Promise<string> {
+  // Without `textZoom`, Android applies the system font size to the page.
   const { uri } = await runFileWrite(() =>
-    Print.printToFileAsync({ html, width: pageWidth, height: pageHeight }),
+    Print.printToFileAsync({ html, width: pageWidth, height: pageHeight, textZoom: 100 }),
   );
   const pdfUri = nativeFileStore.getFileUri('temporary', fileName);
   await nativeFileStore.deleteFile(pdfUri);
@@ -29,7 +31,7 @@ export const nativePrinter: Printer = {
     try {
       await Print.printAsync({ uri });
     } catch (error) {
-      if ((error as { code?: string }).code !== PRINT_CANCELLED_CODE) throw error;
+      if (getNativeErrorCode(error) !== PRINT_CANCELLED_CODE) throw error;
     }
   },
 

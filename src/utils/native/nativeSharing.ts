@@ -1,28 +1,30 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-
+import { BYTES_PER_MEBIBYTE } from '../../constants/archive';
 import type { Sharing } from '../services/Sharing';
+import { getNativeErrorCode } from './getNativeErrorCode';
 
 // Android: ERR_PICKER_CANCELLED. iOS: ERR_FILE_PICKING_CANCELLED.
 const CANCELLATION_CODE_PATTERN = /^ERR_.*_CANCELLED$/;
+const NAME_CONFLICT_CODE = 'ERR_DESTINATION_ALREADY_EXISTS';
+const MAX_COPY_NUMBER = 99;
+const MAX_HASHED_BYTE_SIZE = 128 * BYTES_PER_MEBIBYTE;
 
 async function pickDirectory(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    const { code = '' } = error as { code?: string };
-    if (CANCELLATION_CODE_PATTERN.test(code)) return null;
+    if (CANCELLATION_CODE_PATTERN.test(getNativeErrorCode(error))) return null;
     throw error;
   }
 }
 
-function findUnusedFileName({ name, extension }: File, usedNames: string[]): string {
-  const baseName = name.slice(0, name.length - extension.length);
-  let fileName = name;
-  for (let copyNumber = 2; usedNames.includes(fileName); copyNumber += 1) {
-    fileName = `${baseName}-${copyNumber}${extension}`;
-  }
-  return fileName;
+/** `md5` blocks the JavaScript thread, and on iOS can hold the whole file in memory. */
+function isCompleteCopy(copy: File, source: File): boolean {
+  return (
+    copy.size === source.size &&
+    (source.size > MAX_HASHED_BYTE_SIZE || (source.md5 ?? '') === copy.md5)
+  );
 }
 
 /** `copy` does not return the new URI, which on Android only the document provider knows. */
@@ -36,9 +38,8 @@ async function copyAndVerify(source: File, directory: Directory): Promise<void> 
 
   try {
     await source.copy(directory);
-    const { md5 } = source;
-    if (md5 === null || !listNewFiles().some((file) => file.md5 === md5)) {
-      throw new Error(`No new file in "${directory.uri}" has MD5 ${md5}`);
+    if (!listNewFiles().some((file) => isCompleteCopy(file, source))) {
+      throw new Error(`No new file in "${directory.uri}" matches "${source.uri}"`);
     }
   } catch (error) {
     // A partial copy would pass for a backup.
@@ -49,6 +50,25 @@ async function copyAndVerify(source: File, directory: Directory): Promise<void> 
   }
 }
 
+/**
+ * A copy into a directory takes the name of its source, so each conflict renames `source`. Android
+ * providers can hide names behind document ids, in which case only the copy reveals a conflict.
+ */
+async function copyUnderUnusedName(source: File, directory: Directory): Promise<void> {
+  const { name, extension } = source;
+  const baseName = name.slice(0, -extension.length);
+  const usedNames = directory.list().map((child) => child.name);
+  for (let copyNumber = 2; copyNumber <= MAX_COPY_NUMBER; copyNumber += 1) {
+    try {
+      if (!usedNames.includes(source.name)) return await copyAndVerify(source, directory);
+    } catch (error) {
+      if (getNativeErrorCode(error) !== NAME_CONFLICT_CODE) throw error;
+    }
+    source.rename(`${baseName}-${copyNumber}${extension}`);
+  }
+  throw new Error(`"${directory.uri}" has no unused name for "${name}"`);
+}
+
 export const nativeSharing: Sharing = {
   shareFile: (uri) => shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
 
@@ -56,16 +76,12 @@ export const nativeSharing: Sharing = {
     const directory = await pickDirectory();
     if (!directory) return false;
 
-    // A copy into a directory takes the name of its source.
     const source = new File(uri);
     const originalName = source.name;
-    const usedNames = directory.list().map(({ name }) => name);
-    const copyName = findUnusedFileName(source, usedNames);
-    if (copyName !== originalName) source.rename(copyName);
     try {
-      await copyAndVerify(source, directory);
+      await copyUnderUnusedName(source, directory);
     } finally {
-      if (copyName !== originalName) source.rename(originalName);
+      if (source.name !== originalName) source.rename(originalName);
     }
     return true;
   },

@@ -8,9 +8,9 @@ import { getFullName, type Plant } from '../../../utils/domain/plant';
 import { describeTimeSpan } from '../../../utils/localization/timeSpan';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
+import { LiveText } from '../../ui/LiveText';
 import { ScreenFooter } from '../../ui/Screen';
 import { BackButton, ScreenHeader } from '../../ui/ScreenHeader';
-import { Text } from '../../ui/Text';
 import { PhotoScreenLoader } from '../PhotoScreenLoader';
 import { AlignControls } from './AlignControls';
 import { CompareStage } from './CompareStage';
@@ -57,9 +57,9 @@ function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): 
         {/* The controls overlay the strips, so that the stage keeps its size in both modes. */}
         <View>
           <View aria-hidden={isAligning} style={styles.strips}>
-            <Text variant="title" align="center" aria-live="polite">
+            <LiveText variant="title" align="center">
               {describeTimeSpan(olderPhoto.takenAt, newerPhoto.takenAt, t)}
-            </Text>
+            </LiveText>
             {(['older', 'newer'] as const).map((side) => (
               <PhotoStrip
                 key={side}

@@ -6,8 +6,8 @@ import { findPlantByAccessionNumber } from '../../../utils/domain/accessionNumbe
 import { getFullName } from '../../../utils/domain/plant';
 import type { PlantFormValues } from '../../../utils/domain/plantForm';
 import { Icon } from '../../ui/Icon';
+import { LiveText } from '../../ui/LiveText';
 import { SectionHeader } from '../../ui/Section';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Touchable } from '../../ui/Touchable';
 
@@ -25,9 +25,9 @@ function RepeatedNumberWarning({
   const otherPlant = findPlantByAccessionNumber(otherPlants, accessionNumber);
   if (!otherPlant) return null;
   return (
-    <Text variant="caption" color="warning" aria-live="polite">
+    <LiveText variant="caption" color="warning">
       {t('plantForm.repeatedAccessionNumber', { name: getFullName(otherPlant) })}
-    </Text>
+    </LiveText>
   );
 }
 

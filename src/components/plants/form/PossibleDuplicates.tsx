@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../../hooks/useTheme';
 import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
 import type { PlantFormValues } from '../../../utils/domain/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { LiveText } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
 import { PlantLinkRow } from '../PlantLinkRow';
 import { StatusBadge } from '../StatusBadge';
@@ -46,9 +47,9 @@ export function PossibleDuplicates({
   if (matches.length === 0) return null;
   return (
     <View style={styles.box}>
-      <Text variant="label" color="warning" aria-live="polite" style={styles.text}>
+      <LiveText variant="label" color="warning" style={styles.text}>
         {t('plantForm.possibleDuplicates')}
-      </Text>
+      </LiveText>
       {matches.slice(0, VISIBLE_MATCH_COUNT).map(({ plant }) => (
         <PlantLinkRow
           key={plant.id}

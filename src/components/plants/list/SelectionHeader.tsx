@@ -6,7 +6,7 @@ import type { PlantSection } from '../../../hooks/usePlantSections';
 import { endSelection, setSelection, useSelectionStore } from '../../../hooks/useSelectionStore';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
+import { LiveText } from '../../ui/LiveText';
 import { isWateringSection } from './listItems';
 
 export function SelectionHeader({ sections }: { sections: PlantSection[] }): ReactElement {
@@ -20,9 +20,9 @@ export function SelectionHeader({ sections }: { sections: PlantSection[] }): Rea
   return (
     <View style={styles.header}>
       <IconButton icon="close" label={t('selection.end')} onPress={endSelection} />
-      <Text variant="title" role="heading" aria-live="polite" style={styles.title}>
+      <LiveText variant="title" role="heading" style={styles.title}>
         {t('selection.count', { count: selectedIds?.size ?? 0 })}
-      </Text>
+      </LiveText>
       <Button
         variant="text"
         label={areAllSelected ? t('selection.deselectAll') : t('selection.selectAll')}

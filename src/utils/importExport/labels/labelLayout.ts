@@ -72,7 +72,8 @@ function fitFontSize(text: string, { height, maxFontSize }: typeof NAME_BOX): nu
 
 /** Returns one rectangle per horizontal run of dark modules, as SVG path data. */
 function createQrCodePath(text: string): QrCodePath {
-  const { size, data } = encode(text, { ecc: 'M', border: 2 });
+  // Scoring all eight masks dominates the encoding time, and a random id suits any of them.
+  const { size, data } = encode(text, { ecc: 'M', border: 2, maskPattern: 2 });
   const rectangles = data.flatMap((modules, y) =>
     [...modules.map(Number).join('').matchAll(/1+/g)].map(
       (run) => `M${run.index} ${y}h${run[0].length}v1H${run.index}z`,

@@ -1,4 +1,4 @@
-import { createProgressCounter, type TaskControl } from '../taskControl';
+import { createProgressCounter, type TaskControl, yieldToEventLoop } from '../taskControl';
 
 const BATCH_SIZE = 250;
 
@@ -10,7 +10,7 @@ export async function forEachInBatches<Item>(
 ): Promise<void> {
   const countProgress = createProgressCounter(control, items.length);
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop(control);
     const batch = items.slice(start, start + BATCH_SIZE);
     batch.forEach((item) => processItem(item));
     countProgress(batch.length);
