@@ -22,6 +22,13 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath },
   },
   projects: [
+    {
+      name: 'benchmark',
+      testDir: 'scripts/benchmark',
+      testMatch: 'screenBenchmark.ts',
+      timeout: 0,
+      workers: 1,
+    },
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
   ],

@@ -11,7 +11,7 @@ import { logCare, logWatering } from '../src/utils/commands/logCare';
 import { reconcileReminders } from '../src/utils/commands/reconcileReminders';
 import { snoozePlants } from '../src/utils/commands/snoozePlants';
 import { undoChange } from '../src/utils/commands/undoChange';
-import { updateSeasons } from '../src/utils/commands/updateSettings';
+import { updateSeasons } from '../src/utils/commands/updateSeasons';
 import { selectCareLogs } from '../src/utils/database/careLogQueries';
 import { selectPendingFileDeletions } from '../src/utils/database/fileJournalQueries';
 import { selectPhotos } from '../src/utils/database/photoQueries';

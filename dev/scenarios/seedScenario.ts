@@ -13,7 +13,13 @@ import { createDemoRecords } from './createDemoRecords';
 import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
 import { insertGeneratedCollection } from './generateCollection';
 
-export const SCENARIOS = ['demo', 'empty', 'atPlantLimit', 'largeCollection'] as const;
+export const SCENARIOS = [
+  'demo',
+  'empty',
+  'atPlantLimit',
+  'largeCollection',
+  'benchmarkCollection',
+] as const;
 
 export type Scenario = (typeof SCENARIOS)[number];
 
@@ -48,11 +54,15 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
   }
 }
 
-async function seedLargeCollection(context: CommandContext): Promise<void> {
+async function seedLargeCollection(
+  context: CommandContext,
+  plantCount: number,
+  logsPerPlant: number,
+): Promise<void> {
   await seedDemoPlants(context, DEMO_PLANTS);
   await insertGeneratedCollection(context, {
-    plantCount: 1000 - DEMO_PLANTS.length,
-    logsPerPlant: 20,
+    plantCount: plantCount - DEMO_PLANTS.length,
+    logsPerPlant,
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
 }
@@ -61,7 +71,8 @@ const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
   demo: (context) => seedDemoPlants(context, DEMO_PLANTS),
   empty: async () => undefined,
   atPlantLimit: (context) => seedDemoPlants(context, [...DEMO_PLANTS, ...EXTRA_DEMO_PLANTS]),
-  largeCollection: seedLargeCollection,
+  largeCollection: (context) => seedLargeCollection(context, 1000, 20),
+  benchmarkCollection: (context) => seedLargeCollection(context, 5000, 40),
 };
 
 /** Seeds `scenario` unless the database already exists. */

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { BACKUP_PROMPT_DAY_COUNT } from '../constants/archive';
 import { type CalendarDate, countDaysBetween } from '../utils/domain/calendarDate';
 import { readClock } from '../utils/services/Clock';
@@ -22,16 +21,18 @@ export function useLastBackupText(): string {
   return count > 0 ? t('archive.lastBackup.daysAgo', { count }) : t('archive.lastBackup.today');
 }
 
-/** Returns `null` unless the prompt is due. A dismissal lasts until the next backup clears it. */
+/** Returns `null` unless the prompt is due. A dismissal restarts the count of days. */
 export function useBackupPrompt(): BackupPromptState | null {
   const { clock } = useServices();
   const today = useToday();
   const { firstUnexportedChangeAt, backupPromptDismissedAt } = useSettings();
   const firstChangeDate = useLocalDate(firstUnexportedChangeAt);
+  const dismissalDate = useLocalDate(backupPromptDismissedAt);
   const updateSettings = useUpdateSettings();
 
-  if (firstChangeDate === null || backupPromptDismissedAt !== null) return null;
-  if (countDaysBetween(firstChangeDate, today) < BACKUP_PROMPT_DAY_COUNT) return null;
+  if (firstChangeDate === null) return null;
+  if (countDaysBetween(dismissalDate ?? firstChangeDate, today) < BACKUP_PROMPT_DAY_COUNT)
+    return null;
   return {
     firstChangeDate,
     dismissPrompt: () => updateSettings.mutate({ backupPromptDismissedAt: readClock(clock).now }),

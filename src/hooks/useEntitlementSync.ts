@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-
 import { QUERY_KEYS } from '../constants/queryKeys';
 import type { CommandContext } from '../utils/commands/CommandContext';
 import { syncEntitlement } from '../utils/commands/syncEntitlement';
 import { selectEntitlement } from '../utils/database/entitlementQueries';
-import type { Ownership } from '../utils/domain/purchase';
+import type { ProductOwnership } from '../utils/domain/purchase';
 import { useCommand } from './useCommand';
 import { useForegroundEffect } from './useForegroundEffect';
 import { usePurchaseFeedback } from './usePurchaseFeedback';
@@ -13,7 +12,7 @@ import { useServices } from './useServices';
 
 interface SyncResult {
   wasUnlocked: boolean;
-  ownership: Ownership;
+  ownership: ProductOwnership;
 }
 
 async function runSync(context: CommandContext): Promise<SyncResult> {

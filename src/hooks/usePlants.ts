@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import { selectChildPlants, selectPlant, selectPlants } from '../utils/database/plantQueries';
@@ -61,8 +61,15 @@ export function usePlantsWithIds(plantIds: string[]): Plant[] {
 
 /** The data is `null` for a plant that no longer exists. */
 export function usePlant(plantId: string): UseQueryResult<Plant | null> {
-  return useDatabaseQuery([...QUERY_KEYS.plant, plantId], (session) =>
-    selectPlant(session, plantId),
+  const queryClient = useQueryClient();
+  return useDatabaseQuery(
+    [...QUERY_KEYS.plant, plantId],
+    (session) => selectPlant(session, plantId),
+    {
+      // The list's copy lets a screen open without a loading state.
+      placeholderData: () =>
+        queryClient.getQueryData<Plant[]>(QUERY_KEYS.plantList)?.find(({ id }) => id === plantId),
+    },
   );
 }
 

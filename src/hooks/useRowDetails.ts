@@ -1,13 +1,13 @@
 import { isActiveStatus, type Plant } from '../utils/domain/plant';
 import { joinDetails } from '../utils/localization/joinDetails';
 import { useFormatters } from './useFormatters';
+import { usePlantFormatters } from './usePlantFormatters';
 import type { PlantSectionKey } from './usePlantSections';
-import { usePlantTexts } from './usePlantTexts';
 
 /** Returns the secondary text of a plant in the list. Search results add the price. */
 export function useRowDetails(plant: Plant, sectionKey: PlantSectionKey): string {
   const { formatDate } = useFormatters();
-  const { describePrice } = usePlantTexts();
+  const { describePrice } = usePlantFormatters();
   const { status, statusChangedDate, statusReason, fieldNumber, location } = plant;
   if (!isActiveStatus(status)) {
     return joinDetails([

@@ -2,11 +2,8 @@ import { useLocales } from 'expo-localization';
 import { createContext } from 'react';
 import { DEFAULT_CURRENCY } from '../constants/languages';
 import { QUERY_KEYS } from '../constants/queryKeys';
-import {
-  type SettingsChanges,
-  updateSeasons,
-  updateSettings,
-} from '../utils/commands/updateSettings';
+import { updateSeasons } from '../utils/commands/updateSeasons';
+import { type SettingsChanges, updateSettings } from '../utils/commands/updateSettings';
 import type { SeasonConfig } from '../utils/domain/seasons';
 import type { Settings } from '../utils/domain/settings';
 import { type Mutation, useCommand } from './useCommand';

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
+import { waitForTextRemoval } from '../appAssertions';
 import { createBackup, openExportScreen, renderAppWithPhotos } from '../archiveActions';
 import { restartApp } from '../renderApp';
-import { createRowPattern, pressButton } from '../userActions';
+import { createRowPattern, pressButton, returnToForeground } from '../userActions';
 
 async function readLastBackupText() {
   await pressButton('Back');
@@ -37,7 +37,7 @@ describe('exporting', () => {
     expect(await screen.findByText('1 photo is not in the file')).toBeOnTheScreen();
   });
 
-  it('offers an export without photos when the phone has no room', async () => {
+  it('offers an export without photos when free disk space is insufficient', async () => {
     const { services } = await renderAppWithPhotos();
     services.fileStore.availableByteCount = 3000;
     await openExportScreen();
@@ -79,15 +79,18 @@ describe('the date of the last backup', () => {
     expect(await readLastBackupText()).toBe('Last backup today');
   });
 
-  it.each(['cancelled', 'failed'])('is not set by a %s copy to a folder', async (saveOutcome) => {
-    const { services } = await renderAppWithPhotos();
-    services.sharing.saveOutcome = saveOutcome;
-    await createBackup();
+  it.each(['cancelled', 'failed'])(
+    'is not set by a %s copy to a directory',
+    async (saveOutcome) => {
+      const { services } = await renderAppWithPhotos();
+      services.sharing.saveOutcome = saveOutcome;
+      await createBackup();
 
-    await pressButton('Save to a folder');
+      await pressButton('Save to a folder');
 
-    expect(await readLastBackupText()).toBe('No backup yet');
-  });
+      expect(await readLastBackupText()).toBe('No backup yet');
+    },
+  );
 });
 
 describe('the backup prompt', () => {
@@ -120,6 +123,17 @@ describe('the backup prompt', () => {
     await restartApp(app);
 
     expect(await queryPrompt()).toBeNull();
+  });
+
+  it('returns 30 days after a dismissal', async () => {
+    const { services } = await renderAppWithPhotos(OVERDUE_SEED);
+    await pressButton('Dismiss');
+    await waitForTextRemoval('Time for a backup');
+
+    services.clock.now = new Date('2027-08-09T10:00:00Z');
+    await returnToForeground();
+
+    expect(await screen.findByText('Time for a backup')).toBeOnTheScreen();
   });
 
   it('disappears after a backup', async () => {

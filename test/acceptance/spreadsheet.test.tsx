@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { setDeviceLocale } from '../fakeLocalization';
 import { type CollectionSeed, createPlantFixture, createPlantFixtures } from '../recordFixtures';
 import { renderApp } from '../renderApp';
@@ -26,7 +25,7 @@ async function confirmImport() {
 
 afterEach(() => setDeviceLocale());
 
-it('moves a list in from the empty Plants tab', async () => {
+it('imports a spreadsheet from the empty Plants tab', async () => {
   const { services } = await renderApp();
   const fileName = 'title-row-and-totals.csv';
   services.documentPicker.selectedFile = { fileName, bytes: readSpreadsheetFixture(fileName) };

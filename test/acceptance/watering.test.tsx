@@ -106,6 +106,15 @@ describe('the care log', () => {
     expect(await screen.findByText('No care logged yet')).toBeOnTheScreen();
   });
 
+  it('is deleted with its plant (check 12)', async () => {
+    const app = await openAgave({}, ['2027-07-01']);
+
+    await pressButton('More actions');
+    await pressButton('Delete plant');
+
+    await waitForRows(app, 'SELECT * FROM care_logs', []);
+  });
+
   it('rejects a date after today', async () => {
     await openAgave();
     await openTab('Care log');

@@ -69,3 +69,16 @@ test('a swipe in the viewer shows the next photo', async ({ page }) => {
 
   await expect(page.getByText('2 of 6')).toBeVisible();
 });
+
+test('the grid has three columns (check 3)', async ({ page }) => {
+  await page.goto(COMPARED_PLANT_URL);
+  const cells = page.getByRole('button', { name: /^Photo from/ });
+
+  await expect
+    .poll(() =>
+      cells.evaluateAll(
+        (elements) => new Set(elements.map((element) => element.getBoundingClientRect().x)).size,
+      ),
+    )
+    .toBe(3);
+});

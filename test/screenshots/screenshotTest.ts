@@ -6,7 +6,7 @@ import { createI18n } from '../../src/utils/localization/createI18n';
 const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-390-en,dark-390-en').split(',');
 
 /** Lets sheet animations end and images decode. */
-const SETTLE_DELAY_MS = 600;
+const ANIMATION_DELAY_MS = 900;
 
 function createDriver(page: Page, variant: string, language: Language) {
   const { t } = createI18n(language);
@@ -28,7 +28,7 @@ function createDriver(page: Page, variant: string, language: Language) {
       await page.mouse.wheel(0, distance);
     },
     async captureScreen(name: string) {
-      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.waitForTimeout(ANIMATION_DELAY_MS);
       await page.screenshot({ path: `artifacts/screenshots/${variant}/${name}.png` });
     },
   };

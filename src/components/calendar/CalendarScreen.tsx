@@ -108,6 +108,13 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filter: { maxWidth: '52%' },
+  // A long plant name is truncated before the title is.
+  filter: {
+    flexGrow: 1000,
+    flexBasis: 72,
+    minWidth: 0,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+  },
   margins: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARE_TYPE_TONES } from '../../constants/careTypes';
 import type { Tone } from '../../constants/theme';
-import { usePlantTexts } from '../../hooks/usePlantTexts';
+import { usePlantFormatters } from '../../hooks/usePlantFormatters';
 import { useToday } from '../../hooks/useToday';
 import type { CareLog } from '../../utils/domain/careLog';
 import type { Plant } from '../../utils/domain/plant';
@@ -23,7 +23,7 @@ export const DayEntryRow = memo(function DayEntryRow({
   ...position
 }: DayEntry & SegmentPosition): ReactElement {
   const { t } = useTranslation();
-  const { describeDueDate } = usePlantTexts();
+  const { describeDueDate } = usePlantFormatters();
   const today = useToday();
 
   function describeEntry(): { text: string; tone: Tone } {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { type CalendarDate, getDateParts } from '../../utils/domain/calendarDate';
@@ -77,12 +78,13 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate, firstWeekday } = useFormatters();
+  const titleStyle = useIsCompactLayout() ? 'shortMonthYear' : 'monthYear';
   const weeks = listWeeksOfMonth(month, firstWeekday);
   return (
     <View>
       <View style={styles.header}>
         <LiveText variant="title" role="heading" style={styles.column}>
-          {formatDate(getFirstDate(month), 'monthYear')}
+          {formatDate(getFirstDate(month), titleStyle)}
         </LiveText>
         {action}
         <IconButton

@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useReminderSync } from '../../hooks/useReminderSync';
 import { useReminderTaps } from '../../hooks/useReminderTaps';
 import { setSearchText } from '../../hooks/useSearchStore';
+import { useUpdateSettings } from '../../hooks/useSettings';
 import { PLANT_LIST_PARAMS } from '../navigation/routes';
 
 export function ReminderHost(): null {
   const navigation = useNavigation();
+  const updateSettings = useUpdateSettings();
   useReminderSync();
   useReminderTaps((plantId) => {
     if (plantId === null) {
+      // Either could hide the plants that the summary names.
       setSearchText(null);
+      updateSettings.mutate({ locationFilter: null });
       navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });
     } else {
       navigation.navigate('PlantDetail', { plantId });

@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePlantTexts } from '../../hooks/usePlantTexts';
+import { usePlantFormatters } from '../../hooks/usePlantFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { setWateringSuggestion } from '../../hooks/useWateringSuggestionStore';
 import { useWaterPlants } from '../../hooks/useWaterPlants';
 import { countDaysBetween } from '../../utils/domain/calendarDate';
 import type { Plant } from '../../utils/domain/plant';
-import { calculateResumeDate, isPlantOverdue } from '../../utils/domain/watering';
+import {
+  getIntervalOnDate,
+  getPlannedWateringDate,
+  isPlantOverdue,
+} from '../../utils/domain/watering';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -19,21 +23,20 @@ import { SeasonIntervals } from './SeasonIntervals';
 function WateringStatus({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
   const { formatCompactDate, formatDate } = useFormatters();
-  const { describeDueDate } = usePlantTexts();
+  const { describeDueDate } = usePlantFormatters();
   const today = useToday();
-  const resumeDate = calculateResumeDate(plant, today, useSettings());
+  const settings = useSettings();
+  const plannedDate = getPlannedWateringDate(plant, today, settings);
   const { nextWateringDate, lastWateringDate } = plant;
 
   function describeNextWatering(): string {
-    if (resumeDate !== null) {
-      return resumeDate <= today
-        ? t('plants.sections.resume')
-        : t('watering.restingUntil', { date: formatDate(resumeDate, 'dayMonth') });
-    }
-    if (nextWateringDate === null) return t('watering.notScheduled');
-    if (nextWateringDate < today) return describeDueDate(nextWateringDate);
-    if (nextWateringDate === today) return t('watering.waterToday');
-    return t('watering.nextOn', { date: formatCompactDate(nextWateringDate, today) });
+    if (plannedDate === null) return t('watering.notScheduled');
+    if (nextWateringDate === null && plannedDate <= today) return t('plants.sections.resume');
+    if (plannedDate < today) return describeDueDate(plannedDate);
+    if (plannedDate === today) return t('watering.waterToday');
+    return getIntervalOnDate(today, plant, settings) === null && nextWateringDate === null
+      ? t('watering.restingUntil', { date: formatDate(plannedDate, 'dayMonth') })
+      : t('watering.nextOn', { date: formatCompactDate(plannedDate, today) });
   }
 
   function describeLastWatering(): string {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useEditPlants } from '../../hooks/usePlantCommands';
+import { usePlantFormatters } from '../../hooks/usePlantFormatters';
 import { usePlants } from '../../hooks/usePlants';
-import { usePlantTexts } from '../../hooks/usePlantTexts';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { useUndoChange } from '../../hooks/useUndo';
@@ -37,7 +37,7 @@ function WateringSuggestionSheet({
 }: WateringSuggestionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatCompactDate } = useFormatters();
-  const { describeDueDate } = usePlantTexts();
+  const { describeDueDate } = usePlantFormatters();
   const today = useToday();
   const editPlants = useEditPlants();
   const undoChange = useUndoChange();

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LETTER_REGIONS, type PaperSize } from '../../constants/labels';
-import { useLabelPrinting } from '../../hooks/useLabelPrinting';
 import { usePlantsWithIds } from '../../hooks/usePlants';
+import { usePrintLabels } from '../../hooks/usePrintLabels';
 import { getSheetLayout } from '../../utils/importExport/labels/labelLayout';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
@@ -27,7 +27,7 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
   const [paperSize, setPaperSize] = useState<PaperSize>(
     LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4',
   );
-  const { progress, startPrinting, cancelPrinting } = useLabelPrinting();
+  const printing = usePrintLabels();
   const pageCount = Math.ceil(plants.length / getSheetLayout(paperSize).labelsPerPage);
   return (
     <Screen>
@@ -63,17 +63,17 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           </Card>
         </Section>
       </ScreenContent>
-      {progress === null ? (
+      {!printing.isRunning ? (
         <ScreenFooter>
           <Button
             icon="printer-outline"
             label={t('labels.print')}
-            onPress={() => startPrinting({ plants, paperSize, output: 'print' })}
+            onPress={() => printing.start({ t, plants, paperSize, output: 'print' })}
           />
           <Button
             variant="text"
             label={t('labels.share')}
-            onPress={() => startPrinting({ plants, paperSize, output: 'share' })}
+            onPress={() => printing.start({ t, plants, paperSize, output: 'share' })}
           />
         </ScreenFooter>
       ) : (
@@ -81,8 +81,8 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           <Text color="textSecondary" align="center">
             {t('labels.preparing')}
           </Text>
-          <ProgressBar label={t('labels.preparing')} fraction={progress} />
-          <Button variant="text" label={t('common.cancel')} onPress={cancelPrinting} />
+          <ProgressBar label={t('labels.preparing')} fraction={printing.fraction} />
+          <Button variant="text" label={t('common.cancel')} onPress={printing.cancel} />
         </ScreenFooter>
       )}
     </Screen>

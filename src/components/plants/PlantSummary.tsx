@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Plant } from '../../utils/domain/plant';
 import { Text } from '../ui/Text';
 import { PlantThumbnail } from './PlantCover';
@@ -22,9 +23,10 @@ export function PlantSummary({
   details,
   accessory,
 }: PlantSummaryProps): ReactElement {
+  const isCompactLayout = useIsCompactLayout();
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
-      <PlantThumbnail plant={plant} size={isCompact ? 44 : 60} />
+      <PlantThumbnail plant={plant} size={isCompact || isCompactLayout ? 44 : 60} />
       <View style={styles.texts}>
         <PlantName plant={plant} />
         <View style={styles.detailLine}>

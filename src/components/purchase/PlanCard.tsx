@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-
 import { FREE_PLANT_LIMIT } from '../../constants/limits';
 import { RADII } from '../../constants/theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { usePlantCapacity } from '../../hooks/usePlantCapacity';
 import { usePurchaseStore } from '../../hooks/usePurchaseStore';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -19,11 +19,12 @@ function FreePlanCard({ plantCount }: { plantCount: number }): ReactElement {
   const styles = useStyles();
   const { openUpgradeSheet } = useUpgradeSheetStore();
   const { isAwaitingApproval } = usePurchaseStore();
+  const isCompactLayout = useIsCompactLayout();
   const usage = { plantCount, limit: FREE_PLANT_LIMIT };
   return (
     <Card>
       <View style={styles.summary}>
-        <Rosette size={48} />
+        {!isCompactLayout && <Rosette size={48} />}
         <View accessible aria-label={t('purchase.plan.usageLabel', usage)} style={styles.texts}>
           <Text variant="title">{t('purchase.plan.usage', usage)}</Text>
           <Text variant="caption" color="textSecondary">

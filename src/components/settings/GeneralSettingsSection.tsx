@@ -8,7 +8,7 @@ import type { SettingsStackParams } from '../navigation/routes';
 import { RestorePurchaseRow } from '../purchase/RestorePurchaseRow';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/MenuSheet';
+import { OptionSheet } from '../ui/OptionSheet';
 import { Section } from '../ui/Section';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];

@@ -16,7 +16,7 @@ import { RowCard } from '../ui/Card';
 import { FieldError } from '../ui/Field';
 import { FormScreen } from '../ui/FormScreen';
 import { ListRow, RadioRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/MenuSheet';
+import { OptionSheet } from '../ui/OptionSheet';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { SeasonPreview } from './SeasonPreview';

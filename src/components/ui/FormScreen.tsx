@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { Button } from './Button';
+import { CancelButton } from './CancelButton';
 import { Screen } from './Screen';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -35,9 +36,7 @@ export function FormScreen({
       <ScreenHeader
         title={title}
         subtitle={subtitle}
-        leading={
-          <Button variant="text" label={t('common.cancel')} onPress={() => navigation.goBack()} />
-        }
+        leading={<CancelButton onPress={() => navigation.goBack()} />}
         trailing={
           <Button size="small" label={t('common.save')} isDisabled={isSaving} onPress={onSave} />
         }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import type { IconName } from './Icon';
-import { ListRow, RadioRow } from './ListRow';
-import type { Option } from './Option';
+import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
+import { SheetRows } from './SheetRows';
 
 export interface MenuAction {
   label: string;
@@ -24,7 +23,7 @@ interface MenuSheetProps {
 export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
   return (
     <Sheet title={title} onClose={onClose}>
-      <View style={styles.rows}>
+      <SheetRows>
         {actions.map(({ onPress, ...row }) => (
           <ListRow
             key={row.label}
@@ -36,49 +35,7 @@ export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactEle
             }}
           />
         ))}
-      </View>
+      </SheetRows>
     </Sheet>
   );
 }
-
-interface OptionSheetProps<Value> {
-  title: string;
-  options: Option<Value>[];
-  value: Value;
-  /** Shown between the title and the options. */
-  header?: ReactElement;
-  onChange: (value: Value) => void;
-  /** Called after a choice as well as on dismissal. */
-  onClose: () => void;
-}
-
-export function OptionSheet<Value>({
-  title,
-  options,
-  value,
-  header,
-  onChange,
-  onClose,
-}: OptionSheetProps<Value>): ReactElement {
-  return (
-    <Sheet title={title} onClose={onClose}>
-      {header}
-      <View role="radiogroup" style={styles.rows}>
-        {options.map(({ value: optionValue, ...row }) => (
-          <RadioRow
-            key={String(optionValue)}
-            {...row}
-            isSelected={optionValue === value}
-            onPress={() => {
-              onClose();
-              onChange(optionValue);
-            }}
-          />
-        ))}
-      </View>
-    </Sheet>
-  );
-}
-
-// Cancels the rows' own padding, so that they align with the title.
-const styles = StyleSheet.create({ rows: { marginHorizontal: -14 } });

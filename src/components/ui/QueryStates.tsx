@@ -10,7 +10,7 @@ import { EmptyState } from './EmptyState';
 /** Most reads end sooner than this, and then no spinner flashes. */
 const SPINNER_DELAY_MS = 250;
 
-export function LoadingState(): ReactElement {
+function LoadingState(): ReactElement {
   const { colors } = useTheme();
   const { t } = useTranslation();
   return (

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 8,
   },
-  side: { minWidth: MIN_TOUCH_SIZE, maxWidth: '40%' },
+  side: { minWidth: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
   tabTitle: { flexGrow: 1 },
 });

@@ -87,6 +87,8 @@ export function Sheet({
           accessibilityLabel={null}
           accessibilityRole={null}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={isContentDraggable}
           animationConfigs={ANIMATION_CONFIG}
           topInset={insets.top + 24}

@@ -128,3 +128,11 @@ it('rebuilds on demand a thumbnail whose write failed', async () => {
     context.fileStore.getFileUri('thumbnails', fileName),
   );
 });
+
+it.each([null, '2099-01-01'])('dates a photo today when its EXIF date is %s', async (exifDate) => {
+  const context = await createPhotoContext();
+
+  await addOnePhoto(context, createPickedPhotos(context, [exifDate]));
+
+  expect(await readPhotos(context)).toMatchObject([{ takenAt: '2027-07-10' }]);
+});

@@ -1,13 +1,12 @@
 import { insertPendingFileDeletions } from '../database/fileJournalQueries';
 import { insertPhotos } from '../database/photoQueries';
 import { requirePlant, updatePlants } from '../database/plantQueries';
-import { AppError } from '../domain/errors';
 import { getPhotoFileName, type PickedPhoto } from '../domain/photo';
 import { changeCollection } from './changeCollection';
 import type { CommandContext } from './CommandContext';
 import { deleteJournaledFiles } from './deleteJournaledFiles';
 import { resolveThumbnail } from './resolveThumbnail';
-import { storePhotoFile } from './storePhotoFile';
+import { storePhotoFile, UnreadableImageError } from './storePhotoFile';
 
 export interface AddPhotosInput {
   plantId: string;
@@ -34,7 +33,7 @@ async function addPhoto(
     const checksums = await storePhotoFile(context, photo.uri, fileName);
     await changeCollection(context, async ({ session, now, today }) => {
       const { coverPhotoId } = await requirePlant(session, plantId);
-      const takenAt = photo.takenAt ?? today;
+      const takenAt = photo.takenAt !== null && photo.takenAt < today ? photo.takenAt : today;
       await insertPhotos(session, [{ id, plantId, fileName, takenAt, addedAt: now, ...checksums }]);
       if (coverPhotoId === null) {
         await updatePlants(session, [{ id: plantId, coverPhotoId: id, updatedAt: now }]);
@@ -59,8 +58,8 @@ export async function addPhotos(
       try {
         await addPhoto(context, plantId, photo);
       } catch (error) {
-        // A full disk or a deleted plant would fail the remaining photos too.
-        if (error instanceof AppError) throw error;
+        // Any other error, such as a full disk, would fail the remaining photos too.
+        if (!(error instanceof UnreadableImageError)) throw error;
         unreadableCount += 1;
       }
       onProgress?.(index + 1);

@@ -20,9 +20,10 @@ export function changeCollection<Result>(
   const { now, today } = readClock(clock);
   return database.transaction(async (session) => {
     const settings = await selectSettings(session);
-    if (settings.firstUnexportedChangeAt === null) {
-      await upsertSettings(session, { firstUnexportedChangeAt: now });
-    }
+    await upsertSettings(session, {
+      firstUnexportedChangeAt: settings.firstUnexportedChangeAt ?? now,
+      lastChangeAt: now,
+    });
     return task({ session, settings, now, today });
   });
 }

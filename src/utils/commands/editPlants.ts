@@ -1,5 +1,6 @@
 import { selectPlantsByIds } from '../database/plantQueries';
 import { AppError } from '../domain/errors';
+import { isActiveStatus } from '../domain/plant';
 import type { PlantEdit } from '../domain/plantEdit';
 import type { UndoRecord } from '../domain/undo';
 import { plantFieldsSchema } from '../domain/validation';
@@ -22,7 +23,10 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
     if (plants.length === 0) {
       throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);
     }
-    const previousPlants = await savePlantEdits(transaction, plants, () => edit);
+    // "Select all" includes dead plants, and a new status would erase their date and reason.
+    const activePlants = plants.filter(({ status }) => isActiveStatus(status));
+    const editedPlants = edit.status && activePlants.length > 0 ? activePlants : plants;
+    const previousPlants = await savePlantEdits(transaction, editedPlants, () => edit);
     return { createdLogIds: [], previousPlants };
   });
 }

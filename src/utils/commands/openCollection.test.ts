@@ -4,7 +4,7 @@ import { toFilePath } from '../../../test/NodeFileStore';
 import { insertPendingFileDeletions } from '../database/fileJournalQueries';
 import { openCollection } from './openCollection';
 
-it('deletes journaled files and keeps other files that no row names', async () => {
+it('deletes only the journaled files', async () => {
   const context = await createTestContext();
   for (const fileName of ['journaled.jpg', 'unlisted.jpg']) {
     writeFileSync(toFilePath(context.fileStore.getFileUri('photos', fileName)), '');

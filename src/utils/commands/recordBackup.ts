@@ -1,5 +1,4 @@
-import { hasRecordsNewerThan } from '../database/importExportQueries';
-import { upsertSettings } from '../database/settingsQueries';
+import { selectLastChangeTime, upsertSettings } from '../database/settingsQueries';
 import type { ExportedArchive } from '../importExport/archive/exportedArchive';
 import type { CommandContext } from './CommandContext';
 
@@ -10,7 +9,8 @@ export async function recordBackup(
 ): Promise<void> {
   if (!includesPhotos) return;
   await database.transaction(async (session) => {
-    const isArchiveStale = await hasRecordsNewerThan(session, exportedAt);
+    const lastChangeAt = await selectLastChangeTime(session);
+    const isArchiveStale = lastChangeAt !== null && lastChangeAt > exportedAt;
     await upsertSettings(session, {
       lastBackupAt: exportedAt,
       firstUnexportedChangeAt: isArchiveStale ? exportedAt : null,

@@ -3,7 +3,7 @@ import { replaceEntitlement, selectEntitlement } from '../database/entitlementQu
 import type { Timestamp } from '../domain/calendarDate';
 import {
   filterVerifiedPurchases,
-  type Ownership,
+  type ProductOwnership,
   resolveOwnership,
   type StorePurchase,
 } from '../domain/purchase';
@@ -32,7 +32,7 @@ export async function applyPurchases(
   context: CommandContext,
   purchases: StorePurchase[],
   verifiedAt: Timestamp,
-): Promise<Ownership> {
+): Promise<ProductOwnership> {
   const verifiedPurchases = filterVerifiedPurchases(purchases, PRO_PRODUCT_ID);
   const ownership = resolveOwnership(verifiedPurchases);
   if (ownership === 'unknown' || ownership === 'pending') return ownership;
@@ -47,7 +47,7 @@ export async function applyPurchases(
 }
 
 /** Updates the entitlement from the store's purchase list, without a prompt. */
-export async function syncEntitlement(context: CommandContext): Promise<Ownership> {
+export async function syncEntitlement(context: CommandContext): Promise<ProductOwnership> {
   const { now } = readClock(context.clock);
   return applyPurchases(context, await context.billing.listPurchases(), now);
 }

@@ -1,6 +1,4 @@
-import { count, getTableColumns, gt, sql } from 'drizzle-orm';
-
-import type { Timestamp } from '../domain/calendarDate';
+import { count, getTableColumns, sql } from 'drizzle-orm';
 import type { CareLog } from '../domain/careLog';
 import type { Photo } from '../domain/photo';
 import type { PlantRecord } from '../domain/plant';
@@ -49,15 +47,6 @@ export async function selectCollectionTotals(session: Session): Promise<Collecti
     photoCount: photoTotals?.photoCount ?? 0,
     photoByteSize: photoTotals?.photoByteSize ?? 0,
   };
-}
-
-/** True when a plant was added or edited, or a log or photo was added, after `time`. */
-export async function hasRecordsNewerThan(session: Session, time: Timestamp): Promise<boolean> {
-  return (
-    (await session.$count(plants, gt(plants.updatedAt, time))) > 0 ||
-    (await session.$count(careLogs, gt(careLogs.createdAt, time))) > 0 ||
-    (await session.$count(photos, gt(photos.addedAt, time))) > 0
-  );
 }
 
 /** Returns the id of every plant, keyed by its `originalPlantId`. */

@@ -1,16 +1,22 @@
-import { sql } from 'drizzle-orm';
-
+import { eq, ne, sql } from 'drizzle-orm';
+import type { Timestamp } from '../domain/calendarDate';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import type { Session } from './Database';
 import { settings } from './schema';
 
+/** Changes with every write, so it is kept out of `Settings`, which most screens observe. */
+const LAST_CHANGE_KEY = 'lastChangeAt';
+
 export async function selectSettings(session: Session): Promise<Settings> {
-  const rows = await session.select().from(settings);
+  const rows = await session.select().from(settings).where(ne(settings.key, LAST_CHANGE_KEY));
   const storedSettings = Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
   return { ...DEFAULT_SETTINGS, ...storedSettings };
 }
 
-export async function upsertSettings(session: Session, changes: Partial<Settings>): Promise<void> {
+export async function upsertSettings(
+  session: Session,
+  changes: Partial<Settings & { [LAST_CHANGE_KEY]: Timestamp }>,
+): Promise<void> {
   const rows = Object.entries(changes).map(([key, value]) => ({
     key,
     value: JSON.stringify(value),
@@ -19,4 +25,9 @@ export async function upsertSettings(session: Session, changes: Partial<Settings
     .insert(settings)
     .values(rows)
     .onConflictDoUpdate({ target: settings.key, set: { value: sql`excluded.value` } });
+}
+
+export async function selectLastChangeTime(session: Session): Promise<Timestamp | null> {
+  const [row] = await session.select().from(settings).where(eq(settings.key, LAST_CHANGE_KEY));
+  return row ? JSON.parse(row.value) : null;
 }

@@ -1,6 +1,7 @@
 import { type CalendarDate, compareDates, fromLocalDate } from './calendarDate';
 import { addCalendarMonths, type CalendarMonth, getMonthOfDate } from './calendarMonth';
 import type { CareType } from './careLog';
+import { GENUS_PATTERN } from './names/formatBotanicalName';
 import { isActiveStatus, type Plant } from './plant';
 
 export interface MonthlyCareCount {
@@ -65,7 +66,7 @@ export function calculateSizeHistory(
 
 /** The first word after any hybrid or chimera sign, capitalised. */
 function getGenusLabel(name: string): string {
-  const [firstWord = name] = name.replace(/^(?:[×+]\s*|x\s+)/i, '').split(/[\s・]/);
+  const firstWord = GENUS_PATTERN.exec(name)?.[1] ?? name.split(/[\s・]/)[0] ?? name;
   return firstWord.charAt(0).toUpperCase() + firstWord.slice(1).toLowerCase();
 }
 

@@ -13,7 +13,7 @@ export interface LocationCount {
 }
 
 /** Locations that differ only in letter case are the same location. */
-export function getLocationKey(location: string): string {
+function getLocationKey(location: string): string {
   return location.toLowerCase();
 }
 

@@ -11,7 +11,7 @@ export interface StorePurchase {
 }
 
 /** `unknown` is no evidence of a refund: an offline or signed-out store also lists nothing. */
-export type Ownership = StorePurchase['state'] | 'unknown';
+export type ProductOwnership = StorePurchase['state'] | 'unknown';
 
 /** A refunded purchase stays listed beside a later one, so the strongest state decides. */
 const STATES_BY_PRECEDENCE = ['purchased', 'pending', 'revoked'] as const;
@@ -23,7 +23,7 @@ export function filterVerifiedPurchases(
   return purchases.filter((purchase) => purchase.productId === productId && purchase.isVerified);
 }
 
-export function resolveOwnership(verifiedPurchases: StorePurchase[]): Ownership {
+export function resolveOwnership(verifiedPurchases: StorePurchase[]): ProductOwnership {
   const states = verifiedPurchases.map((purchase) => purchase.state);
   return STATES_BY_PRECEDENCE.find((state) => states.includes(state)) ?? 'unknown';
 }

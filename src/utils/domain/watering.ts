@@ -1,5 +1,6 @@
 import { SEASON_INTERVAL_FIELDS } from '../../constants/watering';
 import { addCalendarDays, type CalendarDate, compareDates } from './calendarDate';
+import { appendValue } from './multimap';
 import { isActiveStatus, type Plant, type PlantFields, type WateringIntervals } from './plant';
 import {
   getSeasonOfDate,
@@ -60,7 +61,7 @@ export function findNextWateringSeason(
  * returns the first day of the next season that has an interval. A result on or before `today`
  * means that the plant is ready to resume.
  */
-export function calculateResumeDate(
+function calculateResumeDate(
   plant: Plant,
   today: CalendarDate,
   seasonConfig: SeasonConfig,
@@ -97,11 +98,8 @@ export function groupPlantsByWateringDate(
   const plantsByDate = new Map<CalendarDate, Plant[]>();
   for (const plant of plants) {
     const plannedDate = getPlannedWateringDate(plant, today, seasonConfig);
-    if (plannedDate === null) continue;
-    const date = plannedDate < today ? today : plannedDate;
-    const datePlants = plantsByDate.get(date) ?? [];
-    datePlants.push(plant);
-    plantsByDate.set(date, datePlants);
+    if (plannedDate !== null)
+      appendValue(plantsByDate, plannedDate < today ? today : plannedDate, plant);
   }
   return plantsByDate;
 }

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import type {
   EncodingAmbiguity,
   TextEncoding,
@@ -8,7 +7,7 @@ import type {
 import { Button } from '../../ui/Button';
 import { RowCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { OptionSheet } from '../../ui/MenuSheet';
+import { OptionSheet } from '../../ui/OptionSheet';
 import { Section } from '../../ui/Section';
 
 interface EncodingChoiceProps {

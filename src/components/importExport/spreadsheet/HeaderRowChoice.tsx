@@ -1,12 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { HEADER_SEARCH_ROW_COUNT } from '../../../constants/spreadsheet/spreadsheetLimits';
 import { type Sheet, summarizeCells } from '../../../utils/importExport/spreadsheet/spreadsheet';
 import { RowCard } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
-import { OptionSheet } from '../../ui/MenuSheet';
 import type { Option } from '../../ui/Option';
+import { OptionSheet } from '../../ui/OptionSheet';
 
 interface HeaderRowChoiceProps {
   sheet: Sheet;

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
 import type { PlantRecord } from '../../../utils/domain/plant';
 import type { ImportPlan } from '../../../utils/importExport/importPlan';
 import { joinDetails } from '../../../utils/localization/joinDetails';
@@ -29,7 +28,7 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElem
 
 function PreviewPlant({ record }: { record: PlantRecord }): ReactElement {
   const { formatDate } = useFormatters();
-  const { describeAccessionNumber, describePrice } = usePlantTexts();
+  const { describeAccessionNumber, describePrice } = usePlantFormatters();
   const plant = { ...record, lastWateringDate: null, coverFileName: null };
   const details = joinDetails([describeAccessionNumber(plant), plant.fieldNumber, plant.location]);
   const purchase = joinDetails([

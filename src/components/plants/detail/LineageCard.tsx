@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
 import { useLineage } from '../../../hooks/usePlants';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
 import type { Plant } from '../../../utils/domain/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { Button } from '../../ui/Button';
@@ -13,7 +13,7 @@ const COLLAPSED_CHILD_COUNT = 3;
 
 function RelativeRow({ plant, relation }: { plant: Plant; relation: string }): ReactElement {
   const { t } = useTranslation();
-  const { describeAccessionNumber } = usePlantTexts();
+  const { describeAccessionNumber } = usePlantFormatters();
   return (
     <PlantLinkRow
       plant={plant}

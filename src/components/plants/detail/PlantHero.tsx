@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
+import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import type { Plant } from '../../../utils/domain/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
@@ -33,7 +33,7 @@ export function PlantHero({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
-  const { describeAccessionNumber, describePrice } = usePlantTexts();
+  const { describeAccessionNumber, describePrice } = usePlantFormatters();
   const coverStyle = { height: getCoverHeight(plant) + useSafeAreaInsets().top };
   const { id: plantId, coverPhotoId, source, purchaseDate } = plant;
   const cover = <PlantCover isFullSize plant={plant} rosetteSize={128} />;

@@ -6,11 +6,15 @@ import { usePickedPhotos } from '../../../hooks/usePhotoPicker';
 import { usePlantCapacity } from '../../../hooks/usePlantCapacity';
 import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
 import { usePlantForm } from '../../../hooks/usePlantForm';
+import { usePlantsQuery } from '../../../hooks/usePlants';
 import { useToast } from '../../../hooks/useToast';
 import { getFullName } from '../../../utils/domain/plant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { FormScreen } from '../../ui/FormScreen';
+import { QueryFallback } from '../../ui/QueryStates';
+import { Screen } from '../../ui/Screen';
+import { ScreenHeader } from '../../ui/ScreenHeader';
 import { TextField } from '../../ui/TextField';
 import { FormPhotoButton } from './FormPhotoButton';
 import { LocationField } from './LocationField';
@@ -21,7 +25,7 @@ import { PurchaseFields } from './PurchaseFields';
 import { StatusFields } from './StatusFields';
 import { WateringFields } from './WateringFields';
 
-export function PlantFormScreen({
+function PlantForm({
   navigation,
   route: { params: draft },
 }: RootScreenProps<'PlantForm'>): ReactElement {
@@ -111,5 +115,17 @@ export function PlantFormScreen({
         )}
       </FormScreen>
     </FormProvider>
+  );
+}
+
+/** The form reads its initial values from the loaded plants. */
+export function PlantFormScreen(props: RootScreenProps<'PlantForm'>): ReactElement {
+  const query = usePlantsQuery();
+  if (query.data) return <PlantForm {...props} />;
+  return (
+    <Screen>
+      <ScreenHeader />
+      <QueryFallback query={query} />
+    </Screen>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
 import { useNameMatches } from '../../../hooks/usePlantSearch';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
 import { createThemedStyles } from '../../../hooks/useTheme';
 import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
 import type { PlantFormValues } from '../../../utils/domain/plantForm';
@@ -25,7 +25,7 @@ export function PossibleDuplicates({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { describeAccessionNumber } = usePlantTexts();
+  const { describeAccessionNumber } = usePlantFormatters();
   const { control } = useFormContext<PlantFormValues>();
   const [name, variety, fieldNumber] = useWatch({
     control,

@@ -8,7 +8,7 @@ import type { PlantStatus } from '../../../utils/domain/plant';
 import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
-import { OptionSheet } from '../../ui/MenuSheet';
+import { OptionSheet } from '../../ui/OptionSheet';
 
 function LocationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

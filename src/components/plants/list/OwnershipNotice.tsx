@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
 import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/ownership';
-import { Button } from '../../ui/Button';
 import type { IconName } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';
 import { PlantName } from '../PlantName';
@@ -34,27 +32,4 @@ export function OwnershipNotice({ answer }: { answer: OwnershipAnswer }): ReactE
   );
 }
 
-interface AddSearchedPlantButtonProps {
-  answer: OwnershipAnswer;
-  searchText: string;
-}
-
-export function AddSearchedPlantButton({
-  answer: { verdict },
-  searchText,
-}: AddSearchedPlantButtonProps): ReactElement {
-  const { t } = useTranslation();
-  const openNewPlantForm = useOpenNewPlantForm();
-  const isOwned = verdict === 'owned' || verdict === 'probablyOwned';
-  return (
-    <Button
-      variant={verdict === 'notOwned' ? 'filled' : 'tinted'}
-      icon="plus"
-      label={isOwned ? t('plants.addAnother') : t('plants.add')}
-      onPress={() => openNewPlantForm({ values: { name: searchText.trim() } })}
-      style={styles.addButton}
-    />
-  );
-}
-
-const styles = StyleSheet.create({ notice: { marginTop: 8 }, addButton: { marginTop: 16 } });
+const styles = StyleSheet.create({ notice: { marginTop: 8 } });

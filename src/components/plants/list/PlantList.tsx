@@ -13,9 +13,10 @@ import { BackupPrompt } from '../../importExport/BackupPrompt';
 import { Button } from '../../ui/Button';
 import { CardSegment, getSegmentPosition } from '../../ui/Card';
 import { List } from '../../ui/List';
+import { AddSearchedPlantButton } from './AddSearchedPlantButton';
 import { GalleryRow } from './GalleryRow';
 import { createListItems, type PlantListItem } from './listItems';
-import { AddSearchedPlantButton, OwnershipNotice } from './OwnershipNotice';
+import { OwnershipNotice } from './OwnershipNotice';
 import { PlantRow } from './PlantRow';
 import { PlantSectionHeader } from './PlantSectionHeader';
 

@@ -7,7 +7,7 @@ import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
 import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
 import { setSelection } from '../../../hooks/useSelectionStore';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
-import { Button } from '../../ui/Button';
+import { CancelButton } from '../../ui/CancelButton';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { TabHeader } from '../../ui/ScreenHeader';
@@ -83,9 +83,7 @@ export function PlantListHeader(): ReactElement {
               onFocus={() => setSearchText(searchText ?? '')}
             />
           </View>
-          {isSearching && (
-            <Button variant="text" label={t('common.cancel')} onPress={closeSearch} />
-          )}
+          {isSearching && <CancelButton onPress={closeSearch} />}
         </View>
         {!searchText?.trim() && <FilterChips />}
       </View>

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/usePlantSections';
-import { usePlantTexts } from '../../../hooks/usePlantTexts';
 import { useRowDetails } from '../../../hooks/useRowDetails';
 import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
 import { useToday } from '../../../hooks/useToday';
@@ -28,7 +28,7 @@ interface RowContentProps {
 
 function DueRowContent({ plant, details, selectionMark }: RowContentProps): ReactElement {
   const { t } = useTranslation();
-  const { describeDueDate } = usePlantTexts();
+  const { describeDueDate } = usePlantFormatters();
   const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'water';
   const dueText =
     plant.nextWateringDate === null

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import type { PlantSection } from '../../../hooks/usePlantSections';
 import { endSelection, setSelection, useSelectionStore } from '../../../hooks/useSelectionStore';
 import { Button } from '../../ui/Button';
@@ -11,6 +12,7 @@ import { isWateringSection } from './listItems';
 
 export function SelectionHeader({ sections }: { sections: PlantSection[] }): ReactElement {
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
   const selectedIds = useSelectionStore((state) => state.selectedIds);
   // The watering sections ignore the status filter, which "Select all" must respect.
   const listedPlants = sections.flatMap(({ key, plants }) =>
@@ -20,7 +22,7 @@ export function SelectionHeader({ sections }: { sections: PlantSection[] }): Rea
   return (
     <View style={styles.header}>
       <IconButton icon="close" label={t('selection.end')} onPress={endSelection} />
-      <LiveText variant="title" role="heading" style={styles.title}>
+      <LiveText variant={isCompactLayout ? 'button' : 'title'} role="heading" style={styles.title}>
         {t('selection.count', { count: selectedIds?.size ?? 0 })}
       </LiveText>
       <Button
@@ -42,5 +44,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   title: { flexGrow: 1 },
-  action: { maxWidth: '36%' },
+  action: { maxWidth: '40%' },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PLANT_SORT_KEYS } from '../../../constants/plants';
 import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
 import { Button } from '../../ui/Button';
-import { OptionSheet } from '../../ui/MenuSheet';
+import { OptionSheet } from '../../ui/OptionSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 export function SortButton(): ReactElement {

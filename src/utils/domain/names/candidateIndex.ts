@@ -1,5 +1,5 @@
+import { appendValue, collectValues, type Multimap } from '../multimap';
 import { resolveGenus } from './genus';
-import { appendValue, collectValues, type Multimap } from './multimap';
 import type { ParsedName } from './parseName';
 import { createSpelling } from './spelling';
 import { createSpellingIndex, findSimilarWords, type SpellingIndex } from './spellingIndex';

@@ -5,7 +5,7 @@ import {
   NAME_QUALIFIERS,
 } from '../../../constants/nameTerms';
 import { getFullName, type PlantFields } from '../plant';
-import { foldText, foldNameText } from '../text';
+import { foldNameText, foldText } from '../text';
 import { isKnownGenus } from './genus';
 import { hasLatinEnding } from './spelling';
 
@@ -17,7 +17,8 @@ export interface NameSegment {
 /** A `connector` is a rank, qualifier or hybrid sign, after which an epithet is expected. */
 type WordRole = 'genus' | 'epithet' | 'connector' | 'other';
 
-const GENUS_PATTERN = /^\s*(?:[×+]\s*|[xX]\s+|x(?=[A-Z]))?([A-Za-zÀ-ÖØ-öø-ž]+)/;
+/** Captures a leading Latin word after any hybrid or chimera sign. */
+export const GENUS_PATTERN = /^\s*(?:[×+]\s*|[xX]\s+|x(?=[A-Z]))?([A-Za-zÀ-ÖØ-öø-ž]+)/;
 const STRAIGHT_QUOTES_PATTERN = /(^|[\s(])(['"])(\S.{0,160}?)\2(?=$|[\s),.;])/g;
 /** A quoted or parenthesised phrase, a hybrid sign or a word. */
 const WORD_PATTERN = /['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)|\([^)]*\)?|[×,]|[^\s(×,‘“.]+\.?/g;

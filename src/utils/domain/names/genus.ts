@@ -1,7 +1,7 @@
 import { GENERA } from '../../../constants/genera';
 import { GENUS_MOVES } from '../../../constants/genusMoves';
+import { appendValue, collectValues, type Multimap } from '../multimap';
 import { isWithinEditDistance } from './editDistance';
-import { appendValue, collectValues, type Multimap } from './multimap';
 import {
   areComparable,
   createSpelling,

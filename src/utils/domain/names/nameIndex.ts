@@ -1,10 +1,10 @@
-import { createCandidateIndex, iterateCandidates, type CandidateIndex } from './candidateIndex';
+import { appendValue, collectValues, type Multimap } from '../multimap';
+import { type CandidateIndex, createCandidateIndex, iterateCandidates } from './candidateIndex';
 import { isKnownGenus } from './genus';
-import { DISTANCE, measureNameDistance, type MatchType, type PlantNameFields } from './matchNames';
-import { appendValue, collectValues, type Multimap } from './multimap';
+import { DISTANCE, type MatchType, measureNameDistance, type PlantNameFields } from './matchNames';
 import {
-  listFragments,
   listEntryVariants,
+  listFragments,
   listQueryVariants,
   type NameVariant,
 } from './nameVariants';

@@ -1,8 +1,8 @@
 import { SPECIES_SYNONYMS } from '../../../constants/speciesSynonyms';
+import { appendValue, type Multimap } from '../multimap';
 import { isKnownGenus } from './genus';
 import { DISTANCE, measureNameDistance } from './matchNames';
-import { appendValue, type Multimap } from './multimap';
-import { parseName, type ParsedName } from './parseName';
+import { type ParsedName, parseName } from './parseName';
 import { createSpelling } from './spelling';
 import { createSpellingIndex, findSimilarWords, type SpellingIndex } from './spellingIndex';
 import { splitName } from './splitName';

@@ -4,14 +4,14 @@ import type { Plant } from '../utils/domain/plant';
 import { useFormatters } from './useFormatters';
 import { useToday } from './useToday';
 
-interface PlantTexts {
+interface PlantFormatters {
   describeAccessionNumber: (plant: Plant) => string | null;
   describePrice: (plant: Plant) => string | null;
   /** "3 days late", "Today", "Tomorrow" or "In 5 days". */
   describeDueDate: (date: CalendarDate) => string;
 }
 
-export function usePlantTexts(): PlantTexts {
+export function usePlantFormatters(): PlantFormatters {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
   const today = useToday();

@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { useCurrentDate } from './useToday';
+import { useCurrentDate } from './useCurrentDate';
 
 afterEach(() => jest.useRealTimers());
 

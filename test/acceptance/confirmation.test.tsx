@@ -1,0 +1,34 @@
+import { addPhotos } from '../../src/utils/commands/addPhotos';
+import { countRows } from '../appAssertions';
+import { createTestContext } from '../createTestContext';
+import { createPickedPhotos } from '../photoFixtures';
+import { createCareLogFixture, createPlantFixture, seedCollection } from '../recordFixtures';
+import { launchApp } from '../renderApp';
+import { openPlant, openTab, pressButton } from '../userActions';
+
+const agave = createPlantFixture({ name: 'Agave' });
+
+it.each([
+  ['plants', ['More actions', 'Delete plant']],
+  ['photos', ['Cover photo', 'Delete']],
+  ['care_logs', [/Watered/, 'Delete log']],
+])('keeps the row in %s when its deletion is declined', async (tableName, buttonNames) => {
+  const context = await createTestContext();
+  await seedCollection(context.database, {
+    plants: [agave],
+    careLogs: [createCareLogFixture(agave)],
+  });
+  await addPhotos(context, { plantId: agave.id, photos: createPickedPhotos(context, [null]) });
+  await context.database.close();
+  context.systemUi.confirmationAnswer = false;
+  const app = await launchApp(context);
+  await openPlant('Agave');
+  await openTab('Care log');
+
+  for (const buttonName of buttonNames) {
+    await pressButton(buttonName);
+  }
+
+  expect(context.systemUi.confirmationRequests).toHaveLength(1);
+  expect(await countRows(app, tableName)).toBe(1);
+});
