@@ -46,3 +46,8 @@ export async function importContent(content: string | Uint8Array, locale = 'en-U
 export function importLines(...lines: string[]) {
   return importContent(`\ufeff${lines.join('\n')}`);
 }
+
+export async function importNames(...lines: string[]) {
+  const { plants } = await importLines(...lines);
+  return plants.map(({ name }) => name);
+}

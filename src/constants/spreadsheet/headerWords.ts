@@ -21,16 +21,19 @@ export const HEADER_WORDS = {
     'commentaires|observations|commenti|osservazioni|annotazioni|observações|observação|anotações|' +
     'メモ|備考|コメント|메모|비고|备注|備註|笔记|筆記',
   fieldNumber:
-    'field number|field no|field nr|field num|field code|field id|field collection|collector number|collector no|' +
+    'field number|Cole no|Cole number|' +
+    'field no|field nr|field num|field code|field id|field collection|collector number|collector no|' +
     "collectors number|collector's number|Feldnummer|Feld Nr|Feldnr|Sammelnummer|número de campo|no de campo|" +
     'número de colecta|numéro de collecte|no de collecte|numéro de terrain|numero di campo|numero di raccolta|' +
     'número de coleta|フィールドナンバー|フィールド番号|採集番号|필드 넘버|필드 번호|채집 번호|野外编号|采集编号|采集号|' +
     '野外編號|採集編號|田野編號',
   statusReason:
-    'cause of death|status reason|Todesursache|causa de muerte|cause de la mort|causa della morte|' +
+    'cause of death|status reason|Todesursache|Verlustursache|cause de la perte|' +
+    'causa de muerte|cause de la mort|causa della morte|' +
     'causa da morte|枯れた原因|死因|고사 원인|死亡原因',
   deathDate:
     'died|date of death|death date|Todesdatum|eingegangen|gestorben|fecha de muerte|date de mort|' +
+    'Verlustdatum|date de la perte|고사한 날짜|' +
     'date de décès|data di morte|data da morte|枯死日|枯れた日|고사일|죽은 날|死亡日期',
   lastWateringDate:
     'last watered|last watering|last water|watered on|date watered|zuletzt gegossen|gegossen am|letztes Gießen|' +
@@ -41,18 +44,21 @@ export const HEADER_WORDS = {
     'next watering|next water|water next|watering due|nächstes Gießen|nächste Bewässerung|' +
     'nächster Gießtermin|próximo riego|prochain arrosage|prossima annaffiatura|prossima innaffiatura|' +
     'prossima irrigazione|próxima rega|次回の水やり|次回水やり|次の水やり|다음 물|下次浇水|下次澆水',
-  intervalSpring: 'spring|Frühling|Frühjahr|primavera|printemps|春|봄',
-  intervalSummer: 'summer|Sommer|verano|été|estate|verão|夏|여름',
-  intervalAutumn: 'autumn|fall|Herbst|otoño|automne|autunno|outono|秋|가을',
-  intervalWinter: 'winter|invierno|hiver|inverno|冬|겨울',
+  intervalSpring:
+    'spring|Frühling|Frühjahr|Frühlingsintervall|primavera|primaverile|printemps|春|봄',
+  intervalSummer: 'summer|Sommer|Sommerintervall|verano|été|estate|estivo|verão|夏|여름',
+  intervalAutumn:
+    'autumn|fall|Herbst|Herbstintervall|otoño|automne|autunno|autunnale|outono|秋|가을',
+  intervalWinter: 'winter|Winterintervall|invierno|hiver|inverno|invernale|冬|겨울',
   interval:
     'interval|frequency|watering|water every|days between|Intervall|Gießintervall|Gießabstand|Gießen|' +
-    'Bewässerung|intervalo|frecuencia|riego|intervalle|fréquence|arrosage|intervallo|frequenza|' +
+    'Ganzjahresintervall|Bewässerung|intervalo|frecuencia|riego|intervalle|fréquence|arrosage|intervallo|frequenza|' +
     'annaffiatura|irrigazione|frequência|rega|水やり|間隔|물주기|주기|간격|浇水|澆水|间隔',
   currency: 'currency|Währung|moneda|divisa|devise|valuta|moeda|通貨|통화|货币|币种|貨幣|幣別',
   priceAmount:
     'price|cost|paid|purchase price|price paid|Preis|Kaufpreis|Einkaufspreis|Einzelpreis|Kosten|bezahlt|precio|coste|costo|' +
-    'prix|coût|prezzo|preço|custo|valor pago|価格|値段|金額|単価|購入額|가격|금액|구입가|구매가|价格|價格|金额|单价|單價|价钱|價錢',
+    'prix|coût|prezzo|preço|custo|valor pago|価格|値段|金額|単価|購入額|가격|금액|구입가|구매가|价格|價格|金额|单价|單價|价钱|價錢|' +
+    '入手价|入手價|购入价|購入價',
   seller:
     'seller|vendor|supplier|dealer|bought from|purchased from|acquired from|obtained from|received from|' +
     'where bought|where purchased|where acquired|place of purchase|purchase location|purchase place|' +
@@ -63,7 +69,7 @@ export const HEADER_WORDS = {
   purchaseDate:
     'purchase date|date purchased|date bought|date acquired|acquisition date|accession date|' +
     'purchase|purchased|bought|acquired|acquisition|obtained|received|' +
-    'Kaufdatum|gekauft|erworben|Erwerb|Erwerbsdatum|Anschaffung|Anschaffungsdatum|Zugangsdatum|erhalten|' +
+    'Kaufdatum|Kauf|gekauft|erworben|Erwerb|Erwerbsdatum|Anschaffung|Anschaffungsdatum|Zugangsdatum|erhalten|' +
     'compra|comprado|comprada|adquisición|adquirido|achat|acheté|acquisto|acquistato|acquistata|acquisizione|aquisição|' +
     '購入日|購入年月日|入手日|お迎え|구입일|구매일|입양일|구입 날짜|구매 날짜|' +
     '购买日期|购入日期|购买时间|购入时间|入手时间|購買日期|購買時間|入手時間',
@@ -75,15 +81,16 @@ export const HEADER_WORDS = {
     '入手方法|入手元|入手経路|購入方法|출처|구입 경로|구매 경로|来源|來源|渠道|管道',
   location:
     'location|room|shelf|bench|position|placement|Standort|Stellplatz|Platz|Zimmer|Raum|Regal|ubicación|' +
-    'localización|emplacement|localisation|posizione|ubicazione|collocazione|localização|' +
+    'localización|emplacement|localisation|posizione|ubicazione|collocazione|localização|local de cultivo|' +
     '置き場|場所|위치|장소|位置|地点|地點',
   status: 'status|Zustand|estado|statut|état|stato|situação|状態|ステータス|상태|状态|狀態',
   accessionNumber:
     'accession|accession number|acc no|acc nr|label number|label no|tag number|tag no|plant number|plant no|plant id|' +
-    'collection number|collection no|inventory number|catalog number|catalogue number|' +
+    'collection number|collection no|inventory number|catalog number|catalogue number|catalog no|catalogue no|cat no|' +
     'Akzessionsnummer|Inventarnummer|Sammlungsnummer|Pflanzennummer|Zugangsnummer|Pflanzen Nr|lfd Nr|' +
     "número de registro|número de accesión|número de inventario|numéro d'inventaire|numero di inventario|" +
-    'numero di accessione|número de acesso|管理番号|登録番号|整理番号|株番号|관리 번호|등록 번호|登记号|登錄號',
+    'no de colección|número de colección|no d’inventaire|n di collezione|numero di collezione|no na coleção|' +
+    '收藏编号|收藏編號|numero di accessione|número de acesso|管理番号|登録番号|整理番号|株番号|관리 번호|등록 번호|登记号|登錄號',
   commonName:
     'common name|common names|nickname|nick name|vernacular|English name|deutscher Name|Trivialname|Spitzname|' +
     'nombre común|nombre vulgar|apodo|nom commun|nom vernaculaire|surnom|nome comune|nome volgare|' +
@@ -109,6 +116,10 @@ export const HEADER_WORDS = {
 export const GENERIC_NAME_WORDS =
   'name|names|plant name|full name|Pflanzenname|Bezeichnung|nombre|nom|nome|名前|名称|名稱|名字|植物名|이름|식물명|명칭';
 
+/** Directly after a status column, such a header gives the date on which the status changed. */
+export const STATUS_DATE_WORDS =
+  'since|seit|desde|depuis|dal|状態が変わった日|상태 변경일|变更日期|變更日期';
+
 /** These words name a field only when they are the whole header, and lose to `HEADER_WORDS`. */
 export const WHOLE_HEADER_WORDS = {
   genericName:
@@ -123,10 +134,12 @@ export const WHOLE_HEADER_WORDS = {
   accessionNumber:
     'no|nr|num|number|id|ref|reference|code|label|tag|Nummer|Etikett|número|código|etiqueta|codice|etichetta|' +
     'étiquette|番号|번호|编号|編號|序号|序號',
-  fieldNumber: 'fn|field',
+  fieldNumber: 'fn|f n|field',
+  statusReason: 'reason|Grund|motivo|motif|理由|사유|原因',
+  source: 'origin|provenance|Bezug|origen|origine|origem|入手先',
   purchaseDate:
-    'date|added|date added|added date|since|Datum|seit|Zugang|fecha|data|日付|날짜|일자|日期',
-  priceAmount: 'value|Betrag|Wert|importe|valor|montant|importo',
+    'date|added|date added|added date|since|Datum|seit|Zugang|fecha|desde|depuis|data|dal|日付|날짜|일자|日期',
+  priceAmount: 'value|Betrag|Wert|EK|importe|valor|montant|importo',
   seller:
     'from|where from|bought at|purchased at|nursery|shop|store|grower|Gärtnerei|vivero|tienda|pépinière|magasin|' +
     'vivaio|negozio|viveiro|loja|店|店名|店铺|店家',

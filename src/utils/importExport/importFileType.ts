@@ -1,7 +1,7 @@
 import { BYTES_PER_MEBIBYTE } from '../../constants/archive';
 import { MAX_SPREADSHEET_MEBIBYTES } from '../../constants/spreadsheet/spreadsheetLimits';
 import type { PickedDocument } from '../services/DocumentPicker';
-import type { FileStore } from '../services/FileStore';
+import type { FileStore, ReadHandle } from '../services/FileStore';
 import { withReadHandle } from './fileHandles';
 import { ImportRefusalError } from './importPlan';
 
@@ -9,10 +9,15 @@ export type ImportFileType = 'archive' | 'spreadsheet';
 
 const SPREADSHEET_EXTENSION_PATTERN = /\.(csv|tsv|txt|xls[xmb]?|ods|numbers)$/i;
 const ARCHIVE_EXTENSION_PATTERN = /\.zip$/i;
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+const ZIP_SIGNATURE = 'PK\x03\x04';
 
 export function hasSpreadsheetExtension(fileName: string): boolean {
   return SPREADSHEET_EXTENSION_PATTERN.test(fileName);
+}
+
+export async function hasZipSignature(handle: ReadHandle): Promise<boolean> {
+  const leadingBytes = await handle.readBytes(0, ZIP_SIGNATURE.length);
+  return String.fromCharCode(...leadingBytes) === ZIP_SIGNATURE;
 }
 
 export function assertSpreadsheetSize(byteSize: number): void {
@@ -30,9 +35,6 @@ export async function detectImportFileType(
 ): Promise<ImportFileType> {
   if (hasSpreadsheetExtension(fileName)) return 'spreadsheet';
   if (ARCHIVE_EXTENSION_PATTERN.test(fileName)) return 'archive';
-  const leadingBytes = await withReadHandle(fileStore, uri, (handle) =>
-    handle.readBytes(0, ZIP_SIGNATURE.length),
-  );
-  const isZip = ZIP_SIGNATURE.every((byte, index) => leadingBytes[index] === byte);
+  const isZip = await withReadHandle(fileStore, uri, hasZipSignature);
   return isZip ? 'archive' : 'spreadsheet';
 }

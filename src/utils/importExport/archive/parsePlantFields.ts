@@ -1,11 +1,10 @@
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../../constants/plants';
 import { createPlantFields, type PlantFields } from '../../domain/plant';
 import { plantFieldsSchema } from '../../domain/validation';
-import { normalizeHeader } from '../tables/normalizeHeader';
+import { type CellParser, createEnumParser, memoizeCellParser } from '../tables/cellParsers';
 import { parseBooleanCell } from '../tables/parseBooleanCell';
 import { parseIntervalCell } from '../tables/parseIntervalCell';
-import { parsePriceCell } from '../tables/parsePriceCell';
-import { type CellParser, createEnumParser, memoizeCellParser } from './cellParsers';
+import { parseCurrencyColumnCell, parsePriceCell } from '../tables/parsePriceCell';
 import { type CellReader, type PlanningContext, rejectRow, type RowRejection } from './planRows';
 import type { PlantColumn } from './tableFormat';
 
@@ -25,14 +24,14 @@ function parseText(text: string): string {
   return text;
 }
 
-function createFieldParsers({ parseDate }: PlanningContext): FieldParsers {
+function createFieldParsers({ parseDate, defaultCurrency }: PlanningContext): FieldParsers {
   const parseInterval = memoizeCellParser(parseIntervalCell);
   return {
     name: parseText,
     variety: parseText,
     source: createEnumParser(PLANT_SOURCES),
     priceAmount: memoizeCellParser(parsePrice),
-    currency: memoizeCellParser((text) => normalizeHeader(text).toUpperCase()),
+    currency: memoizeCellParser((text) => parseCurrencyColumnCell(text, defaultCurrency)),
     purchaseDate: parseDate,
     location: parseText,
     status: createEnumParser(PLANT_STATUSES),
@@ -74,6 +73,10 @@ export function createPlantFieldsParser(context: PlanningContext): PlantFieldsPa
       const value = fieldParsers[field](text);
       if (value === null) return rejectField(field, text);
       (fields as Record<PlantField, unknown>)[field] = value;
+    }
+    if (readCell('currency') === '') {
+      const price = parsePriceCell(readCell('priceAmount'), fields.currency);
+      fields.currency = price?.currency ?? fields.currency;
     }
     const [issue] = plantFieldsSchema.safeParse(fields).error?.issues ?? [];
     const invalidField = issue?.path[0] as PlantField | undefined;

@@ -24,6 +24,19 @@ describe('plant rows', () => {
     expect(plants).toMatchObject([{ name: 'Aloe', purchaseDate: '2026-05-17' }]);
   });
 
+  it.each([
+    ['4,£', 'GBP'],
+    ['4,sek', 'SEK'],
+    ['£4,', 'GBP'],
+    ['$4.00,JPY', 'JPY'],
+  ])('reads the price and currency cells %s as %s', async (cells, currency) => {
+    const { plants } = await importContents({
+      'plants.csv': `\uFEFFid,name,priceAmount,currency\np1,Aloe,${cells}`,
+    });
+
+    expect(plants).toMatchObject([{ priceAmount: 400, currency }]);
+  });
+
   it('clears the next watering date of a dead plant', async () => {
     const { plants } = await importContents({
       'plants.csv': 'id,name,status,nextWateringDate\np1,Aloe,dead,2027-08-01',
@@ -91,6 +104,12 @@ describe('care log rows', () => {
       careLogs: [],
       skippedRecords: [{ reason, fileName: 'care_logs.csv', rowNumber: 2 }],
     });
+  });
+
+  it('reads a file that was cleared of its header too as having no logs', async () => {
+    const result = await importContents({ 'care_logs.csv': '\uFEFF\r\n' });
+
+    expect(result).toMatchObject({ careLogs: [], skippedRecords: [] });
   });
 
   it('skips the logs of a malformed plant', async () => {

@@ -1,11 +1,11 @@
 import type { PlantRecord } from '../../domain/plant';
 import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan } from '../importPlan';
+import { memoizeCellParser } from '../tables/cellParsers';
 import { type DateAmbiguity, inferDateOrder } from '../tables/dateOrder';
 import { type DateOrder, parseDateCell } from '../tables/parseDateCell';
 import { parseTimestampCell } from '../tables/parseTimestampCell';
 import type { TaskControl } from '../taskControl';
-import { memoizeCellParser } from './cellParsers';
 import type { Manifest } from './manifest';
 import { planCareLogs } from './planCareLogs';
 import { type ArchivedPhoto, planPhotos } from './planPhotos';

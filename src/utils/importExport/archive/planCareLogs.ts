@@ -1,7 +1,7 @@
 import { CARE_TYPES } from '../../../constants/careTypes';
 import type { CareLog } from '../../domain/careLog';
 import type { PlannedRecord } from '../importPlan';
-import { createEnumParser } from './cellParsers';
+import { createEnumParser } from '../tables/cellParsers';
 import type { PlantsByArchiveId } from './planPlants';
 import { type PlanningContext, planRows, rejectRow } from './planRows';
 import type { ArchiveTable } from './readTable';

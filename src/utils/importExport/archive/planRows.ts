@@ -34,6 +34,7 @@ export function rejectRow(reason: SkipReason, value = ''): RowRejection {
 /** In either case the cells have shifted, so none of them can be trusted. */
 function findStructureError(row: TableRow, columnCount: number): RowRejection | null {
   if (row.hasQuoteError) return rejectRow('rowQuoteInvalid');
+  if (row.cells.length <= columnCount) return null;
   const extraCell = row.cells.slice(columnCount).find(hasText);
   return extraCell === undefined ? null : rejectRow('rowTooLong', extraCell);
 }

@@ -1,4 +1,4 @@
-import { MAX_CSV_MEBIBYTES } from '../../../constants/archive';
+import { MAX_CSV_MEBIBYTES, PLANTS_TABLE } from '../../../constants/archive';
 import type { ReadHandle } from '../../services/FileStore';
 import { ImportRefusalError } from '../importPlan';
 import { decodeText } from '../tables/decodeText';
@@ -71,7 +71,7 @@ export function createEmptyTable<Column extends string>(
   return { format, headerKeys: [], rows: [] };
 }
 
-/** The header is the first row that has every required column. */
+/** The header is the first row that has every required column. Logs and photos may be blank. */
 export async function readTable<Column extends string>(
   handle: ReadHandle,
   entries: ArchiveEntries,
@@ -93,7 +93,8 @@ export async function readTable<Column extends string>(
       throw createHeaderError(format, titleRows);
     }
   });
-  if (table.headerKeys.length === 0) throw createHeaderError(format, titleRows);
+  const isClearedTable = titleRows.length === 0 && format.fileName !== PLANTS_TABLE.fileName;
+  if (table.headerKeys.length === 0 && !isClearedTable) throw createHeaderError(format, titleRows);
   return table;
 }
 

@@ -6,9 +6,11 @@ export interface SheetLayout {
   fields: ColumnField[];
 }
 
-// People type a dash to say that a cell is empty.
-const PLACEHOLDERS = new Set(['-', '--', '---', '–', '—', '―', 'ー', '－']);
 const TRAILING_COLON_PATTERN = /\s*[:：]$/;
+
+export function getHeader({ headers, fields }: SheetLayout, field: ColumnField): string {
+  return headers[fields.indexOf(field)] ?? '';
+}
 
 /** Reads a row by field, and tracks which cells are consumed so that the rest go into the notes. */
 export class RowReader {
@@ -19,18 +21,13 @@ export class RowReader {
     private readonly layout: SheetLayout,
     private readonly row: SheetRow,
   ) {
-    this.cells = row.cells.map((cell, index) =>
-      PLACEHOLDERS.has(cell) || layout.fields[index] === 'ignored' ? '' : cell,
-    );
-  }
-
-  getHeader(field: ColumnField): string {
-    return this.layout.headers[this.layout.fields.indexOf(field)] ?? '';
+    this.cells = row.cells.map((cell, index) => (layout.fields[index] === 'ignored' ? '' : cell));
   }
 
   /** Does not consume the cell. */
   peekText(field: ColumnField): string {
-    return this.cells[this.layout.fields.indexOf(field)] ?? '';
+    const index = this.layout.fields.indexOf(field);
+    return index === -1 ? '' : (this.cells[index] ?? '');
   }
 
   /** Consumes the cell unless `parseCell` returns `null`. `number` is a workbook's exact value. */
@@ -39,8 +36,9 @@ export class RowReader {
     parseCell: (text: string, number?: number) => Value | null,
   ): Value | null {
     const index = this.layout.fields.indexOf(field);
-    const text = this.cells[index];
-    const value = text ? parseCell(text, this.row.numbers?.[index]) : null;
+    const text = index === -1 ? '' : this.cells[index];
+    if (!text) return null;
+    const value = parseCell(text, this.row.numbers?.[index]);
     if (value !== null) this.cells[index] = '';
     return value;
   }

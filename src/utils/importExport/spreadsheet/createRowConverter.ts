@@ -1,23 +1,21 @@
 import { DATE_FIELDS } from '../../../constants/spreadsheet/columnFields';
-import { TOTALS_WORDS } from '../../../constants/spreadsheet/valueWords';
 import type { CalendarDate } from '../../domain/calendarDate';
-import { foldText } from '../../domain/text';
 import type { SkipReason } from '../importPlan';
 import { type DateOrderInference, inferDateOrder } from '../tables/dateOrder';
 import type { DateOrder } from '../tables/parseDateCell';
-import { isNameTooLong, readName, resolveGenus, truncateName } from './readName';
-import { readPlant, type SheetPlant } from './readPlant';
+import type { CompletedRow } from './completeRows';
+import { isNameTooLong, readName, truncateName } from './readName';
+import { createPlantReader, type SheetPlant } from './readPlant';
 import { inferPriceFormat } from './readPrice';
-import { RowReader } from './RowReader';
+import { isRepeatedHeader, isTotalsLabel } from './rowKinds';
+import { getHeader, RowReader } from './RowReader';
 import {
-  collapseWhitespace,
   type ColumnField,
   type ColumnMapping,
   getDataRows,
   getHeaders,
   hasLetter,
   type Sheet,
-  type SheetRow,
 } from './spreadsheet';
 
 /** A sheet, and every choice about how to read it. */
@@ -30,7 +28,10 @@ export interface SheetImport {
   defaultCurrency: string;
 }
 
-const TOTALS_PATTERN = new RegExp(`^(?:${foldText(TOTALS_WORDS)})(?: ?:.*|\\P{L}*)$`, 'u');
+/** A `heading` names the genus or family of the rows below it. Like a title, it is not reported. */
+type RowExclusion = SkipReason | 'heading';
+
+const FAMILY_PATTERN = /^[a-z]+aceae$/i;
 
 function listCells(sheet: Sheet, mapping: ColumnMapping, field: ColumnField): string[] {
   const columnIndex = mapping.fields.indexOf(field);
@@ -51,40 +52,32 @@ export function inferSheetDateOrder(
   );
 }
 
-function findSkipReason({ cells }: SheetRow, name: string, headers: string[]): SkipReason | null {
-  if (TOTALS_PATTERN.test(foldText(name || (cells.find(hasLetter) ?? '')))) return 'totalsRow';
-  const repeatsHeader = cells.every(
-    (cell, index) => collapseWhitespace(cell) === (headers[index] ?? ''),
-  );
-  if (name === '' || repeatsHeader) return 'plantNameMissing';
+function findExclusion(row: CompletedRow, name: string, headers: string[]): RowExclusion | null {
+  const { cells } = row;
+  if (isTotalsLabel(name || (cells.find(hasLetter) ?? ''))) return 'totalsRow';
+  const hasOneCell = cells.filter(Boolean).length === 1;
+  if (row.isGenusHeading || (hasOneCell && FAMILY_PATTERN.test(name))) return 'heading';
+  if (name === '' || isRepeatedHeader(cells, headers)) return 'plantNameMissing';
   // Long text alone in a row of a wider table is a footnote.
-  const isFootnote =
-    isNameTooLong(name) && headers.length > 1 && cells.filter(Boolean).length === 1;
+  const isFootnote = isNameTooLong(name) && headers.length > 1 && hasOneCell;
   return isFootnote ? 'plantNameTooLong' : null;
 }
 
-/** Returns a function to call with each data row in order, since a row can continue a genus. */
 export function createRowConverter(
   { sheet, mapping, dateOrder, defaultCurrency }: SheetImport,
   today: CalendarDate,
-): (row: SheetRow) => SheetPlant | SkipReason {
-  const { fields } = mapping;
-  const headers = getHeaders(sheet, mapping.headerIndex);
-  const priceHeader = headers[fields.indexOf('priceAmount')] ?? '';
+): (row: CompletedRow) => SheetPlant | RowExclusion {
+  const layout = { headers: getHeaders(sheet, mapping.headerIndex), fields: mapping.fields };
   const priceFormat = inferPriceFormat(
-    priceHeader,
+    getHeader(layout, 'priceAmount'),
     listCells(sheet, mapping, 'priceAmount'),
     defaultCurrency,
   );
-  let previousGenus = '';
+  const readPlant = createPlantReader(layout, { dateOrder, priceFormat, today });
 
   return (row) => {
-    const reader = new RowReader({ headers, fields }, row);
-    const genus = resolveGenus(reader, previousGenus);
-    const name = readName(reader, genus);
-    const skipReason = findSkipReason(row, name, headers);
-    if (skipReason) return skipReason;
-    previousGenus = genus || previousGenus;
-    return readPlant(reader, truncateName(name), { dateOrder, priceFormat, today });
+    const reader = new RowReader(layout, row);
+    const name = readName(reader);
+    return findExclusion(row, name, layout.headers) ?? readPlant(reader, truncateName(name));
   };
 }

@@ -1,7 +1,7 @@
 import { HEADER_SEARCH_ROW_COUNT } from '../../../constants/spreadsheet/spreadsheetLimits';
+import { startsWithGenus } from './botanicalWords';
 import { type HeaderMatch, isNameField, MATCH_SCORES, matchHeader } from './matchHeader';
 import { hasLetter, type Sheet } from './spreadsheet';
-import { startsWithGenus } from './startsWithGenus';
 
 const MAX_SCORED_CELL_COUNT = 100;
 

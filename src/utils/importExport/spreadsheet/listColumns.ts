@@ -18,6 +18,13 @@ export function getColumnLetters(columnIndex: number): string {
   return prefixIndex < 0 ? letter : getColumnLetters(prefixIndex) + letter;
 }
 
+export function matchesMostSamples(
+  { samples }: Column,
+  predicate: (text: string) => boolean,
+): boolean {
+  return samples.filter(predicate).length >= samples.length / 2;
+}
+
 export function listColumns(sheet: Sheet, headerIndex: number | null): Column[] {
   const columns = getHeaders(sheet, headerIndex).map((header, index): Column => ({
     index,

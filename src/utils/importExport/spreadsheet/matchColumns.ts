@@ -1,7 +1,7 @@
 import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../constants/spreadsheet/columnFields';
 import { parseIntervalCell } from '../tables/parseIntervalCell';
 import { parseCurrencyCell, parsePriceCell } from '../tables/parsePriceCell';
-import type { Column } from './listColumns';
+import { type Column, matchesMostSamples } from './listColumns';
 import {
   type HeaderField,
   type HeaderMatch,
@@ -9,6 +9,7 @@ import {
   MATCH_SCORES,
   matchHeader,
 } from './matchHeader';
+import { parseSource } from './readEnumFields';
 import { hasLetter, isOneOf } from './spreadsheet';
 
 const CURRENCY_HEADER_PATTERN = /^(?:\p{Sc}|[A-Z]{3})$/u;
@@ -22,12 +23,17 @@ function canHoldValue(field: HeaderField, text: string): boolean {
 }
 
 /** A header that is not exact needs a value that suits its field: "Winter rest" is no interval. */
-function matchColumn({ header, samples }: Column): HeaderMatch | undefined {
+function matchColumn(column: Column): HeaderMatch | undefined {
+  const { header, samples } = column;
   const isCurrency = CURRENCY_HEADER_PATTERN.test(header) && parseCurrencyCell(header) !== null;
   const matches: HeaderMatch[] = isCurrency
     ? [{ field: 'priceAmount', score: MATCH_SCORES.vague }]
     : matchHeader(header);
+  // "Origin" names both a locality and a source.
+  const holdsSources =
+    samples.length > 0 && matchesMostSamples(column, (text) => parseSource(text) !== null);
   return (
+    matches.find(({ field }) => field === 'source' && holdsSources) ??
     matches.find(({ field }) => samples.some((sample) => canHoldValue(field, sample))) ??
     matches.find(({ field, score }) => score === MATCH_SCORES.exact && !isNameField(field))
   );

@@ -2,6 +2,7 @@ import { NAME_FIELDS } from '../../../constants/spreadsheet/columnFields';
 import {
   GENERIC_NAME_WORDS,
   HEADER_WORDS,
+  STATUS_DATE_WORDS,
   WHOLE_HEADER_WORDS,
 } from '../../../constants/spreadsheet/headerWords';
 import { foldText } from '../../domain/text';
@@ -34,7 +35,7 @@ const WORD_PATTERN = /[a-z]+|[^\P{L}a-z]/gu;
  */
 function toPhrase(text: string): string {
   const spacedText = text.replace(CAMEL_CASE_PATTERN, '$1 $2').replace(NUMBER_SIGN_PATTERN, ' no ');
-  const words = foldText(spacedText).replace(/ß/g, 'ss').match(WORD_PATTERN) ?? [];
+  const words = foldText(spacedText).match(WORD_PATTERN) ?? [];
   return ` ${words.join(' ')} `;
 }
 
@@ -57,6 +58,10 @@ function findMatches(
 
 export function isNameField(field: HeaderField): boolean {
   return field === 'genericName' || isOneOf(field, NAME_FIELDS);
+}
+
+export function isStatusDateHeader(header: string): boolean {
+  return STATUS_DATE_WORDS.split('|').map(toPhrase).includes(toPhrase(header));
 }
 
 let vocabulary: Record<'specific' | 'vague', FieldPhrases[]> | undefined;

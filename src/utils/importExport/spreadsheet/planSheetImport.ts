@@ -4,10 +4,11 @@ import { calculateAutoSchedule } from '../../domain/watering';
 import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan, RowLocation } from '../importPlan';
 import type { TaskControl } from '../taskControl';
+import { completeRows } from './completeRows';
 import { createRowConverter, type SheetImport } from './createRowConverter';
 import { forEachInBatches } from './forEachInBatches';
 import type { SheetPlant } from './readPlant';
-import { getDataRows, summarizeCells } from './spreadsheet';
+import { summarizeCells } from './spreadsheet';
 
 export interface PlanningContext extends ClockReading {
   seasonConfig: SeasonConfig;
@@ -56,13 +57,14 @@ export async function planSheetImport(
   sheetImport: SheetImport,
   control: TaskControl,
 ): Promise<ImportPlan> {
-  const rows = getDataRows(sheetImport.sheet, sheetImport.mapping.headerIndex);
+  const rows = completeRows(sheetImport.sheet, sheetImport.mapping);
   const convertRow = createRowConverter(sheetImport, context.today);
   const plan: ImportPlan = { plants: [], careLogs: [], photos: [], skippedRecords: [] };
 
   await forEachInBatches(rows, control, (row) => {
     const location = { fileName: sheetImport.fileName, rowNumber: row.rowNumber };
     const result = convertRow(row);
+    if (result === 'heading') return;
     if (typeof result === 'string') {
       plan.skippedRecords.push({
         ...location,

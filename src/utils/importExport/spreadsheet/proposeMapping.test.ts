@@ -46,6 +46,12 @@ describe('fields', () => {
     ['#', '12', 'accessionNumber'],
     ['Acc. No.', '2019.001', 'accessionNumber'],
     ['Field #', 'SB 1234', 'fieldNumber'],
+    ['F.N.', 'P 127', 'fieldNumber'],
+    ['Collection #', 'SB 1234', 'fieldNumber'],
+    ['Collection #', '0012', 'accessionNumber'],
+    ['Catalog #', '1.20', 'accessionNumber'],
+    ['Origin', 'Mexico', 'locality'],
+    ['Origin', 'Nursery', 'source'],
     ['Seller name', 'Mesa', 'seller'],
     ['Where bought', 'Mesa', 'seller'],
     ['summer_watering_frequency', '7', 'intervalSummer'],
@@ -71,6 +77,19 @@ describe('fields', () => {
     ['Name,Genus,Species', 'Jade,Crassula,ovata', ['commonName', 'genus', 'species']],
   ])('prefers the botanical name in %s', (header, row, expectedFields) => {
     expect(proposeForLines(header, row).fields).toEqual(expectedFields);
+  });
+
+  it.each([
+    ['Hualfin, Catamarca', 'locality'],
+    ['Greenhouse, Shelf 2', 'location'],
+  ])('maps the Location "%s" beside a field number to %s', (value, expectedField) => {
+    const { fields } = proposeForLines('Name,Field no,Location', `Lobivia,P 143,"${value}"`);
+    expect(fields[2]).toBe(expectedField);
+  });
+
+  it('finds genus and species columns without a header', () => {
+    const { fields } = proposeForLines('1,Rebutia,heliosa', '2,Rebutia,muscula');
+    expect(fields).toEqual(['unmapped', 'genus', 'species']);
   });
 
   it('finds the name column of a sheet without a header by its genera', () => {

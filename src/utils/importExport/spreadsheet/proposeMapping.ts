@@ -1,8 +1,10 @@
 import { REPEATABLE_FIELDS } from '../../../constants/spreadsheet/columnFields';
+import { startsWithGenus } from './botanicalWords';
 import { findHeaderIndex } from './findHeaderIndex';
-import { type Column, listColumns } from './listColumns';
+import { type Column, listColumns, matchesMostSamples } from './listColumns';
 import { matchColumns } from './matchColumns';
 import type { HeaderField } from './matchHeader';
+import { refineFields } from './refineFields';
 import {
   type ColumnField,
   type ColumnMapping,
@@ -11,13 +13,8 @@ import {
   type Sheet,
   type Spreadsheet,
 } from './spreadsheet';
-import { startsWithGenus } from './startsWithGenus';
 
 const BINOMIAL_PATTERN = /^[A-Z]\S+\s+\S/;
-
-function matchesMostSamples({ samples }: Column, predicate: (text: string) => boolean): boolean {
-  return samples.filter(predicate).length >= samples.length / 2;
-}
 
 /** Returns the column of whole names, or `undefined` when genus and species columns give them. */
 function findNameColumn(columns: Column[], fields: HeaderField[]): Column | undefined {
@@ -61,7 +58,7 @@ export function proposeMapping(sheet: Sheet, headerIndex = findHeaderIndex(sheet
     if (columnIndex === nameColumn?.index) return 'name';
     return field === 'genericName' ? 'commonName' : field;
   });
-  return { headerIndex, fields };
+  return { headerIndex, fields: refineFields(columns, fields) };
 }
 
 /** Counts the rows that name a genus, and the columns whose header names a field. */

@@ -4,23 +4,27 @@ import {
   SOURCE_WORDS,
   STATUS_WORDS,
 } from '../../../constants/spreadsheet/valueWords';
+import type { CalendarDate } from '../../domain/calendarDate';
 import {
   isActiveStatus,
   type PlantFields,
   type PlantSource,
   type PlantStatus,
 } from '../../domain/plant';
+import { type CellParser, memoizeCellParser } from '../tables/cellParsers';
 import { createWordIndex } from '../tables/createWordIndex';
 import { normalizeHeader } from '../tables/normalizeHeader';
 import { parseBooleanCell } from '../tables/parseBooleanCell';
-import { type DateOrder, parseDateCell } from '../tables/parseDateCell';
-import type { RowReader } from './RowReader';
+import { isStatusDateHeader } from './matchHeader';
+import { getHeader, type RowReader, type SheetLayout } from './RowReader';
 
 type StatusFields = Pick<PlantFields, 'status' | 'statusChangedDate' | 'statusReason'>;
 
+const DEATH_MARK_PATTERN = /^[†✝]/;
+
 function createWordParser<Value extends string>(
   wordsByValue: Record<Value, string>,
-): (text: string) => Value | null {
+): CellParser<Value> {
   let valuesByWord: Map<string, Value> | undefined;
   return (text) => {
     valuesByWord ??= createWordIndex(wordsByValue, normalizeHeader);
@@ -30,7 +34,7 @@ function createWordParser<Value extends string>(
   };
 }
 
-const parseSource = createWordParser(SOURCE_WORDS);
+export const parseSource = createWordParser(SOURCE_WORDS);
 const parseApproximateSource = createWordParser(APPROXIMATE_SOURCE_WORDS);
 const parseStatus = createWordParser(STATUS_WORDS);
 const parseApproximateStatus = createWordParser(APPROXIMATE_STATUS_WORDS);
@@ -50,19 +54,31 @@ export function readSource(reader: RowReader): PlantSource | null {
   );
 }
 
-export function readStatus(reader: RowReader, dateOrder: DateOrder): StatusFields {
-  const parseDate = (text: string): string | null => (text ? parseDateCell(text, dateOrder) : null);
-  const status =
-    reader.consumeValue(
-      'status',
-      (text) => parseStatus(text) ?? parseStatusFlag(reader.getHeader('status'), text),
-    ) ??
-    parseApproximateStatus(reader.peekText('status')) ??
-    (parseDate(reader.peekText('deathDate')) ? 'dead' : 'growing');
-  if (isActiveStatus(status)) return { status, statusChangedDate: null, statusReason: null };
-  return {
-    status,
-    statusChangedDate: reader.consumeValue('deathDate', parseDate),
-    statusReason: reader.consumeText('statusReason'),
+export function createStatusReader(
+  layout: SheetLayout,
+  parseDate: CellParser<CalendarDate>,
+): (reader: RowReader) => StatusFields {
+  const header = getHeader(layout, 'status');
+  const parseStatusCell = memoizeCellParser(
+    (text) => parseStatus(text) ?? parseStatusFlag(header, text),
+  );
+  const dateImpliesDeath = !isStatusDateHeader(getHeader(layout, 'deathDate'));
+
+  function isMarkedDead(reader: RowReader): boolean {
+    if (DEATH_MARK_PATTERN.test(reader.peekText('status'))) return true;
+    return dateImpliesDeath && parseDate(reader.peekText('deathDate')) !== null;
+  }
+
+  return (reader) => {
+    const status =
+      reader.consumeValue('status', parseStatusCell) ??
+      parseApproximateStatus(reader.peekText('status')) ??
+      (isMarkedDead(reader) ? 'dead' : 'growing');
+    if (isActiveStatus(status)) return { status, statusChangedDate: null, statusReason: null };
+    return {
+      status,
+      statusChangedDate: reader.consumeValue('deathDate', parseDate),
+      statusReason: reader.consumeText('statusReason'),
+    };
   };
 }

@@ -1,23 +1,37 @@
 import type { WateringIntervals } from '../../domain/plant';
 import { plantFieldsSchema } from '../../domain/validation';
+import { type CellParser, memoizeCellParser } from '../tables/cellParsers';
 import { findIntervalUnit, parseIntervalCell } from '../tables/parseIntervalCell';
-import type { RowReader } from './RowReader';
-import type { ColumnField } from './spreadsheet';
+import { getHeader, type RowReader, type SheetLayout } from './RowReader';
 
-function readInterval(reader: RowReader, field: ColumnField): number | null {
-  return reader.consumeValue(field, (text) => {
-    const dayCount = parseIntervalCell(text, findIntervalUnit(reader.getHeader(field)));
-    return plantFieldsSchema.shape.intervalSpring.safeParse(dayCount).data ?? null;
-  });
+export type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;
+
+/** A header such as "Interval (weeks)" gives the unit of its column. */
+export function createIntervalParsers(layout: SheetLayout): IntervalParsers {
+  function createParser(field: keyof IntervalParsers): CellParser<number> {
+    const unit = findIntervalUnit(getHeader(layout, field));
+    const schema = plantFieldsSchema.shape.intervalSpring;
+    return memoizeCellParser(
+      (text) => schema.safeParse(parseIntervalCell(text, unit)).data ?? null,
+    );
+  }
+
+  return {
+    interval: createParser('interval'),
+    intervalSpring: createParser('intervalSpring'),
+    intervalSummer: createParser('intervalSummer'),
+    intervalAutumn: createParser('intervalAutumn'),
+    intervalWinter: createParser('intervalWinter'),
+  };
 }
 
 /** The all-year interval applies to each season whose own cell is empty. */
-export function readIntervals(reader: RowReader): WateringIntervals {
+export function readIntervals(reader: RowReader, parsers: IntervalParsers): WateringIntervals {
   let allYearInterval: number | null = null;
 
   function readSeasonInterval(field: keyof WateringIntervals): number | null {
-    if (reader.peekText(field)) return readInterval(reader, field);
-    allYearInterval ??= readInterval(reader, 'interval');
+    if (reader.peekText(field)) return reader.consumeValue(field, parsers[field]);
+    allYearInterval ??= reader.consumeValue('interval', parsers.interval);
     return allYearInterval;
   }
 

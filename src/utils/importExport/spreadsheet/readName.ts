@@ -1,11 +1,10 @@
 import { MAX_NAME_LENGTH } from '../../../constants/limits';
+import { startsWithEpithet, startsWithGenus } from './botanicalWords';
 import type { RowReader } from './RowReader';
 import { collapseWhitespace, type ColumnField, hasLetter, truncateText } from './spreadsheet';
-import { startsWithGenus } from './startsWithGenus';
 
 const FORMULA_ERROR_PATTERN = /^#(?:N\/?[ADV]|[A-Z/0]+[!?])$/;
-const DITTO_PATTERN = /^(?:["”“„〃]|''|-"-|ditto|dito|idem|同上)$/i;
-const EPITHET_PATTERN = /^[a-z]/;
+const BULLET_PATTERN = /^(?:[-–] |[•・] ?)/;
 
 function isUsableName(text: string): boolean {
   return hasLetter(text) && !FORMULA_ERROR_PATTERN.test(text);
@@ -17,16 +16,7 @@ function containsWords(text: string, words: string): boolean {
 
 function peekNamePart(reader: RowReader, field: ColumnField): string {
   const text = reader.peekText(field);
-  return text && isUsableName(text) ? collapseWhitespace(text) : '';
-}
-
-/** Lists often give a genus once, and leave it out or write a ditto mark on the rows below. */
-export function resolveGenus(reader: RowReader, previousGenus: string): string {
-  const isDitto = reader.consumeIf('genus', (text) => DITTO_PATTERN.test(text));
-  const species = reader.peekText('species');
-  const isOmitted =
-    !reader.peekText('genus') && EPITHET_PATTERN.test(species) && !startsWithGenus(species);
-  return isDitto || isOmitted ? previousGenus : peekNamePart(reader, 'genus');
+  return text && isUsableName(text) ? collapseWhitespace(text).replace(BULLET_PATTERN, '') : '';
 }
 
 /** `part` may repeat the start of the name: "Aloe" with "Aloe vera" or "A. vera". */
@@ -38,7 +28,8 @@ function appendNamePart(name: string, part: string): string {
 }
 
 /** Returns the fields whose cells make up this row's name. */
-function selectNameFields(reader: RowReader, genus: string): ColumnField[] {
+function selectNameFields(reader: RowReader): ColumnField[] {
+  const genus = peekNamePart(reader, 'genus');
   const wholeName = peekNamePart(reader, 'name');
   const species = peekNamePart(reader, 'species');
   if (wholeName) {
@@ -46,7 +37,8 @@ function selectNameFields(reader: RowReader, genus: string): ColumnField[] {
     const isOneWord = !wholeName.includes(' ');
     if (isOneWord && startsWithGenus(species)) return ['species', 'subspecies'];
     if (isOneWord && species) return ['name', 'species', 'subspecies'];
-    if (isOneWord && genus && !startsWithGenus(wholeName)) return ['genus', 'name', 'subspecies'];
+    const isEpithet = isOneWord ? !startsWithGenus(wholeName) : startsWithEpithet(wholeName);
+    if (genus && isEpithet) return ['genus', 'name', 'subspecies'];
     return containsWords(wholeName, peekNamePart(reader, 'subspecies'))
       ? ['name']
       : ['name', 'subspecies'];
@@ -67,11 +59,9 @@ export function isNameTooLong(name: string): boolean {
  * Returns the botanical name, or else the common name, or else the variety; empty when the row has
  * none. The cells of a name that is too long are not consumed, so the notes keep them whole.
  */
-export function readName(reader: RowReader, genus: string): string {
-  const nameFields = selectNameFields(reader, genus);
-  const name = nameFields
-    .map((field) => (field === 'genus' ? genus : peekNamePart(reader, field)))
-    .reduce(appendNamePart);
+export function readName(reader: RowReader): string {
+  const nameFields = selectNameFields(reader);
+  const name = nameFields.map((field) => peekNamePart(reader, field)).reduce(appendNamePart);
   if (isNameTooLong(name)) return name;
 
   for (const field of nameFields) {

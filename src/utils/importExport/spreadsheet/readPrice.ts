@@ -1,8 +1,14 @@
 import { FREE_PRICE_WORDS } from '../../../constants/spreadsheet/valueWords';
 import type { PlantFields } from '../../domain/plant';
 import { plantFieldsSchema } from '../../domain/validation';
+import { memoizeCellParser } from '../tables/cellParsers';
 import { normalizeHeader } from '../tables/normalizeHeader';
-import { parseCurrencyCell, parsePriceCell, type PriceCell } from '../tables/parsePriceCell';
+import {
+  parseCurrencyCell,
+  parseCurrencyColumnCell,
+  parsePriceCell,
+  type PriceCell,
+} from '../tables/parsePriceCell';
 import type { RowReader } from './RowReader';
 
 /** What a price column as a whole says about its cells. */
@@ -22,8 +28,9 @@ const freePriceWords = FREE_PRICE_WORDS.split('|').map(normalizeHeader);
 
 function findMajorityCurrency(texts: string[], defaultCurrency: string): string | undefined {
   const counts = new Map<string, number>();
+  const parsePrice = memoizeCellParser((text) => parsePriceCell(text, defaultCurrency));
   for (const text of texts) {
-    const currency = parsePriceCell(text, defaultCurrency)?.currency;
+    const currency = parsePrice(text)?.currency;
     if (currency) counts.set(currency, (counts.get(currency) ?? 0) + 1);
   }
   return [...counts].find(([, count]) => count > texts.length / 2)?.[0];
@@ -69,26 +76,33 @@ function parsePriceNumber(
   return price && { ...price, priceAmount: Math.round(number * 100) };
 }
 
-export function readPrice(
-  reader: RowReader,
+export function createPriceReader(
   format: PriceFormat,
-): Pick<PlantFields, 'priceAmount' | 'currency'> {
-  const currencyText = reader.peekText('currency');
-  const rowCurrency = currencyText
-    ? (parseCurrencyCell(currencyText, format.currency) ??
-      plantFieldsSchema.shape.currency.safeParse(currencyText).data)
-    : undefined;
-  const preferredCurrency = rowCurrency ?? format.currency;
-  const price = reader.consumeValue('priceAmount', (text, number) => {
-    const cell =
-      number === undefined
-        ? parsePriceText(text, { ...format, currency: preferredCurrency })
-        : parsePriceNumber(text, number, preferredCurrency);
-    return cell && plantFieldsSchema.shape.priceAmount.safeParse(cell.priceAmount).success
-      ? cell
-      : null;
-  });
-  const currency = price?.currency ?? preferredCurrency;
-  reader.consumeIf('currency', () => rowCurrency === currency);
-  return { priceAmount: price?.priceAmount ?? null, currency };
+): (reader: RowReader) => Pick<PlantFields, 'priceAmount' | 'currency'> {
+  const parseCurrency = memoizeCellParser((text) => parseCurrencyColumnCell(text, format.currency));
+  const parseColumnPrice = memoizeCellParser((text) => parsePriceText(text, format));
+
+  function parsePrice(
+    text: string,
+    number: number | undefined,
+    currency: string,
+  ): PriceCell | null {
+    if (number !== undefined) return parsePriceNumber(text, number, currency);
+    if (currency === format.currency) return parseColumnPrice(text);
+    return parsePriceText(text, { ...format, currency });
+  }
+
+  return (reader) => {
+    const rowCurrency = parseCurrency(reader.peekText('currency'));
+    const preferredCurrency = rowCurrency ?? format.currency;
+    const price = reader.consumeValue('priceAmount', (text, number) => {
+      const cell = parsePrice(text, number, preferredCurrency);
+      return cell && plantFieldsSchema.shape.priceAmount.safeParse(cell.priceAmount).success
+        ? cell
+        : null;
+    });
+    const currency = price?.currency ?? preferredCurrency;
+    reader.consumeIf('currency', () => rowCurrency === currency);
+    return { priceAmount: price?.priceAmount ?? null, currency };
+  };
 }

@@ -48,6 +48,13 @@ describe('text files', () => {
     expect(encodingAmbiguity?.readings).toContainEqual({ encoding: 'macintosh', text: 'Nürnberg' });
   });
 
+  it('offers the UTF-8 reading of prose whose only accent is misdetected', async () => {
+    const { encodingAmbiguity } = await readContent(
+      'Name,Notes\nCafé,This is the one that needs watering in the morning and in the evening',
+    );
+    expect(encodingAmbiguity?.readings[0]).toEqual({ encoding: 'utf-8', text: 'Café' });
+  });
+
   it.each(['Name\nAloe', '\ufeffName\nNürnberg'])(
     'has no doubt about the encoding of %j',
     async (text) => {

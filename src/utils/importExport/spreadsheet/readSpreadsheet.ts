@@ -1,5 +1,5 @@
 import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
-import { assertSpreadsheetSize } from '../importFileType';
+import { assertSpreadsheetSize, hasZipSignature } from '../importFileType';
 import { ImportRefusalError } from '../importPlan';
 import { decodeText, detectEncoding } from '../tables/decodeText';
 import { findEncodingAmbiguity, type TextEncoding } from './encodingAmbiguity';
@@ -13,8 +13,6 @@ import { getDataRows, type Sheet, type Spreadsheet } from './spreadsheet';
 interface FileContents extends Pick<Spreadsheet, 'encodingAmbiguity'> {
   sheets: Sheet[];
 }
-
-const ZIP_SIGNATURE = 'PK\x03\x04';
 
 async function readWorkbook(handle: ReadHandle): Promise<FileContents> {
   const bytes = await expandWorkbook(handle);
@@ -43,11 +41,9 @@ async function readTextFile(
 }
 
 async function readContents(handle: ReadHandle, encoding?: TextEncoding): Promise<FileContents> {
-  const signature = String.fromCharCode(...(await handle.readBytes(0, ZIP_SIGNATURE.length)));
+  const isWorkbook = await hasZipSignature(handle);
   try {
-    return await (signature === ZIP_SIGNATURE
-      ? readWorkbook(handle)
-      : readTextFile(handle, encoding));
+    return await (isWorkbook ? readWorkbook(handle) : readTextFile(handle, encoding));
   } catch (cause) {
     if (cause instanceof ImportRefusalError) throw cause;
     throw new ImportRefusalError(

@@ -30,8 +30,7 @@ export function getLocaleDateOrder(locale: string): DateOrder {
   return text.indexOf('33') < text.indexOf('11') ? 'yearFirst' : 'monthFirst';
 }
 
-/** A cheap filter: `inferDateOrder` ignores every cell for which this is false. */
-export function canDependOnDateOrder(text: string): boolean {
+function canDependOnDateOrder(text: string): boolean {
   return text !== '' && !LEADING_YEAR_PATTERN.test(text);
 }
 

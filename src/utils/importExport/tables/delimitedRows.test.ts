@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { readDelimitedRows } from './delimitedRows';
+import { forEachDelimitedRow, type TableRow } from './delimitedRows';
+
+function readDelimitedRows(text: string) {
+  const rows: TableRow[] = [];
+  forEachDelimitedRow(text, (row) => rows.push(row));
+  return rows;
+}
 
 function readCells(text: string) {
   return readDelimitedRows(text).map(({ cells }) => cells);

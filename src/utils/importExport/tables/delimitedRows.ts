@@ -65,9 +65,3 @@ export function forEachDelimitedRow(text: string, onRow: (row: TableRow) => void
     },
   });
 }
-
-export function readDelimitedRows(text: string): TableRow[] {
-  const rows: TableRow[] = [];
-  forEachDelimitedRow(text, (row) => rows.push(row));
-  return rows;
-}

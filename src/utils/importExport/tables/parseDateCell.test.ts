@@ -19,6 +19,8 @@ it.each([
   '2024 Nov 2',
   '２０２４年１１月２日',
   '2024/11/2(土)',
+  '令和6年11月2日',
+  'R6.11.2',
   '2024. 11. 2.',
 ])('reads %s', (text) => {
   expect(parseDateCell(text, 'dayFirst')).toBe('2024-11-02');

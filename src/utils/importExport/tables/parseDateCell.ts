@@ -24,6 +24,9 @@ const NUMERIC_DATE_PATTERN =
 const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th|er|o)\b/g;
 const FILLER_WORD_PATTERN = /^(?:de|del|of|the)$/;
 const TWO_DIGIT_YEAR_PIVOT = 50;
+// Japanese Excel writes 2024-05-03 as 令和6年5月3日 or R6.5.3. The first year of an era is 元.
+const ERA_YEAR_PATTERN = /^(令和|平成|昭和|[rhs]) ?(\d{1,2}|元)(?=[年./])/;
+const ERA_YEAR_OFFSETS = { 令和: 2018, r: 2018, 平成: 1988, h: 1988, 昭和: 1925, s: 1925 };
 
 const foldedMonthNames = MONTH_NAMES.map((names) => names.map(foldText));
 const foldedWeekdayNames = WEEKDAY_NAMES.split('|').map(foldText);
@@ -39,6 +42,14 @@ function findMonth(word: string): number | null {
     names.some((name) => name.startsWith(word)) ? [index + 1] : [],
   );
   return months.length === 1 ? (months[0] ?? null) : null;
+}
+
+function convertEraYear(text: string): string {
+  return text.replace(
+    ERA_YEAR_PATTERN,
+    (_match, era: keyof typeof ERA_YEAR_OFFSETS, year: string) =>
+      String(ERA_YEAR_OFFSETS[era] + (year === '元' ? 1 : Number(year))),
+  );
 }
 
 function buildDate(yearText: string, month: number, dayText: string): CalendarDate | null {
@@ -95,7 +106,7 @@ export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate 
   if (text.length > MAX_DATE_TEXT_LENGTH) return null;
   const dateText = foldText(text).replace(/\s+/g, ' ').trim().replace(TIME_SUFFIX_PATTERN, '');
   return (
-    parseNumericDate(dateText, dateOrder) ??
+    parseNumericDate(convertEraYear(dateText), dateOrder) ??
     parseNumberAsDate(dateText) ??
     parseNamedMonthDate(dateText)
   );

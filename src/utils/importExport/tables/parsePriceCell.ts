@@ -1,6 +1,7 @@
 import { CURRENCIES_BY_SYMBOL } from '../../../constants/tables/currencySymbols';
 import { parsePriceAmount } from '../../domain/price';
 import { foldText } from '../../domain/text';
+import { plantFieldsSchema } from '../../domain/validation';
 
 export interface PriceCell {
   /** In hundredths. */
@@ -29,6 +30,15 @@ export function parseCurrencyCell(text: string, preferredCurrency?: string): str
   if (symbol === preferredCurrency?.toLowerCase()) return preferredCurrency;
   const codes = currenciesBySymbol.get(symbol) ?? [];
   return codes.find((code) => code === preferredCurrency) ?? codes[0] ?? null;
+}
+
+/** Like `parseCurrencyCell`, but also accepts any three-letter code. */
+export function parseCurrencyColumnCell(text: string, preferredCurrency: string): string | null {
+  return (
+    parseCurrencyCell(text, preferredCurrency) ??
+    plantFieldsSchema.shape.currency.safeParse(text).data ??
+    null
+  );
 }
 
 /** A price has at most two decimals, so a separator before three digits groups thousands. */

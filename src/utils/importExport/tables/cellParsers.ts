@@ -2,12 +2,15 @@ import { normalizeHeader } from '../tables/normalizeHeader';
 
 export type CellParser<Value> = (text: string) => Value | null;
 
-/** A log table repeats a few thousand dates, and parsing one is slow on an interpreter. */
+/** A column repeats its dates and prices, and parsing one is slow on an interpreter. */
 export function memoizeCellParser<Value>(parseCell: CellParser<Value>): CellParser<Value> {
   const valuesByText = new Map<string, Value | null>();
   return (text) => {
-    if (!valuesByText.has(text)) valuesByText.set(text, parseCell(text));
-    return valuesByText.get(text) ?? null;
+    const cachedValue = valuesByText.get(text);
+    if (cachedValue !== undefined) return cachedValue;
+    const value = parseCell(text);
+    valuesByText.set(text, value);
+    return value;
   };
 }
 

@@ -1,0 +1,72 @@
+import { importLines, importNames } from '../../../../test/spreadsheetFixtures';
+
+describe('a genus column', () => {
+  it.each(['', '-', '〃'])('continues the genus above for the cell %j', async (genusCell) => {
+    const names = await importNames('Genus,Species', 'Aloe,vera', `${genusCell},ferox`);
+    expect(names).toEqual(['Aloe vera', 'Aloe ferox']);
+  });
+
+  it('adds no plant for a genus above its species', async () => {
+    const names = await importNames('Genus,Species', 'REBUTIA,', ',heliosa', ',Carnival');
+    expect(names).toEqual(['Rebutia heliosa', 'Rebutia Carnival']);
+  });
+
+  it.each(['Genus,Species', ',Total'])('continues the genus past the row %s', async (row) => {
+    const names = await importNames('Genus,Species', 'Aloe,', ',vera', row, ',ferox');
+    expect(names).toEqual(['Aloe vera', 'Aloe ferox']);
+  });
+
+  it('joins the genus to an epithet with a variety under Name', async () => {
+    const names = await importNames('Genus,Name', 'Rebutia,', ',heliosa v. teresae');
+    expect(names).toEqual(['Rebutia heliosa v. teresae']);
+  });
+
+  it('continues the species above a subspecies', async () => {
+    const names = await importNames('Genus,Species,Ssp', 'Rebutia,heliosa,', ',,ssp. teresae');
+    expect(names).toEqual(['Rebutia heliosa', 'Rebutia heliosa ssp. teresae']);
+  });
+});
+
+describe('a name column', () => {
+  it.each([
+    ['plumosa SB 1834', 'Mammillaria plumosa SB 1834'],
+    ['vetula ssp. gracilis', 'Mammillaria vetula ssp. gracilis'],
+    ['M. herrerae', 'Mammillaria herrerae'],
+    ["'Arizona Snowcap'", "Mammillaria 'Arizona Snowcap'"],
+  ])('joins a genus heading to %s', async (cell, expectedName) => {
+    expect(await importNames('Name', 'MAMMILLARIA', cell)).toEqual([expectedName]);
+  });
+
+  it('continues the genus of the name above', async () => {
+    expect(await importNames('Name', 'Aloe vera', 'ferox')).toEqual(['Aloe vera', 'Aloe ferox']);
+  });
+
+  it.each([
+    'zebra plant',
+    'panda cactus',
+    'sedum burrito',
+    'x Graptoveria',
+    'Aloe vera',
+    'E. obesa',
+  ])('keeps a genus above "%s" as a plant', async (name) => {
+    expect(await importNames('Name', 'Aloe', name)).toEqual(['Aloe', name]);
+  });
+
+  it('continues no genus in a list typed in lower case', async () => {
+    expect(await importNames('Name', 'aloe vera', 'pothos')).toEqual(['aloe vera', 'pothos']);
+  });
+
+  it('does not continue a genus past one that it does not know', async () => {
+    const names = await importNames('Name', 'Rebutia', 'heliosa', 'Mediolobivia', 'pygmaea');
+    expect(names).toEqual(['Rebutia heliosa', 'Mediolobivia pygmaea']);
+  });
+
+  it('adds no plant for a family heading', async () => {
+    expect(await importNames('Name', 'Crassulaceae', 'Sedum')).toEqual(['Sedum']);
+  });
+});
+
+it('repeats the cell above a ditto mark in any column', async () => {
+  const { plants } = await importLines('Name,Locality', 'Rebutia,Tarija', 'Lobivia,""""');
+  expect(plants[1].locality).toBe('Tarija');
+});

@@ -1,0 +1,15 @@
+import { PLANT_COUNT_WORDS, TOTALS_WORDS } from '../../../constants/spreadsheet/valueWords';
+import { foldText } from '../../domain/text';
+import { collapseWhitespace } from './spreadsheet';
+
+const TOTALS_PATTERN = new RegExp(`^(?:${foldText(TOTALS_WORDS)})(?: ?:.*|\\P{L}*)$`, 'u');
+const PLANT_COUNT_PATTERN = new RegExp(`^\\d+ ?(?:${foldText(PLANT_COUNT_WORDS)})$`);
+
+export function isTotalsLabel(text: string): boolean {
+  const foldedText = foldText(text);
+  return TOTALS_PATTERN.test(foldedText) || PLANT_COUNT_PATTERN.test(foldedText);
+}
+
+export function isRepeatedHeader(cells: string[], headers: string[]): boolean {
+  return cells.every((cell, index) => collapseWhitespace(cell) === (headers[index] ?? ''));
+}
