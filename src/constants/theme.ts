@@ -75,6 +75,7 @@ export const TEXT_VARIANTS = {
   headline: { font: 'serif', fontSize: 28, lineHeight: 34, maxScale: 1.5 },
   title: { font: 'serif', fontSize: 22, lineHeight: 28, maxScale: 1.7 },
   plantName: { font: 'serif', fontSize: 18, lineHeight: 22, maxScale: 2 },
+  plantCaption: { font: 'serif', fontSize: 15, lineHeight: 18, maxScale: 2 },
   body: { font: 'regular', fontSize: 16, lineHeight: 22, maxScale: 2 },
   button: { font: 'semibold', fontSize: 16, lineHeight: 22, maxScale: 2 },
   callout: { font: 'regular', fontSize: 14, lineHeight: 20, maxScale: 2 },

@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { addPlant, type AddPlantInput } from '../utils/commands/addPlant';
 import { editPlants, type EditPlantsInput } from '../utils/commands/editPlants';
 import { snoozePlants, type SnoozePlantsInput } from '../utils/commands/snoozePlants';
 import { getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
 import { type Mutation, useCommand } from './useCommand';
+import { useUndoOffer } from './useUndo';
 
 export type UndoRecordHandler = (record: UndoRecord) => void;
 
@@ -16,8 +18,13 @@ export function useEditPlants(
   return useCommand(editPlants, { getChangedPlantIds, onSuccess });
 }
 
-export function useSnoozePlants(
-  onSuccess: UndoRecordHandler,
-): Mutation<SnoozePlantsInput, UndoRecord> {
-  return useCommand(snoozePlants, { getChangedPlantIds, onSuccess });
+/** Reports the result in a toast with Undo. */
+export function useSnoozePlants(): Mutation<SnoozePlantsInput, UndoRecord> {
+  const { t } = useTranslation();
+  const offerUndo = useUndoOffer();
+  return useCommand(snoozePlants, {
+    getChangedPlantIds,
+    onSuccess: (record) =>
+      offerUndo(t('snooze.done', { count: record.previousPlants.length }), record),
+  });
 }

@@ -62,7 +62,7 @@ export function usePlantsWithIds(plantIds: string[]): Plant[] {
 /** The data is `null` for a plant that no longer exists. */
 export function usePlant(plantId: string): UseQueryResult<Plant | null> {
   const queryClient = useQueryClient();
-  return useDatabaseQuery(
+  return useDatabaseQuery<Plant | null>(
     [...QUERY_KEYS.plant, plantId],
     (session) => selectPlant(session, plantId),
     {

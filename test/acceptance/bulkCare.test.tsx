@@ -119,3 +119,19 @@ it('rests a plant until a date from its detail screen', async () => {
 
   expect(await screen.findByText(/^Water on 1 Oct/)).toBeOnTheScreen();
 });
+
+it('skips the resting season only for plants that are due in one', async () => {
+  const app = await renderApp({
+    plants: [
+      { ...plants[0], intervalWinter: 10 },
+      { ...plants[2], intervalSummer: 7 },
+    ],
+  });
+  await selectPlantRows('Agave', 'Crassula');
+
+  await pressButton('More actions');
+  await pressButton('Snooze watering');
+  await pressButton('Skip the resting season');
+
+  await waitForRows(app, 'SELECT next_watering_date FROM plants', [['2027-12-01'], ['2027-07-08']]);
+});

@@ -36,6 +36,14 @@ it('finds a substring of any text field regardless of case and accents', async (
   await waitForRowNames(['Mammillaria plumosa']);
 });
 
+it('lists a plant found by its epithet alone as owned, not as similar', async () => {
+  await renderApp({ plants });
+
+  await enterText('Search', 'plumosa');
+
+  expect(await screen.findByRole('heading', { name: 'In your collection' })).toBeOnTheScreen();
+});
+
 it('shows the location and price of a match', async () => {
   await renderApp({ plants });
 

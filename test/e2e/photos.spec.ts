@@ -82,3 +82,16 @@ test('the grid has three columns (check 3)', async ({ page }) => {
     )
     .toBe(3);
 });
+
+test('deleting a photo shows the next older one', async ({ page }) => {
+  await page.goto(COMPARED_PLANT_URL);
+  await page
+    .getByRole('button', { name: /^Photo from/ })
+    .nth(2)
+    .click();
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('3 of 5')).toBeVisible();
+});

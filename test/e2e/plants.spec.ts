@@ -40,3 +40,23 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
 
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a long press and a tap select two plants', async ({ page, context }) => {
+    await page.goto('/?scenario=demo');
+    const { x, y } = await page.getByRole('button', { name: /^Aeonium/ }).boundingBox();
+    const session = await context.newCDPSession(page);
+
+    await session.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [{ x: x + 100, y: y + 30 }],
+    });
+    await page.getByText('1 selected').waitFor();
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await page.getByRole('checkbox', { name: /^Agave/ }).tap();
+
+    await expect(page.getByText('2 selected')).toBeVisible();
+  });
+});

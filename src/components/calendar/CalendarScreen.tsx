@@ -7,7 +7,7 @@ import { useCalendarPlant, useCareLogsOnDate, useDuePlantsByDate } from '../../h
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePlantsById } from '../../hooks/usePlants';
 import { useToday } from '../../hooks/useToday';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
+import { type CalendarDate, compareDates } from '../../utils/domain/calendarDate';
 import { getFullName } from '../../utils/domain/plant';
 import { getSegmentPosition } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -54,7 +54,11 @@ export function CalendarScreen(): ReactElement {
 
   const entries = useMemo((): DayEntry[] => {
     if (!logsQuery.data) return [];
-    const dueEntries = (duePlantsByDate.get(date) ?? []).map((plant) => ({ plant }));
+    const dueEntries = (duePlantsByDate.get(date) ?? [])
+      .map((plant) => ({ plant }))
+      .sort((first, second) =>
+        compareDates(first.plant.nextWateringDate ?? date, second.plant.nextWateringDate ?? date),
+      );
     const logEntries = logsQuery.data.flatMap((careLog) => {
       const plant = plantsById.get(careLog.plantId);
       return plant ? { plant, careLog } : [];

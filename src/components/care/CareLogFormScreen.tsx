@@ -12,10 +12,11 @@ import { useToday } from '../../hooks/useToday';
 import { useUndoOffer } from '../../hooks/useUndo';
 import { setWateringSuggestion } from '../../hooks/useWateringSuggestionStore';
 import type { CareLogFields } from '../../utils/domain/careLog';
-import { getFullName, isActiveStatus } from '../../utils/domain/plant';
+import { isActiveStatus } from '../../utils/domain/plant';
 import type { UndoRecord } from '../../utils/domain/undo';
 import { createCareLogFieldsSchema } from '../../utils/domain/validation';
 import type { RootScreenProps } from '../navigation/routes';
+import { PlantName } from '../plants/PlantName';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/ChipGroup';
 import { DateField } from '../ui/DateField';
@@ -107,9 +108,18 @@ export function CareLogFormScreen({
       <FormScreen
         title={careLog ? t('careLog.edit') : t('careLog.add')}
         subtitle={
-          singlePlant ? getFullName(singlePlant) : t('plants.count', { count: plants.length })
+          singlePlant ? (
+            <PlantName
+              plant={singlePlant}
+              variant="plantCaption"
+              color="textSecondary"
+              numberOfLines={0}
+            />
+          ) : (
+            t('plants.count', { count: plants.length })
+          )
         }
-        isSaving={isSaving}
+        isSaveDisabled={isSaving}
         onSave={saveLog}
       >
         <CareLogInputs />

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SNOOZE_DAY_COUNTS } from '../../constants/watering';
 import { useSnoozePlants } from '../../hooks/usePlantCommands';
+import { usePlantsWithIds } from '../../hooks/usePlants';
+import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { useUndoOffer } from '../../hooks/useUndo';
 import { addCalendarDays } from '../../utils/domain/calendarDate';
+import { findRestEndDate, type SnoozeTarget } from '../../utils/domain/watering';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/DateTimePicker';
 import { Sheet } from '../ui/Sheet';
@@ -18,16 +20,18 @@ interface SnoozeSheetProps {
 
 export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const tomorrow = addCalendarDays(useToday(), 1);
-  const offerUndo = useUndoOffer();
-  const snoozePlants = useSnoozePlants((record) =>
-    offerUndo(t('snooze.done', { count: record.previousPlants.length }), record),
+  const today = useToday();
+  const settings = useSettings();
+  const tomorrow = addCalendarDays(today, 1);
+  const canSkipRest = usePlantsWithIds(plantIds).some(
+    (plant) => findRestEndDate(plant, today, settings) !== null,
   );
+  const snoozePlants = useSnoozePlants();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function snoozeByDays(dayCount: number): void {
+  function applySnooze(target: SnoozeTarget): void {
     onClose();
-    snoozePlants.mutate({ plantIds, dayCount });
+    snoozePlants.mutate({ plantIds, target });
   }
 
   if (isPickerOpen) {
@@ -36,7 +40,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
         title={t('snooze.restUntil')}
         value={tomorrow}
         minimumDate={tomorrow}
-        onChange={(untilDate) => snoozePlants.mutate({ plantIds, untilDate })}
+        onChange={(untilDate) => applySnooze({ untilDate })}
         onClose={onClose}
       />
     );
@@ -50,7 +54,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
             key={dayCount}
             variant="tinted"
             label={t('common.days', { count: dayCount })}
-            onPress={() => snoozeByDays(dayCount)}
+            onPress={() => applySnooze({ dayCount })}
             style={styles.duration}
           />
         ))}
@@ -58,10 +62,19 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
       <Button
         variant="tinted"
         tone="dormant"
-        icon="weather-night"
+        icon="calendar-blank-outline"
         label={t('snooze.restUntil')}
         onPress={() => setIsPickerOpen(true)}
       />
+      {canSkipRest && (
+        <Button
+          variant="tinted"
+          tone="dormant"
+          icon="weather-night"
+          label={t('snooze.skipRest')}
+          onPress={() => applySnooze('restEnd')}
+        />
+      )}
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSnoozePlants } from '../../hooks/usePlantCommands';
 import { usePlantFormatters } from '../../hooks/usePlantFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
@@ -10,6 +11,7 @@ import { useWaterPlants } from '../../hooks/useWaterPlants';
 import { countDaysBetween } from '../../utils/domain/calendarDate';
 import type { Plant } from '../../utils/domain/plant';
 import {
+  findRestEndDate,
   getIntervalOnDate,
   getPlannedWateringDate,
   isPlantOverdue,
@@ -69,6 +71,10 @@ export function WateringCard({ plant }: { plant: Plant }): ReactElement {
   const waterPlants = useWaterPlants((undoRecord) =>
     setWateringSuggestion({ plantId: plant.id, undoRecord }),
   );
+  const today = useToday();
+  const restEndDate = findRestEndDate(plant, today, useSettings());
+  const { formatDate } = useFormatters();
+  const snoozePlants = useSnoozePlants();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
@@ -83,6 +89,16 @@ export function WateringCard({ plant }: { plant: Plant }): ReactElement {
         />
       </View>
       <SeasonIntervals plant={plant} />
+      {restEndDate !== null && (
+        <Button
+          variant="tinted"
+          tone="dormant"
+          size="small"
+          icon="weather-night"
+          label={t('suggestion.restUntil', { date: formatDate(restEndDate, 'dayMonth') })}
+          onPress={() => snoozePlants.mutate({ plantIds: [plant.id], target: 'restEnd' })}
+        />
+      )}
       {plant.reminderEnabled && <ReminderPermissionNotice />}
     </Card>
   );

@@ -13,10 +13,11 @@ import {
   useWateringSuggestionStore,
 } from '../../hooks/useWateringSuggestionStore';
 import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
-import { getFullName, type Plant } from '../../utils/domain/plant';
+import type { Plant } from '../../utils/domain/plant';
 import { getSeasonOfDate } from '../../utils/domain/seasons';
 import type { UndoRecord } from '../../utils/domain/undo';
 import { joinDetails } from '../../utils/localization/joinDetails';
+import { PlantName } from '../plants/PlantName';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/DateTimePicker';
 import { IconBadge } from '../ui/IconBadge';
@@ -86,9 +87,7 @@ function WateringSuggestionSheet({
               ? t('suggestion.wateredToday')
               : t('suggestion.wateredOn', { date: formatCompactDate(wateringDate, today) })}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {getFullName(plant)}
-          </Text>
+          <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={1} />
         </View>
         <Button variant="text" label={t('common.undo')} onPress={undoWatering} />
       </View>

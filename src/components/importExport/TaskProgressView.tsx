@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -9,6 +8,9 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { ScreenContent, ScreenFooter } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { KeepAwake } from './KeepAwake';
+
+/** Cancel replaces the start button, so the second tap of a double tap would land on it. */
+const CANCEL_DELAY_MS = 700;
 
 interface TaskProgressViewProps {
   title: string;
@@ -25,6 +27,13 @@ export function TaskProgressView({
 }: TaskProgressViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const [canCancel, setCanCancel] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setCanCancel(true), CANCEL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <>
       <KeepAwake />
@@ -47,7 +56,7 @@ export function TaskProgressView({
         <Button
           variant="tinted"
           label={t('common.cancel')}
-          isDisabled={fraction === 1}
+          isDisabled={!canCancel || fraction === 1}
           onPress={onCancel}
         />
       </ScreenFooter>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
@@ -19,6 +19,8 @@ export function PhotoPager({ photos, index, onChange }: PhotoPagerProps): ReactE
   const galleryRef = useRef<GalleryRefType>(null);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
 
+  const orderKey = useMemo(() => photos.map(({ id }) => id).join(), [photos]);
+
   useEffect(() => galleryRef.current?.setIndex(index), [index]);
 
   function showPhotoAt(photoIndex: number): void {
@@ -30,6 +32,8 @@ export function PhotoPager({ photos, index, onChange }: PhotoPagerProps): ReactE
     <View style={styles.pager} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
       {layout && (
         <Gallery
+          // The gallery keeps its first `onIndexChange`, whose indexes a new order invalidates.
+          key={orderKey}
           ref={galleryRef}
           data={photos}
           initialIndex={index}

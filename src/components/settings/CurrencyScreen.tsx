@@ -36,7 +36,7 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>): Rea
 
   return (
     <FormProvider {...form}>
-      <FormScreen title={t('fields.currency')} isSaving={isSaving} onSave={saveCurrency}>
+      <FormScreen title={t('fields.currency')} isSaveDisabled={isSaving} onSave={saveCurrency}>
         <Text color="textSecondary">{t('settings.currencyHint')}</Text>
         <TextField
           name="currency"

@@ -35,7 +35,6 @@ export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): React
   const isValid = areSeasonStartMonthsValid(startMonths);
 
   function saveSeasons(): void {
-    if (!isValid) return;
     // Outside custom mode the edited months are hidden, and may be invalid.
     submitForm(
       () => updateSeasons.mutateAsync(isCustom ? config : { ...config, customSeasonStartMonths }),
@@ -44,7 +43,11 @@ export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): React
   }
 
   return (
-    <FormScreen title={t('seasons.title')} isSaving={isSaving} onSave={saveSeasons}>
+    <FormScreen
+      title={t('seasons.title')}
+      isSaveDisabled={isSaving || !isValid}
+      onSave={saveSeasons}
+    >
       <Text color="textSecondary">{t('seasons.hint')}</Text>
       <RowCard role="radiogroup">
         {SEASON_MODES.map((mode) => (

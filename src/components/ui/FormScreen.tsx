@@ -15,8 +15,8 @@ const KEYBOARD_CLEARANCE = 88;
 
 interface FormScreenProps {
   title: string;
-  subtitle?: string;
-  isSaving: boolean;
+  subtitle?: ReactNode;
+  isSaveDisabled: boolean;
   onSave: () => void;
   children: ReactNode;
 }
@@ -24,7 +24,7 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   subtitle,
-  isSaving,
+  isSaveDisabled,
   onSave,
   children,
 }: FormScreenProps): ReactElement {
@@ -38,7 +38,12 @@ export function FormScreen({
         subtitle={subtitle}
         leading={<CancelButton onPress={() => navigation.goBack()} />}
         trailing={
-          <Button size="small" label={t('common.save')} isDisabled={isSaving} onPress={onSave} />
+          <Button
+            size="small"
+            label={t('common.save')}
+            isDisabled={isSaveDisabled}
+            onPress={onSave}
+          />
         }
       />
       <KeyboardAwareScrollView

@@ -19,7 +19,7 @@ export function BackButton({
 
 interface ScreenHeaderProps {
   title?: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   /** Defaults to a back button. */
   leading?: ReactNode;
   trailing?: ReactNode;

@@ -36,6 +36,8 @@ export function SegmentedControl<Value>({
                 variant={isSelected ? 'button' : 'body'}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>

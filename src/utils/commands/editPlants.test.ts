@@ -9,20 +9,27 @@ const deadPlant = createPlantFixture({
   statusReason: 'Rot',
 });
 
-async function setStatusDormant(plants) {
+async function setStatus(status, plants) {
   const context = await createTestContext();
   await seedCollection(context.database, { plants });
-  await editPlants(context, { plantIds: plants.map(({ id }) => id), edit: { status: 'dormant' } });
+  await editPlants(context, {
+    plantIds: plants.map(({ id }) => id),
+    edit: { status, statusReason: null },
+  });
   return context.database.read(selectPlants);
 }
 
 it('leaves a dead plant unchanged when the selection also has active plants', async () => {
-  expect(await setStatusDormant([createPlantFixture(), deadPlant])).toMatchObject([
+  expect(await setStatus('dormant', [createPlantFixture(), deadPlant])).toMatchObject([
     { status: 'dormant' },
     deadPlant,
   ]);
 });
 
 it('reactivates a dead plant that is selected without active plants', async () => {
-  expect(await setStatusDormant([deadPlant])).toMatchObject([{ status: 'dormant' }]);
+  expect(await setStatus('dormant', [deadPlant])).toMatchObject([{ status: 'dormant' }]);
+});
+
+it('keeps the reason of a plant that already has the status', async () => {
+  expect(await setStatus('dead', [deadPlant])).toEqual([deadPlant]);
 });

@@ -1,6 +1,6 @@
 import { selectPlantsByIds } from '../database/plantQueries';
 import { AppError } from '../domain/errors';
-import { isActiveStatus } from '../domain/plant';
+import { isActiveStatus, type Plant, type PlantStatus } from '../domain/plant';
 import type { PlantEdit } from '../domain/plantEdit';
 import type { UndoRecord } from '../domain/undo';
 import { plantFieldsSchema } from '../domain/validation';
@@ -15,6 +15,14 @@ export interface EditPlantsInput {
 
 const plantEditSchema = plantFieldsSchema.partial();
 
+/** "Select all" includes dead and given-away plants, whose date and reason must not be replaced. */
+function filterStatusTargets(plants: Plant[], newStatus: PlantStatus): Plant[] {
+  const activePlants = plants.filter(({ status }) => isActiveStatus(status));
+  return activePlants.length > 0
+    ? activePlants
+    : plants.filter(({ status }) => status !== newStatus);
+}
+
 /** Applies the same `edit` to one plant or many. */
 export function editPlants(context: CommandContext, input: EditPlantsInput): Promise<UndoRecord> {
   return changeCollection(context, async (transaction) => {
@@ -23,9 +31,7 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
     if (plants.length === 0) {
       throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);
     }
-    // "Select all" includes dead plants, and a new status would erase their date and reason.
-    const activePlants = plants.filter(({ status }) => isActiveStatus(status));
-    const editedPlants = edit.status && activePlants.length > 0 ? activePlants : plants;
+    const editedPlants = edit.status ? filterStatusTargets(plants, edit.status) : plants;
     const previousPlants = await savePlantEdits(transaction, editedPlants, () => edit);
     return { createdLogIds: [], previousPlants };
   });

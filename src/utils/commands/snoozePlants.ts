@@ -1,35 +1,52 @@
 import { selectPlantsByIds } from '../database/plantQueries';
 import type { CalendarDate } from '../domain/calendarDate';
-import { isActiveStatus } from '../domain/plant';
+import { isActiveStatus, type Plant } from '../domain/plant';
 import type { UndoRecord } from '../domain/undo';
-import { calculateSnoozedDate, getPlannedWateringDate } from '../domain/watering';
-import { changeCollection } from './changeCollection';
+import {
+  calculateSnoozedDate,
+  findRestEndDate,
+  getPlannedWateringDate,
+  type SnoozeTarget,
+} from '../domain/watering';
+import { changeCollection, type CollectionTransaction } from './changeCollection';
 import type { CommandContext } from './CommandContext';
 import { savePlantEdits } from './savePlantEdits';
 
-export type SnoozePlantsInput = { plantIds: string[] } & (
-  { dayCount: number } | { untilDate: CalendarDate }
-);
+export interface SnoozePlantsInput {
+  plantIds: string[];
+  target: SnoozeTarget;
+}
+
+function calculateTargetDate(
+  plant: Plant,
+  target: SnoozeTarget,
+  { today, settings }: CollectionTransaction,
+): CalendarDate | null {
+  if (!isActiveStatus(plant.status)) return null;
+  if (target === 'restEnd') return findRestEndDate(plant, today, settings);
+  if ('untilDate' in target) return target.untilDate;
+  return calculateSnoozedDate(
+    getPlannedWateringDate(plant, today, settings),
+    today,
+    target.dayCount,
+  );
+}
 
 /** Moves the next watering date without a log. Ignores dead and given-away plants. */
 export function snoozePlants(
   context: CommandContext,
-  input: SnoozePlantsInput,
+  { plantIds, target }: SnoozePlantsInput,
 ): Promise<UndoRecord> {
   return changeCollection(context, async (transaction) => {
-    const { session, settings, today } = transaction;
-    const plants = await selectPlantsByIds(session, input.plantIds);
-    const activePlants = plants.filter(({ status }) => isActiveStatus(status));
-    const previousPlants = await savePlantEdits(transaction, activePlants, (plant) => {
-      const plannedDate = getPlannedWateringDate(plant, today, settings);
-      return {
-        nextWateringDate:
-          'untilDate' in input
-            ? input.untilDate
-            : calculateSnoozedDate(plannedDate, today, input.dayCount),
-        nextWateringSource: 'manual',
-      };
-    });
+    const plants = await selectPlantsByIds(transaction.session, plantIds);
+    const targetDates = new Map(
+      plants.map((plant) => [plant, calculateTargetDate(plant, target, transaction)]),
+    );
+    const snoozedPlants = plants.filter((plant) => targetDates.get(plant) !== null);
+    const previousPlants = await savePlantEdits(transaction, snoozedPlants, (plant) => ({
+      nextWateringDate: targetDates.get(plant),
+      nextWateringSource: 'manual',
+    }));
     return { createdLogIds: [], previousPlants };
   });
 }

@@ -104,6 +104,18 @@ export function groupPlantsByWateringDate(
   return plantsByDate;
 }
 
+/** When the plant is or will be due in a season with no interval, returns the end of that rest. */
+export function findRestEndDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  if (plant.nextWateringDate === null) return null;
+  const dueDate = plant.nextWateringDate > today ? plant.nextWateringDate : today;
+  if (getIntervalOnDate(dueDate, plant, seasonConfig) !== null) return null;
+  return findNextWateringSeason(dueDate, plant, seasonConfig)?.date ?? null;
+}
+
 export function isPlantDue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
   return nextWateringDate !== null && nextWateringDate <= today;
 }
@@ -140,3 +152,6 @@ export function calculateSnoozedDate(
     nextWateringDate !== null && nextWateringDate > today ? nextWateringDate : today;
   return addCalendarDays(startDate, dayCount);
 }
+
+/** `restEnd` affects only plants that are due in a season with no interval. */
+export type SnoozeTarget = { dayCount: number } | { untilDate: CalendarDate } | 'restEnd';

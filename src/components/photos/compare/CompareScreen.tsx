@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { usePhotoAlignment } from '../../../hooks/usePhotoAlignment';
 import type { Photo } from '../../../utils/domain/photo';
 import { type PhotoPair, replacePairIndex } from '../../../utils/domain/photoPair';
-import { getFullName, type Plant } from '../../../utils/domain/plant';
+import type { Plant } from '../../../utils/domain/plant';
 import { describeTimeSpan } from '../../../utils/localization/timeSpan';
 import type { RootScreenProps } from '../../navigation/routes';
+import { PlantName } from '../../plants/PlantName';
 import { Button } from '../../ui/Button';
 import { LiveText } from '../../ui/LiveText';
 import { ScreenFooter } from '../../ui/Screen';
@@ -36,7 +37,9 @@ function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): 
     <>
       <ScreenHeader
         title={t('compare.title')}
-        subtitle={getFullName(plant)}
+        subtitle={
+          <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={0} />
+        }
         leading={<BackButton icon="close" />}
         trailing={
           <Button

@@ -32,6 +32,9 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
   });
   const { isSaving, submitForm } = useFormSubmission(form);
 
+  // Saving the empty initial values would clear the field of every selected plant.
+  const isEmpty = kind !== 'status' && !form.formState.isDirty;
+
   function saveEdit(): void {
     submitForm(
       (edit) => editPlants.mutateAsync({ plantIds, edit }),
@@ -47,7 +50,7 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
       <FormScreen
         title={t(`bulk.${kind}`)}
         subtitle={t('plants.count', { count: plantIds.length })}
-        isSaving={isSaving}
+        isSaveDisabled={isSaving || isEmpty}
         onSave={saveEdit}
       >
         {kind === 'location' && <LocationField />}

@@ -70,7 +70,7 @@ function PlantForm({
     <FormProvider {...form}>
       <FormScreen
         title={plant ? t('plantForm.editTitle') : t('plants.new')}
-        isSaving={isSaving}
+        isSaveDisabled={isSaving}
         onSave={() => saveAndContinue(showDetail)}
       >
         {parent && <ParentFields parent={parent} />}

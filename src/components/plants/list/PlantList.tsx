@@ -6,8 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { PlantSection } from '../../../hooks/usePlantSections';
 import { useSettings } from '../../../hooks/useSettings';
+import { useToday } from '../../../hooks/useToday';
 import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
 import type { OwnershipAnswer } from '../../../utils/domain/ownership';
+import { getPlannedWateringDate } from '../../../utils/domain/watering';
 import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
 import { BackupPrompt } from '../../importExport/BackupPrompt';
 import { Button } from '../../ui/Button';
@@ -32,7 +34,9 @@ export const PlantList = memo(function PlantList({
   searchText,
 }: PlantListProps): ReactElement {
   const { t } = useTranslation();
-  const { plantLayout, locationFilter } = useSettings();
+  const settings = useSettings();
+  const { plantLayout, locationFilter, statusFilter } = settings;
+  const today = useToday();
   const [isExpanded, setIsExpanded] = useState(false);
   const items = useMemo(
     () => createListItems(sections, plantLayout, isExpanded),
@@ -46,6 +50,14 @@ export const PlantList = memo(function PlantList({
     listRef.current?.scrollToTop({ animated: false });
   }, [searchText, locationFilter]);
 
+  // The status filter changes only "All plants", which can be below the visible rows.
+  const shownStatusFilterRef = useRef(statusFilter);
+  useEffect(() => {
+    if (shownStatusFilterRef.current === statusFilter) return;
+    shownStatusFilterRef.current = statusFilter;
+    void listRef.current?.scrollToIndex({ index: items.findIndex(({ key }) => key === 'all') });
+  }, [items, statusFilter]);
+
   function renderItem({ item }: { item: PlantListItem }): ReactElement {
     const { section } = item;
     switch (item.type) {
@@ -57,6 +69,7 @@ export const PlantList = memo(function PlantList({
         return (
           <PlantRow
             plant={item.plant}
+            plannedDate={getPlannedWateringDate(item.plant, today, settings)}
             sectionKey={section.key}
             onWater={waterPlants}
             {...getSegmentPosition(item.index, section.plants.length)}

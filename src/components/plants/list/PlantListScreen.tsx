@@ -9,7 +9,8 @@ import { QueryFallback } from '../../ui/QueryStates';
 import { Screen } from '../../ui/Screen';
 import { EmptyCollection } from './EmptyCollection';
 import { PlantList } from './PlantList';
-import { PlantListHeader } from './PlantListHeader';
+import { PlantListTitleBar } from './PlantListTitleBar';
+import { SearchAndFilters } from './SearchAndFilters';
 import { SelectionBar } from './SelectionBar';
 import { SelectionHeader } from './SelectionHeader';
 
@@ -35,7 +36,9 @@ function Collection(): ReactElement {
 
   return (
     <>
-      {isSelecting ? <SelectionHeader sections={sections} /> : <PlantListHeader />}
+      {isSelecting && <SelectionHeader sections={sections} />}
+      {!isSelecting && searchText === null && <PlantListTitleBar />}
+      <SearchAndFilters />
       <PlantList sections={sections} answer={answer} searchText={deferredSearchText ?? ''} />
       {isSelecting && <SelectionBar />}
     </>

@@ -2,11 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/usePlantSections';
 import { useRowDetails } from '../../../hooks/useRowDetails';
 import { useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
 import { useToday } from '../../../hooks/useToday';
+import type { CalendarDate } from '../../../utils/domain/calendarDate';
 import { getFullName, type Plant } from '../../../utils/domain/plant';
 import { isPlantOverdue } from '../../../utils/domain/watering';
 import { joinDetails } from '../../../utils/localization/joinDetails';
@@ -21,6 +23,7 @@ import { SelectablePlant, SelectionMark } from './SelectablePlant';
 
 interface RowContentProps {
   plant: Plant;
+  plannedDate: CalendarDate | null;
   details: string;
   /** Present during multi-select. */
   selectionMark: ReactElement | null;
@@ -50,11 +53,17 @@ function DueRowContent({ plant, details, selectionMark }: RowContentProps): Reac
   );
 }
 
-function StatusRowContent({ plant, details, selectionMark }: RowContentProps): ReactElement {
+function StatusRowContent({
+  plant,
+  plannedDate,
+  details,
+  selectionMark,
+}: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'textSecondary';
-  const date = plant.nextWateringDate && formatDate(plant.nextWateringDate, 'dayMonth');
+  const date = plannedDate && formatDate(plannedDate, 'dayMonth');
+  const isCompactLayout = useIsCompactLayout();
   const label = joinDetails([
     getFullName(plant),
     t(`status.${plant.status}`),
@@ -63,7 +72,11 @@ function StatusRowContent({ plant, details, selectionMark }: RowContentProps): R
   ]);
   const dateLabel = date !== null && (
     <View style={styles.date}>
-      <Icon name="water-outline" size={14} color={color} />
+      <Icon
+        name={plant.nextWateringDate ? 'water-outline' : 'weather-night'}
+        size={14}
+        color={color}
+      />
       <Text variant="caption" color={color}>
         {date}
       </Text>
@@ -73,9 +86,14 @@ function StatusRowContent({ plant, details, selectionMark }: RowContentProps): R
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
-        lead={<StatusBadge status={plant.status} />}
+        lead={
+          <>
+            <StatusBadge status={plant.status} />
+            {isCompactLayout && dateLabel}
+          </>
+        }
         details={details}
-        accessory={selectionMark ?? dateLabel}
+        accessory={selectionMark ?? (!isCompactLayout && dateLabel)}
       />
     </SelectablePlant>
   );
@@ -83,12 +101,15 @@ function StatusRowContent({ plant, details, selectionMark }: RowContentProps): R
 
 interface PlantRowProps extends SegmentPosition {
   plant: Plant;
+  /** The next watering date, or the end of the plant's rest. */
+  plannedDate: CalendarDate | null;
   sectionKey: PlantSectionKey;
   onWater: (plantIds: string[]) => void;
 }
 
 export const PlantRow = memo(function PlantRow({
   plant,
+  plannedDate,
   sectionKey,
   onWater,
   ...position
@@ -103,6 +124,7 @@ export const PlantRow = memo(function PlantRow({
     <CardSegment {...position} isHighlighted={isSelected}>
       <View style={styles.row}>
         <RowContent
+          plannedDate={plannedDate}
           plant={plant}
           details={details}
           selectionMark={isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
@@ -124,6 +146,6 @@ export const PlantRow = memo(function PlantRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  date: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '30%' },
+  date: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   waterButton: { marginRight: 12 },
 });

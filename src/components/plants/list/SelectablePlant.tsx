@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import * as Haptics from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { toggleSelection, useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
 import { Icon } from '../../ui/Icon';
@@ -22,6 +22,7 @@ export function SelectablePlant({ plantId, label, children }: SelectablePlantPro
   const isSelected = useIsSelected(plantId);
 
   function togglePlant(): void {
+    Keyboard.dismiss();
     void Haptics.selectionAsync();
     toggleSelection(plantId);
   }

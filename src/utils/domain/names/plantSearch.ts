@@ -88,9 +88,8 @@ function getTextRank(
   return fullText.includes(phrase) ? TEXT_RANK.phrase : TEXT_RANK.words;
 }
 
-/** Returns the indexes of the documents that contain every word of `query`, best first. */
-function findTextMatches(documents: SearchDocument[], query: string): number[] {
-  const phrase = normalizeSearchText(query).trim();
+/** Returns the indexes of the documents that contain every word of `phrase`, best first. */
+function findTextMatches(documents: SearchDocument[], phrase: string): number[] {
   const words = splitQuery(phrase);
   const entryIndexesByRank = Object.values(TEXT_RANK).map((): number[] => []);
   documents.forEach((document, entryIndex) => {
@@ -104,9 +103,15 @@ function findTextMatches(documents: SearchDocument[], query: string): number[] {
 /** Returns the name matches, then the text matches. A blank `query` matches every entry. */
 export function searchPlants(index: SearchIndex, query: string): SearchResult[] {
   const nameQuery = { name: query, variety: null, fieldNumber: null };
-  const results: SearchResult[] = findNameMatches(index.nameIndex, nameQuery);
+  const phrase = normalizeSearchText(query).trim();
+  // "Lola" is a part of the name "Echeveria 'Lola'", not a similar name.
+  const isInsideName = (entryIndex: number): boolean =>
+    (index.documents[entryIndex]?.nameText.indexOf(phrase) ?? -1) > 0;
+  const results: SearchResult[] = findNameMatches(index.nameIndex, nameQuery).filter(
+    ({ entryIndex, matchType }) => matchType !== 'fuzzy' || !isInsideName(entryIndex),
+  );
   const nameMatchIndexes = new Set(results.map((result) => result.entryIndex));
-  for (const entryIndex of findTextMatches(index.documents, query)) {
+  for (const entryIndex of findTextMatches(index.documents, phrase)) {
     if (!nameMatchIndexes.has(entryIndex)) results.push({ entryIndex, matchType: 'none' });
   }
   return results;
