@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { lazy, Suspense } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
+import { COLORS } from '../src/constants/theme';
 
 // Loaded on demand, because each imports modules that the other platform cannot evaluate.
 const DevApp = lazy(async () => ({
@@ -11,7 +12,15 @@ const DevApp = lazy(async () => ({
 }));
 
 registerRootComponent(() => (
-  <Suspense>
+  <Suspense
+    fallback={
+      <ActivityIndicator
+        size="large"
+        color={COLORS.light.primary}
+        style={{ flex: 1, backgroundColor: COLORS.light.background }}
+      />
+    }
+  >
     <DevApp />
   </Suspense>
 ));

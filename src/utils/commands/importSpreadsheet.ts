@@ -25,7 +25,7 @@ export interface ImportSheetInput extends SheetImport {
   mode: ImportMode;
 }
 
-export interface LocaleDefaults {
+export interface ImportLocaleOptions {
   /** A BCP 47 tag, which decides the order of ambiguous dates. */
   locale: string;
   /** ISO 4217 code. */
@@ -80,7 +80,7 @@ export async function importSheet(
 export async function importSpreadsheet(
   context: CommandContext,
   document: PickedDocument,
-  { locale, currency }: LocaleDefaults,
+  { locale, currency }: ImportLocaleOptions,
 ): Promise<ImportResult> {
   const sheet = proposeSheet(await openSpreadsheet(context, document));
   const mapping = proposeMapping(sheet);

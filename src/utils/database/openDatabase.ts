@@ -1,5 +1,4 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
-
 import { createTaskQueue } from '../domain/taskQueue';
 import type { SqlConnection } from '../services/SqlConnection';
 import type { Database } from './Database';
@@ -11,6 +10,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   try {
     await connection.executeSql('PRAGMA busy_timeout = 5000');
     await connection.executeSql('PRAGMA journal_mode = WAL');
+    // 32 MiB holds the indexes of 200,000 logs during an import.
+    await connection.executeSql('PRAGMA cache_size = -32768');
     await migrateDatabase(connection, MIGRATIONS);
   } catch (error) {
     await connection.close().catch(() => undefined);

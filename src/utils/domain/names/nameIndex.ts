@@ -101,8 +101,3 @@ export function findNameMatches(index: NameIndex, query: PlantNameFields): NameM
     )
     .map(({ entryIndex, distance }) => ({ entryIndex, matchType: getMatchType(distance) }));
 }
-
-/** True if `findNameMatches` would return a match. It stops at the first one. */
-export function hasNameMatch(index: NameIndex, query: PlantNameFields): boolean {
-  return !iterateMatches(index, query).next().done;
-}

@@ -78,6 +78,10 @@ export function createPlantFieldsParser(context: PlanningContext): PlantFieldsPa
       const price = parsePriceCell(readCell('priceAmount'), fields.currency);
       fields.currency = price?.currency ?? fields.currency;
     }
+    // A date of unknown origin may have been picked, so a recalculation must not replace it.
+    if (fields.nextWateringDate !== null && readCell('nextWateringSource') === '') {
+      fields.nextWateringSource = 'manual';
+    }
     const [issue] = plantFieldsSchema.safeParse(fields).error?.issues ?? [];
     const invalidField = issue?.path[0] as PlantField | undefined;
     return invalidField ? rejectField(invalidField, readCell(invalidField)) : fields;

@@ -37,6 +37,14 @@ describe('plant rows', () => {
     expect(plants).toMatchObject([{ priceAmount: 400, currency }]);
   });
 
+  it('treats a next watering date without a source as manual', async () => {
+    const { plants } = await importContents({
+      'plants.csv': 'id,name,nextWateringDate\np1,Aloe,2027-08-01',
+    });
+
+    expect(plants).toMatchObject([{ nextWateringSource: 'manual' }]);
+  });
+
   it('clears the next watering date of a dead plant', async () => {
     const { plants } = await importContents({
       'plants.csv': 'id,name,status,nextWateringDate\np1,Aloe,dead,2027-08-01',

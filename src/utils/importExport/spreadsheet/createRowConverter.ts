@@ -28,7 +28,7 @@ export interface SheetImport {
   defaultCurrency: string;
 }
 
-/** A `heading` names the genus or family of the rows below it. Like a title, it is not reported. */
+/** A `heading` is not reported, because its genus becomes part of the names below it. */
 type RowExclusion = SkipReason | 'heading';
 
 const FAMILY_PATTERN = /^[a-z]+aceae$/i;
@@ -56,8 +56,9 @@ function findExclusion(row: CompletedRow, name: string, headers: string[]): RowE
   const { cells } = row;
   if (isTotalsLabel(name || (cells.find(hasLetter) ?? ''))) return 'totalsRow';
   const hasOneCell = cells.filter(Boolean).length === 1;
-  if (row.isGenusHeading || (hasOneCell && FAMILY_PATTERN.test(name))) return 'heading';
-  if (name === '' || isRepeatedHeader(cells, headers)) return 'plantNameMissing';
+  if (row.isGenusHeading) return 'heading';
+  const isFamilyHeading = hasOneCell && FAMILY_PATTERN.test(name);
+  if (name === '' || isFamilyHeading || isRepeatedHeader(cells, headers)) return 'plantNameMissing';
   // Long text alone in a row of a wider table is a footnote.
   const isFootnote = isNameTooLong(name) && headers.length > 1 && hasOneCell;
   return isFootnote ? 'plantNameTooLong' : null;
