@@ -46,7 +46,10 @@ test.describe('on a touch screen', () => {
 
   test('a long press and a tap select two plants', async ({ page, context }) => {
     await page.goto('/?scenario=demo');
-    const { x, y } = await page.getByRole('button', { name: /^Aeonium/ }).boundingBox();
+    const { x, y } = await page
+      .getByRole('button', { name: /^Haworthiopsis/ })
+      .first()
+      .boundingBox();
     const session = await context.newCDPSession(page);
 
     await session.send('Input.dispatchTouchEvent', {
@@ -55,7 +58,10 @@ test.describe('on a touch screen', () => {
     });
     await page.getByText('1 selected').waitFor();
     await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await page.getByRole('checkbox', { name: /^Agave/ }).tap();
+    await page
+      .getByRole('checkbox', { name: /^Mammillaria/ })
+      .first()
+      .tap();
 
     await expect(page.getByText('2 selected')).toBeVisible();
   });

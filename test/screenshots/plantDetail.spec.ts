@@ -1,3 +1,4 @@
+import { JPEG_PATHS } from '../photoFixtures';
 import { defineScreenshots } from './screenshotTest';
 
 defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {
@@ -35,4 +36,22 @@ defineScreenshots('photos', async ({ t, openApp, pressButton, captureScreen }) =
   await pressButton(t('photos.add'));
   await pressButton(t('photos.sources.camera'));
   await captureScreen('photo-camera-denied');
+});
+
+defineScreenshots('photo storage', async ({ page, t, openApp, pressButton, captureScreen }) => {
+  await openApp('scenario=demo', '/plant/demo-3');
+  await pressButton(t('photos.add'));
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(t('photos.sources.library'));
+  await (await fileChooser).setFiles(Array(40).fill(JPEG_PATHS).flat());
+  await page.getByRole('progressbar', { name: /120/ }).waitFor();
+  await captureScreen('photo-progress');
+
+  // A page without the app holds no connection that would block the deletion.
+  await page.goto('/metadata.json');
+  await page.evaluate(
+    () => new Promise((resolve) => (indexedDB.deleteDatabase('keyval-store').onsuccess = resolve)),
+  );
+  await openApp('scenario=demo', '/plant/demo-3');
+  await captureScreen('photo-files-missing');
 });

@@ -137,3 +137,16 @@ defineScreenshots('failures', async ({ openApp, captureScreen }) => {
   await openApp('storage=unreadable');
   await captureScreen('database-error');
 });
+
+defineScreenshots('winter rest', async ({ page, openApp, scrollBy, captureScreen }) => {
+  await page.clock.setSystemTime('2027-11-25T12:00');
+  await openApp('scenario=demo', '/plant/demo-6');
+  await captureScreen('detail-rest-offer');
+
+  await page.clock.setSystemTime('2028-02-28T12:00');
+  await openApp('scenario=atPlantLimit');
+  await page.clock.setSystemTime('2028-03-01T12:00');
+  await openApp('scenario=atPlantLimit');
+  await scrollBy(200);
+  await captureScreen('list-ready-to-resume');
+});
