@@ -79,8 +79,10 @@ const STEPS = [
   createPlantStep('editPlants', editArbitrary, ({ context, plantId }, edit) =>
     editPlants(context, { plantIds: [plantId], edit }),
   ),
-  createPlantStep('snoozePlants', fc.constantFrom(1, 3, 7), ({ context, plantId }, dayCount) =>
-    snoozePlants(context, { plantIds: [plantId], dayCount }),
+  createPlantStep(
+    'snoozePlants',
+    fc.constantFrom({ dayCount: 1 }, { dayCount: 7 }, 'restEnd'),
+    ({ context, plantId }, target) => snoozePlants(context, { plantIds: [plantId], target }),
   ),
   createPlantStep('updateSeasons', seasonConfigArbitrary, ({ context }, config) =>
     updateSeasons(context, config),
