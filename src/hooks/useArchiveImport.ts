@@ -1,6 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
-
 import { QUERY_KEYS } from '../constants/queryKeys';
 import {
   importArchive,
@@ -12,27 +11,29 @@ import type { ImportTarget } from '../utils/importExport/archive/narrowPlan';
 import type { ArchivePreview } from '../utils/importExport/archive/planArchive';
 import type { ImportResult } from '../utils/importExport/importPlan';
 import { getLocaleDateOrder } from '../utils/importExport/tables/dateOrder';
+import type { TextEncoding } from '../utils/importExport/tables/encodingAmbiguity';
 import type { DateOrder } from '../utils/importExport/tables/parseDateCell';
 import { type CancellableCommand, useCancellableCommand } from './useCancellableCommand';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServices } from './useServices';
 import { useDefaultCurrency } from './useSettings';
 
-/** While a new `dateOrder` is applied, the previous preview remains as placeholder data. */
+/** While a new choice is applied, the previous preview remains as placeholder data. */
 export function useArchivePreview(
   uri: string,
   dateOrder?: DateOrder,
+  encoding?: TextEncoding,
 ): UseQueryResult<ArchivePreview> {
   const context = useServices();
   const defaultCurrency = useDefaultCurrency();
   const [{ languageTag }] = useLocales();
   return useQuery({
-    queryKey: ['archivePreview', uri, dateOrder],
+    queryKey: ['archivePreview', uri, dateOrder, encoding],
     queryFn: ({ signal }) => {
       const localeDateOrder = getLocaleDateOrder(languageTag);
       return previewArchive(
         context,
-        { uri, defaultCurrency, localeDateOrder, dateOrder },
+        { uri, defaultCurrency, localeDateOrder, dateOrder, encoding },
         { signal },
       );
     },

@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-
 import {
   importSheet,
   type ImportSheetInput,
@@ -8,9 +7,9 @@ import {
 } from '../utils/commands/importSpreadsheet';
 import type { ImportResult } from '../utils/importExport/importPlan';
 import type { SheetImport } from '../utils/importExport/spreadsheet/createRowConverter';
-import type { TextEncoding } from '../utils/importExport/spreadsheet/encodingAmbiguity';
 import type { SheetPreview } from '../utils/importExport/spreadsheet/planSheetImport';
 import type { Spreadsheet } from '../utils/importExport/spreadsheet/spreadsheet';
+import type { TextEncoding } from '../utils/importExport/tables/encodingAmbiguity';
 import type { PickedDocument } from '../utils/services/DocumentPicker';
 import { type CancellableCommand, useCancellableCommand } from './useCancellableCommand';
 import { useServices } from './useServices';

@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-
 import { createBackup, pickArchive, renderAppWithPhotos, selectTables } from '../archiveActions';
 import { readFileBytes } from '../archiveFixtures';
 import { createPlantFixtures } from '../recordFixtures';
@@ -142,6 +141,20 @@ describe('importing', () => {
 
     await screen.findByText('Import finished');
     expect(await app.executeSql('SELECT purchase_date FROM plants')).toEqual([['2026-03-04']]);
+  });
+
+  it('reads misdetected text in the encoding that the user chooses', async () => {
+    const notes =
+      'Bought at the café near the station and it is doing well on the shelf in the kitchen';
+    const app = await renderApp();
+    await pickArchive(app, createArchive({ 'plants.csv': `id,name,notes\na,Aloe,${notes}` }));
+
+    await pressButton('Change');
+    await chooseOption(/Unicode/);
+    await pressButton('Import');
+
+    await screen.findByText('Import finished');
+    expect(await app.executeSql('SELECT notes FROM plants')).toEqual([[notes]]);
   });
 
   it('warns that an export was made without photos', async () => {

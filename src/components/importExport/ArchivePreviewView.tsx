@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useAvailableByteCount } from '../../hooks/useAvailableByteCount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useLocalDate } from '../../hooks/useLocalDate';
 import type { ImportMode, ImportTarget } from '../../utils/importExport/archive/narrowPlan';
 import type { ArchivePreview } from '../../utils/importExport/archive/planArchive';
 import { summarizePlan } from '../../utils/importExport/archive/summarizePlan';
+import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
@@ -14,6 +14,7 @@ import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { ScreenContent, ScreenFooter } from '../ui/Screen';
 import { DateOrderChoice } from './DateOrderChoice';
+import { EncodingChoice } from './EncodingChoice';
 import { LowSpaceNotice } from './LowSpaceNotice';
 import { PlantLimitNotice } from './PlantLimitNotice';
 import { RecordCounts } from './RecordCounts';
@@ -25,7 +26,10 @@ interface ArchivePreviewViewProps {
   target: ImportTarget;
   /** Differs from `preview.dateOrder` while the archive is reread in the new order. */
   dateOrder: DateOrder;
+  /** True while `preview` predates the user's latest choice. */
+  isRereading: boolean;
   onDateOrderChange: (dateOrder: DateOrder) => void;
+  onEncodingChange: (encoding: TextEncoding) => void;
   onImport: (mode: ImportMode) => void;
 }
 
@@ -33,17 +37,19 @@ export function ArchivePreviewView({
   preview,
   target,
   dateOrder,
+  isRereading,
   onDateOrderChange,
+  onEncodingChange,
   onImport,
 }: ArchivePreviewViewProps): ReactElement {
-  const { plan, manifest, dateAmbiguity } = preview;
+  const { plan, manifest, dateAmbiguity, encodingAmbiguity } = preview;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const availableByteCount = useAvailableByteCount();
   const exportDate = useLocalDate(manifest.exportedAt);
   const summary = useMemo(() => summarizePlan(plan, target), [plan, target]);
   const { presentPlantCount } = summary;
-  const isDisabled = plan.plants.length === 0 || dateOrder !== preview.dateOrder;
+  const isDisabled = plan.plants.length === 0 || isRereading;
 
   return (
     <>
@@ -66,6 +72,13 @@ export function ArchivePreviewView({
           skippedPlantCount={summary.overLimitPlantCount}
           skippedNewPlantCount={presentPlantCount > 0 ? summary.overLimitNewPlantCount : undefined}
         />
+        {encodingAmbiguity && (
+          <EncodingChoice
+            ambiguity={encodingAmbiguity}
+            isBusy={isRereading}
+            onChange={onEncodingChange}
+          />
+        )}
         {dateAmbiguity && (
           <DateOrderChoice
             ambiguity={dateAmbiguity}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useArchivePreview, useImportArchive, useImportTarget } from '../../hooks/useArchiveImport';
 import { useDocumentCleanup } from '../../hooks/useDocumentCleanup';
+import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
 import type { RootScreenProps } from '../navigation/routes';
 import { QueryFallback } from '../ui/QueryStates';
@@ -18,7 +18,8 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [chosenDateOrder, setChosenDateOrder] = useState<DateOrder>();
-  const previewQuery = useArchivePreview(uri, chosenDateOrder);
+  const [chosenEncoding, setChosenEncoding] = useState<TextEncoding>();
+  const previewQuery = useArchivePreview(uri, chosenDateOrder, chosenEncoding);
   const targetQuery = useImportTarget();
   const { start, cancel, reset, isRunning, fraction, result, error } = useImportArchive();
   const preview = previewQuery.data;
@@ -46,7 +47,9 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
       preview={preview}
       target={targetQuery.data}
       dateOrder={chosenDateOrder ?? preview.dateOrder}
+      isRereading={previewQuery.isPlaceholderData}
       onDateOrderChange={setChosenDateOrder}
+      onEncodingChange={setChosenEncoding}
       onImport={(mode) => start({ uri, plan: preview.plan, mode })}
     />
   );

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useDocumentCleanup } from '../../hooks/useDocumentCleanup';
 import { useSpreadsheet } from '../../hooks/useSpreadsheetImport';
-import type { TextEncoding } from '../../utils/importExport/spreadsheet/encodingAmbiguity';
+import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 import type { RootScreenProps } from '../navigation/routes';
 import { Screen } from '../ui/Screen';

@@ -12,6 +12,7 @@ import {
 import { readArchive } from '../importExport/archive/readArchive';
 import { withReadHandle } from '../importExport/fileHandles';
 import type { ImportResult } from '../importExport/importPlan';
+import type { TextEncoding } from '../importExport/tables/encodingAmbiguity';
 import { type TaskControl, throwIfCancelled } from '../importExport/taskControl';
 import { readClock } from '../services/Clock';
 import type { CommandContext } from './CommandContext';
@@ -21,6 +22,8 @@ import { stageArchivePlan } from './stageArchivePlan';
 
 export interface PreviewArchiveInput extends ArchiveReadingOptions {
   uri: string;
+  /** The user's choice, which replaces the detected encoding. */
+  encoding?: TextEncoding;
 }
 
 export interface ImportArchiveInput {
@@ -40,10 +43,10 @@ export async function selectImportTarget(session: Session): Promise<ImportTarget
 /** Reads and validates the archive's rows, and writes nothing. */
 export async function previewArchive(
   { clock, fileStore, generateId }: CommandContext,
-  { uri, ...readingOptions }: PreviewArchiveInput,
+  { uri, encoding, ...readingOptions }: PreviewArchiveInput,
   control: TaskControl = {},
 ): Promise<ArchivePreview> {
-  const contents = await withReadHandle(fileStore, uri, readArchive);
+  const contents = await withReadHandle(fileStore, uri, (handle) => readArchive(handle, encoding));
   const timeZone = clock.getTimeZone();
   const options = { ...readingOptions, ...readClock(clock), timeZone, generateId };
   return planArchive(contents, options, control);

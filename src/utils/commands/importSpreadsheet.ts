@@ -8,13 +8,13 @@ import {
   inferSheetDateOrder,
   type SheetImport,
 } from '../importExport/spreadsheet/createRowConverter';
-import type { TextEncoding } from '../importExport/spreadsheet/encodingAmbiguity';
 import { listOwnedPlants } from '../importExport/spreadsheet/listOwnedPlants';
 import { planSheetImport, type SheetPreview } from '../importExport/spreadsheet/planSheetImport';
 import { proposeMapping, proposeSheet } from '../importExport/spreadsheet/proposeMapping';
 import { readSpreadsheet } from '../importExport/spreadsheet/readSpreadsheet';
 import type { Spreadsheet } from '../importExport/spreadsheet/spreadsheet';
 import { getLocaleDateOrder } from '../importExport/tables/dateOrder';
+import type { TextEncoding } from '../importExport/tables/encodingAmbiguity';
 import type { TaskControl } from '../importExport/taskControl';
 import { readClock } from '../services/Clock';
 import type { PickedDocument } from '../services/DocumentPicker';

@@ -1,16 +1,15 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSheetChoices } from '../../../hooks/useSheetChoices';
 import { useImportSheet } from '../../../hooks/useSpreadsheetImport';
-import type { TextEncoding } from '../../../utils/importExport/spreadsheet/encodingAmbiguity';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
+import type { TextEncoding } from '../../../utils/importExport/tables/encodingAmbiguity';
+import { EncodingChoice } from '../EncodingChoice';
 import { ImportFailureView } from '../ImportFailureView';
 import { ImportResultView } from '../ImportResultView';
 import { TaskProgressView } from '../TaskProgressView';
-import { EncodingChoice } from './EncodingChoice';
 import { MappingStep } from './MappingStep';
 import { PreviewStep } from './PreviewStep';
 import { SheetStep } from './SheetStep';

@@ -3,6 +3,7 @@ import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan } from '../importPlan';
 import { memoizeCellParser } from '../tables/cellParsers';
 import { type DateAmbiguity, inferDateOrder } from '../tables/dateOrder';
+import type { EncodingAmbiguity } from '../tables/encodingAmbiguity';
 import { type DateOrder, parseDateCell } from '../tables/parseDateCell';
 import { parseTimestampCell } from '../tables/parseTimestampCell';
 import type { TaskControl } from '../taskControl';
@@ -34,6 +35,7 @@ export interface ArchivePreview {
   manifest: Manifest;
   dateOrder: DateOrder;
   dateAmbiguity: DateAmbiguity | null;
+  encodingAmbiguity: EncodingAmbiguity | null;
 }
 
 function remapCoverPhotoIds(plants: PlantRecord[], photos: ArchivedPhoto[]): void {
@@ -71,5 +73,7 @@ export async function planArchive(
   );
   const { skippedRecords } = context;
   const plan = { plants, careLogs, photos, skippedRecords, settings: manifest.settings };
-  return { plan, manifest, dateOrder, dateAmbiguity: inference.ambiguity };
+  const encodingAmbiguity =
+    contents.plantTable.encodingAmbiguity ?? contents.careLogTable.encodingAmbiguity;
+  return { plan, manifest, dateOrder, dateAmbiguity: inference.ambiguity, encodingAmbiguity };
 }

@@ -7,6 +7,7 @@ import {
 } from '../../../constants/archive';
 import type { ReadHandle } from '../../services/FileStore';
 import { decodeText } from '../tables/decodeText';
+import type { TextEncoding } from '../tables/encodingAmbiguity';
 import { type ArchiveEntries, readArchiveEntries } from './archiveEntries';
 import { assertSupportedVersion, DEFAULT_MANIFEST, type Manifest, parseManifest } from './manifest';
 import { type ArchiveTable, createEmptyTable, getColumnIndex, readTable } from './readTable';
@@ -33,17 +34,20 @@ async function readManifest(handle: ReadHandle, entries: ArchiveEntries): Promis
 }
 
 /** Reads everything but the photo data. Rejects with `ImportRefusalError`. */
-export async function readArchive(handle: ReadHandle): Promise<ArchiveContents> {
+export async function readArchive(
+  handle: ReadHandle,
+  encoding?: TextEncoding,
+): Promise<ArchiveContents> {
   const entries = await readArchiveEntries(handle);
   const manifest = await readManifest(handle, entries);
   assertSupportedVersion(manifest);
   return {
     entries,
     manifest,
-    plantTable: await readTable(handle, entries, PLANTS_TABLE),
-    careLogTable: await readTable(handle, entries, CARE_LOGS_TABLE),
+    plantTable: await readTable(handle, entries, PLANTS_TABLE, encoding),
+    careLogTable: await readTable(handle, entries, CARE_LOGS_TABLE, encoding),
     photoTable: entries.has(PHOTOS_TABLE.fileName)
-      ? await readTable(handle, entries, PHOTOS_TABLE)
+      ? await readTable(handle, entries, PHOTOS_TABLE, encoding)
       : createEmptyTable(PHOTOS_TABLE),
   };
 }

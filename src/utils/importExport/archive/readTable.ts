@@ -1,8 +1,13 @@
 import { MAX_CSV_MEBIBYTES, PLANTS_TABLE } from '../../../constants/archive';
 import type { ReadHandle } from '../../services/FileStore';
 import { ImportRefusalError } from '../importPlan';
-import { decodeText } from '../tables/decodeText';
 import { forEachDelimitedRow, type TableRow } from '../tables/delimitedRows';
+import {
+  type DecodedTable,
+  decodeTable,
+  type EncodingAmbiguity,
+  type TextEncoding,
+} from '../tables/encodingAmbiguity';
 import { normalizeHeader } from '../tables/normalizeHeader';
 import type { ArchiveEntries } from './archiveEntries';
 import { assertEntrySize, assertRowCount } from './archiveLimits';
@@ -15,6 +20,7 @@ export interface ArchiveTable<Column extends string> {
   headerKeys: string[];
   /** The rows below the header. */
   rows: TableRow[];
+  encodingAmbiguity: EncodingAmbiguity | null;
 }
 
 /** Numbers writes the table's name above the header, and people add titles. */
@@ -27,14 +33,15 @@ async function readTableText(
   handle: ReadHandle,
   entries: ArchiveEntries,
   fileName: string,
-): Promise<string> {
+  encoding?: TextEncoding,
+): Promise<DecodedTable> {
   const entry = entries.get(fileName);
   if (!entry) {
     throw new ImportRefusalError('tableUnreadable', `No entry is "${fileName}"`, { fileName });
   }
   assertEntrySize(fileName, entry.byteSize, MAX_CSV_MEBIBYTES);
   try {
-    return decodeText(await readEntryBytes(handle, entry));
+    return decodeTable(await readEntryBytes(handle, entry), encoding);
   } catch (cause) {
     const message = `Cannot decode "${fileName}"`;
     throw new ImportRefusalError('tableUnreadable', message, { fileName, cause });
@@ -68,7 +75,7 @@ function createHeaderError(format: TableFormat<string>, rows: string[][]): Impor
 export function createEmptyTable<Column extends string>(
   format: TableFormat<Column>,
 ): ArchiveTable<Column> {
-  return { format, headerKeys: [], rows: [] };
+  return { format, headerKeys: [], rows: [], encodingAmbiguity: null };
 }
 
 /** The header is the first row that has every required column. Logs and photos may be blank. */
@@ -76,10 +83,16 @@ export async function readTable<Column extends string>(
   handle: ReadHandle,
   entries: ArchiveEntries,
   format: TableFormat<Column>,
+  encoding?: TextEncoding,
 ): Promise<ArchiveTable<Column>> {
-  const table = createEmptyTable(format);
+  const { text, encodingAmbiguity } = await readTableText(
+    handle,
+    entries,
+    format.fileName,
+    encoding,
+  );
+  const table = { ...createEmptyTable(format), encodingAmbiguity };
   const titleRows: string[][] = [];
-  const text = await readTableText(handle, entries, format.fileName);
   forEachDelimitedRow(declareDelimiter(format, text), (row) => {
     const { cells } = row;
     if (table.headerKeys.length > 0) {

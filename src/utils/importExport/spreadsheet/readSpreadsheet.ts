@@ -1,8 +1,8 @@
 import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
 import { assertSpreadsheetSize, hasZipSignature } from '../importFileType';
 import { ImportRefusalError } from '../importPlan';
-import { decodeText, detectEncoding } from '../tables/decodeText';
-import { findEncodingAmbiguity, type TextEncoding } from './encodingAmbiguity';
+import { decodeText } from '../tables/decodeText';
+import { decodeTable, type TextEncoding } from '../tables/encodingAmbiguity';
 import { expandWorkbook } from './expandWorkbook';
 import { findHeaderIndex } from './findHeaderIndex';
 import { readTextSheet } from './readTextSheet';
@@ -31,13 +31,8 @@ async function readTextFile(
   }
   // Detection is slow and does not change the row count, so the limit comes first.
   assertTextRowCount(decodeText(bytes, 'windows-1252'));
-  const encoding = chosenEncoding ?? detectEncoding(bytes);
-  // Legacy text is almost never valid Unicode by accident.
-  const isCertain = !chosenEncoding && /^utf/i.test(encoding);
-  return {
-    sheets: [readTextSheet(decodeText(bytes, encoding))],
-    encodingAmbiguity: isCertain ? null : findEncodingAmbiguity(bytes, encoding),
-  };
+  const { text, encodingAmbiguity } = decodeTable(bytes, chosenEncoding);
+  return { sheets: [readTextSheet(text)], encodingAmbiguity };
 }
 
 async function readContents(handle: ReadHandle, encoding?: TextEncoding): Promise<FileContents> {

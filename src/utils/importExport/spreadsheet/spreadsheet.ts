@@ -1,5 +1,5 @@
 import type { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
-import type { EncodingAmbiguity } from './encodingAmbiguity';
+import type { EncodingAmbiguity } from '../tables/encodingAmbiguity';
 
 export interface SheetRow {
   /** 1-based, as a spreadsheet app shows it. */

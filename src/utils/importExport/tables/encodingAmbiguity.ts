@@ -1,5 +1,6 @@
+import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 import { TEXT_ENCODINGS } from '../../../constants/spreadsheet/textEncodings';
-import { decodeText } from '../tables/decodeText';
+import { decodeText, detectEncoding } from './decodeText';
 
 export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
 
@@ -31,7 +32,7 @@ function findExampleBytes(bytes: Uint8Array): Uint8Array | null {
 }
 
 /** Returns `null` for ASCII text, which every encoding reads alike. */
-export function findEncodingAmbiguity(
+function findEncodingAmbiguity(
   bytes: Uint8Array,
   currentEncoding: string,
 ): EncodingAmbiguity | null {
@@ -43,4 +44,20 @@ export function findEncodingAmbiguity(
     .filter(({ text }) => !UNDECODABLE_PATTERN.test(text))
     .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index);
   return { text: decodeExample(currentEncoding), readings };
+}
+
+export interface DecodedTable {
+  text: string;
+  encodingAmbiguity: EncodingAmbiguity | null;
+}
+
+/** Decodes a table, with an example for the user to check unless the encoding is certain. */
+export function decodeTable(bytes: Uint8Array, chosenEncoding?: TextEncoding): DecodedTable {
+  const encoding = chosenEncoding ?? detectEncoding(bytes);
+  // Legacy text is almost never valid Unicode by accident. A byte-order mark overrides a choice.
+  const isCertain = chosenEncoding ? getBOMEncoding(bytes) !== null : /^utf/i.test(encoding);
+  return {
+    text: decodeText(bytes, encoding),
+    encodingAmbiguity: isCertain ? null : findEncodingAmbiguity(bytes, encoding),
+  };
 }

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import type {
   EncodingAmbiguity,
   TextEncoding,
-} from '../../../utils/importExport/spreadsheet/encodingAmbiguity';
-import { Button } from '../../ui/Button';
-import { RowCard } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { OptionSheet } from '../../ui/OptionSheet';
-import { Section } from '../../ui/Section';
+} from '../../utils/importExport/tables/encodingAmbiguity';
+import { Button } from '../ui/Button';
+import { RowCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/OptionSheet';
+import { Section } from '../ui/Section';
 
 interface EncodingChoiceProps {
   ambiguity: EncodingAmbiguity;
