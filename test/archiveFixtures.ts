@@ -1,8 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
-
 import CRC32 from 'crc-32';
-
 import type { CommandContext } from '../src/utils/commands/CommandContext';
 import { exportArchive } from '../src/utils/commands/exportArchive';
 import { importArchive, previewArchive } from '../src/utils/commands/importArchive';
@@ -26,7 +24,7 @@ export interface ImportOptions extends Partial<ArchiveReadingOptions> {
   control?: TaskControl;
 }
 
-export const READING_OPTIONS: ArchiveReadingOptions = {
+const READING_OPTIONS: ArchiveReadingOptions = {
   defaultCurrency: 'EUR',
   localeDateOrder: 'dayFirst',
 };

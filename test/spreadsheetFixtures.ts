@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { utils, type WorkBook, write } from '@e965/xlsx';
-
 import type { CommandContext } from '../src/utils/commands/CommandContext';
 import { importSpreadsheet } from '../src/utils/commands/importSpreadsheet';
 import { withWriteHandle } from '../src/utils/importExport/fileHandles';
@@ -26,7 +24,7 @@ export function createWorkbookBytes(
   return new Uint8Array(write(workbook, { type: 'array', compression: true }));
 }
 
-export async function writeDocument({ fileStore }: CommandContext, content: string | Uint8Array) {
+async function writeDocument({ fileStore }: CommandContext, content: string | Uint8Array) {
   const uri = fileStore.getFileUri('temporary', 'picked');
   await withWriteHandle(fileStore, uri, (handle) => handle.writeBytes(Buffer.from(content)));
   return { uri, fileName: 'plants.csv' };

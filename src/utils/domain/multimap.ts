@@ -1,6 +1,6 @@
 export type Multimap<Value> = Map<string, Value[]>;
 
-export function appendValue<Value>(multimap: Multimap<Value>, key: string, value: Value): void {
+export function appendValue<Key, Value>(multimap: Map<Key, Value[]>, key: Key, value: Value): void {
   const values = multimap.get(key);
   if (values) {
     values.push(value);

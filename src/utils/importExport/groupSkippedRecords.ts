@@ -1,12 +1,11 @@
+import { appendValue } from '../domain/multimap';
 import type { SkippedRecord, SkipReason } from './importPlan';
 
 /** Groups are in order of first occurrence. */
 export function groupSkippedRecords(records: SkippedRecord[]): Map<SkipReason, SkippedRecord[]> {
   const recordsByReason = new Map<SkipReason, SkippedRecord[]>();
   for (const record of records) {
-    const group = recordsByReason.get(record.reason) ?? [];
-    group.push(record);
-    recordsByReason.set(record.reason, group);
+    appendValue(recordsByReason, record.reason, record);
   }
   return recordsByReason;
 }

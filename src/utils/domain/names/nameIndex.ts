@@ -71,7 +71,7 @@ function* compareVariants(
   }
 }
 
-/** Yields the matches that are cheapest to find first. An entry can occur more than once. */
+/** An entry can occur more than once. */
 function* iterateMatches(index: NameIndex, query: PlantNameFields): Generator<EntryDistance> {
   for (const variant of listQueryVariants(query)) {
     yield* compareVariants(variant, index.variantsByKey.get(variant.name.key) ?? []);
