@@ -6,9 +6,10 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 // Lowest layer first. A directory imports from its own layer and from lower layers only.
 const LAYERS = [
   ['src/constants'],
+  ['src/utils/common'],
   ['src/utils/domain'],
-  ['src/utils/services'],
-  ['src/utils/database', 'src/utils/importExport', 'src/utils/localization', 'src/utils/native'],
+  ['src/utils/localization', 'src/utils/services'],
+  ['src/utils/database', 'src/utils/documents', 'src/utils/importExport', 'src/utils/native'],
   ['src/utils/commands'],
   ['src/hooks'],
   ['src/components'],
@@ -18,7 +19,14 @@ const restrictedZones = [
   ...LAYERS.slice(0, -1).map((target, index) => ({ target, from: LAYERS.slice(index + 1).flat() })),
   {
     target: 'src/components',
-    from: ['src/utils/commands', 'src/utils/database'],
+    from: [
+      'src/utils/commands',
+      'src/utils/database',
+      'src/hooks/useCancellableCommand.ts',
+      'src/hooks/useCommand.ts',
+      'src/hooks/useCommandContext.ts',
+      'src/hooks/useDatabaseQuery.ts',
+    ],
     message: 'Components read and write data through hooks.',
   },
   {

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 import { App } from './src/components/App';
-import { NativeDateTimePicker } from './src/components/ui/NativeDateTimePicker';
+import { NativeDateTimePicker } from './src/components/ui/form/NativeDateTimePicker';
 import { nativeServices } from './src/utils/native/nativeServices';
 
 void SplashScreen.preventAutoHideAsync();

@@ -1,6 +1,6 @@
 import { PRO_PRODUCT_ID } from '../src/constants/products';
 import { AppError } from '../src/utils/domain/errors';
-import type { StorePurchase } from '../src/utils/domain/purchase';
+import type { StorePurchase } from '../src/utils/domain/purchase/purchase';
 import type { Billing, PurchaseResult, StoreProduct } from '../src/utils/services/Billing';
 
 export const BILLING_MODES = ['succeed', 'cancelled', 'slow', 'unreachable', 'pending'] as const;

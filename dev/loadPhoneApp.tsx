@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { App } from '../src/components/App';
-import { NativeDateTimePicker } from '../src/components/ui/NativeDateTimePicker';
+import { NativeDateTimePicker } from '../src/components/ui/form/NativeDateTimePicker';
 import { nativeServices } from '../src/utils/native/nativeServices';
 import { FakeBilling } from './FakeBilling';
 import { seedOnFirstLaunch } from './scenarios/seedScenario';

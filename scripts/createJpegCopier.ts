@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { FileStore } from '../src/utils/services/FileStore';
 import type { ImageProcessor } from '../src/utils/services/ImageProcessor';
-import { toFilePath } from '../test/NodeFileStore';
+import { toFilePath } from '../test/fakes/NodeFileStore';
 
 const START_MARKER = Buffer.from([0xff, 0xd8]);
 const END_MARKER = Buffer.from([0xff, 0xd9]);

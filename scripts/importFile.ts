@@ -5,17 +5,17 @@ import { parseArgs } from 'node:util';
 
 import { DEFAULT_CURRENCY } from '../src/constants/languages';
 import type { CommandContext } from '../src/utils/commands/CommandContext';
-import { exportArchive } from '../src/utils/commands/exportArchive';
-import { importArchive, previewArchive } from '../src/utils/commands/importArchive';
-import { importSpreadsheet } from '../src/utils/commands/importSpreadsheet';
-import { serializePriceAmount } from '../src/utils/domain/price';
+import { exportArchive } from '../src/utils/commands/importExport/exportArchive';
+import { importArchive, previewArchive } from '../src/utils/commands/importExport/importArchive';
+import { importSpreadsheet } from '../src/utils/commands/importExport/importSpreadsheet';
+import { serializePriceAmount } from '../src/utils/domain/plants/price';
 import { detectImportFileType } from '../src/utils/importExport/importFileType';
 import { ImportRefusalError, type ImportResult } from '../src/utils/importExport/importPlan';
+import { getRefusalText } from '../src/utils/importExport/refusalText';
 import { getLocaleDateOrder } from '../src/utils/importExport/tables/dateOrder';
 import { createI18n } from '../src/utils/localization/createI18n';
-import { getRefusalText } from '../src/utils/localization/refusalText';
 import type { Clock } from '../src/utils/services/Clock';
-import { toFilePath, toFileUri } from '../test/NodeFileStore';
+import { toFilePath, toFileUri } from '../test/fakes/NodeFileStore';
 import { createJpegCopier } from './createJpegCopier';
 import { withEmptyCollection } from './withEmptyCollection';
 

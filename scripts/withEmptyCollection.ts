@@ -1,7 +1,7 @@
 import type { CommandContext } from '../src/utils/commands/CommandContext';
-import { openCollection } from '../src/utils/commands/openCollection';
-import { createNodeServices } from '../test/createNodeServices';
-import { seedCollection } from '../test/recordFixtures';
+import { openCollection } from '../src/utils/commands/startup/openCollection';
+import { createNodeServices } from '../test/fakes/createNodeServices';
+import { seedCollection } from '../test/fixtures/recordFixtures';
 
 /** Runs `task` on an empty, unlocked collection, and then deletes its files. */
 export async function withEmptyCollection<Result>(

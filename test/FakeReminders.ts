@@ -1,4 +1,4 @@
-import { createPlantReminder, type Reminder } from '../src/utils/domain/reminder';
+import { createPlantReminder, type Reminder } from '../src/utils/domain/care/reminder';
 import type { Clock } from '../src/utils/services/Clock';
 import type { ReminderPermission, Reminders, ReminderTap } from '../src/utils/services/Reminders';
 

@@ -3,23 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MonthGrid } from '../../src/components/calendar/MonthGrid';
 import { Button } from '../../src/components/ui/Button';
-import { RowCard } from '../../src/components/ui/Card';
 import { Chip } from '../../src/components/ui/Chip';
 import {
   type DateTimePickerProps,
   fromPickerValue,
   toPickerValue,
-} from '../../src/components/ui/DateTimePicker';
+} from '../../src/components/ui/form/DateTimePicker';
 import { IconButton } from '../../src/components/ui/IconButton';
-import { Sheet } from '../../src/components/ui/Sheet';
+import { RowCard } from '../../src/components/ui/layout/Card';
+import { Sheet } from '../../src/components/ui/sheet/Sheet';
 import { Text } from '../../src/components/ui/Text';
 import { useFormatters } from '../../src/hooks/useFormatters';
-import { type CalendarDate, getDateParts } from '../../src/utils/domain/calendarDate';
+import { type CalendarDate, getDateParts } from '../../src/utils/domain/calendar/calendarDate';
 import {
   addCalendarMonths,
   getFirstDate,
   getMonthOfDate,
-} from '../../src/utils/domain/calendarMonth';
+} from '../../src/utils/domain/calendar/calendarMonth';
 
 const TIME_STEPS = [
   { unit: 'Hour', minuteCount: 60 },

@@ -1,4 +1,4 @@
-import type { PickedPhoto } from '../../src/utils/domain/photo';
+import type { PickedPhoto } from '../../src/utils/domain/photos/photo';
 import { nativePhotoPicker } from '../../src/utils/native/nativePhotoPicker';
 import type {
   PhotoPicker,

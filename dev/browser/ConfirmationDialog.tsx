@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { Button } from '../../src/components/ui/Button';
-import { Card } from '../../src/components/ui/Card';
+import { Card } from '../../src/components/ui/layout/Card';
 import { Text } from '../../src/components/ui/Text';
 import { COLORS, RADII } from '../../src/constants/theme';
-import { ColorSchemeContext } from '../../src/hooks/useTheme';
+import { ColorSchemeContext } from '../../src/hooks/ui/useTheme';
 import { useDialogStore } from './browserSystemUi';
 
 /** Stands in for the native alert. */

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../src/components/ui/Card';
 import { Chip } from '../../src/components/ui/Chip';
-import { ChipGroup } from '../../src/components/ui/ChipGroup';
-import { Section } from '../../src/components/ui/Section';
+import { ChipGroup } from '../../src/components/ui/form/ChipGroup';
+import { Card } from '../../src/components/ui/layout/Card';
+import { Section } from '../../src/components/ui/layout/Section';
 import { Text } from '../../src/components/ui/Text';
 import {
   applyDevOptions,

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Appearance } from '../../src/utils/domain/settings';
+import type { Appearance } from '../../src/utils/domain/settings/settings';
 import type { ConfirmationRequest, SystemUi } from '../../src/utils/services/SystemUi';
 
 interface DialogState {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { withWriteHandle } from '../../src/utils/importExport/fileHandles';
 import type { DocumentPicker } from '../../src/utils/services/DocumentPicker';
+import { withWriteHandle } from '../../src/utils/services/fileHandles';
 import { FILE_CHUNK_BYTE_SIZE, type FileStore } from '../../src/utils/services/FileStore';
 
 /** Copies the file from the browser's file input into `fileStore`. */

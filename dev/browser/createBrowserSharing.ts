@@ -1,4 +1,4 @@
-import { withReadHandle } from '../../src/utils/importExport/fileHandles';
+import { withReadHandle } from '../../src/utils/services/fileHandles';
 import type { FileStore } from '../../src/utils/services/FileStore';
 import type { Sharing } from '../../src/utils/services/Sharing';
 

@@ -1,13 +1,13 @@
-import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendarDate';
-import type { CareLog, CareLogFields } from '../../src/utils/domain/careLog';
+import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
+import type { CareLog, CareLogFields } from '../../src/utils/domain/care/careLog';
+import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/care/watering';
 import {
   createPlantFields,
   createPlantRecord,
   type PlantFields,
   type PlantRecord,
-} from '../../src/utils/domain/plant';
-import { DEFAULT_SETTINGS } from '../../src/utils/domain/settings';
-import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/watering';
+} from '../../src/utils/domain/plants/plant';
+import { DEFAULT_SETTINGS } from '../../src/utils/domain/settings/settings';
 import type { ClockReading } from '../../src/utils/services/Clock';
 import type { DemoPlant } from './demoPlants';
 

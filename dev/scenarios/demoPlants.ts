@@ -1,5 +1,5 @@
-import type { CareType } from '../../src/utils/domain/careLog';
-import type { PlantFields } from '../../src/utils/domain/plant';
+import type { CareType } from '../../src/utils/domain/care/careLog';
+import type { PlantFields } from '../../src/utils/domain/plants/plant';
 import { DEMO_IMAGES } from './demoImages';
 
 export interface DemoPlant {

@@ -5,15 +5,15 @@ import type { CommandContext } from '../../src/utils/commands/CommandContext';
 import { insertCareLogs } from '../../src/utils/database/careLogQueries';
 import { replaceEntitlement } from '../../src/utils/database/entitlementQueries';
 import { insertPlants } from '../../src/utils/database/plantQueries';
-import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendarDate';
-import type { CareLog, CareType } from '../../src/utils/domain/careLog';
+import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
+import type { CareLog, CareType } from '../../src/utils/domain/care/careLog';
 import {
   createPlantFields,
   createPlantRecord,
   type PlantFields,
   type PlantRecord,
   type PlantStatus,
-} from '../../src/utils/domain/plant';
+} from '../../src/utils/domain/plants/plant';
 import { type ClockReading, readClock } from '../../src/utils/services/Clock';
 
 export interface GenerationOptions {

@@ -1,12 +1,12 @@
 import { Asset } from 'expo-asset';
-import { addPhotos } from '../../src/utils/commands/addPhotos';
 import { changeCollection } from '../../src/utils/commands/changeCollection';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
-import { updateSettings } from '../../src/utils/commands/updateSettings';
+import { addPhotos } from '../../src/utils/commands/photos/addPhotos';
+import { updateSettings } from '../../src/utils/commands/settings/updateSettings';
 import { insertCareLogs } from '../../src/utils/database/careLogQueries';
 import { openDatabase } from '../../src/utils/database/openDatabase';
 import { insertPlants } from '../../src/utils/database/plantQueries';
-import { addCalendarDays } from '../../src/utils/domain/calendarDate';
+import { addCalendarDays } from '../../src/utils/domain/calendar/calendarDate';
 import { readClock } from '../../src/utils/services/Clock';
 import type { Services } from '../../src/utils/services/Services';
 import { createDemoRecords } from './createDemoRecords';

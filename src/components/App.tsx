@@ -5,7 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Services } from '../utils/services/Services';
 import { CollectionGate } from './startup/CollectionGate';
-import { DateTimePickerContext, type DateTimePickerProps } from './ui/DateTimePicker';
+import { DateTimePickerContext, type DateTimePickerProps } from './ui/form/DateTimePicker';
 
 export interface AppProps {
   services: Services;

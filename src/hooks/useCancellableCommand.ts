@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import type { CommandContext } from '../utils/commands/CommandContext';
-import { TaskCancelledError, type TaskControl } from '../utils/importExport/taskControl';
+import { TaskCancelledError, type TaskControl } from '../utils/common/taskControl';
 import { type CommandOptions, useCommand } from './useCommand';
 
 export interface CancellableCommand<Input, Result> {

@@ -9,9 +9,9 @@ import { QUERY_KEYS } from '../constants/queryKeys';
 import type { CommandContext } from '../utils/commands/CommandContext';
 import type { Database } from '../utils/database/Database';
 import { selectPlantsByIds } from '../utils/database/plantQueries';
-import type { Plant } from '../utils/domain/plant';
-import { useServices } from './useServices';
-import { hideUndoToast, useToast } from './useToast';
+import type { Plant } from '../utils/domain/plants/plant';
+import { hideUndoToast, useToast } from './ui/useToast';
+import { useCommandContext } from './useCommandContext';
 
 export type Command<Input, Result> = (context: CommandContext, input: Input) => Promise<Result>;
 export type Mutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
@@ -49,7 +49,7 @@ export function useCommand<Input, Result>(
   command: Command<Input, Result>,
   options: CommandOptions<Input, Result> = {},
 ): Mutation<Input, Result> {
-  const context = useServices();
+  const context = useCommandContext();
   const queryClient = useQueryClient();
   const { showError } = useToast();
   const {

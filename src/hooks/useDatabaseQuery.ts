@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { DatabaseTask } from '../utils/database/Database';
-import { useServices } from './useServices';
+import { useCommandContext } from './useCommandContext';
 
 type QueryOptions<Rows, Data> = Omit<UseQueryOptions<Rows, Error, Data>, 'queryKey' | 'queryFn'>;
 
@@ -15,6 +15,6 @@ export function useDatabaseQuery<Rows, Data = Rows>(
   selectRows: DatabaseTask<Rows>,
   options?: QueryOptions<Rows, Data>,
 ): UseQueryResult<Data> {
-  const { database } = useServices();
+  const { database } = useCommandContext();
   return useQuery({ queryKey, queryFn: () => database.read(selectRows), ...options });
 }

@@ -1,5 +1,5 @@
-import type { CalendarDate, Timestamp } from '../utils/domain/calendarDate';
-import { getDateInTimeZone } from '../utils/domain/timeZone';
+import type { CalendarDate, Timestamp } from '../utils/domain/calendar/calendarDate';
+import { getDateInTimeZone } from '../utils/domain/calendar/timeZone';
 import { useServices } from './useServices';
 
 /** Returns the date of `timestamp` in the device's time zone. */

@@ -1,10 +1,7 @@
-import { createContext } from 'react';
-import type { CommandContext } from '../utils/commands/CommandContext';
-import { useRequiredContext } from './useRequiredContext';
+import type { Services } from '../utils/services/Services';
+import { useCommandContext } from './useCommandContext';
 
-export const ServicesContext = createContext<CommandContext | null>(null);
-
-/** Returns the entry point's services and the open database. */
-export function useServices(): CommandContext {
-  return useRequiredContext(ServicesContext, 'ServicesContext');
+/** Returns the entry point's services, without access to the database. */
+export function useServices(): Omit<Services, 'openSqlConnection'> {
+  return useCommandContext();
 }

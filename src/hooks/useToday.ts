@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { CalendarDate } from '../utils/domain/calendarDate';
+import type { CalendarDate } from '../utils/domain/calendar/calendarDate';
 import { useRequiredContext } from './useRequiredContext';
 
 export const TodayContext = createContext<CalendarDate | null>(null);

@@ -1,8 +1,8 @@
 import { undoChange } from '../utils/commands/undoChange';
 import { getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
+import { endSelection } from './stores/useSelectionStore';
+import { useToast } from './ui/useToast';
 import { type Mutation, useCommand } from './useCommand';
-import { endSelection } from './useSelectionStore';
-import { useToast } from './useToast';
 
 export function useUndoChange(): Mutation<UndoRecord> {
   return useCommand(undoChange, { getChangedPlantIds: (_, record) => getChangedPlantIds(record) });

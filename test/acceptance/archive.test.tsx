@@ -1,10 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createBackup, pickArchive, renderAppWithPhotos, selectTables } from '../archiveActions';
-import { readFileBytes } from '../archiveFixtures';
-import { createPlantFixtures } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { chooseOption, createRowPattern, pressButton } from '../userActions';
-import { createArchive, readArchiveFixture } from '../zipFixtures';
+import { readFileBytes } from '../fixtures/archiveFixtures';
+import { createPlantFixtures } from '../fixtures/recordFixtures';
+import { createArchive, readArchiveFixture } from '../fixtures/zipFixtures';
+import {
+  createBackup,
+  pickArchive,
+  renderAppWithPhotos,
+  selectTables,
+} from '../helpers/archiveActions';
+import { renderApp } from '../helpers/renderApp';
+import { chooseOption, createRowPattern, pressButton } from '../helpers/userActions';
 
 const THREE_PLANT_ARCHIVE = createArchive({ 'plants.csv': 'id,name\na,Aloe\nb,Agave\nc,Sedum' });
 

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { waitForTextRemoval } from '../appAssertions';
-import { createBackup, openExportScreen, renderAppWithPhotos } from '../archiveActions';
-import { restartApp } from '../renderApp';
-import { createRowPattern, pressButton, returnToForeground } from '../userActions';
+import { waitForTextRemoval } from '../helpers/appAssertions';
+import { createBackup, openExportScreen, renderAppWithPhotos } from '../helpers/archiveActions';
+import { restartApp } from '../helpers/renderApp';
+import { createRowPattern, pressButton, returnToForeground } from '../helpers/userActions';
 
 async function readLastBackupText() {
   await pressButton('Back');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { waitForRowNames, waitForRows } from '../appAssertions';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp } from '../renderApp';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { waitForRowNames, waitForRows } from '../helpers/appAssertions';
+import { renderApp } from '../helpers/renderApp';
 import {
   chooseOption,
   confirmPicker,
@@ -9,7 +9,7 @@ import {
   openPlant,
   pressButton,
   selectPlantRows,
-} from '../userActions';
+} from '../helpers/userActions';
 
 const plants = [
   createPlantFixture({ name: 'Agave', location: 'Patio', nextWateringDate: '2027-07-08' }),

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createCareLogFixture, createPlantFixture } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { chooseOption, enterText, openTab, pressButton } from '../userActions';
+import { createCareLogFixture, createPlantFixture } from '../fixtures/recordFixtures';
+import { renderApp } from '../helpers/renderApp';
+import { chooseOption, enterText, openTab, pressButton } from '../helpers/userActions';
 
 const agave = createPlantFixture({ name: 'Agave', nextWateringDate: '2027-07-15' });
 const crassula = createPlantFixture({ name: 'Crassula', nextWateringDate: '2027-07-08' });

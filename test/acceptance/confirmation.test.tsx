@@ -1,10 +1,14 @@
-import { addPhotos } from '../../src/utils/commands/addPhotos';
-import { countRows } from '../appAssertions';
-import { createTestContext } from '../createTestContext';
-import { createPickedPhotos } from '../photoFixtures';
-import { createCareLogFixture, createPlantFixture, seedCollection } from '../recordFixtures';
-import { launchApp } from '../renderApp';
-import { openPlant, openTab, pressButton } from '../userActions';
+import { addPhotos } from '../../src/utils/commands/photos/addPhotos';
+import { createPickedPhotos } from '../fixtures/photoFixtures';
+import {
+  createCareLogFixture,
+  createPlantFixture,
+  seedCollection,
+} from '../fixtures/recordFixtures';
+import { countRows } from '../helpers/appAssertions';
+import { createTestContext } from '../helpers/createTestContext';
+import { launchApp } from '../helpers/renderApp';
+import { openPlant, openTab, pressButton } from '../helpers/userActions';
 
 const agave = createPlantFixture({ name: 'Agave' });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createCareLogFixture, createPlantFixture } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { pressButton } from '../userActions';
+import { createCareLogFixture, createPlantFixture } from '../fixtures/recordFixtures';
+import { renderApp } from '../helpers/renderApp';
+import { pressButton } from '../helpers/userActions';
 
 const agave = createPlantFixture({
   name: 'Agave parryi',

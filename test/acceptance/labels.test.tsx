@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import decodeQrCode from 'jsqr';
 import { Linking } from 'react-native';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { openTab, pressButton, selectPlantRows } from '../userActions';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { renderApp } from '../helpers/renderApp';
+import { openTab, pressButton, selectPlantRows } from '../helpers/userActions';
 
 const PIXELS_PER_MODULE = 6;
 

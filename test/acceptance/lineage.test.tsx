@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { waitForRows } from '../appAssertions';
-import { createPlantFixture, createPlantFixtures } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { openPlant, pressButton, setSwitch } from '../userActions';
+import { createPlantFixture, createPlantFixtures } from '../fixtures/recordFixtures';
+import { waitForRows } from '../helpers/appAssertions';
+import { renderApp } from '../helpers/renderApp';
+import { openPlant, pressButton, setSwitch } from '../helpers/userActions';
 
 const parent = createPlantFixture({ name: 'Echeveria laui', location: 'Tray', priceAmount: 900 });
 const child = createPlantFixture({ name: 'Leaf cutting', parentPlantId: parent.id });

@@ -1,11 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import { countRows, waitForRows } from '../appAssertions';
-import { createPickedPhotos } from '../photoFixtures';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp, restartApp } from '../renderApp';
-import { chooseOption, confirmPicker, enterText, openPlant, pressButton } from '../userActions';
+import { createPickedPhotos } from '../fixtures/photoFixtures';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { countRows, waitForRows } from '../helpers/appAssertions';
+import { renderApp, restartApp } from '../helpers/renderApp';
+import {
+  chooseOption,
+  confirmPicker,
+  enterText,
+  openPlant,
+  pressButton,
+} from '../helpers/userActions';
 
 const COVER_DATE_SQL = 'SELECT taken_at FROM photos JOIN plants ON cover_photo_id = photos.id';
 const agave = createPlantFixture({ name: 'Agave' });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { waitForRowNames } from '../appAssertions';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp, restartApp } from '../renderApp';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { waitForRowNames } from '../helpers/appAssertions';
+import { renderApp, restartApp } from '../helpers/renderApp';
 import {
   chooseOption,
   openTab,
   pressButton,
   selectPlantRows,
   toggleCheckbox,
-} from '../userActions';
+} from '../helpers/userActions';
 
 const plants = [
   createPlantFixture({ name: 'Crassula', priceAmount: 100, status: 'dormant' }),

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { waitForRowNames } from '../appAssertions';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp, restartApp } from '../renderApp';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { waitForRowNames } from '../helpers/appAssertions';
+import { renderApp, restartApp } from '../helpers/renderApp';
 import {
   chooseOption,
   confirmPicker,
@@ -9,7 +9,7 @@ import {
   openPlant,
   openTab,
   pressButton,
-} from '../userActions';
+} from '../helpers/userActions';
 
 async function addEcheveriaLola() {
   await pressButton('Add plant');

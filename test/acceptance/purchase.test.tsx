@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { BillingMode } from '../../dev/FakeBilling';
-import { createTestServices } from '../createTestContext';
-import { createPlantFixtures } from '../recordFixtures';
-import { renderApp, restartApp } from '../renderApp';
-import { openTab, pressButton, returnToForeground } from '../userActions';
+import { createPlantFixtures } from '../fixtures/recordFixtures';
+import { createTestServices } from '../helpers/createTestContext';
+import { renderApp, restartApp } from '../helpers/renderApp';
+import { openTab, pressButton, returnToForeground } from '../helpers/userActions';
 
 const ADD_LABEL = 'New plant';
 const BUY_LABEL = 'Buy for €9.99';

@@ -1,9 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { addCalendarDays } from '../../src/utils/domain/calendarDate';
-import { waitForRowNames } from '../appAssertions';
-import { createTestServices } from '../createTestContext';
-import { createCareLogFixture, createPlantFixture, createPlantFixtures } from '../recordFixtures';
-import { renderApp, restartApp } from '../renderApp';
+import { addCalendarDays } from '../../src/utils/domain/calendar/calendarDate';
+import {
+  createCareLogFixture,
+  createPlantFixture,
+  createPlantFixtures,
+} from '../fixtures/recordFixtures';
+import { waitForRowNames } from '../helpers/appAssertions';
+import { createTestServices } from '../helpers/createTestContext';
+import { renderApp, restartApp } from '../helpers/renderApp';
 import {
   chooseOption,
   confirmPicker,
@@ -13,7 +17,7 @@ import {
   pressButton,
   returnToForeground,
   setSwitch,
-} from '../userActions';
+} from '../helpers/userActions';
 
 const agave = createPlantFixture({
   name: 'Agave',

@@ -1,9 +1,14 @@
 import { waitFor } from '@testing-library/react-native';
-import * as plantSummaryModule from '../../src/components/plants/PlantSummary';
-import { listRowNames } from '../appAssertions';
-import { createPlantFixtures } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { createRowPattern, pressButton, selectPlantRows, toggleCheckbox } from '../userActions';
+import * as plantSummaryModule from '../../src/components/shared/PlantSummary';
+import { createPlantFixtures } from '../fixtures/recordFixtures';
+import { listRowNames } from '../helpers/appAssertions';
+import { renderApp } from '../helpers/renderApp';
+import {
+  createRowPattern,
+  pressButton,
+  selectPlantRows,
+  toggleCheckbox,
+} from '../helpers/userActions';
 
 const renderSummary = jest.spyOn(plantSummaryModule, 'PlantSummary');
 const plants = createPlantFixtures(4, { intervalSummer: 7, nextWateringDate: '2027-07-09' });

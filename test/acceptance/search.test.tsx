@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { waitForRowNames } from '../appAssertions';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { enterText, pressButton } from '../userActions';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { waitForRowNames } from '../helpers/appAssertions';
+import { renderApp } from '../helpers/renderApp';
+import { enterText, pressButton } from '../helpers/userActions';
 
 const plants = [
   createPlantFixture({ name: 'Haworthiopsis attenuata', location: 'Shelf 1', priceAmount: 400 }),

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { COLORS } from '../../src/constants/theme';
-import { setDeviceLocale } from '../fakeLocalization';
-import { renderApp } from '../renderApp';
-import { chooseOption, openTab, pressButton } from '../userActions';
+import { setDeviceLocale } from '../fakes/fakeLocalization';
+import { renderApp } from '../helpers/renderApp';
+import { chooseOption, openTab, pressButton } from '../helpers/userActions';
 
 async function openSetting(rowLabel) {
   const app = await renderApp();

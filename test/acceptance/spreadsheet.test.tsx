@@ -1,9 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { setDeviceLocale } from '../fakeLocalization';
-import { type CollectionSeed, createPlantFixture, createPlantFixtures } from '../recordFixtures';
-import { renderApp } from '../renderApp';
-import { readSpreadsheetFixture } from '../spreadsheetFixtures';
-import { chooseOption, createRowPattern, openTab, pressButton } from '../userActions';
+import { setDeviceLocale } from '../fakes/fakeLocalization';
+import {
+  type CollectionSeed,
+  createPlantFixture,
+  createPlantFixtures,
+} from '../fixtures/recordFixtures';
+import { readSpreadsheetFixture } from '../fixtures/spreadsheetFixtures';
+import { renderApp } from '../helpers/renderApp';
+import { chooseOption, createRowPattern, openTab, pressButton } from '../helpers/userActions';
 
 const AMBIGUOUS_DATE_CSV = 'Name,Bought\nAloe vera,03/04/2026';
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { countRows, waitForRowNames } from '../appAssertions';
-import { createPlantFixture } from '../recordFixtures';
-import { renderApp, restartApp } from '../renderApp';
-import { createRowPattern, pressButton } from '../userActions';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { countRows, waitForRowNames } from '../helpers/appAssertions';
+import { renderApp, restartApp } from '../helpers/renderApp';
+import { createRowPattern, pressButton } from '../helpers/userActions';
 
 it('opens the unchanged collection on retry after the database failed to open', async () => {
   const app = await renderApp({ plants: [createPlantFixture({ name: 'Agave' })] });

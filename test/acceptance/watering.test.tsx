@@ -1,8 +1,17 @@
 import { screen } from '@testing-library/react-native';
-import { countRows, waitForRowNames, waitForRows, waitForTextRemoval } from '../appAssertions';
-import { createTestServices } from '../createTestContext';
-import { createCareLogFixture, createPlantFixture, createPlantFixtures } from '../recordFixtures';
-import { renderApp } from '../renderApp';
+import {
+  createCareLogFixture,
+  createPlantFixture,
+  createPlantFixtures,
+} from '../fixtures/recordFixtures';
+import {
+  countRows,
+  waitForRowNames,
+  waitForRows,
+  waitForTextRemoval,
+} from '../helpers/appAssertions';
+import { createTestServices } from '../helpers/createTestContext';
+import { renderApp } from '../helpers/renderApp';
 import {
   confirmPicker,
   openPlant,
@@ -10,7 +19,7 @@ import {
   pressButton,
   returnToForeground,
   selectPlantRows,
-} from '../userActions';
+} from '../helpers/userActions';
 
 const SCHEDULE_SQL = 'SELECT next_watering_date, next_watering_source FROM plants';
 

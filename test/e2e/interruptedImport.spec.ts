@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { expect, type Page, test } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
-import { chooseArchive } from '../browserArchiveActions';
-import { createLongArchive } from '../zipFixtures';
+import { createLongArchive } from '../fixtures/zipFixtures';
+import { chooseArchive } from '../helpers/browserArchiveActions';
 
 async function openSettings(page: Page) {
   await page.goto('/?scenario=demo');

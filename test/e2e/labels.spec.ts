@@ -1,10 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { createPlantFields, createPlantRecord } from '../../src/utils/domain/plant';
-import {
-  createLabelContent,
-  getSheetLayout,
-} from '../../src/utils/importExport/labels/labelLayout';
-import { createLabelDocument, renderLabel } from '../../src/utils/importExport/labels/labelSheet';
+import { createLabelContent, getSheetLayout } from '../../src/utils/documents/labelLayout';
+import { createLabelDocument, renderLabel } from '../../src/utils/documents/labelSheet';
+import { createPlantFields, createPlantRecord } from '../../src/utils/domain/plants/plant';
 import { createI18n } from '../../src/utils/localization/createI18n';
 
 const { t } = createI18n('en');

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { JPEG_PATHS } from '../photoFixtures';
+import { JPEG_PATHS } from '../fixtures/photoFixtures';
 
 const COMPARED_PLANT_URL = '/plant/demo-3?scenario=demo';
 

@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 
-import { chooseArchive } from '../browserArchiveActions';
-import { createArchive, createLongArchive, readArchiveFixture } from '../zipFixtures';
+import { createArchive, createLongArchive, readArchiveFixture } from '../fixtures/zipFixtures';
+import { chooseArchive } from '../helpers/browserArchiveActions';
 import { defineScreenshots } from './screenshotTest';
 
 const EDITED_ARCHIVE = createArchive({

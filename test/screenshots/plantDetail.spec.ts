@@ -1,4 +1,4 @@
-import { JPEG_PATHS } from '../photoFixtures';
+import { JPEG_PATHS } from '../fixtures/photoFixtures';
 import { defineScreenshots } from './screenshotTest';
 
 defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {

@@ -2,8 +2,8 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
-import { setDeviceLocale } from '../fakeLocalization';
-import { resetStores } from '../resettableZustand';
+import { setDeviceLocale } from '../fakes/fakeLocalization';
+import { resetStores } from '../fakes/resettableZustand';
 
 fc.configureGlobal({ seed: 20270109 });
 
@@ -22,8 +22,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-haptics');
-jest.mock('expo-localization', () => jest.requireActual('../fakeLocalization'));
-jest.mock('zustand', () => jest.requireActual('../resettableZustand'));
+jest.mock('expo-localization', () => jest.requireActual('../fakes/fakeLocalization'));
+jest.mock('zustand', () => jest.requireActual('../fakes/resettableZustand'));
 
 // Generous, because a slow machine must not fail a query that is only waiting for a render.
 configure({ asyncUtilTimeout: 15_000 });

@@ -3,20 +3,24 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
-import { useCalendarPlant, useCareLogsOnDate, useDuePlantsByDate } from '../../hooks/useCalendar';
+import {
+  useCalendarPlant,
+  useCareLogsOnDate,
+  useDuePlantsByDate,
+} from '../../hooks/calendar/useCalendar';
+import { usePlantsById } from '../../hooks/plants/usePlants';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePlantsById } from '../../hooks/usePlants';
 import { useToday } from '../../hooks/useToday';
-import { type CalendarDate, compareDates } from '../../utils/domain/calendarDate';
-import { getFullName } from '../../utils/domain/plant';
-import { getSegmentPosition } from '../ui/Card';
+import { type CalendarDate, compareDates } from '../../utils/domain/calendar/calendarDate';
+import { getFullName } from '../../utils/domain/plants/plant';
 import { Chip } from '../ui/Chip';
-import { List } from '../ui/List';
-import { Notice } from '../ui/Notice';
-import { QueryFallback } from '../ui/QueryStates';
-import { Screen } from '../ui/Screen';
-import { TabHeader } from '../ui/ScreenHeader';
-import { SectionHeader } from '../ui/Section';
+import { Notice } from '../ui/feedback/Notice';
+import { QueryFallback } from '../ui/feedback/QueryStates';
+import { getSegmentPosition } from '../ui/layout/Card';
+import { List } from '../ui/layout/List';
+import { Screen } from '../ui/layout/Screen';
+import { TabHeader } from '../ui/layout/ScreenHeader';
+import { SectionHeader } from '../ui/layout/Section';
 import { type DayEntry, DayEntryRow } from './DayEntryRow';
 import { MonthCard } from './MonthCard';
 

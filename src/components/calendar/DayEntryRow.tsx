@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARE_TYPE_TONES } from '../../constants/careTypes';
 import type { Tone } from '../../constants/theme';
-import { usePlantFormatters } from '../../hooks/usePlantFormatters';
+import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
 import { useToday } from '../../hooks/useToday';
-import type { CareLog } from '../../utils/domain/careLog';
-import type { Plant } from '../../utils/domain/plant';
-import { isPlantOverdue } from '../../utils/domain/watering';
-import { PlantLinkRow } from '../plants/PlantLinkRow';
-import { CardSegment, type SegmentPosition } from '../ui/Card';
+import type { CareLog } from '../../utils/domain/care/careLog';
+import { isPlantOverdue } from '../../utils/domain/care/watering';
+import type { Plant } from '../../utils/domain/plants/plant';
+import { PlantLinkRow } from '../shared/PlantLinkRow';
+import { CardSegment, type SegmentPosition } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 
 /** Without `careLog`, the entry is a planned watering. */

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARE_TYPES } from '../../constants/careTypes';
 import { RADII } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
-import type { CareType } from '../../utils/domain/careLog';
+import { useTheme } from '../../hooks/ui/useTheme';
+import type { CareType } from '../../utils/domain/care/careLog';
 import { Text } from '../ui/Text';
 
 export type Marker = CareType | 'due';

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useCareTypesByDate } from '../../hooks/useCalendar';
+import { useCareTypesByDate } from '../../hooks/calendar/useCalendar';
 import { useToday } from '../../hooks/useToday';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
+import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import {
   addCalendarMonths,
   type CalendarMonth,
   getFirstDate,
   getMonthOfDate,
-} from '../../utils/domain/calendarMonth';
-import type { Plant } from '../../utils/domain/plant';
+} from '../../utils/domain/calendar/calendarMonth';
+import type { Plant } from '../../utils/domain/plants/plant';
 import { Button } from '../ui/Button';
-import { RowCard } from '../ui/Card';
+import { RowCard } from '../ui/layout/Card';
 import { DayMarkers, getMarkerLabel, type Marker, MarkerLegend, MARKERS } from './DayMarkers';
 import { MonthGrid } from './MonthGrid';
 

@@ -2,18 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
-import { type CalendarDate, getDateParts } from '../../utils/domain/calendarDate';
+import { type CalendarDate, getDateParts } from '../../utils/domain/calendar/calendarDate';
 import {
   addCalendarMonths,
   type CalendarMonth,
   getFirstDate,
   getMonthOfDate,
   listWeeksOfMonth,
-} from '../../utils/domain/calendarMonth';
+} from '../../utils/domain/calendar/calendarMonth';
 import { IconButton } from '../ui/IconButton';
 import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARE_TYPE_ICONS, CARE_TYPE_TONES } from '../../constants/careTypes';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { CareLog } from '../../utils/domain/careLog';
-import { CardSegment, type SegmentPosition } from '../ui/Card';
+import type { CareLog } from '../../utils/domain/care/careLog';
 import { IconBadge } from '../ui/IconBadge';
+import { CardSegment, type SegmentPosition } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useReminderSync } from '../../hooks/useReminderSync';
-import { useReminderTaps } from '../../hooks/useReminderTaps';
-import { setSearchText } from '../../hooks/useSearchStore';
-import { useUpdateSettings } from '../../hooks/useSettings';
+import { useReminderSync } from '../../hooks/care/useReminderSync';
+import { useReminderTaps } from '../../hooks/care/useReminderTaps';
+import { useUpdateSettings } from '../../hooks/settings/useSettings';
+import { setSearchText } from '../../hooks/stores/useSearchStore';
 import { PLANT_LIST_PARAMS } from '../navigation/routes';
 
 export function ReminderHost(): null {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlants } from '../../hooks/usePlants';
-import { useReminderPermission } from '../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../hooks/care/useReminderPermission';
+import { usePlants } from '../../hooks/plants/usePlants';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 import { SystemSettingsButton } from '../ui/SystemSettingsButton';
 
 /** Explains why reminders cannot arrive. Renders nothing when they can. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSettings } from '../../hooks/settings/useSettings';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSettings } from '../../hooks/useSettings';
-import type { CalendarDate } from '../../utils/domain/calendarDate';
-import type { Plant } from '../../utils/domain/plant';
-import { getSeasonOfDate } from '../../utils/domain/seasons';
-import { findNextWateringSeason, getIntervalOnDate } from '../../utils/domain/watering';
+import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
+import { getSeasonOfDate } from '../../utils/domain/care/seasons';
+import { findNextWateringSeason, getIntervalOnDate } from '../../utils/domain/care/watering';
+import type { Plant } from '../../utils/domain/plants/plant';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 interface RestNoticeProps {
   plant: Plant;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { SEASONS } from '../../constants/watering';
-import { useSettings } from '../../hooks/useSettings';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { useSettings } from '../../hooks/settings/useSettings';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useToday } from '../../hooks/useToday';
-import type { Plant } from '../../utils/domain/plant';
-import { getSeasonOfDate } from '../../utils/domain/seasons';
-import { getSeasonInterval } from '../../utils/domain/watering';
+import { getSeasonOfDate } from '../../utils/domain/care/seasons';
+import { getSeasonInterval } from '../../utils/domain/care/watering';
+import type { Plant } from '../../utils/domain/plants/plant';
 import { Text } from '../ui/Text';
 
 /** The plant's four intervals, with the current season highlighted. */

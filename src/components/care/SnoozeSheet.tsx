@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SNOOZE_DAY_COUNTS } from '../../constants/watering';
-import { useSnoozePlants } from '../../hooks/usePlantCommands';
-import { usePlantsWithIds } from '../../hooks/usePlants';
-import { useSettings } from '../../hooks/useSettings';
+import { useSnoozePlants } from '../../hooks/plants/usePlantCommands';
+import { usePlantsWithIds } from '../../hooks/plants/usePlants';
+import { useSettings } from '../../hooks/settings/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { addCalendarDays } from '../../utils/domain/calendarDate';
-import { findRestEndDate, type SnoozeTarget } from '../../utils/domain/watering';
+import { addCalendarDays } from '../../utils/domain/calendar/calendarDate';
+import { findRestEndDate, type SnoozeTarget } from '../../utils/domain/care/watering';
 import { Button } from '../ui/Button';
-import { DatePicker } from '../ui/DateTimePicker';
-import { Sheet } from '../ui/Sheet';
+import { DatePicker } from '../ui/form/DateTimePicker';
+import { Sheet } from '../ui/sheet/Sheet';
 import { Text } from '../ui/Text';
 
 interface SnoozeSheetProps {

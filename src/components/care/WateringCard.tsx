@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useWaterPlants } from '../../hooks/care/useWaterPlants';
+import { useSnoozePlants } from '../../hooks/plants/usePlantCommands';
+import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
+import { useSettings } from '../../hooks/settings/useSettings';
+import { setWateringSuggestion } from '../../hooks/stores/useWateringSuggestionStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useSnoozePlants } from '../../hooks/usePlantCommands';
-import { usePlantFormatters } from '../../hooks/usePlantFormatters';
-import { useSettings } from '../../hooks/useSettings';
 import { useToday } from '../../hooks/useToday';
-import { setWateringSuggestion } from '../../hooks/useWateringSuggestionStore';
-import { useWaterPlants } from '../../hooks/useWaterPlants';
-import { countDaysBetween } from '../../utils/domain/calendarDate';
-import type { Plant } from '../../utils/domain/plant';
+import { countDaysBetween } from '../../utils/domain/calendar/calendarDate';
 import {
   findRestEndDate,
   getIntervalOnDate,
   getPlannedWateringDate,
   isPlantOverdue,
-} from '../../utils/domain/watering';
+} from '../../utils/domain/care/watering';
+import type { Plant } from '../../utils/domain/plants/plant';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 import { ReminderPermissionNotice } from './ReminderPermissionNotice';
 import { SeasonIntervals } from './SeasonIntervals';

@@ -1,28 +1,28 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useEditPlants } from '../../hooks/usePlantCommands';
-import { usePlantFormatters } from '../../hooks/usePlantFormatters';
-import { usePlants } from '../../hooks/usePlants';
-import { useSettings } from '../../hooks/useSettings';
-import { useToday } from '../../hooks/useToday';
-import { useUndoChange } from '../../hooks/useUndo';
+import { useEditPlants } from '../../hooks/plants/usePlantCommands';
+import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
+import { usePlants } from '../../hooks/plants/usePlants';
+import { useSettings } from '../../hooks/settings/useSettings';
 import {
   setWateringSuggestion,
   useWateringSuggestionStore,
-} from '../../hooks/useWateringSuggestionStore';
-import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendarDate';
-import type { Plant } from '../../utils/domain/plant';
-import { getSeasonOfDate } from '../../utils/domain/seasons';
+} from '../../hooks/stores/useWateringSuggestionStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
+import { useUndoChange } from '../../hooks/useUndo';
+import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendar/calendarDate';
+import { getSeasonOfDate } from '../../utils/domain/care/seasons';
+import type { Plant } from '../../utils/domain/plants/plant';
 import type { UndoRecord } from '../../utils/domain/undo';
 import { joinDetails } from '../../utils/localization/joinDetails';
-import { PlantName } from '../plants/PlantName';
+import { PlantName } from '../shared/PlantName';
 import { Button } from '../ui/Button';
-import { DatePicker } from '../ui/DateTimePicker';
+import { DatePicker } from '../ui/form/DateTimePicker';
 import { IconBadge } from '../ui/IconBadge';
-import { Section } from '../ui/Section';
-import { Sheet } from '../ui/Sheet';
+import { Section } from '../ui/layout/Section';
+import { Sheet } from '../ui/sheet/Sheet';
 import { Text } from '../ui/Text';
 import { NextDateStepper } from './NextDateStepper';
 import { RestNotice } from './RestNotice';

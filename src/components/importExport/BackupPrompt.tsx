@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBackupPrompt } from '../../hooks/useBackupStatus';
+import { useBackupPrompt } from '../../hooks/importExport/useBackupStatus';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 export function BackupPrompt(): ReactElement | null {
   const { t } = useTranslation();

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useLastBackupText } from '../../hooks/useBackupStatus';
-import { useImportFilePicker } from '../../hooks/useImportFilePicker';
-import { useTheme } from '../../hooks/useTheme';
-import { RowCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
+import { useLastBackupText } from '../../hooks/importExport/useBackupStatus';
+import { useImportFilePicker } from '../../hooks/importExport/useImportFilePicker';
+import { useTheme } from '../../hooks/ui/useTheme';
+import { RowCard } from '../ui/layout/Card';
+import { ListRow } from '../ui/layout/ListRow';
+import { Section } from '../ui/layout/Section';
 import { IMPORT_ROUTES } from './importRoutes';
 
 const IMPORT_ROWS = [

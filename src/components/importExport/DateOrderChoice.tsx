@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { DateAmbiguity } from '../../utils/importExport/tables/dateOrder';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
-import { RowCard } from '../ui/Card';
-import { RadioRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
+import { RowCard } from '../ui/layout/Card';
+import { RadioRow } from '../ui/layout/ListRow';
+import { Section } from '../ui/layout/Section';
 
 interface DateOrderChoiceProps {
   ambiguity: DateAmbiguity;

@@ -5,10 +5,10 @@ import type {
   TextEncoding,
 } from '../../utils/importExport/tables/encodingAmbiguity';
 import { Button } from '../ui/Button';
-import { RowCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/OptionSheet';
-import { Section } from '../ui/Section';
+import { RowCard } from '../ui/layout/Card';
+import { ListRow } from '../ui/layout/ListRow';
+import { Section } from '../ui/layout/Section';
+import { OptionSheet } from '../ui/sheet/OptionSheet';
 
 interface EncodingChoiceProps {
   ambiguity: EncodingAmbiguity;

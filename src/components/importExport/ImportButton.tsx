@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useImportFilePicker } from '../../hooks/useImportFilePicker';
+import { useImportFilePicker } from '../../hooks/importExport/useImportFilePicker';
 import { Button } from '../ui/Button';
 import { IMPORT_ROUTES } from './importRoutes';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useImportFilePicker } from '../../hooks/useImportFilePicker';
+import { useImportFilePicker } from '../../hooks/importExport/useImportFilePicker';
 import { ImportRefusalError } from '../../utils/importExport/importPlan';
 import type { RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import { PLANT_LIST_PARAMS } from '../navigation/routes';
 import { Button } from '../ui/Button';
-import { ScreenContent, ScreenFooter } from '../ui/Screen';
+import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
 import { RecordCounts } from './RecordCounts';
 import { SkippedRecordList } from './SkippedRecordList';
 import { StepHeading } from './StepHeading';

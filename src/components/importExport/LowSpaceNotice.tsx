@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useByteSizeFormatter } from '../../hooks/useByteSizeFormatter';
-import { Notice } from '../ui/Notice';
+import { useByteSizeFormatter } from '../../hooks/importExport/useByteSizeFormatter';
+import { Notice } from '../ui/feedback/Notice';
 
 interface LowSpaceNoticeProps {
   requiredByteCount: number;

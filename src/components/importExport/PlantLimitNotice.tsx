@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FREE_PLANT_LIMIT } from '../../constants/limits';
-import { usePurchaseStore } from '../../hooks/usePurchaseStore';
-import { useStoreRequest } from '../../hooks/useStoreRequest';
-import { useUpgradeSheetStore } from '../../hooks/useUpgradeSheetStore';
+import { useStoreRequest } from '../../hooks/purchase/useStoreRequest';
+import { usePurchaseStore } from '../../hooks/stores/usePurchaseStore';
+import { useUpgradeSheetStore } from '../../hooks/stores/useUpgradeSheetStore';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
+import { Notice } from '../ui/feedback/Notice';
 
 interface PlantLimitNoticeProps {
   /** The plants past the free limit. Nothing is rendered for 0. */

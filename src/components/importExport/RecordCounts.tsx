@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import { Card } from '../ui/Card';
+import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 
 const RECORD_TYPES = ['plants', 'careLogs', 'photos'] as const;

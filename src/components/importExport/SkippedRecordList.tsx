@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { groupSkippedRecords } from '../../utils/importExport/groupSkippedRecords';
 import type { SkippedRecord } from '../../utils/importExport/importPlan';
-import { RowCard } from '../ui/Card';
-import { SectionHeader } from '../ui/Section';
+import { RowCard } from '../ui/layout/Card';
+import { SectionHeader } from '../ui/layout/Section';
 import { PagedLines } from './PagedLines';
 import { WarningRow } from './WarningRow';
 

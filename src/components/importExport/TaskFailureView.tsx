@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ImportRefusalError } from '../../utils/importExport/importPlan';
+import { getRefusalText } from '../../utils/importExport/refusalText';
 import { getErrorMessage } from '../../utils/localization/errorMessages';
-import { getRefusalText } from '../../utils/localization/refusalText';
-import { EmptyState } from '../ui/EmptyState';
-import { ScreenContent } from '../ui/Screen';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { ScreenContent } from '../ui/layout/Screen';
 
 interface TaskFailureViewProps {
   error: unknown;

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/ui/useTheme';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { ProgressBar } from '../ui/ProgressBar';
-import { ScreenContent, ScreenFooter } from '../ui/Screen';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { ProgressBar } from '../ui/feedback/ProgressBar';
+import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 import { KeepAwake } from './KeepAwake';
 

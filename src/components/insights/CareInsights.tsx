@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARE_TYPES } from '../../constants/careTypes';
-import type { CareHistory } from '../../hooks/useCareHistory';
+import type { CareHistory } from '../../hooks/insights/useCareHistory';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
-import { getFirstDate } from '../../utils/domain/calendarMonth';
+import { getFirstDate } from '../../utils/domain/calendar/calendarMonth';
 import {
   type Activity,
   type LastActivityDates,
   rankByInactivity,
   sumByKey,
-} from '../../utils/domain/insights';
-import type { Plant } from '../../utils/domain/plant';
+} from '../../utils/domain/insights/insights';
+import type { Plant } from '../../utils/domain/plants/plant';
 import { formatDuration } from '../../utils/localization/timeSpan';
-import { PlantLinkRow } from '../plants/PlantLinkRow';
-import { Card, RowCard } from '../ui/Card';
+import { PlantLinkRow } from '../shared/PlantLinkRow';
+import { Card, RowCard } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 import { BarList } from './BarList';
 import { InsightSection } from './InsightSection';

@@ -2,14 +2,14 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
-import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendarMonth';
+import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendar/calendarMonth';
 import {
   calculateSizeHistory,
   calculateSpending,
   countPlantsByGenus,
-} from '../../utils/domain/insights';
-import type { Plant } from '../../utils/domain/plant';
-import { Card } from '../ui/Card';
+} from '../../utils/domain/insights/insights';
+import type { Plant } from '../../utils/domain/plants/plant';
+import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 import { BarList } from './BarList';
 import { InsightSection } from './InsightSection';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Activity } from '../../utils/domain/insights';
-import { Notice } from '../ui/Notice';
-import { SectionHeader } from '../ui/Section';
+import type { Activity } from '../../utils/domain/insights/insights';
+import { Notice } from '../ui/feedback/Notice';
+import { SectionHeader } from '../ui/layout/Section';
 
 interface InsightSectionProps {
   id: 'size' | 'genus' | 'spending' | 'care' | Activity;

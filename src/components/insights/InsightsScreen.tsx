@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCareHistory } from '../../hooks/useCareHistory';
-import { usePlants } from '../../hooks/usePlants';
-import { QueryFallback } from '../ui/QueryStates';
-import { Screen, ScreenContent } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { useCareHistory } from '../../hooks/insights/useCareHistory';
+import { usePlants } from '../../hooks/plants/usePlants';
+import { QueryFallback } from '../ui/feedback/QueryStates';
+import { Screen, ScreenContent } from '../ui/layout/Screen';
+import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { CareInsight, InactivityInsight } from './CareInsights';
 import { GenusInsight, SizeInsight, SpendingInsight } from './CollectionInsights';
 

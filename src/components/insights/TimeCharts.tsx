@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { createThemedStyles, useTheme } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
 const CHART_HEIGHT = 104;

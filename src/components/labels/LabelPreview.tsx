@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { LABEL_COLORS, LABEL_SIZE } from '../../constants/labels';
-import type { Plant } from '../../utils/domain/plant';
 import {
   createLabelContent,
   LABEL_LINE_HEIGHT,
   LABEL_PADDING,
   QR_CODE_SIZE,
-} from '../../utils/importExport/labels/labelLayout';
-import { PlantName } from '../plants/PlantName';
+} from '../../utils/documents/labelLayout';
+import type { Plant } from '../../utils/domain/plants/plant';
+import { PlantName } from '../shared/PlantName';
 import { Text } from '../ui/Text';
 
 const PREVIEW_SCALE = 1.5;

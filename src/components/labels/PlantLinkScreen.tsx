@@ -1,12 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlantsQuery } from '../../hooks/usePlants';
+import { usePlantsQuery } from '../../hooks/plants/usePlants';
 import { PLANT_LIST_PARAMS, type RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { QueryFallback } from '../ui/QueryStates';
-import { Screen } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { QueryFallback } from '../ui/feedback/QueryStates';
+import { Screen } from '../ui/layout/Screen';
+import { ScreenHeader } from '../ui/layout/ScreenHeader';
 
 /** The target of a label's QR code. It forwards to the plant, or explains that there is none. */
 export function PlantLinkScreen({ navigation, route }: RootScreenProps<'PlantLink'>): ReactElement {

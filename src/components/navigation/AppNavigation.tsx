@@ -3,9 +3,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, type ColorScheme } from '../../constants/theme';
-import { useHasOpenSheet } from '../../hooks/useOpenSheets';
-import { useTheme } from '../../hooks/useTheme';
-import { ToastHost } from '../ui/ToastHost';
+import { useHasOpenSheet } from '../../hooks/stores/useOpenSheets';
+import { useTheme } from '../../hooks/ui/useTheme';
+import { ToastHost } from '../ui/feedback/ToastHost';
 import { AppHosts } from './AppHosts';
 import { LINKING } from './linking';
 import { RootStack } from './RootStack';

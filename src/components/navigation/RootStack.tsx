@@ -1,9 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CareLogFormScreen } from '../care/CareLogFormScreen';
-import { ExportScreen } from '../importExport/ExportScreen';
-import { ImportArchiveScreen } from '../importExport/ImportArchiveScreen';
-import { ImportSpreadsheetScreen } from '../importExport/ImportSpreadsheetScreen';
+import { ExportScreen } from '../importExport/archive/ExportScreen';
+import { ImportArchiveScreen } from '../importExport/archive/ImportArchiveScreen';
+import { ImportSpreadsheetScreen } from '../importExport/spreadsheet/ImportSpreadsheetScreen';
 import { LabelsScreen } from '../labels/LabelsScreen';
 import { PlantLinkScreen } from '../labels/PlantLinkScreen';
 import { CompareScreen } from '../photos/compare/CompareScreen';

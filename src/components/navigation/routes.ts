@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CareLog } from '../../utils/domain/careLog';
-import type { PlantDraft } from '../../utils/domain/plantForm';
+import type { CareLog } from '../../utils/domain/care/careLog';
+import type { PlantDraft } from '../../utils/domain/plants/plantForm';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 
 export type BulkEditKind = 'location' | 'status' | 'intervals';

@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../constants/theme';
-import { useConfirmation } from '../../hooks/useConfirmation';
-import { useDeletePhoto, useSetCoverPhoto, useSetPhotoDate } from '../../hooks/usePhotos';
+import { useDeletePhoto, useSetCoverPhoto, useSetPhotoDate } from '../../hooks/photos/usePhotos';
+import { useConfirmation } from '../../hooks/ui/useConfirmation';
 import { useToday } from '../../hooks/useToday';
-import type { Photo } from '../../utils/domain/photo';
-import { DatePicker } from '../ui/DateTimePicker';
+import type { Photo } from '../../utils/domain/photos/photo';
+import { DatePicker } from '../ui/form/DateTimePicker';
 import { Icon, type IconName } from '../ui/Icon';
-import { ScreenFooter } from '../ui/Screen';
+import { ScreenFooter } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

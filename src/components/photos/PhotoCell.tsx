@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { PHOTO_COLUMN_COUNT } from '../../constants/photos';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Photo } from '../../utils/domain/photo';
+import type { Photo } from '../../utils/domain/photos/photo';
+import { PhotoImage } from '../shared/PhotoImage';
 import { Badge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
-import { PhotoImage } from './PhotoImage';
 
 const GAP = 4;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutRectangle, StyleSheet, View } from 'react-native';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { SCREEN_MARGIN } from '../../constants/theme';
-import type { Photo } from '../../utils/domain/photo';
+import type { Photo } from '../../utils/domain/photos/photo';
+import { PhotoImage } from '../shared/PhotoImage';
 import { IconButton } from '../ui/IconButton';
-import { PhotoImage } from './PhotoImage';
 
 interface PhotoPagerProps {
   photos: Photo[];

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../constants/theme';
-import { usePhotoProgressStore } from '../../hooks/useAddPhotos';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { usePhotoProgressStore } from '../../hooks/stores/usePhotoProgressStore';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { ProgressBar } from '../ui/ProgressBar';
+import { ProgressBar } from '../ui/feedback/ProgressBar';
+import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 
 /** Blocks the screen while photos are added. It stays invisible when they finish quickly. */

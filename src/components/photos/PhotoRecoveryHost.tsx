@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAddPhotos } from '../../hooks/useAddPhotos';
-import { usePhotoRecovery } from '../../hooks/usePhotoPicker';
+import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
+import { usePhotoRecovery } from '../../hooks/photos/usePhotoPicker';
 
 /** Returns to where the user was when Android restarted the app behind the camera. */
 export function PhotoRecoveryHost(): null {

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePhotos } from '../../hooks/usePhotos';
-import { ColorSchemeContext } from '../../hooks/useTheme';
-import type { Photo } from '../../utils/domain/photo';
-import type { Plant } from '../../utils/domain/plant';
-import { PlantLoader } from '../plants/PlantLoader';
-import { EmptyState } from '../ui/EmptyState';
-import { QueryFallback } from '../ui/QueryStates';
-import { Screen } from '../ui/Screen';
-import { BackButton, ScreenHeader } from '../ui/ScreenHeader';
+import { usePhotos } from '../../hooks/photos/usePhotos';
+import { ColorSchemeContext } from '../../hooks/ui/useTheme';
+import type { Photo } from '../../utils/domain/photos/photo';
+import type { Plant } from '../../utils/domain/plants/plant';
+import { PlantLoader } from '../shared/PlantLoader';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { QueryFallback } from '../ui/feedback/QueryStates';
+import { Screen } from '../ui/layout/Screen';
+import { BackButton, ScreenHeader } from '../ui/layout/ScreenHeader';
 
 interface PhotoScreenLoaderProps {
   plantId: string;

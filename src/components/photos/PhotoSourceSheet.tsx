@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePickPhotos } from '../../hooks/usePhotoPicker';
-import type { PickedPhoto } from '../../utils/domain/photo';
-import type { PhotoTarget } from '../../utils/domain/settings';
+import { usePickPhotos } from '../../hooks/photos/usePhotoPicker';
+import type { PickedPhoto } from '../../utils/domain/photos/photo';
+import type { PhotoTarget } from '../../utils/domain/settings/settings';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
+import { Notice } from '../ui/feedback/Notice';
+import { Sheet } from '../ui/sheet/Sheet';
 import { SystemSettingsButton } from '../ui/SystemSettingsButton';
 
 const SOURCES = [

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { useEntitlementSync } from '../../hooks/useEntitlementSync';
-import { usePlantCapacity } from '../../hooks/usePlantCapacity';
-import { useUpgradeSheetStore } from '../../hooks/useUpgradeSheetStore';
+import { useEntitlementSync } from '../../hooks/purchase/useEntitlementSync';
+import { usePlantCapacity } from '../../hooks/purchase/usePlantCapacity';
+import { useUpgradeSheetStore } from '../../hooks/stores/useUpgradeSheetStore';
 import { UpgradeSheet } from './UpgradeSheet';
 
 /** Mounted once, at the root. Synchronizes the entitlement and shows the Upgrade sheet. */

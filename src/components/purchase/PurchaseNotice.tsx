@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Tone } from '../../constants/theme';
-import type { PurchaseNoticeType } from '../../hooks/useUpgradeOffer';
+import type { PurchaseNoticeType } from '../../hooks/purchase/useUpgradeOffer';
+import { Notice } from '../ui/feedback/Notice';
 import type { IconName } from '../ui/Icon';
-import { Notice } from '../ui/Notice';
 
 const APPEARANCES: Record<PurchaseNoticeType, { icon: IconName; tone: Tone }> = {
   slow: { icon: 'timer-sand', tone: 'neutral' },

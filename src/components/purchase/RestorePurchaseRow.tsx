@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { usePurchaseStore } from '../../hooks/usePurchaseStore';
-import { useStoreRequest } from '../../hooks/useStoreRequest';
-import { useTheme } from '../../hooks/useTheme';
-import { ListRow } from '../ui/ListRow';
+import { useStoreRequest } from '../../hooks/purchase/useStoreRequest';
+import { usePurchaseStore } from '../../hooks/stores/usePurchaseStore';
+import { useTheme } from '../../hooks/ui/useTheme';
+import { ListRow } from '../ui/layout/ListRow';
 
 export function RestorePurchaseRow(): ReactElement {
   const { t } = useTranslation();

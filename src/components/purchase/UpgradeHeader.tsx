@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { Icon } from '../ui/Icon';
 import { Rosette } from '../ui/Rosette';
 import { Text } from '../ui/Text';

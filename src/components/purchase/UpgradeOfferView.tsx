@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FREE_PLANT_LIMIT } from '../../constants/limits';
-import { usePurchaseStore } from '../../hooks/usePurchaseStore';
-import { useStoreRequest } from '../../hooks/useStoreRequest';
-import { type UpgradeOffer, useUpgradeOffer } from '../../hooks/useUpgradeOffer';
+import { useStoreRequest } from '../../hooks/purchase/useStoreRequest';
+import { type UpgradeOffer, useUpgradeOffer } from '../../hooks/purchase/useUpgradeOffer';
+import { usePurchaseStore } from '../../hooks/stores/usePurchaseStore';
 import { Button } from '../ui/Button';
 import { IconBadge } from '../ui/IconBadge';
 import { Text } from '../ui/Text';

@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { RowCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
+import { RowCard } from '../ui/layout/Card';
+import { ListRow } from '../ui/layout/ListRow';
+import { Screen, ScreenContent } from '../ui/layout/Screen';
+import { ScreenHeader } from '../ui/layout/ScreenHeader';
+import { Section } from '../ui/layout/Section';
 import { Rosette } from '../ui/Rosette';
-import { Screen, ScreenContent } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
-import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 
 const PRIVACY_TOPICS = [

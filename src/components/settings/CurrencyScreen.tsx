@@ -3,14 +3,18 @@ import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { COMMON_CURRENCIES } from '../../constants/languages';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useDefaultCurrency, useDeviceCurrency, useUpdateSettings } from '../../hooks/useSettings';
+import {
+  useDefaultCurrency,
+  useDeviceCurrency,
+  useUpdateSettings,
+} from '../../hooks/settings/useSettings';
+import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
 import { plantFieldsSchema } from '../../utils/domain/validation';
 import type { RootScreenProps } from '../navigation/routes';
-import { ChipGroup } from '../ui/ChipGroup';
-import { FormScreen } from '../ui/FormScreen';
+import { ChipGroup } from '../ui/form/ChipGroup';
+import { FormScreen } from '../ui/form/FormScreen';
+import { TextField } from '../ui/form/TextField';
 import { Text } from '../ui/Text';
-import { TextField } from '../ui/TextField';
 
 const currencyFormSchema = plantFieldsSchema.pick({ currency: true });
 

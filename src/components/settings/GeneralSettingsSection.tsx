@@ -2,14 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Language, LANGUAGE_NAMES } from '../../constants/languages';
-import { useDefaultCurrency, useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import type { Appearance } from '../../utils/domain/settings';
+import {
+  useDefaultCurrency,
+  useSettings,
+  useUpdateSettings,
+} from '../../hooks/settings/useSettings';
+import type { Appearance } from '../../utils/domain/settings/settings';
 import type { SettingsStackParams } from '../navigation/routes';
 import { RestorePurchaseRow } from '../purchase/RestorePurchaseRow';
-import { RowCard } from '../ui/Card';
-import { ListRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/OptionSheet';
-import { Section } from '../ui/Section';
+import { RowCard } from '../ui/layout/Card';
+import { ListRow } from '../ui/layout/ListRow';
+import { Section } from '../ui/layout/Section';
+import { OptionSheet } from '../ui/sheet/OptionSheet';
 
 const APPEARANCES: Appearance[] = ['system', 'light', 'dark'];
 

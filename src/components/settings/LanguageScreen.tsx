@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../constants/languages';
-import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
-import { RowCard } from '../ui/Card';
-import { RadioRow } from '../ui/ListRow';
-import { Screen, ScreenContent } from '../ui/Screen';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { useSettings, useUpdateSettings } from '../../hooks/settings/useSettings';
+import { RowCard } from '../ui/layout/Card';
+import { RadioRow } from '../ui/layout/ListRow';
+import { Screen, ScreenContent } from '../ui/layout/Screen';
+import { ScreenHeader } from '../ui/layout/ScreenHeader';
 
 export function LanguageScreen(): ReactElement {
   const { t } = useTranslation();

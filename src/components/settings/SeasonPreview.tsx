@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { MONTH_NUMBERS, SEASON_ICONS, SEASON_TONES } from '../../constants/watering';
+import { useTheme } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useTheme } from '../../hooks/useTheme';
-import { getSeasonOfMonth, type SeasonStartMonths } from '../../utils/domain/seasons';
+import { getSeasonOfMonth, type SeasonStartMonths } from '../../utils/domain/care/seasons';
 import { Icon } from '../ui/Icon';
-import { Section } from '../ui/Section';
+import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/Text';
 
 /** The season of each of the twelve months. */

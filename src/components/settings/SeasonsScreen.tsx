@@ -2,22 +2,22 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MONTH_NUMBERS, SEASON_ICONS, SEASON_MODES, SEASONS } from '../../constants/watering';
+import { useSettings, useUpdateSeasons } from '../../hooks/settings/useSettings';
+import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useSettings, useUpdateSeasons } from '../../hooks/useSettings';
 import {
   areSeasonStartMonthsValid,
   getSeasonStartMonths,
   type Season,
   type SeasonConfig,
-} from '../../utils/domain/seasons';
+} from '../../utils/domain/care/seasons';
 import type { RootScreenProps } from '../navigation/routes';
-import { RowCard } from '../ui/Card';
-import { FieldError } from '../ui/Field';
-import { FormScreen } from '../ui/FormScreen';
-import { ListRow, RadioRow } from '../ui/ListRow';
-import { OptionSheet } from '../ui/OptionSheet';
-import { Section } from '../ui/Section';
+import { FieldError } from '../ui/form/Field';
+import { FormScreen } from '../ui/form/FormScreen';
+import { RowCard } from '../ui/layout/Card';
+import { ListRow, RadioRow } from '../ui/layout/ListRow';
+import { Section } from '../ui/layout/Section';
+import { OptionSheet } from '../ui/sheet/OptionSheet';
 import { Text } from '../ui/Text';
 import { SeasonPreview } from './SeasonPreview';
 

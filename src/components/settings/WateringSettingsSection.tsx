@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePlants } from '../../hooks/plants/usePlants';
+import { useSettings, useUpdateSettings } from '../../hooks/settings/useSettings';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePlants } from '../../hooks/usePlants';
-import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
-import { RowCard } from '../ui/Card';
-import { TimePicker } from '../ui/DateTimePicker';
-import { ListRow, SwitchRow } from '../ui/ListRow';
-import { Section } from '../ui/Section';
+import { TimePicker } from '../ui/form/DateTimePicker';
+import { RowCard } from '../ui/layout/Card';
+import { ListRow, SwitchRow } from '../ui/layout/ListRow';
+import { Section } from '../ui/layout/Section';
 
 export function WateringSettingsSection(): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
-import { useAppFonts } from '../../hooks/useAppFonts';
-import { useCollection } from '../../hooks/useCollection';
-import { useCurrentDate } from '../../hooks/useCurrentDate';
-import { ServicesContext } from '../../hooks/useServices';
+import { useAppFonts } from '../../hooks/startup/useAppFonts';
+import { CollectionProvider, useCollection } from '../../hooks/startup/useCollection';
+import { useCurrentDate } from '../../hooks/startup/useCurrentDate';
 import { TodayContext } from '../../hooks/useToday';
-import { DEFAULT_SETTINGS } from '../../utils/domain/settings';
+import { DEFAULT_SETTINGS } from '../../utils/domain/settings/settings';
 import type { Services } from '../../utils/services/Services';
 import { AppNavigation } from '../navigation/AppNavigation';
 import { DatabaseErrorScreen } from './DatabaseErrorScreen';
@@ -29,11 +28,11 @@ export function CollectionGate({ services }: { services: Services }): ReactEleme
       <LocaleProvider>
         <ErrorBoundary>
           {context && settings ? (
-            <ServicesContext value={context}>
+            <CollectionProvider value={context}>
               <TodayContext value={today}>
                 <AppNavigation />
               </TodayContext>
-            </ServicesContext>
+            </CollectionProvider>
           ) : (
             <DatabaseErrorScreen error={error} onRetry={retry} />
           )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen, ScreenContent } from '../ui/Screen';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { Screen, ScreenContent } from '../ui/layout/Screen';
 
 interface FailureScreenProps {
   title: string;

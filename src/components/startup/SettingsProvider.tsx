@@ -1,9 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { SettingsContext } from '../../hooks/useSettings';
-import { ColorSchemeContext } from '../../hooks/useTheme';
-import type { Settings } from '../../utils/domain/settings';
+import { SettingsContext } from '../../hooks/settings/useSettings';
+import { ColorSchemeContext } from '../../hooks/ui/useTheme';
+import type { Settings } from '../../utils/domain/settings/settings';
 import type { SystemUi } from '../../utils/services/SystemUi';
 
 interface SettingsProviderProps {

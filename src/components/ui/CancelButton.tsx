@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 

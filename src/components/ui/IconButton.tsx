@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type ColorName, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
 import type { Option } from './Option';
 import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';

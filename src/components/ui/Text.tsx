@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, TEXT_VARIANTS, type TextVariant } from '../../constants/theme';
-import { useTextStyle } from '../../hooks/useTextStyle';
-import { useTheme } from '../../hooks/useTheme';
+import { useTextStyle } from '../../hooks/ui/useTextStyle';
+import { useTheme } from '../../hooks/ui/useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -1,6 +1,6 @@
 import type { Session } from '../database/Database';
 import { selectSettings, upsertSettings } from '../database/settingsQueries';
-import type { Settings } from '../domain/settings';
+import type { Settings } from '../domain/settings/settings';
 import { type ClockReading, readClock } from '../services/Clock';
 import type { CommandContext } from './CommandContext';
 

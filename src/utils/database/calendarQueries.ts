@@ -1,7 +1,7 @@
 import { and, between, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import type { CalendarDate } from '../domain/calendarDate';
-import type { CalendarMonth } from '../domain/calendarMonth';
-import type { CareLog, CareType } from '../domain/careLog';
+import type { CalendarDate } from '../domain/calendar/calendarDate';
+import type { CalendarMonth } from '../domain/calendar/calendarMonth';
+import type { CareLog, CareType } from '../domain/care/careLog';
 import { mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
 import { careLogs } from './schema';

@@ -1,6 +1,6 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { CareLog, CareLogFields } from '../domain/careLog';
+import type { CareLog, CareLogFields } from '../domain/care/careLog';
 import { AppError } from '../domain/errors';
 import { insertRows, isInList, mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';

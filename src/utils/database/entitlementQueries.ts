@@ -1,4 +1,4 @@
-import { type Entitlement, FREE_ENTITLEMENT } from '../domain/entitlement';
+import { type Entitlement, FREE_ENTITLEMENT } from '../domain/purchase/entitlement';
 import type { Session } from './Database';
 import { entitlements } from './schema';
 

@@ -1,8 +1,8 @@
 import { count, getTableColumns, sql } from 'drizzle-orm';
-import type { CareLog } from '../domain/careLog';
-import type { Photo } from '../domain/photo';
-import type { PlantRecord } from '../domain/plant';
-import type { Settings } from '../domain/settings';
+import type { CareLog } from '../domain/care/careLog';
+import type { Photo } from '../domain/photos/photo';
+import type { PlantRecord } from '../domain/plants/plant';
+import type { Settings } from '../domain/settings/settings';
 import { mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
 import { countPlants, selectPlants } from './plantQueries';

@@ -1,6 +1,6 @@
 import { count, gte, sql } from 'drizzle-orm';
-import { type CalendarMonth, getFirstDate } from '../domain/calendarMonth';
-import type { LastActivityDates, MonthlyCareCount } from '../domain/insights';
+import { type CalendarMonth, getFirstDate } from '../domain/calendar/calendarMonth';
+import type { LastActivityDates, MonthlyCareCount } from '../domain/insights/insights';
 import { mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
 import { careLogs, plants } from './schema';

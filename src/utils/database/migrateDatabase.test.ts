@@ -1,6 +1,6 @@
 import { copyFileSync } from 'node:fs';
 import path from 'node:path';
-import { createTestContext, createTestServices } from '../../../test/createTestContext';
+import { createTestContext, createTestServices } from '../../../test/helpers/createTestContext';
 import { migrateDatabase } from './migrateDatabase';
 import { openDatabase } from './openDatabase';
 import { selectPlants } from './plantQueries';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { createTestContext } from '../../../test/createTestContext';
 import {
   createPlantFixture,
   createPlantFixtures,
   seedCollection,
-} from '../../../test/recordFixtures';
+} from '../../../test/fixtures/recordFixtures';
+import { createTestContext } from '../../../test/helpers/createTestContext';
 import { insertPlants, selectPlants } from './plantQueries';
 
 it('commits a transaction that overlaps a failing one', async () => {

@@ -1,5 +1,5 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
-import { createTaskQueue } from '../domain/taskQueue';
+import { createTaskQueue } from '../common/taskQueue';
 import type { SqlConnection } from '../services/SqlConnection';
 import type { Database } from './Database';
 import { migrateDatabase, MIGRATIONS } from './migrateDatabase';

@@ -1,8 +1,8 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { CalendarDate } from '../domain/calendarDate';
+import type { CalendarDate } from '../domain/calendar/calendarDate';
 import { AppError } from '../domain/errors';
-import type { Photo } from '../domain/photo';
+import type { Photo } from '../domain/photos/photo';
 import { insertRows, mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
 import { deletePendingFileDeletions, insertPendingFileDeletions } from './fileJournalQueries';

@@ -1,8 +1,8 @@
 import { count, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
-import { calculateRemainingCapacity } from '../domain/entitlement';
 import { AppError } from '../domain/errors';
-import type { Plant, PlantRecord } from '../domain/plant';
+import type { Plant, PlantRecord } from '../domain/plants/plant';
+import { calculateRemainingCapacity } from '../domain/purchase/entitlement';
 import type { PlantPatch } from '../domain/undo';
 import { insertRows, isInList, mapValuesToRows, updateRows } from './bulkSql';
 import type { Session } from './Database';

@@ -1,6 +1,6 @@
 import { eq, ne, sql } from 'drizzle-orm';
-import type { Timestamp } from '../domain/calendarDate';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import type { Timestamp } from '../domain/calendar/calendarDate';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
 import type { Session } from './Database';
 import { settings } from './schema';
 

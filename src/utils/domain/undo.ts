@@ -1,4 +1,4 @@
-import type { PlantRecord } from './plant';
+import type { PlantRecord } from './plants/plant';
 
 /** New values for some columns of one plant. */
 export type PlantPatch = Pick<PlantRecord, 'id'> & Partial<PlantRecord>;

@@ -8,9 +8,9 @@ import {
   MIN_INTERVAL_DAYS,
 } from '../../constants/limits';
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../constants/plants';
-import { type CalendarDate, isCalendarDate } from './calendarDate';
-import type { CareLogFields } from './careLog';
-import type { PlantFields } from './plant';
+import { type CalendarDate, isCalendarDate } from './calendar/calendarDate';
+import type { CareLogFields } from './care/careLog';
+import type { PlantFields } from './plants/plant';
 
 // Forms and importers share these schemas. Each issue message is a key under `validation` in
 // the locale files.

@@ -1,4 +1,4 @@
-import { getFullName, type PlantRecord } from '../domain/plant';
+import { getFullName, type PlantRecord } from '../domain/plants/plant';
 import type { ImportPlan, PlannedRecord, SkipReason } from './importPlan';
 
 interface PlantChild {

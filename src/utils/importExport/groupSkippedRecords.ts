@@ -1,4 +1,4 @@
-import { appendValue } from '../domain/multimap';
+import { appendValue } from '../common/multimap';
 import type { SkippedRecord, SkipReason } from './importPlan';
 
 /** Groups are in order of first occurrence. */

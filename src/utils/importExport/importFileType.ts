@@ -1,8 +1,8 @@
 import { BYTES_PER_MEBIBYTE } from '../../constants/archive';
 import { MAX_SPREADSHEET_MEBIBYTES } from '../../constants/spreadsheet/spreadsheetLimits';
 import type { PickedDocument } from '../services/DocumentPicker';
+import { withReadHandle } from '../services/fileHandles';
 import type { FileStore, ReadHandle } from '../services/FileStore';
-import { withReadHandle } from './fileHandles';
 import { ImportRefusalError } from './importPlan';
 
 export type ImportFileType = 'archive' | 'spreadsheet';

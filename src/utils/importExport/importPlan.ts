@@ -1,7 +1,7 @@
-import type { CareLog } from '../domain/careLog';
-import type { Photo } from '../domain/photo';
-import type { PlantRecord } from '../domain/plant';
-import type { Settings } from '../domain/settings';
+import type { CareLog } from '../domain/care/careLog';
+import type { Photo } from '../domain/photos/photo';
+import type { PlantRecord } from '../domain/plants/plant';
+import type { Settings } from '../domain/settings/settings';
 
 export interface RowLocation {
   fileName: string;

@@ -1,5 +1,5 @@
-import { type CalendarDate, getDateParts } from '../domain/calendarDate';
-import type { TimeOfDay } from '../domain/timeZone';
+import { type CalendarDate, getDateParts } from '../domain/calendar/calendarDate';
+import type { TimeOfDay } from '../domain/calendar/timeZone';
 
 const DATE_STYLES = {
   /** 14 Jul */

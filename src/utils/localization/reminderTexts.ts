@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ReminderTexts } from '../domain/reminderSchedule';
+import type { ReminderTexts } from '../domain/care/reminderSchedule';
 
 const SUMMARY_NAME_COUNT = 3;
 

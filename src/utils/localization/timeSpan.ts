@@ -1,6 +1,6 @@
 import { differenceInMonths } from 'date-fns/differenceInMonths';
 import type { TFunction } from 'i18next';
-import { type CalendarDate, countDaysBetween, toLocalDate } from '../domain/calendarDate';
+import { type CalendarDate, countDaysBetween, toLocalDate } from '../domain/calendar/calendarDate';
 
 /** Returns "12 days", "3 months" or "1 year, 2 months". */
 export function formatDuration(

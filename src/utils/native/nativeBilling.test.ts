@@ -1,5 +1,5 @@
 import type { StoreBillingModule } from '../../../modules/store-billing';
-import { createPurchaseFixture } from '../../../test/purchaseFixtures';
+import { createPurchaseFixture } from '../../../test/fixtures/purchaseFixtures';
 import { createNativeBilling, nativeBilling } from './nativeBilling';
 
 function createBilling(nativeModule: Partial<StoreBillingModule>) {

@@ -1,5 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
-import { type PickedPhoto, readExifDate } from '../domain/photo';
+import { type PickedPhoto, readExifDate } from '../domain/photos/photo';
 import type { PhotoPicker, PhotoSource } from '../services/PhotoPicker';
 import { getNativeErrorCode } from './getNativeErrorCode';
 

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { createPlantReminder, type Reminder } from '../domain/reminder';
+import { createPlantReminder, type Reminder } from '../domain/care/reminder';
 import type { ReminderPermission, Reminders, ReminderTap } from '../services/Reminders';
 
 const CHANNEL_ID = 'watering';

@@ -1,4 +1,4 @@
-import type { StorePurchase } from '../domain/purchase';
+import type { StorePurchase } from '../domain/purchase/purchase';
 
 export interface StoreProduct {
   /** Formatted by the store, in the currency of the user's account. */

@@ -1,5 +1,5 @@
-import type { CalendarDate, Timestamp } from '../domain/calendarDate';
-import { getDateInTimeZone } from '../domain/timeZone';
+import type { CalendarDate, Timestamp } from '../domain/calendar/calendarDate';
+import { getDateInTimeZone } from '../domain/calendar/timeZone';
 
 export interface Clock {
   getNow(): Date;

@@ -1,4 +1,4 @@
-import type { PickedPhoto } from '../domain/photo';
+import type { PickedPhoto } from '../domain/photos/photo';
 
 export type PhotoSource = 'camera' | 'library';
 

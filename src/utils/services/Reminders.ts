@@ -1,4 +1,4 @@
-import type { Reminder } from '../domain/reminder';
+import type { Reminder } from '../domain/care/reminder';
 
 /** `denied` means that the system no longer shows its prompt, so only its settings can help. */
 export type ReminderPermission = 'granted' | 'undetermined' | 'denied';

@@ -1,4 +1,4 @@
-import type { Appearance } from '../domain/settings';
+import type { Appearance } from '../domain/settings/settings';
 
 export interface ConfirmationRequest {
   title: string;

@@ -8,8 +8,8 @@ import {
   type ColumnFieldGroup,
   summarizeCells,
 } from '../../../utils/importExport/spreadsheet/spreadsheet';
-import { ChipGroup } from '../../ui/ChipGroup';
-import { Sheet } from '../../ui/Sheet';
+import { ChipGroup } from '../../ui/form/ChipGroup';
+import { Sheet } from '../../ui/sheet/Sheet';
 import { Text } from '../../ui/Text';
 import { getColumnTitle } from './ColumnRow';
 

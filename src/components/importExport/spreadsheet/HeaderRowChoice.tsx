@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HEADER_SEARCH_ROW_COUNT } from '../../../constants/spreadsheet/spreadsheetLimits';
 import { type Sheet, summarizeCells } from '../../../utils/importExport/spreadsheet/spreadsheet';
-import { RowCard } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
+import { RowCard } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/layout/ListRow';
 import type { Option } from '../../ui/Option';
-import { OptionSheet } from '../../ui/OptionSheet';
+import { OptionSheet } from '../../ui/sheet/OptionSheet';
 
 interface HeaderRowChoiceProps {
   sheet: Sheet;

@@ -16,9 +16,9 @@ import {
   type Sheet,
 } from '../../../utils/importExport/spreadsheet/spreadsheet';
 import { Button } from '../../ui/Button';
-import { CardSegment, getSegmentPosition } from '../../ui/Card';
-import { List } from '../../ui/List';
-import { ScreenFooter } from '../../ui/Screen';
+import { CardSegment, getSegmentPosition } from '../../ui/layout/Card';
+import { List } from '../../ui/layout/List';
+import { ScreenFooter } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { ColumnRow } from './ColumnRow';
 import { FieldSheet } from './FieldSheet';

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
-import type { PlantRecord } from '../../../utils/domain/plant';
+import type { PlantRecord } from '../../../utils/domain/plants/plant';
 import type { ImportPlan } from '../../../utils/importExport/importPlan';
 import { joinDetails } from '../../../utils/localization/joinDetails';
-import { PlantSummary } from '../../plants/PlantSummary';
-import { StatusBadge } from '../../plants/StatusBadge';
-import { RowCard } from '../../ui/Card';
+import { PlantSummary } from '../../shared/PlantSummary';
+import { StatusBadge } from '../../shared/StatusBadge';
 import { Icon, type IconName } from '../../ui/Icon';
-import { Section } from '../../ui/Section';
+import { RowCard } from '../../ui/layout/Card';
+import { Section } from '../../ui/layout/Section';
 import { Text } from '../../ui/Text';
 
 const PREVIEW_PLANT_COUNT = 5;

@@ -7,9 +7,9 @@ import {
   type Sheet,
   summarizeCells,
 } from '../../../utils/importExport/spreadsheet/spreadsheet';
-import { RowCard } from '../../ui/Card';
-import { ListRow } from '../../ui/ListRow';
-import { ScreenContent } from '../../ui/Screen';
+import { RowCard } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/layout/ListRow';
+import { ScreenContent } from '../../ui/layout/Screen';
 import { StepTitle } from './StepTitle';
 
 interface SheetStepProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import type { PhotoAlignment } from '../../../hooks/usePhotoAlignment';
-import { createThemedStyles } from '../../../hooks/useTheme';
+import type { PhotoAlignment } from '../../../hooks/photos/usePhotoAlignment';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';

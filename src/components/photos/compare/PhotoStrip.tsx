@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import type { Photo } from '../../../utils/domain/photo';
+import type { Photo } from '../../../utils/domain/photos/photo';
+import { PhotoImage } from '../../shared/PhotoImage';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { PhotoImage } from '../PhotoImage';
 
 const CELL_SIZE = 68;
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAddPhotos } from '../../../hooks/useAddPhotos';
+import { useAddPhotos } from '../../../hooks/photos/useAddPhotos';
 import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
 import { Button, type ButtonProps } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 
 export type DetailTab = 'photos' | 'careLog';

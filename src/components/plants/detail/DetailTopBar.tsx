@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import type { Plant } from '../../../utils/domain/plant';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
+import type { Plant } from '../../../utils/domain/plants/plant';
 import { SnoozeSheet } from '../../care/SnoozeSheet';
+import { PlantName } from '../../shared/PlantName';
 import { IconButton } from '../../ui/IconButton';
-import { PlantName } from '../PlantName';
 import { PlantActionSheet } from './PlantActionSheet';
 
 interface DetailTopBarProps {

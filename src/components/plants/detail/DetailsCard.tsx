@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { Plant } from '../../../utils/domain/plant';
-import { Card } from '../../ui/Card';
+import type { Plant } from '../../../utils/domain/plants/plant';
+import { Card } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
 
 /** The fields that the title block does not show. Renders nothing when all are empty. */

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
-import { useLineage } from '../../../hooks/usePlants';
-import type { Plant } from '../../../utils/domain/plant';
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import { useLineage } from '../../../hooks/plants/usePlants';
+import type { Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { PlantLinkRow } from '../../shared/PlantLinkRow';
 import { Button } from '../../ui/Button';
-import { RowCard } from '../../ui/Card';
+import { RowCard } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
-import { PlantLinkRow } from '../PlantLinkRow';
 
 const COLLAPSED_CHILD_COUNT = 3;
 

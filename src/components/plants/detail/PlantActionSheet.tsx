@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
-import { usePlantDeletion } from '../../../hooks/usePlantDeletion';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
-import { type MenuAction, MenuSheet } from '../../ui/MenuSheet';
+import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
+import { usePlantDeletion } from '../../../hooks/plants/usePlantDeletion';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
 
 interface PlantActionSheetProps {
   plant: Plant;

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import type { Plant } from '../../../utils/domain/plant';
+import type { Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { PlantCover } from '../../shared/PlantCover';
+import { PlantName } from '../../shared/PlantName';
+import { StatusBadge } from '../../shared/StatusBadge';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { PlantCover } from '../PlantCover';
-import { PlantName } from '../PlantName';
-import { StatusBadge } from '../StatusBadge';
 
 const TOP_BAR_HEIGHT = 60;
 

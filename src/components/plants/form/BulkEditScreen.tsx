@@ -2,12 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { useEditPlants } from '../../../hooks/usePlantCommands';
+import { useEditPlants } from '../../../hooks/plants/usePlantCommands';
+import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
 import { useUndoOffer } from '../../../hooks/useUndo';
-import { partialPlantFormSchema, type PlantFormValues } from '../../../utils/domain/plantForm';
+import {
+  partialPlantFormSchema,
+  type PlantFormValues,
+} from '../../../utils/domain/plants/plantForm';
 import type { BulkEditKind, RootScreenProps } from '../../navigation/routes';
-import { FormScreen } from '../../ui/FormScreen';
+import { FormScreen } from '../../ui/form/FormScreen';
 import { Text } from '../../ui/Text';
 import { IntervalFields } from './IntervalFields';
 import { LocationField } from './LocationField';

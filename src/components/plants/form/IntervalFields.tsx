@@ -8,15 +8,15 @@ import {
   SEASON_INTERVAL_FIELDS,
   SEASONS,
 } from '../../../constants/watering';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import type { Season } from '../../../utils/domain/seasons';
+import type { Season } from '../../../utils/domain/care/seasons';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
-import { RowCard } from '../../ui/Card';
-import { ChipGroup } from '../../ui/ChipGroup';
-import { FieldError } from '../../ui/Field';
+import { ChipGroup } from '../../ui/form/ChipGroup';
+import { FieldError } from '../../ui/form/Field';
+import { TextField } from '../../ui/form/TextField';
 import { Icon } from '../../ui/Icon';
+import { RowCard } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 
 type IntervalPreset = (typeof INTERVAL_PRESETS)[number];
 

@@ -2,13 +2,13 @@ import { type ReactElement, useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePlants } from '../../../hooks/usePlants';
-import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { foldText } from '../../../utils/domain/text';
+import { usePlants } from '../../../hooks/plants/usePlants';
+import { foldText } from '../../../utils/common/text';
+import { countPlantsByLocation } from '../../../utils/domain/plants/plantFilter';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
-import { TextField } from '../../ui/TextField';
+import { TextField } from '../../ui/form/TextField';
 
 const SUGGESTION_LIMIT = 12;
 

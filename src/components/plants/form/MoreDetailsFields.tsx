@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { usePlants } from '../../../hooks/usePlants';
-import { findPlantByAccessionNumber } from '../../../utils/domain/accessionNumber';
-import { getFullName } from '../../../utils/domain/plant';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { usePlants } from '../../../hooks/plants/usePlants';
+import { findPlantByAccessionNumber } from '../../../utils/domain/plants/accessionNumber';
+import { getFullName } from '../../../utils/domain/plants/plant';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { TextField } from '../../ui/form/TextField';
 import { Icon } from '../../ui/Icon';
+import { SectionHeader } from '../../ui/layout/Section';
 import { LiveText } from '../../ui/LiveText';
-import { SectionHeader } from '../../ui/Section';
-import { TextField } from '../../ui/TextField';
 import { Touchable } from '../../ui/Touchable';
 
 interface RepeatedNumberWarningProps {

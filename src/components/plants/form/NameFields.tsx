@@ -2,13 +2,13 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePlantProjection } from '../../../hooks/usePlants';
-import { suggestNames } from '../../../utils/domain/names/suggestNames';
-import type { Plant } from '../../../utils/domain/plant';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { usePlantProjection } from '../../../hooks/plants/usePlants';
+import type { Plant } from '../../../utils/domain/plants/plant';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { suggestNames } from '../../../utils/domain/search/suggestNames';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
-import { TextField } from '../../ui/TextField';
+import { TextField } from '../../ui/form/TextField';
 import { PossibleDuplicates } from './PossibleDuplicates';
 
 const SUGGESTION_LIMIT = 6;

@@ -2,15 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../../hooks/settings/useSettings';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { useSettings } from '../../../hooks/useSettings';
 import { useToday } from '../../../hooks/useToday';
-import type { CalendarDate } from '../../../utils/domain/calendarDate';
-import type { Plant } from '../../../utils/domain/plant';
-import { type PlantFormValues, previewNextWateringDate } from '../../../utils/domain/plantForm';
-import { DatePicker } from '../../ui/DateTimePicker';
+import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
+import type { Plant } from '../../../utils/domain/plants/plant';
+import {
+  type PlantFormValues,
+  previewNextWateringDate,
+} from '../../../utils/domain/plants/plantForm';
+import { DatePicker } from '../../ui/form/DateTimePicker';
 import { IconButton } from '../../ui/IconButton';
-import { ListRow } from '../../ui/ListRow';
+import { ListRow } from '../../ui/layout/ListRow';
 
 /** Shows the date that saving would store. Picking a date overrides the calculated one. */
 export function NextWateringRow({ plant }: { plant: Plant | undefined }): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Plant } from '../../../utils/domain/plant';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { RowCard } from '../../ui/Card';
-import { SwitchRow } from '../../ui/ListRow';
-import { PlantSummary } from '../PlantSummary';
+import type { Plant } from '../../../utils/domain/plants/plant';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { PlantSummary } from '../../shared/PlantSummary';
+import { RowCard } from '../../ui/layout/Card';
+import { SwitchRow } from '../../ui/layout/ListRow';
 
 export function ParentFields({ parent }: { parent: Plant }): ReactElement {
   const { t } = useTranslation();

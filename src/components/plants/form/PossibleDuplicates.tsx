@@ -3,17 +3,17 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import { useNameMatches } from '../../../hooks/plants/usePlantSearch';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePlantFormatters } from '../../../hooks/usePlantFormatters';
-import { useNameMatches } from '../../../hooks/usePlantSearch';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plant';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { PlantLinkRow } from '../../shared/PlantLinkRow';
+import { StatusBadge } from '../../shared/StatusBadge';
 import { LiveText } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
-import { PlantLinkRow } from '../PlantLinkRow';
-import { StatusBadge } from '../StatusBadge';
 
 const VISIBLE_MATCH_COUNT = 3;
 

@@ -3,14 +3,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PLANT_SOURCES } from '../../../constants/plants';
-import { useTextStyle } from '../../../hooks/useTextStyle';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
+import { useTextStyle } from '../../../hooks/ui/useTextStyle';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
-import { ChipGroup } from '../../ui/ChipGroup';
-import { DateField } from '../../ui/DateField';
-import { FieldError } from '../../ui/Field';
-import { TextField } from '../../ui/TextField';
-import { TextInput } from '../../ui/TextInput';
+import { ChipGroup } from '../../ui/form/ChipGroup';
+import { DateField } from '../../ui/form/DateField';
+import { FieldError } from '../../ui/form/Field';
+import { TextField } from '../../ui/form/TextField';
+import { TextInput } from '../../ui/form/TextInput';
 
 export function PurchaseFields(): ReactElement {
   const { t } = useTranslation();

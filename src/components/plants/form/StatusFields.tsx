@@ -3,11 +3,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PLANT_STATUSES } from '../../../constants/plants';
 import { useToday } from '../../../hooks/useToday';
-import { isActiveStatus, type PlantStatus } from '../../../utils/domain/plant';
-import type { PlantFormValues } from '../../../utils/domain/plantForm';
-import { ChipGroup } from '../../ui/ChipGroup';
-import { DateField } from '../../ui/DateField';
-import { TextField } from '../../ui/TextField';
+import { isActiveStatus, type PlantStatus } from '../../../utils/domain/plants/plant';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { ChipGroup } from '../../ui/form/ChipGroup';
+import { DateField } from '../../ui/form/DateField';
+import { TextField } from '../../ui/form/TextField';
 
 export function StatusFields(): ReactElement {
   const { t } = useTranslation();

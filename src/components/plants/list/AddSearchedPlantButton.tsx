@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
-import type { OwnershipAnswer } from '../../../utils/domain/ownership';
+import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
+import type { OwnershipAnswer } from '../../../utils/domain/search/ownership';
 import { Button } from '../../ui/Button';
 
 interface AddSearchedPlantButtonProps {

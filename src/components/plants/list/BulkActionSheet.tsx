@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEditPlants } from '../../../hooks/usePlantCommands';
-import { useReminderPermission } from '../../../hooks/useReminderPermission';
+import { useReminderPermission } from '../../../hooks/care/useReminderPermission';
+import { useEditPlants } from '../../../hooks/plants/usePlantCommands';
 import { useUndoOffer } from '../../../hooks/useUndo';
 import type { BulkEditKind } from '../../navigation/routes';
 import type { IconName } from '../../ui/Icon';
-import { type MenuAction, MenuSheet } from '../../ui/MenuSheet';
+import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
 
 interface BulkActionSheetProps {
   plantIds: string[];

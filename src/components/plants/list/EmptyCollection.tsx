@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
+import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { ImportButton } from '../../importExport/ImportButton';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
+import { EmptyState } from '../../ui/feedback/EmptyState';
 import { IconButton } from '../../ui/IconButton';
-import { ScreenContent } from '../../ui/Screen';
-import { TabHeader } from '../../ui/ScreenHeader';
+import { ScreenContent } from '../../ui/layout/Screen';
+import { TabHeader } from '../../ui/layout/ScreenHeader';
 
 export function EmptyCollection(): ReactElement {
   const { t } = useTranslation();

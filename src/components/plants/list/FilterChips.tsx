@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLANT_STATUSES } from '../../../constants/plants';
+import { usePlants } from '../../../hooks/plants/usePlants';
+import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { usePlants } from '../../../hooks/usePlants';
-import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
-import type { PlantStatus } from '../../../utils/domain/plant';
-import { countPlantsByLocation } from '../../../utils/domain/plantFilter';
+import type { PlantStatus } from '../../../utils/domain/plants/plant';
+import { countPlantsByLocation } from '../../../utils/domain/plants/plantFilter';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
-import { OptionSheet } from '../../ui/OptionSheet';
+import { OptionSheet } from '../../ui/sheet/OptionSheet';
 
 function LocationSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
-import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/ownership';
+import type { OwnershipAnswer, OwnershipVerdict } from '../../../utils/domain/search/ownership';
+import { PlantName } from '../../shared/PlantName';
+import { Notice } from '../../ui/feedback/Notice';
 import type { IconName } from '../../ui/Icon';
-import { Notice } from '../../ui/Notice';
-import { PlantName } from '../PlantName';
 
 const VERDICT_STYLES: Record<OwnershipVerdict, { icon: IconName; tone: Tone }> = {
   owned: { icon: 'check-circle', tone: 'primary' },

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenNewPlantForm } from '../../../hooks/useOpenNewPlantForm';
-import { setSelection } from '../../../hooks/useSelectionStore';
-import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
+import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
+import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
+import { setSelection } from '../../../hooks/stores/useSelectionStore';
 import { IconButton } from '../../ui/IconButton';
-import { MenuSheet } from '../../ui/MenuSheet';
-import { TabHeader } from '../../ui/ScreenHeader';
+import { TabHeader } from '../../ui/layout/ScreenHeader';
+import { MenuSheet } from '../../ui/sheet/MenuSheet';
 
 export function PlantListTitleBar(): ReactElement {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
+import type { PlantSection } from '../../../hooks/plants/usePlantSections';
+import { useUpdateSettings } from '../../../hooks/settings/useSettings';
+import { useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { PlantSection } from '../../../hooks/usePlantSections';
-import { useIsSelecting } from '../../../hooks/useSelectionStore';
-import { useUpdateSettings } from '../../../hooks/useSettings';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
-import { SectionHeader } from '../../ui/Section';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { SectionHeader } from '../../ui/layout/Section';
 import { isWateringSection } from './listItems';
 import { SortButton } from './SortButton';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { setSearchText, useSearchStore } from '../../../hooks/useSearchStore';
+import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { CancelButton } from '../../ui/CancelButton';
-import { SearchField } from '../../ui/SearchField';
+import { SearchField } from '../../ui/form/SearchField';
 import { FilterChips } from './FilterChips';
 
 /** Stays visible during multi-select, so that the list does not move under a long press. */

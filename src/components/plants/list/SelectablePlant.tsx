@@ -3,7 +3,11 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { toggleSelection, useIsSelected, useIsSelecting } from '../../../hooks/useSelectionStore';
+import {
+  toggleSelection,
+  useIsSelected,
+  useIsSelecting,
+} from '../../../hooks/stores/useSelectionStore';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 

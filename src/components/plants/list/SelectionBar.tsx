@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelectionStore } from '../../../hooks/useSelectionStore';
-import { createThemedStyles } from '../../../hooks/useTheme';
-import { useWaterPlantsWithUndo } from '../../../hooks/useWaterPlants';
+import { useWaterPlantsWithUndo } from '../../../hooks/care/useWaterPlants';
+import { useSelectionStore } from '../../../hooks/stores/useSelectionStore';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { SnoozeSheet } from '../../care/SnoozeSheet';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { ScreenFooter } from '../../ui/Screen';
+import { ScreenFooter } from '../../ui/layout/Screen';
 import { BulkActionSheet } from './BulkActionSheet';
 
 export function SelectionBar(): ReactElement {

@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
-import type { PlantSection } from '../../../hooks/usePlantSections';
-import { endSelection, setSelection, useSelectionStore } from '../../../hooks/useSelectionStore';
+import type { PlantSection } from '../../../hooks/plants/usePlantSections';
+import {
+  endSelection,
+  setSelection,
+  useSelectionStore,
+} from '../../../hooks/stores/useSelectionStore';
+import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { LiveText } from '../../ui/LiveText';

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLANT_SORT_KEYS } from '../../../constants/plants';
-import { useSettings, useUpdateSettings } from '../../../hooks/useSettings';
+import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { Button } from '../../ui/Button';
-import { OptionSheet } from '../../ui/OptionSheet';
 import { SegmentedControl } from '../../ui/SegmentedControl';
+import { OptionSheet } from '../../ui/sheet/OptionSheet';
 
 export function SortButton(): ReactElement {
   const { t } = useTranslation();

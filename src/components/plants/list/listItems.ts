@@ -1,6 +1,6 @@
-import type { PlantSection, PlantSectionKey } from '../../../hooks/usePlantSections';
-import type { Plant } from '../../../utils/domain/plant';
-import type { PlantLayout } from '../../../utils/domain/settings';
+import type { PlantSection, PlantSectionKey } from '../../../hooks/plants/usePlantSections';
+import type { Plant } from '../../../utils/domain/plants/plant';
+import type { PlantLayout } from '../../../utils/domain/settings/settings';
 
 export const GALLERY_COLUMN_COUNT = 2;
 

@@ -1,4 +1,8 @@
-import { BOTANICAL_RANKS, CULTIVAR_RANKS, NAME_QUALIFIERS } from '../../../constants/nameTerms';
+import {
+  BOTANICAL_RANKS,
+  CULTIVAR_RANKS,
+  NAME_QUALIFIERS,
+} from '../../../constants/names/nameTerms';
 
 const AUTHOR = String.raw`[A-ZÀ-Þ][A-Za-zÀ-ÖØ-öø-ž.-]*`;
 const AUTHOR_LIST = String.raw`${AUTHOR}(?:(?: & | ex | et |, | )${AUTHOR}){0,7}`;

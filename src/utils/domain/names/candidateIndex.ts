@@ -1,4 +1,4 @@
-import { appendValue, collectValues, type Multimap } from '../multimap';
+import { appendValue, collectValues, type Multimap } from '../../common/multimap';
 import { resolveGenus } from './genus';
 import type { ParsedName } from './parseName';
 import { createSpelling } from './spelling';

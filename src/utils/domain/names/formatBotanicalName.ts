@@ -3,9 +3,9 @@ import {
   CULTIVAR_RANKS,
   GROWTH_FORMS,
   NAME_QUALIFIERS,
-} from '../../../constants/nameTerms';
-import { getFullName, type PlantFields } from '../plant';
-import { foldNameText, foldText } from '../text';
+} from '../../../constants/names/nameTerms';
+import { foldNameText, foldText } from '../../common/text';
+import { getFullName, type PlantFields } from '../plants/plant';
 import { isKnownGenus } from './genus';
 import { hasLatinEnding } from './spelling';
 

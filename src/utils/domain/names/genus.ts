@@ -1,7 +1,7 @@
-import { GENERA } from '../../../constants/genera';
-import { GENUS_MOVES } from '../../../constants/genusMoves';
-import { appendValue, collectValues, type Multimap } from '../multimap';
-import { isWithinEditDistance } from './editDistance';
+import { GENERA } from '../../../constants/names/genera';
+import { GENUS_MOVES } from '../../../constants/names/genusMoves';
+import { isWithinEditDistance } from '../../common/editDistance';
+import { appendValue, collectValues, type Multimap } from '../../common/multimap';
 import {
   areComparable,
   createSpelling,

@@ -1,6 +1,6 @@
-import { NAME_QUALIFIERS } from '../../../constants/nameTerms';
-import type { PlantFields } from '../plant';
-import { isWithinEditDistance } from './editDistance';
+import { NAME_QUALIFIERS } from '../../../constants/names/nameTerms';
+import { isWithinEditDistance } from '../../common/editDistance';
+import type { PlantFields } from '../plants/plant';
 import { hasSharedMove, isKnownGenus, resolveGenus } from './genus';
 import type { ParsedName } from './parseName';
 import { getLatinStem, isSimilarSpelling, isSimilarWord } from './spelling';

@@ -1,4 +1,4 @@
-import { appendValue, collectValues, type Multimap } from '../multimap';
+import { appendValue, collectValues, type Multimap } from '../../common/multimap';
 import { type CandidateIndex, createCandidateIndex, iterateCandidates } from './candidateIndex';
 import { isKnownGenus } from './genus';
 import { DISTANCE, type MatchType, measureNameDistance, type PlantNameFields } from './matchNames';

@@ -1,6 +1,10 @@
-import { GENERIC_EPITHETS, GROWTH_FORMS, NAME_QUALIFIERS } from '../../../constants/nameTerms';
-import { getFullName } from '../plant';
-import { foldText } from '../text';
+import {
+  GENERIC_EPITHETS,
+  GROWTH_FORMS,
+  NAME_QUALIFIERS,
+} from '../../../constants/names/nameTerms';
+import { foldText } from '../../common/text';
+import { getFullName } from '../plants/plant';
 import { removeAuthorCitations } from './authorCitation';
 import { isKnownGenus } from './genus';
 import { DISTANCE, type PlantNameFields } from './matchNames';

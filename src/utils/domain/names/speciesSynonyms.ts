@@ -1,5 +1,5 @@
-import { SPECIES_SYNONYMS } from '../../../constants/speciesSynonyms';
-import { appendValue, type Multimap } from '../multimap';
+import { SPECIES_SYNONYMS } from '../../../constants/names/speciesSynonyms';
+import { appendValue, type Multimap } from '../../common/multimap';
 import { isKnownGenus } from './genus';
 import { DISTANCE, measureNameDistance } from './matchNames';
 import { type ParsedName, parseName } from './parseName';

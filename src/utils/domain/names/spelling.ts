@@ -1,4 +1,4 @@
-import { countBits, getLetterMask, isWithinEditDistance } from './editDistance';
+import { countBits, getLetterMask, isWithinEditDistance } from '../../common/editDistance';
 
 const LATIN_ENDING_PATTERN =
   /(?:[aiu]s|um|a|i|ae|[ae]ns|ense|[ai]le|are|forme|[do]es|ides|o[nrs]|[aeioy]x|ys|ps|[bfg]er|gne)$/;

@@ -1,4 +1,4 @@
-import { appendValue, type Multimap } from '../multimap';
+import { appendValue, type Multimap } from '../../common/multimap';
 import { createSpelling, isSimilarSpelling, type Spelling } from './spelling';
 
 /** Words by blocking key. */

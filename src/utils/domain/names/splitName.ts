@@ -3,8 +3,8 @@ import {
   CULTIVAR_RANKS,
   GROWTH_FORMS,
   NAME_QUALIFIERS,
-} from '../../../constants/nameTerms';
-import { foldNameText } from '../text';
+} from '../../../constants/names/nameTerms';
+import { foldNameText } from '../../common/text';
 import { isKnownGenus } from './genus';
 import { hasLatinEnding } from './spelling';
 

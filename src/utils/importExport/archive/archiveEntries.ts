@@ -1,8 +1,8 @@
 import { PLANTS_TABLE } from '../../../constants/archive';
 import type { ReadHandle } from '../../services/FileStore';
 import { ImportRefusalError } from '../importPlan';
-import type { ZipEntry } from './zipEntry';
-import { listZipEntries } from './zipReader';
+import type { ZipEntry } from '../zip/zipEntry';
+import { listZipEntries } from '../zip/zipReader';
 
 /** Keyed by `normalizeEntryPath` of the path relative to the directory that holds `plants.csv`. */
 export type ArchiveEntries = ReadonlyMap<string, ZipEntry>;

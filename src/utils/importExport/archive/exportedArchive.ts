@@ -1,4 +1,4 @@
-import type { CalendarDate, Timestamp } from '../../domain/calendarDate';
+import type { CalendarDate, Timestamp } from '../../domain/calendar/calendarDate';
 
 export interface MissingPhoto {
   photoId: string;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { ARCHIVE_FORMAT_VERSION } from '../../../constants/archive';
 import { SEASON_MODES, SEASONS } from '../../../constants/watering';
-import { areSeasonStartMonthsValid } from '../../domain/seasons';
+import { areSeasonStartMonthsValid } from '../../domain/care/seasons';
 import { calendarDateSchema } from '../../domain/validation';
 import { ImportRefusalError } from '../importPlan';
 

@@ -1,4 +1,4 @@
-import type { PlantRecord } from '../../domain/plant';
+import type { PlantRecord } from '../../domain/plants/plant';
 import { applyPlantLimit, excludePlants } from '../excludePlants';
 import type { PlannedRecord } from '../importPlan';
 import type { ArchivePlan } from './planArchive';

@@ -1,5 +1,5 @@
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../../constants/plants';
-import { createPlantFields, type PlantFields } from '../../domain/plant';
+import { createPlantFields, type PlantFields } from '../../domain/plants/plant';
 import { plantFieldsSchema } from '../../domain/validation';
 import { type CellParser, createEnumParser, memoizeCellParser } from '../tables/cellParsers';
 import { parseBooleanCell } from '../tables/parseBooleanCell';

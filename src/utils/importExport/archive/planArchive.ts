@@ -1,4 +1,5 @@
-import type { PlantRecord } from '../../domain/plant';
+import type { TaskControl } from '../../common/taskControl';
+import type { PlantRecord } from '../../domain/plants/plant';
 import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan } from '../importPlan';
 import { memoizeCellParser } from '../tables/cellParsers';
@@ -6,7 +7,6 @@ import { type DateAmbiguity, inferDateOrder } from '../tables/dateOrder';
 import type { EncodingAmbiguity } from '../tables/encodingAmbiguity';
 import { type DateOrder, parseDateCell } from '../tables/parseDateCell';
 import { parseTimestampCell } from '../tables/parseTimestampCell';
-import type { TaskControl } from '../taskControl';
 import type { Manifest } from './manifest';
 import { planCareLogs } from './planCareLogs';
 import { type ArchivedPhoto, planPhotos } from './planPhotos';

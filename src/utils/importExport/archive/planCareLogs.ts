@@ -1,5 +1,5 @@
 import { CARE_TYPES } from '../../../constants/careTypes';
-import type { CareLog } from '../../domain/careLog';
+import type { CareLog } from '../../domain/care/careLog';
 import type { PlannedRecord } from '../importPlan';
 import { createEnumParser } from '../tables/cellParsers';
 import type { PlantsByArchiveId } from './planPlants';

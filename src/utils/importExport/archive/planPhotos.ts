@@ -1,15 +1,15 @@
 import { MAX_PHOTO_MEBIBYTES, PHOTO_DIRECTORY_PREFIX } from '../../../constants/archive';
-import { getPhotoFileName, type Photo } from '../../domain/photo';
-import { getFullName } from '../../domain/plant';
-import { getDateInTimeZone } from '../../domain/timeZone';
+import { getDateInTimeZone } from '../../domain/calendar/timeZone';
+import { getPhotoFileName, type Photo } from '../../domain/photos/photo';
+import { getFullName } from '../../domain/plants/plant';
 import type { PlannedRecord } from '../importPlan';
+import type { ZipEntry } from '../zip/zipEntry';
 import { type ArchiveEntries, normalizeEntryPath } from './archiveEntries';
 import { assertEntrySize } from './archiveLimits';
 import type { PlantsByArchiveId } from './planPlants';
 import { type CellReader, type PlanningContext, planRows, rejectRow } from './planRows';
 import type { ArchiveContents } from './readArchive';
 import type { PhotoColumn } from './tableFormat';
-import type { ZipEntry } from './zipEntry';
 
 /** A photo with its new id, whose data is still in the archive. */
 export interface ArchivedPhoto extends Omit<Photo, 'crc32' | 'md5'> {

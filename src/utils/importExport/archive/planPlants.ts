@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createPlantRecord, type PlantRecord } from '../../domain/plant';
+import { createPlantRecord, type PlantRecord } from '../../domain/plants/plant';
 import type { PlannedRecord } from '../importPlan';
 import { breakParentCycles } from './breakParentCycles';
 import { createPlantFieldsParser } from './parsePlantFields';

@@ -1,7 +1,7 @@
-import type { CalendarDate, Timestamp } from '../../domain/calendarDate';
+import { type TaskControl, yieldToEventLoop } from '../../common/taskControl';
+import type { CalendarDate, Timestamp } from '../../domain/calendar/calendarDate';
 import type { PlannedRecord, SkippedRecord, SkipReason } from '../importPlan';
 import { hasText, type TableRow } from '../tables/delimitedRows';
-import { type TaskControl, yieldToEventLoop } from '../taskControl';
 import { unescapeFormula } from './formulaEscape';
 import { type ArchiveTable, getColumnIndex } from './readTable';
 

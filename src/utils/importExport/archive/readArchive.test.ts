@@ -1,15 +1,15 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { describeCollection, importFromBytes } from '../../../../test/archiveFixtures';
-import { createTestContext } from '../../../../test/createTestContext';
+import { describeCollection, importFromBytes } from '../../../../test/fixtures/archiveFixtures';
 import {
   createArchive,
   createJpegBytes,
   createZip,
   readArchiveFixture,
   type ZipContents,
-} from '../../../../test/zipFixtures';
+} from '../../../../test/fixtures/zipFixtures';
+import { createTestContext } from '../../../../test/helpers/createTestContext';
 
 const ORIGINAL_ENTRIES = Object.entries(
   unzipSync(new Uint8Array(readArchiveFixture('format-1.zip'))),

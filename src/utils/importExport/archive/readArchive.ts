@@ -8,11 +8,11 @@ import {
 import type { ReadHandle } from '../../services/FileStore';
 import { decodeText } from '../tables/decodeText';
 import type { TextEncoding } from '../tables/encodingAmbiguity';
+import { readEntryBytes } from '../zip/zipEntry';
 import { type ArchiveEntries, readArchiveEntries } from './archiveEntries';
 import { assertSupportedVersion, DEFAULT_MANIFEST, type Manifest, parseManifest } from './manifest';
 import { type ArchiveTable, createEmptyTable, getColumnIndex, readTable } from './readTable';
 import type { CareLogColumn, PhotoColumn, PlantColumn } from './tableFormat';
-import { readEntryBytes } from './zipEntry';
 
 export interface ArchiveContents {
   entries: ArchiveEntries;

@@ -9,10 +9,10 @@ import {
   type TextEncoding,
 } from '../tables/encodingAmbiguity';
 import { normalizeHeader } from '../tables/normalizeHeader';
+import { readEntryBytes } from '../zip/zipEntry';
 import type { ArchiveEntries } from './archiveEntries';
 import { assertEntrySize, assertRowCount } from './archiveLimits';
 import type { TableFormat } from './tableFormat';
-import { readEntryBytes } from './zipEntry';
 
 export interface ArchiveTable<Column extends string> {
   format: TableFormat<Column>;

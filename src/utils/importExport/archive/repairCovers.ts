@@ -1,4 +1,4 @@
-import type { Photo } from '../../domain/photo';
+import type { Photo } from '../../domain/photos/photo';
 import type { ImportPlan } from '../importPlan';
 
 function isEarlier(photo: Photo, otherPhoto: Photo): boolean {

@@ -8,17 +8,17 @@ import {
   PHOTOS_TABLE,
   PLANTS_TABLE,
 } from '../../../constants/archive';
+import { createProgressCounter, type TaskControl } from '../../common/taskControl';
 import type { CollectionSnapshot } from '../../database/importExportQueries';
-import type { Timestamp } from '../../domain/calendarDate';
-import { getPhotoFileName, type Photo } from '../../domain/photo';
-import { serializePriceAmount } from '../../domain/price';
+import type { Timestamp } from '../../domain/calendar/calendarDate';
+import { getPhotoFileName, type Photo } from '../../domain/photos/photo';
+import { serializePriceAmount } from '../../domain/plants/price';
+import { withReadHandle } from '../../services/fileHandles';
 import { FILE_CHUNK_BYTE_SIZE, type FileStore, type WriteHandle } from '../../services/FileStore';
-import { withReadHandle } from '../fileHandles';
-import { createProgressCounter, type TaskControl } from '../taskControl';
+import { createZipWriter, type ZipWriter } from '../zip/zipWriter';
 import { assertEntryCount, assertEntrySize } from './archiveLimits';
 import { serializeManifest } from './manifest';
 import { writeTable } from './writeTable';
-import { createZipWriter, type ZipWriter } from './zipWriter';
 
 export interface ArchiveSource extends CollectionSnapshot {
   exportedAt: Timestamp;

@@ -2,10 +2,10 @@ import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 
 import { MAX_CSV_MEBIBYTES } from '../../../constants/archive';
+import type { ZipWriter } from '../zip/zipWriter';
 import { assertEntrySize } from './archiveLimits';
 import { escapeFormula } from './formulaEscape';
 import type { TableFormat } from './tableFormat';
-import type { ZipWriter } from './zipWriter';
 
 type CellValue = string | number | boolean | null | undefined;
 

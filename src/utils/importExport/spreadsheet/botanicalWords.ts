@@ -1,4 +1,4 @@
-import { GENERA } from '../../../constants/genera';
+import { GENERA } from '../../../constants/names/genera';
 
 const HYBRID_SIGN_PATTERN = /^(?:× ?|x )/;
 const LEADING_LOWERCASE_WORDS_PATTERN = /^[a-z][a-z. -]*/;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { importLines, importNames } from '../../../../test/spreadsheetFixtures';
+import { importLines, importNames } from '../../../../test/fixtures/spreadsheetFixtures';
 import { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
 import { createRowConverter } from './createRowConverter';
 

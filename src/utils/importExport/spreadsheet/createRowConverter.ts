@@ -1,5 +1,5 @@
 import { DATE_FIELDS } from '../../../constants/spreadsheet/columnFields';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { SkipReason } from '../importPlan';
 import { type DateOrderInference, inferDateOrder } from '../tables/dateOrder';
 import type { DateOrder } from '../tables/parseDateCell';

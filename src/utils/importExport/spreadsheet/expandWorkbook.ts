@@ -3,9 +3,9 @@ import { zipSync } from 'fflate';
 import { BYTES_PER_MEBIBYTE } from '../../../constants/archive';
 import { MAX_EXPANDED_WORKBOOK_MEBIBYTES } from '../../../constants/spreadsheet/spreadsheetLimits';
 import type { ReadHandle } from '../../services/FileStore';
-import { readEntryBytes } from '../archive/zipEntry';
-import { listZipEntries } from '../archive/zipReader';
 import { ImportRefusalError } from '../importPlan';
+import { readEntryBytes } from '../zip/zipEntry';
+import { listZipEntries } from '../zip/zipReader';
 
 const WORKBOOK_ENTRY_PATTERN = /^xl[/\\]workbook\.xml$/i;
 const XML_ENTRY_PATTERN = /\.(?:xml|rels)$/i;

@@ -1,8 +1,8 @@
+import { forEachInBatches } from '../../common/forEachInBatches';
+import type { TaskControl } from '../../common/taskControl';
 import { createNameIndex, findNameMatches } from '../../domain/names/nameIndex';
-import { isActiveStatus, type PlantRecord } from '../../domain/plant';
+import { isActiveStatus, type PlantRecord } from '../../domain/plants/plant';
 import type { ImportPlan } from '../importPlan';
-import type { TaskControl } from '../taskControl';
-import { forEachInBatches } from './forEachInBatches';
 
 /**
  * Returns the planned plants that have the name, or a synonym, of one in the collection. Each

@@ -1,4 +1,4 @@
-import { importLines } from '../../../../test/spreadsheetFixtures';
+import { importLines } from '../../../../test/fixtures/spreadsheetFixtures';
 import { TRANSLATIONS } from '../../../constants/locales/resources';
 import { proposeMapping } from './proposeMapping';
 

@@ -5,7 +5,7 @@ import {
   STATUS_DATE_WORDS,
   WHOLE_HEADER_WORDS,
 } from '../../../constants/spreadsheet/headerWords';
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
 import { type ColumnField, isOneOf } from './spreadsheet';
 
 export type HeaderField = ColumnField | 'genericName';

@@ -1,12 +1,12 @@
-import { createPlantRecord } from '../../domain/plant';
-import type { SeasonConfig } from '../../domain/seasons';
-import { calculateAutoSchedule } from '../../domain/watering';
+import { forEachInBatches } from '../../common/forEachInBatches';
+import type { TaskControl } from '../../common/taskControl';
+import type { SeasonConfig } from '../../domain/care/seasons';
+import { calculateAutoSchedule } from '../../domain/care/watering';
+import { createPlantRecord } from '../../domain/plants/plant';
 import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan, RowLocation } from '../importPlan';
-import type { TaskControl } from '../taskControl';
 import { completeRows } from './completeRows';
 import { createRowConverter, type SheetImport } from './createRowConverter';
-import { forEachInBatches } from './forEachInBatches';
 import type { SheetPlant } from './readPlant';
 import { summarizeCells } from './spreadsheet';
 

@@ -4,13 +4,13 @@ import {
   SOURCE_WORDS,
   STATUS_WORDS,
 } from '../../../constants/spreadsheet/valueWords';
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import {
   isActiveStatus,
   type PlantFields,
   type PlantSource,
   type PlantStatus,
-} from '../../domain/plant';
+} from '../../domain/plants/plant';
 import { type CellParser, memoizeCellParser } from '../tables/cellParsers';
 import { createWordIndex } from '../tables/createWordIndex';
 import { normalizeHeader } from '../tables/normalizeHeader';

@@ -1,4 +1,4 @@
-import type { WateringIntervals } from '../../domain/plant';
+import type { WateringIntervals } from '../../domain/plants/plant';
 import { plantFieldsSchema } from '../../domain/validation';
 import { type CellParser, memoizeCellParser } from '../tables/cellParsers';
 import { findIntervalUnit, parseIntervalCell } from '../tables/parseIntervalCell';

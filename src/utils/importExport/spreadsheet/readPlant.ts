@@ -1,5 +1,5 @@
-import type { CalendarDate } from '../../domain/calendarDate';
-import { isActiveStatus, type PlantFields } from '../../domain/plant';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { isActiveStatus, type PlantFields } from '../../domain/plants/plant';
 import { plantFieldsSchema } from '../../domain/validation';
 import { memoizeCellParser } from '../tables/cellParsers';
 import { type DateOrder, parseDateCell } from '../tables/parseDateCell';

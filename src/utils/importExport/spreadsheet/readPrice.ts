@@ -1,5 +1,5 @@
 import { FREE_PRICE_WORDS } from '../../../constants/spreadsheet/valueWords';
-import type { PlantFields } from '../../domain/plant';
+import type { PlantFields } from '../../domain/plants/plant';
 import { plantFieldsSchema } from '../../domain/validation';
 import { memoizeCellParser } from '../tables/cellParsers';
 import { normalizeHeader } from '../tables/normalizeHeader';

@@ -1,6 +1,6 @@
 import { type CellObject, read, SSF, type WorkSheet } from '@e965/xlsx';
 
-import { createCalendarDate } from '../../domain/calendarDate';
+import { createCalendarDate } from '../../domain/calendar/calendarDate';
 import { hasText } from '../tables/delimitedRows';
 import { cleanCell } from './cleanCell';
 import type { Sheet, SheetRow } from './spreadsheet';

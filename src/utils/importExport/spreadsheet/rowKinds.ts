@@ -1,5 +1,5 @@
 import { PLANT_COUNT_WORDS, TOTALS_WORDS } from '../../../constants/spreadsheet/valueWords';
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
 import { collapseWhitespace } from './spreadsheet';
 
 const TOTALS_PATTERN = new RegExp(`^(?:${foldText(TOTALS_WORDS)})(?: ?:.*|\\P{L}*)$`, 'u');

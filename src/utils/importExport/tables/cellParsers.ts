@@ -1,4 +1,4 @@
-import { normalizeHeader } from '../tables/normalizeHeader';
+import { normalizeHeader } from './normalizeHeader';
 
 export type CellParser<Value> = (text: string) => Value | null;
 

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../domain/calendarDate';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type DateOrder, parseDateCell } from './parseDateCell';
 
 /** A cell that reads as different dates, for the user to decide on. */

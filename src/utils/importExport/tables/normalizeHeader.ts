@@ -1,4 +1,4 @@
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
 
 const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
 

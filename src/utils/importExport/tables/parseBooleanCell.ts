@@ -1,5 +1,5 @@
 import { BOOLEAN_WORDS } from '../../../constants/tables/cellWords';
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
 import { createWordIndex } from './createWordIndex';
 
 const booleansByWord = createWordIndex(BOOLEAN_WORDS, foldText);

@@ -1,11 +1,11 @@
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../../constants/tables/dateWords';
+import { foldText } from '../../common/text';
 import {
   addCalendarDays,
   type CalendarDate,
   createCalendarDate,
   isCalendarDate,
-} from '../../domain/calendarDate';
-import { foldText } from '../../domain/text';
+} from '../../domain/calendar/calendarDate';
 
 /** How to read `03/04/05`. It has no effect on a date that starts with a four-digit year. */
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';

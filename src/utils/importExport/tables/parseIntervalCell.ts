@@ -5,7 +5,7 @@ import {
   INTERVAL_UNIT_DAY_COUNTS,
   INTERVAL_UNIT_WORDS,
 } from '../../../constants/tables/cellWords';
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
 import { createWordIndex } from './createWordIndex';
 
 export type IntervalUnit = keyof typeof INTERVAL_UNIT_DAY_COUNTS;

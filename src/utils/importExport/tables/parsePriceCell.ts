@@ -1,6 +1,6 @@
 import { CURRENCIES_BY_SYMBOL } from '../../../constants/tables/currencySymbols';
-import { parsePriceAmount } from '../../domain/price';
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
+import { parsePriceAmount } from '../../domain/plants/price';
 import { plantFieldsSchema } from '../../domain/validation';
 
 export interface PriceCell {

@@ -1,5 +1,5 @@
-import { isCalendarDate, type Timestamp } from '../../domain/calendarDate';
-import { foldText } from '../../domain/text';
+import { foldText } from '../../common/text';
+import { isCalendarDate, type Timestamp } from '../../domain/calendar/calendarDate';
 import { type DateOrder, parseDateCell, TIME_SUFFIX_PATTERN } from './parseDateCell';
 
 const ISO_TIMESTAMP_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;

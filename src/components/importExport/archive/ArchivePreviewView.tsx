@@ -1,0 +1,148 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAvailableByteCount } from '../../../hooks/importExport/useAvailableByteCount';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useLocalDate } from '../../../hooks/useLocalDate';
+import type { ImportMode, ImportTarget } from '../../../utils/importExport/archive/narrowPlan';
+import type { ArchivePreview } from '../../../utils/importExport/archive/planArchive';
+import { summarizePlan } from '../../../utils/importExport/archive/summarizePlan';
+import type { TextEncoding } from '../../../utils/importExport/tables/encodingAmbiguity';
+import type { DateOrder } from '../../../utils/importExport/tables/parseDateCell';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/feedback/Notice';
+import { RowCard } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/layout/ListRow';
+import { ScreenContent, ScreenFooter } from '../../ui/layout/Screen';
+import { DateOrderChoice } from '../DateOrderChoice';
+import { EncodingChoice } from '../EncodingChoice';
+import { LowSpaceNotice } from '../LowSpaceNotice';
+import { PlantLimitNotice } from '../PlantLimitNotice';
+import { RecordCounts } from '../RecordCounts';
+import { SkippedRecordList } from '../SkippedRecordList';
+import { StepHeading } from '../StepHeading';
+
+interface ArchivePreviewViewProps {
+  preview: ArchivePreview;
+  target: ImportTarget;
+  /** Differs from `preview.dateOrder` while the archive is reread in the new order. */
+  dateOrder: DateOrder;
+  /** True while `preview` predates the user's latest choice. */
+  isRereading: boolean;
+  onDateOrderChange: (dateOrder: DateOrder) => void;
+  onEncodingChange: (encoding: TextEncoding) => void;
+  onImport: (mode: ImportMode) => void;
+}
+
+export function ArchivePreviewView({
+  preview,
+  target,
+  dateOrder,
+  isRereading,
+  onDateOrderChange,
+  onEncodingChange,
+  onImport,
+}: ArchivePreviewViewProps): ReactElement {
+  const { plan, manifest, dateAmbiguity, encodingAmbiguity } = preview;
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const availableByteCount = useAvailableByteCount();
+  const exportDate = useLocalDate(manifest.exportedAt);
+  const summary = useMemo(() => summarizePlan(plan, target), [plan, target]);
+  const { presentPlantCount } = summary;
+  const isDisabled = plan.plants.length === 0 || isRereading;
+
+  return (
+    <>
+      <ScreenContent>
+        <StepHeading
+          icon="tray-arrow-down"
+          title={
+            plan.plants.length > 0 ? t('archive.import.title') : t('archive.import.emptyTitle')
+          }
+          message={t('archive.import.message')}
+        />
+        <RecordCounts
+          counts={{
+            plants: plan.plants.length,
+            careLogs: plan.careLogs.length,
+            photos: plan.photos.length,
+          }}
+        />
+        <PlantLimitNotice
+          skippedPlantCount={summary.overLimitPlantCount}
+          skippedNewPlantCount={presentPlantCount > 0 ? summary.overLimitNewPlantCount : undefined}
+        />
+        {encodingAmbiguity && (
+          <EncodingChoice
+            ambiguity={encodingAmbiguity}
+            isBusy={isRereading}
+            onChange={onEncodingChange}
+          />
+        )}
+        {dateAmbiguity && (
+          <DateOrderChoice
+            ambiguity={dateAmbiguity}
+            value={dateOrder}
+            onChange={onDateOrderChange}
+          />
+        )}
+        {!manifest.includesPhotos && (
+          <Notice
+            icon="image-off-outline"
+            tone="warning"
+            title={t('archive.import.withoutPhotosTitle')}
+            message={t('archive.import.withoutPhotosMessage')}
+          />
+        )}
+        {presentPlantCount > 0 && (
+          <Notice
+            icon="content-copy"
+            tone="warning"
+            title={t('archive.import.presentTitle', { count: presentPlantCount })}
+            message={t('archive.import.presentMessage')}
+          />
+        )}
+        <LowSpaceNotice
+          requiredByteCount={summary.photoByteSize}
+          availableByteCount={availableByteCount}
+        />
+        {exportDate && (
+          <RowCard>
+            <ListRow
+              icon="history"
+              label={t('archive.import.exportDate')}
+              value={formatDate(exportDate)}
+            />
+          </RowCard>
+        )}
+        <SkippedRecordList
+          title={t('archive.result.willBeSkipped')}
+          skippedRecords={plan.skippedRecords}
+        />
+      </ScreenContent>
+      <ScreenFooter>
+        {presentPlantCount > 0 ? (
+          <>
+            <Button
+              label={t('archive.import.addOnlyNew')}
+              isDisabled={isDisabled}
+              onPress={() => onImport('onlyNew')}
+            />
+            <Button
+              variant="tinted"
+              label={t('archive.import.addAll')}
+              isDisabled={isDisabled}
+              onPress={() => onImport('all')}
+            />
+          </>
+        ) : (
+          <Button
+            label={t('archive.import.start')}
+            isDisabled={isDisabled}
+            onPress={() => onImport('all')}
+          />
+        )}
+      </ScreenFooter>
+    </>
+  );
+}

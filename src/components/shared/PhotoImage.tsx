@@ -1,0 +1,63 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useImageUri, useThumbnailUri } from '../../hooks/photos/useImageUri';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
+import { useServices } from '../../hooks/useServices';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface PhotoImageProps {
+  fileName: string;
+  /** Shows the stored photo, with its thumbnail while it loads. */
+  isFullSize?: boolean;
+  contentFit?: 'cover' | 'contain';
+}
+
+/** Fills its parent with a stored photo, or marks a photo whose file is missing. */
+export function PhotoImage({
+  fileName,
+  isFullSize = false,
+  contentFit = 'cover',
+}: PhotoImageProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { fileStore } = useServices();
+  const thumbnailUri = useThumbnailUri(fileName).data;
+  // A thumbnail that fails to load is replaced by the photo itself.
+  const [failedFileName, setFailedFileName] = useState<string | null>(null);
+  const usesPhoto = isFullSize || failedFileName === fileName;
+  const photoUri = useImageUri(usesPhoto ? fileStore.getFileUri('photos', fileName) : null).data;
+  const uri = usesPhoto ? photoUri : thumbnailUri;
+
+  if (uri === null) {
+    return (
+      <View style={[styles.image, styles.background, styles.missing]}>
+        <Icon name="image-broken-variant" size={isFullSize ? 48 : 24} color="textSecondary" />
+        {isFullSize && <Text color="textSecondary">{t('photos.missing')}</Text>}
+      </View>
+    );
+  }
+  return (
+    <Image
+      source={uri}
+      placeholder={isFullSize ? thumbnailUri : null}
+      placeholderContentFit={contentFit}
+      contentFit={contentFit}
+      recyclingKey={fileName}
+      cachePolicy="memory"
+      // Only the viewer uses `contain`, and its zoom needs every pixel.
+      allowDownscaling={contentFit === 'cover'}
+      accessible={false}
+      onError={() => setFailedFileName(fileName)}
+      style={[styles.image, contentFit === 'cover' && styles.background]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  image: { flex: 1, pointerEvents: 'none' },
+  background: { backgroundColor: colors.surfaceMuted },
+  missing: { alignItems: 'center', justifyContent: 'center', gap: 8 },
+}));

@@ -1,0 +1,40 @@
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { createTestServices } from '../../../../test/helpers/createTestContext';
+import { pressButton } from '../../../../test/helpers/userActions';
+import { App } from '../../App';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Picks the day before the initial value, as the system picker of the platform would. */
+async function pickPreviousDay() {
+  const pickerMock = Platform.OS === 'android' ? DateTimePickerAndroid.open : SystemPicker;
+  await waitFor(() => expect(pickerMock).toHaveBeenCalled());
+  const [{ value, onValueChange }] = pickerMock.mock.lastCall;
+  await act(async () => onValueChange({}, new Date(value.getTime() - MILLISECONDS_PER_DAY)));
+  if (Platform.OS === 'ios') await pressButton('Done');
+  pickerMock.mockClear();
+}
+
+it.each(['Pacific/Auckland', 'America/Los_Angeles'])(
+  'returns the picked day in %s',
+  async (timeZone) => {
+    const services = createTestServices();
+    services.clock.timeZone = timeZone;
+    await render(<App services={services} DateTimePicker={NativeDateTimePicker} />);
+    await pressButton('Add plant');
+    await pressButton(/^Last watered/);
+
+    await pickPreviousDay();
+
+    expect(await screen.findByText(/^9 Jul.* 2027/)).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,60 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { getValidationMessage } from '../../../utils/localization/errorMessages';
+import { Field } from './Field';
+import { TextInput, type TextInputProps } from './TextInput';
+
+interface TextFieldProps extends TextInputProps {
+  /** The name of a text value in the surrounding `FormProvider`. */
+  name: string;
+  label: string;
+  /** Replaces the visible label. `label` remains the accessibility label. */
+  labelElement?: ReactElement;
+  /** For a field too narrow for its error message, which the parent then shows. */
+  isErrorHidden?: boolean;
+  accessory?: ReactNode;
+  containerStyle?: StyleProp<ViewStyle>;
+}
+
+export function TextField({
+  name,
+  label,
+  labelElement,
+  isErrorHidden,
+  accessory,
+  containerStyle,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ name });
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field
+      label={labelElement ?? label}
+      error={isErrorHidden ? undefined : getValidationMessage(fieldState.error, t)}
+      isInvalid={fieldState.invalid}
+      isFocused={isFocused}
+      style={containerStyle}
+    >
+      <TextInput
+        ref={ref}
+        aria-label={label}
+        value={value ?? ''}
+        returnKeyType={inputProps.multiline ? 'default' : 'done'}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur();
+        }}
+        {...inputProps}
+      />
+      {accessory}
+    </Field>
+  );
+}

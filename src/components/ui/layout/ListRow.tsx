@@ -1,0 +1,143 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../../constants/theme';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Toggle } from '../Toggle';
+import { Touchable } from '../Touchable';
+
+interface RowContentProps {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  /** Colours the icon; `danger` also colours the label. */
+  tone?: Tone;
+  value?: string;
+}
+
+function RowContent({
+  label,
+  description,
+  icon,
+  tone = 'primary',
+  value,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {icon && <Icon name={icon} color={tone} />}
+      <View style={styles.texts}>
+        <View style={styles.labelLine}>
+          <Text color={tone === 'danger' ? 'danger' : 'text'}>{label}</Text>
+          {value !== undefined && <Text color="textSecondary">{value}</Text>}
+        </View>
+        {description !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {description}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+function getRowLabel({ label, value, description }: RowContentProps): string {
+  return [label, value, description].filter(Boolean).join(', ');
+}
+
+interface ListRowProps extends RowContentProps {
+  onPress?: () => void;
+  isDisabled?: boolean;
+  /** Replaces the chevron of a pressable row; `null` removes it. */
+  accessory?: ReactNode;
+}
+
+export function ListRow({
+  onPress,
+  isDisabled,
+  accessory,
+  ...content
+}: ListRowProps): ReactElement {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} />
+        {accessory}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={getRowLabel(content)}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      {accessory === undefined ? (
+        <Icon name="chevron-right" size={20} color="textSecondary" />
+      ) : (
+        accessory
+      )}
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={getRowLabel(content)}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <View style={styles.checkSlot}>{isSelected && <Icon name="check" color="primary" />}</View>
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={content.label}
+      accessibilityHint={content.description}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+      <Toggle isOn={isOn} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+  checkSlot: { width: 22 },
+});

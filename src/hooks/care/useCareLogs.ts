@@ -1,0 +1,36 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import {
+  deleteCareLog,
+  editCareLog,
+  type EditCareLogInput,
+} from '../../utils/commands/care/editCareLog';
+import { logCare, type LogCareInput, logWatering } from '../../utils/commands/care/logCare';
+import { selectCareLogs } from '../../utils/database/careLogQueries';
+import type { CareLog } from '../../utils/domain/care/careLog';
+import { getChangedPlantIds, type UndoRecord } from '../../utils/domain/undo';
+import type { UndoRecordHandler } from '../plants/usePlantCommands';
+import { type Mutation, useCommand } from '../useCommand';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+
+export function useCareLogs(plantId: string): UseQueryResult<CareLog[]> {
+  return useDatabaseQuery([...QUERY_KEYS.careLogs, plantId], (session) =>
+    selectCareLogs(session, plantId),
+  );
+}
+
+export function useLogWatering(onSuccess: UndoRecordHandler): Mutation<string[], UndoRecord> {
+  return useCommand(logWatering, { getChangedPlantIds, onSuccess });
+}
+
+export function useLogCare(): Mutation<LogCareInput, UndoRecord> {
+  return useCommand(logCare, { getChangedPlantIds });
+}
+
+export function useEditCareLog(): Mutation<EditCareLogInput> {
+  return useCommand(editCareLog);
+}
+
+export function useDeleteCareLog(): Mutation<string> {
+  return useCommand(deleteCareLog);
+}

@@ -1,0 +1,52 @@
+import { useCalendars } from 'expo-localization';
+import { useEffect, useReducer, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reconcileReminders } from '../../utils/commands/care/reconcileReminders';
+import { createTaskQueue } from '../../utils/common/taskQueue';
+import { usePlantsQuery } from '../plants/usePlants';
+import { useSettings } from '../settings/useSettings';
+import { useCommandContext } from '../useCommandContext';
+import { useForegroundEffect } from '../useForegroundEffect';
+import { useToday } from '../useToday';
+import { useReminderPermission } from './useReminderPermission';
+
+/**
+ * Reconciles the scheduled notifications at launch, on foreground, and whenever an input of the
+ * schedule changes. Because it observes the data, no command has to call it.
+ */
+export function useReminderSync(): void {
+  const context = useCommandContext();
+  const { t } = useTranslation();
+  const plants = usePlantsQuery().data;
+  const settings = useSettings();
+  const today = useToday();
+  const [{ timeZone }] = useCalendars();
+  const { permission, refreshPermission } = useReminderPermission();
+  const [foregroundCount, countForeground] = useReducer((count: number) => count + 1, 0);
+  const [enqueueTask] = useState(createTaskQueue);
+  const isColdStartRef = useRef(true);
+
+  useForegroundEffect(() => {
+    refreshPermission();
+    countForeground();
+  });
+
+  useEffect(() => {
+    let isSuperseded = false;
+    enqueueTask(async () => {
+      if (isSuperseded || !plants) return;
+      await reconcileReminders(context, {
+        plants,
+        settings,
+        t,
+        isColdStart: isColdStartRef.current,
+      });
+      isColdStartRef.current = false;
+    }).catch((error: unknown) =>
+      console.warn('reconcileReminders failed; the next run retries', error),
+    );
+    return () => {
+      isSuperseded = true;
+    };
+  }, [context, enqueueTask, plants, settings, t, today, timeZone, permission, foregroundCount]);
+}

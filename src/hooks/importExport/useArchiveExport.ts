@@ -1,0 +1,58 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import {
+  exportArchive,
+  type ExportArchiveInput,
+} from '../../utils/commands/importExport/exportArchive';
+import {
+  recordBackup,
+  saveArchiveToDirectory,
+} from '../../utils/commands/importExport/recordBackup';
+import {
+  type CollectionTotals,
+  selectCollectionTotals,
+} from '../../utils/database/importExportQueries';
+import { estimateArchiveSize } from '../../utils/importExport/archive/estimateArchiveSize';
+import type { ExportedArchive } from '../../utils/importExport/archive/exportedArchive';
+import { useToast } from '../ui/useToast';
+import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
+import { type Mutation, useCommand } from '../useCommand';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+
+export interface ExportSummary extends CollectionTotals {
+  estimatedByteSize: number;
+}
+
+// None of these commands changes a record.
+const COMMAND_OPTIONS = { invalidates: QUERY_KEYS.settings };
+
+export function useExportSummary(): UseQueryResult<ExportSummary> {
+  return useDatabaseQuery([...QUERY_KEYS.all, 'exportSummary'], async (session) => {
+    const totals = await selectCollectionTotals(session);
+    return { ...totals, estimatedByteSize: estimateArchiveSize(totals) };
+  });
+}
+
+export function useExportArchive(): CancellableCommand<ExportArchiveInput, ExportedArchive> {
+  return useCancellableCommand(exportArchive, COMMAND_OPTIONS);
+}
+
+export function useShareArchive(): Mutation<ExportedArchive> {
+  return useCommand(({ sharing }, { uri }) => sharing.shareFile(uri), COMMAND_OPTIONS);
+}
+
+/** The result is false when the user cancels. */
+export function useSaveArchiveToDirectory(): Mutation<ExportedArchive, boolean> {
+  const { t } = useTranslation();
+  const { showWarning } = useToast();
+  return useCommand(saveArchiveToDirectory, {
+    ...COMMAND_OPTIONS,
+    onError: () => showWarning(t('archive.export.saveFailed')),
+  });
+}
+
+export function useRecordBackup(): Mutation<ExportedArchive> {
+  return useCommand(recordBackup, COMMAND_OPTIONS);
+}

@@ -1,0 +1,54 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import {
+  importArchive,
+  type ImportArchiveInput,
+  previewArchive,
+  selectImportTarget,
+} from '../../utils/commands/importExport/importArchive';
+import type { ImportTarget } from '../../utils/importExport/archive/narrowPlan';
+import type { ArchivePreview } from '../../utils/importExport/archive/planArchive';
+import type { ImportResult } from '../../utils/importExport/importPlan';
+import { getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
+import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
+import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
+import { useDefaultCurrency } from '../settings/useSettings';
+import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
+import { useCommandContext } from '../useCommandContext';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+
+/** While a new choice is applied, the previous preview remains as placeholder data. */
+export function useArchivePreview(
+  uri: string,
+  dateOrder?: DateOrder,
+  encoding?: TextEncoding,
+): UseQueryResult<ArchivePreview> {
+  const context = useCommandContext();
+  const defaultCurrency = useDefaultCurrency();
+  const [{ languageTag }] = useLocales();
+  return useQuery({
+    queryKey: ['archivePreview', uri, dateOrder, encoding],
+    queryFn: ({ signal }) => {
+      const localeDateOrder = getLocaleDateOrder(languageTag);
+      return previewArchive(
+        context,
+        { uri, defaultCurrency, localeDateOrder, dateOrder, encoding },
+        { signal },
+      );
+    },
+    placeholderData: keepPreviousData,
+    // A plan can hold 200,000 records, too many to compare or to keep.
+    structuralSharing: false,
+    gcTime: 0,
+  });
+}
+
+/** Refetches after a purchase. */
+export function useImportTarget(): UseQueryResult<ImportTarget> {
+  return useDatabaseQuery([...QUERY_KEYS.entitlement, 'importTarget'], selectImportTarget);
+}
+
+export function useImportArchive(): CancellableCommand<ImportArchiveInput, ImportResult> {
+  return useCancellableCommand(importArchive);
+}

@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type ExpectedFileType,
+  type ImportFile,
+  pickImportFile,
+} from '../../utils/commands/importExport/pickImportFile';
+import { ImportRefusalError } from '../../utils/importExport/importPlan';
+import { getRefusalText } from '../../utils/importExport/refusalText';
+import { useToast } from '../ui/useToast';
+import type { Mutation } from '../useCommand';
+import { useCommandContext } from '../useCommandContext';
+
+/** The mutation stays pending while the picked file is copied. */
+export function useImportFilePicker(
+  onPick: (file: ImportFile) => void,
+): Mutation<ExpectedFileType, ImportFile | null> {
+  const context = useCommandContext();
+  const { t } = useTranslation();
+  const { showError, showWarning } = useToast();
+  return useMutation({
+    mutationFn: (expectedFileType) => pickImportFile(context, expectedFileType),
+    onSuccess: (file) => {
+      if (file) onPick(file);
+    },
+    onError: (error) => {
+      if (error instanceof ImportRefusalError) {
+        const { title, message } = getRefusalText(error, t);
+        showWarning(`${title}\n${message}`);
+      } else {
+        showError(error);
+      }
+    },
+  });
+}

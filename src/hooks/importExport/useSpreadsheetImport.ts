@@ -1,0 +1,51 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  importSheet,
+  type ImportSheetInput,
+  openSpreadsheet,
+  previewSheet,
+} from '../../utils/commands/importExport/importSpreadsheet';
+import type { ImportResult } from '../../utils/importExport/importPlan';
+import type { SheetImport } from '../../utils/importExport/spreadsheet/createRowConverter';
+import type { SheetPreview } from '../../utils/importExport/spreadsheet/planSheetImport';
+import type { Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
+import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
+import type { PickedDocument } from '../../utils/services/DocumentPicker';
+import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
+import { useCommandContext } from '../useCommandContext';
+
+// A result can hold 100,000 rows, too many to compare or to keep.
+const LARGE_QUERY_OPTIONS = { structuralSharing: false, gcTime: 0 };
+
+/** While a new `encoding` is applied, the previous result remains as placeholder data. */
+export function useSpreadsheet(
+  document: PickedDocument,
+  encoding?: TextEncoding,
+): UseQueryResult<Spreadsheet> {
+  const context = useCommandContext();
+  return useQuery({
+    queryKey: ['spreadsheet', document, encoding],
+    queryFn: () => openSpreadsheet(context, document, encoding),
+    placeholderData: keepPreviousData,
+    ...LARGE_QUERY_OPTIONS,
+  });
+}
+
+/** While a changed choice is applied, the previous preview remains as placeholder data. */
+export function useSheetPreview(
+  { encodingAmbiguity }: Spreadsheet,
+  sheetImport: SheetImport,
+): UseQueryResult<SheetPreview> {
+  const context = useCommandContext();
+  const { sheet, ...choices } = sheetImport;
+  return useQuery({
+    queryKey: ['sheetPreview', sheet.name, encodingAmbiguity?.text, choices],
+    queryFn: ({ signal }) => previewSheet(context, sheetImport, { signal }),
+    placeholderData: keepPreviousData,
+    ...LARGE_QUERY_OPTIONS,
+  });
+}
+
+export function useImportSheet(): CancellableCommand<ImportSheetInput, ImportResult> {
+  return useCancellableCommand(importSheet);
+}

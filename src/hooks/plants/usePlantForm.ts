@@ -1,0 +1,76 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMemo, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { PickedPhoto } from '../../utils/domain/photos/photo';
+import { proposeAccessionNumber } from '../../utils/domain/plants/accessionNumber';
+import { createPlantFields, type Plant } from '../../utils/domain/plants/plant';
+import { createPlantEdit } from '../../utils/domain/plants/plantEdit';
+import {
+  createChildFields,
+  createPlantFormSchema,
+  type PlantDraft,
+  type PlantFormOutput,
+  type PlantFormValues,
+  toPlantFormValues,
+} from '../../utils/domain/plants/plantForm';
+import { useAddPhotos } from '../photos/useAddPhotos';
+import { useDefaultCurrency } from '../settings/useSettings';
+import { useFormatters } from '../useFormatters';
+import { useToday } from '../useToday';
+import { useAddPlant, useEditPlants } from './usePlantCommands';
+import { usePlants } from './usePlants';
+
+interface PlantForm {
+  form: UseFormReturn<PlantFormValues, unknown, PlantFormOutput>;
+  /** The edited plant as it was when the form opened; `undefined` for a new plant. */
+  plant: Plant | undefined;
+  parent: Plant | undefined;
+  /** Resolves to the id of the saved plant. The photos are added in the background. */
+  savePlant: (output: PlantFormOutput, photos: PickedPhoto[]) => Promise<string>;
+}
+
+export function usePlantForm(draft: PlantDraft): PlantForm {
+  const plants = usePlants();
+  const currency = useDefaultCurrency();
+  const { decimalSeparator } = useFormatters();
+  const today = useToday();
+  const addPlant = useAddPlant();
+  const editPlants = useEditPlants();
+  const addPhotos = useAddPhotos();
+
+  const [plant] = useState(() => plants.find(({ id }) => id === draft.plantId));
+  const [parent] = useState(() => plants.find(({ id }) => id === draft.parentPlantId));
+  const [defaultValues] = useState(() => {
+    const fields = plant ?? {
+      ...(parent ? createChildFields(parent, currency) : createPlantFields('', currency)),
+      accessionNumber: proposeAccessionNumber(plants),
+    };
+    return { ...toPlantFormValues(fields, decimalSeparator), ...draft.values };
+  });
+  const resolver = useMemo(() => zodResolver(createPlantFormSchema(today)), [today]);
+  const form = useForm({ defaultValues, resolver, mode: 'onChange' });
+
+  async function saveFields({
+    lastWateringDate,
+    shouldLogPropagation,
+    ...fields
+  }: PlantFormOutput): Promise<string> {
+    if (plant) {
+      await editPlants.mutateAsync({ plantIds: [plant.id], edit: createPlantEdit(plant, fields) });
+      return plant.id;
+    }
+    return addPlant.mutateAsync({
+      fields,
+      lastWateringDate,
+      parent: parent && { plantId: parent.id, shouldLogPropagation },
+    });
+  }
+
+  async function savePlant(output: PlantFormOutput, photos: PickedPhoto[]): Promise<string> {
+    const plantId = await saveFields(output);
+    if (photos.length > 0) addPhotos(plantId, photos);
+    return plantId;
+  }
+
+  return { form, plant, parent, savePlant };
+}

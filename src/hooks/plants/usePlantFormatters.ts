@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { type CalendarDate, countDaysBetween } from '../../utils/domain/calendar/calendarDate';
+import type { Plant } from '../../utils/domain/plants/plant';
+import { useFormatters } from '../useFormatters';
+import { useToday } from '../useToday';
+
+interface PlantFormatters {
+  describeAccessionNumber: (plant: Plant) => string | null;
+  describePrice: (plant: Plant) => string | null;
+  /** "3 days late", "Today", "Tomorrow" or "In 5 days". */
+  describeDueDate: (date: CalendarDate) => string;
+}
+
+export function usePlantFormatters(): PlantFormatters {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const today = useToday();
+  return {
+    describeAccessionNumber: ({ accessionNumber }) =>
+      accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
+    describePrice: ({ priceAmount, currency }) =>
+      priceAmount === null ? null : formatPrice(priceAmount, currency),
+    describeDueDate: (date) => {
+      const dayCount = countDaysBetween(today, date);
+      if (dayCount < 0) return t('watering.daysLate', { count: -dayCount });
+      if (dayCount === 0) return t('common.today');
+      return dayCount === 1 ? t('common.tomorrow') : t('watering.inDays', { count: dayCount });
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import { selectChildPlants, selectPlant, selectPlants } from '../../utils/database/plantQueries';
+import { getFullName, type Plant } from '../../utils/domain/plants/plant';
+import { type PlantSort, rankNames, sortPlants } from '../../utils/domain/plants/plantSort';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+import { useFormatters } from '../useFormatters';
+
+interface Lineage {
+  parent: Plant | null;
+  children: Plant[];
+}
+
+const EMPTY_LIST: never[] = [];
+
+export function usePlantsQuery(): UseQueryResult<Plant[]> {
+  return useDatabaseQuery(QUERY_KEYS.plantList, selectPlants);
+}
+
+/** Returns every plant in insertion order; an empty list until they have loaded. */
+export function usePlants(): Plant[] {
+  return usePlantsQuery().data ?? EMPTY_LIST;
+}
+
+/**
+ * Returns `project(plants)`. The result keeps its identity while its contents are equal, so work
+ * memoized on it survives unrelated changes such as a watering. `project` must be stable.
+ */
+export function usePlantProjection<Item>(project: (plants: Plant[]) => Item[]): Item[] {
+  return (
+    useDatabaseQuery(QUERY_KEYS.plantList, selectPlants, { select: project }).data ?? EMPTY_LIST
+  );
+}
+
+function listFullNames(plants: Plant[]): string[] {
+  return plants.map(getFullName);
+}
+
+export function useSortedPlants({ sortKey, sortAsc }: PlantSort): Plant[] {
+  const plants = usePlants();
+  const fullNames = usePlantProjection(listFullNames);
+  const { collator } = useFormatters();
+  const nameRanks = useMemo(() => rankNames(fullNames, collator), [fullNames, collator]);
+  return useMemo(
+    () => sortPlants(plants, { sortKey, sortAsc }, nameRanks),
+    [plants, sortKey, sortAsc, nameRanks],
+  );
+}
+
+export function usePlantsById(): ReadonlyMap<string, Plant> {
+  const plants = usePlants();
+  return useMemo(() => new Map(plants.map((plant) => [plant.id, plant])), [plants]);
+}
+
+/** Returns the plants in the order of `plantIds`, without those that no longer exist. */
+export function usePlantsWithIds(plantIds: string[]): Plant[] {
+  const plantsById = usePlantsById();
+  return useMemo(() => plantIds.flatMap((id) => plantsById.get(id) ?? []), [plantIds, plantsById]);
+}
+
+/** The data is `null` for a plant that no longer exists. */
+export function usePlant(plantId: string): UseQueryResult<Plant | null> {
+  const queryClient = useQueryClient();
+  return useDatabaseQuery<Plant | null>(
+    [...QUERY_KEYS.plant, plantId],
+    (session) => selectPlant(session, plantId),
+    {
+      // The list's copy lets a screen open without a loading state.
+      placeholderData: () =>
+        queryClient.getQueryData<Plant[]>(QUERY_KEYS.plantList)?.find(({ id }) => id === plantId),
+    },
+  );
+}
+
+export function useLineage({ id, parentPlantId }: Plant): UseQueryResult<Lineage> {
+  return useDatabaseQuery([...QUERY_KEYS.plant, id, 'lineage', parentPlantId], async (session) => ({
+    parent: parentPlantId === null ? null : await selectPlant(session, parentPlantId),
+    children: await selectChildPlants(session, id),
+  }));
+}

@@ -1,0 +1,22 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import { selectEntitlement } from '../../utils/database/entitlementQueries';
+import { countPlants } from '../../utils/database/plantQueries';
+import { calculateRemainingCapacity } from '../../utils/domain/purchase/entitlement';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+
+export interface PlantCapacity {
+  plantCount: number;
+  proUnlocked: boolean;
+  /** `Infinity` when `proUnlocked`. */
+  remainingCapacity: number;
+}
+
+export function usePlantCapacity(): UseQueryResult<PlantCapacity> {
+  return useDatabaseQuery([...QUERY_KEYS.entitlement, 'capacity'], async (session) => {
+    const entitlement = await selectEntitlement(session);
+    const plantCount = await countPlants(session);
+    const remainingCapacity = calculateRemainingCapacity(entitlement, plantCount);
+    return { plantCount, proUnlocked: entitlement.proUnlocked, remainingCapacity };
+  });
+}

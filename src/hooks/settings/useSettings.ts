@@ -1,0 +1,35 @@
+import { useLocales } from 'expo-localization';
+import { createContext } from 'react';
+import { DEFAULT_CURRENCY } from '../../constants/languages';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import { updateSeasons } from '../../utils/commands/settings/updateSeasons';
+import { type SettingsChanges, updateSettings } from '../../utils/commands/settings/updateSettings';
+import type { SeasonConfig } from '../../utils/domain/care/seasons';
+import type { Settings } from '../../utils/domain/settings/settings';
+import { type Mutation, useCommand } from '../useCommand';
+import { useRequiredContext } from '../useRequiredContext';
+
+export const SettingsContext = createContext<Settings | null>(null);
+
+export function useSettings(): Settings {
+  return useRequiredContext(SettingsContext, 'SettingsContext');
+}
+
+export function useUpdateSettings(): Mutation<SettingsChanges> {
+  return useCommand(updateSettings, { invalidates: QUERY_KEYS.settings });
+}
+
+export function useUpdateSeasons(): Mutation<SeasonConfig> {
+  return useCommand(updateSeasons);
+}
+
+export function useDeviceCurrency(): string {
+  const [deviceLocale] = useLocales();
+  return deviceLocale.currencyCode ?? DEFAULT_CURRENCY;
+}
+
+/** Returns the currency of new plants. */
+export function useDefaultCurrency(): string {
+  const deviceCurrency = useDeviceCurrency();
+  return useSettings().currency ?? deviceCurrency;
+}

@@ -1,0 +1,50 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { hasErrorCode } from '../../utils/domain/errors';
+import { getErrorMessage } from '../../utils/localization/errorMessages';
+import { useUpgradeSheetStore } from '../stores/useUpgradeSheetStore';
+
+export interface ToastProps {
+  onUndo?: () => void;
+}
+
+interface ToastActions {
+  showMessage: (message: string, props?: ToastProps) => void;
+  showWarning: (message: string) => void;
+  /** Shows the translated message for `error`. The plant limit opens the Upgrade sheet instead. */
+  showError: (error: unknown) => void;
+}
+
+const MESSAGE_DURATION_MS = 4000;
+const UNDO_DURATION_MS = 8000;
+
+let isUndoOffered = false;
+
+function showToast(type: 'success' | 'error', message: string, props: ToastProps = {}): void {
+  isUndoOffered = props.onUndo !== undefined;
+  const visibilityTime = isUndoOffered ? UNDO_DURATION_MS : MESSAGE_DURATION_MS;
+  Toast.show({ type, text1: message, props, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideUndoToast(): void {
+  if (isUndoOffered) Toast.hide();
+  isUndoOffered = false;
+}
+
+export function useToast(): ToastActions {
+  const { t } = useTranslation();
+  return useMemo(
+    () => ({
+      showMessage: (message, props) => showToast('success', message, props),
+      showWarning: (message) => showToast('error', message),
+      showError: (error) =>
+        hasErrorCode(error, 'plantLimit')
+          ? useUpgradeSheetStore.getState().openUpgradeSheet()
+          : showToast('error', getErrorMessage(error, t)),
+    }),
+    [t],
+  );
+}

@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+import type { Reminder } from '../../domain/care/reminder';
+import { calculateReminderSchedule } from '../../domain/care/reminderSchedule';
+import type { Plant } from '../../domain/plants/plant';
+import type { Settings } from '../../domain/settings/settings';
+import { createReminderTexts } from '../../localization/reminderTexts';
+import type { CommandContext } from '../CommandContext';
+
+export interface ReconcileRemindersInput {
+  plants: Plant[];
+  settings: Settings;
+  t: TFunction;
+  /** Schedules every reminder again: after a force-stop, Android lists requests with no alarm. */
+  isColdStart: boolean;
+}
+
+function getContentKey({ id, title, body, fireAt }: Reminder): string {
+  return JSON.stringify([id, title, body, fireAt]);
+}
+
+/** Makes the pending notifications equal to the expected schedule. */
+export async function reconcileReminders(
+  { reminders, clock }: CommandContext,
+  { plants, settings, t, isColdStart }: ReconcileRemindersInput,
+): Promise<void> {
+  const isGranted = (await reminders.permission()) === 'granted';
+  const expectedReminders = calculateReminderSchedule({
+    plants: isGranted ? plants : [],
+    settings,
+    now: clock.getNow(),
+    timeZone: clock.getTimeZone(),
+    texts: createReminderTexts(t),
+  });
+  const pendingReminders = await reminders.listScheduled();
+
+  // Cancelling first keeps the pending count below the limit of iOS.
+  const expectedIds = new Set(expectedReminders.map(({ id }) => id));
+  for (const { id } of pendingReminders) {
+    if (!expectedIds.has(id)) await reminders.cancel(id);
+  }
+
+  const pendingKeys = new Set(isColdStart ? [] : pendingReminders.map(getContentKey));
+  const missingReminders = expectedReminders.filter(
+    (reminder) => !pendingKeys.has(getContentKey(reminder)),
+  );
+  if (missingReminders.length > 0) {
+    await reminders.configureChannel(t('reminders.channel'));
+  }
+  for (const { id, plantId, title, body, fireAt } of missingReminders) {
+    if (plantId === null) await reminders.scheduleSummary(id, title, body, fireAt);
+    else await reminders.schedule(plantId, title, fireAt);
+  }
+}

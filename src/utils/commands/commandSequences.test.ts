@@ -1,0 +1,186 @@
+import fc from 'fast-check';
+import {
+  calendarDateArbitrary,
+  intervalsArbitrary,
+  seasonConfigArbitrary,
+} from '../../../test/fixtures/arbitraries';
+import { createPickedPhotos } from '../../../test/fixtures/photoFixtures';
+import { createTestContext } from '../../../test/helpers/createTestContext';
+import { FREE_PLANT_LIMIT } from '../../constants/limits';
+import { PLANT_STATUSES } from '../../constants/plants';
+import { selectCareLogs } from '../database/careLogQueries';
+import { selectPendingFileDeletions } from '../database/fileJournalQueries';
+import { selectPhotos } from '../database/photoQueries';
+import { selectPlants } from '../database/plantQueries';
+import { selectSettings } from '../database/settingsQueries';
+import { addCalendarDays } from '../domain/calendar/calendarDate';
+import { calculateReminderSchedule } from '../domain/care/reminderSchedule';
+import { calculateNextWateringDate } from '../domain/care/watering';
+import { createPlantFields, isActiveStatus } from '../domain/plants/plant';
+import { createI18n } from '../localization/createI18n';
+import { createReminderTexts } from '../localization/reminderTexts';
+import { readClock } from '../services/Clock';
+import { deleteCareLog } from './care/editCareLog';
+import { logCare, logWatering } from './care/logCare';
+import { reconcileReminders } from './care/reconcileReminders';
+import { snoozePlants } from './care/snoozePlants';
+import { addPhotos } from './photos/addPhotos';
+import { deletePhoto } from './photos/editPhoto';
+import { addPlant } from './plants/addPlant';
+import { deletePlant } from './plants/deletePlant';
+import { editPlants } from './plants/editPlants';
+import { updateSeasons } from './settings/updateSeasons';
+import { undoChange } from './undoChange';
+
+// Runs random command sequences against the real database and files, beside a model that tracks
+// the logs and photo counts that each plant should have.
+
+const { t } = createI18n('en');
+const ageArbitrary = fc.nat(200);
+
+function getPastDate({ clock }, ageDays) {
+  return addCalendarDays(readClock(clock).today, -ageDays);
+}
+
+/** A step on one existing plant. It does nothing while the collection is empty. */
+function createPlantStep(name, valueArbitrary, runStep) {
+  return fc.tuple(fc.nat(), valueArbitrary).map(([plantIndex, value]) => ({
+    check: (model) => model.size > 0,
+    async run(model, context) {
+      const plantId = [...model.keys()][plantIndex % model.size];
+      await runStep({ model, context, plantId, expected: model.get(plantId) }, value);
+      await checkInvariants(model, context);
+    },
+    toString: () => `${name}(${plantIndex}, ${JSON.stringify(value)})`,
+  }));
+}
+
+const addPlantStep = fc.tuple(intervalsArbitrary, ageArbitrary).map(([intervals, ageDays]) => ({
+  check: () => true,
+  async run(model, context) {
+    const fields = { ...createPlantFields('Agave', 'EUR'), ...intervals, reminderEnabled: true };
+    const [parentId] = model.keys();
+    const addition = addPlant(context, {
+      fields,
+      lastWateringDate: getPastDate(context, ageDays),
+      parent: parentId && { plantId: parentId, shouldLogPropagation: false },
+    });
+    if (model.size < FREE_PLANT_LIMIT) model.set(await addition, { logCount: 1, photoCount: 0 });
+    else await expect(addition).rejects.toMatchObject({ code: 'plantLimit' });
+    await checkInvariants(model, context);
+  },
+  toString: () => `addPlant(${JSON.stringify(intervals)}, ${ageDays})`,
+}));
+
+const editArbitrary = fc.oneof(
+  intervalsArbitrary,
+  fc.record({ status: fc.constantFrom(...PLANT_STATUSES) }),
+  fc.record({ reminderEnabled: fc.boolean() }),
+);
+
+const STEPS = [
+  ...Array(5).fill(addPlantStep),
+  createPlantStep('editPlants', editArbitrary, ({ context, plantId }, edit) =>
+    editPlants(context, { plantIds: [plantId], edit }),
+  ),
+  createPlantStep(
+    'snoozePlants',
+    fc.constantFrom({ dayCount: 1 }, { dayCount: 7 }, 'restEnd'),
+    ({ context, plantId }, target) => snoozePlants(context, { plantIds: [plantId], target }),
+  ),
+  createPlantStep('updateSeasons', seasonConfigArbitrary, ({ context }, config) =>
+    updateSeasons(context, config),
+  ),
+  createPlantStep('advanceClock', fc.nat(500), ({ context: { clock } }, hourCount) => {
+    clock.now = new Date(clock.now.getTime() + hourCount * 3_600_000);
+  }),
+  createPlantStep('deletePlant', fc.constant(null), async ({ model, context, plantId }) => {
+    await deletePlant(context, plantId);
+    model.delete(plantId);
+  }),
+  createPlantStep(
+    'logCare',
+    fc.tuple(fc.constantFrom('watering', 'repotting'), ageArbitrary),
+    async ({ context, plantId, expected }, [type, ageDays]) => {
+      await logCare(context, {
+        plantIds: [plantId],
+        fields: { type, date: getPastDate(context, ageDays), note: null },
+      });
+      expected.logCount += 1;
+    },
+  ),
+  createPlantStep('waterAllAndUndo', fc.constant(null), async ({ model, context }) =>
+    undoChange(context, await logWatering(context, [...model.keys()])),
+  ),
+  createPlantStep('deleteCareLog', fc.nat(), async ({ context, plantId, expected }, index) => {
+    if (expected.logCount === 0) return;
+    const logs = await context.database.read((session) => selectCareLogs(session, plantId));
+    await deleteCareLog(context, logs[index % logs.length].id);
+    expected.logCount -= 1;
+  }),
+  createPlantStep(
+    'addPhotos',
+    fc.array(calendarDateArbitrary, { maxLength: 3 }),
+    async ({ context, plantId, expected }, dates) => {
+      await addPhotos(context, { plantId, photos: createPickedPhotos(context, dates) });
+      expected.photoCount += dates.length;
+    },
+  ),
+  createPlantStep('deletePhoto', fc.nat(), async ({ context, plantId, expected }, index) => {
+    if (expected.photoCount === 0) return;
+    const photos = await context.database.read((session) => selectPhotos(session, plantId));
+    await deletePhoto(context, photos[index % photos.length].id);
+    expected.photoCount -= 1;
+  }),
+];
+
+async function checkPlant(model, { database }, plant, settings) {
+  const photos = await database.read((session) => selectPhotos(session, plant.id));
+  const logs = await database.read((session) => selectCareLogs(session, plant.id));
+  expect({ logCount: logs.length, photoCount: photos.length }).toEqual(model.get(plant.id));
+  expect(photos.length > 0 ? photos.map(({ id }) => id) : [null]).toContain(plant.coverPhotoId);
+  if (!isActiveStatus(plant.status)) {
+    expect(plant.nextWateringDate).toBeNull();
+  } else if (plant.nextWateringSource === 'auto') {
+    expect(plant.nextWateringDate).toBe(
+      calculateNextWateringDate(plant.lastWateringDate, plant, settings),
+    );
+  }
+  return photos.map(({ fileName }) => fileName);
+}
+
+async function checkInvariants(model, context) {
+  const { database, fileStore, reminders, clock } = context;
+  const plants = await database.read(selectPlants);
+  const settings = await database.read(selectSettings);
+  expect(plants.map(({ id }) => id)).toEqual([...model.keys()]);
+
+  const fileNames = (
+    await Promise.all(plants.map((plant) => checkPlant(model, context, plant, settings)))
+  )
+    .flat()
+    .sort();
+  expect((await fileStore.listFileNames('photos')).sort()).toEqual(fileNames);
+  expect((await fileStore.listFileNames('thumbnails')).sort()).toEqual(fileNames);
+  expect(await database.read((session) => session.values('PRAGMA foreign_key_check'))).toEqual([]);
+  expect(await database.read(selectPendingFileDeletions)).toEqual([]);
+
+  await reconcileReminders(context, { plants, settings, t, isColdStart: false });
+  const expectedReminders = calculateReminderSchedule({
+    plants,
+    settings,
+    now: clock.now,
+    timeZone: clock.timeZone,
+    texts: createReminderTexts(t),
+  });
+  expect(new Set(reminders.scheduled)).toEqual(new Set(expectedReminders));
+}
+
+it('keeps the invariants through random command sequences', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.commands(STEPS, { maxCommands: 70, size: 'max' }), (steps) =>
+      fc.asyncModelRun(async () => ({ model: new Map(), real: await createTestContext() }), steps),
+    ),
+    { numRuns: 12 },
+  );
+});

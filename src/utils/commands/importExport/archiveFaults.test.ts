@@ -1,0 +1,97 @@
+import { readdirSync } from 'node:fs';
+
+import {
+  exportToBytes,
+  importFromBytes,
+  readStoredState,
+} from '../../../../test/fixtures/archiveFixtures';
+import {
+  createArchive,
+  createJpegBytes,
+  readArchiveFixture,
+} from '../../../../test/fixtures/zipFixtures';
+import { createTestContext, createTestServices } from '../../../../test/helpers/createTestContext';
+import { TaskCancelledError } from '../../common/taskControl';
+
+const OWN_ARCHIVE = readArchiveFixture('format-1.zip');
+const FOREIGN_ARCHIVE = createArchive({
+  'photos.csv': 'id,plantId\nf1,p1',
+  'photos/f1.jpg': createJpegBytes(),
+});
+const SQL_WRITE_PATTERN = /^\s*(insert|update|delete|commit)/i;
+
+/** Returns a collection with data. `failSqlWrite(n)` fails the statement after `n` more writes. */
+async function createCollection() {
+  const services = createTestServices();
+  const connection = await services.openSqlConnection();
+  let remainingWriteCount = Infinity;
+  services.openSqlConnection = async () => ({
+    ...connection,
+    executeSql(sql, params) {
+      if (SQL_WRITE_PATTERN.test(sql) && remainingWriteCount-- === 0) {
+        return Promise.reject(new Error('database or disk is full'));
+      }
+      return connection.executeSql(sql, params);
+    },
+  });
+  const context = await createTestContext(services);
+  await importFromBytes(context, OWN_ARCHIVE);
+  return {
+    context,
+    readState: async () => ({
+      ...(await readStoredState(context)),
+      cacheFileNames: [...readdirSync(services.cacheDirectory)],
+    }),
+    failSqlWrite: (writeIndex: number) => (remainingWriteCount = writeIndex),
+    failFileWrite: (writeIndex: number) =>
+      (context.fileStore.failingWriteIndex = context.fileStore.writeCount + writeIndex),
+  };
+}
+
+it.each([
+  ['file write of an export', 'failFileWrite', (context) => exportToBytes(context)],
+  ['file write of an import', 'failFileWrite', (context) => importFromBytes(context, OWN_ARCHIVE)],
+  [
+    'file write of an import that re-encodes',
+    'failFileWrite',
+    (context) => importFromBytes(context, FOREIGN_ARCHIVE),
+  ],
+  [
+    'database write of an import',
+    'failSqlWrite',
+    (context) => importFromBytes(context, OWN_ARCHIVE),
+  ],
+])('changes nothing when any one %s fails', async (_description, injectorName, runTask) => {
+  const collection = await createCollection();
+  const initialState = await collection.readState();
+  let writeIndex = 0;
+
+  for (; ; writeIndex += 1) {
+    collection[injectorName](writeIndex);
+    const [outcome] = await Promise.allSettled([runTask(collection.context)]);
+    if (outcome.status === 'fulfilled') break;
+    expect(outcome.reason).toMatchObject({ code: 'storageFull' });
+    expect(await collection.readState()).toEqual(initialState);
+  }
+
+  expect(writeIndex).toBeGreaterThanOrEqual(4);
+});
+
+it.each([0.33, 0.66, 1])(
+  'changes nothing when an import is cancelled at fraction %d',
+  async (cancelFraction) => {
+    const { context, readState } = await createCollection();
+    const initialState = await readState();
+    const controller = new AbortController();
+    const control = {
+      signal: controller.signal,
+      onProgress: (fraction: number) => fraction >= cancelFraction && controller.abort(),
+    };
+
+    await expect(importFromBytes(context, OWN_ARCHIVE, { control })).rejects.toThrow(
+      TaskCancelledError,
+    );
+
+    expect(await readState()).toEqual(initialState);
+  },
+);

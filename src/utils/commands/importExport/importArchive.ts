@@ -1,0 +1,83 @@
+import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
+import type { Session } from '../../database/Database';
+import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
+import { selectPlantIdsByOriginalId } from '../../database/importExportQueries';
+import { selectRemainingCapacity } from '../../database/plantQueries';
+import {
+  type ImportMode,
+  type ImportTarget,
+  narrowPlan,
+} from '../../importExport/archive/narrowPlan';
+import {
+  type ArchivePlan,
+  type ArchivePreview,
+  type ArchiveReadingOptions,
+  planArchive,
+} from '../../importExport/archive/planArchive';
+import { readArchive } from '../../importExport/archive/readArchive';
+import type { ImportResult } from '../../importExport/importPlan';
+import type { TextEncoding } from '../../importExport/tables/encodingAmbiguity';
+import { readClock } from '../../services/Clock';
+import { withReadHandle } from '../../services/fileHandles';
+import type { CommandContext } from '../CommandContext';
+import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
+import { commitImportPlan } from './commitImportPlan';
+import { stageArchivePlan } from './stageArchivePlan';
+
+export interface PreviewArchiveInput extends ArchiveReadingOptions {
+  uri: string;
+  /** The user's choice, which replaces the detected encoding. */
+  encoding?: TextEncoding;
+}
+
+export interface ImportArchiveInput {
+  uri: string;
+  /** From `previewArchive` of the same `uri`. */
+  plan: ArchivePlan;
+  mode: ImportMode;
+}
+
+export async function selectImportTarget(session: Session): Promise<ImportTarget> {
+  return {
+    plantIdsByOriginalId: await selectPlantIdsByOriginalId(session),
+    remainingCapacity: await selectRemainingCapacity(session),
+  };
+}
+
+/** Reads and validates the archive's rows, and writes nothing. */
+export async function previewArchive(
+  { clock, fileStore, generateId }: CommandContext,
+  { uri, encoding, ...readingOptions }: PreviewArchiveInput,
+  control: TaskControl = {},
+): Promise<ArchivePreview> {
+  const contents = await withReadHandle(fileStore, uri, (handle) => readArchive(handle, encoding));
+  const timeZone = clock.getTimeZone();
+  const options = { ...readingOptions, ...readClock(clock), timeZone, generateId };
+  return planArchive(contents, options, control);
+}
+
+/** Stages the photos, then commits the rows. A failure or cancellation adds no row and no file. */
+export async function importArchive(
+  context: CommandContext,
+  input: ImportArchiveInput,
+  control: TaskControl = {},
+): Promise<ImportResult> {
+  const { database, fileStore } = context;
+  const plan = narrowPlan(input.plan, await database.read(selectImportTarget), input.mode);
+  const uncommittedFileNames = new Set(plan.photos.map(({ record }) => record.fileName));
+  await database.transaction((session) =>
+    insertPendingFileDeletions(session, [...uncommittedFileNames]),
+  );
+  try {
+    const stagedPlan = await withReadHandle(fileStore, input.uri, (handle) =>
+      stageArchivePlan(context, handle, plan, control),
+    );
+    control.onProgress?.(1);
+    throwIfCancelled(control);
+    const result = await commitImportPlan(context, stagedPlan);
+    result.photos.forEach(({ fileName }) => uncommittedFileNames.delete(fileName));
+    return result;
+  } finally {
+    await deleteJournaledFiles(context, [...uncommittedFileNames]);
+  }
+}

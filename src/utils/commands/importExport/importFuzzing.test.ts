@@ -1,0 +1,129 @@
+import fc from 'fast-check';
+import { unzipSync } from 'fflate';
+import {
+  describeCollection,
+  exportToBytes,
+  importFromBytes,
+  readStoredState,
+  withTemporaryFile,
+} from '../../../../test/fixtures/archiveFixtures';
+import {
+  createWorkbookBytes,
+  readSpreadsheetFixture,
+} from '../../../../test/fixtures/spreadsheetFixtures';
+import { createZip, readArchiveFixture } from '../../../../test/fixtures/zipFixtures';
+import { createTestContext } from '../../../../test/helpers/createTestContext';
+import { ImportRefusalError } from '../../importExport/importPlan';
+import { importSpreadsheet } from './importSpreadsheet';
+
+const RUN_COUNT = 60;
+
+const ARCHIVE = new Uint8Array(readArchiveFixture('format-1.zip'));
+const WORKBOOK = createWorkbookBytes({
+  Plants: [
+    ['Name', 'Price', 'Purchase date', 'Last watered'],
+    ['Aloe vera', 6.5, '2026-05-17', '2027-07-01'],
+    ['Lithops lesliei', 4, '2025-03-28', null],
+  ],
+});
+
+const arbitraryByte = fc.oneof(
+  fc.constantFrom(0, 0xff, ...Buffer.from('",;\n\r\t<9')),
+  fc.nat(255),
+);
+
+/** Replaces bytes at a relative position. Equal lengths keep the offsets of a ZIP file valid. */
+const arbitraryEdit = fc.record({
+  position: fc.noBias(fc.nat(9999)).map((value) => value / 10_000),
+  insertedBytes: fc.array(arbitraryByte, { maxLength: 4 }),
+  removedByteCount: fc.oneof(
+    { arbitrary: fc.constant(null), weight: 5 },
+    fc.constantFrom(0, 1, 40, Infinity),
+  ),
+});
+
+function applyEdit(bytes: Uint8Array, { position, insertedBytes, removedByteCount }): Uint8Array {
+  const editedBytes = [...bytes];
+  editedBytes.splice(
+    Math.floor(position * bytes.length),
+    removedByteCount ?? insertedBytes.length,
+    ...insertedBytes,
+  );
+  return Uint8Array.from(editedBytes);
+}
+
+function mutateBytes(bytes: Uint8Array) {
+  return fc
+    .array(arbitraryEdit, { minLength: 1, maxLength: 4 })
+    .map((edits) => edits.reduce(applyEdit, bytes));
+}
+
+/** Mutates one entry and zips the file again, so that the damage passes the CRC-32 check. */
+function mutateEntry(zipBytes: Uint8Array) {
+  const entries = unzipSync(zipBytes);
+  return fc
+    .constantFrom(...Object.keys(entries))
+    .chain((name) =>
+      mutateBytes(entries[name]).map((bytes) => createZip({ ...entries, [name]: bytes })),
+    );
+}
+
+function importSpreadsheetBytes(context, bytes: Uint8Array) {
+  return withTemporaryFile(context, bytes, (uri) =>
+    importSpreadsheet(context, { uri, fileName: 'plants' }, { locale: 'en-GB', currency: 'EUR' }),
+  );
+}
+
+/** The stored rows and files are those of `result`, and are valid enough to survive a backup. */
+async function expectConsistentImport(context, result) {
+  const state = await readStoredState(context);
+  expect(state).toMatchObject({
+    plants: result.plants,
+    careLogs: result.careLogs,
+    photos: result.photos,
+    photoFileNames: result.photos.map(({ fileName }) => fileName).sort(),
+    journaledFileNames: [],
+    temporaryFileNames: [],
+  });
+  const restoredContext = await createTestContext();
+  await importFromBytes(restoredContext, await exportToBytes(context));
+  expect(await describeCollection(restoredContext)).toEqual(await describeCollection(context));
+}
+
+it.each([
+  ['an archive', mutateBytes(ARCHIVE), importFromBytes],
+  ['a deflated archive', mutateBytes(createZip(unzipSync(ARCHIVE))), importFromBytes],
+  ['an archive entry', mutateEntry(ARCHIVE), importFromBytes],
+  [
+    'a CSV file',
+    mutateBytes(readSpreadsheetFixture('german-windows-1252.csv')),
+    importSpreadsheetBytes,
+  ],
+  [
+    'a TSV file',
+    mutateBytes(readSpreadsheetFixture('intervals-utf-16.tsv')),
+    importSpreadsheetBytes,
+  ],
+  ['a workbook', mutateBytes(WORKBOOK), importSpreadsheetBytes],
+  ['a workbook entry', mutateEntry(WORKBOOK), importSpreadsheetBytes],
+])(
+  'ends each mutation of %s in a consistent import or a refusal',
+  async (_description, arbitraryFile, importBytes) => {
+    await fc.assert(
+      fc.asyncProperty(arbitraryFile, async (bytes) => {
+        const context = await createTestContext();
+        const initialState = await readStoredState(context);
+
+        const [outcome] = await Promise.allSettled([importBytes(context, bytes)]);
+
+        if (outcome.status === 'fulfilled') {
+          await expectConsistentImport(context, outcome.value);
+        } else {
+          expect(outcome.reason).toBeInstanceOf(ImportRefusalError);
+          expect(await readStoredState(context)).toEqual(initialState);
+        }
+      }),
+      { numRuns: RUN_COUNT, endOnFailure: true },
+    );
+  },
+);

@@ -1,0 +1,28 @@
+import { deletePendingFileDeletions } from '../../database/fileJournalQueries';
+import type { CommandContext } from '../CommandContext';
+
+/**
+ * Deletes the photos and thumbnails named in `fileNames`, which the journal lists, and removes
+ * them from the journal. Other journal entries may belong to a write in progress and are left.
+ * Never rejects: after a failure the entries remain, and the next launch retries.
+ */
+export async function deleteJournaledFiles(
+  { database, fileStore }: CommandContext,
+  fileNames: string[],
+): Promise<void> {
+  const deletedFileNames: string[] = [];
+  for (const fileName of fileNames) {
+    const outcomes = await Promise.allSettled([
+      fileStore.deleteFile(fileStore.getFileUri('photos', fileName)),
+      fileStore.deleteFile(fileStore.getFileUri('thumbnails', fileName)),
+    ]);
+    if (outcomes.every(({ status }) => status === 'fulfilled')) {
+      deletedFileNames.push(fileName);
+    }
+  }
+  if (deletedFileNames.length > 0) {
+    await database
+      .transaction((session) => deletePendingFileDeletions(session, deletedFileNames))
+      .catch(() => undefined);
+  }
+}

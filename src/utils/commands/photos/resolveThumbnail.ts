@@ -1,0 +1,34 @@
+import { THUMBNAIL_JPEG_OPTIONS } from '../../../constants/photos';
+import { createTaskQueue } from '../../common/taskQueue';
+import type { CommandContext } from '../CommandContext';
+import { encodeJpegFile } from './storePhotoFile';
+
+// One decode at a time bounds the memory that a grid without thumbnails needs.
+const enqueueEncoding = createTaskQueue();
+
+/**
+ * Returns the URI of the photo's thumbnail and creates a missing one. Returns the URI of the
+ * photo itself when that fails, and `null` when the photo file is missing too.
+ */
+export async function resolveThumbnail(
+  context: CommandContext,
+  fileName: string,
+  signal?: AbortSignal,
+): Promise<string | null> {
+  const { fileStore } = context;
+  const photoUri = fileStore.getFileUri('photos', fileName);
+  const thumbnailUri = fileStore.getFileUri('thumbnails', fileName);
+
+  async function createThumbnail(): Promise<void> {
+    if (signal?.aborted) return;
+    await encodeJpegFile(context, photoUri, thumbnailUri, THUMBNAIL_JPEG_OPTIONS);
+    await context.imageProcessor.clearCache();
+    // The photo may have been deleted during the encoding.
+    if ((await fileStore.getByteSize(photoUri)) === null) await fileStore.deleteFile(thumbnailUri);
+  }
+
+  const existingUri = await fileStore.resolveImageUri(thumbnailUri);
+  if (existingUri !== null) return existingUri;
+  await enqueueEncoding(createThumbnail).catch(() => undefined);
+  return (await fileStore.resolveImageUri(thumbnailUri)) ?? fileStore.resolveImageUri(photoUri);
+}

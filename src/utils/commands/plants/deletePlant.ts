@@ -1,0 +1,15 @@
+import { journalPlantFiles } from '../../database/fileJournalQueries';
+import { deletePlantRow } from '../../database/plantQueries';
+import { changeCollection } from '../changeCollection';
+import type { CommandContext } from '../CommandContext';
+import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
+
+/** Deletes the plant with its logs, photos and photo files. Its children remain. */
+export async function deletePlant(context: CommandContext, plantId: string): Promise<void> {
+  const fileNames = await changeCollection(context, async ({ session }) => {
+    const journaledFileNames = await journalPlantFiles(session, plantId);
+    await deletePlantRow(session, plantId);
+    return journaledFileNames;
+  });
+  await deleteJournaledFiles(context, fileNames);
+}

@@ -1,0 +1,46 @@
+import { updatePlants } from '../../database/plantQueries';
+import type { Plant, PlantRecord } from '../../domain/plants/plant';
+import { applyPlantEdit, type PlantEdit } from '../../domain/plants/plantEdit';
+import type { PlantPatch } from '../../domain/undo';
+import type { CollectionTransaction } from '../changeCollection';
+
+type PlantColumn = keyof PlantRecord;
+
+/** The columns that can change without being named in an edit. */
+const DERIVED_COLUMNS: PlantColumn[] = [
+  'nextWateringDate',
+  'nextWateringSource',
+  'statusChangedDate',
+  'statusReason',
+  'updatedAt',
+];
+
+function createPatch(plant: Plant, columns: PlantColumn[]): PlantPatch {
+  const patch: Record<string, unknown> = { id: plant.id };
+  for (const column of columns) {
+    patch[column] = plant[column];
+  }
+  return patch as PlantPatch;
+}
+
+/**
+ * Applies `getEdit(plant)` to each plant and returns the previous values for Undo. Every edit
+ * must have the same keys.
+ */
+export async function savePlantEdits(
+  { session, settings, now, today }: CollectionTransaction,
+  plants: Plant[],
+  getEdit: (plant: Plant) => PlantEdit,
+): Promise<PlantPatch[]> {
+  const previousValues: PlantPatch[] = [];
+  const newValues: PlantPatch[] = [];
+  for (const plant of plants) {
+    const edit = getEdit(plant);
+    const columns = DERIVED_COLUMNS.concat(Object.keys(edit) as PlantColumn[]);
+    const editedPlant = applyPlantEdit(plant, edit, today, settings);
+    previousValues.push(createPatch(plant, columns));
+    newValues.push({ ...createPatch(editedPlant, columns), updatedAt: now });
+  }
+  await updatePlants(session, newValues);
+  return previousValues;
+}

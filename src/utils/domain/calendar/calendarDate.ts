@@ -1,0 +1,66 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { isExists } from 'date-fns/isExists';
+
+import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from '../../../constants/limits';
+
+/** `YYYY-MM-DD`, with no time zone. String order equals chronological order. */
+export type CalendarDate = string;
+
+/** An instant in ISO 8601 UTC form, as returned by `Date.prototype.toISOString`. */
+export type Timestamp = string;
+
+export interface DateParts {
+  year: number;
+  /** 1 (January) to 12. */
+  month: number;
+  day: number;
+}
+
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+
+export function getDateParts(date: CalendarDate): DateParts {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+/** Does not validate; pass the result to `isCalendarDate` when the parts are untrusted. */
+export function createCalendarDate({ year, month, day }: DateParts): CalendarDate {
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+export function isCalendarDate(text: string): boolean {
+  if (!CALENDAR_DATE_PATTERN.test(text) || text < MIN_CALENDAR_DATE || text > MAX_CALENDAR_DATE) {
+    return false;
+  }
+  const { year, month, day } = getDateParts(text);
+  return isExists(year, month - 1, day);
+}
+
+/** Returns local noon of `date` for date-fns. No daylight saving transition occurs at noon. */
+export function toLocalDate(date: CalendarDate): Date {
+  const { year, month, day } = getDateParts(date);
+  return new Date(year, month - 1, day, 12);
+}
+
+export function fromLocalDate(localDate: Date): CalendarDate {
+  return formatISO(localDate, { representation: 'date' });
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return fromLocalDate(addDays(toLocalDate(date), dayCount));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+}
+
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}

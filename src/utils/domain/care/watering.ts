@@ -1,0 +1,162 @@
+import { SEASON_INTERVAL_FIELDS } from '../../../constants/watering';
+import { appendValue } from '../../common/multimap';
+import { addCalendarDays, type CalendarDate, compareDates } from '../calendar/calendarDate';
+import {
+  isActiveStatus,
+  type Plant,
+  type PlantFields,
+  type WateringIntervals,
+} from '../plants/plant';
+import {
+  getSeasonOfDate,
+  listNextSeasonStarts,
+  type Season,
+  type SeasonConfig,
+  type SeasonStart,
+} from './seasons';
+
+export type WateringSchedule = Pick<PlantFields, 'nextWateringDate' | 'nextWateringSource'>;
+
+export function getSeasonInterval(intervals: WateringIntervals, season: Season): number | null {
+  return intervals[SEASON_INTERVAL_FIELDS[season]];
+}
+
+export function getIntervalOnDate(
+  date: CalendarDate,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): number | null {
+  return getSeasonInterval(intervals, getSeasonOfDate(date, seasonConfig));
+}
+
+/** Returns `null` when there is no last watering or its season has no interval. */
+export function calculateNextWateringDate(
+  lastWateringDate: CalendarDate | null,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  if (lastWateringDate === null) return null;
+  const interval = getIntervalOnDate(lastWateringDate, intervals, seasonConfig);
+  return interval === null ? null : addCalendarDays(lastWateringDate, interval);
+}
+
+export function calculateAutoSchedule(
+  lastWateringDate: CalendarDate | null,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): WateringSchedule {
+  return {
+    nextWateringDate: calculateNextWateringDate(lastWateringDate, intervals, seasonConfig),
+    nextWateringSource: 'auto',
+  };
+}
+
+/** Returns the start of the first season after `date` that has an interval. */
+export function findNextWateringSeason(
+  date: CalendarDate,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): SeasonStart | null {
+  const seasonStarts = listNextSeasonStarts(date, seasonConfig);
+  return seasonStarts.find(({ season }) => getSeasonInterval(intervals, season) !== null) ?? null;
+}
+
+/**
+ * Watering in a season with no interval leaves a plant without a next date. For such a plant,
+ * returns the first day of the next season that has an interval. A result on or before `today`
+ * means that the plant is ready to resume.
+ */
+function calculateResumeDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  const { nextWateringDate, lastWateringDate, status } = plant;
+  if (nextWateringDate !== null || lastWateringDate === null || !isActiveStatus(status)) {
+    return null;
+  }
+  const isResting = getIntervalOnDate(today, plant, seasonConfig) === null;
+  if (isResting) return findNextWateringSeason(today, plant, seasonConfig)?.date ?? null;
+  // An imported plant can lack its date although the season of its last watering has an interval.
+  return (
+    calculateNextWateringDate(lastWateringDate, plant, seasonConfig) ??
+    findNextWateringSeason(lastWateringDate, plant, seasonConfig)?.date ??
+    null
+  );
+}
+
+/** Returns the next watering date or else the resume date. The result can precede `today`. */
+export function getPlannedWateringDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  return plant.nextWateringDate ?? calculateResumeDate(plant, today, seasonConfig);
+}
+
+/** Groups plants by their planned watering date. Overdue plants belong to `today`. */
+export function groupPlantsByWateringDate(
+  plants: Plant[],
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): Map<CalendarDate, Plant[]> {
+  const plantsByDate = new Map<CalendarDate, Plant[]>();
+  for (const plant of plants) {
+    const plannedDate = getPlannedWateringDate(plant, today, seasonConfig);
+    if (plannedDate !== null)
+      appendValue(plantsByDate, plannedDate < today ? today : plannedDate, plant);
+  }
+  return plantsByDate;
+}
+
+/** When the plant is or will be due in a season with no interval, returns the end of that rest. */
+export function findRestEndDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  if (plant.nextWateringDate === null) return null;
+  const dueDate = plant.nextWateringDate > today ? plant.nextWateringDate : today;
+  if (getIntervalOnDate(dueDate, plant, seasonConfig) !== null) return null;
+  return findNextWateringSeason(dueDate, plant, seasonConfig)?.date ?? null;
+}
+
+export function isPlantDue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
+  return nextWateringDate !== null && nextWateringDate <= today;
+}
+
+export function isPlantOverdue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
+  return nextWateringDate !== null && nextWateringDate < today;
+}
+
+/** Returns the due plants, the most overdue first. Plants with equal dates keep their order. */
+export function filterDuePlants(plants: Plant[], today: CalendarDate): Plant[] {
+  return plants
+    .filter((plant) => isPlantDue(plant, today))
+    .sort((first, second) =>
+      compareDates(first.nextWateringDate ?? today, second.nextWateringDate ?? today),
+    );
+}
+
+export function isReadyToResume(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): boolean {
+  const resumeDate = calculateResumeDate(plant, today, seasonConfig);
+  return resumeDate !== null && resumeDate <= today;
+}
+
+/** Counts from `today` for a due plant, and from the next watering date for any other. */
+export function calculateSnoozedDate(
+  nextWateringDate: CalendarDate | null,
+  today: CalendarDate,
+  dayCount: number,
+): CalendarDate {
+  const startDate =
+    nextWateringDate !== null && nextWateringDate > today ? nextWateringDate : today;
+  return addCalendarDays(startDate, dayCount);
+}
+
+/** `restEnd` affects only plants that are due in a season with no interval. */
+export type SnoozeTarget = { dayCount: number } | { untilDate: CalendarDate } | 'restEnd';

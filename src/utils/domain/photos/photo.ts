@@ -1,0 +1,34 @@
+import { type CalendarDate, isCalendarDate, type Timestamp } from '../calendar/calendarDate';
+
+export interface Photo {
+  id: string;
+  plantId: string;
+  /** The name of both the stored JPEG and its thumbnail. A stored file never changes. */
+  fileName: string;
+  takenAt: CalendarDate;
+  addedAt: Timestamp;
+  byteSize: number;
+  /** Unsigned CRC-32 of the file. */
+  crc32: number;
+  /** Lowercase hexadecimal MD5 of the file. */
+  md5: string;
+}
+
+export function getPhotoFileName(photoId: string): string {
+  return `${photoId}.jpg`;
+}
+
+/** A photo from the camera or the library that is not stored yet. */
+export interface PickedPhoto {
+  /** The picker's copy of the photo, which the app deletes after use. */
+  uri: string;
+  takenAt: CalendarDate | null;
+}
+
+const EXIF_DATE_TAGS = ['DateTimeOriginal', 'DateTimeDigitized', 'DateTime'];
+
+/** EXIF dates look like `2026:07:10 18:30:00`, have no time zone, and can be blank or zero. */
+export function readExifDate(exif: Record<string, unknown>): CalendarDate | null {
+  const dates = EXIF_DATE_TAGS.map((tag) => String(exif[tag]).slice(0, 10).replace(/[:/.]/g, '-'));
+  return dates.find(isCalendarDate) ?? null;
+}

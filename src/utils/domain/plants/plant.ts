@@ -1,0 +1,116 @@
+import type {
+  NEXT_WATERING_SOURCES,
+  PLANT_SOURCES,
+  PLANT_STATUSES,
+} from '../../../constants/plants';
+import type { CalendarDate, Timestamp } from '../calendar/calendarDate';
+
+export type PlantStatus = (typeof PLANT_STATUSES)[number];
+export type PlantSource = (typeof PLANT_SOURCES)[number];
+export type NextWateringSource = (typeof NEXT_WATERING_SOURCES)[number];
+
+/** Days between waterings. `null` means no watering in that season. */
+export interface WateringIntervals {
+  intervalSpring: number | null;
+  intervalSummer: number | null;
+  intervalAutumn: number | null;
+  intervalWinter: number | null;
+}
+
+/** The fields that a user enters or imports. */
+export interface PlantFields extends WateringIntervals {
+  name: string;
+  variety: string | null;
+  source: PlantSource | null;
+  /** An integer count of hundredths of `currency`. */
+  priceAmount: number | null;
+  /** ISO 4217 code. */
+  currency: string;
+  purchaseDate: CalendarDate | null;
+  location: string | null;
+  status: PlantStatus;
+  notes: string | null;
+  nextWateringDate: CalendarDate | null;
+  nextWateringSource: NextWateringSource;
+  reminderEnabled: boolean;
+  accessionNumber: string | null;
+  fieldNumber: string | null;
+  locality: string | null;
+  seller: string | null;
+  /** The date on which the plant died or was given away. */
+  statusChangedDate: CalendarDate | null;
+  statusReason: string | null;
+}
+
+/** A row of the `plants` table. */
+export interface PlantRecord extends PlantFields {
+  id: string;
+  /** The first id that the plant had. Unlike `id`, it survives export and import. */
+  originalPlantId: string;
+  parentPlantId: string | null;
+  coverPhotoId: string | null;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+/** A plant as queries return it: its row, and values derived from its logs and photos. */
+export interface Plant extends PlantRecord {
+  lastWateringDate: CalendarDate | null;
+  coverFileName: string | null;
+}
+
+/** False for a plant that died or was given away. */
+export function isActiveStatus(status: PlantStatus): boolean {
+  return status !== 'dead' && status !== 'given_away';
+}
+
+export function getFullName({ name, variety }: Pick<PlantFields, 'name' | 'variety'>): string {
+  return variety ? `${name} ${variety}` : name;
+}
+
+/** Returns the fields of a plant about which nothing but `name` and `currency` is known. */
+export function createPlantFields(name: string, currency: string): PlantFields {
+  return {
+    name,
+    variety: null,
+    source: null,
+    priceAmount: null,
+    currency,
+    purchaseDate: null,
+    location: null,
+    status: 'growing',
+    notes: null,
+    intervalSpring: null,
+    intervalSummer: null,
+    intervalAutumn: null,
+    intervalWinter: null,
+    nextWateringDate: null,
+    nextWateringSource: 'auto',
+    reminderEnabled: false,
+    accessionNumber: null,
+    fieldNumber: null,
+    locality: null,
+    seller: null,
+    statusChangedDate: null,
+    statusReason: null,
+  };
+}
+
+export function createPlantRecord(id: string, fields: PlantFields, now: Timestamp): PlantRecord {
+  return {
+    ...applyStatusRules(fields),
+    id,
+    originalPlantId: id,
+    parentPlantId: null,
+    coverPhotoId: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
+/** Clears the fields that do not apply to the plant's status. */
+export function applyStatusRules<Fields extends PlantFields>(plant: Fields): Fields {
+  return isActiveStatus(plant.status)
+    ? { ...plant, statusChangedDate: null, statusReason: null }
+    : { ...plant, nextWateringDate: null, nextWateringSource: 'auto' };
+}

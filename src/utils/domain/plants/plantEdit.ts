@@ -1,0 +1,47 @@
+import { SEASONS } from '../../../constants/watering';
+import type { CalendarDate } from '../calendar/calendarDate';
+import type { SeasonConfig } from '../care/seasons';
+import { calculateAutoSchedule, getSeasonInterval } from '../care/watering';
+import { applyStatusRules, isActiveStatus, type Plant, type PlantFields } from './plant';
+
+export type PlantEdit = Partial<PlantFields>;
+
+/**
+ * Returns only the fields that differ from `plant`, so that saving a form does not overwrite a
+ * change made while it was open. An `auto` date is left for `applyPlantEdit` to calculate.
+ */
+export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
+  const { nextWateringDate, ...otherFields } = fields;
+  const entries = Object.entries(fields.nextWateringSource === 'auto' ? otherFields : fields);
+  return Object.fromEntries(
+    entries.filter(([key, value]) => value !== plant[key as keyof PlantFields]),
+  );
+}
+
+/** Applies `edit` and its consequences for the next watering date and the status date. */
+export function applyPlantEdit(
+  plant: Plant,
+  edit: PlantEdit,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): Plant {
+  const editedPlant = applyStatusRules({ ...plant, ...edit });
+  const wasActive = isActiveStatus(plant.status);
+
+  if (!isActiveStatus(editedPlant.status)) {
+    const defaultDate = wasActive ? today : null;
+    return { ...editedPlant, statusChangedDate: editedPlant.statusChangedDate ?? defaultDate };
+  }
+
+  const hasNewIntervals = SEASONS.some(
+    (season) => getSeasonInterval(plant, season) !== getSeasonInterval(editedPlant, season),
+  );
+  const hasManualDate =
+    plant.nextWateringSource === 'manual' && edit.nextWateringDate === undefined;
+  const isAutoDateStale = hasNewIntervals || !wasActive || hasManualDate;
+  if (editedPlant.nextWateringSource === 'auto' && isAutoDateStale) {
+    const schedule = calculateAutoSchedule(plant.lastWateringDate, editedPlant, seasonConfig);
+    return { ...editedPlant, ...schedule };
+  }
+  return editedPlant;
+}

@@ -1,0 +1,91 @@
+import { createPlantFields } from '../plants/plant';
+import {
+  createSearchIndex,
+  getSearchFields,
+  searchPlants,
+  type SearchFields,
+  type SearchResult,
+} from './plantSearch';
+
+function runSearch(plants: Partial<SearchFields>[], query: string): SearchResult[] {
+  const entries = plants.map((plant) =>
+    getSearchFields({ ...createPlantFields('Aloe vera', 'EUR'), ...plant }),
+  );
+  return searchPlants(createSearchIndex(entries), query);
+}
+
+function findEntryIndexes(plants: Partial<SearchFields>[], query: string): number[] {
+  return runSearch(plants, query).map((result) => result.entryIndex);
+}
+
+describe('searchPlants', () => {
+  it.each([
+    'name',
+    'variety',
+    'location',
+    'notes',
+    'accessionNumber',
+    'fieldNumber',
+    'locality',
+    'seller',
+    'statusReason',
+  ])('finds a substring of %s', (fieldName) => {
+    expect(findEntryIndexes([{}, { [fieldName]: 'Windowsill' }], 'dows')).toEqual([1]);
+  });
+
+  it.each([
+    ['case and accents', 'Gewächshaus', 'GEWACHS'],
+    ['character width', 'Shelf 2', 'ｓｈｅｌｆ　２'],
+    ['kana type', '南のベランダで', 'べらんだ'],
+    ['quote style', 'Grandma’s porch', "grandma's"],
+    ['word order', 'top shelf', 'shelf top'],
+  ])('ignores %s', (_description, location, query) => {
+    expect(findEntryIndexes([{}, { location }], query)).toEqual([1]);
+  });
+
+  it('requires every word, in any field', () => {
+    const plants = [{ location: 'Balcony' }, { name: 'Sedum acre', location: 'Balcony' }];
+
+    expect(findEntryIndexes(plants, 'sedum balc')).toEqual([1]);
+  });
+
+  it.each(["Echeveria 'Lola'", 'E. ‘Lola’', 'Echeveria cv. Lola'])(
+    'keeps a plant listed while "%s" is completed',
+    (query) => {
+      const partialQuery = query.slice(0, query.indexOf('Lo') + 2);
+
+      expect(
+        findEntryIndexes([{ name: 'Sedum' }, { name: 'Echeveria', variety: 'Lola' }], partialQuery),
+      ).toEqual([1]);
+    },
+  );
+
+  it('lists name matches before text matches', () => {
+    const plants = [{ notes: 'Next to Aloe aristata' }, { name: 'Aristaloe aristata' }];
+
+    expect(runSearch(plants, 'Aloe aristata')).toEqual([
+      { entryIndex: 1, matchType: 'synonym' },
+      { entryIndex: 0, matchType: 'none' },
+    ]);
+  });
+
+  it('orders text matches by name prefix, name substring, then other fields', () => {
+    const plants = [{ notes: 'Needs an opener' }, { name: 'Lithops' }, { name: 'Opuntia' }];
+
+    expect(findEntryIndexes(plants, 'op')).toEqual([2, 1, 0]);
+  });
+
+  it('lists a whole phrase before scattered words', () => {
+    const plants = [{ location: 'Shelf 1', accessionNumber: '2' }, { location: 'Shelf 2' }];
+
+    expect(findEntryIndexes(plants, 'shelf 2')).toEqual([1, 0]);
+  });
+
+  it('reads pattern syntax as text', () => {
+    expect(findEntryIndexes([{}, { notes: 'a.*b' }], '.*')).toEqual([1]);
+  });
+
+  it('returns every entry for a blank query', () => {
+    expect(findEntryIndexes([{}, {}], '  ')).toEqual([0, 1]);
+  });
+});

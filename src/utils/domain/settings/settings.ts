@@ -1,0 +1,55 @@
+import type { Language } from '../../../constants/languages';
+import { HEMISPHERE_START_MONTHS } from '../../../constants/watering';
+import type { Timestamp } from '../calendar/calendarDate';
+import type { SeasonConfig } from '../care/seasons';
+import type { PlantFilter } from '../plants/plantFilter';
+import type { PlantDraft } from '../plants/plantForm';
+import type { PlantSort } from '../plants/plantSort';
+
+export type Appearance = 'system' | 'light' | 'dark';
+export type PlantLayout = 'list' | 'gallery';
+
+/** Where picked photos go: to a saved plant, or into an open plant form. */
+export type PhotoTarget = { plantId: string } | { draft: PlantDraft };
+
+export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
+  reminderHour: number;
+  reminderMinute: number;
+  /** Schedules one notification per date instead of one per plant. */
+  dailySummaryEnabled: boolean;
+  /** `null` follows the device. */
+  language: Language | null;
+  /** The currency of new plants. `null` follows the device. */
+  currency: string | null;
+  appearance: Appearance;
+  plantLayout: PlantLayout;
+  lastBackupAt: Timestamp | null;
+  /** The time of the oldest change that no backup contains. */
+  firstUnexportedChangeAt: Timestamp | null;
+  backupPromptDismissedAt: Timestamp | null;
+  /** Identifies the last notification tap that was handled. */
+  lastReminderDeliveryId: string | null;
+  /** Set while the photo picker is open, during which Android may restart the app. */
+  photoPickerTarget: PhotoTarget | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  reminderHour: 8,
+  reminderMinute: 0,
+  dailySummaryEnabled: false,
+  seasonMode: 'north',
+  customSeasonStartMonths: HEMISPHERE_START_MONTHS.north,
+  language: null,
+  currency: null,
+  appearance: 'system',
+  sortKey: 'name',
+  sortAsc: true,
+  statusFilter: [],
+  locationFilter: null,
+  plantLayout: 'list',
+  lastBackupAt: null,
+  firstUnexportedChangeAt: null,
+  backupPromptDismissedAt: null,
+  lastReminderDeliveryId: null,
+  photoPickerTarget: null,
+};

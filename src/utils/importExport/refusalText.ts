@@ -1,0 +1,15 @@
+import type { TFunction } from 'i18next';
+
+import type { ImportRefusalError } from './importPlan';
+
+export interface RefusalText {
+  title: string;
+  message: string;
+}
+
+export function getRefusalText({ code, values }: ImportRefusalError, t: TFunction): RefusalText {
+  return {
+    title: t(`archive.refusals.${code}.title`),
+    message: t(`archive.refusals.${code}.message`, { ...values }),
+  };
+}

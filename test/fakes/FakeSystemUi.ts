@@ -1,0 +1,23 @@
+import type { Appearance } from '../../src/utils/domain/settings/settings';
+import type { ConfirmationRequest, SystemUi } from '../../src/utils/services/SystemUi';
+
+export class FakeSystemUi implements SystemUi {
+  /** The user's answer to every confirmation dialog. */
+  confirmationAnswer = true;
+  readonly confirmationRequests: ConfirmationRequest[] = [];
+  appSettingsOpenCount = 0;
+  appearance: Appearance = 'system';
+
+  async requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
+    this.confirmationRequests.push(request);
+    return this.confirmationAnswer;
+  }
+
+  async openAppSettings(): Promise<void> {
+    this.appSettingsOpenCount += 1;
+  }
+
+  setAppearance(appearance: Appearance): void {
+    this.appearance = appearance;
+  }
+}

@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { FakeBilling } from '../../dev/FakeBilling';
+import type { Services } from '../../src/utils/services/Services';
+import { FakeReminders } from '../FakeReminders';
+import { FakeClock } from './FakeClock';
+import { FakeDocumentPicker } from './FakeDocumentPicker';
+import { FakeImageProcessor } from './FakeImageProcessor';
+import { FakePhotoPicker } from './FakePhotoPicker';
+import { FakePrinter } from './FakePrinter';
+import { FakeSharing } from './FakeSharing';
+import { FakeSystemUi } from './FakeSystemUi';
+import { NodeFileStore } from './NodeFileStore';
+import { openSqlJsConnection } from './openSqlJsConnection';
+
+export interface NodeServices extends Services {
+  billing: FakeBilling;
+  clock: FakeClock;
+  documentPicker: FakeDocumentPicker;
+  fileStore: NodeFileStore;
+  photoPicker: FakePhotoPicker;
+  printer: FakePrinter;
+  reminders: FakeReminders;
+  sharing: FakeSharing;
+  systemUi: FakeSystemUi;
+  /** Holds the output of the photo picker and the image processor. */
+  cacheDirectory: string;
+  deleteAllFiles: () => void;
+}
+
+/** Creates services for tests and scripts, on real SQLite and a new temporary directory. */
+export function createNodeServices(): NodeServices {
+  const rootDirectory = mkdtempSync(path.join(tmpdir(), 'areole-'));
+  const cacheDirectory = path.join(rootDirectory, 'cache');
+  mkdirSync(cacheDirectory);
+  const clock = new FakeClock();
+  const fileStore = new NodeFileStore(rootDirectory);
+  return {
+    openSqlConnection: () => openSqlJsConnection(path.join(rootDirectory, 'areole.db')),
+    generateId: randomUUID,
+    billing: new FakeBilling(),
+    clock,
+    documentPicker: new FakeDocumentPicker(fileStore),
+    fileStore,
+    imageProcessor: new FakeImageProcessor(cacheDirectory),
+    photoPicker: new FakePhotoPicker(cacheDirectory),
+    printer: new FakePrinter(),
+    reminders: new FakeReminders(clock),
+    sharing: new FakeSharing(),
+    systemUi: new FakeSystemUi(),
+    cacheDirectory,
+    deleteAllFiles: () => rmSync(rootDirectory, { recursive: true, force: true }),
+  };
+}
