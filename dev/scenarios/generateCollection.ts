@@ -109,7 +109,7 @@ export function insertGeneratedCollection(
   options: GenerationOptions,
 ): Promise<PlantRecord[]> {
   const { plants, careLogs } = generateCollection(options, readClock(clock), generateId);
-  return database.transaction(async (session) => {
+  return database.runTransaction(async (session) => {
     await replaceEntitlement(session, {
       proUnlocked: true,
       productId: PRO_PRODUCT_ID,

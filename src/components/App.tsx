@@ -1,8 +1,9 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { reportError } from '../utils/common/reportError';
 import type { Services } from '../utils/services/Services';
 import { CollectionGate } from './startup/CollectionGate';
 import { DateTimePickerContext, type DateTimePickerProps } from './ui/form/DateTimePicker';
@@ -14,6 +15,8 @@ export interface AppProps {
 
 function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: reportError }),
+    mutationCache: new MutationCache({ onError: reportError }),
     defaultOptions: {
       // All data is local and changes only through commands, which invalidate their queries.
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },

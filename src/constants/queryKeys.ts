@@ -1,10 +1,12 @@
 /** Key prefixes of the queries that read the database. */
 export const QUERY_KEYS = {
-  all: ['database'],
+  database: ['database'],
   settings: ['database', 'settings'],
-  entitlement: ['database', 'entitlement'],
+  /** Values that depend on both the plant count and the entitlement. */
+  plantCapacity: ['database', 'plantCapacity'],
   plantList: ['database', 'plantList'],
   plant: ['database', 'plant'],
   careLogs: ['database', 'careLogs'],
   photos: ['database', 'photos'],
+  exportSummary: ['database', 'exportSummary'],
 } as const;

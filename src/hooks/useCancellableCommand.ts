@@ -5,13 +5,13 @@ import { TaskCancelledError, type TaskControl } from '../utils/common/taskContro
 import { type CommandOptions, useCommand } from './useCommand';
 
 export interface CancellableCommand<Input, Result> {
-  start: (input: Input) => void;
-  cancel: () => void;
+  startCommand: (input: Input) => void;
+  cancelCommand: () => void;
   /** Clears `result` and `error`. */
-  reset: () => void;
+  resetCommand: () => void;
   isRunning: boolean;
   /** 0 to 1. */
-  fraction: number;
+  progressFraction: number;
   result: Result | undefined;
   /** A cancellation is not an error. */
   error: Error | null;
@@ -20,23 +20,26 @@ export interface CancellableCommand<Input, Result> {
 /** Runs a long command with progress. Unmounting cancels it. The caller displays `error`. */
 export function useCancellableCommand<Input, Result>(
   command: (context: CommandContext, input: Input, control: TaskControl) => Promise<Result>,
-  options: Omit<CommandOptions<Input, Result>, 'onError'> = {},
+  options: Omit<CommandOptions<Input, Result>, 'onError'>,
 ): CancellableCommand<Input, Result> {
   const controllerRef = useRef<AbortController | null>(null);
-  const [fraction, setFraction] = useState(0);
+  const [progressFraction, setProgressFraction] = useState(0);
   const mutation = useCommand<Input, Result>(
     (context, input) =>
-      command(context, input, { signal: controllerRef.current?.signal, onProgress: setFraction }),
+      command(context, input, {
+        signal: controllerRef.current?.signal,
+        onProgress: setProgressFraction,
+      }),
     { ...options, onError: () => undefined },
   );
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function start(input: Input): void {
+  function startCommand(input: Input): void {
     // The second press of a double tap arrives before the button is replaced.
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
-    setFraction(0);
+    setProgressFraction(0);
     mutation.mutate(input, {
       onSettled: () => {
         controllerRef.current = null;
@@ -45,11 +48,11 @@ export function useCancellableCommand<Input, Result>(
   }
 
   return {
-    start,
-    cancel: () => controllerRef.current?.abort(),
-    reset: mutation.reset,
+    startCommand,
+    cancelCommand: () => controllerRef.current?.abort(),
+    resetCommand: mutation.reset,
     isRunning: mutation.isPending,
-    fraction,
+    progressFraction,
     result: mutation.data,
     error: mutation.error instanceof TaskCancelledError ? null : mutation.error,
   };

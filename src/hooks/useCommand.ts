@@ -1,12 +1,12 @@
 import {
   type QueryClient,
-  type QueryKey,
   useMutation,
   type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../constants/queryKeys';
 import type { CommandContext } from '../utils/commands/CommandContext';
+import { reportError } from '../utils/common/reportError';
 import type { Database } from '../utils/database/Database';
 import { selectPlantsByIds } from '../utils/database/plantQueries';
 import type { Plant } from '../utils/domain/plants/plant';
@@ -17,8 +17,8 @@ export type Command<Input, Result> = (context: CommandContext, input: Input) => 
 export type Mutation<Input, Result = void> = UseMutationResult<Result, Error, Input>;
 
 export interface CommandOptions<Input, Result> {
-  /** The key prefix of the queries to refetch. Defaults to every database query. */
-  invalidates?: QueryKey;
+  /** What the command can change. `collection` is plants, logs and photos, with the settings. */
+  writes: 'collection' | 'settings' | 'entitlement' | 'none';
   /** When the command changes known plants only, the plant list rereads just those. */
   getChangedPlantIds?: (result: Result, input: Input) => string[];
   /** Runs after the queries have refetched, even if the component has unmounted. */
@@ -27,19 +27,25 @@ export interface CommandOptions<Input, Result> {
   onError?: (error: Error) => void;
 }
 
+const STALE_QUERY_KEYS = {
+  collection: QUERY_KEYS.database,
+  settings: QUERY_KEYS.settings,
+  entitlement: QUERY_KEYS.plantCapacity,
+};
+
 async function refreshChangedPlants(
   queryClient: QueryClient,
   database: Database,
   plantIds: string[],
 ): Promise<void> {
-  const changedPlants = await database.read((session) => selectPlantsByIds(session, plantIds));
+  const changedPlants = await database.runRead((session) => selectPlantsByIds(session, plantIds));
   const plantsById = new Map(changedPlants.map((plant) => [plant.id, plant]));
   queryClient.setQueryData<Plant[]>(QUERY_KEYS.plantList, (plants) =>
     plants?.map((plant) => plantsById.get(plant.id) ?? plant),
   );
   const plantListQuery = queryClient.getQueryCache().find({ queryKey: QUERY_KEYS.plantList });
   await queryClient.invalidateQueries({
-    queryKey: QUERY_KEYS.all,
+    queryKey: QUERY_KEYS.database,
     predicate: (query) => query !== plantListQuery,
   });
 }
@@ -47,33 +53,33 @@ async function refreshChangedPlants(
 /** Wraps a command in a mutation that refreshes the affected queries and reports failures. */
 export function useCommand<Input, Result>(
   command: Command<Input, Result>,
-  options: CommandOptions<Input, Result> = {},
+  options: CommandOptions<Input, Result>,
 ): Mutation<Input, Result> {
   const context = useCommandContext();
   const queryClient = useQueryClient();
   const { showError } = useToast();
-  const {
-    invalidates = QUERY_KEYS.all,
-    getChangedPlantIds,
-    onSuccess,
-    onError = showError,
-  } = options;
+  const { writes, getChangedPlantIds, onSuccess, onError = showError } = options;
 
-  function invalidateQueries(): Promise<void> {
-    return queryClient.invalidateQueries({ queryKey: invalidates });
+  async function invalidateQueries(): Promise<void> {
+    if (writes !== 'none') {
+      await queryClient.invalidateQueries({ queryKey: STALE_QUERY_KEYS[writes] });
+    }
   }
 
   return useMutation({
     mutationFn: (input) => command(context, input),
     onMutate: () => {
       // An undo record is valid only until the next write to the collection.
-      if (invalidates === QUERY_KEYS.all) hideUndoToast();
+      if (writes === 'collection') hideUndoToast();
     },
     onSuccess: async (result, input) => {
       if (getChangedPlantIds) {
         const plantIds = getChangedPlantIds(result, input);
         await refreshChangedPlants(queryClient, context.database, plantIds).catch(
-          invalidateQueries,
+          (error: unknown) => {
+            reportError(error);
+            return invalidateQueries();
+          },
         );
       } else {
         await invalidateQueries();

@@ -16,5 +16,5 @@ export function useDatabaseQuery<Rows, Data = Rows>(
   options?: QueryOptions<Rows, Data>,
 ): UseQueryResult<Data> {
   const { database } = useCommandContext();
-  return useQuery({ queryKey, queryFn: () => database.read(selectRows), ...options });
+  return useQuery({ queryKey, queryFn: () => database.runRead(selectRows), ...options });
 }

@@ -5,7 +5,10 @@ import { useToast } from './ui/useToast';
 import { type Mutation, useCommand } from './useCommand';
 
 export function useUndoChange(): Mutation<UndoRecord> {
-  return useCommand(undoChange, { getChangedPlantIds: (_, record) => getChangedPlantIds(record) });
+  return useCommand(undoChange, {
+    writes: 'collection',
+    getChangedPlantIds: (_, record) => getChangedPlantIds(record),
+  });
 }
 
 /** Returns a function that completes an action: it ends multi-select and offers Undo in a toast. */

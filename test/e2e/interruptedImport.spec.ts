@@ -28,7 +28,9 @@ function listPhotoUris(page: Page): Promise<string[]> {
     const getResult = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await getResult(indexedDB.open('keyval-store'));
-    const uris = await getResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
+    const uris = await getResult(
+      database.runTransaction('keyval').objectStore('keyval').getAllKeys(),
+    );
     return uris.filter((uri) => uri.includes('/photos/'));
   });
 }

@@ -1,11 +1,8 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
-import fc from 'fast-check';
 import { setDeviceLocale } from '../fakes/fakeLocalization';
 import { resetStores } from '../fakes/resettableZustand';
-
-fc.configureGlobal({ seed: 20270109 });
 
 // FlashList 2.0.2's jestSetup replaces FlashList with an export that does not exist.
 jest.doMock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));

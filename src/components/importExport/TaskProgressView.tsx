@@ -15,14 +15,14 @@ const CANCEL_DELAY_MS = 700;
 interface TaskProgressViewProps {
   title: string;
   /** 0 to 1. Without it, a spinner replaces the bar. */
-  fraction?: number;
+  progressFraction?: number;
   onCancel: () => void;
 }
 
 /** Fills a `Screen` below its header, and keeps the display awake while it is mounted. */
 export function TaskProgressView({
   title,
-  fraction,
+  progressFraction,
   onCancel,
 }: TaskProgressViewProps): ReactElement {
   const { t } = useTranslation();
@@ -39,13 +39,13 @@ export function TaskProgressView({
       <KeepAwake />
       <ScreenContent>
         <EmptyState title={title} message={t('archive.progress.message')}>
-          {fraction === undefined ? (
+          {progressFraction === undefined ? (
             <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
           ) : (
             <View style={styles.progress}>
-              <ProgressBar label={title} fraction={fraction} />
+              <ProgressBar label={title} progressFraction={progressFraction} />
               <Text variant="label" color="textSecondary" align="center" aria-hidden>
-                {t('archive.progress.percent', { percent: Math.round(fraction * 100) })}
+                {t('archive.progress.percent', { percent: Math.round(progressFraction * 100) })}
               </Text>
             </View>
           )}
@@ -56,7 +56,7 @@ export function TaskProgressView({
         <Button
           variant="tinted"
           label={t('common.cancel')}
-          isDisabled={!canCancel || fraction === 1}
+          isDisabled={!canCancel || progressFraction === 1}
           onPress={onCancel}
         />
       </ScreenFooter>

@@ -68,12 +68,12 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           <Button
             icon="printer-outline"
             label={t('labels.print')}
-            onPress={() => printing.start({ t, plants, paperSize, output: 'print' })}
+            onPress={() => printing.startCommand({ t, plants, paperSize, output: 'print' })}
           />
           <Button
             variant="text"
             label={t('labels.share')}
-            onPress={() => printing.start({ t, plants, paperSize, output: 'share' })}
+            onPress={() => printing.startCommand({ t, plants, paperSize, output: 'share' })}
           />
         </ScreenFooter>
       ) : (
@@ -81,8 +81,8 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           <Text color="textSecondary" align="center">
             {t('labels.preparing')}
           </Text>
-          <ProgressBar label={t('labels.preparing')} fraction={printing.fraction} />
-          <Button variant="text" label={t('common.cancel')} onPress={printing.cancel} />
+          <ProgressBar label={t('labels.preparing')} progressFraction={printing.progressFraction} />
+          <Button variant="text" label={t('common.cancel')} onPress={printing.cancelCommand} />
         </ScreenFooter>
       )}
     </Screen>

@@ -31,7 +31,7 @@ export function PhotoProgressHost(): ReactElement | null {
         <Text variant="title" align="center">
           {title}
         </Text>
-        <ProgressBar label={title} fraction={processedCount / totalCount} />
+        <ProgressBar label={title} progressFraction={processedCount / totalCount} />
         {totalCount > 1 && <Button variant="text" label={t('common.cancel')} onPress={cancel} />}
       </Card>
     </Animated.View>

@@ -1,5 +1,6 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { reportError } from '../../utils/common/reportError';
 import { FailureScreen } from './FailureScreen';
 
 function RenderErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
@@ -22,6 +23,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: Error): void {
+    reportError(error);
   }
 
   override render(): ReactNode {

@@ -20,17 +20,17 @@ export function useCareLogs(plantId: string): UseQueryResult<CareLog[]> {
 }
 
 export function useLogWatering(onSuccess: UndoRecordHandler): Mutation<string[], UndoRecord> {
-  return useCommand(logWatering, { getChangedPlantIds, onSuccess });
+  return useCommand(logWatering, { writes: 'collection', getChangedPlantIds, onSuccess });
 }
 
 export function useLogCare(): Mutation<LogCareInput, UndoRecord> {
-  return useCommand(logCare, { getChangedPlantIds });
+  return useCommand(logCare, { writes: 'collection', getChangedPlantIds });
 }
 
 export function useEditCareLog(): Mutation<EditCareLogInput> {
-  return useCommand(editCareLog);
+  return useCommand(editCareLog, { writes: 'collection' });
 }
 
 export function useDeleteCareLog(): Mutation<string> {
-  return useCommand(deleteCareLog);
+  return useCommand(deleteCareLog, { writes: 'collection' });
 }

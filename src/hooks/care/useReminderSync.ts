@@ -2,6 +2,7 @@ import { useCalendars } from 'expo-localization';
 import { useEffect, useReducer, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { reconcileReminders } from '../../utils/commands/care/reconcileReminders';
+import { reportError } from '../../utils/common/reportError';
 import { createTaskQueue } from '../../utils/common/taskQueue';
 import { usePlantsQuery } from '../plants/usePlants';
 import { useSettings } from '../settings/useSettings';
@@ -42,9 +43,7 @@ export function useReminderSync(): void {
         isColdStart: isColdStartRef.current,
       });
       isColdStartRef.current = false;
-    }).catch((error: unknown) =>
-      console.warn('reconcileReminders failed; the next run retries', error),
-    );
+    }).catch(reportError);
     return () => {
       isSuperseded = true;
     };

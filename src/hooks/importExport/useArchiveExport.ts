@@ -25,22 +25,19 @@ export interface ExportSummary extends CollectionTotals {
   estimatedByteSize: number;
 }
 
-// None of these commands changes a record.
-const COMMAND_OPTIONS = { invalidates: QUERY_KEYS.settings };
-
 export function useExportSummary(): UseQueryResult<ExportSummary> {
-  return useDatabaseQuery([...QUERY_KEYS.all, 'exportSummary'], async (session) => {
+  return useDatabaseQuery(QUERY_KEYS.exportSummary, async (session) => {
     const totals = await selectCollectionTotals(session);
     return { ...totals, estimatedByteSize: estimateArchiveSize(totals) };
   });
 }
 
 export function useExportArchive(): CancellableCommand<ExportArchiveInput, ExportedArchive> {
-  return useCancellableCommand(exportArchive, COMMAND_OPTIONS);
+  return useCancellableCommand(exportArchive, { writes: 'none' });
 }
 
 export function useShareArchive(): Mutation<ExportedArchive> {
-  return useCommand(({ sharing }, { uri }) => sharing.shareFile(uri), COMMAND_OPTIONS);
+  return useCommand(({ sharing }, { uri }) => sharing.shareFile(uri), { writes: 'none' });
 }
 
 /** The result is false when the user cancels. */
@@ -48,11 +45,11 @@ export function useSaveArchiveToDirectory(): Mutation<ExportedArchive, boolean> 
   const { t } = useTranslation();
   const { showWarning } = useToast();
   return useCommand(saveArchiveToDirectory, {
-    ...COMMAND_OPTIONS,
+    writes: 'settings',
     onError: () => showWarning(t('archive.export.saveFailed')),
   });
 }
 
 export function useRecordBackup(): Mutation<ExportedArchive> {
-  return useCommand(recordBackup, COMMAND_OPTIONS);
+  return useCommand(recordBackup, { writes: 'settings' });
 }

@@ -46,9 +46,9 @@ export function useArchivePreview(
 
 /** Refetches after a purchase. */
 export function useImportTarget(): UseQueryResult<ImportTarget> {
-  return useDatabaseQuery([...QUERY_KEYS.entitlement, 'importTarget'], selectImportTarget);
+  return useDatabaseQuery([...QUERY_KEYS.plantCapacity, 'importTarget'], selectImportTarget);
 }
 
 export function useImportArchive(): CancellableCommand<ImportArchiveInput, ImportResult> {
-  return useCancellableCommand(importArchive);
+  return useCancellableCommand(importArchive, { writes: 'collection' });
 }

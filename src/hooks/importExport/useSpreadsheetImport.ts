@@ -47,5 +47,5 @@ export function useSheetPreview(
 }
 
 export function useImportSheet(): CancellableCommand<ImportSheetInput, ImportResult> {
-  return useCancellableCommand(importSheet);
+  return useCancellableCommand(importSheet, { writes: 'collection' });
 }

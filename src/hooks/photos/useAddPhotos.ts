@@ -43,6 +43,7 @@ export function useAddPhotos(): (plantId: string, photos: PickedPhoto[]) => void
   const { t } = useTranslation();
   const { showWarning } = useToast();
   const { mutate } = useCommand(addPhotosWithProgress, {
+    writes: 'collection',
     getChangedPlantIds: (_, { plantId }) => [plantId],
     onSuccess: ({ unreadableCount }) => {
       if (unreadableCount > 0) showWarning(t('photos.unreadable', { count: unreadableCount }));

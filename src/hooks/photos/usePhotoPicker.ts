@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { QUERY_KEYS } from '../../constants/queryKeys';
 import { discardPickedPhotos } from '../../utils/commands/photos/addPhotos';
 import {
   pickPhotos,
@@ -17,14 +16,14 @@ import { useForegroundEffect } from '../useForegroundEffect';
 export function usePickPhotos(
   onSuccess: (result: PhotoPickResult) => void,
 ): Mutation<PickPhotosInput, PhotoPickResult> {
-  return useCommand(pickPhotos, { invalidates: QUERY_KEYS.settings, onSuccess });
+  return useCommand(pickPhotos, { writes: 'settings', onSuccess });
 }
 
 /** Checks at launch and on foreground for a pick that a restart of the app interrupted. */
 export function usePhotoRecovery(onRecovered: (pick: RecoveredPick) => void): void {
   const arePlantsLoaded = usePlantsQuery().isSuccess;
   const { mutate } = useCommand(recoverPickedPhotos, {
-    invalidates: QUERY_KEYS.settings,
+    writes: 'settings',
     onSuccess: (pick) => pick && onRecovered(pick),
   });
 

@@ -19,7 +19,7 @@ export function usePhotos(plantId: string): UseQueryResult<Photo[]> {
 }
 
 function usePhotoCommand<Input>(command: Command<Input, string>): Mutation<Input, string> {
-  return useCommand(command, { getChangedPlantIds: (plantId) => [plantId] });
+  return useCommand(command, { writes: 'collection', getChangedPlantIds: (plantId) => [plantId] });
 }
 
 export function useSetCoverPhoto(): Mutation<string, string> {

@@ -9,13 +9,13 @@ import { useUndoOffer } from '../useUndo';
 export type UndoRecordHandler = (record: UndoRecord) => void;
 
 export function useAddPlant(): Mutation<AddPlantInput, string> {
-  return useCommand(addPlant);
+  return useCommand(addPlant, { writes: 'collection' });
 }
 
 export function useEditPlants(
   onSuccess?: UndoRecordHandler,
 ): Mutation<EditPlantsInput, UndoRecord> {
-  return useCommand(editPlants, { getChangedPlantIds, onSuccess });
+  return useCommand(editPlants, { writes: 'collection', getChangedPlantIds, onSuccess });
 }
 
 /** Reports the result in a toast with Undo. */
@@ -23,6 +23,7 @@ export function useSnoozePlants(): Mutation<SnoozePlantsInput, UndoRecord> {
   const { t } = useTranslation();
   const offerUndo = useUndoOffer();
   return useCommand(snoozePlants, {
+    writes: 'collection',
     getChangedPlantIds,
     onSuccess: (record) =>
       offerUndo(t('snooze.done', { count: record.previousPlants.length }), record),

@@ -14,6 +14,7 @@ export function usePlantDeletion(): (plant: Plant, leaveScreen: () => void) => P
   const requestConfirmation = useConfirmation();
   const { showMessage } = useToast();
   const deletion = useCommand(deletePlant, {
+    writes: 'collection',
     onSuccess: () => showMessage(t('plantDeletion.done')),
   });
 

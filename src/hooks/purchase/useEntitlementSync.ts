@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { QUERY_KEYS } from '../../constants/queryKeys';
 import type { CommandContext } from '../../utils/commands/CommandContext';
 import { syncEntitlement } from '../../utils/commands/purchase/syncEntitlement';
 import { selectEntitlement } from '../../utils/database/entitlementQueries';
@@ -16,7 +15,7 @@ interface SyncResult {
 }
 
 async function runSync(context: CommandContext): Promise<SyncResult> {
-  const { proUnlocked: wasUnlocked } = await context.database.read(selectEntitlement);
+  const { proUnlocked: wasUnlocked } = await context.database.runRead(selectEntitlement);
   return { wasUnlocked, ownership: await syncEntitlement(context) };
 }
 
@@ -25,7 +24,7 @@ export function useEntitlementSync(): void {
   const { billing } = useServices();
   const { reportUnlocked } = usePurchaseFeedback();
   const { mutate: startSync } = useCommand<void, SyncResult>(runSync, {
-    invalidates: QUERY_KEYS.entitlement,
+    writes: 'entitlement',
     onSuccess: ({ wasUnlocked, ownership }) => {
       if (ownership === 'pending') usePurchaseStore.setState({ isAwaitingApproval: true });
       if (ownership === 'purchased' && !wasUnlocked) reportUnlocked();

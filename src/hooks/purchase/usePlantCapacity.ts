@@ -13,7 +13,7 @@ export interface PlantCapacity {
 }
 
 export function usePlantCapacity(): UseQueryResult<PlantCapacity> {
-  return useDatabaseQuery([...QUERY_KEYS.entitlement, 'capacity'], async (session) => {
+  return useDatabaseQuery(QUERY_KEYS.plantCapacity, async (session) => {
     const entitlement = await selectEntitlement(session);
     const plantCount = await countPlants(session);
     const remainingCapacity = calculateRemainingCapacity(entitlement, plantCount);

@@ -1,4 +1,3 @@
-import { QUERY_KEYS } from '../../constants/queryKeys';
 import { buyUpgrade } from '../../utils/commands/purchase/buyUpgrade';
 import { restoreUpgrade } from '../../utils/commands/purchase/restoreUpgrade';
 import { hasErrorCode } from '../../utils/domain/errors';
@@ -12,7 +11,7 @@ const COMMANDS = { buy: buyUpgrade, restore: restoreUpgrade };
 export function useStoreRequest(): (request: StoreRequest) => void {
   const { reportUnlocked, reportPending, reportFailure } = usePurchaseFeedback();
   const { mutate } = useCommand((context, request: StoreRequest) => COMMANDS[request](context), {
-    invalidates: QUERY_KEYS.entitlement,
+    writes: 'entitlement',
     onSuccess: (outcome) => {
       usePurchaseStore.setState({ activeRequest: null });
       if (outcome === 'purchased') reportUnlocked();

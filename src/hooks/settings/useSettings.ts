@@ -1,7 +1,6 @@
 import { useLocales } from 'expo-localization';
 import { createContext } from 'react';
 import { DEFAULT_CURRENCY } from '../../constants/languages';
-import { QUERY_KEYS } from '../../constants/queryKeys';
 import { updateSeasons } from '../../utils/commands/settings/updateSeasons';
 import { type SettingsChanges, updateSettings } from '../../utils/commands/settings/updateSettings';
 import type { SeasonConfig } from '../../utils/domain/care/seasons';
@@ -16,11 +15,11 @@ export function useSettings(): Settings {
 }
 
 export function useUpdateSettings(): Mutation<SettingsChanges> {
-  return useCommand(updateSettings, { invalidates: QUERY_KEYS.settings });
+  return useCommand(updateSettings, { writes: 'settings' });
 }
 
 export function useUpdateSeasons(): Mutation<SeasonConfig> {
-  return useCommand(updateSeasons);
+  return useCommand(updateSeasons, { writes: 'collection' });
 }
 
 export function useDeviceCurrency(): string {

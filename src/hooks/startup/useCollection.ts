@@ -27,7 +27,7 @@ export function useCollection(services: Services): CollectionState {
   const database = contextQuery.data?.database;
   const settingsQuery = useQuery({
     queryKey: QUERY_KEYS.settings,
-    queryFn: database ? () => database.read(selectSettings) : skipToken,
+    queryFn: database ? () => database.runRead(selectSettings) : skipToken,
   });
 
   useEffect(() => () => void database?.close(), [database]);

@@ -18,7 +18,7 @@ export function changeCollection<Result>(
   task: (transaction: CollectionTransaction) => Promise<Result>,
 ): Promise<Result> {
   const { now, today } = readClock(clock);
-  return database.transaction(async (session) => {
+  return database.runTransaction(async (session) => {
     const settings = await selectSettings(session);
     await upsertSettings(session, {
       firstUnexportedChangeAt: settings.firstUnexportedChangeAt ?? now,

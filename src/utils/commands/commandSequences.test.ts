@@ -114,7 +114,7 @@ const STEPS = [
   ),
   createPlantStep('deleteCareLog', fc.nat(), async ({ context, plantId, expected }, index) => {
     if (expected.logCount === 0) return;
-    const logs = await context.database.read((session) => selectCareLogs(session, plantId));
+    const logs = await context.database.runRead((session) => selectCareLogs(session, plantId));
     await deleteCareLog(context, logs[index % logs.length].id);
     expected.logCount -= 1;
   }),
@@ -128,15 +128,15 @@ const STEPS = [
   ),
   createPlantStep('deletePhoto', fc.nat(), async ({ context, plantId, expected }, index) => {
     if (expected.photoCount === 0) return;
-    const photos = await context.database.read((session) => selectPhotos(session, plantId));
+    const photos = await context.database.runRead((session) => selectPhotos(session, plantId));
     await deletePhoto(context, photos[index % photos.length].id);
     expected.photoCount -= 1;
   }),
 ];
 
 async function checkPlant(model, { database }, plant, settings) {
-  const photos = await database.read((session) => selectPhotos(session, plant.id));
-  const logs = await database.read((session) => selectCareLogs(session, plant.id));
+  const photos = await database.runRead((session) => selectPhotos(session, plant.id));
+  const logs = await database.runRead((session) => selectCareLogs(session, plant.id));
   expect({ logCount: logs.length, photoCount: photos.length }).toEqual(model.get(plant.id));
   expect(photos.length > 0 ? photos.map(({ id }) => id) : [null]).toContain(plant.coverPhotoId);
   if (!isActiveStatus(plant.status)) {
@@ -151,8 +151,8 @@ async function checkPlant(model, { database }, plant, settings) {
 
 async function checkInvariants(model, context) {
   const { database, fileStore, reminders, clock } = context;
-  const plants = await database.read(selectPlants);
-  const settings = await database.read(selectSettings);
+  const plants = await database.runRead(selectPlants);
+  const settings = await database.runRead(selectSettings);
   expect(plants.map(({ id }) => id)).toEqual([...model.keys()]);
 
   const fileNames = (
@@ -162,8 +162,10 @@ async function checkInvariants(model, context) {
     .sort();
   expect((await fileStore.listFileNames('photos')).sort()).toEqual(fileNames);
   expect((await fileStore.listFileNames('thumbnails')).sort()).toEqual(fileNames);
-  expect(await database.read((session) => session.values('PRAGMA foreign_key_check'))).toEqual([]);
-  expect(await database.read(selectPendingFileDeletions)).toEqual([]);
+  expect(await database.runRead((session) => session.values('PRAGMA foreign_key_check'))).toEqual(
+    [],
+  );
+  expect(await database.runRead(selectPendingFileDeletions)).toEqual([]);
 
   await reconcileReminders(context, { plants, settings, t, isColdStart: false });
   const expectedReminders = calculateReminderSchedule({

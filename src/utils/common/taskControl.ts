@@ -1,8 +1,8 @@
 /** Connects a long-running task to its progress bar and Cancel button. */
 export interface TaskControl {
   signal?: AbortSignal;
-  /** `fraction` is between 0 and 1. */
-  onProgress?: (fraction: number) => void;
+  /** `progressFraction` is between 0 and 1. */
+  onProgress?: (progressFraction: number) => void;
 }
 
 export class TaskCancelledError extends Error {

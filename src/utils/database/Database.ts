@@ -6,13 +6,13 @@ export type Session = Omit<SqliteRemoteDatabase, 'transaction'>;
 export type DatabaseTask<Result> = (session: Session) => Promise<Result>;
 
 /**
- * Runs tasks one at a time, in call order. A task that calls `read` or `transaction` deadlocks;
- * pass its `session` down instead.
+ * Runs tasks one at a time, in call order. A task that calls `runRead` or `runTransaction`
+ * deadlocks; pass its `session` down instead.
  */
 export interface Database {
   /** No write interleaves with `task`, so all its queries see one snapshot. */
-  read<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  runRead<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Commits when `task` resolves and rolls back when it rejects. */
-  transaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
   close(): Promise<void>;
 }

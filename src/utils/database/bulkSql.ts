@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { Column, getTableColumns, is, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Session } from './Database';
@@ -47,13 +47,30 @@ export async function insertRows<Table extends SQLiteTable>(
   }
 }
 
-/** Updates rows by `id`. Every patch must have the same keys. */
+/** One statement sets the same columns in each row, so a missing value would become NULL. */
+function listCommonKeys(patches: readonly Row[]): string[] {
+  const expectedKeys = Object.keys(patches[0] ?? {});
+  for (const patch of patches) {
+    const actualKeys = Object.keys(patch).filter((key) => patch[key] !== undefined);
+    if (
+      actualKeys.length !== expectedKeys.length ||
+      expectedKeys.some((key) => patch[key] === undefined)
+    ) {
+      throw new Error(
+        `The patch for id "${patch.id}" has the keys [${actualKeys}], expected [${expectedKeys}]`,
+      );
+    }
+  }
+  return expectedKeys;
+}
+
+/** Updates rows by `id`. Throws unless every patch has the same keys. */
 export async function updateRows<Table extends SQLiteTable & { id: SQLiteColumn }>(
   session: Session,
   table: Table,
   patches: readonly (Partial<Table['$inferSelect']> & { id: string })[],
 ): Promise<void> {
-  const patchKeys = Object.keys(patches[0] ?? {});
+  const patchKeys = listCommonKeys(patches);
   const tableColumns: ColumnEntry[] = Object.entries(getTableColumns(table));
   const columns = tableColumns.filter(([key]) => key !== 'id' && patchKeys.includes(key));
   const idIndex = sql.raw(String(columns.length));
@@ -64,21 +81,28 @@ export async function updateRows<Table extends SQLiteTable & { id: SQLiteColumn 
   }
 }
 
-/**
- * Converts the result of `select(fields).values()` to objects. Values are not decoded, so a
- * boolean column holds 0 or 1.
- */
+/** True for a type that SQLite lacks, such as boolean. */
+function isEncodedColumn(entry: [string, unknown]): entry is ColumnEntry {
+  const [, field] = entry;
+  return is(field, Column) && field.dataType !== 'string' && field.dataType !== 'number';
+}
+
+/** Converts the result of `select(fields).values()` to objects. */
 export function mapValuesToRows<Result>(
   fields: Record<keyof Result, unknown>,
   valueLists: unknown[][],
 ): Result[] {
   const keys = Object.keys(fields);
   const emptyRow: Row = Object.fromEntries(keys.map((key) => [key, null]));
+  const encodedColumns = Object.entries(fields).filter(isEncodedColumn);
   return valueLists.map((values) => {
     // Copying one template is faster than adding each property to an empty object.
     const row = { ...emptyRow };
     for (let index = 0; index < keys.length; index += 1) {
       row[keys[index] as string] = values[index];
+    }
+    for (const [key, column] of encodedColumns) {
+      if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
     }
     return row as Result;
   });

@@ -33,7 +33,7 @@ it('migrates version 1 to the schema of a new database', async () => {
 it('reads the records of a version 1 database', async () => {
   const { database } = await createTestContext(createVersion1Services());
 
-  expect(await database.read(selectPlants)).toMatchObject([
+  expect(await database.runRead(selectPlants)).toMatchObject([
     {
       id: 'parent',
       name: 'Lithops lesliei',

@@ -12,14 +12,14 @@ it('commits a transaction that overlaps a failing one', async () => {
   const [rejectedPlant, expectedPlant] = createPlantFixtures(2);
 
   await Promise.allSettled([
-    database.transaction(async (session) => {
+    database.runTransaction(async (session) => {
       await insertPlants(session, [rejectedPlant]);
       throw new Error('Injected failure');
     }),
-    database.transaction((session) => insertPlants(session, [expectedPlant])),
+    database.runTransaction((session) => insertPlants(session, [expectedPlant])),
   ]);
 
-  expect(await database.read(selectPlants)).toEqual([expectedPlant]);
+  expect(await database.runRead(selectPlants)).toEqual([expectedPlant]);
 });
 
 it('stores any text unchanged', async () => {
@@ -36,5 +36,5 @@ it('stores any text unchanged', async () => {
 
   await seedCollection(database, { plants, isUnlocked: true });
 
-  expect(await database.read(selectPlants)).toEqual(plants);
+  expect(await database.runRead(selectPlants)).toEqual(plants);
 });

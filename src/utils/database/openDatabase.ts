@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
+import { reportError } from '../common/reportError';
 import { createTaskQueue } from '../common/taskQueue';
 import type { SqlConnection } from '../services/SqlConnection';
 import type { Database } from './Database';
@@ -14,7 +15,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     await connection.executeSql('PRAGMA cache_size = -32768');
     await migrateDatabase(connection, MIGRATIONS);
   } catch (error) {
-    await connection.close().catch(() => undefined);
+    await connection.close().catch(reportError);
     throw error;
   }
 
@@ -25,8 +26,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   const enqueueTask = createTaskQueue();
 
   return {
-    read: (task) => enqueueTask(() => task(session)),
-    transaction: (task) => enqueueTask(() => runTransaction(connection, () => task(session))),
+    runRead: (task) => enqueueTask(() => task(session)),
+    runTransaction: (task) => enqueueTask(() => runTransaction(connection, () => task(session))),
     close: () => enqueueTask(() => connection.close()),
   };
 }

@@ -1,21 +1,20 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { CalendarDate } from '../domain/calendar/calendarDate';
 import { AppError } from '../domain/errors';
 import type { Photo } from '../domain/photos/photo';
-import { insertRows, mapValuesToRows } from './bulkSql';
+import { insertRows } from './bulkSql';
 import type { Session } from './Database';
 import { deletePendingFileDeletions, insertPendingFileDeletions } from './fileJournalQueries';
 import { photos } from './schema';
 
 /** Returns the plant's photos, the newest first. */
-export async function selectPhotos(session: Session, plantId: string): Promise<Photo[]> {
-  const query = session
+export function selectPhotos(session: Session, plantId: string): Promise<Photo[]> {
+  return session
     .select()
     .from(photos)
     .where(eq(photos.plantId, plantId))
     .orderBy(desc(photos.takenAt), desc(photos.addedAt), desc(sql`rowid`));
-  return mapValuesToRows<Photo>(getTableColumns(photos), await query.values());
 }
 
 export async function requirePhoto(session: Session, photoId: string): Promise<Photo> {

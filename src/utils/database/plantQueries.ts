@@ -22,11 +22,7 @@ async function selectPlantsWhere(session: Session, condition?: SQL): Promise<Pla
     .from(plants)
     .where(condition)
     .orderBy(sql`rowid`);
-  const rows = mapValuesToRows<Plant>(PLANT_FIELDS, await query.values());
-  for (const row of rows) {
-    row.reminderEnabled = Boolean(row.reminderEnabled);
-  }
-  return rows;
+  return mapValuesToRows<Plant>(PLANT_FIELDS, await query.values());
 }
 
 /** Returns every plant in insertion order. */
@@ -78,6 +74,10 @@ export async function insertPlants(session: Session, records: PlantRecord[]): Pr
   // A cover photo or a parent may be inserted later in the same transaction.
   await session.run(sql`PRAGMA defer_foreign_keys = ON`);
   await insertRows(session, plants, records);
+}
+
+export async function updatePlant(session: Session, { id, ...values }: PlantPatch): Promise<void> {
+  await session.update(plants).set(values).where(eq(plants.id, id));
 }
 
 /** Every patch must have the same keys. */

@@ -1,3 +1,4 @@
+import { reportError } from '../common/reportError';
 import { AppError } from '../domain/errors';
 import type { SqlConnection } from '../services/SqlConnection';
 
@@ -19,7 +20,7 @@ export async function runTransaction<Result>(
     return result;
   } catch (error) {
     // ROLLBACK fails when SQLite has already rolled back, and must not replace `error`.
-    await connection.executeSql('ROLLBACK').catch(() => undefined);
+    await connection.executeSql('ROLLBACK').catch(reportError);
     throw isDiskFullError(error)
       ? new AppError('storageFull', 'Transaction failed with SQLITE_FULL', { cause: error })
       : error;

@@ -1,4 +1,5 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { reportError } from '../common/reportError';
 import type { SqlConnection, SqlValue } from '../services/SqlConnection';
 
 export const DATABASE_NAME = 'areole.db';
@@ -15,7 +16,7 @@ export async function openNativeSqlConnection(): Promise<SqlConnection> {
         return await result.getAllAsync();
       } finally {
         // Finalizing repeats the statement's error, and must not replace the original.
-        await statement.finalizeAsync().catch(() => undefined);
+        await statement.finalizeAsync().catch(reportError);
       }
     },
     close: () => database.closeAsync(),

@@ -13,29 +13,34 @@ import { ExportSummaryView } from './ExportSummaryView';
 
 function ExportStep(): ReactElement {
   const { t } = useTranslation();
-  const { start, cancel, reset, isRunning, fraction, result, error } = useExportArchive();
+  const { startCommand, cancelCommand, resetCommand, isRunning, progressFraction, result, error } =
+    useExportArchive();
 
   if (result) return <ExportReadyView archive={result} />;
   if (isRunning) {
     return (
-      <TaskProgressView title={t('archive.export.running')} fraction={fraction} onCancel={cancel} />
+      <TaskProgressView
+        title={t('archive.export.running')}
+        progressFraction={progressFraction}
+        onCancel={cancelCommand}
+      />
     );
   }
   if (error) {
     return (
       <TaskFailureView error={error} title={t('archive.export.failedTitle')}>
-        <Button label={t('common.retry')} onPress={reset} />
+        <Button label={t('common.retry')} onPress={resetCommand} />
         {hasErrorCode(error, 'storageFull') && (
           <Button
             variant="text"
             label={t('archive.export.startWithoutPhotos')}
-            onPress={() => start({ includesPhotos: false })}
+            onPress={() => startCommand({ includesPhotos: false })}
           />
         )}
       </TaskFailureView>
     );
   }
-  return <ExportSummaryView onExport={start} />;
+  return <ExportSummaryView onExport={startCommand} />;
 }
 
 export function ExportScreen(): ReactElement {

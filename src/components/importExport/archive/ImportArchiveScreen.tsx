@@ -25,14 +25,19 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
   const [chosenEncoding, setChosenEncoding] = useState<TextEncoding>();
   const previewQuery = useArchivePreview(uri, chosenDateOrder, chosenEncoding);
   const targetQuery = useImportTarget();
-  const { start, cancel, reset, isRunning, fraction, result, error } = useImportArchive();
+  const { startCommand, cancelCommand, resetCommand, isRunning, progressFraction, result, error } =
+    useImportArchive();
   const preview = previewQuery.data;
 
   if (result) return <ImportResultView result={result} />;
-  if (error) return <ImportFailureView error={error} onRetry={reset} />;
+  if (error) return <ImportFailureView error={error} onRetry={resetCommand} />;
   if (isRunning) {
     return (
-      <TaskProgressView title={t('archive.import.running')} fraction={fraction} onCancel={cancel} />
+      <TaskProgressView
+        title={t('archive.import.running')}
+        progressFraction={progressFraction}
+        onCancel={cancelCommand}
+      />
     );
   }
   if (previewQuery.error) {
@@ -54,7 +59,7 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
       isRereading={previewQuery.isPlaceholderData}
       onDateOrderChange={setChosenDateOrder}
       onEncodingChange={setChosenEncoding}
-      onImport={(mode) => start({ uri, plan: preview.plan, mode })}
+      onImport={(mode) => startCommand({ uri, plan: preview.plan, mode })}
     />
   );
 }

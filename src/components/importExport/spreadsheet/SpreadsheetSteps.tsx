@@ -33,12 +33,13 @@ export function SpreadsheetSteps({
   const firstStep = sheets.length > 1 ? 'sheet' : 'mapping';
   const [step, setStep] = useState<Step>(firstStep);
   const choices = useSheetChoices(spreadsheet);
-  const { start, cancel, reset, isRunning, fraction, result, error } = useImportSheet();
+  const { startCommand, cancelCommand, resetCommand, isRunning, progressFraction, result, error } =
+    useImportSheet();
 
   // The back button, swipe back and Android's Back all return to the previous step.
   usePreventRemove(step !== firstStep && !result, () => {
-    if (isRunning) cancel();
-    else if (error) reset();
+    if (isRunning) cancelCommand();
+    else if (error) resetCommand();
     else setStep(step === 'preview' ? 'mapping' : 'sheet');
   });
   useDiscardGuard(step === firstStep && choices.hasEditedMapping);
@@ -49,10 +50,14 @@ export function SpreadsheetSteps({
   }
 
   if (result) return <ImportResultView result={result} />;
-  if (error) return <ImportFailureView error={error} onRetry={reset} />;
+  if (error) return <ImportFailureView error={error} onRetry={resetCommand} />;
   if (isRunning)
     return (
-      <TaskProgressView title={t('archive.import.running')} fraction={fraction} onCancel={cancel} />
+      <TaskProgressView
+        title={t('archive.import.running')}
+        progressFraction={progressFraction}
+        onCancel={cancelCommand}
+      />
     );
   if (step === 'sheet') return <SheetStep sheets={sheets} onSelect={selectSheet} />;
 
@@ -77,7 +82,7 @@ export function SpreadsheetSteps({
       choices={choices}
       encodingChoice={encodingChoice}
       isRereading={isRereading}
-      onImport={(mode) => start({ ...choices.sheetImport, mode })}
+      onImport={(mode) => startCommand({ ...choices.sheetImport, mode })}
     />
   );
 }

@@ -6,12 +6,12 @@ import { createThemedStyles } from '../../../hooks/ui/useTheme';
 interface ProgressBarProps {
   label: string;
   /** 0 to 1. */
-  fraction: number;
+  progressFraction: number;
 }
 
-export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, progressFraction }: ProgressBarProps): ReactElement {
   const styles = useStyles();
-  const percentage = Math.round(fraction * 100);
+  const percentage = Math.round(progressFraction * 100);
   return (
     <View
       accessible

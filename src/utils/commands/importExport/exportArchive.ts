@@ -35,7 +35,7 @@ export async function exportArchive(
   control: TaskControl = {},
 ): Promise<ExportedArchive> {
   const { now: exportedAt, today } = readClock(clock);
-  const snapshot = await database.read(selectExportableSnapshot);
+  const snapshot = await database.runRead(selectExportableSnapshot);
   const plantNamesById = new Map(snapshot.plants.map((plant) => [plant.id, getFullName(plant)]));
   const fileName = getArchiveFileName(today, includesPhotos);
   const uri = fileStore.getFileUri('temporary', fileName);

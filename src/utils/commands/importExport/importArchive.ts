@@ -63,9 +63,9 @@ export async function importArchive(
   control: TaskControl = {},
 ): Promise<ImportResult> {
   const { database, fileStore } = context;
-  const plan = narrowPlan(input.plan, await database.read(selectImportTarget), input.mode);
+  const plan = narrowPlan(input.plan, await database.runRead(selectImportTarget), input.mode);
   const uncommittedFileNames = new Set(plan.photos.map(({ record }) => record.fileName));
-  await database.transaction((session) =>
+  await database.runTransaction((session) =>
     insertPendingFileDeletions(session, [...uncommittedFileNames]),
   );
   try {

@@ -71,5 +71,5 @@ it('adds nothing when cancelled partway', async () => {
   await expect(
     importSheet(context, createInput(Array(1000).fill('Aloe')), control),
   ).rejects.toThrow(TaskCancelledError);
-  expect(await context.database.read(countPlants)).toBe(0);
+  expect(await context.database.runRead(countPlants)).toBe(0);
 });

@@ -48,7 +48,7 @@ async function createPlan(
   sheetImport: SheetImport,
   control: TaskControl,
 ): Promise<ImportPlan> {
-  const seasonConfig = await database.read(selectSettings);
+  const seasonConfig = await database.runRead(selectSettings);
   return planSheetImport({ ...readClock(clock), seasonConfig, generateId }, sheetImport, control);
 }
 
@@ -59,7 +59,7 @@ export async function previewSheet(
   control: TaskControl = {},
 ): Promise<SheetPreview> {
   const plan = await createPlan(context, sheetImport, control);
-  const existingPlants = await context.database.read(selectPlants);
+  const existingPlants = await context.database.runRead(selectPlants);
   const ownedPlants = await listOwnedPlants(plan, existingPlants, { signal: control.signal });
   return { plan, ownedPlants };
 }

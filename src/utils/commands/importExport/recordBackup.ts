@@ -8,7 +8,7 @@ export async function recordBackup(
   { exportedAt, includesPhotos }: ExportedArchive,
 ): Promise<void> {
   if (!includesPhotos) return;
-  await database.transaction(async (session) => {
+  await database.runTransaction(async (session) => {
     const lastChangeAt = await selectLastChangeTime(session);
     const isArchiveStale = lastChangeAt !== null && lastChangeAt > exportedAt;
     await upsertSettings(session, {

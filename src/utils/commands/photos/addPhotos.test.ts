@@ -30,7 +30,7 @@ async function createPhotoContext() {
 }
 
 function readPhotos({ database }) {
-  return database.read((session) => selectPhotos(session, plant.id));
+  return database.runRead((session) => selectPhotos(session, plant.id));
 }
 
 async function expectNoPhotoData(context) {

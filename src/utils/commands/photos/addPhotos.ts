@@ -1,6 +1,6 @@
 import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
 import { insertPhotos } from '../../database/photoQueries';
-import { requirePlant, updatePlants } from '../../database/plantQueries';
+import { requirePlant, updatePlant } from '../../database/plantQueries';
 import { getPhotoFileName, type PickedPhoto } from '../../domain/photos/photo';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
@@ -28,7 +28,9 @@ async function addPhoto(
 ): Promise<void> {
   const id = context.generateId();
   const fileName = getPhotoFileName(id);
-  await context.database.transaction((session) => insertPendingFileDeletions(session, [fileName]));
+  await context.database.runTransaction((session) =>
+    insertPendingFileDeletions(session, [fileName]),
+  );
   try {
     const checksums = await storePhotoFile(context, photo.uri, fileName);
     await changeCollection(context, async ({ session, now, today }) => {
@@ -36,7 +38,7 @@ async function addPhoto(
       const takenAt = photo.takenAt !== null && photo.takenAt < today ? photo.takenAt : today;
       await insertPhotos(session, [{ id, plantId, fileName, takenAt, addedAt: now, ...checksums }]);
       if (coverPhotoId === null) {
-        await updatePlants(session, [{ id: plantId, coverPhotoId: id, updatedAt: now }]);
+        await updatePlant(session, { id: plantId, coverPhotoId: id, updatedAt: now });
       }
     });
   } catch (error) {

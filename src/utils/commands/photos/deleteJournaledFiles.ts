@@ -1,3 +1,4 @@
+import { reportError } from '../../common/reportError';
 import { deletePendingFileDeletions } from '../../database/fileJournalQueries';
 import type { CommandContext } from '../CommandContext';
 
@@ -22,7 +23,7 @@ export async function deleteJournaledFiles(
   }
   if (deletedFileNames.length > 0) {
     await database
-      .transaction((session) => deletePendingFileDeletions(session, deletedFileNames))
-      .catch(() => undefined);
+      .runTransaction((session) => deletePendingFileDeletions(session, deletedFileNames))
+      .catch(reportError);
   }
 }

@@ -4,7 +4,7 @@ import {
   selectPhotos,
   updatePhotoDate,
 } from '../../database/photoQueries';
-import { requirePlant, updatePlants } from '../../database/plantQueries';
+import { requirePlant, updatePlant } from '../../database/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { calendarDateSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';
@@ -21,7 +21,7 @@ export interface SetPhotoDateInput {
 export function setCoverPhoto(context: CommandContext, photoId: string): Promise<string> {
   return changeCollection(context, async ({ session, now }) => {
     const { plantId } = await requirePhoto(session, photoId);
-    await updatePlants(session, [{ id: plantId, coverPhotoId: photoId, updatedAt: now }]);
+    await updatePlant(session, { id: plantId, coverPhotoId: photoId, updatedAt: now });
     return plantId;
   });
 }
@@ -42,9 +42,11 @@ export async function deletePhoto(context: CommandContext, photoId: string): Pro
     await deletePhotoRow(session, photo);
     if (plant.coverPhotoId === photoId) {
       const earliestPhoto = (await selectPhotos(session, plant.id)).at(-1);
-      await updatePlants(session, [
-        { id: plant.id, coverPhotoId: earliestPhoto?.id ?? null, updatedAt: now },
-      ]);
+      await updatePlant(session, {
+        id: plant.id,
+        coverPhotoId: earliestPhoto?.id ?? null,
+        updatedAt: now,
+      });
     }
     return photo;
   });

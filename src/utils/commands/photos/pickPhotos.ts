@@ -36,7 +36,7 @@ export async function recoverPickedPhotos(
   context: CommandContext,
   { isLaunch }: { isLaunch: boolean },
 ): Promise<RecoveredPick | null> {
-  const { photoPickerTarget: target } = await context.database.read(selectSettings);
+  const { photoPickerTarget: target } = await context.database.runRead(selectSettings);
   if (target === null) return null;
   const photos = await context.photoPicker.takePendingPhotos();
   if (photos.length === 0 && !(isLaunch && 'draft' in target)) return null;

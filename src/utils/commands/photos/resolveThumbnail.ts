@@ -1,4 +1,5 @@
 import { THUMBNAIL_JPEG_OPTIONS } from '../../../constants/photos';
+import { reportError } from '../../common/reportError';
 import { createTaskQueue } from '../../common/taskQueue';
 import type { CommandContext } from '../CommandContext';
 import { encodeJpegFile } from './storePhotoFile';
@@ -29,6 +30,6 @@ export async function resolveThumbnail(
 
   const existingUri = await fileStore.resolveImageUri(thumbnailUri);
   if (existingUri !== null) return existingUri;
-  await enqueueEncoding(createThumbnail).catch(() => undefined);
+  await enqueueEncoding(createThumbnail).catch(reportError);
   return (await fileStore.resolveImageUri(thumbnailUri)) ?? fileStore.resolveImageUri(photoUri);
 }

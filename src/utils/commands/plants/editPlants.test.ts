@@ -16,7 +16,7 @@ async function setStatus(status, plants) {
     plantIds: plants.map(({ id }) => id),
     edit: { status, statusReason: null },
   });
-  return context.database.read(selectPlants);
+  return context.database.runRead(selectPlants);
 }
 
 it('leaves a dead plant unchanged when the selection also has active plants', async () => {

@@ -9,7 +9,7 @@ it('saves the product id and the verification time', async () => {
 
   await buyUpgrade(context);
 
-  expect(await context.database.read(selectEntitlement)).toEqual({
+  expect(await context.database.runRead(selectEntitlement)).toEqual({
     proUnlocked: true,
     productId: 'unlimited_plants',
     lastVerifiedAt: '2027-07-10T10:00:00.000Z',
@@ -55,6 +55,6 @@ it.each(['cancelled', 'pending', 'unreachable'] as const)(
 
     await Promise.allSettled([buyUpgrade(context)]);
 
-    expect(await context.database.read(selectEntitlement)).toEqual(FREE_ENTITLEMENT);
+    expect(await context.database.runRead(selectEntitlement)).toEqual(FREE_ENTITLEMENT);
   },
 );

@@ -9,7 +9,7 @@ it('saves the entitlement of an owned product', async () => {
 
   await restoreUpgrade(context);
 
-  expect(await context.database.read(selectEntitlement)).toEqual({
+  expect(await context.database.runRead(selectEntitlement)).toEqual({
     proUnlocked: true,
     productId: 'unlimited_plants',
     lastVerifiedAt: '2027-07-10T10:00:00.000Z',

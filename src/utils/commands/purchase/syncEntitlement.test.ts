@@ -19,7 +19,7 @@ async function createStoreContext(purchases: StorePurchase[], { isUnlocked = fal
 }
 
 async function readProUnlocked({ database }: CommandContext) {
-  return (await database.read(selectEntitlement)).proUnlocked;
+  return (await database.runRead(selectEntitlement)).proUnlocked;
 }
 
 const IGNORED_PURCHASES: [string, Partial<StorePurchase>][] = [
@@ -51,7 +51,7 @@ describe('unlocking', () => {
 
     await fc.assert(
       fc.asyncProperty(otherPurchases, otherPurchases, async (prefix, suffix) => {
-        await context.database.transaction(async (session) => session.delete(entitlements));
+        await context.database.runTransaction(async (session) => session.delete(entitlements));
         const purchases = [...prefix, createPurchaseFixture(), ...suffix];
 
         await applyPurchases(context, purchases, '2027-07-10T10:00:00.000Z');
@@ -127,7 +127,7 @@ describe('finishing', () => {
 
   it('does not finish a purchase whose entitlement cannot be saved', async () => {
     const context = await createStoreContext([createPurchaseFixture()]);
-    jest.spyOn(context.database, 'transaction').mockRejectedValue(new Error('SQLITE_IOERR'));
+    jest.spyOn(context.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_IOERR'));
 
     await expect(syncEntitlement(context)).rejects.toThrow('SQLITE_IOERR');
 

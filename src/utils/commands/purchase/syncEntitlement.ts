@@ -15,7 +15,7 @@ function saveEntitlement(
   proUnlocked: boolean,
   lastVerifiedAt: Timestamp,
 ): Promise<void> {
-  return database.transaction(async (session) => {
+  return database.runTransaction(async (session) => {
     const saved = await selectEntitlement(session);
     const isStale = saved.lastVerifiedAt !== null && saved.lastVerifiedAt > lastVerifiedAt;
     // A list that was requested before a new purchase holds only the earlier, refunded one.

@@ -7,5 +7,5 @@ import type { CommandContext } from '../CommandContext';
 export type SettingsChanges = Partial<Omit<Settings, keyof SeasonConfig>>;
 
 export function updateSettings(context: CommandContext, changes: SettingsChanges): Promise<void> {
-  return context.database.transaction((session) => upsertSettings(session, changes));
+  return context.database.runTransaction((session) => upsertSettings(session, changes));
 }

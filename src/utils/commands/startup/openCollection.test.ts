@@ -9,7 +9,7 @@ it('deletes only the journaled files', async () => {
   for (const fileName of ['journaled.jpg', 'unlisted.jpg']) {
     writeFileSync(toFilePath(context.fileStore.getFileUri('photos', fileName)), '');
   }
-  await context.database.transaction((session) =>
+  await context.database.runTransaction((session) =>
     insertPendingFileDeletions(session, ['journaled.jpg']),
   );
   await context.database.close();

@@ -1,3 +1,4 @@
+import { reportError } from '../../common/reportError';
 import { selectPendingFileDeletions } from '../../database/fileJournalQueries';
 import { openDatabase } from '../../database/openDatabase';
 import type { FileStore } from '../../services/FileStore';
@@ -18,8 +19,8 @@ async function deleteTemporaryFiles(fileStore: FileStore): Promise<void> {
 export async function openCollection(services: Services): Promise<CommandContext> {
   const database = await openDatabase(await services.openSqlConnection());
   const context = { ...services, database };
-  await deleteJournaledFiles(context, await database.read(selectPendingFileDeletions));
+  await deleteJournaledFiles(context, await database.runRead(selectPendingFileDeletions));
   // A failed cleanup must not block access to the collection; the next launch retries.
-  await deleteTemporaryFiles(services.fileStore).catch(() => undefined);
+  await deleteTemporaryFiles(services.fileStore).catch(reportError);
   return context;
 }
