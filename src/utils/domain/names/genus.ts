@@ -1,6 +1,7 @@
 import { GENERA } from '../../../constants/names/genera';
 import { GENUS_MOVES } from '../../../constants/names/genusMoves';
 import { isWithinEditDistance } from '../../common/editDistance';
+import { memoizeByText } from '../../common/memoizeByText';
 import { appendValue, collectValues, type Multimap } from '../../common/multimap';
 import {
   areComparable,
@@ -110,17 +111,7 @@ function createGenus(foldedWord: string): Genus {
   return { spelling, isKnown, expansions, candidates, moves, relatedGenera };
 }
 
-const genusCache = new Map<string, Genus>();
-
-export function resolveGenus(foldedWord: string): Genus {
-  let genus = genusCache.get(foldedWord);
-  if (!genus) {
-    if (genusCache.size >= MAX_CACHE_SIZE) genusCache.clear();
-    genus = createGenus(foldedWord);
-    genusCache.set(foldedWord, genus);
-  }
-  return genus;
-}
+export const resolveGenus = memoizeByText(createGenus, MAX_CACHE_SIZE);
 
 /** True if the species named `epithet` is sold under both genera. */
 export function hasSharedMove(first: Genus, second: Genus, epithet: string): boolean {
