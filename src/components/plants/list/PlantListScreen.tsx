@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
 import { usePlantSections } from '../../../hooks/plants/usePlantSections';
 import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
@@ -16,8 +16,7 @@ import { SelectionHeader } from './SelectionHeader';
 
 function Collection(): ReactElement {
   const searchText = useSearchStore((state) => state.searchText);
-  const deferredSearchText = useDeferredValue(searchText);
-  const { sections, answer } = usePlantSections(deferredSearchText);
+  const { sections, answer } = usePlantSections(searchText);
   const isSelecting = useIsSelecting();
   const isFocused = useIsFocused();
 
@@ -39,7 +38,7 @@ function Collection(): ReactElement {
       {isSelecting && <SelectionHeader sections={sections} />}
       {!isSelecting && searchText === null && <PlantListTitleBar />}
       <SearchAndFilters />
-      <PlantList sections={sections} answer={answer} searchText={deferredSearchText ?? ''} />
+      <PlantList sections={sections} answer={answer} searchText={searchText ?? ''} />
       {isSelecting && <SelectionBar />}
     </>
   );
