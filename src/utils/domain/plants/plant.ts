@@ -68,6 +68,11 @@ export function getFullName({ name, variety }: Pick<PlantFields, 'name' | 'varie
   return variety ? `${name} ${variety}` : name;
 }
 
+export function getIntervals(plant: WateringIntervals): WateringIntervals {
+  const { intervalSpring, intervalSummer, intervalAutumn, intervalWinter } = plant;
+  return { intervalSpring, intervalSummer, intervalAutumn, intervalWinter };
+}
+
 /** Returns the fields of a plant about which nothing but `name` and `currency` is known. */
 export function createPlantFields(name: string, currency: string): PlantFields {
   return {
