@@ -14,7 +14,7 @@ import {
   toPlantFormValues,
 } from '../../utils/domain/plants/plantForm';
 import { useAddPhotos } from '../photos/useAddPhotos';
-import { useDefaultCurrency } from '../settings/useSettings';
+import { useDefaultCurrency, useSettings } from '../settings/useSettings';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 import { useAddPlant, useEditPlants } from './usePlantCommands';
@@ -32,6 +32,7 @@ interface PlantForm {
 export function usePlantForm(draft: PlantDraft): PlantForm {
   const plants = usePlants();
   const currency = useDefaultCurrency();
+  const { deletedAccessionNumbers } = useSettings();
   const { decimalSeparator } = useFormatters();
   const today = useToday();
   const addPlant = useAddPlant();
@@ -43,7 +44,7 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
   const [defaultValues] = useState(() => {
     const fields = plant ?? {
       ...(parent ? createChildFields(parent, currency) : createPlantFields('', currency)),
-      accessionNumber: proposeAccessionNumber(plants),
+      accessionNumber: proposeAccessionNumber(plants, deletedAccessionNumbers, today),
     };
     return { ...toPlantFormValues(fields, decimalSeparator), ...draft.values };
   });

@@ -1,12 +1,19 @@
 import { journalPlantFiles } from '../../database/fileJournalQueries';
-import { deletePlantRow } from '../../database/plantQueries';
+import { deletePlantRow, selectPlant } from '../../database/plantQueries';
+import { upsertSettings } from '../../database/settingsQueries';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
 
 /** Deletes the plant with its logs, photos and photo files. Its children remain. */
 export async function deletePlant(context: CommandContext, plantId: string): Promise<void> {
-  const fileNames = await changeCollection(context, async ({ session }) => {
+  const fileNames = await changeCollection(context, async ({ session, settings }) => {
+    const plant = await selectPlant(session, plantId);
+    if (plant?.accessionNumber) {
+      await upsertSettings(session, {
+        deletedAccessionNumbers: [...settings.deletedAccessionNumbers, plant.accessionNumber],
+      });
+    }
     const journaledFileNames = await journalPlantFiles(session, plantId);
     await deletePlantRow(session, plantId);
     return journaledFileNames;

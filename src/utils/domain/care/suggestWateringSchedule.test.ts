@@ -12,7 +12,12 @@ it('returns the most common intervals of the genus', () => {
 
   expect(suggestWateringSchedule('Agave', plants)).toEqual({
     source: 'collection',
-    intervals: { intervalSpring: null, intervalSummer: 9, intervalAutumn: null, intervalWinter: null },
+    intervals: {
+      intervalSpring: null,
+      intervalSummer: 9,
+      intervalAutumn: null,
+      intervalWinter: null,
+    },
     plantCount: 2,
     genusPlantCount: 3,
   });
@@ -31,7 +36,10 @@ it.each([
   ['Conophytum', 'winter', null],
   ['Echeveria', 'springAutumn', 21],
 ])('returns for %s the preset "%s"', (genus, presetId, intervalSummer) => {
-  expect(suggestWateringSchedule(genus, [])).toMatchObject({ presetId, intervals: { intervalSummer } });
+  expect(suggestWateringSchedule(genus, [])).toMatchObject({
+    presetId,
+    intervals: { intervalSummer },
+  });
 });
 
 it.each(['Euphorbia', 'Crassula', 'Lithops', 'Rhipsalis'])('has no preset for %s', (genus) => {

@@ -2,7 +2,12 @@ import { GENERA_BY_PRESET_ID } from '../../../constants/names/growingSeasons';
 import { INTERVAL_PRESETS, SEASONS } from '../../../constants/watering';
 import { appendValue } from '../../common/multimap';
 import { getGenusName } from '../names/getGenusName';
-import { getIntervals, isActiveStatus, type PlantFields, type WateringIntervals } from '../plants/plant';
+import {
+  getIntervals,
+  isActiveStatus,
+  type PlantFields,
+  type WateringIntervals,
+} from '../plants/plant';
 import { getSeasonInterval } from './watering';
 
 export type IntervalPreset = (typeof INTERVAL_PRESETS)[number];

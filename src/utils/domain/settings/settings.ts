@@ -21,6 +21,8 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   language: Language | null;
   /** The currency of new plants. `null` follows the device. */
   currency: string | null;
+  /** The accession numbers of deleted plants, which are not proposed again. */
+  deletedAccessionNumbers: string[];
   appearance: Appearance;
   plantLayout: PlantLayout;
   lastBackupAt: Timestamp | null;
@@ -41,6 +43,7 @@ export const DEFAULT_SETTINGS: Settings = {
   customSeasonStartMonths: HEMISPHERE_START_MONTHS.north,
   language: null,
   currency: null,
+  deletedAccessionNumbers: [],
   appearance: 'system',
   sortKey: 'name',
   sortAsc: true,
