@@ -1,3 +1,4 @@
+import type { CollectionTransaction } from '../../src/utils/commands/changeCollection';
 import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
 import type { CareLog, CareLogFields } from '../../src/utils/domain/care/careLog';
 import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/care/watering';
@@ -7,8 +8,6 @@ import {
   type PlantFields,
   type PlantRecord,
 } from '../../src/utils/domain/plants/plant';
-import { DEFAULT_SETTINGS } from '../../src/utils/domain/settings/settings';
-import type { ClockReading } from '../../src/utils/services/Clock';
 import type { DemoPlant } from './demoPlants';
 
 const HISTORY_DAY_COUNT = 365;
@@ -19,14 +18,13 @@ function listWateringDates(
   fields: PlantFields,
   dueInDays: number,
   firstDate: CalendarDate,
-  today: CalendarDate,
+  { today, settings }: CollectionTransaction,
 ): CalendarDate[] {
   const dates: CalendarDate[] = [];
-  const currentInterval =
-    getIntervalOnDate(today, fields, DEFAULT_SETTINGS) ?? DEFAULT_INTERVAL_DAYS;
+  const currentInterval = getIntervalOnDate(today, fields, settings) ?? DEFAULT_INTERVAL_DAYS;
   let date = addCalendarDays(today, Math.min(-1, dueInDays - currentInterval));
   while (date >= firstDate) {
-    const interval = getIntervalOnDate(date, fields, DEFAULT_SETTINGS);
+    const interval = getIntervalOnDate(date, fields, settings);
     if (interval !== null) dates.push(date);
     date = addCalendarDays(date, -(interval ?? DEFAULT_INTERVAL_DAYS));
   }
@@ -36,8 +34,9 @@ function listWateringDates(
 export function createDemoRecords(
   demoPlant: DemoPlant,
   plantId: string,
-  { now, today }: ClockReading,
+  transaction: CollectionTransaction,
 ): { plant: PlantRecord; careLogs: CareLog[] } {
+  const { now, today, settings } = transaction;
   const { ownedDayCount, dueInDays, otherCare } = demoPlant;
   const [intervalSpring, intervalSummer, intervalAutumn, intervalWinter] = demoPlant.intervals;
   const fields: PlantFields = {
@@ -52,7 +51,7 @@ export function createDemoRecords(
   };
 
   const firstDate = addCalendarDays(today, -Math.min(ownedDayCount, HISTORY_DAY_COUNT));
-  const wateringDates = listWateringDates(fields, dueInDays, firstDate, today);
+  const wateringDates = listWateringDates(fields, dueInDays, firstDate, transaction);
   const logs: CareLogFields[] = [
     ...wateringDates.map((date) => ({ type: 'watering' as const, date, note: null })),
     ...otherCare.map(([type, ageDays, note]) => ({
@@ -62,13 +61,9 @@ export function createDemoRecords(
     })),
   ];
 
-  const isResting = getIntervalOnDate(today, fields, DEFAULT_SETTINGS) === null;
+  const isResting = getIntervalOnDate(today, fields, settings) === null;
   const nextWateringDate = isResting ? null : addCalendarDays(today, dueInDays);
-  const calculatedDate = calculateNextWateringDate(
-    wateringDates[0] ?? null,
-    fields,
-    DEFAULT_SETTINGS,
-  );
+  const calculatedDate = calculateNextWateringDate(wateringDates[0] ?? null, fields, settings);
   const nextWateringSource = isResting || nextWateringDate === calculatedDate ? 'auto' : 'manual';
   return {
     plant: createPlantRecord(plantId, { ...fields, nextWateringDate, nextWateringSource }, now),

@@ -1,7 +1,9 @@
 import { Asset } from 'expo-asset';
+import { getLocales } from 'expo-localization';
 import { changeCollection } from '../../src/utils/commands/changeCollection';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
 import { addPhotos } from '../../src/utils/commands/photos/addPhotos';
+import { initializeSeasons } from '../../src/utils/commands/settings/initializeSeasons';
 import { updateSettings } from '../../src/utils/commands/settings/updateSettings';
 import { insertCareLogs } from '../../src/utils/database/careLogQueries';
 import { openDatabase } from '../../src/utils/database/openDatabase';
@@ -42,11 +44,13 @@ async function seedDemoPhotos(
 }
 
 async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]): Promise<void> {
+  await initializeSeasons(context, getLocales()[0].regionCode);
   await updateSettings(context, { currency: 'EUR' });
   for (const [index, demoPlant] of demoPlants.entries()) {
     const plantId = `demo-${index + 1}`;
-    await changeCollection(context, async ({ session, now, today }) => {
-      const { plant, careLogs } = createDemoRecords(demoPlant, plantId, { now, today });
+    await changeCollection(context, async (transaction) => {
+      const { session } = transaction;
+      const { plant, careLogs } = createDemoRecords(demoPlant, plantId, transaction);
       await insertPlants(session, [{ ...plant, accessionNumber: String(index + 1) }]);
       await insertCareLogs(session, careLogs);
     });

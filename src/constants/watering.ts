@@ -8,6 +8,13 @@ export const HEMISPHERE_START_MONTHS = {
   south: { spring: 9, summer: 12, autumn: 3, winter: 6 },
 } as const;
 
+/** ISO 3166 codes of the regions where most people live south of the equator. */
+export const SOUTHERN_REGION_CODES = [
+  'AR BO BR CL EC FK PE PY UY',
+  'AO BI BW CD CG KM LS MG MU MW MZ NA RE RW SC SH SZ TZ YT ZA ZM ZW',
+  'AS AU CC CK CX FJ ID NC NF NR NU NZ PF PG PN SB TK TL TO TV VU WF WS',
+].flatMap((line) => line.split(' '));
+
 export const SEASON_INTERVAL_FIELDS = {
   spring: 'intervalSpring',
   summer: 'intervalSummer',

@@ -7,9 +7,9 @@ import {
 import { QUERY_KEYS } from '../constants/queryKeys';
 import type { CommandContext } from '../utils/commands/CommandContext';
 import { reportError } from '../utils/common/reportError';
-import type { Database } from '../utils/database/Database';
 import { selectPlantsByIds } from '../utils/database/plantQueries';
 import type { Plant } from '../utils/domain/plants/plant';
+import { readClock } from '../utils/services/Clock';
 import { hideUndoToast, useToast } from './ui/useToast';
 import { useCommandContext } from './useCommandContext';
 
@@ -35,10 +35,13 @@ const STALE_QUERY_KEYS = {
 
 async function refreshChangedPlants(
   queryClient: QueryClient,
-  database: Database,
+  { database, clock }: CommandContext,
   plantIds: string[],
 ): Promise<void> {
-  const changedPlants = await database.runRead((session) => selectPlantsByIds(session, plantIds));
+  const { today } = readClock(clock);
+  const changedPlants = await database.runRead((session) =>
+    selectPlantsByIds(session, plantIds, today),
+  );
   const plantsById = new Map(changedPlants.map((plant) => [plant.id, plant]));
   queryClient.setQueryData<Plant[]>(QUERY_KEYS.plantList, (plants) =>
     plants?.map((plant) => plantsById.get(plant.id) ?? plant),
@@ -75,12 +78,10 @@ export function useCommand<Input, Result>(
     onSuccess: async (result, input) => {
       if (getChangedPlantIds) {
         const plantIds = getChangedPlantIds(result, input);
-        await refreshChangedPlants(queryClient, context.database, plantIds).catch(
-          (error: unknown) => {
-            reportError(error);
-            return invalidateQueries();
-          },
-        );
+        await refreshChangedPlants(queryClient, context, plantIds).catch((error: unknown) => {
+          reportError(error);
+          return invalidateQueries();
+        });
       } else {
         await invalidateQueries();
       }

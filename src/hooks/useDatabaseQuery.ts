@@ -4,7 +4,9 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { DatabaseTask } from '../utils/database/Database';
+import type { Session } from '../utils/database/Database';
+import type { CalendarDate } from '../utils/domain/calendar/calendarDate';
+import { readClock } from '../utils/services/Clock';
 import { useCommandContext } from './useCommandContext';
 
 type QueryOptions<Rows, Data> = Omit<UseQueryOptions<Rows, Error, Data>, 'queryKey' | 'queryFn'>;
@@ -12,9 +14,13 @@ type QueryOptions<Rows, Data> = Omit<UseQueryOptions<Rows, Error, Data>, 'queryK
 /** `queryKey` starts with a prefix from `QUERY_KEYS`, so that commands invalidate it. */
 export function useDatabaseQuery<Rows, Data = Rows>(
   queryKey: QueryKey,
-  selectRows: DatabaseTask<Rows>,
+  selectRows: (session: Session, today: CalendarDate) => Promise<Rows>,
   options?: QueryOptions<Rows, Data>,
 ): UseQueryResult<Data> {
-  const { database } = useCommandContext();
-  return useQuery({ queryKey, queryFn: () => database.runRead(selectRows), ...options });
+  const { database, clock } = useCommandContext();
+  return useQuery({
+    queryKey,
+    queryFn: () => database.runRead((session) => selectRows(session, readClock(clock).today)),
+    ...options,
+  });
 }

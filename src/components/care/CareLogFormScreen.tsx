@@ -66,7 +66,7 @@ export function CareLogFormScreen({
   const requestConfirmation = useConfirmation();
   const form = useForm<CareLogFields, unknown, CareLogFields>({
     defaultValues: careLog ?? { type: 'watering', date: today, note: null },
-    resolver: zodResolver(createCareLogFieldsSchema(today)),
+    resolver: zodResolver(createCareLogFieldsSchema(today, careLog?.date)),
   });
   const { isSaving, submitForm, disableGuard } = useFormSubmission(form);
 

@@ -1,8 +1,11 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { getLocales } from 'expo-localization';
 import { useEffect } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import type { CommandContext } from '../../utils/commands/CommandContext';
+import { initializeSeasons } from '../../utils/commands/settings/initializeSeasons';
 import { openCollection } from '../../utils/commands/startup/openCollection';
+import { reportError } from '../../utils/common/reportError';
 import { selectSettings } from '../../utils/database/settingsQueries';
 import type { Settings } from '../../utils/domain/settings/settings';
 import type { Services } from '../../utils/services/Services';
@@ -21,7 +24,11 @@ interface CollectionState {
 export function useCollection(services: Services): CollectionState {
   const contextQuery = useQuery({
     queryKey: ['collection'],
-    queryFn: () => openCollection(services),
+    queryFn: async () => {
+      const context = await openCollection(services);
+      await initializeSeasons(context, getLocales()[0].regionCode).catch(reportError);
+      return context;
+    },
     structuralSharing: false,
   });
   const database = contextQuery.data?.database;

@@ -141,7 +141,7 @@ async function checkPlant(model, { database }, plant, settings) {
   expect(photos.length > 0 ? photos.map(({ id }) => id) : [null]).toContain(plant.coverPhotoId);
   if (!isActiveStatus(plant.status)) {
     expect(plant.nextWateringDate).toBeNull();
-  } else if (plant.nextWateringSource === 'auto') {
+  } else if (plant.nextWateringSource === 'auto' && plant.lastWateringDate !== null) {
     expect(plant.nextWateringDate).toBe(
       calculateNextWateringDate(plant.lastWateringDate, plant, settings),
     );

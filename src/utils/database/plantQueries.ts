@@ -1,4 +1,7 @@
 import { count, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { MAX_CALENDAR_DATE } from '../../constants/limits';
+import { appendValue } from '../common/multimap';
+import type { CalendarDate } from '../domain/calendar/calendarDate';
 
 import { AppError } from '../domain/errors';
 import type { Plant, PlantRecord } from '../domain/plants/plant';
@@ -9,39 +12,58 @@ import type { Session } from './Database';
 import { selectEntitlement } from './entitlementQueries';
 import { plants } from './schema';
 
-const PLANT_FIELDS = {
-  ...getTableColumns(plants),
-  lastWateringDate: sql`(
-    select max(date) from care_logs where plant_id = plants.id and type = 'watering')`,
-  coverFileName: sql`(select file_name from photos where id = plants.cover_photo_id)`,
-};
+// A clock that was set wrongly leaves logs dated after today. A query that takes `today` leaves
+// them out of `lastWateringDate`, so every caller that schedules or shows a watering passes it.
 
-async function selectPlantsWhere(session: Session, condition?: SQL): Promise<Plant[]> {
+async function selectPlantsWhere(
+  session: Session,
+  condition: SQL | undefined,
+  today: CalendarDate = MAX_CALENDAR_DATE,
+): Promise<Plant[]> {
+  const fields = {
+    ...getTableColumns(plants),
+    lastWateringDate: sql`(
+      select max(date) from care_logs
+      where plant_id = plants.id and type = 'watering' and date <= ${today})`,
+    coverFileName: sql`(select file_name from photos where id = plants.cover_photo_id)`,
+  };
   const query = session
-    .select(PLANT_FIELDS)
+    .select(fields)
     .from(plants)
     .where(condition)
     .orderBy(sql`rowid`);
-  return mapValuesToRows<Plant>(PLANT_FIELDS, await query.values());
+  return mapValuesToRows<Plant>(fields, await query.values());
 }
 
 /** Returns every plant in insertion order. */
-export function selectPlants(session: Session): Promise<Plant[]> {
-  return selectPlantsWhere(session);
+export function selectPlants(session: Session, today?: CalendarDate): Promise<Plant[]> {
+  return selectPlantsWhere(session, undefined, today);
 }
 
 /** Ignores ids that have no row. */
-export function selectPlantsByIds(session: Session, plantIds: string[]): Promise<Plant[]> {
-  return selectPlantsWhere(session, isInList(plants.id, plantIds));
+export function selectPlantsByIds(
+  session: Session,
+  plantIds: string[],
+  today?: CalendarDate,
+): Promise<Plant[]> {
+  return selectPlantsWhere(session, isInList(plants.id, plantIds), today);
 }
 
-export async function selectPlant(session: Session, plantId: string): Promise<Plant | null> {
-  const [plant] = await selectPlantsWhere(session, eq(plants.id, plantId));
+export async function selectPlant(
+  session: Session,
+  plantId: string,
+  today?: CalendarDate,
+): Promise<Plant | null> {
+  const [plant] = await selectPlantsWhere(session, eq(plants.id, plantId), today);
   return plant ?? null;
 }
 
-export async function requirePlant(session: Session, plantId: string): Promise<Plant> {
-  const plant = await selectPlant(session, plantId);
+export async function requirePlant(
+  session: Session,
+  plantId: string,
+  today?: CalendarDate,
+): Promise<Plant> {
+  const plant = await selectPlant(session, plantId, today);
   if (!plant) {
     throw new AppError('recordNotFound', `No plant has id "${plantId}"`);
   }
@@ -80,9 +102,15 @@ export async function updatePlant(session: Session, { id, ...values }: PlantPatc
   await session.update(plants).set(values).where(eq(plants.id, id));
 }
 
-/** Every patch must have the same keys. */
-export function updatePlants(session: Session, patches: PlantPatch[]): Promise<void> {
-  return updateRows(session, plants, patches);
+/** Sets only the columns that each patch names. */
+export async function updatePlants(session: Session, patches: PlantPatch[]): Promise<void> {
+  const patchesByColumns = new Map<string, PlantPatch[]>();
+  for (const patch of patches) {
+    appendValue(patchesByColumns, Object.keys(patch).join(), patch);
+  }
+  for (const patchGroup of patchesByColumns.values()) {
+    await updateRows(session, plants, patchGroup);
+  }
 }
 
 /** Cascades to the plant's logs and photo rows, and detaches its children. */

@@ -13,6 +13,11 @@ export async function selectSettings(session: Session): Promise<Settings> {
   return { ...DEFAULT_SETTINGS, ...storedSettings };
 }
 
+export async function hasStoredSetting(session: Session, key: keyof Settings): Promise<boolean> {
+  const rows = await session.select().from(settings).where(eq(settings.key, key));
+  return rows.length > 0;
+}
+
 export async function upsertSettings(
   session: Session,
   changes: Partial<Settings & { [LAST_CHANGE_KEY]: Timestamp }>,

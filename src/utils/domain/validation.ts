@@ -66,16 +66,21 @@ export const plantFieldsSchema = z.object({
   statusReason: optionalTextSchema,
 }) satisfies z.ZodType<PlantFields>;
 
-export function createLogDateSchema(today: CalendarDate): z.ZodType<CalendarDate, string> {
-  return calendarDateSchema.refine((date) => date <= today, 'futureDate');
+/** Also accepts `storedDate`, which is after `today` if the log was saved under a wrong clock. */
+export function createLogDateSchema(
+  today: CalendarDate,
+  storedDate?: CalendarDate,
+): z.ZodType<CalendarDate, string> {
+  return calendarDateSchema.refine((date) => date <= today || date === storedDate, 'futureDate');
 }
 
 export function createCareLogFieldsSchema(
   today: CalendarDate,
+  storedDate?: CalendarDate,
 ): z.ZodType<CareLogFields, CareLogFields> {
   return z.object({
     type: z.enum(CARE_TYPES),
-    date: createLogDateSchema(today),
+    date: createLogDateSchema(today, storedDate),
     note: optionalTextSchema,
   });
 }

@@ -1,9 +1,11 @@
 import { deleteCareLogRows, requireCareLog, updateCareLog } from '../../database/careLogQueries';
 import { requirePlant } from '../../database/plantQueries';
-import type { CareLogFields } from '../../domain/care/careLog';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { CareLog, CareLogFields } from '../../domain/care/careLog';
 import { calculateAutoSchedule } from '../../domain/care/watering';
+import type { Plant } from '../../domain/plants/plant';
 import { createCareLogFieldsSchema } from '../../domain/validation';
-import { changeCollection, type CollectionTransaction } from '../changeCollection';
+import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { savePlantEdits } from '../plants/savePlantEdits';
 
@@ -12,19 +14,41 @@ export interface EditCareLogInput {
   fields: CareLogFields;
 }
 
-/** Runs `writeLog`, and recalculates the next watering date if the last watering date changed. */
+/** True when the next watering date follows a watering that was logged under a wrong clock. */
+function isScheduledFromFutureLog(plant: Plant, careLog: CareLog, today: CalendarDate): boolean {
+  return (
+    careLog.type === 'watering' &&
+    careLog.date > today &&
+    (plant.nextWateringDate === null || plant.nextWateringDate > careLog.date)
+  );
+}
+
+/**
+ * Updates the log, or deletes it when `newFields` is `null`. Recalculates the next watering date
+ * if the watering that it counts from has changed.
+ */
 function changeCareLog(
   context: CommandContext,
   careLogId: string,
-  writeLog: (transaction: CollectionTransaction) => Promise<void>,
+  newFields: CareLogFields | null,
 ): Promise<void> {
   return changeCollection(context, async (transaction) => {
-    const { session, settings } = transaction;
-    const { plantId } = await requireCareLog(session, careLogId);
-    const previousPlant = await requirePlant(session, plantId);
-    await writeLog(transaction);
-    const plant = await requirePlant(session, plantId);
-    if (plant.lastWateringDate !== previousPlant.lastWateringDate) {
+    const { session, settings, today } = transaction;
+    const careLog = await requireCareLog(session, careLogId);
+    const previousPlant = await requirePlant(session, careLog.plantId, today);
+    if (newFields === null) {
+      await deleteCareLogRows(session, [careLogId]);
+    } else {
+      const fields = createCareLogFieldsSchema(today, careLog.date).parse(newFields);
+      await updateCareLog(session, careLogId, fields);
+    }
+
+    const plant = await requirePlant(session, careLog.plantId, today);
+    const isNoteEdit = newFields?.type === careLog.type && newFields.date === careLog.date;
+    const isDateStale =
+      plant.lastWateringDate !== previousPlant.lastWateringDate ||
+      (!isNoteEdit && isScheduledFromFutureLog(plant, careLog, today));
+    if (isDateStale) {
       const schedule = calculateAutoSchedule(plant.lastWateringDate, plant, settings);
       await savePlantEdits(transaction, [plant], () => schedule);
     }
@@ -32,13 +56,9 @@ function changeCareLog(
 }
 
 export function editCareLog(context: CommandContext, input: EditCareLogInput): Promise<void> {
-  return changeCareLog(context, input.careLogId, ({ session, today }) =>
-    updateCareLog(session, input.careLogId, createCareLogFieldsSchema(today).parse(input.fields)),
-  );
+  return changeCareLog(context, input.careLogId, input.fields);
 }
 
 export function deleteCareLog(context: CommandContext, careLogId: string): Promise<void> {
-  return changeCareLog(context, careLogId, ({ session }) =>
-    deleteCareLogRows(session, [careLogId]),
-  );
+  return changeCareLog(context, careLogId, null);
 }

@@ -50,7 +50,11 @@ function rescheduleWateredPlants(
 export function logCare(context: CommandContext, input: LogCareInput): Promise<UndoRecord> {
   return changeCollection(context, async (transaction) => {
     const fields = createCareLogFieldsSchema(transaction.today).parse(input.fields);
-    const selectedPlants = await selectPlantsByIds(transaction.session, input.plantIds);
+    const selectedPlants = await selectPlantsByIds(
+      transaction.session,
+      input.plantIds,
+      transaction.today,
+    );
     const plants = selectedPlants.filter(
       ({ status }) => input.plantIds.length === 1 || isActiveStatus(status),
     );
@@ -69,7 +73,7 @@ export function logCare(context: CommandContext, input: LogCareInput): Promise<U
 export function logWatering(context: CommandContext, plantIds: string[]): Promise<UndoRecord> {
   return changeCollection(context, async (transaction) => {
     const { session, today } = transaction;
-    const selectedPlants = await selectPlantsByIds(session, plantIds);
+    const selectedPlants = await selectPlantsByIds(session, plantIds, today);
     const plants = selectedPlants.filter(
       (plant) =>
         isActiveStatus(plant.status) && (!isWateredSince(plant, today) || isPlantDue(plant, today)),

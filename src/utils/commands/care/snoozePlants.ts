@@ -38,7 +38,7 @@ export function snoozePlants(
   { plantIds, target }: SnoozePlantsInput,
 ): Promise<UndoRecord> {
   return changeCollection(context, async (transaction) => {
-    const plants = await selectPlantsByIds(transaction.session, plantIds);
+    const plants = await selectPlantsByIds(transaction.session, plantIds, transaction.today);
     const targetDates = new Map(
       plants.map((plant) => [plant, calculateTargetDate(plant, target, transaction)]),
     );

@@ -129,10 +129,13 @@ it('rebuilds on demand a thumbnail whose write failed', async () => {
   );
 });
 
-it.each([null, '2099-01-01'])('dates a photo today when its EXIF date is %s', async (exifDate) => {
+it.each([
+  ['dates a photo without an EXIF date today', null, '2027-07-10'],
+  ['keeps an EXIF date that is after today', '2028-03-01', '2028-03-01'],
+])('%s', async (_, exifDate, expectedDate) => {
   const context = await createPhotoContext();
 
   await addOnePhoto(context, createPickedPhotos(context, [exifDate]));
 
-  expect(await readPhotos(context)).toMatchObject([{ takenAt: '2027-07-10' }]);
+  expect(await readPhotos(context)).toMatchObject([{ takenAt: expectedDate }]);
 });

@@ -35,7 +35,7 @@ async function addPhoto(
     const checksums = await storePhotoFile(context, photo.uri, fileName);
     await changeCollection(context, async ({ session, now, today }) => {
       const { coverPhotoId } = await requirePlant(session, plantId);
-      const takenAt = photo.takenAt !== null && photo.takenAt < today ? photo.takenAt : today;
+      const takenAt = photo.takenAt ?? today;
       await insertPhotos(session, [{ id, plantId, fileName, takenAt, addedAt: now, ...checksums }]);
       if (coverPhotoId === null) {
         await updatePlant(session, { id: plantId, coverPhotoId: id, updatedAt: now });

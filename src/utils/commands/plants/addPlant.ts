@@ -2,7 +2,7 @@ import { insertCareLogs } from '../../database/careLogQueries';
 import { insertPlants, requirePlant } from '../../database/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLog, CareType } from '../../domain/care/careLog';
-import { calculateAutoSchedule } from '../../domain/care/watering';
+import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord, type PlantFields } from '../../domain/plants/plant';
 import { createLogDateSchema, plantFieldsSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';
@@ -40,7 +40,7 @@ export function addPlant(context: CommandContext, input: AddPlantInput): Promise
 
     const schedule =
       fields.nextWateringSource === 'auto'
-        ? calculateAutoSchedule(lastWateringDate, fields, settings)
+        ? calculateInitialSchedule(lastWateringDate, fields, today, settings)
         : {};
     const record = createPlantRecord(plantId, { ...fields, ...schedule }, now);
     await insertPlants(session, [{ ...record, parentPlantId: parent?.plantId ?? null }]);

@@ -27,7 +27,7 @@ function filterStatusTargets(plants: Plant[], newStatus: PlantStatus): Plant[] {
 export function editPlants(context: CommandContext, input: EditPlantsInput): Promise<UndoRecord> {
   return changeCollection(context, async (transaction) => {
     const edit = plantEditSchema.parse(input.edit);
-    const plants = await selectPlantsByIds(transaction.session, input.plantIds);
+    const plants = await selectPlantsByIds(transaction.session, input.plantIds, transaction.today);
     if (plants.length === 0) {
       throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);
     }

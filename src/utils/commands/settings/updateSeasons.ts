@@ -1,33 +1,44 @@
 import { selectPlants } from '../../database/plantQueries';
 import { upsertSettings } from '../../database/settingsQueries';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { recalculateAutoDate } from '../../domain/care/recalculateAutoDate';
 import { areSeasonStartMonthsValid, type SeasonConfig } from '../../domain/care/seasons';
-import { calculateAutoSchedule, type WateringSchedule } from '../../domain/care/watering';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { savePlantEdits } from '../plants/savePlantEdits';
 
+/** A plant with neither a date nor a watering has nothing to recalculate from. */
+function hasAutoSchedule(plant: Plant): boolean {
+  return (
+    plant.nextWateringSource === 'auto' &&
+    isActiveStatus(plant.status) &&
+    (plant.nextWateringDate !== null || plant.lastWateringDate !== null)
+  );
+}
+
 /** Saves the season settings and recalculates the `auto` next watering dates. */
-export function updateSeasons(context: CommandContext, config: SeasonConfig): Promise<void> {
-  const { seasonMode, customSeasonStartMonths } = config;
-
-  function getSchedule(plant: Plant): WateringSchedule {
-    return calculateAutoSchedule(plant.lastWateringDate, plant, config);
-  }
-
+export function updateSeasons(context: CommandContext, seasonConfig: SeasonConfig): Promise<void> {
+  const { seasonMode, customSeasonStartMonths } = seasonConfig;
   return changeCollection(context, async (transaction) => {
+    const { session, settings, today } = transaction;
     if (!areSeasonStartMonthsValid(customSeasonStartMonths)) {
       const months = JSON.stringify(customSeasonStartMonths);
       throw new RangeError(`customSeasonStartMonths ${months} is not in cyclic order`);
     }
-    await upsertSettings(transaction.session, { seasonMode, customSeasonStartMonths });
-    const plants = await selectPlants(transaction.session);
-    const stalePlants = plants.filter(
-      (plant) =>
-        plant.nextWateringSource === 'auto' &&
-        isActiveStatus(plant.status) &&
-        plant.nextWateringDate !== getSchedule(plant).nextWateringDate,
+    await upsertSettings(session, { seasonMode, customSeasonStartMonths });
+
+    function calculateDate(plant: Plant): CalendarDate | null {
+      const change = { previousSeasonConfig: settings, seasonConfig, intervals: plant };
+      return recalculateAutoDate(plant, change, today);
+    }
+    const plants = await selectPlants(session, today);
+    await savePlantEdits(
+      transaction,
+      plants.filter(
+        (plant) => hasAutoSchedule(plant) && plant.nextWateringDate !== calculateDate(plant),
+      ),
+      (plant) => ({ nextWateringDate: calculateDate(plant) }),
     );
-    await savePlantEdits(transaction, stalePlants, getSchedule);
   });
 }

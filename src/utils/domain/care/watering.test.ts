@@ -47,6 +47,13 @@ it.each([
   expect(isReadyToResume(plant, today, DEFAULT_SETTINGS)).toBe(expected);
 });
 
+it.each([
+  ['2027-07-10', true],
+  ['2027-12-10', false],
+])('readiness to resume with neither a date nor a watering on %s is %s', (today, expected) => {
+  expect(isReadyToResume(createPlantFixture(intervals), today, DEFAULT_SETTINGS)).toBe(expected);
+});
+
 it('resumes an imported plant without a date after its interval', () => {
   const plant = createPlantFixture({ ...intervals, lastWateringDate: '2027-07-01' });
 

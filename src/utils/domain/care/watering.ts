@@ -1,4 +1,4 @@
-import { SEASON_INTERVAL_FIELDS } from '../../../constants/watering';
+import { SEASON_INTERVAL_FIELDS, SEASONS } from '../../../constants/watering';
 import { appendValue } from '../../common/multimap';
 import { addCalendarDays, type CalendarDate, compareDates } from '../calendar/calendarDate';
 import {
@@ -19,6 +19,10 @@ export type WateringSchedule = Pick<PlantFields, 'nextWateringDate' | 'nextWater
 
 export function getSeasonInterval(intervals: WateringIntervals, season: Season): number | null {
   return intervals[SEASON_INTERVAL_FIELDS[season]];
+}
+
+export function hasIntervals(intervals: WateringIntervals): boolean {
+  return SEASONS.some((season) => getSeasonInterval(intervals, season) !== null);
 }
 
 export function getIntervalOnDate(
@@ -51,6 +55,16 @@ export function calculateAutoSchedule(
   };
 }
 
+/** The schedule for newly entered intervals. A plant without a watering counts from `today`. */
+export function calculateInitialSchedule(
+  lastWateringDate: CalendarDate | null,
+  intervals: WateringIntervals,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): WateringSchedule {
+  return calculateAutoSchedule(lastWateringDate ?? today, intervals, seasonConfig);
+}
+
 /** Returns the start of the first season after `date` that has an interval. */
 export function findNextWateringSeason(
   date: CalendarDate,
@@ -64,7 +78,7 @@ export function findNextWateringSeason(
 /**
  * Watering in a season with no interval leaves a plant without a next date. For such a plant,
  * returns the first day of the next season that has an interval. A result on or before `today`
- * means that the plant is ready to resume.
+ * means that the plant is ready to resume, as is one stored with neither a date nor a watering.
  */
 function calculateResumeDate(
   plant: Plant,
@@ -72,11 +86,10 @@ function calculateResumeDate(
   seasonConfig: SeasonConfig,
 ): CalendarDate | null {
   const { nextWateringDate, lastWateringDate, status } = plant;
-  if (nextWateringDate !== null || lastWateringDate === null || !isActiveStatus(status)) {
-    return null;
-  }
+  if (nextWateringDate !== null || !isActiveStatus(status) || !hasIntervals(plant)) return null;
   const isResting = getIntervalOnDate(today, plant, seasonConfig) === null;
   if (isResting) return findNextWateringSeason(today, plant, seasonConfig)?.date ?? null;
+  if (lastWateringDate === null) return today;
   // An imported plant can lack its date although the season of its last watering has an interval.
   return (
     calculateNextWateringDate(lastWateringDate, plant, seasonConfig) ??
@@ -109,6 +122,16 @@ export function groupPlantsByWateringDate(
   return plantsByDate;
 }
 
+/** When `date` is in a season with no interval, returns the first later day that has one. */
+export function findRestEndAfter(
+  date: CalendarDate,
+  intervals: WateringIntervals,
+  seasonConfig: SeasonConfig,
+): CalendarDate | null {
+  if (getIntervalOnDate(date, intervals, seasonConfig) !== null) return null;
+  return findNextWateringSeason(date, intervals, seasonConfig)?.date ?? null;
+}
+
 /** When the plant is or will be due in a season with no interval, returns the end of that rest. */
 export function findRestEndDate(
   plant: Plant,
@@ -117,8 +140,7 @@ export function findRestEndDate(
 ): CalendarDate | null {
   if (plant.nextWateringDate === null) return null;
   const dueDate = plant.nextWateringDate > today ? plant.nextWateringDate : today;
-  if (getIntervalOnDate(dueDate, plant, seasonConfig) !== null) return null;
-  return findNextWateringSeason(dueDate, plant, seasonConfig)?.date ?? null;
+  return findRestEndAfter(dueDate, plant, seasonConfig);
 }
 
 export function isPlantDue({ nextWateringDate }: Plant, today: CalendarDate): boolean {

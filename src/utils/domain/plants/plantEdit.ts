@@ -1,7 +1,8 @@
 import { SEASONS } from '../../../constants/watering';
 import type { CalendarDate } from '../calendar/calendarDate';
+import { recalculateAutoDate } from '../care/recalculateAutoDate';
 import type { SeasonConfig } from '../care/seasons';
-import { calculateAutoSchedule, getSeasonInterval } from '../care/watering';
+import { calculateInitialSchedule, getSeasonInterval } from '../care/watering';
 import { applyStatusRules, isActiveStatus, type Plant, type PlantFields } from './plant';
 
 export type PlantEdit = Partial<PlantFields>;
@@ -33,15 +34,20 @@ export function applyPlantEdit(
     return { ...editedPlant, statusChangedDate: editedPlant.statusChangedDate ?? defaultDate };
   }
 
+  if (editedPlant.nextWateringSource === 'manual') return editedPlant;
+
+  const isManualDateReset =
+    plant.nextWateringSource === 'manual' && edit.nextWateringDate === undefined;
+  if (!wasActive || isManualDateReset) {
+    const { lastWateringDate } = plant;
+    const schedule = calculateInitialSchedule(lastWateringDate, editedPlant, today, seasonConfig);
+    return { ...editedPlant, ...schedule };
+  }
+
   const hasNewIntervals = SEASONS.some(
     (season) => getSeasonInterval(plant, season) !== getSeasonInterval(editedPlant, season),
   );
-  const hasManualDate =
-    plant.nextWateringSource === 'manual' && edit.nextWateringDate === undefined;
-  const isAutoDateStale = hasNewIntervals || !wasActive || hasManualDate;
-  if (editedPlant.nextWateringSource === 'auto' && isAutoDateStale) {
-    const schedule = calculateAutoSchedule(plant.lastWateringDate, editedPlant, seasonConfig);
-    return { ...editedPlant, ...schedule };
-  }
-  return editedPlant;
+  if (!hasNewIntervals) return editedPlant;
+  const change = { previousSeasonConfig: seasonConfig, seasonConfig, intervals: editedPlant };
+  return { ...editedPlant, nextWateringDate: recalculateAutoDate(plant, change, today) };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { SeasonConfig } from '../care/seasons';
-import { calculateNextWateringDate } from '../care/watering';
+import { calculateInitialSchedule } from '../care/watering';
 import type { PickedPhoto } from '../photos/photo';
 import { createLogDateSchema, plantFieldsSchema } from '../validation';
 import { createPlantFields, type Plant, type PlantFields, type WateringIntervals } from './plant';
@@ -100,7 +100,11 @@ export function previewNextWateringDate(
   if (values.nextWateringSource === 'manual') return values.nextWateringDate;
   const intervals = intervalTextsSchema.safeParse(values).data;
   if (!intervals) return null;
-  if (!plant) return calculateNextWateringDate(values.lastWateringDate, intervals, seasonConfig);
+  if (!plant) {
+    const { lastWateringDate } = values;
+    return calculateInitialSchedule(lastWateringDate, intervals, today, seasonConfig)
+      .nextWateringDate;
+  }
   const edit: PlantEdit = { ...intervals, status: values.status, nextWateringSource: 'auto' };
   return applyPlantEdit(plant, edit, today, seasonConfig).nextWateringDate;
 }
