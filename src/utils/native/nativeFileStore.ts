@@ -5,6 +5,8 @@ import { runFileWrite } from './runFileWrite';
 /** The longest run of synchronous I/O before rendering and touches get the thread. */
 const MAX_BLOCKING_MS = 48;
 
+const PURGEABLE_DIRECTORIES: StorageDirectory[] = ['thumbnails', 'temporary'];
+
 const directoryUris = new Map<StorageDirectory, string>();
 let lastYieldTime = 0;
 
@@ -19,7 +21,7 @@ async function yieldPeriodically(): Promise<void> {
 function getDirectoryUri(directory: StorageDirectory): string {
   const uri =
     directoryUris.get(directory) ??
-    new Directory(directory === 'photos' ? Paths.document : Paths.cache, directory).uri;
+    new Directory(PURGEABLE_DIRECTORIES.includes(directory) ? Paths.cache : Paths.document, directory).uri;
   directoryUris.set(directory, uri);
   return uri;
 }

@@ -1,8 +1,8 @@
 /**
- * `photos` is permanent. The system may purge `thumbnails` and `temporary` at any time, and the
- * app empties `temporary` at launch.
+ * `photos` and `queuedPhotos` are permanent. The system may purge `thumbnails` and `temporary` at
+ * any time, and the app empties `temporary` at launch.
  */
-export type StorageDirectory = 'photos' | 'thumbnails' | 'temporary';
+export type StorageDirectory = 'photos' | 'queuedPhotos' | 'thumbnails' | 'temporary';
 
 export interface ReadHandle {
   byteSize: number;

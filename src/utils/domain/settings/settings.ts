@@ -31,6 +31,8 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   backupPromptDismissedAt: Timestamp | null;
   /** Identifies the last notification tap that was handled. */
   lastReminderDeliveryId: string | null;
+  /** Set together with `photoPickerTarget` when the picker is the camera. */
+  cameraLaunchedAt: Timestamp | null;
   /** Set while the photo picker is open, during which Android may restart the app. */
   photoPickerTarget: PhotoTarget | null;
 }
@@ -54,5 +56,6 @@ export const DEFAULT_SETTINGS: Settings = {
   firstUnexportedChangeAt: null,
   backupPromptDismissedAt: null,
   lastReminderDeliveryId: null,
+  cameraLaunchedAt: null,
   photoPickerTarget: null,
 };
