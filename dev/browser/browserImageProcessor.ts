@@ -1,9 +1,12 @@
-import type { ImageProcessor } from '../../src/utils/services/ImageProcessor';
+import { ImageDecodingError, type ImageProcessor } from '../../src/utils/services/ImageProcessor';
 
 /** Uses the browser's decoder, because the manipulator's web build resamples in JavaScript. */
 export const browserImageProcessor: ImageProcessor = {
   async encodeJpeg(sourceUri, { maxEdgeLength, quality }) {
-    const bitmap = await createImageBitmap(await (await fetch(sourceUri)).blob());
+    const blob = await (await fetch(sourceUri)).blob();
+    const bitmap = await createImageBitmap(blob).catch((error: unknown) => {
+      throw new ImageDecodingError(sourceUri, error);
+    });
     const scale = Math.min(1, maxEdgeLength / Math.max(bitmap.width, bitmap.height));
     const canvas = document.createElement('canvas');
     canvas.width = Math.ceil(bitmap.width * scale);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { ImageProcessor } from '../../src/utils/services/ImageProcessor';
+import { ImageDecodingError, type ImageProcessor } from '../../src/utils/services/ImageProcessor';
 import { toFilePath, toFileUri } from './NodeFileStore';
 
 const JPEG_START_MARKER = 0xffd8;
@@ -13,8 +13,8 @@ export class FakeImageProcessor implements ImageProcessor {
 
   async encodeJpeg(sourceUri: string): Promise<string> {
     const bytes = readFileSync(toFilePath(sourceUri));
-    if (bytes.readUInt16BE(0) !== JPEG_START_MARKER) {
-      throw new Error(`Cannot decode "${sourceUri}"`);
+    if (bytes.length < 2 || bytes.readUInt16BE(0) !== JPEG_START_MARKER) {
+      throw new ImageDecodingError(sourceUri);
     }
     const outputPath = path.join(this.cacheDirectory, `${randomUUID()}.jpg`);
     writeFileSync(outputPath, bytes);

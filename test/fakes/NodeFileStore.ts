@@ -10,7 +10,12 @@ import type {
   WriteHandle,
 } from '../../src/utils/services/FileStore';
 
-const STORAGE_DIRECTORIES: StorageDirectory[] = ['photos', 'queuedPhotos', 'thumbnails', 'temporary'];
+const STORAGE_DIRECTORIES: StorageDirectory[] = [
+  'photos',
+  'queuedPhotos',
+  'thumbnails',
+  'temporary',
+];
 const FILE_URI_PREFIX = 'file://';
 const hashBuffer = new Uint8Array(64 * 1024);
 

@@ -21,7 +21,10 @@ async function yieldPeriodically(): Promise<void> {
 function getDirectoryUri(directory: StorageDirectory): string {
   const uri =
     directoryUris.get(directory) ??
-    new Directory(PURGEABLE_DIRECTORIES.includes(directory) ? Paths.cache : Paths.document, directory).uri;
+    new Directory(
+      PURGEABLE_DIRECTORIES.includes(directory) ? Paths.cache : Paths.document,
+      directory,
+    ).uri;
   directoryUris.set(directory, uri);
   return uri;
 }

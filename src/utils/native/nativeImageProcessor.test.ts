@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { PHOTO_JPEG_OPTIONS } from '../../constants/photos';
+import { ImageDecodingError } from '../services/ImageProcessor';
 import { nativeImageProcessor } from './nativeImageProcessor';
 
 jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
@@ -38,4 +39,27 @@ it('releases all three bitmaps when the disk is full', async () => {
   ).rejects.toMatchObject({ code: 'storageFull' });
 
   expect(release).toHaveBeenCalledTimes(3);
+});
+
+it.each(['ERR_IMAGE_LOAD_FAILED', 'ERR_IMAGE_LOADING_FAILED'])(
+  'reports the error code %s as a decoding error',
+  async (code) => {
+    Image.loadAsync.mockRejectedValue(Object.assign(new Error('Failed to load'), { code }));
+
+    await expect(
+      nativeImageProcessor.encodeJpeg('source.heic', PHOTO_JPEG_OPTIONS),
+    ).rejects.toThrow(ImageDecodingError);
+  },
+);
+
+it.each([
+  ['ERR_IMAGE_LOAD_FAILED', 'There was 1 root cause: java.lang.OutOfMemoryError'],
+  ['ERR_REACT_CONTEXT_LOST', 'The react context has been lost'],
+])('rethrows %s with the message "%s"', async (code, message) => {
+  const error = Object.assign(new Error(message), { code });
+  Image.loadAsync.mockRejectedValue(error);
+
+  await expect(nativeImageProcessor.encodeJpeg('source.heic', PHOTO_JPEG_OPTIONS)).rejects.toBe(
+    error,
+  );
 });

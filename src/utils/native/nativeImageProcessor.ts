@@ -1,15 +1,32 @@
-import { Image } from 'expo-image';
+import { Image, type ImageRef } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { ImageProcessor } from '../services/ImageProcessor';
+import { ImageDecodingError, type ImageProcessor } from '../services/ImageProcessor';
+import { getNativeErrorCode } from './getNativeErrorCode';
 import { runFileWrite } from './runFileWrite';
+
+/** The codes of expo-image's load failure on Android and on iOS. */
+const LOAD_ERROR_CODES = ['ERR_IMAGE_LOAD_FAILED', 'ERR_IMAGE_LOADING_FAILED'];
+
+/** Android reports exhausted memory under the same code, and names it only in the message. */
+function isDecodingError(error: unknown): boolean {
+  return (
+    LOAD_ERROR_CODES.includes(getNativeErrorCode(error)) &&
+    !String(error).includes('OutOfMemoryError')
+  );
+}
+
+async function decodeImage(sourceUri: string, maxEdgeLength: number): Promise<ImageRef> {
+  try {
+    return await Image.loadAsync(sourceUri, { maxWidth: maxEdgeLength, maxHeight: maxEdgeLength });
+  } catch (error) {
+    throw isDecodingError(error) ? new ImageDecodingError(sourceUri, error) : error;
+  }
+}
 
 export const nativeImageProcessor: ImageProcessor = {
   async encodeJpeg(sourceUri, { maxEdgeLength, quality }) {
     // Given a URI, the manipulator would decode at full size: 200 MB for 50 megapixels.
-    const source = await Image.loadAsync(sourceUri, {
-      maxWidth: maxEdgeLength,
-      maxHeight: maxEdgeLength,
-    });
+    const source = await decodeImage(sourceUri, maxEdgeLength);
     const nativeBitmaps: { release: () => void }[] = [source];
     try {
       const context = ImageManipulator.manipulate(source);

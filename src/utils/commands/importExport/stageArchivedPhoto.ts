@@ -1,9 +1,9 @@
-import { hasErrorCode } from '../../domain/errors';
 import type { Photo } from '../../domain/photos/photo';
 import type { ArchivedPhoto } from '../../importExport/archive/planPhotos';
 import { DamagedEntryError, readEntryChunks } from '../../importExport/zip/zipEntry';
 import { withWriteHandle } from '../../services/fileHandles';
 import type { FileStore, ReadHandle } from '../../services/FileStore';
+import { ImageDecodingError } from '../../services/ImageProcessor';
 import type { CommandContext } from '../CommandContext';
 import { storePhotoFile } from '../photos/storePhotoFile';
 
@@ -36,7 +36,7 @@ async function reencodePhoto(
   try {
     return await storePhotoFile(context, sourceUri, fileName);
   } catch (error) {
-    throw hasErrorCode(error, 'storageFull') ? error : new DamagedEntryError(entry, error);
+    throw error instanceof ImageDecodingError ? new DamagedEntryError(entry, error) : error;
   } finally {
     await Promise.allSettled([fileStore.deleteFile(sourceUri), imageProcessor.clearCache()]);
   }

@@ -2,11 +2,12 @@ import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
 import { insertPhotos } from '../../database/photoQueries';
 import { requirePlant, updatePlant } from '../../database/plantQueries';
 import { getPhotoFileName, type PickedPhoto } from '../../domain/photos/photo';
+import { ImageDecodingError } from '../../services/ImageProcessor';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from './deleteJournaledFiles';
 import { resolveThumbnail } from './resolveThumbnail';
-import { storePhotoFile, UnreadableImageError } from './storePhotoFile';
+import { storePhotoFile } from './storePhotoFile';
 
 export interface AddPhotosInput {
   plantId: string;
@@ -61,7 +62,7 @@ export async function addPhotos(
         await addPhoto(context, plantId, photo);
       } catch (error) {
         // Any other error, such as a full disk, would fail the remaining photos too.
-        if (!(error instanceof UnreadableImageError)) throw error;
+        if (!(error instanceof ImageDecodingError)) throw error;
         unreadableCount += 1;
       }
       onProgress?.(index + 1);

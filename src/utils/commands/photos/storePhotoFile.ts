@@ -7,9 +7,6 @@ import { FILE_CHUNK_BYTE_SIZE, type FileStore, type ReadHandle } from '../../ser
 import type { JpegOptions } from '../../services/ImageProcessor';
 import type { CommandContext } from '../CommandContext';
 
-/** The source image is missing or cannot be decoded. */
-export class UnreadableImageError extends Error {}
-
 type PhotoChecksums = Pick<Photo, 'byteSize' | 'crc32' | 'md5'>;
 
 async function hasJpegEndMarker(handle: ReadHandle): Promise<boolean> {
@@ -44,13 +41,9 @@ export async function encodeJpegFile(
 ): Promise<void> {
   const imageUri = await fileStore.resolveImageUri(sourceUri);
   if (imageUri === null) {
-    throw new UnreadableImageError(`sourceUri "${sourceUri}" does not exist`);
+    throw new Error(`sourceUri "${sourceUri}" does not exist`);
   }
-  const encodedUri = await imageProcessor.encodeJpeg(imageUri, options).catch((cause: unknown) => {
-    throw cause instanceof AppError
-      ? cause
-      : new UnreadableImageError(`Cannot decode "${sourceUri}"`, { cause });
-  });
+  const encodedUri = await imageProcessor.encodeJpeg(imageUri, options);
   try {
     await fileStore.moveFile(encodedUri, targetUri);
   } finally {
