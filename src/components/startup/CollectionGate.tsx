@@ -25,19 +25,19 @@ export function CollectionGate({ services }: { services: Services }): ReactEleme
   if (!isReady) return null;
   return (
     <SettingsProvider settings={settings ?? DEFAULT_SETTINGS} systemUi={services.systemUi}>
-      <LocaleProvider>
-        <ErrorBoundary>
-          {context && settings ? (
-            <CollectionProvider value={context}>
-              <TodayContext value={today}>
+      <TodayContext value={today}>
+        <LocaleProvider>
+          <ErrorBoundary>
+            {context && settings ? (
+              <CollectionProvider value={context}>
                 <AppNavigation />
-              </TodayContext>
-            </CollectionProvider>
-          ) : (
-            <DatabaseErrorScreen error={error} onRetry={retry} />
-          )}
-        </ErrorBoundary>
-      </LocaleProvider>
+              </CollectionProvider>
+            ) : (
+              <DatabaseErrorScreen error={error} onRetry={retry} />
+            )}
+          </ErrorBoundary>
+        </LocaleProvider>
+      </TodayContext>
     </SettingsProvider>
   );
 }

@@ -5,6 +5,7 @@ import { SYSTEM_FONT_LANGUAGES } from '../../constants/languages';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { SystemFontContext } from '../../hooks/ui/useTextStyle';
 import { FormattersContext } from '../../hooks/useFormatters';
+import { useToday } from '../../hooks/useToday';
 import { createI18n } from '../../utils/localization/createI18n';
 import { createFormatters } from '../../utils/localization/formatters';
 import { resolveLocale } from '../../utils/localization/resolveLocale';
@@ -13,6 +14,7 @@ import { resolveLocale } from '../../utils/localization/resolveLocale';
 const MONDAY = 2;
 
 export function LocaleProvider({ children }: { children: ReactNode }): ReactElement {
+  const today = useToday();
   const deviceLocales = useLocales();
   const [calendar] = useCalendars();
   const deviceTags = deviceLocales.map(({ languageTag }) => languageTag);
@@ -23,8 +25,8 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactElem
 
   const i18n = useMemo(() => createI18n(language), [language]);
   const formatters = useMemo(
-    () => createFormatters({ locale, decimalSeparator, firstWeekday, uses24HourClock }),
-    [locale, decimalSeparator, firstWeekday, uses24HourClock],
+    () => createFormatters({ locale, decimalSeparator, firstWeekday, uses24HourClock }, today),
+    [locale, decimalSeparator, firstWeekday, uses24HourClock, today],
   );
 
   return (

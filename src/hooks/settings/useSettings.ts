@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { createContext } from 'react';
 import { DEFAULT_CURRENCY } from '../../constants/languages';
 import { updateSeasons } from '../../utils/commands/settings/updateSeasons';
-import { type SettingsChanges, updateSettings } from '../../utils/commands/settings/updateSettings';
+import { type SettingsUpdate, updateSettings } from '../../utils/commands/settings/updateSettings';
 import type { SeasonConfig } from '../../utils/domain/care/seasons';
 import type { Settings } from '../../utils/domain/settings/settings';
 import { type Mutation, useCommand } from '../useCommand';
@@ -14,7 +14,7 @@ export function useSettings(): Settings {
   return useRequiredContext(SettingsContext, 'SettingsContext');
 }
 
-export function useUpdateSettings(): Mutation<SettingsChanges> {
+export function useUpdateSettings(): Mutation<SettingsUpdate> {
   return useCommand(updateSettings, { writes: 'settings' });
 }
 

@@ -1,4 +1,4 @@
-import { type CalendarDate, getDateParts } from '../domain/calendar/calendarDate';
+import { type CalendarDate, countDaysBetween, getDateParts } from '../domain/calendar/calendarDate';
 import type { TimeOfDay } from '../domain/calendar/timeZone';
 
 const DATE_STYLES = {
@@ -21,6 +21,11 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
+const OPTIONAL_YEAR_STYLES: DateStyle[] = ['dayMonth', 'shortWeekdayDayMonth', 'weekdayDayMonth'];
+
+/** Within half a year of today, a day and a month identify one date. */
+const MAX_DAY_COUNT_WITHOUT_YEAR = 182;
+
 export interface LocalePreferences {
   locale: string;
   decimalSeparator: string;
@@ -32,8 +37,8 @@ export interface LocalePreferences {
 
 export interface Formatters extends LocalePreferences {
   collator: Intl.Collator;
+  /** A style of day and month adds the year to a date more than half a year from today. */
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
-  /** Omits the year when it is the year of `today`. */
   formatCompactDate: (date: CalendarDate, today: CalendarDate) => string;
   /** `month` is 1 (January) to 12. */
   formatMonthName: (month: number, style: 'month' | 'shortMonth') => string;
@@ -56,7 +61,7 @@ function memoizeByOptions<Options, Format>(
   };
 }
 
-export function createFormatters(preferences: LocalePreferences): Formatters {
+export function createFormatters(preferences: LocalePreferences, today: CalendarDate): Formatters {
   const { locale, uses24HourClock } = preferences;
   // Values are built and formatted in UTC, so the device's time zone cannot shift them.
   const getDateFormat = memoizeByOptions(
@@ -69,7 +74,11 @@ export function createFormatters(preferences: LocalePreferences): Formatters {
 
   function formatDate(date: CalendarDate, style: DateStyle = 'medium'): string {
     const { year, month, day } = getDateParts(date);
-    return getDateFormat(DATE_STYLES[style]).format(Date.UTC(year, month - 1, day));
+    const needsYear =
+      OPTIONAL_YEAR_STYLES.includes(style) &&
+      Math.abs(countDaysBetween(today, date)) > MAX_DAY_COUNT_WITHOUT_YEAR;
+    const format = getDateFormat({ ...DATE_STYLES[style], ...(needsYear && { year: 'numeric' }) });
+    return format.format(Date.UTC(year, month - 1, day));
   }
 
   function formatTime({ hour, minute }: TimeOfDay): string {
@@ -95,8 +104,7 @@ export function createFormatters(preferences: LocalePreferences): Formatters {
     ...preferences,
     collator: new Intl.Collator(locale, { numeric: true }),
     formatDate,
-    formatCompactDate: (date, today) =>
-      formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonth' : 'medium'),
+    formatCompactDate: (date) => formatDate(date, 'dayMonth'),
     formatMonthName: (month, style) =>
       getDateFormat(DATE_STYLES[style]).format(Date.UTC(2000, month - 1)),
     formatTime,
