@@ -22,10 +22,11 @@ const OPTION_LABELS: Record<DevOptionKey, string> = {
   notifications: 'Notification permission',
   photoAccess: 'Photo access',
   storage: 'Storage',
+  textScale: 'Text scale',
 };
 
 /** The app reads these options only at launch. */
-const LAUNCH_OPTION_KEYS: DevOptionKey[] = ['scenario', 'notifications'];
+const LAUNCH_OPTION_KEYS: DevOptionKey[] = ['scenario', 'notifications', 'textScale'];
 
 function resetData(): void {
   setSeededScenario(null);

@@ -1,8 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useSyncExternalStore } from 'react';
+import { Dimensions, type ScaledSize, ScrollView, StyleSheet, View } from 'react-native';
 
 const PHONE_SIZE = { width: 390, height: 844 };
-const MIN_FRAMED_WIDTH = 760;
+const WIDE_WINDOW_QUERY = matchMedia('(min-width: 760px)');
+
+function subscribeToWindowWidth(onChange: () => void): () => void {
+  WIDE_WINDOW_QUERY.addEventListener('change', onChange);
+  return () => WIDE_WINDOW_QUERY.removeEventListener('change', onChange);
+}
+
+/** Makes `useWindowDimensions` describe the previewed phone. Call before rendering. */
+export function emulatePhoneWindow(fontScale: number): void {
+  function overrideDimensions({ window }: { window: ScaledSize }): void {
+    Object.assign(window, { fontScale }, WIDE_WINDOW_QUERY.matches && PHONE_SIZE);
+  }
+  overrideDimensions({ window: Dimensions.get('window') });
+  Dimensions.addEventListener('change', overrideDimensions);
+}
 
 /** In a wide window, shows `children` at phone size beside `panel`. Otherwise they fill it. */
 export function PhoneFrame({
@@ -12,7 +26,7 @@ export function PhoneFrame({
   panel: ReactNode;
   children: ReactNode;
 }): ReactElement {
-  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WIDTH;
+  const isFramed = useSyncExternalStore(subscribeToWindowWidth, () => WIDE_WINDOW_QUERY.matches);
   return (
     <View style={[styles.window, isFramed && styles.wideWindow]}>
       <View style={isFramed ? styles.phone : styles.window}>{children}</View>

@@ -11,6 +11,7 @@ export const DEV_OPTION_VALUES = {
   notifications: ['granted', 'undetermined', 'denied'],
   photoAccess: ['granted', 'cameraDenied', 'libraryDenied'],
   storage: ['available', 'full', 'unreadable'],
+  textScale: ['1', '1.3', '1.5', '2'],
 } as const;
 
 export type DevOptionKey = keyof typeof DEV_OPTION_VALUES;

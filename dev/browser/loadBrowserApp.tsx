@@ -28,7 +28,8 @@ import {
   setSeededScenario,
 } from './devOptions';
 import { DevPanel } from './DevPanel';
-import { PhoneFrame } from './PhoneFrame';
+import { emulateTextScaling, TextScaleContext } from './emulateTextScaling';
+import { emulatePhoneWindow, PhoneFrame } from './PhoneFrame';
 
 /** Returns the app with stand-ins for what a browser lacks. */
 export async function loadBrowserApp(): Promise<ComponentType> {
@@ -66,11 +67,17 @@ export async function loadBrowserApp(): Promise<ComponentType> {
     return openNativeSqlConnection();
   };
 
+  const textScale = Number(options.textScale);
+  emulateTextScaling();
+  emulatePhoneWindow(textScale);
+
   return function BrowserApp() {
     return (
       <PhoneFrame panel={<DevPanel fakes={fakes} />}>
-        <App services={services} DateTimePicker={BrowserDateTimePicker} />
-        <ConfirmationDialog />
+        <TextScaleContext value={textScale}>
+          <App services={services} DateTimePicker={BrowserDateTimePicker} />
+          <ConfirmationDialog />
+        </TextScaleContext>
       </PhoneFrame>
     );
   };

@@ -2,13 +2,14 @@ import { type Page, test as base } from '@playwright/test';
 import type { Language } from '../../src/constants/languages';
 import { createI18n } from '../../src/utils/localization/createI18n';
 
-// Example: SCREENSHOT_VARIANTS=light-320-de,dark-390-ja npm run screenshots
+// Example: SCREENSHOT_VARIANTS=light-320x2-de,dark-390-ja npm run screenshots
+// `320x2` is a width of 320 pt with a text scale of 2.
 const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-390-en,dark-390-en').split(',');
 
 /** Lets sheet animations end and images decode. */
 const ANIMATION_DELAY_MS = 900;
 
-function createDriver(page: Page, variant: string, language: Language) {
+function createDriver(page: Page, variant: string, language: Language, textScale: string) {
   const { t } = createI18n(language);
   const findByRole = (role, name) =>
     page.getByRole(role, { name, exact: typeof name === 'string' }).first();
@@ -18,7 +19,7 @@ function createDriver(page: Page, variant: string, language: Language) {
     findByRole,
     /** `query` holds dev options, such as `scenario=empty&billing=slow`. */
     async openApp(query = 'scenario=demo', path = '/') {
-      await page.goto(`${path}?${query}`);
+      await page.goto(`${path}?${query}&textScale=${textScale}`);
       await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
     },
     pressButton: (name: string | RegExp) => findByRole('button', name).click(),
@@ -36,13 +37,14 @@ function createDriver(page: Page, variant: string, language: Language) {
 
 export type ScreenDriver = ReturnType<typeof createDriver>;
 
-/** Registers `captureScreens` once per variant of colour scheme, width and language. */
+/** Registers `captureScreens` once per variant of colour scheme, width, text scale and language. */
 export function defineScreenshots(
   title: string,
   captureScreens: (driver: ScreenDriver) => Promise<void>,
 ) {
   for (const variant of VARIANTS) {
-    const [colorScheme, width, ...languageSubtags] = variant.split('-');
+    const [colorScheme, size, ...languageSubtags] = variant.split('-');
+    const [width, textScale = '1'] = size.split('x');
     const language = languageSubtags.join('-');
     base.describe(variant, () => {
       base.use({
@@ -50,7 +52,7 @@ export function defineScreenshots(
         locale: language === 'en' ? 'en-GB' : language,
         viewport: { width: Number(width), height: width === '320' ? 640 : 844 },
       });
-      base(title, ({ page }) => captureScreens(createDriver(page, variant, language)));
+      base(title, ({ page }) => captureScreens(createDriver(page, variant, language, textScale)));
     });
   }
 }

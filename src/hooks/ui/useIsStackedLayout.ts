@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 270;
+
+/** True when text is so large that a long word needs the whole line, so rows become columns. */
+export function useIsStackedLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+}
