@@ -7,16 +7,17 @@ import { DEFAULT_CURRENCY } from '../src/constants/languages';
 import type { CommandContext } from '../src/utils/commands/CommandContext';
 import { exportArchive } from '../src/utils/commands/importExport/exportArchive';
 import { importArchive, previewArchive } from '../src/utils/commands/importExport/importArchive';
-import { importSpreadsheet } from '../src/utils/commands/importExport/importSpreadsheet';
 import { serializePriceAmount } from '../src/utils/domain/plants/price';
 import { detectImportFileType } from '../src/utils/importExport/importFileType';
 import { ImportRefusalError, type ImportResult } from '../src/utils/importExport/importPlan';
 import { getRefusalText } from '../src/utils/importExport/refusalText';
 import { getLocaleDateOrder } from '../src/utils/importExport/tables/dateOrder';
+import { getLegacyEncoding } from '../src/utils/importExport/tables/decodeText';
 import { createI18n } from '../src/utils/localization/createI18n';
 import type { Clock } from '../src/utils/services/Clock';
 import { toFilePath, toFileUri } from '../test/fakes/NodeFileStore';
 import { createJpegCopier } from './createJpegCopier';
+import { importSpreadsheet } from './importSpreadsheet';
 import { withEmptyCollection } from './withEmptyCollection';
 
 const USAGE = 'Usage: npm run -s import-file -- FILE [--locale de-DE] [--export OUT.zip]';
@@ -67,7 +68,11 @@ async function importFile(
     return importSpreadsheet(context, document, { locale, currency });
   }
   const readingOptions = { defaultCurrency: currency, localeDateOrder: getLocaleDateOrder(locale) };
-  const { plan } = await previewArchive(context, { uri, ...readingOptions });
+  const { plan } = await previewArchive(context, {
+    uri,
+    legacyEncoding: getLegacyEncoding(locale),
+    ...readingOptions,
+  });
   return importArchive(context, { uri, plan, mode: 'all' });
 }
 

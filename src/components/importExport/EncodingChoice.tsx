@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type {
-  EncodingAmbiguity,
-  TextEncoding,
-} from '../../utils/importExport/tables/encodingAmbiguity';
+import type { TextEncoding } from '../../constants/tables/textEncodings';
+import type { EncodingAmbiguity } from '../../utils/importExport/tables/encodingAmbiguity';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/layout/Card';
 import { ListRow } from '../ui/layout/ListRow';
@@ -20,7 +18,6 @@ interface EncodingChoiceProps {
 export function EncodingChoice({ ambiguity, isBusy, onChange }: EncodingChoiceProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const currentReading = ambiguity.readings.find(({ text }) => text === ambiguity.text);
   return (
     <Section label={t('spreadsheet.encoding.label')}>
       <RowCard>
@@ -45,8 +42,8 @@ export function EncodingChoice({ ambiguity, isBusy, onChange }: EncodingChoicePr
             label: text,
             description: t(`spreadsheet.encoding.names.${encoding}`),
           }))}
-          value={currentReading?.encoding}
-          onChange={(encoding) => encoding && onChange(encoding)}
+          value={ambiguity.encoding}
+          onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

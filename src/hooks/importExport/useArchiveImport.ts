@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useLocales } from 'expo-localization';
 import { QUERY_KEYS } from '../../constants/queryKeys';
+import type { TextEncoding } from '../../constants/tables/textEncodings';
 import {
   importArchive,
   type ImportArchiveInput,
@@ -11,7 +12,7 @@ import type { ImportTarget } from '../../utils/importExport/archive/narrowPlan';
 import type { ArchivePreview } from '../../utils/importExport/archive/planArchive';
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import { getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
-import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
+import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
 import { useDefaultCurrency } from '../settings/useSettings';
 import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
@@ -31,9 +32,10 @@ export function useArchivePreview(
     queryKey: ['archivePreview', uri, dateOrder, encoding],
     queryFn: ({ signal }) => {
       const localeDateOrder = getLocaleDateOrder(languageTag);
+      const legacyEncoding = encoding ?? getLegacyEncoding(languageTag);
       return previewArchive(
         context,
-        { uri, defaultCurrency, localeDateOrder, dateOrder, encoding },
+        { uri, defaultCurrency, localeDateOrder, dateOrder, legacyEncoding },
         { signal },
       );
     },

@@ -1,4 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useLocales } from 'expo-localization';
+import type { TextEncoding } from '../../constants/tables/textEncodings';
 import {
   importSheet,
   type ImportSheetInput,
@@ -9,7 +11,7 @@ import type { ImportResult } from '../../utils/importExport/importPlan';
 import type { SheetImport } from '../../utils/importExport/spreadsheet/createRowConverter';
 import type { SheetPreview } from '../../utils/importExport/spreadsheet/planSheetImport';
 import type { Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
-import type { TextEncoding } from '../../utils/importExport/tables/encodingAmbiguity';
+import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
 import { useCommandContext } from '../useCommandContext';
@@ -23,9 +25,11 @@ export function useSpreadsheet(
   encoding?: TextEncoding,
 ): UseQueryResult<Spreadsheet> {
   const context = useCommandContext();
+  const [{ languageTag }] = useLocales();
+  const legacyEncoding = encoding ?? getLegacyEncoding(languageTag);
   return useQuery({
-    queryKey: ['spreadsheet', document, encoding],
-    queryFn: () => openSpreadsheet(context, document, encoding),
+    queryKey: ['spreadsheet', document, legacyEncoding],
+    queryFn: () => openSpreadsheet(context, document, legacyEncoding),
     placeholderData: keepPreviousData,
     ...LARGE_QUERY_OPTIONS,
   });
@@ -39,7 +43,7 @@ export function useSheetPreview(
   const context = useCommandContext();
   const { sheet, ...choices } = sheetImport;
   return useQuery({
-    queryKey: ['sheetPreview', sheet.name, encodingAmbiguity?.text, choices],
+    queryKey: ['sheetPreview', sheet.name, encodingAmbiguity?.encoding, choices],
     queryFn: ({ signal }) => previewSheet(context, sheetImport, { signal }),
     placeholderData: keepPreviousData,
     ...LARGE_QUERY_OPTIONS,

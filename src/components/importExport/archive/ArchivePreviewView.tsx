@@ -1,12 +1,12 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import { useAvailableByteCount } from '../../../hooks/importExport/useAvailableByteCount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocalDate } from '../../../hooks/useLocalDate';
 import type { ImportMode, ImportTarget } from '../../../utils/importExport/archive/narrowPlan';
 import type { ArchivePreview } from '../../../utils/importExport/archive/planArchive';
 import { summarizePlan } from '../../../utils/importExport/archive/summarizePlan';
-import type { TextEncoding } from '../../../utils/importExport/tables/encodingAmbiguity';
 import type { DateOrder } from '../../../utils/importExport/tables/parseDateCell';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import {
   useArchivePreview,
   useImportArchive,
   useImportTarget,
 } from '../../../hooks/importExport/useArchiveImport';
 import { useDocumentCleanup } from '../../../hooks/importExport/useDocumentCleanup';
-import type { TextEncoding } from '../../../utils/importExport/tables/encodingAmbiguity';
 import type { DateOrder } from '../../../utils/importExport/tables/parseDateCell';
 import type { RootScreenProps } from '../../navigation/routes';
 import { QueryFallback } from '../../ui/feedback/QueryStates';

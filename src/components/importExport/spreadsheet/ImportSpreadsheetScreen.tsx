@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import { useDocumentCleanup } from '../../../hooks/importExport/useDocumentCleanup';
 import { useSpreadsheet } from '../../../hooks/importExport/useSpreadsheetImport';
-import type { TextEncoding } from '../../../utils/importExport/tables/encodingAmbiguity';
 import type { PickedDocument } from '../../../utils/services/DocumentPicker';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui/layout/Screen';

@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import { useSheetChoices } from '../../../hooks/importExport/useSheetChoices';
 import { useImportSheet } from '../../../hooks/importExport/useSpreadsheetImport';
 import { useDiscardGuard } from '../../../hooks/ui/useDiscardGuard';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
-import type { TextEncoding } from '../../../utils/importExport/tables/encodingAmbiguity';
 import { EncodingChoice } from '../EncodingChoice';
 import { ImportFailureView } from '../ImportFailureView';
 import { ImportResultView } from '../ImportResultView';

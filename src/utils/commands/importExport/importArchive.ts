@@ -16,7 +16,6 @@ import {
 } from '../../importExport/archive/planArchive';
 import { readArchive } from '../../importExport/archive/readArchive';
 import type { ImportResult } from '../../importExport/importPlan';
-import type { TextEncoding } from '../../importExport/tables/encodingAmbiguity';
 import { readClock } from '../../services/Clock';
 import { withReadHandle } from '../../services/fileHandles';
 import type { CommandContext } from '../CommandContext';
@@ -26,8 +25,6 @@ import { stageArchivePlan } from './stageArchivePlan';
 
 export interface PreviewArchiveInput extends ArchiveReadingOptions {
   uri: string;
-  /** The user's choice, which replaces the detected encoding. */
-  encoding?: TextEncoding;
 }
 
 export interface ImportArchiveInput {
@@ -47,10 +44,12 @@ export async function selectImportTarget(session: Session): Promise<ImportTarget
 /** Reads and validates the archive's rows, and writes nothing. */
 export async function previewArchive(
   { clock, fileStore, generateId }: CommandContext,
-  { uri, encoding, ...readingOptions }: PreviewArchiveInput,
+  { uri, ...readingOptions }: PreviewArchiveInput,
   control: TaskControl = {},
 ): Promise<ArchivePreview> {
-  const contents = await withReadHandle(fileStore, uri, (handle) => readArchive(handle, encoding));
+  const contents = await withReadHandle(fileStore, uri, (handle) =>
+    readArchive(handle, readingOptions.legacyEncoding),
+  );
   const timeZone = clock.getTimeZone();
   const options = { ...readingOptions, ...readClock(clock), timeZone, generateId };
   return planArchive(contents, options, control);

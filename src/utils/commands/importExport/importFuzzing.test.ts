@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
+import { importSpreadsheet } from '../../../../scripts/importSpreadsheet';
 import {
   describeCollection,
   exportToBytes,
@@ -14,7 +15,6 @@ import {
 import { createZip, readArchiveFixture } from '../../../../test/fixtures/zipFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { ImportRefusalError } from '../../importExport/importPlan';
-import { importSpreadsheet } from './importSpreadsheet';
 
 const RUN_COUNT = 60;
 

@@ -1,20 +1,15 @@
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
 import { selectPlants } from '../../database/plantQueries';
 import { selectSettings } from '../../database/settingsQueries';
 import type { ImportMode } from '../../importExport/archive/narrowPlan';
 import { excludePlants } from '../../importExport/excludePlants';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';
-import {
-  inferSheetDateOrder,
-  type SheetImport,
-} from '../../importExport/spreadsheet/createRowConverter';
+import { type SheetImport } from '../../importExport/spreadsheet/createRowConverter';
 import { listOwnedPlants } from '../../importExport/spreadsheet/listOwnedPlants';
 import { planSheetImport, type SheetPreview } from '../../importExport/spreadsheet/planSheetImport';
-import { proposeMapping, proposeSheet } from '../../importExport/spreadsheet/proposeMapping';
 import { readSpreadsheet } from '../../importExport/spreadsheet/readSpreadsheet';
 import type { Spreadsheet } from '../../importExport/spreadsheet/spreadsheet';
-import { getLocaleDateOrder } from '../../importExport/tables/dateOrder';
-import type { TextEncoding } from '../../importExport/tables/encodingAmbiguity';
 import { readClock } from '../../services/Clock';
 import type { PickedDocument } from '../../services/DocumentPicker';
 import { withReadHandle } from '../../services/fileHandles';
@@ -25,21 +20,14 @@ export interface ImportSheetInput extends SheetImport {
   mode: ImportMode;
 }
 
-export interface ImportLocaleOptions {
-  /** A BCP 47 tag, which decides the order of ambiguous dates. */
-  locale: string;
-  /** ISO 4217 code. */
-  currency: string;
-}
-
-/** Reads the file into memory and changes nothing. `encoding` replaces the detected one. */
+/** Reads the file into memory and changes nothing. */
 export function openSpreadsheet(
   { fileStore }: CommandContext,
   document: PickedDocument,
-  encoding?: TextEncoding,
+  legacyEncoding: TextEncoding,
 ): Promise<Spreadsheet> {
   return withReadHandle(fileStore, document.uri, (handle) =>
-    readSpreadsheet(handle, document.fileName, encoding),
+    readSpreadsheet(handle, document.fileName, legacyEncoding),
   );
 }
 
@@ -74,23 +62,4 @@ export async function importSheet(
   }
   const { plan, ownedPlants } = await previewSheet(context, sheetImport, control);
   return commitImportPlan(context, excludePlants(plan, ownedPlants, 'plantAlreadyPresent'));
-}
-
-/** Imports a file as a user does who accepts every proposal. */
-export async function importSpreadsheet(
-  context: CommandContext,
-  document: PickedDocument,
-  { locale, currency }: ImportLocaleOptions,
-): Promise<ImportResult> {
-  const sheet = proposeSheet(await openSpreadsheet(context, document));
-  const mapping = proposeMapping(sheet);
-  const { dateOrder } = inferSheetDateOrder(sheet, mapping, getLocaleDateOrder(locale));
-  return importSheet(context, {
-    fileName: document.fileName,
-    sheet,
-    mapping,
-    dateOrder,
-    defaultCurrency: currency,
-    mode: 'all',
-  });
 }

@@ -1,3 +1,4 @@
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
 import type { PlantRecord } from '../../domain/plants/plant';
 import type { ClockReading } from '../../services/Clock';
@@ -20,6 +21,8 @@ export interface ArchiveReadingOptions {
   /** For plants without a currency. */
   defaultCurrency: string;
   localeDateOrder: DateOrder;
+  /** For a table that is not Unicode. */
+  legacyEncoding: TextEncoding;
   /** The user's choice. When absent, the order is inferred from the archive. */
   dateOrder?: DateOrder;
 }

@@ -5,9 +5,9 @@ import {
   PHOTOS_TABLE,
   PLANTS_TABLE,
 } from '../../../constants/archive';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { ReadHandle } from '../../services/FileStore';
 import { decodeText } from '../tables/decodeText';
-import type { TextEncoding } from '../tables/encodingAmbiguity';
 import { readEntryBytes } from '../zip/zipEntry';
 import { type ArchiveEntries, readArchiveEntries } from './archiveEntries';
 import { assertSupportedVersion, DEFAULT_MANIFEST, type Manifest, parseManifest } from './manifest';
@@ -36,7 +36,7 @@ async function readManifest(handle: ReadHandle, entries: ArchiveEntries): Promis
 /** Reads everything but the photo data. Rejects with `ImportRefusalError`. */
 export async function readArchive(
   handle: ReadHandle,
-  encoding?: TextEncoding,
+  legacyEncoding: TextEncoding,
 ): Promise<ArchiveContents> {
   const entries = await readArchiveEntries(handle);
   const manifest = await readManifest(handle, entries);
@@ -44,10 +44,10 @@ export async function readArchive(
   return {
     entries,
     manifest,
-    plantTable: await readTable(handle, entries, PLANTS_TABLE, encoding),
-    careLogTable: await readTable(handle, entries, CARE_LOGS_TABLE, encoding),
+    plantTable: await readTable(handle, entries, PLANTS_TABLE, legacyEncoding),
+    careLogTable: await readTable(handle, entries, CARE_LOGS_TABLE, legacyEncoding),
     photoTable: entries.has(PHOTOS_TABLE.fileName)
-      ? await readTable(handle, entries, PHOTOS_TABLE, encoding)
+      ? await readTable(handle, entries, PHOTOS_TABLE, legacyEncoding)
       : createEmptyTable(PHOTOS_TABLE),
   };
 }

@@ -1,12 +1,12 @@
 import { MAX_CSV_MEBIBYTES, PLANTS_TABLE } from '../../../constants/archive';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { ReadHandle } from '../../services/FileStore';
 import { ImportRefusalError } from '../importPlan';
-import { forEachDelimitedRow, type TableRow } from '../tables/delimitedRows';
+import { parseRows, type TableRow } from '../tables/delimitedRows';
 import {
   type DecodedTable,
   decodeTable,
   type EncodingAmbiguity,
-  type TextEncoding,
 } from '../tables/encodingAmbiguity';
 import { normalizeHeader } from '../tables/normalizeHeader';
 import { readEntryBytes } from '../zip/zipEntry';
@@ -33,7 +33,7 @@ async function readTableText(
   handle: ReadHandle,
   entries: ArchiveEntries,
   fileName: string,
-  encoding?: TextEncoding,
+  legacyEncoding: TextEncoding,
 ): Promise<DecodedTable> {
   const entry = entries.get(fileName);
   if (!entry) {
@@ -41,7 +41,7 @@ async function readTableText(
   }
   assertEntrySize(fileName, entry.byteSize, MAX_CSV_MEBIBYTES);
   try {
-    return decodeTable(await readEntryBytes(handle, entry), encoding);
+    return decodeTable(await readEntryBytes(handle, entry), legacyEncoding);
   } catch (cause) {
     const message = `Cannot decode "${fileName}"`;
     throw new ImportRefusalError('tableUnreadable', message, { fileName, cause });
@@ -54,15 +54,14 @@ function listMissingColumns(format: TableFormat<string>, cells: string[]): strin
 }
 
 /**
- * When the first line is the header, declares its delimiter in a `sep=` line. Detection from the
- * rows is statistical, and notes full of semicolons and line breaks can mislead it.
+ * Returns the delimiter of the first line when that is the header. Detection from the rows is
+ * statistical, and notes full of semicolons and line breaks can mislead it.
  */
-function declareDelimiter(format: TableFormat<string>, text: string): string {
+function findHeaderDelimiter(format: TableFormat<string>, text: string): string | undefined {
   const [firstLine = ''] = FIRST_LINE_PATTERN.exec(text) ?? [];
-  const delimiter = DELIMITERS.find(
+  return DELIMITERS.find(
     (candidate) => listMissingColumns(format, firstLine.split(candidate)).length === 0,
   );
-  return delimiter ? `sep=${delimiter}\n${text}` : text;
 }
 
 function createHeaderError(format: TableFormat<string>, rows: string[][]): ImportRefusalError {
@@ -83,17 +82,17 @@ export async function readTable<Column extends string>(
   handle: ReadHandle,
   entries: ArchiveEntries,
   format: TableFormat<Column>,
-  encoding?: TextEncoding,
+  legacyEncoding: TextEncoding,
 ): Promise<ArchiveTable<Column>> {
   const { text, encodingAmbiguity } = await readTableText(
     handle,
     entries,
     format.fileName,
-    encoding,
+    legacyEncoding,
   );
   const table = { ...createEmptyTable(format), encodingAmbiguity };
   const titleRows: string[][] = [];
-  forEachDelimitedRow(declareDelimiter(format, text), (row) => {
+  for (const row of parseRows(text, { delimiter: findHeaderDelimiter(format, text) })) {
     const { cells } = row;
     if (table.headerKeys.length > 0) {
       assertRowCount(format, table.rows.length + 1);
@@ -105,7 +104,7 @@ export async function readTable<Column extends string>(
     } else {
       throw createHeaderError(format, titleRows);
     }
-  });
+  }
   const isClearedTable = titleRows.length === 0 && format.fileName !== PLANTS_TABLE.fileName;
   if (table.headerKeys.length === 0 && !isClearedTable) throw createHeaderError(format, titleRows);
   return table;

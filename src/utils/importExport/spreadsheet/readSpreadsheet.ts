@@ -1,13 +1,13 @@
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
 import { assertSpreadsheetSize, hasZipSignature } from '../importFileType';
 import { ImportRefusalError } from '../importPlan';
-import { decodeText } from '../tables/decodeText';
-import { decodeTable, type TextEncoding } from '../tables/encodingAmbiguity';
+import { decodeTable } from '../tables/encodingAmbiguity';
 import { expandWorkbook } from './expandWorkbook';
 import { findHeaderIndex } from './findHeaderIndex';
 import { readTextSheet } from './readTextSheet';
 import type * as WorkbookModule from './readWorkbookSheets';
-import { assertDataRowCount, assertTextRowCount } from './rowLimit';
+import { assertDataRowCount } from './rowLimit';
 import { getDataRows, type Sheet, type Spreadsheet } from './spreadsheet';
 
 interface FileContents extends Pick<Spreadsheet, 'encodingAmbiguity'> {
@@ -23,22 +23,23 @@ async function readWorkbook(handle: ReadHandle): Promise<FileContents> {
 
 async function readTextFile(
   handle: ReadHandle,
-  chosenEncoding?: TextEncoding,
+  legacyEncoding: TextEncoding,
 ): Promise<FileContents> {
   const bytes = new Uint8Array(handle.byteSize);
   for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += FILE_CHUNK_BYTE_SIZE) {
     bytes.set(await handle.readBytes(byteOffset, FILE_CHUNK_BYTE_SIZE), byteOffset);
   }
-  // Detection is slow and does not change the row count, so the limit comes first.
-  assertTextRowCount(decodeText(bytes, 'windows-1252'));
-  const { text, encodingAmbiguity } = decodeTable(bytes, chosenEncoding);
+  const { text, encodingAmbiguity } = decodeTable(bytes, legacyEncoding);
   return { sheets: [readTextSheet(text)], encodingAmbiguity };
 }
 
-async function readContents(handle: ReadHandle, encoding?: TextEncoding): Promise<FileContents> {
+async function readContents(
+  handle: ReadHandle,
+  legacyEncoding: TextEncoding,
+): Promise<FileContents> {
   const isWorkbook = await hasZipSignature(handle);
   try {
-    return await (isWorkbook ? readWorkbook(handle) : readTextFile(handle, encoding));
+    return await (isWorkbook ? readWorkbook(handle) : readTextFile(handle, legacyEncoding));
   } catch (cause) {
     if (cause instanceof ImportRefusalError) throw cause;
     throw new ImportRefusalError(
@@ -53,10 +54,10 @@ async function readContents(handle: ReadHandle, encoding?: TextEncoding): Promis
 export async function readSpreadsheet(
   handle: ReadHandle,
   fileName: string,
-  encoding?: TextEncoding,
+  legacyEncoding: TextEncoding,
 ): Promise<Spreadsheet> {
   assertSpreadsheetSize(handle.byteSize);
-  const { sheets, encodingAmbiguity } = await readContents(handle, encoding);
+  const { sheets, encodingAmbiguity } = await readContents(handle, legacyEncoding);
   const [firstSheet, ...otherSheets] = sheets.filter((sheet) => {
     const dataRowCount = getDataRows(sheet, findHeaderIndex(sheet)).length;
     assertDataRowCount(dataRowCount);

@@ -1,6 +1,7 @@
 import { ImportRefusalError } from '../importPlan';
-import { forEachDelimitedRow } from '../tables/delimitedRows';
+import { parseRows } from '../tables/delimitedRows';
 import { cleanCell } from './cleanCell';
+import { assertSheetRowCount } from './rowLimit';
 import type { Sheet, SheetRow } from './spreadsheet';
 
 // The start of a PDF, RTF, HTML, XML or JSON file.
@@ -21,8 +22,9 @@ export function readTextSheet(text: string): Sheet {
     throw new ImportRefusalError('spreadsheetUnreadable', 'The file is not delimited text');
   }
   const rows: SheetRow[] = [];
-  forEachDelimitedRow(text, ({ rowNumber, cells }) => {
+  for (const { rowNumber, cells } of parseRows(text, { allowsDittoMarks: true })) {
     rows.push({ rowNumber, cells: cells.map(cleanCell) });
-  });
+    assertSheetRowCount(rows.length);
+  }
   return { name: null, rows };
 }

@@ -3,7 +3,6 @@ import {
   MAX_SPREADSHEET_ROW_COUNT,
 } from '../../../constants/spreadsheet/spreadsheetLimits';
 import { ImportRefusalError } from '../importPlan';
-import { forEachDelimitedRow } from '../tables/delimitedRows';
 
 export function assertDataRowCount(dataRowCount: number): void {
   const limit = MAX_SPREADSHEET_ROW_COUNT;
@@ -14,11 +13,7 @@ export function assertDataRowCount(dataRowCount: number): void {
   }
 }
 
-/** Stops at the first row that exceeds the limit wherever the header is. */
-export function assertTextRowCount(text: string): void {
-  let rowCount = 0;
-  forEachDelimitedRow(text, () => {
-    rowCount += 1;
-    assertDataRowCount(rowCount - HEADER_SEARCH_ROW_COUNT);
-  });
+/** Throws when `rowCount` non-empty rows exceed the limit wherever the header is. */
+export function assertSheetRowCount(rowCount: number): void {
+  assertDataRowCount(rowCount - HEADER_SEARCH_ROW_COUNT);
 }

@@ -1,15 +1,23 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import isUtf8 from 'isutf8';
 
-/** Pass the whole file: a sample that is all ASCII garbles later accents. */
-export function detectEncoding(bytes: Uint8Array): string {
-  return getBOMEncoding(bytes) ?? detect(bytes) ?? 'utf-8';
+import {
+  DEFAULT_LEGACY_ENCODING,
+  LEGACY_ENCODINGS_BY_LOCALE,
+  type TextEncoding,
+} from '../../../constants/tables/textEncodings';
+
+/** Returns the Windows code page of `locale`, a BCP 47 tag such as `zh-Hant-TW`. */
+export function getLegacyEncoding(locale: string): TextEncoding {
+  const [language = '', subtag] = locale.split('-');
+  return (
+    LEGACY_ENCODINGS_BY_LOCALE[`${language}-${subtag}`] ??
+    LEGACY_ENCODINGS_BY_LOCALE[language] ??
+    DEFAULT_LEGACY_ENCODING
+  );
 }
 
-/**
- * A byte-order mark overrides `encoding`. Throws a `RangeError` for an encoding outside the WHATWG
- * standard, such as UTF-32.
- */
-export function decodeText(bytes: Uint8Array, encoding = detectEncoding(bytes)): string {
-  return legacyHookDecode(bytes, encoding);
+/** `legacyEncoding` applies only when `bytes` are not UTF-8 and have no byte-order mark. */
+export function decodeText(bytes: Uint8Array, legacyEncoding: TextEncoding): string {
+  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : legacyEncoding);
 }

@@ -1,16 +1,14 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { forEachDelimitedRow, type TableRow } from './delimitedRows';
+import { createRowParser, parseRows } from './delimitedRows';
 
-function readDelimitedRows(text: string) {
-  const rows: TableRow[] = [];
-  forEachDelimitedRow(text, (row) => rows.push(row));
-  return rows;
+function readDelimitedRows(text: string, options = {}) {
+  return [...parseRows(text, options)];
 }
 
-function readCells(text: string) {
-  return readDelimitedRows(text).map(({ cells }) => cells);
+function readCells(text: string, options = {}) {
+  return readDelimitedRows(text, options).map(({ cells }) => cells);
 }
 
 it.each([',', ';', '\t', '|'])('detects the delimiter %j', (delimiter) => {
@@ -50,6 +48,7 @@ it('counts a cell with line breaks as one row', () => {
 
 it.each([
   ['CR', 'a,b\rc,d\re,f'],
+  ['CR and a final CRLF', 'a,b\rc,d\re,f\r\n'],
   ['mixed', 'a,b\r\nc,"d"\ne,f\r\n'],
 ])('reads %s line endings', (_description, text) => {
   expect(readCells(text)).toEqual([
@@ -100,6 +99,46 @@ it('returns any cells that were written with any delimiter, quoting and line end
     fc.property(rows, config, (dataRows, unparseConfig) => {
       const table = [['id', 'name', 'notes'], ...dataRows];
       expect(readCells(Papa.unparse(table, unparseConfig))).toEqual(table);
+    }),
+  );
+});
+
+it('splits at the given delimiter instead of the detected one', () => {
+  expect(readCells('a;b,c;d', { delimiter: ',' })).toEqual([['a;b', 'c;d']]);
+});
+
+it('reads a quoted line break below a stray quote', () => {
+  expect(readCells('Name,Notes\n"Lola" hybrid,gift\nAloe,"one\ntwo"')[2]).toEqual([
+    'Aloe',
+    'one\ntwo',
+  ]);
+});
+
+it.each([
+  ['the last column', 'a,b,c\nd,e,"\nf,g,"'],
+  ['the first column', 'a,b,c\n",d,e\n",f,g'],
+  ['adjacent columns', 'a,b,c\nd,","\ne,","'],
+  ['rows that are not adjacent', 'a,b,c\nd,",e\nf,g,h\ni,",j'],
+  ['the last column and then the first', 'a,b,c\nd,e,"\n",f,g'],
+])('keeps ditto marks in %s', (_description, text) => {
+  const expectedCells = text.split('\n').map((line) => line.split(','));
+  expect(readCells(text, { allowsDittoMarks: true })).toEqual(expectedCells);
+});
+
+it.each(['\nnote\n', ',,'])('does not read the quotes around %j as ditto marks', (cell) => {
+  expect(readCells(`a,b\nc,"${cell}"`, { allowsDittoMarks: true })[1]).toEqual(['c', cell]);
+});
+
+it('yields the same rows wherever the text is split into chunks', () => {
+  const chunks = fc.array(fc.string({ unit: fc.constantFrom(...'a,"\r\n') }));
+  fc.assert(
+    fc.property(chunks, (texts) => {
+      const parseChunk = createRowParser({ delimiter: ',' });
+      const rows = [
+        ...texts.flatMap((text) => [...parseChunk(text, false)]),
+        ...parseChunk('', true),
+      ];
+      expect(rows).toEqual(readDelimitedRows(texts.join(''), { delimiter: ',' }));
     }),
   );
 });

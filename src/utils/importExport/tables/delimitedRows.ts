@@ -1,7 +1,5 @@
-import Papa from 'papaparse';
-
-import { detectDialect } from './detectDialect';
-import { splitLeniently } from './splitLeniently';
+import { detectDelimiter } from './detectDelimiter';
+import { isCellBoundary, type ScannedRow, scanRow } from './scanRow';
 
 export interface TableRow {
   /** 1-based, as a spreadsheet app shows it: empty rows count, line breaks in a cell do not. */
@@ -12,56 +10,80 @@ export interface TableRow {
   hasQuoteError: boolean;
 }
 
+export interface RowParserOptions {
+  /** When absent, it is detected from the first chunk. The text's own `sep=` line overrides it. */
+  delimiter?: string;
+  /** The text may be typed by hand, with an unescaped `"` as a ditto mark. */
+  allowsDittoMarks?: boolean;
+}
+
+/** Yields the non-empty rows that `chunk` completes. Consume them before the next call. */
+export type RowParser = (chunk: string, isLastChunk: boolean) => Generator<TableRow>;
+
 // Excel reads this first line as the delimiter, and does not show it as a row.
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
-
-function removeTrailingCarriageReturn(cells: string[]): void {
-  const lastCell = cells[cells.length - 1];
-  if (lastCell?.endsWith('\r')) cells[cells.length - 1] = lastCell.slice(0, -1);
-}
 
 export function hasText(cell: string): boolean {
   return cell.trim() !== '';
 }
 
-/** Calls `onRow` for each row of CSV or TSV `text` that is not empty. `onRow` may throw to stop. */
-export function forEachDelimitedRow(text: string, onRow: (row: TableRow) => void): void {
-  const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE_PATTERN.exec(text) ?? [];
-  const body = text.slice(separatorLine.length);
-  const { newline, delimiter: detectedDelimiter } = detectDialect(body);
-  const delimiter = declaredDelimiter ?? detectedDelimiter;
-  let rowNumber = 0;
-
-  function emitRow(cells: string[], hasQuoteError: boolean): void {
-    rowNumber += 1;
-    if (!cells.some(hasText)) return;
-    removeTrailingCarriageReturn(cells);
-    onRow({ rowNumber, cells, hasQuoteError });
-  }
-
-  // Papa Parse takes quadratic time on quoted rows when the delimiter never occurs.
-  if (delimiter === null) {
-    splitLeniently(body, newline).forEach((cell) => emitRow([cell], false));
-    return;
-  }
-
-  let rowOffset = 0;
-  Papa.parse<string[]>(body, {
-    delimiter,
-    newline,
-    step: ({ data: cells, errors, meta }) => {
-      if (errors.length === 0) {
-        emitRow(cells, false);
-      } else {
-        // After a stray quote, Papa Parse reads the following lines into the same cell.
-        const lines = body.slice(rowOffset, meta.cursor).split(newline);
-        if (lines.at(-1) === '') lines.pop();
-        for (const line of lines) {
-          const lineErrors = Papa.parse(line.trimEnd(), { delimiter, newline }).errors;
-          emitRow(splitLeniently(line, delimiter), lineErrors.length > 0);
-        }
-      }
-      rowOffset = meta.cursor;
-    },
+/**
+ * Two ditto marks are valid CSV for one cell that starts and ends with a cell boundary. Such a cell
+ * is implausible in a row of the wrong width, or when it has a line break and an outer delimiter.
+ */
+function hasPairedDittoMarks(
+  cells: string[],
+  delimiter: string | null,
+  columnCount: number,
+): boolean {
+  return cells.some((cell) => {
+    if (cell === '' || !isCellBoundary(cell[0], delimiter)) return false;
+    if (!isCellBoundary(cell.at(-1), delimiter)) return false;
+    const hasOuterDelimiter = cell[0] === delimiter || cell.at(-1) === delimiter;
+    return cells.length !== columnCount || (hasOuterDelimiter && /[\r\n]/.test(cell));
   });
+}
+
+/** Creates a parser for one CSV or TSV text that arrives in chunks. */
+export function createRowParser(options: RowParserOptions = {}): RowParser {
+  let delimiter: string | null = null;
+  let unparsedText: string | undefined;
+  let rowNumber = 0;
+  let columnCount = 0;
+
+  /** Returns `firstChunk` without its `sep=` line. */
+  function initializeDelimiter(firstChunk: string): string {
+    const [separatorLine = '', declaredDelimiter] = SEPARATOR_LINE_PATTERN.exec(firstChunk) ?? [];
+    const text = firstChunk.slice(separatorLine.length);
+    delimiter = declaredDelimiter ?? options.delimiter ?? detectDelimiter(text);
+    return text;
+  }
+
+  function readRow(text: string, offset: number): ScannedRow {
+    const row = scanRow(text, offset, { delimiter });
+    const canHaveDittoMarks = options.allowsDittoMarks && columnCount > 0;
+    return canHaveDittoMarks && hasPairedDittoMarks(row.cells, delimiter, columnCount)
+      ? scanRow(text, offset, { delimiter, isLoneQuoteText: true })
+      : row;
+  }
+
+  return function* parseChunk(chunk, isLastChunk) {
+    const text = unparsedText === undefined ? initializeDelimiter(chunk) : unparsedText + chunk;
+    let offset = 0;
+    while (offset < text.length) {
+      const { cells, hasQuoteError, endOffset, isComplete } = readRow(text, offset);
+      if (!isComplete && !isLastChunk) break;
+      offset = endOffset;
+      rowNumber += 1;
+      if (!cells.some(hasText)) continue;
+      columnCount = Math.max(columnCount, cells.length);
+      yield { rowNumber, cells, hasQuoteError };
+    }
+    unparsedText = text.slice(offset);
+  };
+}
+
+/** Yields the non-empty rows of a whole CSV or TSV text. */
+export function parseRows(text: string, options?: RowParserOptions): Generator<TableRow> {
+  return createRowParser(options)(text, true);
 }

@@ -1,49 +1,20 @@
 import { getBOMEncoding } from '@exodus/bytes/encoding.js';
-import { TEXT_ENCODINGS } from '../../../constants/spreadsheet/textEncodings';
-import { decodeText, detectEncoding } from './decodeText';
+import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
+import isUtf8 from 'isutf8';
 
-export type TextEncoding = (typeof TEXT_ENCODINGS)[number];
+import { TEXT_ENCODINGS, type TextEncoding } from '../../../constants/tables/textEncodings';
+import { decodeText } from './decodeText';
+import { parseRows } from './delimitedRows';
 
-/** A cell that reads differently in different encodings, for the user to decide on. */
-export interface EncodingAmbiguity {
-  /** The cell in the current encoding. */
+/** One cell of a file that is not Unicode, for the user to check. */
+export interface EncodingAmbiguity extends CellReading {
+  /** The cell in each encoding that can decode it. */
+  readings: CellReading[];
+}
+
+interface CellReading {
+  encoding: TextEncoding;
   text: string;
-  readings: { encoding: TextEncoding; text: string }[];
-}
-
-const MAX_EXAMPLE_BYTE_COUNT = 4096;
-const MAX_EXAMPLE_LENGTH = 40;
-const MAX_ASCII_PREFIX_LENGTH = 20;
-// No supported encoding uses these bytes inside a multi-byte character.
-const CELL_BOUNDARY_BYTES = [...'\t\n\r",;'].map((character) => character.charCodeAt(0));
-const UNDECODABLE_PATTERN = /[\u0080-\u009f\ufffd]/;
-
-/** Returns the first cell that is not ASCII, or `null` when there is none. */
-function findExampleBytes(bytes: Uint8Array): Uint8Array | null {
-  const byteOffset = bytes.findIndex((byte) => byte > 0x7f);
-  if (byteOffset === -1) return null;
-  const isInCell = (index: number): boolean =>
-    index >= 0 && index < bytes.length && !CELL_BOUNDARY_BYTES.includes(bytes[index] ?? 0);
-  let start = byteOffset;
-  let end = byteOffset;
-  while (byteOffset - start < MAX_ASCII_PREFIX_LENGTH && isInCell(start - 1)) start -= 1;
-  while (end - byteOffset < MAX_EXAMPLE_BYTE_COUNT && isInCell(end)) end += 1;
-  return bytes.subarray(start, end);
-}
-
-/** Returns `null` for ASCII text, which every encoding reads alike. */
-function findEncodingAmbiguity(
-  bytes: Uint8Array,
-  currentEncoding: string,
-): EncodingAmbiguity | null {
-  const exampleBytes = findExampleBytes(bytes);
-  if (!exampleBytes) return null;
-  const decodeExample = (encoding: string): string =>
-    decodeText(exampleBytes, encoding).slice(0, MAX_EXAMPLE_LENGTH);
-  const readings = TEXT_ENCODINGS.map((encoding) => ({ encoding, text: decodeExample(encoding) }))
-    .filter(({ text }) => !UNDECODABLE_PATTERN.test(text))
-    .filter(({ text }, index, all) => all.findIndex((other) => other.text === text) === index);
-  return { text: decodeExample(currentEncoding), readings };
 }
 
 export interface DecodedTable {
@@ -51,13 +22,43 @@ export interface DecodedTable {
   encodingAmbiguity: EncodingAmbiguity | null;
 }
 
-/** Decodes a table, with an example for the user to check unless the encoding is certain. */
-export function decodeTable(bytes: Uint8Array, chosenEncoding?: TextEncoding): DecodedTable {
-  const encoding = chosenEncoding ?? detectEncoding(bytes);
-  // Legacy text is almost never valid Unicode by accident. A byte-order mark overrides a choice.
-  const isCertain = chosenEncoding ? getBOMEncoding(bytes) !== null : /^utf/i.test(encoding);
+const NON_ASCII_PATTERN = /[\x80-\xff]/;
+const UNDECODABLE_PATTERN = /[\x80-\x9f\ufffd]/;
+
+/** Returns the first cell that is not UTF-8. Latin-1 maps each byte to one character and back. */
+function findExampleCell(bytes: Uint8Array): Uint8Array | undefined {
+  for (const { cells } of parseRows(latin1toString(bytes))) {
+    const exampleCell = cells
+      .filter((cell) => NON_ASCII_PATTERN.test(cell))
+      .map((cell) => latin1fromString(cell))
+      .find((cellBytes) => !isUtf8(cellBytes));
+    if (exampleCell) return exampleCell;
+  }
+  return undefined;
+}
+
+/** Returns `null` for a Unicode table. */
+export function findEncodingAmbiguity(
+  bytes: Uint8Array,
+  legacyEncoding: TextEncoding,
+): EncodingAmbiguity | null {
+  const isUnicode = getBOMEncoding(bytes) !== null || isUtf8(bytes);
+  const exampleCell = isUnicode ? undefined : findExampleCell(bytes);
+  if (!exampleCell) return null;
+  const readCell = (encoding: TextEncoding): CellReading => ({
+    encoding,
+    text: decodeText(exampleCell, encoding).trim(),
+  });
+  // UTF-8 never decodes the example, but is right for a UTF-8 file with one damaged cell.
+  const readings = TEXT_ENCODINGS.map(readCell).filter(
+    ({ encoding, text }) => encoding === 'utf-8' || !UNDECODABLE_PATTERN.test(text),
+  );
+  return { ...readCell(legacyEncoding), readings };
+}
+
+export function decodeTable(bytes: Uint8Array, legacyEncoding: TextEncoding): DecodedTable {
   return {
-    text: decodeText(bytes, encoding),
-    encodingAmbiguity: isCertain ? null : findEncodingAmbiguity(bytes, encoding),
+    text: decodeText(bytes, legacyEncoding),
+    encodingAmbiguity: findEncodingAmbiguity(bytes, legacyEncoding),
   };
 }

@@ -1,43 +1,22 @@
-import { foldText } from '../../common/text';
 import { isCalendarDate, type Timestamp } from '../../domain/calendar/calendarDate';
-import { type DateOrder, parseDateCell, TIME_SUFFIX_PATTERN } from './parseDateCell';
+import { type DateOrder, parseDateCell } from './parseDateCell';
 
-const ISO_TIMESTAMP_PATTERN = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
-const TIME_PATTERN = /(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)?[a-z. ]*(?:([+-]\d\d):?(\d\d)?)?$/;
-const MORNING_PATTERN = /a\.? ?m|午前|上午|오전/;
-const AFTERNOON_PATTERN = /p\.? ?m|午後|下午|오후/;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+// The form that the app writes, which needs no conversion.
+const CANONICAL_TIME_PATTERN = /^T(?:[01]\d|2[0-3])(?::[0-5]\d){2}\.\d{3}Z$/;
+const ISO_TIME_PATTERN = /^[T ](\d\d:[\d:.]+)(Z|[+-]\d\d:\d\d)?$/;
 
-function convertTo24Hour(hour: number, timeText: string): number {
-  if (AFTERNOON_PATTERN.test(timeText)) return (hour % 12) + 12;
-  return MORNING_PATTERN.test(timeText) ? hour % 12 : hour;
-}
-
-/**
- * Reads a date with an optional time. A time without an offset is UTC, because a spreadsheet app
- * that reformats a timestamp drops the `Z` and keeps the digits.
- */
+/** Reads an ISO 8601 timestamp, in UTC unless it has an offset, or else a date as midnight UTC. */
 export function parseTimestampCell(text: string, dateOrder: DateOrder): Timestamp | null {
-  if (ISO_TIMESTAMP_PATTERN.test(text) && isCalendarDate(text.slice(0, 10))) return text;
+  const isoDate = text.slice(0, DATE_LENGTH);
+  const isoTime = isCalendarDate(isoDate) ? text.slice(DATE_LENGTH) : '';
+  if (CANONICAL_TIME_PATTERN.test(isoTime)) return text;
 
+  const [, time, offset = 'Z'] = ISO_TIME_PATTERN.exec(isoTime) ?? [];
+  if (time) {
+    const instant = new Date(`${isoDate}T${time}${offset}`);
+    return Number.isNaN(instant.getTime()) ? null : instant.toISOString();
+  }
   const date = parseDateCell(text, dateOrder);
-  if (date === null) return null;
-  const [timeText = '0:00'] = TIME_SUFFIX_PATTERN.exec(foldText(text.trim())) ?? [];
-  const timeMatch = TIME_PATTERN.exec(timeText);
-  if (!timeMatch) return null;
-
-  const [
-    ,
-    hourText,
-    minute,
-    second = '00',
-    fraction = '',
-    offsetHours = '+00',
-    offsetMinutes = '00',
-  ] = timeMatch;
-  const hour = String(convertTo24Hour(Number(hourText), timeText)).padStart(2, '0');
-  const millisecond = fraction.padEnd(3, '0').slice(0, 3);
-  const instant = new Date(
-    `${date}T${hour}:${minute}:${second}.${millisecond}${offsetHours}:${offsetMinutes}`,
-  );
-  return Number.isNaN(instant.getTime()) ? null : instant.toISOString();
+  return date && `${date}T00:00:00.000Z`;
 }

@@ -1,19 +1,12 @@
-export interface Dialect {
-  /** `null` when the text has a single column. */
-  delimiter: string | null;
-  /** `\n` also ends the rows of text that has CRLF or mixed line endings. */
-  newline: '\n' | '\r';
-}
-
 // On a tie the earlier delimiter wins, because it is less likely to occur inside a value.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
 const SAMPLE_ROW_COUNT = 100;
-const QUOTED_CELL_PATTERN = /(^|[\t;,|\r\n])"[^"]*(?:""[^"]*)*"(?=[\t;,|\r\n]|$)/g;
+const QUOTED_CELL_PATTERN = /(^|[\t;,|\r\n])(?:"[^"]*")+(?=[\t;,|\r\n]|$)/g;
 
 /**
  * Counts the rows that `delimiter` splits, and again those that have the most frequent cell count.
- * Returns 0 when it occurs only here and there, as punctuation does.
+ * Returns 0 when it splits neither the first row nor most rows, as punctuation does.
  */
 function scoreDelimiter(lines: string[], delimiter: string): number {
   const cellCounts = lines.map((line) => line.split(delimiter).length);
@@ -29,16 +22,18 @@ function scoreDelimiter(lines: string[], delimiter: string): number {
   return splitCellCounts.length + Math.max(...frequencies);
 }
 
-/** Papa Parse's own delimiter detection fails on title rows and on decimal commas. */
-export function detectDialect(text: string): Dialect {
-  const sample = text.slice(0, SAMPLE_LENGTH).replace(QUOTED_CELL_PATTERN, '$1""');
-  const newline = sample.includes('\r') && !sample.includes('\n') ? '\r' : '\n';
-  const lines = sample
-    .split(newline)
+/**
+ * Returns `null` when `text` has a single column. Papa Parse's detection fails on title rows and on
+ * decimal commas.
+ */
+export function detectDelimiter(text: string): string | null {
+  const lines = text
+    .slice(0, SAMPLE_LENGTH)
+    .replace(QUOTED_CELL_PATTERN, '$1""')
+    .split(/[\r\n]+/)
     .filter((line) => line.trim())
     .slice(0, SAMPLE_ROW_COUNT);
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(lines, delimiter));
   const bestScore = Math.max(...scores);
-  const delimiter = bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : undefined;
-  return { delimiter: delimiter ?? null, newline };
+  return bestScore > 0 ? (DELIMITERS[scores.indexOf(bestScore)] ?? null) : null;
 }
