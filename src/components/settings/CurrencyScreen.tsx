@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { COMMON_CURRENCIES } from '../../constants/languages';
 import {
   useDefaultCurrency,
@@ -9,14 +10,14 @@ import {
   useUpdateSettings,
 } from '../../hooks/settings/useSettings';
 import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
-import { plantFieldsSchema } from '../../utils/domain/validation';
+import { typedCurrencySchema } from '../../utils/domain/validation';
 import type { RootScreenProps } from '../navigation/routes';
 import { ChipGroup } from '../ui/form/ChipGroup';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
 import { Text } from '../ui/Text';
 
-const currencyFormSchema = plantFieldsSchema.pick({ currency: true });
+const currencyFormSchema = z.object({ currency: typedCurrencySchema });
 
 export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>): ReactElement {
   const { t } = useTranslation();
@@ -32,8 +33,7 @@ export function CurrencyScreen({ navigation }: RootScreenProps<'Currency'>): Rea
 
   function saveCurrency(): void {
     submitForm(
-      ({ currency }) =>
-        updateSettings.mutateAsync({ currency: currency === deviceCurrency ? null : currency }),
+      (changes) => updateSettings.mutateAsync(changes),
       () => navigation.goBack(),
     );
   }

@@ -31,9 +31,9 @@ interface PlantForm {
 
 export function usePlantForm(draft: PlantDraft): PlantForm {
   const plants = usePlants();
-  const currency = useDefaultCurrency();
+  const defaultCurrency = useDefaultCurrency();
   const { deletedAccessionNumbers } = useSettings();
-  const { decimalSeparator } = useFormatters();
+  const { decimalSeparator, formatPrice } = useFormatters();
   const today = useToday();
   const addPlant = useAddPlant();
   const editPlants = useEditPlants();
@@ -41,14 +41,19 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
 
   const [plant] = useState(() => plants.find(({ id }) => id === draft.plantId));
   const [parent] = useState(() => plants.find(({ id }) => id === draft.parentPlantId));
+  const currency = plant && plant.priceAmount !== null ? plant.currency : defaultCurrency;
   const [defaultValues] = useState(() => {
     const fields = plant ?? {
       ...(parent ? createChildFields(parent, currency) : createPlantFields('', currency)),
       accessionNumber: proposeAccessionNumber(plants, deletedAccessionNumbers, today),
     };
-    return { ...toPlantFormValues(fields, decimalSeparator), ...draft.values };
+    return { ...toPlantFormValues(fields, decimalSeparator), currency, ...draft.values };
   });
-  const resolver = useMemo(() => zodResolver(createPlantFormSchema(today)), [today]);
+  const resolver = useMemo(
+    () =>
+      zodResolver(createPlantFormSchema({ plant, today, initialCurrency: currency, formatPrice })),
+    [plant, today, currency, formatPrice],
+  );
   const form = useForm({ defaultValues, resolver, mode: 'onChange' });
 
   async function saveFields({

@@ -3,6 +3,10 @@ const DIACRITIC_OR_INVISIBLE_PATTERN = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\
 const QUOTE_PATTERN = /["`´ʼ‘-‟′″‹›«»「-』〈-》＂＇｀｢｣]/g;
 const HIRAGANA_PATTERN = /[ぁ-ゖゝゞ]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
+const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+const GRAPHIC_CHARACTER_PATTERN = /[\p{L}\p{N}\p{P}\p{S}]/u;
+/** Hangul fillers and the blank Braille cell are letters and symbols that draw nothing. */
+const BLANK_GLYPH_PATTERN = /[\u115f\u1160\u2800\u3164\uffa0]/g;
 
 /** Latin letters that Unicode normalization does not decompose. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -38,4 +42,13 @@ export function foldText(text: string): string {
 export function foldNameText(text: string): string {
   // Quotes go first, because normalization turns the acute accent "´" into a space.
   return foldText(text.replace(QUOTE_PATTERN, "'")).replace(HIRAGANA_PATTERN, convertToKatakana);
+}
+
+export function hasVisibleCharacter(text: string): boolean {
+  return GRAPHIC_CHARACTER_PATTERN.test(text.replace(BLANK_GLYPH_PATTERN, ''));
+}
+
+/** UTF-8 cannot encode a lone surrogate, so SQLite would return other text than it was given. */
+export function replaceLoneSurrogates(text: string): string {
+  return text.replace(SURROGATE_PATTERN, (match) => (match.length === 2 ? match : '\ufffd'));
 }

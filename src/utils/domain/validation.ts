@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { CARE_TYPES } from '../../constants/careTypes';
+import { CURRENCY_CODES } from '../../constants/currencies';
 import {
   MAX_INTERVAL_DAYS,
   MAX_NAME_LENGTH,
@@ -8,6 +9,7 @@ import {
   MIN_INTERVAL_DAYS,
 } from '../../constants/limits';
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../constants/plants';
+import { hasVisibleCharacter, replaceLoneSurrogates } from '../common/text';
 import { type CalendarDate, isCalendarDate } from './calendar/calendarDate';
 import type { CareLogFields } from './care/careLog';
 import type { PlantFields } from './plants/plant';
@@ -20,8 +22,10 @@ export const calendarDateSchema = z.string('invalidDate').refine(isCalendarDate,
 /** Trims, and converts empty text to `null`. */
 const optionalTextSchema = z
   .string()
+  .trim()
+  .overwrite(replaceLoneSurrogates)
   .nullable()
-  .transform((text) => text?.trim() || null);
+  .transform((text) => text || null);
 
 const intervalSchema = z
   .int('invalidInterval')
@@ -33,6 +37,7 @@ export const plantFieldsSchema = z.object({
   name: z
     .string('nameRequired')
     .trim()
+    .overwrite(replaceLoneSurrogates)
     .min(1, 'nameRequired')
     .refine((name) => [...name].length <= MAX_NAME_LENGTH, 'nameTooLong'),
   variety: optionalTextSchema,
@@ -65,6 +70,31 @@ export const plantFieldsSchema = z.object({
   statusChangedDate: calendarDateSchema.nullable(),
   statusReason: optionalTextSchema,
 }) satisfies z.ZodType<PlantFields>;
+
+// Typed input has stricter rules than stored records and archives, which may predate those rules.
+
+export const typedNameSchema = plantFieldsSchema.shape.name.refine(
+  hasVisibleCharacter,
+  'nameRequired',
+);
+
+export const typedCurrencySchema = plantFieldsSchema.shape.currency.refine(
+  (code) => CURRENCY_CODES.has(code),
+  'invalidCurrency',
+);
+
+/** Returns a schema that accepts `initialValue` unchanged, and applies `schema` to other text. */
+export function allowInitialValue(
+  schema: z.ZodType<string, string>,
+  initialValue: string | undefined,
+): z.ZodType<string, string> {
+  return z.string().transform((text, context) => {
+    if (text === initialValue) return text;
+    const { data, error } = schema.safeParse(text);
+    error?.issues.forEach(({ message }) => context.addIssue(message));
+    return data ?? text;
+  });
+}
 
 /** Also accepts `storedDate`, which is after `today` if the log was saved under a wrong clock. */
 export function createLogDateSchema(

@@ -21,7 +21,7 @@ export function NextWateringRow({ plant }: { plant: Plant | undefined }): ReactE
   const { formatDate } = useFormatters();
   const today = useToday();
   const settings = useSettings();
-  const { control, setValue } = useFormContext<PlantFormValues>();
+  const { control, formState, setValue } = useFormContext<PlantFormValues>();
   const values = useWatch({ control }) as PlantFormValues;
   const date = previewNextWateringDate(values, plant, today, settings);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -29,6 +29,13 @@ export function NextWateringRow({ plant }: { plant: Plant | undefined }): ReactE
   function setManualDate(pickedDate: CalendarDate): void {
     setValue('nextWateringDate', pickedDate, { shouldDirty: true });
     setValue('nextWateringSource', 'manual', { shouldDirty: true });
+  }
+
+  function clearManualDate(): void {
+    // The `auto` source ignores the date. Restoring it leaves the form unchanged.
+    const initialDate = formState.defaultValues?.nextWateringDate ?? null;
+    setValue('nextWateringDate', initialDate, { shouldDirty: true });
+    setValue('nextWateringSource', 'auto', { shouldDirty: true });
   }
 
   return (
@@ -46,7 +53,7 @@ export function NextWateringRow({ plant }: { plant: Plant | undefined }): ReactE
           variant="subtle"
           icon="close-circle"
           label={t('plantForm.useCalculatedDate')}
-          onPress={() => setValue('nextWateringSource', 'auto', { shouldDirty: true })}
+          onPress={clearManualDate}
         />
       )}
       {isPickerOpen && (

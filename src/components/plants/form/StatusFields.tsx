@@ -12,14 +12,21 @@ import { TextField } from '../../ui/form/TextField';
 export function StatusFields(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { control, getValues, setValue } = useFormContext<PlantFormValues>();
+  const { control, formState, setValue } = useFormContext<PlantFormValues>();
   const status = useWatch({ control, name: 'status' });
 
+  /** A date and a reason belong to one status: a cause of death does not explain a gift. */
   function changeStatus(newStatus: PlantStatus): void {
-    if (!isActiveStatus(newStatus) && !getValues('statusChangedDate')) {
-      setValue('statusChangedDate', today);
-    }
-    setValue('status', newStatus, { shouldDirty: true });
+    if (newStatus === status) return;
+    const { defaultValues = {} } = formState;
+    const { statusChangedDate = null, statusReason = null } =
+      isActiveStatus(newStatus) || newStatus === defaultValues.status
+        ? defaultValues
+        : { statusChangedDate: today };
+    const options = { shouldDirty: true, shouldValidate: true };
+    setValue('status', newStatus, options);
+    setValue('statusReason', statusReason, options);
+    setValue('statusChangedDate', statusChangedDate, options);
   }
 
   return (

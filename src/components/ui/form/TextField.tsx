@@ -31,8 +31,11 @@ export function TextField({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
+    formState: { defaultValues },
   } = useController({ name });
   const [isFocused, setIsFocused] = useState(false);
+  // Erased text returns to the initial `null`, so that the form is unchanged again.
+  const emptyValue = defaultValues?.[name] === null ? null : '';
   return (
     <Field
       label={labelElement ?? label}
@@ -46,7 +49,7 @@ export function TextField({
         aria-label={label}
         value={value ?? ''}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(text || emptyValue)}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

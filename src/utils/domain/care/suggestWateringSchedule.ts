@@ -1,5 +1,5 @@
 import { GENERA_BY_PRESET_ID } from '../../../constants/names/growingSeasons';
-import { INTERVAL_PRESETS, SEASONS } from '../../../constants/watering';
+import { INTERVAL_PRESETS } from '../../../constants/watering';
 import { appendValue } from '../../common/multimap';
 import { getGenusName } from '../names/getGenusName';
 import {
@@ -8,7 +8,7 @@ import {
   type PlantFields,
   type WateringIntervals,
 } from '../plants/plant';
-import { getSeasonInterval } from './watering';
+import { hasIntervals } from './watering';
 
 export type IntervalPreset = (typeof INTERVAL_PRESETS)[number];
 
@@ -43,11 +43,8 @@ function suggestFromCollection(genus: string, plants: PlantFields[]): Collection
     ({ name, status }) => isActiveStatus(status) && getGenusName(name) === genus,
   );
   const plantsBySchedule = new Map<string, PlantFields[]>();
-  for (const plant of genusPlants) {
-    const dayCounts = SEASONS.map((season) => getSeasonInterval(plant, season));
-    if (dayCounts.some((dayCount) => dayCount !== null)) {
-      appendValue(plantsBySchedule, dayCounts.join(), plant);
-    }
+  for (const plant of genusPlants.filter(hasIntervals)) {
+    appendValue(plantsBySchedule, JSON.stringify(getIntervals(plant)), plant);
   }
   const largestGroup = [...plantsBySchedule.values()].reduce(
     (largest, group) => (group.length >= largest.length ? group : largest),

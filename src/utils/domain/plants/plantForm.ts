@@ -3,10 +3,28 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import type { SeasonConfig } from '../care/seasons';
 import { calculateInitialSchedule } from '../care/watering';
 import type { PickedPhoto } from '../photos/photo';
-import { createLogDateSchema, plantFieldsSchema } from '../validation';
-import { createPlantFields, type Plant, type PlantFields, type WateringIntervals } from './plant';
+import {
+  allowInitialValue,
+  createLogDateSchema,
+  plantFieldsSchema,
+  typedCurrencySchema,
+  typedNameSchema,
+} from '../validation';
+import {
+  createPlantFields,
+  getIntervals,
+  isActiveStatus,
+  type Plant,
+  type PlantFields,
+  type WateringIntervals,
+} from './plant';
 import { applyPlantEdit, type PlantEdit } from './plantEdit';
-import { parsePriceAmount, serializePriceAmount } from './price';
+import {
+  parsePriceAmount,
+  type PriceFormatter,
+  removePriceFormatting,
+  serializePriceAmount,
+} from './price';
 
 type NumericField = keyof WateringIntervals | 'priceAmount';
 
@@ -64,13 +82,64 @@ const plantTextsSchema = plantFieldsSchema.extend({
 /** For a form that shows only some of the fields. */
 export const partialPlantFormSchema = plantTextsSchema.partial();
 
-export function createPlantFormSchema(
+/** A purchase date after `today` is an error of its own, and sets no limit. */
+function isStatusDateBeforePurchase(
+  fields: Pick<PlantFields, 'status' | 'statusChangedDate' | 'purchaseDate'>,
   today: CalendarDate,
-): z.ZodType<PlantFormOutput, PlantFormValues> {
-  return plantTextsSchema.extend({
-    lastWateringDate: createLogDateSchema(today).nullable(),
-    shouldLogPropagation: z.boolean(),
-  });
+): boolean {
+  const { status, statusChangedDate, purchaseDate } = fields;
+  if (isActiveStatus(status) || !statusChangedDate || !purchaseDate) return false;
+  return statusChangedDate < purchaseDate && purchaseDate <= today;
+}
+
+interface PlantFormContext {
+  /** The edited plant, whose values remain valid while they are unchanged. */
+  plant: PlantFields | undefined;
+  today: CalendarDate;
+  initialCurrency: string;
+  formatPrice: PriceFormatter;
+}
+
+export function createPlantFormSchema({
+  plant,
+  today,
+  initialCurrency,
+  formatPrice,
+}: PlantFormContext): z.ZodType<PlantFormOutput, PlantFormValues> {
+  function normalizePrice(values: PlantFormValues): PlantFormValues {
+    const currency = typedCurrencySchema.safeParse(values.currency).data ?? initialCurrency;
+    return {
+      ...values,
+      priceAmount: removePriceFormatting(values.priceAmount, currency, formatPrice),
+    };
+  }
+
+  function hasValidStatusDate(fields: PlantFields): boolean {
+    const isUnchanged =
+      fields.purchaseDate === plant?.purchaseDate &&
+      fields.statusChangedDate === plant.statusChangedDate;
+    return isUnchanged || !isStatusDateBeforePurchase(fields, today);
+  }
+
+  const fieldsSchema = plantTextsSchema
+    .extend({
+      name: allowInitialValue(typedNameSchema, plant?.name),
+      currency: allowInitialValue(typedCurrencySchema, initialCurrency),
+      purchaseDate: createLogDateSchema(today, plant?.purchaseDate ?? undefined).nullable(),
+      statusChangedDate: createLogDateSchema(
+        today,
+        plant?.statusChangedDate ?? undefined,
+      ).nullable(),
+      lastWateringDate: createLogDateSchema(today).nullable(),
+      shouldLogPropagation: z.boolean(),
+    })
+    .refine(hasValidStatusDate, { path: ['statusChangedDate'], message: 'beforePurchase' });
+  return z.transform(normalizePrice).pipe(fieldsSchema);
+}
+
+/** Returns `null` while any interval is invalid. */
+export function parseIntervalTexts(values: Partial<PlantFormValues>): WateringIntervals | null {
+  return intervalTextsSchema.safeParse(values).data ?? null;
 }
 
 export function toPlantFormValues(fields: PlantFields, decimalSeparator: string): PlantFormValues {
@@ -98,7 +167,7 @@ export function previewNextWateringDate(
   seasonConfig: SeasonConfig,
 ): CalendarDate | null {
   if (values.nextWateringSource === 'manual') return values.nextWateringDate;
-  const intervals = intervalTextsSchema.safeParse(values).data;
+  const intervals = parseIntervalTexts(values);
   if (!intervals) return null;
   if (!plant) {
     const { lastWateringDate } = values;
@@ -117,10 +186,7 @@ export function createChildFields(parent: PlantFields, currency: string): PlantF
     fieldNumber: parent.fieldNumber,
     locality: parent.locality,
     location: parent.location,
-    intervalSpring: parent.intervalSpring,
-    intervalSummer: parent.intervalSummer,
-    intervalAutumn: parent.intervalAutumn,
-    intervalWinter: parent.intervalWinter,
+    ...getIntervals(parent),
     status: 'propagating',
   };
 }
