@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { setDeviceLocale } from '../fakes/fakeLocalization';
 import { resetStores } from '../fakes/resettableZustand';
+import './linkFakeNativeModules';
 
 // FlashList 2.0.2's jestSetup replaces FlashList with an export that does not exist.
 jest.doMock('@shopify/flash-list', () => jest.requireActual('@shopify/flash-list'));

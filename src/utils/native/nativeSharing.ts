@@ -1,8 +1,10 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { BYTES_PER_MEBIBYTE } from '../../constants/archive';
+import { reportError } from '../common/reportError';
 import type { Sharing } from '../services/Sharing';
 import { getNativeErrorCode } from './getNativeErrorCode';
+import { runFileWrite } from './runFileWrite';
 
 // Android: ERR_PICKER_CANCELLED. iOS: ERR_FILE_PICKING_CANCELLED.
 const CANCELLATION_CODE_PATTERN = /^ERR_.*_CANCELLED$/;
@@ -27,7 +29,10 @@ function isCompleteCopy(copy: File, source: File): boolean {
   );
 }
 
-/** `copy` does not return the new URI, which on Android only the document provider knows. */
+/**
+ * `copy` does not return the new URI, and on Android `File.name` can be an opaque document id. The
+ * copy is therefore found among the files that `directory` has gained.
+ */
 async function copyAndVerify(source: File, directory: Directory): Promise<void> {
   const previousUris = new Set(directory.list().map(({ uri }) => uri));
 
@@ -36,16 +41,20 @@ async function copyAndVerify(source: File, directory: Directory): Promise<void> 
     return files.filter(({ uri }) => !previousUris.has(uri));
   }
 
+  /** With several candidates, one belongs to another app and none can safely be deleted. */
+  async function deletePartialCopy(): Promise<void> {
+    const candidates = listNewFiles().filter(({ type }) => type === source.type);
+    if (candidates.length === 1) candidates[0]?.delete();
+  }
+
   try {
     await source.copy(directory);
     if (!listNewFiles().some((file) => isCompleteCopy(file, source))) {
       throw new Error(`No new file in "${directory.uri}" matches "${source.uri}"`);
     }
   } catch (error) {
-    // A partial copy would pass for a backup.
-    listNewFiles()
-      .find(({ name }) => name === source.name)
-      ?.delete();
+    // The user cannot distinguish a partial copy from a valid backup.
+    await deletePartialCopy().catch(reportError);
     throw error;
   }
 }
@@ -70,7 +79,7 @@ async function copyUnderUnusedName(source: File, directory: Directory): Promise<
 }
 
 export const nativeSharing: Sharing = {
-  shareFile: (uri) => shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
+  shareFile: (uri) => shareAsync(uri, { mimeType: new File(uri).type }),
 
   async saveToDirectory(uri) {
     const directory = await pickDirectory();
@@ -79,7 +88,7 @@ export const nativeSharing: Sharing = {
     const source = new File(uri);
     const originalName = source.name;
     try {
-      await copyUnderUnusedName(source, directory);
+      await runFileWrite(() => copyUnderUnusedName(source, directory));
     } finally {
       if (source.name !== originalName) source.rename(originalName);
     }

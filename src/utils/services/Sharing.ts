@@ -1,4 +1,4 @@
-/** Passes a ZIP file to a destination outside the app. */
+/** Passes a file to a destination outside the app. */
 export interface Sharing {
   /** Opens the share sheet. Resolves identically on success and on cancel. */
   shareFile(uri: string): Promise<void>;
