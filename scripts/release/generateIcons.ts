@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
+import { chromium, type Page } from '@playwright/test';
 
 import playwrightConfig from '../../playwright.config';
 import { COLORS } from '../../src/constants/theme';
@@ -18,6 +18,9 @@ interface IconDefinition {
 }
 
 const ASSETS_DIRECTORY = path.resolve(__dirname, '../../assets');
+
+/** In pixels: the largest drawing, 200 pt, on a 3x screen. */
+const GROWTH_FORM_SIZE = 600;
 
 const rosetteSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'rosette.svg'), 'utf8');
 /** One SVG group per leaf, outermost first. */
@@ -80,16 +83,30 @@ function createIconHtml({ artwork, scale, background = 'transparent' }: IconDefi
     </body>`;
 }
 
+function createGrowthFormHtml(svgFileName: string): string {
+  return `
+    <style>body { margin: 0 } svg { display: block; width: 100vw; height: 100vh }</style>
+    ${readFileSync(path.join(ASSETS_DIRECTORY, 'growth-forms', svgFileName), 'utf8')}`;
+}
+
+async function writePng(page: Page, fileName: string, size: number, html: string): Promise<void> {
+  await page.setViewportSize({ width: size, height: size });
+  await page.setContent(html);
+  await page.screenshot({ path: path.join(ASSETS_DIRECTORY, fileName), omitBackground: true });
+  console.log(`Wrote assets/${fileName}`);
+}
+
 async function generateIcons(): Promise<void> {
   const browser = await chromium.launch(playwrightConfig.use?.launchOptions);
   try {
     const page = await browser.newPage();
     for (const icon of ICONS) {
-      await page.setViewportSize({ width: icon.size, height: icon.size });
-      await page.setContent(createIconHtml(icon));
-      const filePath = path.join(ASSETS_DIRECTORY, icon.fileName);
-      await page.screenshot({ path: filePath, omitBackground: true });
-      console.log(`Wrote assets/${icon.fileName}`);
+      await writePng(page, icon.fileName, icon.size, createIconHtml(icon));
+    }
+    const fileNames = readdirSync(path.join(ASSETS_DIRECTORY, 'growth-forms'));
+    for (const svgFileName of fileNames.filter((fileName) => fileName.endsWith('.svg'))) {
+      const pngFileName = `growth-forms/${path.parse(svgFileName).name}.png`;
+      await writePng(page, pngFileName, GROWTH_FORM_SIZE, createGrowthFormHtml(svgFileName));
     }
   } finally {
     await browser.close();

@@ -1,3 +1,4 @@
+import { PhotoImage } from '../../shared/PhotoImage';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +37,12 @@ export function PlantHero({ plant }: { plant: Plant }): ReactElement {
   const { describeAccessionNumber, describePrice } = usePlantFormatters();
   const coverStyle = { height: getCoverHeight(plant) + useSafeAreaInsets().top };
   const { id: plantId, coverPhotoId, source, purchaseDate } = plant;
-  const cover = <PlantCover isFullSize plant={plant} rosetteSize={128} />;
+  const cover =
+    plant.coverFileName === null ? (
+      <PlantCover plant={plant} />
+    ) : (
+      <PhotoImage isFullSize fileName={plant.coverFileName} />
+    );
   const purchaseText = joinDetails([
     purchaseDate && t('plantDetail.boughtOn', { date: formatDate(purchaseDate) }),
     source && t(`source.${source}`),

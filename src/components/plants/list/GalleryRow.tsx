@@ -35,7 +35,7 @@ const GalleryTile = memo(function GalleryTile({
       label={joinDetails([getFullName(plant), t(`status.${plant.status}`), details])}
     >
       <View style={styles.cover}>
-        <PlantCover plant={plant} rosetteSize={112} />
+        <PlantCover plant={plant} />
         <View style={[styles.overlay, isSelected && styles.selectedOverlay]}>
           <View style={styles.mark}>
             {isSelecting && <SelectionMark isSelected={isSelected} />}
