@@ -92,6 +92,3 @@ export const MIN_TOUCH_SIZE = 44;
 export const RADII = { card: 20, field: 14, sheet: 28, round: 999 } as const;
 export const MOTION_DURATION_MS = 200;
 export const PRESSED_OPACITY = 0.6;
-
-/** HSL hues of the rosette. The first is the hue of the app's mark. */
-export const ROSETTE_HUES = [152, 178, 96, 285, 32, 205, 340] as const;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPlantFixture, createPlantFixtures } from '../fixtures/recordFixtures';
 import { waitForRows } from '../helpers/appAssertions';
 import { renderApp } from '../helpers/renderApp';
-import { openPlant, pressButton, setSwitch } from '../helpers/userActions';
+import { openPlant, openTab, pressButton, setSwitch } from '../helpers/userActions';
 
 const parent = createPlantFixture({ name: 'Echeveria laui', location: 'Tray', priceAmount: 900 });
 const child = createPlantFixture({ name: 'Leaf cutting', parentPlantId: parent.id });
@@ -45,8 +45,11 @@ it('opens the Upgrade sheet at the plant limit', async () => {
 it('links parent and offspring in both directions', async () => {
   await renderApp({ plants: [parent, child] });
   await openPlant('Echeveria laui');
+  await openTab('Details');
 
   await pressButton(/Leaf cutting.*Offspring/);
+  await screen.findByRole('heading', { name: 'Leaf cutting' });
+  await openTab('Details');
 
   expect(await screen.findByRole('button', { name: /Echeveria.*Parent/ })).toBeOnTheScreen();
 });

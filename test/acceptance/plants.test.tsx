@@ -166,6 +166,7 @@ describe('the plant form', () => {
     await pressButton('More details');
     await enterText('Locality', 'Oaxaca');
     await pressButton('Save');
+    await openTab('Details');
 
     expect(await screen.findByText('Oaxaca')).toBeOnTheScreen();
   });

@@ -20,7 +20,12 @@ defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, c
   await pressButton(t('common.save'));
   await captureScreen('detail-offspring');
   await openApp('scenario=demo', '/plant/demo-5');
+  await openTab(t('plantDetail.details'));
+  await scrollBy(500);
   await captureScreen('detail-all-fields');
+  await scrollBy(-500);
+  await pressButton(new RegExp(`^${t('fields.location')}`));
+  await captureScreen('detail-location');
 });
 
 defineScreenshots('photos', async ({ t, openApp, pressButton, captureScreen }) => {

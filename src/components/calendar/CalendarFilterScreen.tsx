@@ -71,7 +71,7 @@ export function CalendarFilterScreen(): ReactElement {
         )}
         ListEmptyComponent={
           <EmptyState
-            icon="magnify"
+            growthForm="pad"
             title={t('plants.noResultsTitle')}
             message={t('calendar.noPlantsMessage')}
           />

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWaterPlants } from '../../hooks/care/useWaterPlants';
 import { useSnoozePlants } from '../../hooks/plants/usePlantCommands';
 import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { setWateringSuggestion } from '../../hooks/stores/useWateringSuggestionStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { countDaysBetween } from '../../utils/domain/calendar/calendarDate';
@@ -50,7 +48,7 @@ function WateringStatus({ plant }: { plant: Plant }): ReactElement {
   }
 
   return (
-    <View style={styles.status}>
+    <View>
       <Text variant="title" color={isPlantOverdue(plant, today) ? 'danger' : 'text'}>
         {describeNextWatering()}
       </Text>
@@ -68,26 +66,13 @@ function WateringStatus({ plant }: { plant: Plant }): ReactElement {
 
 export function WateringCard({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
-  const waterPlants = useWaterPlants((undoRecord) =>
-    setWateringSuggestion({ plantId: plant.id, undoRecord }),
-  );
   const today = useToday();
   const restEndDate = findRestEndDate(plant, today, useSettings());
   const { formatDate } = useFormatters();
   const snoozePlants = useSnoozePlants();
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <WateringStatus plant={plant} />
-        <Button
-          tone="water"
-          size="small"
-          icon="water"
-          label={t('watering.waterNow')}
-          onPress={() => waterPlants([plant.id])}
-          style={styles.button}
-        />
-      </View>
+      <WateringStatus plant={plant} />
       <SeasonIntervals plant={plant} />
       {restEndDate !== null && (
         <Button
@@ -106,8 +91,4 @@ export function WateringCard({ plant }: { plant: Plant }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 14 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  // The button keeps its width beside the status, and fills the line when it wraps.
-  status: { flexGrow: 100, flexShrink: 1 },
-  button: { flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLog } from '../../utils/domain/care/careLog';
+import type { PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 
@@ -34,7 +35,8 @@ export type RootStackParams = {
   PlantDetail: { plantId: string };
   PlantLink: { originalPlantId: string };
   PlantForm: PlantDraft;
-  BulkEdit: { plantIds: string[]; kind: BulkEditKind };
+  /** `status` is the initial choice of the `status` kind. */
+  BulkEdit: { plantIds: string[]; kind: BulkEditKind; status?: PlantStatus };
   /** With `careLog`, edits that log; otherwise adds one to each plant. */
   CareLogForm: { plantIds: string[]; careLog?: CareLog };
   PhotoViewer: { plantId: string; photoId: string };

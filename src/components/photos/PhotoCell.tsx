@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PHOTO_COLUMN_COUNT } from '../../constants/photos';
 import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Photo } from '../../utils/domain/photos/photo';
@@ -16,35 +15,42 @@ const GAP = 4;
  * FlashList gives each column an equal share of the screen width. These margins produce the
  * screen margins at the edges, `GAP` between cells, and cells of equal width.
  */
-function getCellMargins(index: number): { marginLeft: number; marginRight: number } {
-  const columnIndex = index % PHOTO_COLUMN_COUNT;
-  const step = (2 * SCREEN_MARGIN - GAP) / PHOTO_COLUMN_COUNT;
+function getCellMargins(
+  columnIndex: number,
+  columnCount: number,
+): { marginLeft: number; marginRight: number } {
+  const step = (2 * SCREEN_MARGIN - GAP) / columnCount;
   return {
     marginLeft: SCREEN_MARGIN - columnIndex * step,
-    marginRight: SCREEN_MARGIN - (PHOTO_COLUMN_COUNT - 1 - columnIndex) * step,
+    marginRight: SCREEN_MARGIN - (columnCount - 1 - columnIndex) * step,
   };
 }
 
 interface PhotoCellProps {
   photo: Photo;
-  index: number;
+  columnIndex: number;
+  columnCount: number;
 }
 
-export const PhotoCell = memo(function PhotoCell({ photo, index }: PhotoCellProps): ReactElement {
+export const PhotoCell = memo(function PhotoCell({
+  photo,
+  columnIndex,
+  columnCount,
+}: PhotoCellProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const date = useFormatters().formatDate(photo.takenAt);
+  const { formatDate, formatDateStamp } = useFormatters();
   return (
     <Touchable
-      aria-label={t('photos.takenOn', { date })}
+      aria-label={t('photos.takenOn', { date: formatDate(photo.takenAt) })}
       onPress={() =>
         navigation.navigate('PhotoViewer', { plantId: photo.plantId, photoId: photo.id })
       }
-      style={[styles.cell, getCellMargins(index)]}
+      style={[styles.cell, getCellMargins(columnIndex, columnCount)]}
     >
       <View style={styles.frame}>
         <PhotoImage fileName={photo.fileName} />
-        <Badge tone="overlay" label={date} style={styles.date} />
+        <Badge tone="overlay" label={formatDateStamp(photo.takenAt)} style={styles.date} />
       </View>
     </Touchable>
   );

@@ -44,7 +44,7 @@ export function PhotoPager({ photos, index, onChange }: PhotoPagerProps): ReactE
           onIndexChange={showPhotoAt}
           renderItem={({ fileName }) => (
             <View style={{ width: layout.width, height: layout.height }}>
-              <PhotoImage isFullSize contentFit="contain" fileName={fileName} />
+              <PhotoImage isFullSize isZoomable contentFit="contain" fileName={fileName} />
             </View>
           )}
         />

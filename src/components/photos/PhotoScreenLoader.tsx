@@ -36,7 +36,7 @@ export function PhotoScreenLoader({
         <ScreenHeader leading={<BackButton icon="close" />} />
         {query.data ? (
           <EmptyState
-            icon="image-multiple-outline"
+            growthForm="seedling"
             title={t('photos.emptyTitle')}
             message={t('photos.emptyMessage')}
           />

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
+import { GrowthFormGroup } from '../ui/GrowthFormGroup';
 import { Icon } from '../ui/Icon';
-import { Rosette } from '../ui/Rosette';
 import { Text } from '../ui/Text';
-
-const VIOLET_HUE = 285;
-const BROWN_HUE = 32;
 
 interface UpgradeHeaderProps {
   illustration: 'offer' | 'unlocked' | 'none';
@@ -21,17 +17,15 @@ export function UpgradeHeader({ illustration, title, message }: UpgradeHeaderPro
   return (
     <View style={styles.header}>
       {illustration !== 'none' && (
-        <View style={styles.rosettes}>
-          <Rosette size={76} hue={VIOLET_HUE} />
+        <View style={styles.illustration}>
           <View>
-            <Rosette size={120} />
+            <GrowthFormGroup size={128} />
             {illustration === 'unlocked' && (
               <View style={styles.checkBadge}>
                 <Icon name="check" color="onPrimary" />
               </View>
             )}
           </View>
-          <Rosette size={76} hue={BROWN_HUE} />
         </View>
       )}
       <Text variant="headline" role="heading" align="center">
@@ -46,13 +40,7 @@ export function UpgradeHeader({ illustration, title, message }: UpgradeHeaderPro
 
 const useStyles = createThemedStyles((colors) => ({
   header: { gap: 4, marginBottom: 4 },
-  rosettes: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    marginBottom: 8,
-  },
+  illustration: { alignItems: 'center', marginBottom: 8 },
   checkBadge: {
     position: 'absolute',
     right: 2,

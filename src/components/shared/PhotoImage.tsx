@@ -13,6 +13,9 @@ interface PhotoImageProps {
   /** Shows the stored photo, with its thumbnail while it loads. */
   isFullSize?: boolean;
   contentFit?: 'cover' | 'contain';
+  /** Keeps every pixel in memory, instead of those that the view can show. */
+  isZoomable?: boolean;
+  blurRadius?: number;
 }
 
 /** Fills its parent with a stored photo, or marks a photo whose file is missing. */
@@ -20,6 +23,8 @@ export function PhotoImage({
   fileName,
   isFullSize = false,
   contentFit = 'cover',
+  isZoomable = false,
+  blurRadius,
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -47,8 +52,8 @@ export function PhotoImage({
       contentFit={contentFit}
       recyclingKey={fileName}
       cachePolicy="memory"
-      // Only the viewer uses `contain`, and its zoom needs every pixel.
-      allowDownscaling={contentFit === 'cover'}
+      allowDownscaling={!isZoomable}
+      blurRadius={blurRadius}
       accessible={false}
       onError={() => setFailedFileName(fileName)}
       style={[styles.image, contentFit === 'cover' && styles.background]}

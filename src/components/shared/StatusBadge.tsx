@@ -4,7 +4,7 @@ import type { Tone } from '../../constants/theme';
 import type { PlantStatus } from '../../utils/domain/plants/plant';
 import { Badge } from '../ui/Badge';
 
-const STATUS_TONES: Record<PlantStatus, Tone> = {
+export const STATUS_TONES: Record<PlantStatus, Tone> = {
   growing: 'primary',
   dormant: 'dormant',
   propagating: 'warning',

@@ -16,12 +16,7 @@ export function Badge({ label, tone, style }: BadgeProps): ReactElement {
   const backgroundColor = tone === 'overlay' ? colors.scrim : colors[`${tone}Tint`];
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
-      <Text
-        variant="badge"
-        color={tone === 'overlay' ? 'onScrim' : tone}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
+      <Text variant="badge" color={tone === 'overlay' ? 'onScrim' : tone}>
         {label}
       </Text>
     </View>

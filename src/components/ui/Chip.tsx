@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/ui/useTheme';
+import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
+  tone?: Tone;
   icon?: IconName;
   /** Shows a chevron, for a chip that opens a list of options. */
   hasMenu?: boolean;
@@ -18,25 +21,33 @@ interface ChipProps {
 
 export function Chip({
   label,
+  accessibilityLabel = label,
   onPress,
   role = 'button',
   isSelected = false,
+  tone,
   icon,
   hasMenu,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const color = isSelected ? 'onPrimary' : 'text';
+  const { colors } = useTheme();
+  const color = isSelected ? 'onPrimary' : (tone ?? 'text');
+  const toneStyle = tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' };
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, toneStyle, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant={isSelected ? 'calloutStrong' : 'callout'} color={color} numberOfLines={1}>
+        <Text
+          variant={isSelected || tone ? 'calloutStrong' : 'callout'}
+          color={color}
+          numberOfLines={1}
+        >
           {label}
         </Text>
         {hasMenu && <Icon name="chevron-down" size={16} color={color} />}

@@ -37,7 +37,7 @@ export function GrowthFormImage({
       recyclingKey={form}
       cachePolicy="memory"
       accessible={false}
-      style={[{ width: size, height: size, pointerEvents: 'none' }, style]}
+      style={[{ width: size, height: size }, style]}
     />
   );
 }

@@ -7,7 +7,7 @@ import { type PlantSort, rankNames, sortPlants } from '../../utils/domain/plants
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFormatters } from '../useFormatters';
 
-interface Lineage {
+export interface Lineage {
   parent: Plant | null;
   children: Plant[];
 }

@@ -4,6 +4,10 @@ import type { TimeOfDay } from '../domain/calendar/timeZone';
 const DATE_STYLES = {
   /** 14 Jul */
   dayMonth: { day: 'numeric', month: 'short' },
+  /** 14 Jul, for a date whose year stands in a heading. */
+  dayMonthOnly: { day: 'numeric', month: 'short' },
+  /** 14/07/2027 */
+  numeric: { day: 'numeric', month: 'numeric', year: 'numeric' },
   /** 14 Jul 2027 */
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   /** 14 July 2027 */
@@ -18,6 +22,9 @@ const DATE_STYLES = {
   shortMonth: { month: 'short' },
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+/** "28 Sept 2027" fits a cell of the photo grid; "28 de set. de 2027" and CJK dates do not. */
+const FITTING_STAMP_PATTERN = /^[ -~]{1,12}$/;
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
@@ -40,6 +47,8 @@ export interface Formatters extends LocalePreferences {
   /** A style of day and month adds the year to a date more than half a year from today. */
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
   formatCompactDate: (date: CalendarDate, today: CalendarDate) => string;
+  /** A whole date that is short enough for a thumbnail. */
+  formatDateStamp: (date: CalendarDate) => string;
   /** `month` is 1 (January) to 12. */
   formatMonthName: (month: number, style: 'month' | 'shortMonth') => string;
   formatTime: (time: TimeOfDay) => string;
@@ -100,11 +109,14 @@ export function createFormatters(preferences: LocalePreferences, today: Calendar
     }).format(priceAmount / 100);
   }
 
+  const stampStyle = FITTING_STAMP_PATTERN.test(formatDate('2027-09-28')) ? 'medium' : 'numeric';
+
   return {
     ...preferences,
     collator: new Intl.Collator(locale, { numeric: true }),
     formatDate,
     formatCompactDate: (date) => formatDate(date, 'dayMonth'),
+    formatDateStamp: (date) => formatDate(date, stampStyle),
     formatMonthName: (month, style) =>
       getDateFormat(DATE_STYLES[style]).format(Date.UTC(2000, month - 1)),
     formatTime,

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,13 +12,18 @@ import { PlantName } from '../../shared/PlantName';
 import { IconButton } from '../../ui/IconButton';
 import { PlantActionSheet } from './PlantActionSheet';
 
+/** Excludes the status bar and `children`. */
+export const TOP_BAR_HEIGHT = 60;
+
 interface DetailTopBarProps {
   plant: Plant;
   isOverCover: boolean;
+  /** Pinned below the buttons. */
+  children: ReactNode;
 }
 
 /** Floats over the cover, and becomes an opaque header once the cover has scrolled away. */
-export function DetailTopBar({ plant, isOverCover }: DetailTopBarProps): ReactElement {
+export function DetailTopBar({ plant, isOverCover, children }: DetailTopBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,30 +34,33 @@ export function DetailTopBar({ plant, isOverCover }: DetailTopBarProps): ReactEl
   const variant = isOverCover ? 'overlay' : 'muted';
 
   return (
-    <View style={[styles.bar, !isOverCover && styles.opaqueBar, { paddingTop: insets.top + 8 }]}>
+    <View style={[styles.bar, !isOverCover && styles.opaqueBar, { paddingTop: insets.top }]}>
       {isOverPhoto && isFocused && <StatusBar style="light" />}
       {isOverPhoto && <View style={[styles.statusBarShade, { height: insets.top }]} />}
-      <IconButton
-        variant={variant}
-        icon="chevron-left"
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <View style={styles.title}>
-        {!isOverCover && <PlantName plant={plant} numberOfLines={1} />}
+      <View style={styles.buttons}>
+        <IconButton
+          variant={variant}
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.title}>
+          {!isOverCover && <PlantName plant={plant} numberOfLines={1} />}
+        </View>
+        <IconButton
+          variant={variant}
+          icon="pencil-outline"
+          label={t('plantForm.editTitle')}
+          onPress={() => navigation.navigate('PlantForm', { plantId: plant.id })}
+        />
+        <IconButton
+          variant={variant}
+          icon="dots-horizontal"
+          label={t('common.more')}
+          onPress={() => setOpenSheet('actions')}
+        />
       </View>
-      <IconButton
-        variant={variant}
-        icon="pencil-outline"
-        label={t('plantForm.editTitle')}
-        onPress={() => navigation.navigate('PlantForm', { plantId: plant.id })}
-      />
-      <IconButton
-        variant={variant}
-        icon="dots-horizontal"
-        label={t('common.more')}
-        onPress={() => setOpenSheet('actions')}
-      />
+      {children}
       {openSheet === 'actions' && (
         <PlantActionSheet
           plant={plant}
@@ -74,16 +82,17 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     zIndex: 1,
+    pointerEvents: 'box-none',
+  },
+  buttons: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
+    height: TOP_BAR_HEIGHT,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingBottom: 8,
     pointerEvents: 'box-none',
   },
   opaqueBar: {
-    borderBottomWidth: 1,
-    borderColor: colors.border,
     backgroundColor: colors.background,
     pointerEvents: 'auto',
   },

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
-import { useLineage } from '../../../hooks/plants/usePlants';
+import type { Lineage } from '../../../hooks/plants/usePlants';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantLinkRow } from '../../shared/PlantLinkRow';
@@ -27,13 +27,11 @@ function RelativeRow({ plant, relation }: { plant: Plant; relation: string }): R
   );
 }
 
-export function LineageCard({ plant }: { plant: Plant }): ReactElement | null {
+export function LineageCard({ lineage: { parent, children } }: { lineage: Lineage }): ReactElement {
   const { t } = useTranslation();
-  const { parent = null, children = [] } = useLineage(plant).data ?? {};
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleChildren = isExpanded ? children : children.slice(0, COLLAPSED_CHILD_COUNT);
 
-  if (!parent && children.length === 0) return null;
   return (
     <RowCard>
       {parent && <RelativeRow plant={parent} relation={t('lineage.parent')} />}

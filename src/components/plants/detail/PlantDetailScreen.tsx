@@ -1,76 +1,71 @@
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
-import { PHOTO_COLUMN_COUNT } from '../../../constants/photos';
-import { SCREEN_MARGIN } from '../../../constants/theme';
-import { useCareLogs } from '../../../hooks/care/useCareLogs';
-import { usePhotos } from '../../../hooks/photos/usePhotos';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
+import { useScrollThreshold } from '../../../hooks/ui/useScrollThreshold';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import type { CareLog } from '../../../utils/domain/care/careLog';
-import type { Photo } from '../../../utils/domain/photos/photo';
 import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
-import { CareLogRow } from '../../care/CareLogRow';
 import { WateringCard } from '../../care/WateringCard';
 import type { RootScreenProps } from '../../navigation/routes';
-import { PhotoCell } from '../../photos/PhotoCell';
 import { PlantLoader } from '../../shared/PlantLoader';
-import { QueryFallback } from '../../ui/feedback/QueryStates';
-import { getSegmentPosition } from '../../ui/layout/Card';
-import { List } from '../../ui/layout/List';
-import { DetailsCard } from './DetailsCard';
-import { type DetailTab, DetailTabs, EmptyTab } from './DetailTabs';
-import { DetailTopBar } from './DetailTopBar';
-import { LineageCard } from './LineageCard';
-import { getCoverScrollDistance, PlantHero } from './PlantHero';
+import { DetailActionBar, MIN_ACTION_BAR_HEIGHT } from './DetailActionBar';
+import { DetailCover } from './DetailCover';
+import type { DetailItem } from './detailItems';
+import { DetailList } from './DetailList';
+import { type DetailTab, DetailTabs } from './DetailTabs';
+import { DetailTitle } from './DetailTitle';
+import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
-/** One list holds the header and the active tab's rows, so both are virtualized together. */
 function PlantDetail({ plant }: { plant: Plant }): ReactElement {
   const styles = useStyles();
   const [tab, setTab] = useState<DetailTab>('photos');
-  const [isCoverVisible, setIsCoverVisible] = useState(true);
-  const photosQuery = usePhotos(plant.id);
-  const careLogsQuery = useCareLogs(plant.id);
-  const query = tab === 'photos' ? photosQuery : careLogsQuery;
-  const items = query.data ?? [];
+  const listRef = useRef<FlashListRef<DetailItem>>(null);
+  const { height: windowHeight } = useWindowDimensions();
+  const topBarHeight = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
+  const cover = useScrollThreshold(topBarHeight + RADII.sheet);
+  const header = useScrollThreshold(topBarHeight);
+
+  function showTab(newTab: DetailTab): void {
+    if (header.isPassed)
+      listRef.current?.scrollToOffset({ offset: header.offset, animated: false });
+    setTab(newTab);
+  }
 
   return (
     <View style={styles.screen}>
-      <DetailTopBar plant={plant} isOverCover={isCoverVisible} />
-      <List<Photo | CareLog>
-        data={items}
-        numColumns={PHOTO_COLUMN_COUNT}
-        overrideItemLayout={(layout, item) => {
-          layout.span = 'fileName' in item ? 1 : PHOTO_COLUMN_COUNT;
+      <DetailTopBar plant={plant} isOverCover={!cover.isPassed}>
+        {header.isPassed && <DetailTabs tab={tab} onChange={showTab} />}
+      </DetailTopBar>
+      <DetailList
+        ref={listRef}
+        plant={plant}
+        tab={tab}
+        onScroll={(event) => {
+          cover.handleScroll(event);
+          header.handleScroll(event);
         }}
-        keyExtractor={({ id }) => id}
-        getItemType={(item) => ('fileName' in item ? 'photo' : 'careLog')}
-        renderItem={({ item, index }) =>
-          'fileName' in item ? (
-            <PhotoCell photo={item} index={index} />
-          ) : (
-            <CareLogRow careLog={item} {...getSegmentPosition(index, items.length)} />
-          )
-        }
-        onScroll={({ nativeEvent }) =>
-          setIsCoverVisible(nativeEvent.contentOffset.y < getCoverScrollDistance(plant))
-        }
+        // With this height, a switch to a shorter tab does not move the tabs.
+        contentContainerStyle={{
+          minHeight: header.offset + windowHeight - MIN_ACTION_BAR_HEIGHT,
+          paddingBottom: 24,
+        }}
         ListHeaderComponent={
           <>
-            <PlantHero plant={plant} />
-            <View style={styles.cards}>
-              {isActiveStatus(plant.status) && <WateringCard plant={plant} />}
-              <DetailsCard plant={plant} />
-              <LineageCard plant={plant} />
-              <DetailTabs
-                plantId={plant.id}
-                tab={tab}
-                photoCount={photosQuery.data?.length ?? 0}
-                onChange={setTab}
-              />
+            <View onLayout={header.handleLayout}>
+              <DetailCover plant={plant} onLayout={cover.handleLayout} />
+              <View style={styles.summary}>
+                <DetailTitle plant={plant} />
+                {isActiveStatus(plant.status) && <WateringCard plant={plant} />}
+              </View>
+            </View>
+            <View aria-hidden={header.isPassed}>
+              <DetailTabs tab={tab} onChange={showTab} />
             </View>
           </>
         }
-        ListEmptyComponent={query.data ? <EmptyTab tab={tab} /> : <QueryFallback query={query} />}
       />
+      <DetailActionBar plant={plant} onShowTab={showTab} />
     </View>
   );
 }
@@ -85,5 +80,14 @@ export function PlantDetailScreen({ route }: RootScreenProps<'PlantDetail'>): Re
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  cards: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  summary: {
+    gap: 8,
+    marginTop: -RADII.sheet,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 16,
+    paddingBottom: 12,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.background,
+  },
 }));

@@ -1,12 +1,46 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADII } from '../../../constants/theme';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
+import { useTheme } from '../../../hooks/ui/useTheme';
 import { ImportButton } from '../../importExport/ImportButton';
 import { Button } from '../../ui/Button';
-import { EmptyState } from '../../ui/feedback/EmptyState';
+import { GrowthFormImage } from '../../ui/GrowthFormImage';
+import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { RowCard } from '../../ui/layout/Card';
 import { ScreenContent } from '../../ui/layout/Screen';
 import { TabHeader } from '../../ui/layout/ScreenHeader';
+import { Text } from '../../ui/Text';
+
+const FEATURES = [
+  { id: 'ownership', form: 'globular', icon: 'check-bold', tone: 'primary' },
+  { id: 'growth', form: 'rosette', icon: 'camera', tone: 'warning' },
+  { id: 'watering', form: 'mesemb', icon: 'water', tone: 'water' },
+] as const;
+
+function FeatureRow({ id, form, icon, tone }: (typeof FEATURES)[number]): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View accessible style={styles.feature}>
+      <View style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}>
+        <GrowthFormImage form={form} size={80} />
+        <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
+          <Icon name={icon} size={16} color="onPrimary" />
+        </View>
+      </View>
+      <View style={[styles.texts, { flexBasis: 150 * fontScale }]}>
+        <Text variant="button">{t(`welcome.${id}.title`)}</Text>
+        <Text variant="callout" color="textSecondary">
+          {t(`welcome.${id}.message`)}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 export function EmptyCollection(): ReactElement {
   const { t } = useTranslation();
@@ -22,11 +56,31 @@ export function EmptyCollection(): ReactElement {
         />
       </TabHeader>
       <ScreenContent>
-        <EmptyState title={t('plants.emptyTitle')} message={t('plants.emptyMessage')}>
+        <View style={styles.introduction}>
+          <Text variant="title" role="heading">
+            {t('plants.emptyTitle')}
+          </Text>
+          <Text color="textSecondary">{t('plants.emptyMessage')}</Text>
+        </View>
+        <RowCard>
+          {FEATURES.map((feature) => (
+            <FeatureRow key={feature.id} {...feature} />
+          ))}
+        </RowCard>
+        <View style={styles.actions}>
           <Button icon="plus" label={t('plants.add')} onPress={openNewPlantForm} />
           <ImportButton />
-        </EmptyState>
+        </View>
       </ScreenContent>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { gap: 4, paddingTop: 12 },
+  feature: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 16, padding: 12 },
+  tile: { padding: 2, borderRadius: RADII.field },
+  badge: { position: 'absolute', right: -5, bottom: -5, padding: 6, borderRadius: RADII.round },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  actions: { gap: 4 },
+});

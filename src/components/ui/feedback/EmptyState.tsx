@@ -1,16 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { RADII, type Tone } from '../../../constants/theme';
-import { createThemedStyles } from '../../../hooks/ui/useTheme';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../../constants/theme';
+import type { GrowthForm } from '../../../utils/domain/plants/growthForm';
+import { GrowthFormGroup } from '../GrowthFormGroup';
+import { GrowthFormImage } from '../GrowthFormImage';
 import type { IconName } from '../Icon';
 import { IconBadge } from '../IconBadge';
-import { Rosette } from '../Rosette';
 import { Text } from '../Text';
 
+/** With neither `icon` nor `growthForm`, the illustration is a large group of drawings. */
 interface EmptyStateProps {
-  /** Replaces the large rosette with a compact icon. */
+  /** For a failure or a missing record. */
   icon?: IconName;
   tone?: Tone;
+  /** For a section without content. */
+  growthForm?: GrowthForm;
   title: string;
   message: string;
   /** Actions, shown below the message. */
@@ -20,23 +24,20 @@ interface EmptyStateProps {
 export function EmptyState({
   icon,
   tone,
+  growthForm,
   title,
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const styles = useStyles();
+  const isLarge = !icon && !growthForm;
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        {icon ? (
-          <IconBadge icon={icon} tone={tone} size={64} />
-        ) : (
-          <View style={styles.rosetteCircle}>
-            <Rosette size={184} />
-          </View>
-        )}
+        {icon && <IconBadge icon={icon} tone={tone} size={64} />}
+        {growthForm && <GrowthFormImage form={growthForm} size={96} />}
+        {isLarge && <GrowthFormGroup size={136} />}
       </View>
-      <Text variant={icon ? 'title' : 'headline'} role="heading" align="center">
+      <Text variant={isLarge ? 'headline' : 'title'} role="heading" align="center">
         {title}
       </Text>
       <Text color="textSecondary" align="center">
@@ -47,14 +48,8 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: 24 },
   illustration: { alignSelf: 'center', marginBottom: 8 },
-  rosetteCircle: {
-    padding: 22,
-    marginBottom: 8,
-    borderRadius: RADII.round,
-    backgroundColor: colors.primaryTint,
-  },
   actions: { gap: 4, marginTop: 16 },
-}));
+});

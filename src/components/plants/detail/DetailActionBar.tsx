@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWaterPlants } from '../../../hooks/care/useWaterPlants';
+import { useAddPhotos } from '../../../hooks/photos/useAddPhotos';
+import { setWateringSuggestion } from '../../../hooks/stores/useWateringSuggestionStore';
+import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
+import type { PickedPhoto } from '../../../utils/domain/photos/photo';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { IconButton } from '../../ui/IconButton';
+import { ScreenFooter } from '../../ui/layout/Screen';
+import type { DetailTab } from './DetailTabs';
+
+/** Excludes the home indicator. */
+export const MIN_ACTION_BAR_HEIGHT = 76;
+
+interface DetailActionBarProps {
+  plant: Plant;
+  /** Called with the tab in which the new record will appear. */
+  onShowTab: (tab: DetailTab) => void;
+}
+
+/** In a compact layout only the icon remains, which leaves the line to "Water now". */
+function SecondaryAction(
+  props: Required<Pick<ButtonProps, 'icon' | 'label' | 'accessibilityLabel' | 'onPress'>>,
+): ReactElement {
+  const styles = useStyles();
+  return useIsCompactLayout() ? (
+    <IconButton icon={props.icon} label={props.accessibilityLabel} onPress={props.onPress} />
+  ) : (
+    <Button variant="tinted" style={styles.button} {...props} />
+  );
+}
+
+export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plantId = plant.id;
+  const waterPlants = useWaterPlants((undoRecord) =>
+    setWateringSuggestion({ plantId, undoRecord }),
+  );
+  const addPhotos = useAddPhotos();
+  const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+
+  function addPickedPhotos(photos: PickedPhoto[]): void {
+    onShowTab('photos');
+    addPhotos(plantId, photos);
+  }
+
+  function openLogForm(): void {
+    onShowTab('careLog');
+    navigation.navigate('CareLogForm', { plantIds: [plantId] });
+  }
+
+  return (
+    <View style={styles.bar}>
+      <ScreenFooter>
+        <View style={styles.buttons}>
+          {isActiveStatus(plant.status) && (
+            <Button
+              tone="water"
+              icon="water"
+              label={t('watering.waterNow')}
+              onPress={() => waterPlants([plantId])}
+              style={[styles.button, styles.waterButton]}
+            />
+          )}
+          <SecondaryAction
+            icon="camera-outline"
+            label={t('plantDetail.photo')}
+            accessibilityLabel={t('photos.add')}
+            onPress={() => setIsSourceSheetOpen(true)}
+          />
+          <SecondaryAction
+            icon="plus"
+            label={t('plantDetail.log')}
+            accessibilityLabel={t('careLog.add')}
+            onPress={openLogForm}
+          />
+        </View>
+      </ScreenFooter>
+      {isSourceSheetOpen && (
+        <PhotoSourceSheet
+          target={{ plantId }}
+          onPick={addPickedPhotos}
+          onClose={() => setIsSourceSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  button: { flexGrow: 1, gap: 6, paddingHorizontal: 12 },
+  waterButton: { flexShrink: 1 },
+}));

@@ -1,0 +1,115 @@
+import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../../constants/theme';
+import { useCareLogs } from '../../../hooks/care/useCareLogs';
+import { usePhotoColumnCount } from '../../../hooks/photos/usePhotoColumnCount';
+import { usePhotos } from '../../../hooks/photos/usePhotos';
+import { type CareLogEntry, isWateringRun } from '../../../utils/domain/care/careLogSections';
+import type { Plant } from '../../../utils/domain/plants/plant';
+import { CareLogRow, WateringRunRow } from '../../care/CareLogRow';
+import { PhotoCell } from '../../photos/PhotoCell';
+import { EmptyState } from '../../ui/feedback/EmptyState';
+import { QueryFallback } from '../../ui/feedback/QueryStates';
+import { CardSegment } from '../../ui/layout/Card';
+import { List } from '../../ui/layout/List';
+import { Text } from '../../ui/Text';
+import { createCareLogItems, createPhotoItems, type DetailItem } from './detailItems';
+import { DetailsTab } from './DetailsTab';
+import type { DetailTab } from './DetailTabs';
+
+function EmptyTab({ tab }: { tab: 'photos' | 'careLog' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      growthForm={tab === 'photos' ? 'seedling' : 'shrub'}
+      title={t(`${tab}.emptyTitle`)}
+      message={t(`${tab}.emptyMessage`)}
+    />
+  );
+}
+
+interface DetailListProps extends Omit<
+  ComponentProps<typeof List<DetailItem>>,
+  'data' | 'renderItem'
+> {
+  plant: Plant;
+  tab: DetailTab;
+}
+
+/** One list holds the header and the content of `tab`, so that they scroll together. */
+export function DetailList({ plant, tab, ...listProps }: DetailListProps): ReactElement {
+  const columnCount = usePhotoColumnCount();
+  const photosQuery = usePhotos(plant.id);
+  const careLogsQuery = useCareLogs(plant.id);
+  const [expandedRunIds, setExpandedRunIds] = useState<string[]>([]);
+  const items = useMemo(() => {
+    if (tab === 'photos') return createPhotoItems(photosQuery.data ?? []);
+    return tab === 'careLog' ? createCareLogItems(careLogsQuery.data ?? [], expandedRunIds) : [];
+  }, [tab, photosQuery.data, careLogsQuery.data, expandedRunIds]);
+
+  function renderEntry(entry: CareLogEntry): ReactElement {
+    if (!isWateringRun(entry)) return <CareLogRow careLog={entry} />;
+    const isExpanded = expandedRunIds.includes(entry.id);
+    const otherRunIds = expandedRunIds.filter((id) => id !== entry.id);
+    return (
+      <WateringRunRow
+        run={entry}
+        isExpanded={isExpanded}
+        onToggle={() => setExpandedRunIds(isExpanded ? otherRunIds : [...otherRunIds, entry.id])}
+      />
+    );
+  }
+
+  function renderItem({ item, index }: { item: DetailItem; index: number }): ReactElement {
+    switch (item.type) {
+      case 'photo':
+        return (
+          <PhotoCell
+            photo={item.photo}
+            columnIndex={index % columnCount}
+            columnCount={columnCount}
+          />
+        );
+      case 'year':
+        return (
+          <Text
+            variant="label"
+            color="textSecondary"
+            role="heading"
+            style={[styles.year, index > 0 && styles.earlierYear]}
+          >
+            {item.year}
+          </Text>
+        );
+      case 'careLogEntry':
+        return <CardSegment {...item.position}>{renderEntry(item.entry)}</CardSegment>;
+    }
+  }
+
+  function renderWithoutItems(): ReactElement {
+    if (tab === 'details') return <DetailsTab plant={plant} />;
+    const query = tab === 'photos' ? photosQuery : careLogsQuery;
+    return query.data ? <EmptyTab tab={tab} /> : <QueryFallback query={query} />;
+  }
+
+  return (
+    <List
+      {...listProps}
+      data={items}
+      numColumns={columnCount}
+      overrideItemLayout={(layout, { type }) => {
+        layout.span = type === 'photo' ? 1 : columnCount;
+      }}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderItem={renderItem}
+      ListEmptyComponent={<View>{renderWithoutItems()}</View>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  year: { paddingHorizontal: SCREEN_MARGIN + 2, paddingBottom: 6 },
+  earlierYear: { paddingTop: 16 },
+});

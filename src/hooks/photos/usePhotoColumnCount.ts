@@ -1,0 +1,13 @@
+import { useWindowDimensions } from 'react-native';
+import { PHOTO_COLUMN_COUNT } from '../../constants/photos';
+import { TEXT_VARIANTS } from '../../constants/theme';
+
+/** The screen width that a column needs for a date stamp at the default text size. */
+const MIN_COLUMN_WIDTH = 104;
+
+export function usePhotoColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const stampScale = Math.min(fontScale, TEXT_VARIANTS.badge.maxScale);
+  const hasRoom = width >= PHOTO_COLUMN_COUNT * MIN_COLUMN_WIDTH * stampScale;
+  return hasRoom ? PHOTO_COLUMN_COUNT : PHOTO_COLUMN_COUNT - 1;
+}
