@@ -26,7 +26,7 @@ async function requireBlob(uri: string): Promise<Blob> {
 
 /** Keeps files as blobs in IndexedDB, so that they survive a reload. */
 export class BrowserFileStore implements FileStore {
-  /** Makes every write fail. */
+  /** Makes every write fail. A move needs no space, as on a phone. */
   isFull = false;
   private readonly objectUrlsByUri = new Map<string, string>();
 
@@ -82,7 +82,11 @@ export class BrowserFileStore implements FileStore {
   }
 
   async moveFile(sourceUri: string, targetUri: string): Promise<void> {
-    await this.writeBlob(targetUri, await requireBlob(sourceUri));
+    const blob = await requireBlob(sourceUri);
+    // The image processor returns a `data:` URI, whose bytes are written only now.
+    await (sourceUri.startsWith('data:')
+      ? this.writeBlob(targetUri, blob)
+      : blobStore.set(targetUri, blob));
     await this.deleteFile(sourceUri);
   }
 

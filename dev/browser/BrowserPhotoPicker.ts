@@ -4,6 +4,7 @@ import type {
   PhotoPicker,
   PhotoPickResult,
   PhotoSource,
+  PickerFile,
 } from '../../src/utils/services/PhotoPicker';
 
 /** Uses the file chooser for both sources, and can simulate a denied permission. */
@@ -17,6 +18,10 @@ export class BrowserPhotoPicker implements PhotoPicker {
   }
 
   async takePendingPhotos(): Promise<PickedPhoto[]> {
+    return [];
+  }
+
+  async listCachedFiles(): Promise<PickerFile[]> {
     return [];
   }
 }

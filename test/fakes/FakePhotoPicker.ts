@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { PickedPhoto } from '../../src/utils/domain/photos/photo';
@@ -7,6 +7,7 @@ import type {
   PhotoPicker,
   PhotoPickResult,
   PhotoSource,
+  PickerFile,
 } from '../../src/utils/services/PhotoPicker';
 import { toFileUri } from './NodeFileStore';
 
@@ -33,5 +34,13 @@ export class FakePhotoPicker implements PhotoPicker {
 
   async takePendingPhotos(): Promise<PickedPhoto[]> {
     return this.pendingPhotos.splice(0);
+  }
+
+  async listCachedFiles(): Promise<PickerFile[]> {
+    return readdirSync(this.cacheDirectory).map((fileName) => {
+      const filePath = path.join(this.cacheDirectory, fileName);
+      const { size, mtime } = statSync(filePath);
+      return { uri: toFileUri(filePath), byteSize: size, modificationTime: mtime };
+    });
   }
 }

@@ -21,6 +21,7 @@ export interface NodeServices extends Services {
   clock: FakeClock;
   documentPicker: FakeDocumentPicker;
   fileStore: NodeFileStore;
+  imageProcessor: FakeImageProcessor;
   photoPicker: FakePhotoPicker;
   printer: FakePrinter;
   reminders: FakeReminders;

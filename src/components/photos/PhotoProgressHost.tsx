@@ -1,20 +1,31 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { FadeIn } from 'react-native-reanimated';
-import { MOTION_DURATION_MS } from '../../constants/theme';
 import { usePhotoProgressStore } from '../../hooks/stores/usePhotoProgressStore';
-import { createThemedStyles } from '../../hooks/ui/useTheme';
+import { usePhotoQueueStore } from '../../hooks/stores/usePhotoQueueStore';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
-import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
+import { PhotoDialog } from './adding/PhotoDialog';
+import { PhotoQueuePrompt } from './adding/PhotoQueuePrompt';
 
-/** Blocks the screen while photos are added. It stays invisible when they finish quickly. */
+/** Keeps the progress invisible when the photos are added quickly. */
+const PROGRESS_DELAY_MS = 400;
+
+/** Blocks the screen while photos are added, and then asks about those that were not added. */
 export function PhotoProgressHost(): ReactElement | null {
-  const styles = useStyles();
   const { t } = useTranslation();
   const progress = usePhotoProgressStore((state) => state.progress);
-  if (!progress) return null;
+  const { batches, isPostponed, setPostponed } = usePhotoQueueStore();
+
+  // The user frees storage in other apps.
+  useForegroundEffect(() => setPostponed(false));
+
+  if (!progress) {
+    return batches.length > 0 && !isPostponed ? (
+      <PhotoQueuePrompt batches={batches} onPostpone={() => setPostponed(true)} />
+    ) : null;
+  }
 
   const { processedCount, totalCount, cancel } = progress;
   const title = t('photos.adding', {
@@ -22,29 +33,12 @@ export function PhotoProgressHost(): ReactElement | null {
     total: totalCount,
   });
   return (
-    <Animated.View
-      aria-modal
-      entering={FadeIn.delay(400).duration(MOTION_DURATION_MS)}
-      style={styles.backdrop}
-    >
-      <Card style={styles.card}>
-        <Text variant="title" align="center">
-          {title}
-        </Text>
-        <ProgressBar label={title} progressFraction={processedCount / totalCount} />
-        {totalCount > 1 && <Button variant="text" label={t('common.cancel')} onPress={cancel} />}
-      </Card>
-    </Animated.View>
+    <PhotoDialog fadeInDelayMs={PROGRESS_DELAY_MS}>
+      <Text variant="title" align="center">
+        {title}
+      </Text>
+      <ProgressBar label={title} progressFraction={processedCount / totalCount} />
+      {totalCount > 1 && <Button variant="text" label={t('common.cancel')} onPress={cancel} />}
+    </PhotoDialog>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    justifyContent: 'center',
-    padding: 32,
-    backgroundColor: colors.scrim,
-  },
-  card: { gap: 16, padding: 24 },
-}));

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { useAddPhotos } from '../../hooks/photos/useAddPhotos';
 import { usePhotoRecovery } from '../../hooks/photos/usePhotoPicker';
+import { useToast } from '../../hooks/ui/useToast';
 
-/** Returns to where the user was when Android restarted the app behind the camera. */
+/** Restores the screen and the photos of a pick during which Android restarted the app. */
 export function PhotoRecoveryHost(): null {
   const navigation = useNavigation();
+  const { t } = useTranslation();
+  const { showWarning } = useToast();
   const addPhotos = useAddPhotos();
 
-  usePhotoRecovery(({ target, photos }) => {
+  usePhotoRecovery(({ target, photos, isShotMissing }) => {
+    if (isShotMissing) showWarning(t('photos.cameraInterrupted'));
     if ('plantId' in target) {
       navigation.navigate('PlantDetail', target);
-      addPhotos(target.plantId, photos);
+      if (photos.length > 0) addPhotos(target.plantId, photos);
       return;
     }
     const { draft } = target;

@@ -7,6 +7,7 @@ import {
 } from '../../utils/commands/photos/addPhotos';
 import type { PickedPhoto } from '../../utils/domain/photos/photo';
 import { usePhotoProgressStore } from '../stores/usePhotoProgressStore';
+import { usePhotoQueueStore } from '../stores/usePhotoQueueStore';
 import { useToast } from '../ui/useToast';
 import { useCommand } from '../useCommand';
 
@@ -38,16 +39,39 @@ async function addPhotosWithProgress(
   }
 }
 
-/** Returns a function that adds photos. It continues after the calling screen has closed. */
-export function useAddPhotos(): (plantId: string, photos: PickedPhoto[]) => void {
+/**
+ * Returns a function that adds photos. It continues after the calling screen has closed, and puts
+ * the photos that it could not add into `usePhotoQueueStore`.
+ */
+export function useAddPhotos(
+  onAllAdded?: (addedCount: number) => void,
+): (plantId: string, photos: PickedPhoto[]) => void {
   const { t } = useTranslation();
   const { showWarning } = useToast();
+  const addBatch = usePhotoQueueStore((state) => state.addBatch);
+
+  function reportResult(result: AddPhotosResult, { plantId, photos }: AddPhotosInput): void {
+    const { addedCount, unreadableCount, remainingPhotos, error } = result;
+    const totalCount = photos.length;
+    if (addedCount === totalCount) onAllAdded?.(addedCount);
+    if (remainingPhotos.length > 0) {
+      addBatch({
+        plantId,
+        photos: remainingPhotos,
+        lastAttempt: { addedCount, totalCount, error },
+      });
+    }
+    if (unreadableCount > 0) {
+      const summary = t('photos.queue.addedTitle', { count: addedCount, total: totalCount });
+      const reason = t('photos.unreadable', { count: unreadableCount });
+      showWarning(addedCount > 0 ? `${summary}\n${reason}` : reason);
+    }
+  }
+
   const { mutate } = useCommand(addPhotosWithProgress, {
     writes: 'collection',
     getChangedPlantIds: (_, { plantId }) => [plantId],
-    onSuccess: ({ unreadableCount }) => {
-      if (unreadableCount > 0) showWarning(t('photos.unreadable', { count: unreadableCount }));
-    },
+    onSuccess: reportResult,
   });
   return (plantId, photos) => mutate({ plantId, photos });
 }

@@ -1,14 +1,15 @@
 import { useEffect, useState } from 'react';
-import { discardPickedPhotos } from '../../utils/commands/photos/addPhotos';
+import { discardPickedPhotos, listQueuedPhotos } from '../../utils/commands/photos/photoQueue';
 import {
   pickPhotos,
   type PickPhotosInput,
   type RecoveredPick,
   recoverPickedPhotos,
 } from '../../utils/commands/photos/pickPhotos';
-import type { PickedPhoto } from '../../utils/domain/photos/photo';
+import type { PhotoBatch, PickedPhoto } from '../../utils/domain/photos/photo';
 import type { PhotoPickResult } from '../../utils/services/PhotoPicker';
 import { usePlantsQuery } from '../plants/usePlants';
+import { usePhotoQueueStore } from '../stores/usePhotoQueueStore';
 import { type Mutation, useCommand } from '../useCommand';
 import { useCommandContext } from '../useCommandContext';
 import { useForegroundEffect } from '../useForegroundEffect';
@@ -19,20 +20,31 @@ export function usePickPhotos(
   return useCommand(pickPhotos, { writes: 'settings', onSuccess });
 }
 
-/** Checks at launch and on foreground for a pick that a restart of the app interrupted. */
+/**
+ * Loads the photos that an earlier process left queued, and checks at launch and on foreground for
+ * a pick that a restart of the app interrupted.
+ */
 export function usePhotoRecovery(onRecovered: (pick: RecoveredPick) => void): void {
-  const arePlantsLoaded = usePlantsQuery().isSuccess;
-  const { mutate } = useCommand(recoverPickedPhotos, {
+  const arePlantsLoaded = usePlantsQuery().data !== undefined;
+  const { mutate: recoverPick } = useCommand(recoverPickedPhotos, {
     writes: 'settings',
-    onSuccess: (pick) => pick && onRecovered(pick),
+    onSuccess: (recoveredPick) => recoveredPick && onRecovered(recoveredPick),
+  });
+  const { mutate: loadQueue } = useCommand<void, PhotoBatch[]>(listQueuedPhotos, {
+    writes: 'none',
+    onSuccess: (batches) => {
+      usePhotoQueueStore.setState({ batches });
+      // Runs second, because a recovered photo passes through the queue while it is added.
+      recoverPick({ isLaunch: true });
+    },
   });
 
   useForegroundEffect(() => {
-    if (arePlantsLoaded) mutate({ isLaunch: false });
+    if (arePlantsLoaded) recoverPick({ isLaunch: false });
   });
   useEffect(() => {
-    if (arePlantsLoaded) mutate({ isLaunch: true });
-  }, [arePlantsLoaded, mutate]);
+    if (arePlantsLoaded) loadQueue();
+  }, [arePlantsLoaded, loadQueue]);
 }
 
 interface PickedPhotos {

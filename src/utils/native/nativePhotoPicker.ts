@@ -1,8 +1,11 @@
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { type PickedPhoto, readExifDate } from '../domain/photos/photo';
-import type { PhotoPicker, PhotoSource } from '../services/PhotoPicker';
+import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../services/PhotoPicker';
 import { getNativeErrorCode } from './getNativeErrorCode';
+import { runFileWrite } from './runFileWrite';
 
+const CACHE_DIRECTORY_NAME = 'ImagePicker';
 const PERMISSION_ERROR_CODE_PATTERN = /PERMISSION/;
 
 function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
@@ -21,27 +24,40 @@ function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePickerResul
       });
 }
 
-export const nativePhotoPicker: PhotoPicker = {
-  async pickPhotos(source) {
-    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+async function pickPhotos(source: PhotoSource): Promise<PhotoPickResult> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { status: 'denied' };
+  }
+  try {
+    const result = await launchPicker(source);
+    return result.canceled
+      ? { status: 'cancelled' }
+      : { status: 'picked', photos: toPickedPhotos(result) };
+  } catch (error) {
+    // Android 7 to 9 also ask for storage permission, and reject when it is refused.
+    if (PERMISSION_ERROR_CODE_PATTERN.test(getNativeErrorCode(error))) {
       return { status: 'denied' };
     }
-    try {
-      const result = await launchPicker(source);
-      return result.canceled
-        ? { status: 'cancelled' }
-        : { status: 'picked', photos: toPickedPhotos(result) };
-    } catch (error) {
-      // Android 7 to 9 also ask for storage permission, and reject when it is refused.
-      if (PERMISSION_ERROR_CODE_PATTERN.test(getNativeErrorCode(error))) {
-        return { status: 'denied' };
-      }
-      throw error;
-    }
-  },
+    throw error;
+  }
+}
+
+export const nativePhotoPicker: PhotoPicker = {
+  // The picker copies each photo into the cache.
+  pickPhotos: (source) => runFileWrite(() => pickPhotos(source)),
 
   async takePendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
     return result && 'assets' in result ? toPickedPhotos(result) : [];
+  },
+
+  async listCachedFiles() {
+    const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
+    const files = directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
+    return files.map((file) => ({
+      uri: file.uri,
+      byteSize: file.size,
+      modificationTime: new Date(file.lastModified ?? 0),
+    }));
   },
 };

@@ -1,13 +1,19 @@
 import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync, truncateSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, truncateSync } from 'node:fs';
 import { crc32 } from 'node:zlib';
 import { toFilePath } from '../../../../test/fakes/NodeFileStore';
 import { createPickedPhotos, JPEG_PATHS } from '../../../../test/fixtures/photoFixtures';
 import { createPlantFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
 import { createTestContext, createTestServices } from '../../../../test/helpers/createTestContext';
 import { selectPhotos } from '../../database/photoQueries';
+import { deletePlant } from '../plants/deletePlant';
 import { addPhotos } from './addPhotos';
+import { listQueuedPhotos } from './photoQueue';
 import { resolveThumbnail } from './resolveThumbnail';
+
+const QUEUE_WRITE_INDEX = 0;
+const PHOTO_WRITE_INDEX = 1;
+const THUMBNAIL_WRITE_INDEX = 2;
 
 const plant = createPlantFixture();
 
@@ -33,7 +39,12 @@ function readPhotos({ database }) {
   return database.runRead((session) => selectPhotos(session, plant.id));
 }
 
-async function expectNoPhotoData(context) {
+/** Expects a full disk to have left the queued photo as the only file, and no row. */
+async function expectOnlyQueuedPhoto(context, result) {
+  expect(result.error).toMatchObject({ code: 'storageFull' });
+  expect(await listQueuedPhotos(context)).toEqual([
+    { plantId: plant.id, photos: result.remainingPhotos },
+  ]);
   expect(await readPhotos(context)).toEqual([]);
   expect(await context.fileStore.listFileNames('photos')).toEqual([]);
   expect(readdirSync(context.cacheDirectory)).toHaveLength(0);
@@ -58,7 +69,7 @@ it('stores the size and checksums of the file', async () => {
   ]);
 });
 
-it('leaves no row or file when statement N fails, for every N', async () => {
+it('keeps only the queued photo when statement N fails, for every N', async () => {
   const referenceContext = await createPhotoContext();
   await addOnePhoto(referenceContext);
 
@@ -66,19 +77,19 @@ it('leaves no row or file when statement N fails, for every N', async () => {
     const context = await createPhotoContext();
     context.faults.failingStatementIndex = index;
 
-    await expect(addOnePhoto(context)).rejects.toMatchObject({ code: 'storageFull' });
+    const result = await addOnePhoto(context);
 
-    await expectNoPhotoData(context);
+    await expectOnlyQueuedPhoto(context, result);
   }
 });
 
-it('leaves no row or file when the file write fails', async () => {
+it('keeps only the queued photo when the file write fails', async () => {
   const context = await createPhotoContext();
-  context.fileStore.failingWriteIndex = 0;
+  context.fileStore.failingWriteIndex = PHOTO_WRITE_INDEX;
 
-  await expect(addOnePhoto(context)).rejects.toMatchObject({ code: 'storageFull' });
+  const result = await addOnePhoto(context);
 
-  await expectNoPhotoData(context);
+  await expectOnlyQueuedPhoto(context, result);
 });
 
 it('treats a truncated encoding as a full disk', async () => {
@@ -86,9 +97,9 @@ it('treats a truncated encoding as a full disk', async () => {
   const photos = createPickedPhotos(context, [null]);
   truncateSync(toFilePath(photos[0].uri), 1000);
 
-  await expect(addOnePhoto(context, photos)).rejects.toMatchObject({ code: 'storageFull' });
+  const result = await addOnePhoto(context, photos);
 
-  await expectNoPhotoData(context);
+  await expectOnlyQueuedPhoto(context, result);
 });
 
 it('continues after a photo that cannot be decoded', async () => {
@@ -120,7 +131,7 @@ it('keeps the photos added before a cancel', async () => {
 
 it('rebuilds on demand a thumbnail whose write failed', async () => {
   const context = await createPhotoContext();
-  context.fileStore.failingWriteIndex = 1;
+  context.fileStore.failingWriteIndex = THUMBNAIL_WRITE_INDEX;
   await addOnePhoto(context);
   const [{ fileName }] = await readPhotos(context);
 
@@ -138,4 +149,65 @@ it.each([
   await addOnePhoto(context, createPickedPhotos(context, [exifDate]));
 
   expect(await readPhotos(context)).toMatchObject([{ takenAt: expectedDate }]);
+});
+
+it('deletes the picked file once the photo is added', async () => {
+  const context = await createPhotoContext();
+
+  await addOnePhoto(context);
+
+  expect(await listQueuedPhotos(context)).toEqual([]);
+  expect(readdirSync(context.cacheDirectory)).toHaveLength(0);
+});
+
+it('queues the rest of a batch in order, with the dates, when the disk fills', async () => {
+  const context = await createPhotoContext();
+  const dates = [null, ...Array.from({ length: 12 }, (_, index) => `${2026 - index}-01-01`), null];
+  context.imageProcessor.remainingEncodingCount = 1;
+
+  await addPhotos(context, { plantId: plant.id, photos: createPickedPhotos(context, dates) });
+
+  const [{ photos }] = await listQueuedPhotos(context);
+  expect(photos.map(({ takenAt }) => takenAt)).toEqual(dates.slice(1));
+});
+
+it('adds on retry a photo that could not be moved into the queue', async () => {
+  const context = await createPhotoContext();
+  context.fileStore.failingWriteIndex = QUEUE_WRITE_INDEX;
+  context.faults.failingStatementIndex = 0;
+  const { remainingPhotos } = await addOnePhoto(context);
+
+  const result = await addOnePhoto(context, remainingPhotos);
+
+  expect(result).toMatchObject({ addedCount: 1, remainingPhotos: [] });
+});
+
+it('keeps a photo whose encoding fails without a decoding error', async () => {
+  const context = await createPhotoContext();
+  jest.spyOn(context.imageProcessor, 'encodeJpeg').mockRejectedValue(new Error('OutOfMemoryError'));
+
+  const result = await addOnePhoto(context);
+
+  expect(result.unreadableCount).toBe(0);
+  expect(await listQueuedPhotos(context)).toHaveLength(1);
+});
+
+it('counts a photo that the system purged as unreadable', async () => {
+  const context = await createPhotoContext();
+  const photos = createPickedPhotos(context, [null]);
+  rmSync(toFilePath(photos[0].uri));
+
+  const result = await addOnePhoto(context, photos);
+
+  expect(result).toMatchObject({ unreadableCount: 1, remainingPhotos: [] });
+});
+
+it('deletes the queued photos of a deleted plant', async () => {
+  const context = await createPhotoContext();
+  context.imageProcessor.remainingEncodingCount = 0;
+  await addOnePhoto(context);
+
+  await deletePlant(context, plant.id);
+
+  expect(await context.fileStore.listFileNames('queuedPhotos')).toEqual([]);
 });

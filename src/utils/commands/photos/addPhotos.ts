@@ -1,25 +1,30 @@
+import { reportError } from '../../common/reportError';
 import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
 import { insertPhotos } from '../../database/photoQueries';
 import { requirePlant, updatePlant } from '../../database/plantQueries';
-import { getPhotoFileName, type PickedPhoto } from '../../domain/photos/photo';
+import { getPhotoFileName, type PhotoBatch, type PickedPhoto } from '../../domain/photos/photo';
 import { ImageDecodingError } from '../../services/ImageProcessor';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from './deleteJournaledFiles';
+import { discardPickedPhotos, enqueuePhotos } from './photoQueue';
 import { resolveThumbnail } from './resolveThumbnail';
 import { storePhotoFile } from './storePhotoFile';
 
-export interface AddPhotosInput {
-  plantId: string;
-  photos: PickedPhoto[];
+export interface AddPhotosInput extends PhotoBatch {
   /** Stops before the next photo. */
   signal?: AbortSignal;
   onProgress?: (processedCount: number) => void;
 }
 
 export interface AddPhotosResult {
-  /** The number of photos that could not be decoded. */
+  addedCount: number;
+  /** The number of photos that were missing or undecodable. */
   unreadableCount: number;
+  /** The photos that stay queued after a failure or a cancel. */
+  remainingPhotos: PickedPhoto[];
+  /** The failure that stopped the batch, if any. */
+  error: unknown;
 }
 
 async function addPhoto(
@@ -49,37 +54,49 @@ async function addPhoto(
   await resolveThumbnail(context, fileName);
 }
 
-/** Commits each photo separately, so those added before a failure or a cancel remain. */
-export async function addPhotos(
+/** Returns false for a photo that no retry can add, because it is missing or undecodable. */
+async function addReadablePhoto(
   context: CommandContext,
-  { plantId, photos, signal, onProgress }: AddPhotosInput,
-): Promise<AddPhotosResult> {
-  let unreadableCount = 0;
+  plantId: string,
+  photo: PickedPhoto,
+): Promise<boolean> {
   try {
-    for (const [index, photo] of photos.entries()) {
-      if (signal?.aborted) break;
-      try {
-        await addPhoto(context, plantId, photo);
-      } catch (error) {
-        // Any other error, such as a full disk, would fail the remaining photos too.
-        if (!(error instanceof ImageDecodingError)) throw error;
-        unreadableCount += 1;
-      }
-      onProgress?.(index + 1);
-    }
-    return { unreadableCount };
-  } finally {
-    await discardPickedPhotos(context, photos);
+    await addPhoto(context, plantId, photo);
+    return true;
+  } catch (error) {
+    const isMissing = (await context.fileStore.getByteSize(photo.uri)) === null;
+    if (!isMissing && !(error instanceof ImageDecodingError)) throw error;
+    reportError(error);
+    return false;
   }
 }
 
-/** Deletes the picker's copies, which can hold the user's position. Never rejects. */
-export async function discardPickedPhotos(
-  { fileStore, imageProcessor }: CommandContext,
-  photos: PickedPhoto[],
-): Promise<void> {
-  await Promise.allSettled([
-    ...photos.map(({ uri }) => fileStore.deleteFile(uri)),
-    imageProcessor.clearCache(),
-  ]);
+/** Commits each photo separately, so those added before a failure or a cancel remain. */
+export async function addPhotos(
+  context: CommandContext,
+  { signal, onProgress, ...batch }: AddPhotosInput,
+): Promise<AddPhotosResult> {
+  const photos = await enqueuePhotos(context, batch);
+  let processedCount = 0;
+  let addedCount = 0;
+  let error: unknown;
+  try {
+    for (const photo of photos) {
+      if (signal?.aborted) break;
+      if (await addReadablePhoto(context, batch.plantId, photo)) addedCount += 1;
+      await discardPickedPhotos(context, [photo]);
+      processedCount += 1;
+      onProgress?.(processedCount);
+    }
+  } catch (caughtError) {
+    // An error such as a full disk would fail the remaining photos too.
+    reportError(caughtError);
+    error = caughtError;
+  }
+  return {
+    addedCount,
+    unreadableCount: processedCount - addedCount,
+    remainingPhotos: photos.slice(processedCount),
+    error,
+  };
 }

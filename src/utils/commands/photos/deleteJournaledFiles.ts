@@ -13,12 +13,12 @@ export async function deleteJournaledFiles(
 ): Promise<void> {
   const deletedFileNames: string[] = [];
   for (const fileName of fileNames) {
-    const outcomes = await Promise.allSettled([
-      fileStore.deleteFile(fileStore.getFileUri('photos', fileName)),
-      fileStore.deleteFile(fileStore.getFileUri('thumbnails', fileName)),
-    ]);
-    if (outcomes.every(({ status }) => status === 'fulfilled')) {
+    try {
+      await fileStore.deleteFile(fileStore.getFileUri('photos', fileName));
+      await fileStore.deleteFile(fileStore.getFileUri('thumbnails', fileName));
       deletedFileNames.push(fileName);
+    } catch (error) {
+      reportError(error);
     }
   }
   if (deletedFileNames.length > 0) {

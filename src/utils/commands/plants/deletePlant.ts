@@ -1,9 +1,11 @@
+import { reportError } from '../../common/reportError';
 import { journalPlantFiles } from '../../database/fileJournalQueries';
 import { deletePlantRow, selectPlant } from '../../database/plantQueries';
 import { upsertSettings } from '../../database/settingsQueries';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
+import { discardQueuedPhotos } from '../photos/photoQueue';
 
 /** Deletes the plant with its logs, photos and photo files. Its children remain. */
 export async function deletePlant(context: CommandContext, plantId: string): Promise<void> {
@@ -19,4 +21,5 @@ export async function deletePlant(context: CommandContext, plantId: string): Pro
     return journaledFileNames;
   });
   await deleteJournaledFiles(context, fileNames);
+  await discardQueuedPhotos(context, plantId).catch(reportError);
 }

@@ -25,6 +25,11 @@ export interface PickedPhoto {
   takenAt: CalendarDate | null;
 }
 
+export interface PhotoBatch {
+  plantId: string;
+  photos: PickedPhoto[];
+}
+
 const EXIF_DATE_TAGS = ['DateTimeOriginal', 'DateTimeDigitized', 'DateTime'];
 
 /** EXIF dates look like `2026:07:10 18:30:00`, have no time zone, and can be blank or zero. */

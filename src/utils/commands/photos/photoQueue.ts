@@ -1,0 +1,60 @@
+import { appendValue, type Multimap } from '../../common/multimap';
+import { reportError } from '../../common/reportError';
+import type { PhotoBatch, PickedPhoto } from '../../domain/photos/photo';
+import type { CommandContext } from '../CommandContext';
+
+// A picked photo can be the only copy of a camera shot, and the system purges the picker's cache
+// when the disk is full. The photo therefore stays in `queuedPhotos` until it is added or discarded.
+// Its metadata is in the file name, because a rename needs no free space and a database write does.
+
+const FILE_NAME_PATTERN = /^[^_]+_([^_]*)_(.+)\.jpg$/;
+
+/** Returns the photos under their new URIs. A photo that cannot be moved keeps its URI. */
+export async function enqueuePhotos(
+  { clock, fileStore, generateId }: CommandContext,
+  { plantId, photos }: PhotoBatch,
+): Promise<PickedPhoto[]> {
+  const batchId = `${clock.getNow().getTime()}-${generateId()}`;
+  const queuedPhotos: PickedPhoto[] = [];
+  for (const [index, photo] of photos.entries()) {
+    const sortKey = `${batchId}-${String(index).padStart(5, '0')}`;
+    const fileName = `${sortKey}_${photo.takenAt ?? ''}_${plantId}.jpg`;
+    const uri = fileStore.getFileUri('queuedPhotos', fileName);
+    try {
+      await fileStore.moveFile(photo.uri, uri);
+      queuedPhotos.push({ ...photo, uri });
+    } catch (error) {
+      reportError(error);
+      queuedPhotos.push(photo);
+    }
+  }
+  return queuedPhotos;
+}
+
+/** Returns one batch per plant, with its photos in the order in which they were picked. */
+export async function listQueuedPhotos({ fileStore }: CommandContext): Promise<PhotoBatch[]> {
+  const photosByPlantId: Multimap<PickedPhoto> = new Map();
+  for (const fileName of (await fileStore.listFileNames('queuedPhotos')).sort()) {
+    const [, takenAt, plantId] = FILE_NAME_PATTERN.exec(fileName) ?? [];
+    const uri = fileStore.getFileUri('queuedPhotos', fileName);
+    if (plantId) appendValue(photosByPlantId, plantId, { uri, takenAt: takenAt || null });
+  }
+  return Array.from(photosByPlantId, ([plantId, photos]) => ({ plantId, photos }));
+}
+
+/** Deletes the picker's copies, which can hold the user's position. Never rejects. */
+export async function discardPickedPhotos(
+  { fileStore, imageProcessor }: CommandContext,
+  photos: Pick<PickedPhoto, 'uri'>[],
+): Promise<void> {
+  for (const { uri } of photos) {
+    await fileStore.deleteFile(uri).catch(reportError);
+  }
+  await imageProcessor.clearCache().catch(reportError);
+}
+
+export async function discardQueuedPhotos(context: CommandContext, plantId: string): Promise<void> {
+  const batches = await listQueuedPhotos(context);
+  const plantBatch = batches.find((batch) => batch.plantId === plantId);
+  if (plantBatch) await discardPickedPhotos(context, plantBatch.photos);
+}
