@@ -3,9 +3,12 @@ import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { assertBuildEnvironment } from './config/assertBuildEnvironment';
+import { UNUSED_MAVEN_PERMISSIONS } from './config/mavenPermissions';
 import { PERMISSION_TEXTS } from './config/permissionTexts';
 import { PRIVACY_MANIFEST } from './config/privacyManifest';
 import { withAndroidAccentColor } from './config/withAndroidAccentColor';
+import { withAndroidMainActivity } from './config/withAndroidMainActivity';
 import { withoutPushEntitlement } from './config/withoutPushEntitlement';
 import { version } from './package.json';
 import { DEFAULT_LANGUAGE, LANGUAGES } from './src/constants/languages';
@@ -16,12 +19,7 @@ const APPLICATION_ID = 'app.areole.ledger';
 /** The development variant differs only in having network access, which Metro requires. */
 const isDevelopment = process.env.APP_VARIANT === 'development';
 
-const isPlayStoreBuild =
-  process.env.EAS_BUILD_PLATFORM === 'android' && process.env.EAS_BUILD_PROFILE === 'production';
-
-if (isPlayStoreBuild && !process.env.PLAY_LICENSE_KEY) {
-  throw new Error('PLAY_LICENSE_KEY is not set, so this build could not verify a purchase');
-}
+assertBuildEnvironment(process.env);
 
 const config: ExpoConfig = {
   name: 'Areole',
@@ -64,10 +62,14 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      ...UNUSED_MAVEN_PERMISSIONS,
       ...(isDevelopment ? [] : ['android.permission.INTERNET']),
     ],
   },
+  extra: { privacyPolicyUrl: process.env.PRIVACY_POLICY_URL },
   plugins: [
+    // An app built with Xcode 27 asserts at launch without it. SDK 58 makes it the default.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-image-picker',
       {
@@ -90,7 +92,7 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAndroidAccentColor(withoutPushEntitlement(config), {
+export default withAndroidAccentColor(withAndroidMainActivity(withoutPushEntitlement(config)), {
   light: COLORS.light.primary,
   dark: COLORS.dark.primary,
 });

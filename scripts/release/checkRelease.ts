@@ -32,7 +32,7 @@ async function checkRelease(): Promise<void> {
     return;
   }
   console.log(
-    'Permissions, entitlements, linked modules, bundled files and fonts are as expected.',
+    'The native configuration, dependencies, bundled files and fonts are as expected.',
   );
 }
 

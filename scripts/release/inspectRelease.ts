@@ -3,12 +3,15 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
+import { version as reanimatedVersion } from 'react-native-reanimated/package.json';
 
-import type { BundleReport, NativeConfigReport, Platform } from './releaseRules';
+import { UNUSED_MAVEN_PERMISSIONS } from '../../config/mavenPermissions';
+import { type BundleReport, type NativeConfigReport, type Platform, SAMPLE_PRIVACY_POLICY_URL } from './releaseRules';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
 interface Introspection {
+  extra?: { privacyPolicyUrl?: string };
   _internal: {
     modResults: {
       android: { manifest: AndroidManifest };
@@ -33,13 +36,39 @@ interface ExportMetadata {
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
 
-function runCommand(executable: string, commandArguments: string[]): string {
-  return execFileSync(executable, commandArguments, { cwd: PROJECT_DIRECTORY, encoding: 'utf8' });
+/** Firebase Messaging declares the last two. */
+const MAVEN_PERMISSIONS = [
+  ...UNUSED_MAVEN_PERMISSIONS,
+  'android.permission.INTERNET',
+  'android.permission.WAKE_LOCK',
+];
+
+function runCommand(executable: string, commandArguments: string[], variables = {}): string {
+  return execFileSync(executable, commandArguments, {
+    cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, ...variables },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
 }
 
 /** The `expo` npm script runs the CLI offline. */
-function runExpo(...commandArguments: string[]): string {
-  return runCommand('npm', ['run', '--silent', 'expo', '--', ...commandArguments]);
+function runExpo(commandArguments: string[], variables = {}): string {
+  return runCommand('npm', ['run', '--silent', 'expo', '--', ...commandArguments], variables);
+}
+
+function introspectProductionConfig(privacyPolicyUrl: string): Introspection {
+  const variables = { EAS_BUILD_PROFILE: 'production', PRIVACY_POLICY_URL: privacyPolicyUrl };
+  return JSON.parse(runExpo(['config', '--type', 'introspect', '--json'], variables));
+}
+
+function isPrivacyPolicyUrlRequired(): boolean {
+  try {
+    introspectProductionConfig('');
+    return false;
+  } catch (error) {
+    return String(error).includes('PRIVACY_POLICY_URL');
+  }
 }
 
 function runAutolinking<Result>(command: string, platform: Platform): Result {
@@ -71,25 +100,33 @@ function readLibraryManifests(expoModules: ExpoModule[]): Promise<AndroidManifes
 }
 
 export async function inspectNativeConfig(): Promise<NativeConfigReport> {
-  const config: Introspection = JSON.parse(runExpo('config', '--type', 'introspect', '--json'));
+  const config = introspectProductionConfig(SAMPLE_PRIVACY_POLICY_URL);
   const { android, ios } = config._internal.modResults;
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.manifest);
+  const mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(android.manifest);
   const androidModules = listExpoModules('android');
   const manifests = [android.manifest, ...(await readLibraryManifests(androidModules))];
-  return {
-    androidPermissions: manifests
+  const manifestPermissions = manifests
       .flatMap(({ manifest }) => manifest['uses-permission'] ?? [])
       .map(({ $: attributes }) => ({
         name: attributes['android:name'],
         isBlocked: attributes['tools:node'] === 'remove',
-      })),
+      }));
+  const mavenPermissions = MAVEN_PERMISSIONS.map((name) => ({ name, isBlocked: false }));
+  return {
+    androidPermissions: [...manifestPermissions, ...mavenPermissions],
     isAndroidBackupAllowed: application.$['android:allowBackup'] !== 'false',
+    androidLaunchMode: mainActivity.$['android:launchMode'],
+    androidConfigChanges: mainActivity.$['android:configChanges']?.split('|') ?? [],
     infoPlistKeys: Object.keys(ios.infoPlist),
     entitlementKeys: Object.keys(ios.entitlements),
     linkedModuleNames: {
       android: androidModules.map((expoModule) => expoModule.packageName),
       ios: listExpoModules('ios').map((expoModule) => expoModule.packageName),
     },
+    reanimatedVersion,
+    privacyPolicyUrl: config.extra?.privacyPolicyUrl,
+    isPrivacyPolicyUrlRequired: isPrivacyPolicyUrlRequired(),
   };
 }
 
@@ -99,7 +136,7 @@ export function exportBundle(platform: Platform): BundleReport {
   // The Linux binary of the Hermes compiler is x86-64 only.
   const isBytecode = process.platform !== 'linux' || process.arch === 'x64';
   const flags = ['--source-maps', '--dump-assetmap', ...(isBytecode ? [] : ['--no-bytecode'])];
-  runExpo('export', '--platform', platform, '--output-dir', outputDirectory, ...flags);
+  runExpo(['export', '--platform', platform, '--output-dir', outputDirectory, ...flags]);
 
   const { fileMetadata } = readJsonFile<ExportMetadata>(outputDirectory, 'metadata.json');
   const { bundle } = fileMetadata[platform];

@@ -7,15 +7,22 @@ import {
   findNativeConfigViolations,
   type NativeConfigReport,
   PLATFORMS,
+  REQUIRED_CONFIG_CHANGES,
+  SAMPLE_PRIVACY_POLICY_URL,
 } from './releaseRules';
 
 function createConfigReport(): NativeConfigReport {
   return {
     androidPermissions: EXPECTED_ANDROID_PERMISSIONS.map((name) => ({ name, isBlocked: false })),
     isAndroidBackupAllowed: false,
-    infoPlistKeys: ['CFBundleName', ...EXPECTED_IOS_PERMISSIONS],
+    androidLaunchMode: 'singleTop',
+    androidConfigChanges: ['keyboard', ...REQUIRED_CONFIG_CHANGES],
+    infoPlistKeys: ['UIApplicationSceneManifest', ...EXPECTED_IOS_PERMISSIONS],
     entitlementKeys: [],
     linkedModuleNames: { ios: ['store-billing'], android: ['store-billing'] },
+    reanimatedVersion: '4.10.0',
+    privacyPolicyUrl: SAMPLE_PRIVACY_POLICY_URL,
+    isPrivacyPolicyUrlRequired: true,
   };
 }
 
@@ -67,18 +74,19 @@ describe('findNativeConfigViolations', () => {
     ]);
   });
 
-  it('reports the push entitlement', () => {
-    const report = { ...createConfigReport(), entitlementKeys: ['aps-environment'] };
+  it.each([
+    [{ entitlementKeys: ['aps-environment'] }, 'Unexpected iOS entitlement: aps-environment'],
+    [{ infoPlistKeys: EXPECTED_IOS_PERMISSIONS }, 'Missing Info.plist key: UIApplicationSceneManifest'],
+    [{ isAndroidBackupAllowed: true }, 'android:allowBackup is not "false"'],
+    [{ androidLaunchMode: 'singleTask' }, 'android:launchMode is "singleTask", expected "singleTop"'],
+    [{ androidConfigChanges: REQUIRED_CONFIG_CHANGES.slice(1) }, 'Missing android:configChanges value: density'],
+    [{ reanimatedVersion: '4.5.2' }, 'Reanimated is 4.5.2, expected 4.5.5 or later'],
+    [{ privacyPolicyUrl: undefined }, 'extra.privacyPolicyUrl does not equal PRIVACY_POLICY_URL'],
+    [{ isPrivacyPolicyUrlRequired: false }, 'A production build does not require PRIVACY_POLICY_URL'],
+  ])('reports %p', (overrides, expectedViolation) => {
+    const report = { ...createConfigReport(), ...overrides };
 
-    expect(findNativeConfigViolations(report)).toEqual([
-      'Unexpected iOS entitlement: aps-environment',
-    ]);
-  });
-
-  it('reports Android backup', () => {
-    const report = { ...createConfigReport(), isAndroidBackupAllowed: true };
-
-    expect(findNativeConfigViolations(report)).toEqual(['android:allowBackup is not "false"']);
+    expect(findNativeConfigViolations(report)).toEqual([expectedViolation]);
   });
 
   it.each(PLATFORMS)('reports an unlinked billing module on %s', (platform) => {

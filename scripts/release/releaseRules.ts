@@ -3,12 +3,18 @@ export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
 export interface NativeConfigReport {
-  /** The entries of the app's manifest and of every autolinked library's manifest. */
+  /** The entries of the app, of every autolinked library and of the known Maven dependencies. */
   androidPermissions: { name: string; isBlocked: boolean }[];
   isAndroidBackupAllowed: boolean;
+  androidLaunchMode: string | undefined;
+  androidConfigChanges: string[];
   infoPlistKeys: string[];
   entitlementKeys: string[];
   linkedModuleNames: Record<Platform, string[]>;
+  reanimatedVersion: string;
+  /** The URL that the app receives when `PRIVACY_POLICY_URL` is `SAMPLE_PRIVACY_POLICY_URL`. */
+  privacyPolicyUrl: string | undefined;
+  isPrivacyPolicyUrlRequired: boolean;
 }
 
 export interface BundleReport {
@@ -28,6 +34,7 @@ export const EXPECTED_ANDROID_PERMISSIONS = [
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.RECEIVE_BOOT_COMPLETED',
   'android.permission.VIBRATE',
+  'android.permission.WAKE_LOCK',
   'android.permission.WRITE_EXTERNAL_STORAGE',
   'com.android.vending.BILLING',
 ];
@@ -45,9 +52,17 @@ export const EXPECTED_FONTS = [
   'Newsreader_500Medium_Italic.ttf',
 ];
 
+export const REQUIRED_CONFIG_CHANGES = ['density', 'fontScale', 'fontWeightAdjustment', 'uiMode'];
+
+export const SAMPLE_PRIVACY_POLICY_URL = 'https://example.com/privacy-policy';
+
+/** With an earlier version, a sheet on Android is invisible after the camera or the Play dialog. */
+const MIN_REANIMATED_VERSION = '4.5.5';
+const SCENE_MANIFEST_KEY = 'UIApplicationSceneManifest';
 const BILLING_MODULE_NAME = 'store-billing';
 const BILLING_SOURCE_PATH = `/modules/${BILLING_MODULE_NAME}/index.ts`;
-const DEVELOPMENT_PATH_PATTERN = /^\/(dev|test|scripts)\/|^\/src\/.*\.test\.tsx?$/;
+const DEVELOPMENT_DIRECTORY_PATTERN = /^\/(dev|test|scripts)\//;
+const TEST_FILE_PATTERN = /^\/src\/.*\.test\.tsx?$/;
 const FONT_FILE_PATTERN = /\.(ttf|otf|ttc|woff2?)$/i;
 
 function describeDifferences(subject: string, actual: string[], expected: string[]): string[] {
@@ -64,35 +79,78 @@ function mergeAndroidPermissions(entries: NativeConfigReport['androidPermissions
   return entries.map((entry) => entry.name).filter((name) => !blockedNames.includes(name));
 }
 
-export function findNativeConfigViolations(report: NativeConfigReport): string[] {
-  const androidPermissions = mergeAndroidPermissions(report.androidPermissions);
-  const iosPermissions = report.infoPlistKeys.filter((key) => key.endsWith('UsageDescription'));
+function findAndroidViolations(report: NativeConfigReport): string[] {
+  const permissions = mergeAndroidPermissions(report.androidPermissions);
+  const missingConfigChanges = REQUIRED_CONFIG_CHANGES.filter(
+    (value) => !report.androidConfigChanges.includes(value),
+  );
   const violations = [
-    ...describeDifferences('Android permission', androidPermissions, EXPECTED_ANDROID_PERMISSIONS),
-    ...describeDifferences('iOS permission', iosPermissions, EXPECTED_IOS_PERMISSIONS),
-    ...describeDifferences('iOS entitlement', report.entitlementKeys, []),
+    ...describeDifferences('Android permission', permissions, EXPECTED_ANDROID_PERMISSIONS),
+    ...missingConfigChanges.map((value) => `Missing android:configChanges value: ${value}`),
   ];
   if (report.isAndroidBackupAllowed) {
     violations.push('android:allowBackup is not "false"');
   }
-  for (const platform of PLATFORMS) {
-    if (!report.linkedModuleNames[platform].includes(BILLING_MODULE_NAME)) {
-      violations.push(`Module ${BILLING_MODULE_NAME} is not linked on ${platform}`);
-    }
+  if (report.androidLaunchMode !== 'singleTop') {
+    violations.push(`android:launchMode is "${report.androidLaunchMode}", expected "singleTop"`);
   }
   return violations;
+}
+
+function findIosViolations({ infoPlistKeys, entitlementKeys }: NativeConfigReport): string[] {
+  const permissions = infoPlistKeys.filter((key) => key.endsWith('UsageDescription'));
+  const violations = [
+    ...describeDifferences('iOS permission', permissions, EXPECTED_IOS_PERMISSIONS),
+    ...describeDifferences('iOS entitlement', entitlementKeys, []),
+  ];
+  if (!infoPlistKeys.includes(SCENE_MANIFEST_KEY)) {
+    violations.push(`Missing Info.plist key: ${SCENE_MANIFEST_KEY}`);
+  }
+  return violations;
+}
+
+function findDependencyViolations(report: NativeConfigReport): string[] {
+  const { linkedModuleNames, reanimatedVersion } = report;
+  const violations = PLATFORMS.filter(
+    (platform) => !linkedModuleNames[platform].includes(BILLING_MODULE_NAME),
+  ).map((platform) => `Module ${BILLING_MODULE_NAME} is not linked on ${platform}`);
+  const versionCollator = new Intl.Collator('en', { numeric: true });
+  if (versionCollator.compare(reanimatedVersion, MIN_REANIMATED_VERSION) < 0) {
+    violations.push(`Reanimated is ${reanimatedVersion}, expected ${MIN_REANIMATED_VERSION} or later`);
+  }
+  return violations;
+}
+
+function findPrivacyPolicyViolations(report: NativeConfigReport): string[] {
+  const violations = [];
+  if (report.privacyPolicyUrl !== SAMPLE_PRIVACY_POLICY_URL) {
+    violations.push('extra.privacyPolicyUrl does not equal PRIVACY_POLICY_URL');
+  }
+  if (!report.isPrivacyPolicyUrlRequired) {
+    violations.push('A production build does not require PRIVACY_POLICY_URL');
+  }
+  return violations;
+}
+
+export function findNativeConfigViolations(report: NativeConfigReport): string[] {
+  return [
+    ...findAndroidViolations(report),
+    ...findIosViolations(report),
+    ...findDependencyViolations(report),
+    ...findPrivacyPolicyViolations(report),
+  ];
 }
 
 export function findBundleViolations({ platform, sourcePaths, assets }: BundleReport): string[] {
   const fonts = assets
     .map((asset) => asset.fileName)
     .filter((name) => FONT_FILE_PATTERN.test(name));
-  const developmentPaths = sourcePaths.filter((path) => DEVELOPMENT_PATH_PATTERN.test(path));
+  const developmentPaths = sourcePaths.filter((path) => DEVELOPMENT_DIRECTORY_PATTERN.test(path) || TEST_FILE_PATTERN.test(path));
   const violations = [
     ...describeDifferences(`font in the ${platform} export`, fonts, EXPECTED_FONTS),
     ...describeDifferences(`file in the ${platform} bundle`, developmentPaths, []),
   ];
-  // Also detects a change of path format, which would stop DEVELOPMENT_PATH_PATTERN from matching.
+  // Also detects a change of path format, which would stop the patterns above from matching.
   if (!sourcePaths.includes(BILLING_SOURCE_PATH)) {
     violations.push(`Missing file in the ${platform} bundle: ${BILLING_SOURCE_PATH}`);
   }
