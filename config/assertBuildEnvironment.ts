@@ -4,8 +4,12 @@ function isHttpsUrl(text: string): boolean {
 
 /** Throws when a production build on EAS lacks a variable that the stores require. */
 export function assertBuildEnvironment(environment: Record<string, string | undefined>): void {
-  const { EAS_BUILD_PROFILE, EAS_BUILD_PLATFORM, PLAY_LICENSE_KEY, PRIVACY_POLICY_URL = '' } =
-    environment;
+  const {
+    EAS_BUILD_PROFILE,
+    EAS_BUILD_PLATFORM,
+    PLAY_LICENSE_KEY,
+    PRIVACY_POLICY_URL = '',
+  } = environment;
   if (EAS_BUILD_PROFILE !== 'production') return;
 
   if (!isHttpsUrl(PRIVACY_POLICY_URL)) {

@@ -70,12 +70,23 @@ export class FakeBilling implements Billing {
     if (this.purchase?.state === 'pending') this.deliverPurchase('purchased');
   }
 
+  /** Google Play removes a declined purchase from its list. */
+  declinePendingPurchase(): void {
+    if (this.purchase?.state !== 'pending') return;
+    this.purchase = null;
+    this.notifyListeners();
+  }
+
   revokePurchase(): void {
     this.deliverPurchase('revoked');
   }
 
   private deliverPurchase(state: StorePurchase['state']): void {
     this.recordPurchase(state);
+    this.notifyListeners();
+  }
+
+  private notifyListeners(): void {
     this.listeners.forEach((listener) => listener());
   }
 

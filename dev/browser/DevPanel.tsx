@@ -68,6 +68,10 @@ export function DevPanel({ fakes }: { fakes: ConfigurableFakes }): ReactElement 
             label="Approve pending payment"
             onPress={() => fakes.billing.approvePendingPurchase()}
           />
+          <Chip
+            label="Decline pending payment"
+            onPress={() => fakes.billing.declinePendingPurchase()}
+          />
           <Chip label="Refund" onPress={() => fakes.billing.revokePurchase()} />
           <Chip label="Tap a notification" onPress={tapNextNotification} />
           <Chip label="Reseed" onPress={resetData} />

@@ -31,9 +31,7 @@ async function checkRelease(): Promise<void> {
     process.exitCode = 1;
     return;
   }
-  console.log(
-    'The native configuration, dependencies, bundled files and fonts are as expected.',
-  );
+  console.log('The native configuration, dependencies, bundled files and fonts are as expected.');
 }
 
 void checkRelease();

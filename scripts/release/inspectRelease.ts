@@ -6,7 +6,12 @@ import { AndroidConfig } from 'expo/config-plugins';
 import { version as reanimatedVersion } from 'react-native-reanimated/package.json';
 
 import { UNUSED_MAVEN_PERMISSIONS } from '../../config/mavenPermissions';
-import { type BundleReport, type NativeConfigReport, type Platform, SAMPLE_PRIVACY_POLICY_URL } from './releaseRules';
+import {
+  type BundleReport,
+  type NativeConfigReport,
+  type Platform,
+  SAMPLE_PRIVACY_POLICY_URL,
+} from './releaseRules';
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
@@ -107,11 +112,11 @@ export async function inspectNativeConfig(): Promise<NativeConfigReport> {
   const androidModules = listExpoModules('android');
   const manifests = [android.manifest, ...(await readLibraryManifests(androidModules))];
   const manifestPermissions = manifests
-      .flatMap(({ manifest }) => manifest['uses-permission'] ?? [])
-      .map(({ $: attributes }) => ({
-        name: attributes['android:name'],
-        isBlocked: attributes['tools:node'] === 'remove',
-      }));
+    .flatMap(({ manifest }) => manifest['uses-permission'] ?? [])
+    .map(({ $: attributes }) => ({
+      name: attributes['android:name'],
+      isBlocked: attributes['tools:node'] === 'remove',
+    }));
   const mavenPermissions = MAVEN_PERMISSIONS.map((name) => ({ name, isBlocked: false }));
   return {
     androidPermissions: [...manifestPermissions, ...mavenPermissions],

@@ -76,13 +76,25 @@ describe('findNativeConfigViolations', () => {
 
   it.each([
     [{ entitlementKeys: ['aps-environment'] }, 'Unexpected iOS entitlement: aps-environment'],
-    [{ infoPlistKeys: EXPECTED_IOS_PERMISSIONS }, 'Missing Info.plist key: UIApplicationSceneManifest'],
+    [
+      { infoPlistKeys: EXPECTED_IOS_PERMISSIONS },
+      'Missing Info.plist key: UIApplicationSceneManifest',
+    ],
     [{ isAndroidBackupAllowed: true }, 'android:allowBackup is not "false"'],
-    [{ androidLaunchMode: 'singleTask' }, 'android:launchMode is "singleTask", expected "singleTop"'],
-    [{ androidConfigChanges: REQUIRED_CONFIG_CHANGES.slice(1) }, 'Missing android:configChanges value: density'],
+    [
+      { androidLaunchMode: 'singleTask' },
+      'android:launchMode is "singleTask", expected "singleTop"',
+    ],
+    [
+      { androidConfigChanges: REQUIRED_CONFIG_CHANGES.slice(1) },
+      'Missing android:configChanges value: density',
+    ],
     [{ reanimatedVersion: '4.5.2' }, 'Reanimated is 4.5.2, expected 4.5.5 or later'],
     [{ privacyPolicyUrl: undefined }, 'extra.privacyPolicyUrl does not equal PRIVACY_POLICY_URL'],
-    [{ isPrivacyPolicyUrlRequired: false }, 'A production build does not require PRIVACY_POLICY_URL'],
+    [
+      { isPrivacyPolicyUrlRequired: false },
+      'A production build does not require PRIVACY_POLICY_URL',
+    ],
   ])('reports %p', (overrides, expectedViolation) => {
     const report = { ...createConfigReport(), ...overrides };
 

@@ -116,7 +116,9 @@ function findDependencyViolations(report: NativeConfigReport): string[] {
   ).map((platform) => `Module ${BILLING_MODULE_NAME} is not linked on ${platform}`);
   const versionCollator = new Intl.Collator('en', { numeric: true });
   if (versionCollator.compare(reanimatedVersion, MIN_REANIMATED_VERSION) < 0) {
-    violations.push(`Reanimated is ${reanimatedVersion}, expected ${MIN_REANIMATED_VERSION} or later`);
+    violations.push(
+      `Reanimated is ${reanimatedVersion}, expected ${MIN_REANIMATED_VERSION} or later`,
+    );
   }
   return violations;
 }
@@ -145,7 +147,9 @@ export function findBundleViolations({ platform, sourcePaths, assets }: BundleRe
   const fonts = assets
     .map((asset) => asset.fileName)
     .filter((name) => FONT_FILE_PATTERN.test(name));
-  const developmentPaths = sourcePaths.filter((path) => DEVELOPMENT_DIRECTORY_PATTERN.test(path) || TEST_FILE_PATTERN.test(path));
+  const developmentPaths = sourcePaths.filter(
+    (path) => DEVELOPMENT_DIRECTORY_PATTERN.test(path) || TEST_FILE_PATTERN.test(path),
+  );
   const violations = [
     ...describeDifferences(`font in the ${platform} export`, fonts, EXPECTED_FONTS),
     ...describeDifferences(`file in the ${platform} bundle`, developmentPaths, []),

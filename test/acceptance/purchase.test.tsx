@@ -29,6 +29,10 @@ async function startPurchase(mode: BillingMode) {
   return app;
 }
 
+function dismissSheet() {
+  return fireEvent(screen.getByText(OFFER_TITLE), 'accessibilityEscape');
+}
+
 describe('free limit (check 2)', () => {
   it('opens the Upgrade sheet instead of the form at 10 plants', async () => {
     await openUpgradeSheet();
@@ -156,10 +160,6 @@ describe('slow store', () => {
     };
   }
 
-  function dismissSheet() {
-    return fireEvent(screen.getByText(OFFER_TITLE), 'accessibilityEscape');
-  }
-
   it('disables Buy during the purchase', async () => {
     await startDeferredPurchase();
 
@@ -219,6 +219,51 @@ describe('pending purchase', () => {
     services.billing.approvePendingPurchase();
 
     expect(await screen.findByText(UNLOCKED_TEXT)).toBeOnTheScreen();
+  });
+});
+
+describe('declined purchase', () => {
+  async function startPendingPurchase() {
+    const { services } = await startPurchase('pending');
+    await screen.findByText(PENDING_TEXT);
+    return services.billing;
+  }
+
+  it('replaces the pending notice when the store stops listing the purchase', async () => {
+    const billing = await startPendingPurchase();
+
+    billing.declinePendingPurchase();
+    await screen.findByText('Purchase not completed');
+    await dismissSheet();
+    await openTab('Settings');
+    await screen.findByText('10 / 10');
+
+    expect(screen.queryByText(PENDING_TEXT)).toBeNull();
+  });
+
+  it('removes the pending notice when a restore finds nothing', async () => {
+    const billing = await startPendingPurchase();
+    await dismissSheet();
+    await openTab('Settings');
+    billing.purchase = null;
+
+    await pressButton('Restore purchase');
+    await screen.findByText('No purchase to restore');
+
+    expect(screen.queryByText(PENDING_TEXT)).toBeNull();
+  });
+
+  it('shows a request that the App Store does not list only until the sheet closes', async () => {
+    const { billing } = (await openUpgradeSheet()).services;
+    jest.spyOn(billing, 'buy').mockResolvedValue({ status: 'pending' });
+    await pressButton(BUY_LABEL);
+    await screen.findByText('Approval requested');
+
+    await dismissSheet();
+    await pressButton(ADD_LABEL);
+    await screen.findByRole('button', { name: BUY_LABEL });
+
+    expect(screen.queryByText(/approval/i)).toBeNull();
   });
 });
 

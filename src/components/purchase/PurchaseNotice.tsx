@@ -9,6 +9,8 @@ import type { IconName } from '../ui/Icon';
 const APPEARANCES: Record<PurchaseNoticeType, { icon: IconName; tone: Tone }> = {
   slow: { icon: 'timer-sand', tone: 'neutral' },
   pending: { icon: 'clock-outline', tone: 'warning' },
+  approvalRequested: { icon: 'clock-outline', tone: 'neutral' },
+  notCompleted: { icon: 'information-outline', tone: 'warning' },
   notFound: { icon: 'information-outline', tone: 'neutral' },
   unreachable: { icon: 'cloud-off-outline', tone: 'danger' },
   notSaved: { icon: 'alert-circle-outline', tone: 'danger' },

@@ -35,7 +35,7 @@ function BuyButton({ offer }: { offer: UpgradeOffer }): ReactElement {
   return (
     <Button
       label={isBuying ? t('purchase.buying') : t('purchase.buy', { price: localizedPrice })}
-      // Stays enabled while pending, because the store does not report a declined approval.
+      // Stays enabled while pending, because the store's list can lag behind a refusal.
       variant={offer.noticeType === 'pending' ? 'tinted' : 'filled'}
       isBusy={isBuying}
       isDisabled={activeRequest === 'restore'}

@@ -8,6 +8,7 @@ import { useToast } from '../ui/useToast';
 interface PurchaseFeedback {
   reportUnlocked: () => void;
   reportPending: () => void;
+  reportApprovalRequest: () => void;
   reportFailure: (failure: PurchaseFailure) => void;
 }
 
@@ -37,8 +38,12 @@ export function usePurchaseFeedback(): PurchaseFeedback {
       usePurchaseStore.setState({ isAwaitingApproval: true });
       announceOutcome(t('purchase.notices.pending.title'), showMessage);
     },
+    reportApprovalRequest() {
+      if (isSheetOpen()) usePurchaseStore.setState({ requestOutcome: 'approvalRequested' });
+      announceOutcome(t('purchase.notices.approvalRequested.title'), showMessage);
+    },
     reportFailure(failure) {
-      if (isSheetOpen()) usePurchaseStore.setState({ failure });
+      if (isSheetOpen()) usePurchaseStore.setState({ requestOutcome: failure });
       announceOutcome(t(`purchase.notices.${failure}.title`), showWarning);
     },
   };

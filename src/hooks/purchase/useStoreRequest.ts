@@ -9,14 +9,19 @@ const COMMANDS = { buy: buyUpgrade, restore: restoreUpgrade };
 
 /** Returns the function that starts a purchase or a restore, unless one is already active. */
 export function useStoreRequest(): (request: StoreRequest) => void {
-  const { reportUnlocked, reportPending, reportFailure } = usePurchaseFeedback();
+  const { reportUnlocked, reportPending, reportApprovalRequest, reportFailure } =
+    usePurchaseFeedback();
   const { mutate } = useCommand((context, request: StoreRequest) => COMMANDS[request](context), {
     writes: 'entitlement',
     onSuccess: (outcome) => {
       usePurchaseStore.setState({ activeRequest: null });
       if (outcome === 'purchased') reportUnlocked();
       if (outcome === 'pending') reportPending();
-      if (outcome === 'notFound') reportFailure('notFound');
+      if (outcome === 'approvalRequested') reportApprovalRequest();
+      if (outcome === 'notFound') {
+        usePurchaseStore.setState({ isAwaitingApproval: false });
+        reportFailure('notFound');
+      }
     },
     onError: (error) => {
       usePurchaseStore.setState({ activeRequest: null });
@@ -26,7 +31,7 @@ export function useStoreRequest(): (request: StoreRequest) => void {
 
   return (request) => {
     if (usePurchaseStore.getState().activeRequest !== null) return;
-    usePurchaseStore.setState({ activeRequest: request, failure: null });
+    usePurchaseStore.setState({ activeRequest: request, requestOutcome: null });
     mutate(request);
   };
 }

@@ -2,10 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { PRO_PRODUCT_ID } from '../../constants/products';
-import { type PurchaseFailure, usePurchaseStore } from '../stores/usePurchaseStore';
+import { withStoreTimeout } from '../../utils/commands/purchase/withStoreTimeout';
+import { type RequestOutcome, usePurchaseStore } from '../stores/usePurchaseStore';
 import { useServices } from '../useServices';
 
-export type PurchaseNoticeType = PurchaseFailure | 'slow' | 'pending';
+export type PurchaseNoticeType = RequestOutcome | 'slow' | 'pending';
 
 export interface UpgradeOffer {
   /** `undefined` while the price loads and after the lookup has failed. */
@@ -30,26 +31,26 @@ function useIsSlow(isWaiting: boolean): boolean {
   return isSlow;
 }
 
-function clearFailure(): void {
-  usePurchaseStore.setState({ failure: null });
+function clearRequestOutcome(): void {
+  usePurchaseStore.setState({ requestOutcome: null });
 }
 
 /** The state of the offer in the open Upgrade sheet. */
 export function useUpgradeOffer(): UpgradeOffer {
   const { billing } = useServices();
-  const { activeRequest, failure, isAwaitingApproval } = usePurchaseStore();
+  const { activeRequest, requestOutcome, isAwaitingApproval } = usePurchaseStore();
   const productQuery = useQuery({
     queryKey: ['storeProduct'],
-    queryFn: () => billing.getProduct(PRO_PRODUCT_ID),
+    queryFn: () => withStoreTimeout('getProduct', billing.getProduct(PRO_PRODUCT_ID)),
     // The price depends on the store account, so each opening of the sheet requests it.
     gcTime: 0,
   });
   const isSlow = useIsSlow(productQuery.isFetching || activeRequest !== null);
 
-  useEffect(() => clearFailure, []);
+  useEffect(() => clearRequestOutcome, []);
 
   function getNoticeType(): PurchaseNoticeType | null {
-    if (failure !== null) return failure;
+    if (requestOutcome !== null) return requestOutcome;
     if (isSlow) return 'slow';
     if (productQuery.isError) return 'unreachable';
     return isAwaitingApproval ? 'pending' : null;
@@ -59,7 +60,7 @@ export function useUpgradeOffer(): UpgradeOffer {
     localizedPrice: productQuery.data?.localizedPrice,
     isLoadingPrice: productQuery.isPending,
     reloadPrice: () => {
-      clearFailure();
+      clearRequestOutcome();
       void productQuery.refetch();
     },
     noticeType: getNoticeType(),

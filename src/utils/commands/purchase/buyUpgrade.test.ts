@@ -39,6 +39,13 @@ it('returns "pending" when the payment sheet completes with an unpaid purchase',
   expect(await buyUpgrade(context)).toBe('pending');
 });
 
+it('returns "approvalRequested" for a deferred purchase that the store does not list', async () => {
+  const context = await createTestContext();
+  jest.spyOn(context.billing, 'buy').mockResolvedValue({ status: 'pending' });
+
+  expect(await buyUpgrade(context)).toBe('approvalRequested');
+});
+
 it('rejects an unverified purchase', async () => {
   const context = await createTestContext();
   const purchases = [createPurchaseFixture({ isVerified: false })];

@@ -1,4 +1,5 @@
 import { PRO_PRODUCT_ID } from '../../../constants/products';
+import { reportError } from '../../common/reportError';
 import { replaceEntitlement, selectEntitlement } from '../../database/entitlementQueries';
 import type { Timestamp } from '../../domain/calendar/calendarDate';
 import {
@@ -9,6 +10,7 @@ import {
 } from '../../domain/purchase/purchase';
 import { readClock } from '../../services/Clock';
 import type { CommandContext } from '../CommandContext';
+import { withStoreTimeout } from './withStoreTimeout';
 
 function saveEntitlement(
   { database }: CommandContext,
@@ -16,8 +18,8 @@ function saveEntitlement(
   lastVerifiedAt: Timestamp,
 ): Promise<void> {
   return database.runTransaction(async (session) => {
-    const saved = await selectEntitlement(session);
-    const isStale = saved.lastVerifiedAt !== null && saved.lastVerifiedAt > lastVerifiedAt;
+    const { lastVerifiedAt: storedVerifiedAt } = await selectEntitlement(session);
+    const isStale = storedVerifiedAt !== null && storedVerifiedAt > lastVerifiedAt;
     // A list that was requested before a new purchase holds only the earlier, refunded one.
     if (isStale && !proUnlocked) return;
     await replaceEntitlement(session, { proUnlocked, productId: PRO_PRODUCT_ID, lastVerifiedAt });
@@ -42,12 +44,15 @@ export async function applyPurchases(
     (purchase) => !purchase.isFinished && purchase.state !== 'pending',
   );
   // A failure here does not undo the purchase; the next synchronization retries.
-  await Promise.allSettled(unfinishedPurchases.map(({ id }) => context.billing.finishPurchase(id)));
+  for (const { id } of unfinishedPurchases) {
+    await withStoreTimeout('finishPurchase', context.billing.finishPurchase(id)).catch(reportError);
+  }
   return ownership;
 }
 
 /** Updates the entitlement from the store's purchase list, without a prompt. */
 export async function syncEntitlement(context: CommandContext): Promise<ProductOwnership> {
   const { now } = readClock(context.clock);
-  return applyPurchases(context, await context.billing.listPurchases(), now);
+  const purchases = await withStoreTimeout('listPurchases', context.billing.listPurchases());
+  return applyPurchases(context, purchases, now);
 }
