@@ -16,11 +16,13 @@ import { getLegacyEncoding } from '../src/utils/importExport/tables/decodeText';
 import { createI18n } from '../src/utils/localization/createI18n';
 import type { Clock } from '../src/utils/services/Clock';
 import { toFilePath, toFileUri } from '../test/fakes/NodeFileStore';
+import { readImportedRecords } from '../test/fixtures/archiveFixtures';
 import { createJpegCopier } from './createJpegCopier';
 import { importSpreadsheet } from './importSpreadsheet';
 import { withEmptyCollection } from './withEmptyCollection';
 
-const USAGE = 'Usage: npm run -s import-file -- FILE [--locale de-DE] [--export OUT.zip]';
+const USAGE =
+  'Usage: npm run -s import-file -- FILE [--locale de-DE] [--export OUT.zip] [--counts]';
 
 const ID_KEYS = ['id', 'plantId', 'originalPlantId', 'parentPlantId', 'coverPhotoId'];
 const TIMESTAMP_KEYS = ['createdAt', 'updatedAt', 'addedAt'];
@@ -82,8 +84,13 @@ function omitGeneratedFields(record: object): object {
   return Object.fromEntries(Object.entries(record).filter(([key]) => !isGenerated(key)));
 }
 
-function serializeResult({ plants, careLogs, photos, skippedRecords }: ImportResult): string {
-  const output = {
+function countRecords({ addedCounts, skippedRecords }: ImportResult): object {
+  return { ...addedCounts, skippedRecords: skippedRecords.length };
+}
+
+async function listRecords(context: CommandContext, result: ImportResult): Promise<object> {
+  const { plants, careLogs, photos, skippedRecords } = await readImportedRecords(context, result);
+  return {
     plants: plants.map((plant) => ({
       ...omitGeneratedFields(plant),
       priceAmount: plant.priceAmount === null ? null : serializePriceAmount(plant.priceAmount),
@@ -93,7 +100,6 @@ function serializeResult({ plants, careLogs, photos, skippedRecords }: ImportRes
     photos: photos.map(({ fileName, ...photo }) => omitGeneratedFields(photo)),
     skippedRecords,
   };
-  return JSON.stringify(output, null, 2);
 }
 
 function describeError(error: unknown): string {
@@ -104,7 +110,11 @@ function describeError(error: unknown): string {
 
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { locale: { type: 'string', default: 'en-US' }, export: { type: 'string' } },
+    options: {
+      locale: { type: 'string', default: 'en-US' },
+      export: { type: 'string' },
+      counts: { type: 'boolean' },
+    },
     allowPositionals: true,
   });
   const [filePath] = positionals;
@@ -120,7 +130,8 @@ async function main(): Promise<void> {
       mkdirSync(path.dirname(values.export), { recursive: true });
       copyFileSync(toFilePath(uri), values.export);
     }
-    console.log(serializeResult(result));
+    const output = values.counts ? countRecords(result) : await listRecords(context, result);
+    console.log(JSON.stringify(output, null, 2));
   });
 }
 

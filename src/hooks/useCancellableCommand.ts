@@ -17,10 +17,24 @@ export interface CancellableCommand<Input, Result> {
   error: Error | null;
 }
 
+export type ControlledCommand<Input, Result> = (
+  context: CommandContext,
+  input: Input,
+  control: TaskControl,
+) => Promise<Result>;
+
+interface CancellableCommandOptions<Input, Result> extends Omit<
+  CommandOptions<Input, Result>,
+  'onError'
+> {
+  /** Runs once the command has stopped. It does not run when the command finishes first. */
+  onCancelled?: () => void;
+}
+
 /** Runs a long command with progress. Unmounting cancels it. The caller displays `error`. */
 export function useCancellableCommand<Input, Result>(
-  command: (context: CommandContext, input: Input, control: TaskControl) => Promise<Result>,
-  options: Omit<CommandOptions<Input, Result>, 'onError'>,
+  command: ControlledCommand<Input, Result>,
+  { onCancelled, ...options }: CancellableCommandOptions<Input, Result>,
 ): CancellableCommand<Input, Result> {
   const controllerRef = useRef<AbortController | null>(null);
   const [progressFraction, setProgressFraction] = useState(0);
@@ -30,7 +44,12 @@ export function useCancellableCommand<Input, Result>(
         signal: controllerRef.current?.signal,
         onProgress: setProgressFraction,
       }),
-    { ...options, onError: () => undefined },
+    {
+      ...options,
+      onError: (error) => {
+        if (error instanceof TaskCancelledError) onCancelled?.();
+      },
+    },
   );
 
   useEffect(() => () => controllerRef.current?.abort(), []);

@@ -14,8 +14,8 @@ import { StepHeading } from './StepHeading';
 export function ImportResultView({ result }: { result: ImportResult }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { plants, careLogs, photos, skippedRecords, areSettingsRestored } = result;
-  const hasAddedPlants = plants.length > 0;
+  const { addedCounts, skippedRecords, areSettingsRestored } = result;
+  const hasAddedPlants = addedCounts.plants > 0;
   return (
     <>
       <ScreenContent>
@@ -27,10 +27,7 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
             areSettingsRestored ? t('archive.result.settingsRestored') : t('archive.result.message')
           }
         />
-        <RecordCounts
-          variant="added"
-          counts={{ plants: plants.length, careLogs: careLogs.length, photos: photos.length }}
-        />
+        <RecordCounts variant="added" counts={addedCounts} />
         <SkippedRecordList title={t('archive.result.skipped')} skippedRecords={skippedRecords} />
       </ScreenContent>
       <ScreenFooter>

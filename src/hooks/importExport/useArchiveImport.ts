@@ -15,9 +15,10 @@ import { getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
 import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
 import { useDefaultCurrency } from '../settings/useSettings';
-import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
+import type { CancellableCommand } from '../useCancellableCommand';
 import { useCommandContext } from '../useCommandContext';
 import { useDatabaseQuery } from '../useDatabaseQuery';
+import { useImportCommand } from './useImportCommand';
 
 /** While a new choice is applied, the previous preview remains as placeholder data. */
 export function useArchivePreview(
@@ -52,5 +53,5 @@ export function useImportTarget(): UseQueryResult<ImportTarget> {
 }
 
 export function useImportArchive(): CancellableCommand<ImportArchiveInput, ImportResult> {
-  return useCancellableCommand(importArchive, { writes: 'collection' });
+  return useImportCommand(importArchive);
 }

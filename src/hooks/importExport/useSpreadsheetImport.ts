@@ -13,8 +13,9 @@ import type { SheetPreview } from '../../utils/importExport/spreadsheet/planShee
 import type { Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
 import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
-import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
+import type { CancellableCommand } from '../useCancellableCommand';
 import { useCommandContext } from '../useCommandContext';
+import { useImportCommand } from './useImportCommand';
 
 // A result can hold 100,000 rows, too many to compare or to keep.
 const LARGE_QUERY_OPTIONS = { structuralSharing: false, gcTime: 0 };
@@ -51,5 +52,5 @@ export function useSheetPreview(
 }
 
 export function useImportSheet(): CancellableCommand<ImportSheetInput, ImportResult> {
-  return useCancellableCommand(importSheet, { writes: 'collection' });
+  return useImportCommand(importSheet);
 }

@@ -1,5 +1,6 @@
 import type { Session } from '../database/Database';
 import { selectSettings, upsertSettings } from '../database/settingsQueries';
+import type { Timestamp } from '../domain/calendar/calendarDate';
 import type { Settings } from '../domain/settings/settings';
 import { type ClockReading, readClock } from '../services/Clock';
 import type { CommandContext } from './CommandContext';
@@ -7,6 +8,17 @@ import type { CommandContext } from './CommandContext';
 export interface CollectionTransaction extends ClockReading {
   session: Session;
   settings: Settings;
+}
+
+export function recordUnexportedChange(
+  session: Session,
+  settings: Settings,
+  now: Timestamp,
+): Promise<void> {
+  return upsertSettings(session, {
+    firstUnexportedChangeAt: settings.firstUnexportedChangeAt ?? now,
+    lastChangeAt: now,
+  });
 }
 
 /**
@@ -20,10 +32,7 @@ export function changeCollection<Result>(
   const { now, today } = readClock(clock);
   return database.runTransaction(async (session) => {
     const settings = await selectSettings(session);
-    await upsertSettings(session, {
-      firstUnexportedChangeAt: settings.firstUnexportedChangeAt ?? now,
-      lastChangeAt: now,
-    });
+    await recordUnexportedChange(session, settings, now);
     return task({ session, settings, now, today });
   });
 }

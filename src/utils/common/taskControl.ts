@@ -38,8 +38,18 @@ export function createProgressCounter(
   };
 }
 
+const TIME_SLICE_MS = 40;
+
+let lastYieldTime = 0;
+
+/** A timer costs up to one frame, so a long calculation yields once per time slice. */
+export function isYieldDue(): boolean {
+  return performance.now() - lastYieldTime > TIME_SLICE_MS;
+}
+
 /** Lets the event loop deliver touches during a long calculation. Throws when cancelled. */
 export async function yieldToEventLoop(control: TaskControl): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve, 0));
+  lastYieldTime = performance.now();
   throwIfCancelled(control);
 }

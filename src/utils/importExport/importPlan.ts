@@ -3,6 +3,9 @@ import type { Photo } from '../domain/photos/photo';
 import type { PlantRecord } from '../domain/plants/plant';
 import type { Settings } from '../domain/settings/settings';
 
+/** `all` adds a second copy of each plant that is already present; `onlyNew` skips it. */
+export type ImportMode = 'all' | 'onlyNew';
+
 export interface RowLocation {
   fileName: string;
   /** One-based, as a spreadsheet app shows it. */
@@ -61,8 +64,7 @@ export interface ImportPlan<PhotoRecord = Photo> {
 /** The records that an import added, and those that it did not. */
 export interface ImportResult {
   plants: PlantRecord[];
-  careLogs: CareLog[];
-  photos: Photo[];
+  addedCounts: Record<'plants' | 'careLogs' | 'photos', number>;
   skippedRecords: SkippedRecord[];
   areSettingsRestored: boolean;
 }

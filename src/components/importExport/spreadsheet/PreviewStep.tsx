@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { SheetChoices } from '../../../hooks/importExport/useSheetChoices';
 import { useSheetPreview } from '../../../hooks/importExport/useSpreadsheetImport';
 import { usePlantCapacity } from '../../../hooks/purchase/usePlantCapacity';
-import type { ImportMode } from '../../../utils/importExport/archive/narrowPlan';
+import type { ImportMode } from '../../../utils/importExport/importPlan';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';

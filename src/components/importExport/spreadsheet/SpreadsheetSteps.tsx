@@ -37,9 +37,8 @@ export function SpreadsheetSteps({
     useImportSheet();
 
   // The back button, swipe back and Android's Back all return to the previous step.
-  usePreventRemove(step !== firstStep && !result, () => {
-    if (isRunning) cancelCommand();
-    else if (error) resetCommand();
+  usePreventRemove(step !== firstStep && !result && !isRunning, () => {
+    if (error) resetCommand();
     else setStep(step === 'preview' ? 'mapping' : 'sheet');
   });
   useDiscardGuard(step === firstStep && choices.hasEditedMapping);

@@ -49,6 +49,7 @@ export function commitImportPlan(
       await upsertSettings(session, settings);
     }
     const { skippedRecords } = plan;
-    return { plants, careLogs, photos, skippedRecords, areSettingsRestored: Boolean(settings) };
+    const addedCounts = { plants: plants.length, careLogs: careLogs.length, photos: photos.length };
+    return { plants, addedCounts, skippedRecords, areSettingsRestored: Boolean(settings) };
   });
 }

@@ -3,11 +3,7 @@ import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
 import { selectPlantIdsByOriginalId } from '../../database/importExportQueries';
 import { selectRemainingCapacity } from '../../database/plantQueries';
-import {
-  type ImportMode,
-  type ImportTarget,
-  narrowPlan,
-} from '../../importExport/archive/narrowPlan';
+import { type ImportTarget, narrowPlan } from '../../importExport/archive/narrowPlan';
 import {
   type ArchivePlan,
   type ArchivePreview,
@@ -15,7 +11,7 @@ import {
   planArchive,
 } from '../../importExport/archive/planArchive';
 import { readArchive } from '../../importExport/archive/readArchive';
-import type { ImportResult } from '../../importExport/importPlan';
+import type { ImportMode, ImportResult } from '../../importExport/importPlan';
 import { readClock } from '../../services/Clock';
 import { withReadHandle } from '../../services/fileHandles';
 import type { CommandContext } from '../CommandContext';
@@ -74,7 +70,7 @@ export async function importArchive(
     control.onProgress?.(1);
     throwIfCancelled(control);
     const result = await commitImportPlan(context, stagedPlan);
-    result.photos.forEach(({ fileName }) => uncommittedFileNames.delete(fileName));
+    stagedPlan.photos.forEach(({ record }) => uncommittedFileNames.delete(record.fileName));
     return result;
   } finally {
     await deleteJournaledFiles(context, [...uncommittedFileNames]);

@@ -5,6 +5,7 @@ import {
   describeCollection,
   exportToBytes,
   importFromBytes,
+  readImportedRecords,
   readStoredState,
   withTemporaryFile,
 } from '../../../../test/fixtures/archiveFixtures';
@@ -117,7 +118,7 @@ it.each([
         const [outcome] = await Promise.allSettled([importBytes(context, bytes)]);
 
         if (outcome.status === 'fulfilled') {
-          await expectConsistentImport(context, outcome.value);
+          await expectConsistentImport(context, await readImportedRecords(context, outcome.value));
         } else {
           expect(outcome.reason).toBeInstanceOf(ImportRefusalError);
           expect(await readStoredState(context)).toEqual(initialState);

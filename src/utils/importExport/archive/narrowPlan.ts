@@ -1,10 +1,7 @@
 import type { PlantRecord } from '../../domain/plants/plant';
 import { applyPlantLimit, excludePlants } from '../excludePlants';
-import type { PlannedRecord } from '../importPlan';
+import type { ImportMode, PlannedRecord } from '../importPlan';
 import type { ArchivePlan } from './planArchive';
-
-/** `all` adds a second copy of each plant that is already present; `onlyNew` skips it. */
-export type ImportMode = 'all' | 'onlyNew';
 
 /** The part of the existing collection that decides what an import adds. */
 export interface ImportTarget {

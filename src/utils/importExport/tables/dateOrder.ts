@@ -30,7 +30,7 @@ export function getLocaleDateOrder(locale: string): DateOrder {
   return text.indexOf('33') < text.indexOf('11') ? 'yearFirst' : 'monthFirst';
 }
 
-function canDependOnDateOrder(text: string): boolean {
+export function canDependOnDateOrder(text: string): boolean {
   return text !== '' && !LEADING_YEAR_PATTERN.test(text);
 }
 

@@ -15,6 +15,8 @@ export interface RowParserOptions {
   delimiter?: string;
   /** The text may be typed by hand, with an unescaped `"` as a ditto mark. */
   allowsDittoMarks?: boolean;
+  /** Receives the length of each row, an unfinished one included, and throws to refuse it. */
+  assertRowLength?: (rowLength: number) => void;
 }
 
 /** Yields the non-empty rows that `chunk` completes. Consume them before the next call. */
@@ -73,6 +75,7 @@ export function createRowParser(options: RowParserOptions = {}): RowParser {
     while (offset < text.length) {
       const { cells, hasQuoteError, endOffset, isComplete } = readRow(text, offset);
       if (!isComplete && !isLastChunk) break;
+      options.assertRowLength?.(endOffset - offset);
       offset = endOffset;
       rowNumber += 1;
       if (!cells.some(hasText)) continue;
@@ -80,6 +83,7 @@ export function createRowParser(options: RowParserOptions = {}): RowParser {
       yield { rowNumber, cells, hasQuoteError };
     }
     unparsedText = text.slice(offset);
+    options.assertRowLength?.(unparsedText.length);
   };
 }
 
