@@ -13,12 +13,19 @@ export class FakeReminders implements Reminders {
   /** Reported to each new subscriber, like the tap that launched the app. */
   launchTap: ReminderTap | null = null;
   private readonly remindersById = new Map<string, Reminder>();
+  private remindersWithoutAlarm = new Set<Reminder>();
   private readonly tapListeners = new Set<(tap: ReminderTap) => void>();
 
   constructor(private readonly clock: Clock) {}
 
+  /** The notifications that will fire. */
   get scheduled(): Reminder[] {
-    return [...this.remindersById.values()];
+    return [...this.remindersById.values()].filter((reminder) => !this.remindersWithoutAlarm.has(reminder));
+  }
+
+  /** Android cancels the alarms of a force-stopped app, but still lists their requests. */
+  simulateForceStop(): void {
+    this.remindersWithoutAlarm = new Set(this.remindersById.values());
   }
 
   async configureChannel(name: string): Promise<void> {
@@ -54,7 +61,7 @@ export class FakeReminders implements Reminders {
   }
 
   async listScheduled(): Promise<Reminder[]> {
-    return this.scheduled;
+    return [...this.remindersById.values()];
   }
 
   subscribeToTaps(listener: (tap: ReminderTap) => void): () => void {

@@ -1,22 +1,60 @@
+import { useTranslation } from 'react-i18next';
 import { undoChange } from '../utils/commands/undoChange';
+import type { ChangeResult } from '../utils/domain/changeResult';
 import { getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
+import { type ChangeKind, describeChange, describeSkippedPlants } from '../utils/localization/changeTexts';
 import { endSelection } from './stores/useSelectionStore';
 import { useToast } from './ui/useToast';
 import { type Mutation, useCommand } from './useCommand';
 
-export function useUndoChange(): Mutation<UndoRecord> {
-  return useCommand(undoChange, {
+interface UndoInput {
+  /** Describes the change, for the message that confirms the undo. */
+  action: string;
+  record: UndoRecord;
+}
+
+interface UndoOfferOptions {
+  /** Further lines of the message. */
+  details?: string[];
+  isWarning?: boolean;
+}
+
+export function useUndoChange(): Mutation<UndoInput> {
+  const { t } = useTranslation();
+  const { showMessage } = useToast();
+  return useCommand((context, { record }: UndoInput) => undoChange(context, record), {
     writes: 'collection',
-    getChangedPlantIds: (_, record) => getChangedPlantIds(record),
+    getChangedPlantIds: (_, { record }) => getChangedPlantIds(record),
+    onSuccess: (_, { action }) => showMessage(t('common.undone', { action })),
   });
 }
 
 /** Returns a function that completes an action: it ends multi-select and offers Undo in a toast. */
-export function useUndoOffer(): (message: string, record: UndoRecord) => void {
-  const { showMessage } = useToast();
+export function useUndoOffer(): (action: string, record: UndoRecord, options?: UndoOfferOptions) => void {
+  const { showMessage, showWarning } = useToast();
   const undo = useUndoChange();
-  return (message, record) => {
+  return (action, record, { details = [], isWarning = false } = {}) => {
     endSelection();
-    showMessage(message, { onUndo: () => undo.mutate(record) });
+    const showToast = isWarning ? showWarning : showMessage;
+    showToast([action, ...details].join('\n'), { onUndo: () => undo.mutate({ action, record }) });
+  };
+}
+
+/**
+ * Returns a function that says which plants a command changed and which it left out. When it
+ * changed none, the selection stays and there is nothing to undo.
+ */
+export function useChangeFeedback(kind: ChangeKind): (result: ChangeResult, warning?: string) => void {
+  const { t } = useTranslation();
+  const { showWarning } = useToast();
+  const offerUndo = useUndoOffer();
+  return (result, warning) => {
+    const details = describeSkippedPlants(result, t).concat(warning ?? []);
+    if (result.changedPlants.length === 0) {
+      showWarning(details.join('\n') || t('errors.recordNotFound'));
+    } else {
+      const action = describeChange(kind, result.changedPlants, t);
+      offerUndo(action, result, { details, isWarning: warning !== undefined });
+    }
   };
 }

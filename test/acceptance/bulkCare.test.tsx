@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createPlantFixture } from '../fixtures/recordFixtures';
+import { createPlantFixture, createPlantFixtures } from '../fixtures/recordFixtures';
 import { waitForRowNames, waitForRows } from '../helpers/appAssertions';
 import { renderApp } from '../helpers/renderApp';
 import {
@@ -9,6 +9,7 @@ import {
   openPlant,
   pressButton,
   selectPlantRows,
+  toggleCheckbox,
 } from '../helpers/userActions';
 
 const plants = [
@@ -134,4 +135,55 @@ it('skips the resting season only for plants that are due in one', async () => {
   await pressButton('Skip the resting season');
 
   await waitForRows(app, 'SELECT next_watering_date FROM plants', [['2027-12-01'], ['2027-07-08']]);
+});
+
+describe('plants that an action leaves out', () => {
+  const deadPlants = createPlantFixtures(2, { status: 'dead' });
+
+  it('are counted with their reason', async () => {
+    await renderApp({ plants: [...plants, ...deadPlants] });
+    await selectPlantRows('Agave', 'Bulbine', 'Plant 1');
+
+    await pressButton('Water selected');
+
+    expect(await screen.findByText('2 plants watered 1 plant left out: dead or given away')).toBeOnTheScreen();
+  });
+
+  it('are the whole message, without Undo, when nothing changed', async () => {
+    await renderApp({ plants: deadPlants });
+    await selectPlantRows('Plant 1', 'Plant 2');
+    await pressButton('More actions');
+    await pressButton('Log care');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('2 plants left out: dead or given away')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});
+
+it('adds the search results to the selection with "Select all"', async () => {
+  await renderApp({ plants });
+  await selectPlantRows('Agave');
+  await enterText('Search', 'Bulbine');
+  await waitForRowNames(['Bulbine']);
+
+  await pressButton('Select all');
+
+  expect(await screen.findByText('2 selected')).toBeOnTheScreen();
+});
+
+it.each([
+  ['an interval', () => enterText('Winter interval in days', '45'), [7, 45]],
+  ['a rest', () => toggleCheckbox('Winter, Rest'), [7, null]],
+])('sets %s for one season and keeps the others', async (_, changeWinter, expectedIntervals) => {
+  const app = await renderApp({ plants: [{ ...plants[0], intervalSummer: 7, intervalWinter: 30 }] });
+  await selectPlantRows('Agave');
+  await pressButton('More actions');
+  await pressButton('Set intervals');
+
+  await changeWinter();
+  await pressButton('Save');
+
+  await waitForRows(app, 'SELECT interval_summer, interval_winter FROM plants', [expectedIntervals]);
 });

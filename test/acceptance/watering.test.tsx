@@ -79,7 +79,27 @@ describe('the suggested next date', () => {
 
     await pressButton(/^Rest until/);
 
-    await waitForRows(app, SCHEDULE_SQL, [['2027-12-01', 'manual']]);
+    await waitForRows(app, SCHEDULE_SQL, [['2027-12-01', 'auto']]);
+  });
+
+  it('keeps the offer to rest while the date is stepped', async () => {
+    await openAgave({ intervalSummer: 60, intervalWinter: 10 });
+    await pressButton('Water now');
+
+    await pressButton('One day later');
+    await pressButton('One day later');
+
+    expect(screen.getByText(/10 September/)).toBeOnTheScreen();
+    expect(screen.getByText('Autumn has no watering interval')).toBeOnTheScreen();
+  });
+
+  it('counts from today although a watering is dated next year', async () => {
+    await openAgave({ nextWateringDate: '2028-07-17' }, ['2028-07-10']);
+
+    await pressButton('Water now');
+
+    expect(await screen.findByRole('heading', { name: 'Watered today' })).toBeOnTheScreen();
+    expect(screen.getByText(/^In 7 days/)).toBeOnTheScreen();
   });
 
   it('is reverted by Undo', async () => {

@@ -1,3 +1,4 @@
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
@@ -10,10 +11,9 @@ import { setWateringSuggestion } from '../../hooks/stores/useWateringSuggestionS
 import { useConfirmation } from '../../hooks/ui/useConfirmation';
 import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
 import { useToday } from '../../hooks/useToday';
-import { useUndoOffer } from '../../hooks/useUndo';
+import { useChangeFeedback } from '../../hooks/useUndo';
 import type { CareLogFields } from '../../utils/domain/care/careLog';
 import { isActiveStatus } from '../../utils/domain/plants/plant';
-import type { UndoRecord } from '../../utils/domain/undo';
 import { createCareLogFieldsSchema } from '../../utils/domain/validation';
 import type { RootScreenProps } from '../navigation/routes';
 import { PlantName } from '../shared/PlantName';
@@ -62,7 +62,7 @@ export function CareLogFormScreen({
   const logCare = useLogCare();
   const editCareLog = useEditCareLog();
   const deleteCareLog = useDeleteCareLog();
-  const offerUndo = useUndoOffer();
+  const showFeedback = useChangeFeedback('log');
   const requestConfirmation = useConfirmation();
   const form = useForm<CareLogFields, unknown, CareLogFields>({
     defaultValues: careLog ?? { type: 'watering', date: today, note: null },
@@ -75,14 +75,14 @@ export function CareLogFormScreen({
     navigation.goBack();
   }
 
-  function handleLogAdded(undoRecord: UndoRecord): void {
+  function handleLogAdded(result: ChangeResult): void {
     closeForm();
-    const isRescheduled = undoRecord.previousPlants.length > 0;
+    const isRescheduled = result.previousPlants.length > 0;
     if (singlePlant && isActiveStatus(singlePlant.status) && isRescheduled) {
       endSelection();
-      setWateringSuggestion({ plantId: singlePlant.id, undoRecord });
+      setWateringSuggestion({ plantId: singlePlant.id, undoRecord: result });
     } else {
-      offerUndo(t('careLog.added', { count: undoRecord.createdLogIds.length }), undoRecord);
+      showFeedback(result);
     }
   }
 

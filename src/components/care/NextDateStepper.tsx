@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -8,6 +8,9 @@ import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendar/
 import { IconButton } from '../ui/IconButton';
 import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
+
+/** Fixed, so that the buttons stay where they are when a longer date has to shrink. */
+const TEXT_HEIGHT = 52;
 
 interface NextDateStepperProps {
   date: CalendarDate;
@@ -25,6 +28,7 @@ export function NextDateStepper({
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -33,11 +37,11 @@ export function NextDateStepper({
         isDisabled={date <= minimumDate}
         onPress={() => onChange(addCalendarDays(date, -1))}
       />
-      <View accessible style={styles.texts}>
-        <LiveText variant="headline" align="center">
+      <View accessible style={[styles.texts, { height: TEXT_HEIGHT * fontScale }]}>
+        <LiveText variant="headline" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {formatDate(date, 'shortWeekdayDayMonth')}
         </LiveText>
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text variant="caption" color="textSecondary" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {caption}
         </Text>
       </View>

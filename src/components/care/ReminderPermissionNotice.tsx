@@ -1,7 +1,7 @@
+import { useHasReminders } from '../../hooks/care/useHasReminders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReminderPermission } from '../../hooks/care/useReminderPermission';
-import { usePlants } from '../../hooks/plants/usePlants';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
 import { SystemSettingsButton } from '../ui/SystemSettingsButton';
@@ -35,8 +35,7 @@ export function ReminderPermissionNotice(): ReactElement | null {
 
 /** Asks for permission for reminders that were switched on elsewhere, such as on an old phone. */
 export function ReminderPermissionPrompt(): ReactElement | null {
-  const plants = usePlants();
+  const hasReminders = useHasReminders();
   const { permission } = useReminderPermission();
-  const isNeeded = permission === 'undetermined' && plants.some((plant) => plant.reminderEnabled);
-  return isNeeded ? <ReminderPermissionNotice /> : null;
+  return permission === 'undetermined' && hasReminders ? <ReminderPermissionNotice /> : null;
 }

@@ -1,3 +1,4 @@
+import { isActiveStatus } from '../../utils/domain/plants/plant';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,7 @@ import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { addCalendarDays } from '../../utils/domain/calendar/calendarDate';
-import { findRestEndDate, type SnoozeTarget } from '../../utils/domain/care/watering';
+import { getSnoozeSkipReason, getSnoozeStartDate, type SnoozeTarget } from '../../utils/domain/care/snooze';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/form/DateTimePicker';
 import { Sheet } from '../ui/sheet/Sheet';
@@ -22,10 +23,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
   const { t } = useTranslation();
   const today = useToday();
   const settings = useSettings();
-  const tomorrow = addCalendarDays(today, 1);
-  const canSkipRest = usePlantsWithIds(plantIds).some(
-    (plant) => findRestEndDate(plant, today, settings) !== null,
-  );
+  const plants = usePlantsWithIds(plantIds).filter(({ status }) => isActiveStatus(status));
   const snoozePlants = useSnoozePlants();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
@@ -34,12 +32,18 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
     snoozePlants.mutate({ plantIds, target });
   }
 
+  function canSnooze(target: SnoozeTarget): boolean {
+    return plants.some((plant) => getSnoozeSkipReason(plant, target, today, settings) === null);
+  }
+
   if (isPickerOpen) {
+    const [startDate = today] = plants.map((plant) => getSnoozeStartDate(plant, today, settings)).sort();
+    const minimumDate = addCalendarDays(startDate, 1);
     return (
       <DatePicker
         title={t('snooze.restUntil')}
-        value={tomorrow}
-        minimumDate={tomorrow}
+        value={minimumDate}
+        minimumDate={minimumDate}
         onChange={(untilDate) => applySnooze({ untilDate })}
         onClose={onClose}
       />
@@ -48,7 +52,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
   return (
     <Sheet title={t('snooze.title')} onClose={onClose}>
       <Text color="textSecondary">{t('snooze.message')}</Text>
-      <View style={styles.durations}>
+      {canSnooze({ dayCount: 1 }) && (<View style={styles.durations}>
         {SNOOZE_DAY_COUNTS.map((dayCount) => (
           <Button
             key={dayCount}
@@ -58,7 +62,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
             style={styles.duration}
           />
         ))}
-      </View>
+      </View>)}
       <Button
         variant="tinted"
         tone="dormant"
@@ -66,7 +70,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
         label={t('snooze.restUntil')}
         onPress={() => setIsPickerOpen(true)}
       />
-      {canSkipRest && (
+      {canSnooze('restEnd') && (
         <Button
           variant="tinted"
           tone="dormant"
@@ -80,6 +84,6 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  durations: { flexDirection: 'row', gap: 8, marginTop: 4 },
-  duration: { flex: 1, paddingHorizontal: 8 },
+  durations: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 4 },
+  duration: { flexGrow: 1, paddingHorizontal: 8 },
 });

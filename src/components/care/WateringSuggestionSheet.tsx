@@ -1,3 +1,5 @@
+import type { WateringSchedule } from '../../utils/domain/care/watering';
+import { describeChange } from '../../utils/localization/changeTexts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -37,7 +39,7 @@ function WateringSuggestionSheet({
   undoRecord,
 }: WateringSuggestionSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatCompactDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const { describeDueDate } = usePlantFormatters();
   const today = useToday();
   const editPlants = useEditPlants();
@@ -51,19 +53,24 @@ function WateringSuggestionSheet({
   const nextDate = pickedDate ?? plant.nextWateringDate;
   const isEdited = nextDate !== plant.nextWateringDate;
 
-  function saveAndClose(nextWateringDate: CalendarDate | null): void {
+  function saveAndClose(schedule: WateringSchedule): void {
     setWateringSuggestion(null);
-    if (nextWateringDate !== plant.nextWateringDate) {
-      editPlants.mutate({
-        plantIds: [plant.id],
-        edit: { nextWateringDate, nextWateringSource: 'manual' },
-      });
+    if (schedule.nextWateringDate !== plant.nextWateringDate) {
+      editPlants.mutate({ plantIds: [plant.id], edit: schedule });
     }
+  }
+
+  function acceptDate(): void {
+    saveAndClose({ nextWateringDate: nextDate, nextWateringSource: 'manual' });
+  }
+
+  function skipRest(restEndDate: CalendarDate): void {
+    saveAndClose({ nextWateringDate: restEndDate, nextWateringSource: 'auto' });
   }
 
   function undoWatering(): void {
     setWateringSuggestion(null);
-    undoChange.mutate(undoRecord);
+    undoChange.mutate({ action: describeChange('watering', [plant], t), record: undoRecord });
   }
 
   if (isPickerOpen) {
@@ -78,14 +85,14 @@ function WateringSuggestionSheet({
     );
   }
   return (
-    <Sheet onClose={() => saveAndClose(nextDate)}>
+    <Sheet onClose={acceptDate}>
       <View style={styles.header}>
         <IconBadge icon="check" tone="water" />
         <View style={styles.titles}>
           <Text variant="title" role="heading">
             {wateringDate === today
               ? t('suggestion.wateredToday')
-              : t('suggestion.wateredOn', { date: formatCompactDate(wateringDate, today) })}
+              : t('suggestion.wateredOn', { date: formatDate(wateringDate, 'dayMonth') })}
           </Text>
           <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={1} />
         </View>
@@ -104,11 +111,10 @@ function WateringSuggestionSheet({
           />
         </Section>
       )}
-      {!isEdited && (
-        <RestNotice plant={plant} date={nextDate ?? wateringDate} onPick={saveAndClose} />
-      )}
+      {/* Ignores the stepped date: a change of height would move the buttons under the finger. */}
+      <RestNotice plant={plant} date={plant.nextWateringDate ?? wateringDate} onPick={skipRest} />
       <View style={styles.actions}>
-        <Button label={t('common.done')} onPress={() => saveAndClose(nextDate)} />
+        <Button label={t('common.done')} onPress={acceptDate} />
         <Button
           variant="text"
           label={nextDate === null ? t('suggestion.pickDate') : t('suggestion.pickAnotherDate')}

@@ -7,9 +7,11 @@ import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   areSeasonStartMonthsValid,
+  getInitialCustomMonths,
   getSeasonStartMonths,
   type Season,
   type SeasonConfig,
+  type SeasonMode,
 } from '../../utils/domain/care/seasons';
 import type { RootScreenProps } from '../navigation/routes';
 import { FieldError } from '../ui/form/Field';
@@ -34,6 +36,11 @@ export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): React
   const startMonths = getSeasonStartMonths(config);
   const isValid = areSeasonStartMonthsValid(startMonths);
 
+  function changeMode(mode: SeasonMode): void {
+    if (mode === 'custom') form.setValue('customSeasonStartMonths', getInitialCustomMonths(config));
+    form.setValue('seasonMode', mode, { shouldDirty: true });
+  }
+
   function saveSeasons(): void {
     // Outside custom mode the edited months are hidden, and may be invalid.
     submitForm(
@@ -55,7 +62,7 @@ export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): React
             key={mode}
             label={t(`seasons.modes.${mode}`)}
             isSelected={mode === config.seasonMode}
-            onPress={() => form.setValue('seasonMode', mode, { shouldDirty: true })}
+            onPress={() => changeMode(mode)}
           />
         ))}
       </RowCard>
@@ -66,7 +73,6 @@ export function SeasonsScreen({ navigation }: RootScreenProps<'Seasons'>): React
               <ListRow
                 key={season}
                 icon={SEASON_ICONS[season]}
-
                 label={t(`season.${season}`)}
                 value={formatMonthName(startMonths[season], 'month')}
                 onPress={() => setEditedSeason(season)}

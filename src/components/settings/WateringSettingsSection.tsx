@@ -1,7 +1,8 @@
+import { useReminderPermission } from '../../hooks/care/useReminderPermission';
+import { useHasReminders } from '../../hooks/care/useHasReminders';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlants } from '../../hooks/plants/usePlants';
 import { useSettings, useUpdateSettings } from '../../hooks/settings/useSettings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
@@ -16,9 +17,16 @@ export function WateringSettingsSection(): ReactElement {
   const { formatTime } = useFormatters();
   const { reminderHour, reminderMinute, dailySummaryEnabled, seasonMode } = useSettings();
   const updateSettings = useUpdateSettings();
-  const hasReminders = usePlants().some((plant) => plant.reminderEnabled);
+  const hasReminders = useHasReminders();
+  const { requestPermission } = useReminderPermission();
   const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
   const reminderTime = { hour: reminderHour, minute: reminderMinute };
+
+  function changeDailySummary(isEnabled: boolean): void {
+    updateSettings.mutate((stored) => ({ dailySummaryEnabled: !stored.dailySummaryEnabled }));
+    if (isEnabled) requestPermission();
+  }
+
   return (
     <Section label={t('plantForm.wateringTitle')}>
       <RowCard>
@@ -33,7 +41,7 @@ export function WateringSettingsSection(): ReactElement {
           label={t('settings.dailySummary')}
           description={t('settings.dailySummaryHint')}
           isOn={dailySummaryEnabled}
-          onChange={(isOn) => updateSettings.mutate({ dailySummaryEnabled: isOn })}
+          onChange={changeDailySummary}
         />
         <ListRow
           icon="earth"

@@ -1,3 +1,4 @@
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
@@ -8,8 +9,7 @@ import {
 import { logCare, type LogCareInput, logWatering } from '../../utils/commands/care/logCare';
 import { selectCareLogs } from '../../utils/database/careLogQueries';
 import type { CareLog } from '../../utils/domain/care/careLog';
-import { getChangedPlantIds, type UndoRecord } from '../../utils/domain/undo';
-import type { UndoRecordHandler } from '../plants/usePlantCommands';
+import { getChangedPlantIds } from '../../utils/domain/undo';
 import { type Mutation, useCommand } from '../useCommand';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
@@ -19,11 +19,11 @@ export function useCareLogs(plantId: string): UseQueryResult<CareLog[]> {
   );
 }
 
-export function useLogWatering(onSuccess: UndoRecordHandler): Mutation<string[], UndoRecord> {
+export function useLogWatering(onSuccess: (result: ChangeResult, plantIds: string[]) => void): Mutation<string[], ChangeResult> {
   return useCommand(logWatering, { writes: 'collection', getChangedPlantIds, onSuccess });
 }
 
-export function useLogCare(): Mutation<LogCareInput, UndoRecord> {
+export function useLogCare(): Mutation<LogCareInput, ChangeResult> {
   return useCommand(logCare, { writes: 'collection', getChangedPlantIds });
 }
 

@@ -9,6 +9,8 @@ interface ReminderPermissionState {
   permission: ReminderPermission | undefined;
   /** Shows the system prompt if the system still allows it. */
   requestPermission: () => void;
+  /** Like `requestPermission`, and resolves to the answer. Never rejects. */
+  resolvePermission: () => Promise<ReminderPermission>;
   refreshPermission: () => void;
 }
 
@@ -31,6 +33,8 @@ export function useReminderPermission(): ReminderPermissionState {
   return {
     permission: query.data,
     requestPermission: () => request.mutate(),
+    // `onError` has shown the failure.
+    resolvePermission: () => request.mutateAsync().catch(() => query.data ?? 'undetermined'),
     refreshPermission: () => void query.refetch(),
   };
 }

@@ -1,21 +1,24 @@
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import * as Haptics from 'expo-haptics';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UndoRecordHandler } from '../plants/usePlantCommands';
 import { useToast } from '../ui/useToast';
-import { useUndoOffer } from '../useUndo';
+import { useChangeFeedback } from '../useUndo';
 import { useLogWatering } from './useCareLogs';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Returns a stable function that waters plants today, and calls `onWatered` if any changed. */
-export function useWaterPlants(onWatered: UndoRecordHandler): (plantIds: string[]) => void {
+export function useWaterPlants(onWatered: (result: ChangeResult) => void): (plantIds: string[]) => void {
   const { t } = useTranslation();
   const { showMessage } = useToast();
   const lastCallTimeRef = useRef(-Infinity);
-  const { mutate } = useLogWatering((record) => {
-    if (record.previousPlants.length === 0) showMessage(t('watering.nothingToWater'));
-    else onWatered(record);
+  const showFeedback = useChangeFeedback('watering');
+  const { mutate } = useLogWatering((result, plantIds) => {
+    const isRepeatedTap = plantIds.length === 1 && result.skippedCounts.has('alreadyWatered');
+    if (result.changedPlants.length > 0) onWatered(result);
+    else if (isRepeatedTap) showMessage(t('watering.alreadyWatered'));
+    else showFeedback(result);
   });
 
   return useCallback(
@@ -32,9 +35,5 @@ export function useWaterPlants(onWatered: UndoRecordHandler): (plantIds: string[
 
 /** Like `useWaterPlants`, and reports the result in a toast with Undo. */
 export function useWaterPlantsWithUndo(): (plantIds: string[]) => void {
-  const { t } = useTranslation();
-  const offerUndo = useUndoOffer();
-  return useWaterPlants((record) =>
-    offerUndo(t('watering.watered', { count: record.previousPlants.length }), record),
-  );
+  return useWaterPlants(useChangeFeedback('watering'));
 }

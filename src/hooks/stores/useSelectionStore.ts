@@ -19,6 +19,16 @@ export function toggleSelection(plantId: string): void {
   useSelectionStore.setState({ selectedIds });
 }
 
+/** Selects or deselects `plantIds`, and keeps the rest of the selection. */
+export function setPlantsSelected(plantIds: string[], isSelected: boolean): void {
+  const selectedIds = new Set(useSelectionStore.getState().selectedIds);
+  for (const plantId of plantIds) {
+    if (isSelected) selectedIds.add(plantId);
+    else selectedIds.delete(plantId);
+  }
+  useSelectionStore.setState({ selectedIds });
+}
+
 export function endSelection(): void {
   useSelectionStore.setState({ selectedIds: null });
 }

@@ -12,7 +12,7 @@ export interface ToastProps {
 
 interface ToastActions {
   showMessage: (message: string, props?: ToastProps) => void;
-  showWarning: (message: string) => void;
+  showWarning: (message: string, props?: ToastProps) => void;
   /** Shows the translated message for `error`. The plant limit opens the Upgrade sheet instead. */
   showError: (error: unknown) => void;
 }
@@ -39,7 +39,7 @@ export function useToast(): ToastActions {
   return useMemo(
     () => ({
       showMessage: (message, props) => showToast('success', message, props),
-      showWarning: (message) => showToast('error', message),
+      showWarning: (message, props) => showToast('error', message, props),
       showError: (error) =>
         hasErrorCode(error, 'plantLimit')
           ? useUpgradeSheetStore.getState().openUpgradeSheet()

@@ -1,3 +1,5 @@
+import { updateSettings } from './settings/updateSettings';
+import { addDays, getInterval, listExpectedReminders } from '../../../test/helpers/reminderOracle';
 import fc from 'fast-check';
 import {
   calendarDateArbitrary,
@@ -14,11 +16,8 @@ import { selectPhotos } from '../database/photoQueries';
 import { selectPlants } from '../database/plantQueries';
 import { selectSettings } from '../database/settingsQueries';
 import { addCalendarDays } from '../domain/calendar/calendarDate';
-import { calculateReminderSchedule } from '../domain/care/reminderSchedule';
-import { calculateNextWateringDate } from '../domain/care/watering';
 import { createPlantFields, isActiveStatus } from '../domain/plants/plant';
 import { createI18n } from '../localization/createI18n';
-import { createReminderTexts } from '../localization/reminderTexts';
 import { readClock } from '../services/Clock';
 import { deleteCareLog } from './care/editCareLog';
 import { logCare, logWatering } from './care/logCare';
@@ -36,6 +35,8 @@ import { undoChange } from './undoChange';
 // the logs and photo counts that each plant should have.
 
 const { t } = createI18n('en');
+// Swedish prints `YYYY-MM-DD HH:mm`.
+const localTimeFormat = new Intl.DateTimeFormat('sv', { dateStyle: 'short', timeStyle: 'short', timeZone: 'Europe/Berlin' });
 const ageArbitrary = fc.nat(200);
 
 function getPastDate({ clock }, ageDays) {
@@ -86,10 +87,16 @@ const STEPS = [
   createPlantStep(
     'snoozePlants',
     fc.constantFrom({ dayCount: 1 }, { dayCount: 7 }, 'restEnd'),
-    ({ context, plantId }, target) => snoozePlants(context, { plantIds: [plantId], target }),
+    async ({ context, plantId, expected }, target) => {
+      await snoozePlants(context, { plantIds: [plantId], target });
+      expected.hasSkippedRest ||= target === 'restEnd';
+    },
   ),
   createPlantStep('updateSeasons', seasonConfigArbitrary, ({ context }, config) =>
     updateSeasons(context, config),
+  ),
+  createPlantStep('setDailySummary', fc.boolean(), ({ context }, dailySummaryEnabled) =>
+    updateSettings(context, { dailySummaryEnabled }),
   ),
   createPlantStep('advanceClock', fc.nat(500), ({ context: { clock } }, hourCount) => {
     clock.now = new Date(clock.now.getTime() + hourCount * 3_600_000);
@@ -134,19 +141,29 @@ const STEPS = [
   }),
 ];
 
+/** An `auto` date is the last watering plus its interval, or the end of a skipped season. */
+function checkAutoDate(plant, settings, hasSkippedRest) {
+  if (hasSkippedRest && plant.nextWateringDate?.endsWith('-01')) return;
+  const interval = getInterval(plant, plant.lastWateringDate, settings);
+  expect(plant.nextWateringDate).toBe(interval && addDays(plant.lastWateringDate, interval));
+}
+
 async function checkPlant(model, { database }, plant, settings) {
   const photos = await database.runRead((session) => selectPhotos(session, plant.id));
   const logs = await database.runRead((session) => selectCareLogs(session, plant.id));
-  expect({ logCount: logs.length, photoCount: photos.length }).toEqual(model.get(plant.id));
+  const { hasSkippedRest, ...expectedCounts } = model.get(plant.id);
+  expect({ logCount: logs.length, photoCount: photos.length }).toEqual(expectedCounts);
   expect(photos.length > 0 ? photos.map(({ id }) => id) : [null]).toContain(plant.coverPhotoId);
   if (!isActiveStatus(plant.status)) {
     expect(plant.nextWateringDate).toBeNull();
   } else if (plant.nextWateringSource === 'auto' && plant.lastWateringDate !== null) {
-    expect(plant.nextWateringDate).toBe(
-      calculateNextWateringDate(plant.lastWateringDate, plant, settings),
-    );
+    checkAutoDate(plant, settings, hasSkippedRest);
   }
   return photos.map(({ fileName }) => fileName);
+}
+
+function serializeUnordered(values) {
+  return values.map((value) => JSON.stringify(value)).sort();
 }
 
 async function checkInvariants(model, context) {
@@ -168,14 +185,9 @@ async function checkInvariants(model, context) {
   expect(await database.runRead(selectPendingFileDeletions)).toEqual([]);
 
   await reconcileReminders(context, { plants, settings, t, isColdStart: false });
-  const expectedReminders = calculateReminderSchedule({
-    plants,
-    settings,
-    now: clock.now,
-    timeZone: clock.timeZone,
-    texts: createReminderTexts(t),
-  });
-  expect(new Set(reminders.scheduled)).toEqual(new Set(expectedReminders));
+  const scheduledReminders = reminders.scheduled.map(({ plantId, title, fireAt }) => ({ plantId, title, localTime: localTimeFormat.format(fireAt) }));
+  const expectedReminders = listExpectedReminders(plants, settings, localTimeFormat.format(clock.now));
+  expect(serializeUnordered(scheduledReminders)).toEqual(serializeUnordered(expectedReminders));
 }
 
 it('keeps the invariants through random command sequences', async () => {

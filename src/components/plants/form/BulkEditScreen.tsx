@@ -1,10 +1,13 @@
+import { createIntervalEdit } from '../../../utils/domain/plants/plantEdit';
+import type { Season } from '../../../utils/domain/care/seasons';
+import { BulkIntervalFields } from '../../care/BulkIntervalFields';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditPlants } from '../../../hooks/plants/usePlantCommands';
 import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
-import { useUndoOffer } from '../../../hooks/useUndo';
+import { useChangeFeedback } from '../../../hooks/useUndo';
 import {
   partialPlantFormSchema,
   type PlantFormValues,
@@ -12,7 +15,6 @@ import {
 import type { BulkEditKind, RootScreenProps } from '../../navigation/routes';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { Text } from '../../ui/Text';
-import { IntervalFields } from './IntervalFields';
 import { LocationField } from './LocationField';
 import { StatusFields } from './StatusFields';
 
@@ -26,7 +28,7 @@ const DEFAULT_VALUES: Record<BulkEditKind, Partial<PlantFormValues>> = {
 export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'>): ReactElement {
   const { plantIds, kind } = route.params;
   const { t } = useTranslation();
-  const offerUndo = useUndoOffer();
+  const showFeedback = useChangeFeedback('edit');
   const editPlants = useEditPlants();
   const form = useForm({
     defaultValues: DEFAULT_VALUES[kind],
@@ -34,16 +36,17 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
     mode: 'onChange',
   });
   const { isSaving, submitForm } = useFormSubmission(form);
+  const [restingSeasons, setRestingSeasons] = useState<Season[]>([]);
 
   // Saving the empty initial values would clear the field of every selected plant.
-  const isEmpty = kind !== 'status' && !form.formState.isDirty;
+  const isEmpty = kind !== 'status' && !form.formState.isDirty && restingSeasons.length === 0;
 
   function saveEdit(): void {
     submitForm(
-      (edit) => editPlants.mutateAsync({ plantIds, edit }),
-      (record) => {
+      (edit) => editPlants.mutateAsync(kind === 'intervals' ? { plantIds, edit: createIntervalEdit(edit, restingSeasons), skipsInactive: true } : { plantIds, edit }),
+      (result) => {
         navigation.goBack();
-        offerUndo(t('bulk.updated', { count: record.previousPlants.length }), record);
+        showFeedback(result);
       },
     );
   }
@@ -58,9 +61,9 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
       >
         {kind === 'location' && <LocationField />}
         {kind === 'status' && <StatusFields />}
-        {kind === 'intervals' && <IntervalFields />}
+        {kind === 'intervals' && <BulkIntervalFields restingSeasons={restingSeasons} onRestingSeasonsChange={setRestingSeasons} />}
         <Text variant="caption" color="textSecondary">
-          {t('bulk.replacesValues')}
+          {kind === 'intervals' ? t('bulk.intervalsHint') : t('bulk.replacesValues')}
         </Text>
       </FormScreen>
     </FormProvider>

@@ -1,9 +1,8 @@
+import { useSetReminders } from '../../../hooks/care/useSetReminders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReminderPermission } from '../../../hooks/care/useReminderPermission';
-import { useEditPlants } from '../../../hooks/plants/usePlantCommands';
-import { useUndoOffer } from '../../../hooks/useUndo';
 import type { BulkEditKind } from '../../navigation/routes';
 import type { IconName } from '../../ui/Icon';
 import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
@@ -21,16 +20,8 @@ export function BulkActionSheet({
 }: BulkActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { permission, requestPermission } = useReminderPermission();
-  const offerUndo = useUndoOffer();
-  const editPlants = useEditPlants((record) =>
-    offerUndo(t('bulk.updated', { count: record.previousPlants.length }), record),
-  );
-
-  function setReminders(reminderEnabled: boolean): void {
-    if (reminderEnabled) requestPermission();
-    editPlants.mutate({ plantIds, edit: { reminderEnabled } });
-  }
+  const { permission } = useReminderPermission();
+  const setReminders = useSetReminders();
 
   function createEditAction(kind: BulkEditKind, icon: IconName): MenuAction {
     return {
@@ -57,12 +48,12 @@ export function BulkActionSheet({
           icon: 'bell-outline',
           label: t('bulk.remindersOn'),
           description: permission === 'denied' ? t('reminders.denied') : undefined,
-          onPress: () => setReminders(true),
+          onPress: () => void setReminders(plantIds, true),
         },
         {
           icon: 'bell-off-outline',
           label: t('bulk.remindersOff'),
-          onPress: () => setReminders(false),
+          onPress: () => void setReminders(plantIds, false),
         },
         {
           icon: 'qrcode',

@@ -5,7 +5,7 @@ import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { PlantSection } from '../../../hooks/plants/usePlantSections';
 import {
   endSelection,
-  setSelection,
+  setPlantsSelected,
   useSelectionStore,
 } from '../../../hooks/stores/useSelectionStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
@@ -19,10 +19,10 @@ export function SelectionHeader({ sections }: { sections: PlantSection[] }): Rea
   const isCompactLayout = useIsCompactLayout();
   const selectedIds = useSelectionStore((state) => state.selectedIds);
   // The watering sections ignore the status filter, which "Select all" must respect.
-  const listedPlants = sections.flatMap(({ key, plants }) =>
-    isWateringSection(key) ? [] : plants,
+  const listedIds = sections.flatMap(({ key, plants }) =>
+    isWateringSection(key) ? [] : plants.map(({ id }) => id),
   );
-  const areAllSelected = listedPlants.every(({ id }) => selectedIds?.has(id));
+  const areAllSelected = listedIds.length > 0 && listedIds.every((id) => selectedIds?.has(id));
   return (
     <View style={styles.header}>
       <IconButton icon="close" label={t('selection.end')} onPress={endSelection} />
@@ -32,7 +32,8 @@ export function SelectionHeader({ sections }: { sections: PlantSection[] }): Rea
       <Button
         variant="text"
         label={areAllSelected ? t('selection.deselectAll') : t('selection.selectAll')}
-        onPress={() => setSelection(areAllSelected ? [] : listedPlants.map(({ id }) => id))}
+        onPress={() => setPlantsSelected(listedIds, !areAllSelected)}
+ isDisabled={listedIds.length === 0}
         style={styles.action}
       />
     </View>

@@ -1,10 +1,11 @@
+import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import { insertCareLogs } from '../../database/careLogQueries';
 import { selectPlantsByIds } from '../../database/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
-import type { PlantPatch, UndoRecord } from '../../domain/undo';
+import type { PlantPatch } from '../../domain/undo';
 import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
@@ -28,10 +29,6 @@ async function createCareLogs(
   return careLogs.map(({ id }) => id);
 }
 
-function isWateredSince({ lastWateringDate }: Plant, date: CalendarDate): boolean {
-  return lastWateringDate !== null && lastWateringDate >= date;
-}
-
 /** A watering older than a plant's latest one does not move its next watering date. */
 function rescheduleWateredPlants(
   transaction: CollectionTransaction,
@@ -46,41 +43,42 @@ function rescheduleWateredPlants(
   );
 }
 
-/** Adds the same log to each plant. With several plants, ignores dead and given-away ones. */
-export function logCare(context: CommandContext, input: LogCareInput): Promise<UndoRecord> {
+/** Adds the same log to each plant. With several plants, skips dead and given-away ones. */
+export function logCare(context: CommandContext, input: LogCareInput): Promise<ChangeResult> {
+  const { plantIds } = input;
   return changeCollection(context, async (transaction) => {
-    const fields = createCareLogFieldsSchema(transaction.today).parse(input.fields);
-    const selectedPlants = await selectPlantsByIds(
-      transaction.session,
-      input.plantIds,
-      transaction.today,
+    const { session, today } = transaction;
+    const fields = createCareLogFieldsSchema(today).parse(input.fields);
+    const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
+      plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive',
     );
-    const plants = selectedPlants.filter(
-      ({ status }) => input.plantIds.length === 1 || isActiveStatus(status),
-    );
+    const plants = partition.changedPlants;
     const wateredPlants = fields.type === 'watering' ? plants : [];
     return {
+      ...partition,
       createdLogIds: await createCareLogs(context, transaction, plants, fields),
       previousPlants: await rescheduleWateredPlants(transaction, wateredPlants, fields.date),
     };
   });
 }
 
-/**
- * Waters the plants today. Idempotent: a plant that has today's watering log gets no second one.
- * Ignores dead and given-away plants.
- */
-export function logWatering(context: CommandContext, plantIds: string[]): Promise<UndoRecord> {
+function getWateringSkipReason(plant: Plant, today: CalendarDate): SkipReason | null {
+  if (!isActiveStatus(plant.status)) return 'inactive';
+  return plant.lastWateringDate === today && !isPlantDue(plant, today) ? 'alreadyWatered' : null;
+}
+
+/** Waters the plants today. Idempotent: a plant with today's watering log gets no second one. */
+export function logWatering(context: CommandContext, plantIds: string[]): Promise<ChangeResult> {
   return changeCollection(context, async (transaction) => {
     const { session, today } = transaction;
-    const selectedPlants = await selectPlantsByIds(session, plantIds, today);
-    const plants = selectedPlants.filter(
-      (plant) =>
-        isActiveStatus(plant.status) && (!isWateredSince(plant, today) || isPlantDue(plant, today)),
+    const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
+      getWateringSkipReason(plant, today),
     );
-    const unwateredPlants = plants.filter((plant) => !isWateredSince(plant, today));
+    const plants = partition.changedPlants;
+    const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);
     const fields: CareLogFields = { type: 'watering', date: today, note: null };
     return {
+      ...partition,
       createdLogIds: await createCareLogs(context, transaction, unwateredPlants, fields),
       previousPlants: await rescheduleWateredPlants(transaction, plants, today),
     };

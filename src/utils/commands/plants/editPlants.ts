@@ -1,8 +1,8 @@
+import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { selectPlantsByIds } from '../../database/plantQueries';
 import { AppError } from '../../domain/errors';
-import { isActiveStatus, type Plant, type PlantStatus } from '../../domain/plants/plant';
+import { isActiveStatus, type Plant } from '../../domain/plants/plant';
 import type { PlantEdit } from '../../domain/plants/plantEdit';
-import type { UndoRecord } from '../../domain/undo';
 import { plantFieldsSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
@@ -11,28 +11,35 @@ import { savePlantEdits } from './savePlantEdits';
 export interface EditPlantsInput {
   plantIds: string[];
   edit: PlantEdit;
+  /** Leaves out dead and given-away plants. */
+  skipsInactive?: boolean;
 }
 
 const plantEditSchema = plantFieldsSchema.partial();
 
-/** "Select all" includes dead and given-away plants, whose date and reason must not be replaced. */
-function filterStatusTargets(plants: Plant[], newStatus: PlantStatus): Plant[] {
-  const activePlants = plants.filter(({ status }) => isActiveStatus(status));
-  return activePlants.length > 0
-    ? activePlants
-    : plants.filter(({ status }) => status !== newStatus);
+function isEditApplied(plant: Plant, edit: PlantEdit): boolean {
+  // Setting a plant's own status again would replace its status date and reason.
+  if (edit.status === plant.status && !isActiveStatus(plant.status)) return true;
+  return Object.entries(edit).every(([key, value]) => plant[key as keyof PlantEdit] === value);
 }
 
 /** Applies the same `edit` to one plant or many. */
-export function editPlants(context: CommandContext, input: EditPlantsInput): Promise<UndoRecord> {
+export function editPlants(context: CommandContext, input: EditPlantsInput): Promise<ChangeResult> {
   return changeCollection(context, async (transaction) => {
     const edit = plantEditSchema.parse(input.edit);
     const plants = await selectPlantsByIds(transaction.session, input.plantIds, transaction.today);
     if (plants.length === 0) {
       throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);
     }
-    const editedPlants = edit.status ? filterStatusTargets(plants, edit.status) : plants;
-    const previousPlants = await savePlantEdits(transaction, editedPlants, () => edit);
-    return { createdLogIds: [], previousPlants };
+    // "Select all" includes dead and given-away plants, which a new status must not reactivate.
+    const skipsInactive =
+      input.skipsInactive ??
+      (edit.status !== undefined && plants.some(({ status }) => isActiveStatus(status)));
+    const partition = partitionPlants(plants, (plant) => {
+      if (skipsInactive && !isActiveStatus(plant.status)) return 'inactive';
+      return isEditApplied(plant, edit) ? 'unchanged' : null;
+    });
+    const previousPlants = await savePlantEdits(transaction, partition.changedPlants, () => edit);
+    return { ...partition, createdLogIds: [], previousPlants };
   });
 }

@@ -12,7 +12,6 @@ const DERIVED_COLUMNS: PlantColumn[] = [
   'nextWateringSource',
   'statusChangedDate',
   'statusReason',
-  'updatedAt',
 ];
 
 function createPatch(plant: Plant, columns: PlantColumn[]): PlantPatch {
@@ -23,10 +22,7 @@ function createPatch(plant: Plant, columns: PlantColumn[]): PlantPatch {
   return patch as PlantPatch;
 }
 
-/**
- * Applies `getEdit(plant)` to each plant and returns the previous values for Undo. Every edit
- * must have the same keys.
- */
+/** Applies `getEdit(plant)` to each plant. Returns the previous values of the changed columns. */
 export async function savePlantEdits(
   { session, settings, now, today }: CollectionTransaction,
   plants: Plant[],
@@ -36,10 +32,12 @@ export async function savePlantEdits(
   const newValues: PlantPatch[] = [];
   for (const plant of plants) {
     const edit = getEdit(plant);
-    const columns = DERIVED_COLUMNS.concat(Object.keys(edit) as PlantColumn[]);
     const editedPlant = applyPlantEdit(plant, edit, today, settings);
-    previousValues.push(createPatch(plant, columns));
-    newValues.push({ ...createPatch(editedPlant, columns), updatedAt: now });
+    const changedColumns = DERIVED_COLUMNS.concat(Object.keys(edit) as PlantColumn[]).filter(
+      (column) => editedPlant[column] !== plant[column],
+    );
+    previousValues.push({ ...createPatch(plant, changedColumns), updatedAt: plant.updatedAt });
+    newValues.push({ ...createPatch(editedPlant, changedColumns), updatedAt: now });
   }
   await updatePlants(session, newValues);
   return previousValues;

@@ -1,14 +1,17 @@
+import fc from 'fast-check';
+import { calculateAutoSchedule } from './watering';
+import { intervalsArbitrary, seasonConfigArbitrary } from '../../../../test/fixtures/arbitraries';
 import { createPlantFixture, createPlantFixtures } from '../../../../test/fixtures/recordFixtures';
 import { createI18n } from '../../localization/createI18n';
 import { createReminderTexts } from '../../localization/reminderTexts';
 import { addCalendarDays } from '../calendar/calendarDate';
 import { DEFAULT_SETTINGS } from '../settings/settings';
-import { calculateReminderSchedule } from './reminderSchedule';
+import { calculateReminderSchedule, getReminderStatus } from './reminderSchedule';
 
-function calculateSchedule(plants, now = '2027-07-10T07:00:00Z') {
+function calculateSchedule(plants, now = '2027-07-10T07:00:00Z', settings = DEFAULT_SETTINGS) {
   return calculateReminderSchedule({
     plants,
-    settings: DEFAULT_SETTINGS,
+    settings,
     now: new Date(now),
     timeZone: 'UTC',
     texts: createReminderTexts(createI18n('en').t),
@@ -58,4 +61,60 @@ it('reminds on the first day of the season in which a plant resumes', () => {
   });
 
   expect(calculateSchedule([plant])[0].fireAt).toEqual(new Date('2027-09-01T08:00Z'));
+});
+
+describe('the daily summary', () => {
+  function calculateSummaries(...plantOverrides) {
+    const settings = { ...DEFAULT_SETTINGS, dailySummaryEnabled: true };
+    return calculateSchedule(plantOverrides.map(createPlantFixture), '2027-07-10T12:00Z', settings);
+  }
+
+  it('includes an overdue plant whose own reminder is disabled', () => {
+    expect(calculateSummaries({ name: 'Agave', nextWateringDate: '2027-07-01' })[0]).toMatchObject({
+      body: 'Agave',
+      fireAt: new Date('2027-07-11T08:00Z'),
+    });
+  });
+
+  it('counts each plant from its date on', () => {
+    const summaries = calculateSummaries({ nextWateringDate: '2027-07-31' }, { nextWateringDate: '2027-08-02' });
+
+    expect(summaries.map(({ title }) => title)).toEqual([
+      ...Array(2).fill('Water 1 plant'),
+      ...Array(58).fill('Water 2 plants'),
+    ]);
+  });
+
+  it('omits the days on which a plant without a date rests', () => {
+    const ids = calculateSummaries({ intervalSummer: 7 }).map(({ id }) => id);
+
+    expect(ids[ids.indexOf('summary-2027-08-31') + 1]).toBe('summary-2028-06-01');
+  });
+
+  it('omits a dead plant', () => {
+    expect(calculateSummaries({ intervalSummer: 7, status: 'dead' })).toEqual([]);
+  });
+});
+
+it('reports a reminder date in the status exactly when one is scheduled for it', () => {
+  const pastDateArbitrary = fc.nat(400).map((dayCount) => addCalendarDays('2027-07-10', -dayCount));
+  fc.assert(
+    fc.property(
+      intervalsArbitrary,
+      fc.record({ lastWateringDate: fc.option(pastDateArbitrary), reminderEnabled: fc.boolean() }),
+      seasonConfigArbitrary,
+      fc.boolean(),
+      fc.constantFrom('2027-07-10T07:00Z', '2027-07-10T09:00Z'),
+      (intervals, fields, seasonConfig, dailySummaryEnabled, now) => {
+        const settings = { ...DEFAULT_SETTINGS, ...seasonConfig, dailySummaryEnabled };
+        const schedule = calculateAutoSchedule(fields.lastWateringDate, intervals, settings);
+        const plant = createPlantFixture({ ...intervals, ...fields, ...schedule });
+
+        const status = getReminderStatus(plant, { settings, now: new Date(now), timeZone: 'UTC' });
+
+        const [firstReminder] = calculateSchedule([plant], now, settings);
+        expect(status.date).toBe(firstReminder?.fireAt.toISOString().slice(0, 10));
+      },
+    ),
+  );
 });

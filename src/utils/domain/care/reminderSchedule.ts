@@ -1,4 +1,7 @@
+import { appendValue } from '../../common/multimap';
 import { MAX_PENDING_REMINDERS } from '../../../constants/limits';
+import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
+import { getMonthOfDate } from '../calendar/calendarMonth';
 import { getDateInTimeZone, getInstantInTimeZone } from '../calendar/timeZone';
 import { getFullName, type Plant } from '../plants/plant';
 import type { Settings } from '../settings/settings';
@@ -8,48 +11,106 @@ import { getPlannedWateringDate, groupPlantsByWateringDate } from './watering';
 export interface ReminderTexts {
   getPlantTitle: (name: string) => string;
   getSummaryTitle: (plantCount: number) => string;
-  getSummaryBody: (names: string[]) => string;
+  getSummaryBody: (plants: Plant[]) => string;
 }
 
-export interface ScheduleInput {
-  plants: Plant[];
+export interface ReminderContext {
   settings: Settings;
   now: Date;
   timeZone: string;
+}
+
+export interface ScheduleInput extends ReminderContext {
+  plants: Plant[];
   texts: ReminderTexts;
 }
 
-/** Returns the notifications that should be pending, the soonest first. */
-export function calculateReminderSchedule({
-  plants,
-  settings,
-  now,
-  timeZone,
-  texts,
-}: ScheduleInput): Reminder[] {
-  const today = getDateInTimeZone(now, timeZone);
+/** Each kind has a text under `reminders.status` in the locale files. */
+export type ReminderStatus =
+  | { kind: 'disabled' | 'noDate' | 'timePassed' }
+  | { kind: 'scheduled' | 'inSummary'; date: CalendarDate };
+
+interface ReminderDay {
+  date: CalendarDate;
+  plants: Plant[];
+}
+
+function getFireTime(date: CalendarDate, { settings, timeZone }: ReminderContext): Date {
   const time = { hour: settings.reminderHour, minute: settings.reminderMinute };
-  const hasTimePassedToday = getInstantInTimeZone(today, time, timeZone) <= now;
+  return getInstantInTimeZone(date, time, timeZone);
+}
 
-  const upcomingPlants = plants.filter((plant) => {
-    const date = plant.reminderEnabled ? getPlannedWateringDate(plant, today, settings) : null;
-    return date !== null && (hasTimePassedToday ? date > today : date >= today);
-  });
-  const plantsByDate = groupPlantsByWateringDate(upcomingPlants, today, settings);
+/** `firstDate` is the first day whose reminder time has not passed. */
+function getReminderDates(context: ReminderContext): { today: CalendarDate; firstDate: CalendarDate } {
+  const today = getDateInTimeZone(context.now, context.timeZone);
+  const hasTimePassed = getFireTime(today, context) <= context.now;
+  return { today, firstDate: hasTimePassed ? addCalendarDays(today, 1) : today };
+}
 
-  const usesSummaries =
-    settings.dailySummaryEnabled || upcomingPlants.length > MAX_PENDING_REMINDERS;
-  const dates = [...plantsByDate.keys()].sort().slice(0, MAX_PENDING_REMINDERS);
-  return dates.flatMap((date) => {
-    const datePlants = plantsByDate.get(date) ?? [];
-    const fireAt = getInstantInTimeZone(date, time, timeZone);
+/** Returns the next notification that covers `plant`, or why there is none. Ignores permission. */
+export function getReminderStatus(plant: Plant, context: ReminderContext): ReminderStatus {
+  const { settings } = context;
+  const { today, firstDate } = getReminderDates(context);
+  if (settings.dailySummaryEnabled) {
+    const [date] = groupPlantsByWateringDate([plant], firstDate, settings).keys();
+    return date === undefined ? { kind: 'noDate' } : { kind: 'inSummary', date };
+  }
+  if (!plant.reminderEnabled) return { kind: 'disabled' };
+  const date = getPlannedWateringDate(plant, today, settings);
+  if (date === null) return { kind: 'noDate' };
+  if (date >= firstDate) return { kind: 'scheduled', date };
+  return { kind: plant.nextWateringDate === null ? 'noDate' : 'timePassed' };
+}
+
+/** Lists each plant whose reminder is enabled once, on its planned date. */
+function listPlantReminderDays(plants: Plant[], context: ReminderContext): ReminderDay[] {
+  const { today, firstDate } = getReminderDates(context);
+  const plantsByDate = new Map<CalendarDate, Plant[]>();
+  for (const plant of plants) {
+    const date = plant.reminderEnabled ? getPlannedWateringDate(plant, today, context.settings) : null;
+    if (date !== null && date >= firstDate) appendValue(plantsByDate, date, plant);
+  }
+  return [...plantsByDate.keys()].sort().map((date) => ({ date, plants: plantsByDate.get(date) ?? [] }));
+}
+
+/** Lists every plant on each day on which it will be due or overdue if it is not watered. */
+function listDailySummaryDays(plants: Plant[], context: ReminderContext): ReminderDay[] {
+  const days: ReminderDay[] = [];
+  let date = getReminderDates(context).firstDate;
+  // One pass per month, because a plant without a date stops being due when its rest begins.
+  while (days.length < MAX_PENDING_REMINDERS) {
+    const plantsByDate = groupPlantsByWateringDate(plants, date, context.settings);
+    const [firstDueDate] = [...plantsByDate.keys()].sort();
+    if (firstDueDate === undefined) break;
+
+    let duePlants: Plant[] = [];
+    date = firstDueDate;
+    while (getMonthOfDate(date) === getMonthOfDate(firstDueDate)) {
+      duePlants = (plantsByDate.get(date) ?? []).concat(duePlants);
+      days.push({ date, plants: duePlants });
+      date = addCalendarDays(date, 1);
+    }
+  }
+  return days;
+}
+
+/** Returns the notifications that should be pending, the soonest first. */
+export function calculateReminderSchedule(input: ScheduleInput): Reminder[] {
+  const { settings, texts } = input;
+  const days = settings.dailySummaryEnabled
+    ? listDailySummaryDays(input.plants, input)
+    : listPlantReminderDays(input.plants, input);
+  const plantCount = days.reduce((sum, { plants }) => sum + plants.length, 0);
+  const usesSummaries = settings.dailySummaryEnabled || plantCount > MAX_PENDING_REMINDERS;
+
+  return days.slice(0, MAX_PENDING_REMINDERS).flatMap(({ date, plants }) => {
+    const fireAt = getFireTime(date, input);
     if (!usesSummaries) {
-      return datePlants.map((plant) =>
+      return plants.map((plant) =>
         createPlantReminder(plant.id, texts.getPlantTitle(getFullName(plant)), fireAt),
       );
     }
-    const title = texts.getSummaryTitle(datePlants.length);
-    const body = texts.getSummaryBody(datePlants.map(getFullName));
-    return { id: `summary-${date}`, plantId: null, title, body, fireAt };
+    const title = texts.getSummaryTitle(plants.length);
+    return { id: `summary-${date}`, plantId: null, title, body: texts.getSummaryBody(plants), fireAt };
   });
 }

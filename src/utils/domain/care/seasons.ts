@@ -32,6 +32,15 @@ export function getSeasonStartMonths(config: SeasonConfig): SeasonStartMonths {
     : HEMISPHERE_START_MONTHS[config.seasonMode];
 }
 
+/** Custom months start from the current hemisphere's, unless the user has set their own before. */
+export function getInitialCustomMonths(config: SeasonConfig): SeasonStartMonths {
+  const customMonths = config.customSeasonStartMonths;
+  const isUnedited = Object.values(HEMISPHERE_START_MONTHS).some((startMonths) =>
+    SEASONS.every((season) => startMonths[season] === customMonths[season]),
+  );
+  return isUnedited ? getSeasonStartMonths(config) : customMonths;
+}
+
 /** True for four distinct months in the cyclic order spring, summer, autumn, winter. */
 export function areSeasonStartMonthsValid(startMonths: SeasonStartMonths): boolean {
   const { spring, summer, autumn, winter } = startMonths;

@@ -168,17 +168,3 @@ export function isReadyToResume(
   const resumeDate = calculateResumeDate(plant, today, seasonConfig);
   return resumeDate !== null && resumeDate <= today;
 }
-
-/** Counts from `today` for a due plant, and from the next watering date for any other. */
-export function calculateSnoozedDate(
-  nextWateringDate: CalendarDate | null,
-  today: CalendarDate,
-  dayCount: number,
-): CalendarDate {
-  const startDate =
-    nextWateringDate !== null && nextWateringDate > today ? nextWateringDate : today;
-  return addCalendarDays(startDate, dayCount);
-}
-
-/** `restEnd` affects only plants that are due in a season with no interval. */
-export type SnoozeTarget = { dayCount: number } | { untilDate: CalendarDate } | 'restEnd';

@@ -1,7 +1,7 @@
-import { SEASONS } from '../../../constants/watering';
+import { SEASON_INTERVAL_FIELDS, SEASONS } from '../../../constants/watering';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { recalculateAutoDate } from '../care/recalculateAutoDate';
-import type { SeasonConfig } from '../care/seasons';
+import type { Season, SeasonConfig } from '../care/seasons';
 import { calculateInitialSchedule, getSeasonInterval } from '../care/watering';
 import { applyStatusRules, isActiveStatus, type Plant, type PlantFields } from './plant';
 
@@ -14,9 +14,22 @@ export type PlantEdit = Partial<PlantFields>;
 export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
   const { nextWateringDate, ...otherFields } = fields;
   const entries = Object.entries(fields.nextWateringSource === 'auto' ? otherFields : fields);
-  return Object.fromEntries(
+  const changedFields = Object.fromEntries(
     entries.filter(([key, value]) => value !== plant[key as keyof PlantFields]),
   );
+  // `applyPlantEdit` discards these two with the previous status unless the edit has them.
+  const { status, statusChangedDate, statusReason } = fields;
+  return status === plant.status ? changedFields : { ...changedFields, statusChangedDate, statusReason };
+}
+
+/** Leaves out each season that has no interval in `intervals` and is not in `restingSeasons`. */
+export function createIntervalEdit(intervals: PlantEdit, restingSeasons: Season[]): PlantEdit {
+  const edit: PlantEdit = {};
+  for (const season of SEASONS) {
+    const field = SEASON_INTERVAL_FIELDS[season];
+    if (intervals[field] || restingSeasons.includes(season)) edit[field] = intervals[field] ?? null;
+  }
+  return edit;
 }
 
 /** Applies `edit` and its consequences for the next watering date and the status date. */
@@ -26,11 +39,15 @@ export function applyPlantEdit(
   today: CalendarDate,
   seasonConfig: SeasonConfig,
 ): Plant {
-  const editedPlant = applyStatusRules({ ...plant, ...edit });
-  const wasActive = isActiveStatus(plant.status);
+  const hasNewStatus = edit.status !== undefined && edit.status !== plant.status;
+  const editedPlant = applyStatusRules({
+    ...plant,
+    ...(hasNewStatus && { statusChangedDate: null, statusReason: null }),
+    ...edit,
+  });
 
   if (!isActiveStatus(editedPlant.status)) {
-    const defaultDate = wasActive ? today : null;
+    const defaultDate = hasNewStatus ? today : null;
     return { ...editedPlant, statusChangedDate: editedPlant.statusChangedDate ?? defaultDate };
   }
 
@@ -38,7 +55,7 @@ export function applyPlantEdit(
 
   const isManualDateReset =
     plant.nextWateringSource === 'manual' && edit.nextWateringDate === undefined;
-  if (!wasActive || isManualDateReset) {
+  if (!isActiveStatus(plant.status) || isManualDateReset) {
     const { lastWateringDate } = plant;
     const schedule = calculateInitialSchedule(lastWateringDate, editedPlant, today, seasonConfig);
     return { ...editedPlant, ...schedule };

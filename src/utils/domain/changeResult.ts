@@ -1,0 +1,29 @@
+import type { Plant } from './plants/plant';
+import type { UndoRecord } from './undo';
+
+/** Why a command left a plant out. Each has a text under `skippedPlants` in the locale files. */
+export type SkipReason = 'alreadyWatered' | 'inactive' | 'laterDate' | 'noRest' | 'resting' | 'unchanged';
+
+interface PlantPartition {
+  /** As they were before the command. */
+  changedPlants: Plant[];
+  skippedCounts: Map<SkipReason, number>;
+}
+
+/** The outcome of an undoable command on one plant or many. */
+export type ChangeResult = UndoRecord & PlantPartition;
+
+/** `getSkipReason` returns `null` for a plant that the command changes. */
+export function partitionPlants(
+  plants: Plant[],
+  getSkipReason: (plant: Plant) => SkipReason | null,
+): PlantPartition {
+  const changedPlants: Plant[] = [];
+  const skippedCounts = new Map<SkipReason, number>();
+  for (const plant of plants) {
+    const reason = getSkipReason(plant);
+    if (reason === null) changedPlants.push(plant);
+    else skippedCounts.set(reason, (skippedCounts.get(reason) ?? 0) + 1);
+  }
+  return { changedPlants, skippedCounts };
+}
