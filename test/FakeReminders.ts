@@ -20,7 +20,9 @@ export class FakeReminders implements Reminders {
 
   /** The notifications that will fire. */
   get scheduled(): Reminder[] {
-    return [...this.remindersById.values()].filter((reminder) => !this.remindersWithoutAlarm.has(reminder));
+    return [...this.remindersById.values()].filter(
+      (reminder) => !this.remindersWithoutAlarm.has(reminder),
+    );
   }
 
   /** Android cancels the alarms of a force-stopped app, but still lists their requests. */

@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { undoChange } from '../utils/commands/undoChange';
 import type { ChangeResult } from '../utils/domain/changeResult';
 import { getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
-import { type ChangeKind, describeChange, describeSkippedPlants } from '../utils/localization/changeTexts';
+import {
+  type ChangeKind,
+  describeChange,
+  describeSkippedPlants,
+} from '../utils/localization/changeTexts';
 import { endSelection } from './stores/useSelectionStore';
 import { useToast } from './ui/useToast';
 import { type Mutation, useCommand } from './useCommand';
@@ -30,7 +34,11 @@ export function useUndoChange(): Mutation<UndoInput> {
 }
 
 /** Returns a function that completes an action: it ends multi-select and offers Undo in a toast. */
-export function useUndoOffer(): (action: string, record: UndoRecord, options?: UndoOfferOptions) => void {
+export function useUndoOffer(): (
+  action: string,
+  record: UndoRecord,
+  options?: UndoOfferOptions,
+) => void {
   const { showMessage, showWarning } = useToast();
   const undo = useUndoChange();
   return (action, record, { details = [], isWarning = false } = {}) => {
@@ -44,7 +52,9 @@ export function useUndoOffer(): (action: string, record: UndoRecord, options?: U
  * Returns a function that says which plants a command changed and which it left out. When it
  * changed none, the selection stays and there is nothing to undo.
  */
-export function useChangeFeedback(kind: ChangeKind): (result: ChangeResult, warning?: string) => void {
+export function useChangeFeedback(
+  kind: ChangeKind,
+): (result: ChangeResult, warning?: string) => void {
   const { t } = useTranslation();
   const { showWarning } = useToast();
   const offerUndo = useUndoOffer();

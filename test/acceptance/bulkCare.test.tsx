@@ -146,7 +146,9 @@ describe('plants that an action leaves out', () => {
 
     await pressButton('Water selected');
 
-    expect(await screen.findByText('2 plants watered 1 plant left out: dead or given away')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('2 plants watered 1 plant left out: dead or given away'),
+    ).toBeOnTheScreen();
   });
 
   it('are the whole message, without Undo, when nothing changed', async () => {
@@ -177,7 +179,9 @@ it.each([
   ['an interval', () => enterText('Winter interval in days', '45'), [7, 45]],
   ['a rest', () => toggleCheckbox('Winter, Rest'), [7, null]],
 ])('sets %s for one season and keeps the others', async (_, changeWinter, expectedIntervals) => {
-  const app = await renderApp({ plants: [{ ...plants[0], intervalSummer: 7, intervalWinter: 30 }] });
+  const app = await renderApp({
+    plants: [{ ...plants[0], intervalSummer: 7, intervalWinter: 30 }],
+  });
   await selectPlantRows('Agave');
   await pressButton('More actions');
   await pressButton('Set intervals');
@@ -185,5 +189,7 @@ it.each([
   await changeWinter();
   await pressButton('Save');
 
-  await waitForRows(app, 'SELECT interval_summer, interval_winter FROM plants', [expectedIntervals]);
+  await waitForRows(app, 'SELECT interval_summer, interval_winter FROM plants', [
+    expectedIntervals,
+  ]);
 });

@@ -184,7 +184,9 @@ describe('permission', () => {
 
     await pressButton('Turn reminders on');
 
-    expect(await screen.findByText('Agave updated Notifications off in system settings')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Agave updated Notifications off in system settings'),
+    ).toBeOnTheScreen();
   });
 
   it('links to the system settings when denied', async () => {

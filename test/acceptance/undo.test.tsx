@@ -13,7 +13,9 @@ async function waterFirstPlant() {
 }
 
 function waitForSetting(app, key, expectedValue) {
-  return waitForRows(app, `SELECT value FROM settings WHERE key = '${key}'`, [[JSON.stringify(expectedValue)]]);
+  return waitForRows(app, `SELECT value FROM settings WHERE key = '${key}'`, [
+    [JSON.stringify(expectedValue)],
+  ]);
 }
 
 it('names the plant beside Undo', async () => {

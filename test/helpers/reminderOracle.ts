@@ -30,7 +30,8 @@ function isDue(plant, date, settings) {
 }
 
 function* iterateDates(firstDate) {
-  for (let dayCount = 0; dayCount < MAX_DAY_COUNT; dayCount += 1) yield addDays(firstDate, dayCount);
+  for (let dayCount = 0; dayCount < MAX_DAY_COUNT; dayCount += 1)
+    yield addDays(firstDate, dayCount);
 }
 
 function findFirstDueDate(plant, today, settings) {
@@ -62,7 +63,11 @@ export function listExpectedReminders(allPlants, settings, localNow) {
     .filter(({ reminderEnabled }) => reminderEnabled)
     .flatMap((plant) => {
       const date = findFirstDueDate(plant, today, settings);
-      const reminder = { plantId: plant.id, title: `Water ${plant.name}`, localTime: `${date} 08:00` };
+      const reminder = {
+        plantId: plant.id,
+        title: `Water ${plant.name}`,
+        localTime: `${date} 08:00`,
+      };
       return date >= firstDate ? reminder : [];
     });
 }

@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { INTERVAL_PRESETS, SEASON_ICONS, SEASON_INTERVAL_FIELDS, SEASON_TONES, SEASONS } from '../../constants/watering';
+import {
+  INTERVAL_PRESETS,
+  SEASON_ICONS,
+  SEASON_INTERVAL_FIELDS,
+  SEASON_TONES,
+  SEASONS,
+} from '../../constants/watering';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
 import type { Season } from '../../utils/domain/care/seasons';
 import type { IntervalPreset } from '../../utils/domain/care/suggestWateringSchedule';
@@ -18,13 +24,14 @@ import { Text } from '../ui/Text';
 
 interface SeasonRowProps {
   season: Season;
+  placeholder: string;
   isResting: boolean;
   onRestChange: (isResting: boolean) => void;
 }
 
 const SET_VALUE_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-function SeasonRow({ season, isResting, onRestChange }: SeasonRowProps): ReactElement {
+function SeasonRow({ season, placeholder, isResting, onRestChange }: SeasonRowProps): ReactElement {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();
   const { control, setValue } = useFormContext<PlantFormValues>();
@@ -50,7 +57,7 @@ function SeasonRow({ season, isResting, onRestChange }: SeasonRowProps): ReactEl
             name={name}
             label={t('plantForm.intervalLabel', { season: seasonName })}
             labelElement={<></>}
-            placeholder={isResting ? '–' : t('bulk.keepInterval')}
+            placeholder={placeholder}
             inputMode="numeric"
             selectTextOnFocus
             onChangeText={(text) => changeSeason(text, false)}
@@ -60,6 +67,7 @@ function SeasonRow({ season, isResting, onRestChange }: SeasonRowProps): ReactEl
           <Chip
             role="checkbox"
             label={t('watering.rest')}
+            accessibilityLabel={`${seasonName}, ${t('watering.rest')}`}
             isSelected={isResting}
             onPress={() => changeSeason('', !isResting)}
           />
@@ -71,12 +79,18 @@ function SeasonRow({ season, isResting, onRestChange }: SeasonRowProps): ReactEl
 }
 
 interface BulkIntervalFieldsProps {
+  /** False when no plant has an interval that could be kept. */
+  hasStoredIntervals: boolean;
   restingSeasons: Season[];
   onRestingSeasonsChange: (seasons: Season[]) => void;
 }
 
 /** Each season gets an interval, becomes a rest, or stays as each plant has it. */
-export function BulkIntervalFields({ restingSeasons, onRestingSeasonsChange }: BulkIntervalFieldsProps): ReactElement {
+export function BulkIntervalFields({
+  hasStoredIntervals,
+  restingSeasons,
+  onRestingSeasonsChange,
+}: BulkIntervalFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<PlantFormValues>();
   const values = useWatch({ control });
@@ -104,7 +118,10 @@ export function BulkIntervalFields({ restingSeasons, onRestingSeasonsChange }: B
     <>
       <ChipGroup
         label={t('plantForm.growsIn')}
-        options={INTERVAL_PRESETS.map((value) => ({ value, label: t(`plantForm.presets.${value.id}`) }))}
+        options={INTERVAL_PRESETS.map((value) => ({
+          value,
+          label: t(`plantForm.presets.${value.id}`),
+        }))}
         value={matchingPreset ?? null}
         onChange={applyPreset}
       />
@@ -113,6 +130,9 @@ export function BulkIntervalFields({ restingSeasons, onRestingSeasonsChange }: B
           <SeasonRow
             key={season}
             season={season}
+            placeholder={
+              hasStoredIntervals && !restingSeasons.includes(season) ? t('bulk.keepInterval') : '–'
+            }
             isResting={restingSeasons.includes(season)}
             onRestChange={(isResting) => changeRest(season, isResting)}
           />

@@ -1,4 +1,3 @@
-import type { ChangeResult } from '../../utils/domain/changeResult';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
@@ -13,10 +12,11 @@ import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
 import { useToday } from '../../hooks/useToday';
 import { useChangeFeedback } from '../../hooks/useUndo';
 import type { CareLogFields } from '../../utils/domain/care/careLog';
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import { isActiveStatus } from '../../utils/domain/plants/plant';
 import { createCareLogFieldsSchema } from '../../utils/domain/validation';
 import type { RootScreenProps } from '../navigation/routes';
-import { PlantName } from '../shared/PlantName';
+import { PlantNameOrCount } from '../shared/PlantNameOrCount';
 import { Button } from '../ui/Button';
 import { ChipGroup } from '../ui/form/ChipGroup';
 import { DateField } from '../ui/form/DateField';
@@ -107,18 +107,7 @@ export function CareLogFormScreen({
     <FormProvider {...form}>
       <FormScreen
         title={careLog ? t('careLog.edit') : t('careLog.add')}
-        subtitle={
-          singlePlant ? (
-            <PlantName
-              plant={singlePlant}
-              variant="plantCaption"
-              color="textSecondary"
-              numberOfLines={0}
-            />
-          ) : (
-            t('plants.count', { count: plants.length })
-          )
-        }
+        subtitle={<PlantNameOrCount plants={plants} />}
         isSaveDisabled={isSaving}
         onSave={saveLog}
       >

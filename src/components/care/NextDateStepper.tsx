@@ -41,7 +41,13 @@ export function NextDateStepper({
         <LiveText variant="headline" align="center" numberOfLines={1} adjustsFontSizeToFit>
           {formatDate(date, 'shortWeekdayDayMonth')}
         </LiveText>
-        <Text variant="caption" color="textSecondary" align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {caption}
         </Text>
       </View>

@@ -1,6 +1,6 @@
-import { useHasReminders } from '../../hooks/care/useHasReminders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasReminders } from '../../hooks/care/useHasReminders';
 import { useReminderPermission } from '../../hooks/care/useReminderPermission';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';

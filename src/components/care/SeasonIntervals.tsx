@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { SEASONS } from '../../constants/watering';
 import { useSettings } from '../../hooks/settings/useSettings';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { getSeasonOfDate } from '../../utils/domain/care/seasons';
@@ -16,8 +17,7 @@ export function SeasonIntervals({ plant }: { plant: Plant }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const currentSeason = getSeasonOfDate(useToday(), useSettings());
-  const hasIntervals = SEASONS.some((season) => getSeasonInterval(plant, season) !== null);
-  const emptyText = hasIntervals ? t('watering.rest') : '–';
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.seasons}>
       {SEASONS.map((season) => {
@@ -28,7 +28,11 @@ export function SeasonIntervals({ plant }: { plant: Plant }): ReactElement {
             key={season}
             accessible
             aria-selected={isCurrent}
-            style={[styles.season, isCurrent && styles.currentSeason]}
+            style={[
+              styles.season,
+              isStacked && styles.halfWidth,
+              isCurrent && styles.currentSeason,
+            ]}
           >
             <Text
               variant={isCurrent ? 'label' : 'caption'}
@@ -39,7 +43,7 @@ export function SeasonIntervals({ plant }: { plant: Plant }): ReactElement {
               {t(`season.${season}`)}
             </Text>
             <Text variant="calloutStrong" color={isCurrent ? 'water' : 'text'} align="center">
-              {interval === null ? emptyText : t('common.days', { count: interval })}
+              {interval === null ? t('watering.rest') : t('common.days', { count: interval })}
             </Text>
           </View>
         );
@@ -49,13 +53,15 @@ export function SeasonIntervals({ plant }: { plant: Plant }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  seasons: { flexDirection: 'row', gap: 4 },
+  seasons: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   season: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '20%',
     alignItems: 'center',
     paddingVertical: 6,
     borderRadius: RADII.field,
     backgroundColor: colors.background,
   },
+  halfWidth: { flexBasis: '45%' },
   currentSeason: { backgroundColor: colors.waterTint },
 }));

@@ -1,4 +1,3 @@
-import { isActiveStatus } from '../../utils/domain/plants/plant';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,12 @@ import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { useToday } from '../../hooks/useToday';
 import { addCalendarDays } from '../../utils/domain/calendar/calendarDate';
-import { getSnoozeSkipReason, getSnoozeStartDate, type SnoozeTarget } from '../../utils/domain/care/snooze';
+import {
+  getSnoozeSkipReason,
+  getSnoozeStartDate,
+  type SnoozeTarget,
+} from '../../utils/domain/care/snooze';
+import { isActiveStatus } from '../../utils/domain/plants/plant';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/form/DateTimePicker';
 import { Sheet } from '../ui/sheet/Sheet';
@@ -37,7 +41,9 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
   }
 
   if (isPickerOpen) {
-    const [startDate = today] = plants.map((plant) => getSnoozeStartDate(plant, today, settings)).sort();
+    const [startDate = today] = plants
+      .map((plant) => getSnoozeStartDate(plant, today, settings))
+      .sort();
     const minimumDate = addCalendarDays(startDate, 1);
     return (
       <DatePicker
@@ -52,17 +58,19 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
   return (
     <Sheet title={t('snooze.title')} onClose={onClose}>
       <Text color="textSecondary">{t('snooze.message')}</Text>
-      {canSnooze({ dayCount: 1 }) && (<View style={styles.durations}>
-        {SNOOZE_DAY_COUNTS.map((dayCount) => (
-          <Button
-            key={dayCount}
-            variant="tinted"
-            label={t('common.days', { count: dayCount })}
-            onPress={() => applySnooze({ dayCount })}
-            style={styles.duration}
-          />
-        ))}
-      </View>)}
+      {canSnooze({ dayCount: 1 }) && (
+        <View style={styles.durations}>
+          {SNOOZE_DAY_COUNTS.map((dayCount) => (
+            <Button
+              key={dayCount}
+              variant="tinted"
+              label={t('common.days', { count: dayCount })}
+              onPress={() => applySnooze({ dayCount })}
+              style={styles.duration}
+            />
+          ))}
+        </View>
+      )}
       <Button
         variant="tinted"
         tone="dormant"

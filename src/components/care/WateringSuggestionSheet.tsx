@@ -1,5 +1,3 @@
-import type { WateringSchedule } from '../../utils/domain/care/watering';
-import { describeChange } from '../../utils/localization/changeTexts';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,8 +14,10 @@ import { useToday } from '../../hooks/useToday';
 import { useUndoChange } from '../../hooks/useUndo';
 import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import { getSeasonOfDate } from '../../utils/domain/care/seasons';
+import type { WateringSchedule } from '../../utils/domain/care/watering';
 import type { Plant } from '../../utils/domain/plants/plant';
 import type { UndoRecord } from '../../utils/domain/undo';
+import { describeChange } from '../../utils/localization/changeTexts';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import { PlantName } from '../shared/PlantName';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
-import { useReminderPermission } from '../../hooks/care/useReminderPermission';
-import { useHasReminders } from '../../hooks/care/useHasReminders';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasReminders } from '../../hooks/care/useHasReminders';
+import { useReminderPermission } from '../../hooks/care/useReminderPermission';
 import { useSettings, useUpdateSettings } from '../../hooks/settings/useSettings';
 import { useFormatters } from '../../hooks/useFormatters';
 import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';

@@ -1,4 +1,3 @@
-import type { ChangeResult } from '../../utils/domain/changeResult';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
@@ -9,6 +8,7 @@ import {
 import { logCare, type LogCareInput, logWatering } from '../../utils/commands/care/logCare';
 import { selectCareLogs } from '../../utils/database/careLogQueries';
 import type { CareLog } from '../../utils/domain/care/careLog';
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import { getChangedPlantIds } from '../../utils/domain/undo';
 import { type Mutation, useCommand } from '../useCommand';
 import { useDatabaseQuery } from '../useDatabaseQuery';
@@ -19,7 +19,9 @@ export function useCareLogs(plantId: string): UseQueryResult<CareLog[]> {
   );
 }
 
-export function useLogWatering(onSuccess: (result: ChangeResult, plantIds: string[]) => void): Mutation<string[], ChangeResult> {
+export function useLogWatering(
+  onSuccess: (result: ChangeResult, plantIds: string[]) => void,
+): Mutation<string[], ChangeResult> {
   return useCommand(logWatering, { writes: 'collection', getChangedPlantIds, onSuccess });
 }
 

@@ -6,5 +6,8 @@ import { useSettings } from '../settings/useSettings';
 export function useHasReminders(): boolean {
   const plants = usePlants();
   const { dailySummaryEnabled } = useSettings();
-  return dailySummaryEnabled || plants.some(({ reminderEnabled, status }) => reminderEnabled && isActiveStatus(status));
+  return (
+    dailySummaryEnabled ||
+    plants.some(({ reminderEnabled, status }) => reminderEnabled && isActiveStatus(status))
+  );
 }

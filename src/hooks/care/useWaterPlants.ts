@@ -1,7 +1,7 @@
-import type { ChangeResult } from '../../utils/domain/changeResult';
 import * as Haptics from 'expo-haptics';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import { useToast } from '../ui/useToast';
 import { useChangeFeedback } from '../useUndo';
 import { useLogWatering } from './useCareLogs';
@@ -9,7 +9,9 @@ import { useLogWatering } from './useCareLogs';
 const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Returns a stable function that waters plants today, and calls `onWatered` if any changed. */
-export function useWaterPlants(onWatered: (result: ChangeResult) => void): (plantIds: string[]) => void {
+export function useWaterPlants(
+  onWatered: (result: ChangeResult) => void,
+): (plantIds: string[]) => void {
   const { t } = useTranslation();
   const { showMessage } = useToast();
   const lastCallTimeRef = useRef(-Infinity);

@@ -1,7 +1,7 @@
-import type { ChangeResult } from '../../utils/domain/changeResult';
 import { snoozePlants, type SnoozePlantsInput } from '../../utils/commands/care/snoozePlants';
 import { addPlant, type AddPlantInput } from '../../utils/commands/plants/addPlant';
 import { editPlants, type EditPlantsInput } from '../../utils/commands/plants/editPlants';
+import type { ChangeResult } from '../../utils/domain/changeResult';
 import { getChangedPlantIds } from '../../utils/domain/undo';
 import { type Mutation, useCommand } from '../useCommand';
 import { useChangeFeedback } from '../useUndo';

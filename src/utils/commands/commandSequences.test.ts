@@ -1,5 +1,3 @@
-import { updateSettings } from './settings/updateSettings';
-import { addDays, getInterval, listExpectedReminders } from '../../../test/helpers/reminderOracle';
 import fc from 'fast-check';
 import {
   calendarDateArbitrary,
@@ -8,6 +6,7 @@ import {
 } from '../../../test/fixtures/arbitraries';
 import { createPickedPhotos } from '../../../test/fixtures/photoFixtures';
 import { createTestContext } from '../../../test/helpers/createTestContext';
+import { addDays, getInterval, listExpectedReminders } from '../../../test/helpers/reminderOracle';
 import { FREE_PLANT_LIMIT } from '../../constants/limits';
 import { PLANT_STATUSES } from '../../constants/plants';
 import { selectCareLogs } from '../database/careLogQueries';
@@ -29,6 +28,7 @@ import { addPlant } from './plants/addPlant';
 import { deletePlant } from './plants/deletePlant';
 import { editPlants } from './plants/editPlants';
 import { updateSeasons } from './settings/updateSeasons';
+import { updateSettings } from './settings/updateSettings';
 import { undoChange } from './undoChange';
 
 // Runs random command sequences against the real database and files, beside a model that tracks
@@ -36,7 +36,11 @@ import { undoChange } from './undoChange';
 
 const { t } = createI18n('en');
 // Swedish prints `YYYY-MM-DD HH:mm`.
-const localTimeFormat = new Intl.DateTimeFormat('sv', { dateStyle: 'short', timeStyle: 'short', timeZone: 'Europe/Berlin' });
+const localTimeFormat = new Intl.DateTimeFormat('sv', {
+  dateStyle: 'short',
+  timeStyle: 'short',
+  timeZone: 'Europe/Berlin',
+});
 const ageArbitrary = fc.nat(200);
 
 function getPastDate({ clock }, ageDays) {
@@ -185,8 +189,16 @@ async function checkInvariants(model, context) {
   expect(await database.runRead(selectPendingFileDeletions)).toEqual([]);
 
   await reconcileReminders(context, { plants, settings, t, isColdStart: false });
-  const scheduledReminders = reminders.scheduled.map(({ plantId, title, fireAt }) => ({ plantId, title, localTime: localTimeFormat.format(fireAt) }));
-  const expectedReminders = listExpectedReminders(plants, settings, localTimeFormat.format(clock.now));
+  const scheduledReminders = reminders.scheduled.map(({ plantId, title, fireAt }) => ({
+    plantId,
+    title,
+    localTime: localTimeFormat.format(fireAt),
+  }));
+  const expectedReminders = listExpectedReminders(
+    plants,
+    settings,
+    localTimeFormat.format(clock.now),
+  );
   expect(serializeUnordered(scheduledReminders)).toEqual(serializeUnordered(expectedReminders));
 }
 

@@ -2,7 +2,8 @@ import type { Plant } from './plants/plant';
 import type { UndoRecord } from './undo';
 
 /** Why a command left a plant out. Each has a text under `skippedPlants` in the locale files. */
-export type SkipReason = 'alreadyWatered' | 'inactive' | 'laterDate' | 'noRest' | 'resting' | 'unchanged';
+export type SkipReason =
+  'alreadyWatered' | 'inactive' | 'laterDate' | 'noRest' | 'resting' | 'unchanged';
 
 interface PlantPartition {
   /** As they were before the command. */

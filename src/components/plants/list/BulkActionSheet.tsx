@@ -1,8 +1,8 @@
-import { useSetReminders } from '../../../hooks/care/useSetReminders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReminderPermission } from '../../../hooks/care/useReminderPermission';
+import { useSetReminders } from '../../../hooks/care/useSetReminders';
 import type { BulkEditKind } from '../../navigation/routes';
 import type { IconName } from '../../ui/Icon';
 import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';

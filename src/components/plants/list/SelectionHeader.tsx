@@ -33,7 +33,7 @@ export function SelectionHeader({ sections }: { sections: PlantSection[] }): Rea
         variant="text"
         label={areAllSelected ? t('selection.deselectAll') : t('selection.selectAll')}
         onPress={() => setPlantsSelected(listedIds, !areAllSelected)}
- isDisabled={listedIds.length === 0}
+        isDisabled={listedIds.length === 0}
         style={styles.action}
       />
     </View>

@@ -1,9 +1,9 @@
-import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import { insertCareLogs } from '../../database/careLogQueries';
 import { selectPlantsByIds } from '../../database/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
+import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
 import type { PlantPatch } from '../../domain/undo';
 import { createCareLogFieldsSchema } from '../../domain/validation';

@@ -6,8 +6,15 @@ import { snoozePlants } from './snoozePlants';
 
 /** Stores a plant that rests in summer, the season of today, until 1 September. */
 function createWinterGrower(lastWateringDate, nextWateringDate) {
-  const intervals = { intervalSpring: 14, intervalSummer: null, intervalAutumn: 10, intervalWinter: 10 };
-  return createWateredPlant({ ...intervals, nextWateringDate, nextWateringSource: 'auto' }, [lastWateringDate]);
+  const intervals = {
+    intervalSpring: 14,
+    intervalSummer: null,
+    intervalAutumn: 10,
+    intervalWinter: 10,
+  };
+  return createWateredPlant({ ...intervals, nextWateringDate, nextWateringSource: 'auto' }, [
+    lastWateringDate,
+  ]);
 }
 
 function createCustomSeasons(changedMonths) {
@@ -21,15 +28,18 @@ it.each([
   ['a rest', null, { dayCount: 3 }, 'resting'],
   ['a skipped season', '2027-09-01', { dayCount: 3 }, 'resting'],
   ['a date outside its rest', '2027-10-05', 'restEnd', 'noRest'],
-])('skips a plant with %s (%s) for the target %j', async (_, storedDate, target, expectedReason) => {
-  const { context, plantIds, readPlant } = await createWinterGrower('2027-06-05', storedDate);
-  const expectedPlant = await readPlant();
+])(
+  'skips a plant with %s (%s) for the target %j',
+  async (_, storedDate, target, expectedReason) => {
+    const { context, plantIds, readPlant } = await createWinterGrower('2027-06-05', storedDate);
+    const expectedPlant = await readPlant();
 
-  const { skippedCounts } = await snoozePlants(context, { plantIds, target });
+    const { skippedCounts } = await snoozePlants(context, { plantIds, target });
 
-  expect([...skippedCounts]).toEqual([[expectedReason, 1]]);
-  expect(await readPlant()).toEqual(expectedPlant);
-});
+    expect([...skippedCounts]).toEqual([[expectedReason, 1]]);
+    expect(await readPlant()).toEqual(expectedPlant);
+  },
+);
 
 it('extends a rest to a later date', async () => {
   const { context, plantIds, readPlant } = await createWinterGrower('2027-06-05', null);

@@ -1,5 +1,9 @@
 import { selectPlantsByIds } from '../../database/plantQueries';
-import { calculateSnoozedSchedule, getSnoozeSkipReason, type SnoozeTarget } from '../../domain/care/snooze';
+import {
+  calculateSnoozedSchedule,
+  getSnoozeSkipReason,
+  type SnoozeTarget,
+} from '../../domain/care/snooze';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';

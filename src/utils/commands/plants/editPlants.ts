@@ -1,5 +1,5 @@
-import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { selectPlantsByIds } from '../../database/plantQueries';
+import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
 import type { PlantEdit } from '../../domain/plants/plantEdit';

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { calculateAutoSchedule } from './watering';
 import { intervalsArbitrary, seasonConfigArbitrary } from '../../../../test/fixtures/arbitraries';
 import { createPlantFixture, createPlantFixtures } from '../../../../test/fixtures/recordFixtures';
 import { createI18n } from '../../localization/createI18n';
@@ -7,6 +6,7 @@ import { createReminderTexts } from '../../localization/reminderTexts';
 import { addCalendarDays } from '../calendar/calendarDate';
 import { DEFAULT_SETTINGS } from '../settings/settings';
 import { calculateReminderSchedule, getReminderStatus } from './reminderSchedule';
+import { calculateAutoSchedule } from './watering';
 
 function calculateSchedule(plants, now = '2027-07-10T07:00:00Z', settings = DEFAULT_SETTINGS) {
   return calculateReminderSchedule({
@@ -77,7 +77,10 @@ describe('the daily summary', () => {
   });
 
   it('counts each plant from its date on', () => {
-    const summaries = calculateSummaries({ nextWateringDate: '2027-07-31' }, { nextWateringDate: '2027-08-02' });
+    const summaries = calculateSummaries(
+      { nextWateringDate: '2027-07-31' },
+      { nextWateringDate: '2027-08-02' },
+    );
 
     expect(summaries.map(({ title }) => title)).toEqual([
       ...Array(2).fill('Water 1 plant'),

@@ -1,5 +1,5 @@
-import { appendValue } from '../../common/multimap';
 import { MAX_PENDING_REMINDERS } from '../../../constants/limits';
+import { appendValue } from '../../common/multimap';
 import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
 import { getMonthOfDate } from '../calendar/calendarMonth';
 import { getDateInTimeZone, getInstantInTimeZone } from '../calendar/timeZone';
@@ -41,7 +41,10 @@ function getFireTime(date: CalendarDate, { settings, timeZone }: ReminderContext
 }
 
 /** `firstDate` is the first day whose reminder time has not passed. */
-function getReminderDates(context: ReminderContext): { today: CalendarDate; firstDate: CalendarDate } {
+function getReminderDates(context: ReminderContext): {
+  today: CalendarDate;
+  firstDate: CalendarDate;
+} {
   const today = getDateInTimeZone(context.now, context.timeZone);
   const hasTimePassed = getFireTime(today, context) <= context.now;
   return { today, firstDate: hasTimePassed ? addCalendarDays(today, 1) : today };
@@ -67,10 +70,14 @@ function listPlantReminderDays(plants: Plant[], context: ReminderContext): Remin
   const { today, firstDate } = getReminderDates(context);
   const plantsByDate = new Map<CalendarDate, Plant[]>();
   for (const plant of plants) {
-    const date = plant.reminderEnabled ? getPlannedWateringDate(plant, today, context.settings) : null;
+    const date = plant.reminderEnabled
+      ? getPlannedWateringDate(plant, today, context.settings)
+      : null;
     if (date !== null && date >= firstDate) appendValue(plantsByDate, date, plant);
   }
-  return [...plantsByDate.keys()].sort().map((date) => ({ date, plants: plantsByDate.get(date) ?? [] }));
+  return [...plantsByDate.keys()]
+    .sort()
+    .map((date) => ({ date, plants: plantsByDate.get(date) ?? [] }));
 }
 
 /** Lists every plant on each day on which it will be due or overdue if it is not watered. */
@@ -111,6 +118,12 @@ export function calculateReminderSchedule(input: ScheduleInput): Reminder[] {
       );
     }
     const title = texts.getSummaryTitle(plants.length);
-    return { id: `summary-${date}`, plantId: null, title, body: texts.getSummaryBody(plants), fireAt };
+    return {
+      id: `summary-${date}`,
+      plantId: null,
+      title,
+      body: texts.getSummaryBody(plants),
+      fireAt,
+    };
   });
 }

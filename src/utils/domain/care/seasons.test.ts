@@ -4,7 +4,12 @@ import {
   seasonConfigArbitrary,
 } from '../../../../test/fixtures/arbitraries';
 import { addCalendarDays } from '../calendar/calendarDate';
-import { areSeasonStartMonthsValid, getInitialCustomMonths, getSeasonOfDate, listNextSeasonStarts } from './seasons';
+import {
+  areSeasonStartMonthsValid,
+  getInitialCustomMonths,
+  getSeasonOfDate,
+  listNextSeasonStarts,
+} from './seasons';
 
 it.each([
   ['2028-02-29', 'winter', 'summer'],
@@ -42,5 +47,7 @@ it('lists season starts that are the first day of their season', () => {
 it('keeps custom months that the user set before choosing a hemisphere', () => {
   const customSeasonStartMonths = { spring: 4, summer: 6, autumn: 9, winter: 11 };
 
-  expect(getInitialCustomMonths({ seasonMode: 'north', customSeasonStartMonths })).toEqual(customSeasonStartMonths);
+  expect(getInitialCustomMonths({ seasonMode: 'north', customSeasonStartMonths })).toEqual(
+    customSeasonStartMonths,
+  );
 });

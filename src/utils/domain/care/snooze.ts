@@ -3,13 +3,23 @@ import type { SkipReason } from '../changeResult';
 import { isActiveStatus, type Plant } from '../plants/plant';
 import { hasSkippedRest } from './recalculateAutoDate';
 import type { SeasonConfig } from './seasons';
-import { findRestEndDate, getIntervalOnDate, getPlannedWateringDate, hasIntervals, type WateringSchedule } from './watering';
+import {
+  findRestEndDate,
+  getIntervalOnDate,
+  getPlannedWateringDate,
+  hasIntervals,
+  type WateringSchedule,
+} from './watering';
 
 /** `restEnd` affects only plants that are due in a season with no interval. */
 export type SnoozeTarget = { dayCount: number } | { untilDate: CalendarDate } | 'restEnd';
 
 /** True while the plant's next watering is the end of a season with no interval. */
-export function isPlantResting(plant: Plant, today: CalendarDate, seasonConfig: SeasonConfig): boolean {
+export function isPlantResting(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): boolean {
   return plant.nextWateringDate === null
     ? hasIntervals(plant) && getIntervalOnDate(today, plant, seasonConfig) === null
     : plant.nextWateringDate > today && hasSkippedRest(plant, seasonConfig);
@@ -28,11 +38,17 @@ export function getSnoozeSkipReason(
     return plannedDate !== null && plannedDate >= target.untilDate ? 'laterDate' : null;
   }
   if (isPlantResting(plant, today, seasonConfig)) return 'resting';
-  return target === 'restEnd' && findRestEndDate(plant, today, seasonConfig) === null ? 'noRest' : null;
+  return target === 'restEnd' && findRestEndDate(plant, today, seasonConfig) === null
+    ? 'noRest'
+    : null;
 }
 
 /** Returns the date that a snooze counts from: the planned date, or `today` if that is later. */
-export function getSnoozeStartDate(plant: Plant, today: CalendarDate, seasonConfig: SeasonConfig): CalendarDate {
+export function getSnoozeStartDate(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): CalendarDate {
   const plannedDate = getPlannedWateringDate(plant, today, seasonConfig);
   return plannedDate !== null && plannedDate > today ? plannedDate : today;
 }
@@ -46,7 +62,10 @@ export function calculateSnoozedSchedule(
 ): WateringSchedule {
   if (target === 'restEnd') {
     // `auto` makes the date follow later changes to the seasons.
-    return { nextWateringDate: findRestEndDate(plant, today, seasonConfig), nextWateringSource: 'auto' };
+    return {
+      nextWateringDate: findRestEndDate(plant, today, seasonConfig),
+      nextWateringSource: 'auto',
+    };
   }
   const nextWateringDate =
     'untilDate' in target

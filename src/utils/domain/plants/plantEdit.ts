@@ -19,7 +19,9 @@ export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
   );
   // `applyPlantEdit` discards these two with the previous status unless the edit has them.
   const { status, statusChangedDate, statusReason } = fields;
-  return status === plant.status ? changedFields : { ...changedFields, statusChangedDate, statusReason };
+  return status === plant.status
+    ? changedFields
+    : { ...changedFields, statusChangedDate, statusReason };
 }
 
 /** Leaves out each season that has no interval in `intervals` and is not in `restingSeasons`. */

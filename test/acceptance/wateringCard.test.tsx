@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { createPlantFixture } from '../fixtures/recordFixtures';
+import { createTestServices } from '../helpers/createTestContext';
+import { renderApp } from '../helpers/renderApp';
+import { openPlant, pressButton, setSwitch } from '../helpers/userActions';
+
+async function openAgave(overrides, settings?, services?) {
+  const plant = createPlantFixture({
+    name: 'Agave',
+    intervalSummer: 7,
+    nextWateringDate: '2027-07-12',
+    reminderEnabled: true,
+    ...overrides,
+  });
+  await renderApp({ plants: [plant], settings }, services);
+  await openPlant('Agave');
+}
+
+it.each([
+  ['Reminder on 12 Jul, around 08:00', {}, undefined],
+  ['No reminder: its time has passed', { nextWateringDate: '2027-07-10' }, undefined],
+  ['No reminder: no watering date is set', { nextWateringDate: null }, undefined],
+  [
+    'In the daily summary on 11 Jul, around 08:00',
+    { nextWateringDate: '2027-07-01', reminderEnabled: false },
+    { dailySummaryEnabled: true },
+  ],
+])('says "%s" while folded', async (expectedText, overrides, settings) => {
+  await openAgave(overrides, settings);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('promises no reminder when permission is denied', async () => {
+  const services = createTestServices();
+  services.reminders.permissionState = 'denied';
+
+  await openAgave({}, undefined, services);
+
+  expect(await screen.findByText('Notifications off in system settings')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Reminder on/)).toBeNull();
+});
+
+it('unfolds to the reminder switch', async () => {
+  await openAgave({ reminderEnabled: false });
+  await pressButton(/Every 7 days in summer/);
+
+  await setSwitch('Remind me', true);
+
+  expect(await screen.findByText('Reminder on 12 Jul, around 08:00')).toBeOnTheScreen();
+});
+
+it('unfolds to snooze', async () => {
+  await openAgave({});
+  await pressButton(/Every 7 days in summer/);
+
+  await pressButton('Snooze watering');
+  await pressButton('3 days');
+
+  expect(await screen.findByText('Water on 15 Jul')).toBeOnTheScreen();
+});
+
+it('shows a skipped season as a rest', async () => {
+  await openAgave({ intervalSummer: null, intervalWinter: 10 });
+  await pressButton(/Summer has no watering interval/);
+
+  await pressButton('Rest until 1 Dec');
+
+  expect(await screen.findByText('Rests until 1 Dec')).toBeOnTheScreen();
+});
