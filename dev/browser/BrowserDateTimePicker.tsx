@@ -77,8 +77,14 @@ function TimeSheet({ title, value, onConfirm, onCancel }: DateTimePickerProps): 
 
   const [hourStepper, minuteStepper] = TIME_STEPS.map(({ unit, minuteCount }) => (
     <View key={unit} style={styles.stepper}>
-      <IconButton icon="chevron-up" label={`${unit} up`} onPress={() => addMinutes(minuteCount)} />
       <IconButton
+        isRepeatable
+        icon="chevron-up"
+        label={`${unit} up`}
+        onPress={() => addMinutes(minuteCount)}
+      />
+      <IconButton
+        isRepeatable
         icon="chevron-down"
         label={`${unit} down`}
         onPress={() => addMinutes(-minuteCount)}

@@ -30,6 +30,13 @@ import {
 import { DevPanel } from './DevPanel';
 import { emulateTextScaling, TextScaleContext } from './emulateTextScaling';
 import { emulatePhoneWindow, PhoneFrame } from './PhoneFrame';
+import './preview.css';
+
+/** React Navigation would replace the title with the name of the focused route. */
+function freezeDocumentTitle(): void {
+  const { title } = document;
+  Object.defineProperty(document, 'title', { get: () => title, set: () => undefined });
+}
 
 /** Returns the app with stand-ins for what a browser lacks. */
 export async function loadBrowserApp(): Promise<ComponentType> {
@@ -68,6 +75,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
   };
 
   const textScale = Number(options.textScale);
+  freezeDocumentTitle();
   emulateTextScaling();
   emulatePhoneWindow(textScale);
 

@@ -1,6 +1,7 @@
+import { test } from '../helpers/browserTest';
 import { readFileSync } from 'node:fs';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { unzipSync } from 'fflate';
 
 import { createLongArchive } from '../fixtures/zipFixtures';
@@ -28,9 +29,7 @@ function listPhotoUris(page: Page): Promise<string[]> {
     const getResult = (request) =>
       new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await getResult(indexedDB.open('keyval-store'));
-    const uris = await getResult(
-      database.runTransaction('keyval').objectStore('keyval').getAllKeys(),
-    );
+    const uris = await getResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
     return uris.filter((uri) => uri.includes('/photos/'));
   });
 }

@@ -1,4 +1,5 @@
-import { expect, test } from '@playwright/test';
+import { test } from '../helpers/browserTest';
+import { expect } from '@playwright/test';
 import { createLabelContent, getSheetLayout } from '../../src/utils/documents/labelLayout';
 import { createLabelDocument, renderLabel } from '../../src/utils/documents/labelSheet';
 import { createPlantFields, createPlantRecord } from '../../src/utils/domain/plants/plant';

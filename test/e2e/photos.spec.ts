@@ -1,4 +1,5 @@
-import { expect, test } from '@playwright/test';
+import { test } from '../helpers/browserTest';
+import { expect } from '@playwright/test';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
 
 const COMPARED_PLANT_URL = '/plant/demo-3?scenario=demo';

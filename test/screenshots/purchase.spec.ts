@@ -41,7 +41,7 @@ defineScreenshots('slow purchase', async ({ page, t, openApp, pressButton, captu
   await captureScreen('purchase-buying');
   await page.getByText(t('purchase.notices.slow.title')).waitFor();
   await captureScreen('purchase-slow');
-  await page.getByText(t('common.close'), { exact: true }).click();
+  await pressButton(t('common.close'));
   await page.getByText(t('purchase.unlocked.title')).waitFor();
   await captureScreen('purchase-late-success');
 });

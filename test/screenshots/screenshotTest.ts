@@ -1,4 +1,5 @@
-import { type Page, test as base } from '@playwright/test';
+import { test } from '../helpers/browserTest';
+import type { Page } from '@playwright/test';
 import type { Language } from '../../src/constants/languages';
 import { createI18n } from '../../src/utils/localization/createI18n';
 
@@ -46,13 +47,13 @@ export function defineScreenshots(
     const [colorScheme, size, ...languageSubtags] = variant.split('-');
     const [width, textScale = '1'] = size.split('x');
     const language = languageSubtags.join('-');
-    base.describe(variant, () => {
-      base.use({
+    test.describe(variant, () => {
+      test.use({
         colorScheme,
         locale: language === 'en' ? 'en-GB' : language,
         viewport: { width: Number(width), height: width === '320' ? 640 : 844 },
       });
-      base(title, ({ page }) => captureScreens(createDriver(page, variant, language, textScale)));
+      test(title, ({ page }) => captureScreens(createDriver(page, variant, language, textScale)));
     });
   }
 }

@@ -54,7 +54,7 @@ export function MonthCard({
 
   return (
     <RowCard>
-      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+      <GestureDetector gesture={swipeGesture}>
         <View collapsable={false} style={styles.grid}>
           <MonthGrid
             month={month}

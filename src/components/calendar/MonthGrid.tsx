@@ -88,12 +88,14 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
         </LiveText>
         {action}
         <IconButton
+          isRepeatable
           variant="plain"
           icon="chevron-left"
           label={t('calendar.previousMonth')}
           onPress={() => onMonthChange(addCalendarMonths(month, -1))}
         />
         <IconButton
+          isRepeatable
           variant="plain"
           icon="chevron-right"
           label={t('calendar.nextMonth')}

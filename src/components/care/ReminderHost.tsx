@@ -1,12 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
+import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
+import { type NavigationContainerRef, useNavigation } from '@react-navigation/native';
 import { useReminderSync } from '../../hooks/care/useReminderSync';
 import { useReminderTaps } from '../../hooks/care/useReminderTaps';
 import { useUpdateSettings } from '../../hooks/settings/useSettings';
 import { setSearchText } from '../../hooks/stores/useSearchStore';
-import { PLANT_LIST_PARAMS } from '../navigation/routes';
+import { PLANT_LIST_PARAMS, type RootStackParams } from '../navigation/routes';
 
 export function ReminderHost(): null {
-  const navigation = useNavigation();
+  // Outside a screen, the navigation object is the container.
+  const navigation = useNavigation<NavigationContainerRef<RootStackParams>>();
   const updateSettings = useUpdateSettings();
   useReminderSync();
   useReminderTaps((plantId) => {
@@ -16,7 +18,8 @@ export function ReminderHost(): null {
       updateSettings.mutate({ locationFilter: null });
       navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });
     } else {
-      navigation.navigate('PlantDetail', { plantId });
+      const rootState = navigation.getRootState();
+      if (rootState) navigation.dispatch(createOpenPlantAction(rootState, plantId));
     }
   });
   return null;

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../hooks/ui/useTheme';
@@ -8,9 +8,6 @@ import { ProgressBar } from '../ui/feedback/ProgressBar';
 import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 import { KeepAwake } from './KeepAwake';
-
-/** Cancel replaces the start button, so the second tap of a double tap would land on it. */
-const CANCEL_DELAY_MS = 700;
 
 interface TaskProgressViewProps {
   title: string;
@@ -27,13 +24,6 @@ export function TaskProgressView({
 }: TaskProgressViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [canCancel, setCanCancel] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setCanCancel(true), CANCEL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
   return (
     <>
       <KeepAwake />
@@ -56,7 +46,7 @@ export function TaskProgressView({
         <Button
           variant="tinted"
           label={t('common.cancel')}
-          isDisabled={!canCancel || progressFraction === 1}
+          isDisabled={progressFraction === 1}
           onPress={onCancel}
         />
       </ScreenFooter>

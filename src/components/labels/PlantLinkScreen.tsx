@@ -1,3 +1,4 @@
+import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlantsQuery } from '../../hooks/plants/usePlants';
@@ -17,7 +18,7 @@ export function PlantLinkScreen({ navigation, route }: RootScreenProps<'PlantLin
   )?.id;
 
   useEffect(() => {
-    if (plantId) navigation.replace('PlantDetail', { plantId });
+    if (plantId) navigation.dispatch((state) => createOpenPlantAction(state, plantId));
   }, [navigation, plantId]);
 
   return (

@@ -34,7 +34,6 @@ export function AppNavigation(): ReactElement {
     <NavigationContainer
       theme={NAVIGATION_THEMES[colorScheme]}
       linking={LINKING}
-      documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
       <PortalProvider>

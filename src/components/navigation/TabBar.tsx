@@ -1,3 +1,4 @@
+import { BottomBar } from '../ui/layout/BottomBar';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   if (useIsSelecting()) return null;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <BottomBar role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const { icon, labelKey } = TABS[name as keyof TabParams];
         const isSelected = index === state.index;
@@ -53,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           </Touchable>
         );
       })}
-    </View>
+    </BottomBar>
   );
 }
 

@@ -60,7 +60,7 @@ function RestoreButton(): ReactElement {
   );
 }
 
-export function UpgradeOfferView({ onClose }: { onClose: () => void }): ReactElement {
+export function UpgradeOfferView(): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const offer = useUpgradeOffer();
@@ -83,11 +83,7 @@ export function UpgradeOfferView({ onClose }: { onClose: () => void }): ReactEle
       {noticeType !== null && <PurchaseNotice type={noticeType} />}
       <View style={styles.actions}>
         <BuyButton offer={offer} />
-        {noticeType === 'slow' ? (
-          <Button variant="text" label={t('common.close')} onPress={onClose} />
-        ) : (
-          <RestoreButton />
-        )}
+        {noticeType !== 'slow' && <RestoreButton />}
       </View>
     </>
   );

@@ -25,7 +25,7 @@ export function UpgradeSheet({ isUnlocked, onClose }: UpgradeSheetProps): ReactE
           <Button label={t('common.done')} onPress={onClose} />
         </>
       ) : (
-        <UpgradeOfferView onClose={onClose} />
+        <UpgradeOfferView />
       )}
     </Sheet>
   );

@@ -9,6 +9,8 @@ import { PlantName } from './PlantName';
 export interface PlantSummaryProps {
   plant: Plant;
   isCompact?: boolean;
+  /** Dims the thumbnail and the name. */
+  isMuted?: boolean;
   /** Starts the line below the name: a badge or emphasised text. */
   lead?: ReactNode;
   details?: string | null;
@@ -19,6 +21,7 @@ export interface PlantSummaryProps {
 export function PlantSummary({
   plant,
   isCompact,
+  isMuted,
   lead,
   details,
   accessory,
@@ -26,9 +29,11 @@ export function PlantSummary({
   const isCompactLayout = useIsCompactLayout();
   return (
     <View style={[styles.row, isCompact && styles.compactRow]}>
-      <PlantThumbnail plant={plant} size={isCompact || isCompactLayout ? 44 : 60} />
+      <View style={isMuted && styles.mutedThumbnail}>
+        <PlantThumbnail plant={plant} size={isCompact || isCompactLayout ? 44 : 60} />
+      </View>
       <View style={styles.texts}>
-        <PlantName plant={plant} />
+        <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} />
         <View style={styles.detailLine}>
           {lead}
           {details ? (
@@ -52,6 +57,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   compactRow: { paddingVertical: 6 },
+  mutedThumbnail: { opacity: 0.5 },
   texts: { flex: 1, gap: 3 },
   detailLine: {
     flexDirection: 'row',

@@ -20,6 +20,8 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   isDisabled?: boolean;
+  /** Counts both taps of a double tap, as a stepper must. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -28,6 +30,7 @@ export function IconButton({
   onPress,
   variant = 'muted',
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = VARIANTS[variant];
@@ -35,6 +38,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, background && { backgroundColor: colors[background] }]}
     >

@@ -1,3 +1,4 @@
+import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 import type { ReactElement } from 'react';
 import {
   Pressable,
@@ -10,14 +11,27 @@ import { PRESSED_OPACITY } from '../../constants/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Counts both taps of a double tap. The default for a checkbox or a switch. */
+  isRepeatable?: boolean;
 }
 
-/** The base of every control: a button role, and pressed and disabled feedback. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
+/** The base of every control: a button role, pressed and disabled feedback, a double-tap guard. */
+export function Touchable({
+  role = 'button',
+  isRepeatable = role === 'checkbox' || role === 'switch',
+  style,
+  disabled,
+  onPress,
+  ...props
+}: TouchableProps): ReactElement {
+  const acceptPress = useDoubleTapGuard(isRepeatable);
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onPress={(event) => {
+        if (acceptPress(event)) onPress?.(event);
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -39,6 +39,7 @@ export function AlignControls({ alignment }: { alignment: PhotoAlignment }): Rea
         <View key={rowIndex} style={styles.row}>
           {adjustments.map(({ id, icon, change }) => (
             <IconButton
+              isRepeatable
               key={id}
               icon={icon}
               label={t(`compare.adjust.${id}`)}

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { List } from '../../ui/layout/List';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
@@ -33,7 +33,7 @@ export function PhotoStrip({
         {label}
       </Text>
       <View role="radiogroup" aria-label={label} style={styles.list}>
-        <FlashList
+        <List
           horizontal
           showsHorizontalScrollIndicator={false}
           data={photos}

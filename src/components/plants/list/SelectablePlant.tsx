@@ -38,7 +38,7 @@ export function SelectablePlant({ plantId, label, children }: SelectablePlantPro
     .onStart(togglePlant);
 
   return (
-    <GestureDetector gesture={longPressGesture} touchAction="pan-y">
+    <GestureDetector gesture={longPressGesture}>
       <Touchable
         collapsable={false}
         role={isSelecting ? 'checkbox' : 'button'}

@@ -1,3 +1,6 @@
+import { useBottomBarStore } from '../../../hooks/stores/useBottomBarStore';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
+import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,8 +14,11 @@ import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-/** Clears the tab bar and the selection bar. */
-const BOTTOM_OFFSET = 84;
+const BAR_GAP = 12;
+/** The width of the column, at the right screen edge, in which rows have their buttons. */
+const ROW_BUTTON_CLEARANCE = 80;
+/** At a larger scale, a long genus does not fit on a line of the toast. */
+const MAX_TEXT_SCALE = 1.6;
 
 function ToastMessage({
   type,
@@ -22,19 +28,38 @@ function ToastMessage({
 }: ToastConfigParams<ToastProps>): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompactLayout = useIsCompactLayout();
+  const isStacked = useIsStackedLayout();
   const isError = type === 'error';
   // The library keeps a hidden toast mounted, where a screen reader could still reach it.
   if (!isVisible) return null;
   return (
-    <View style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'check-circle'}
-        color={isError ? 'danger' : 'primary'}
-      />
-      <Text variant="callout" style={styles.message}>
-        {text1}
-      </Text>
-      {props.onUndo && <Button variant="text" label={t('common.undo')} onPress={props.onUndo} />}
+    <View style={styles.area}>
+      <View style={[styles.toast, isCompactLayout && styles.compactToast]}>
+        <View style={styles.message}>
+          {!isStacked && (
+            <Icon
+              name={isError ? 'alert-circle' : 'check-circle'}
+              color={isError ? 'danger' : 'primary'}
+            />
+          )}
+          <Text
+            variant="callout"
+            color={isError && isStacked ? 'danger' : 'text'}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          >
+            {text1}
+          </Text>
+        </View>
+        {props.onUndo && (
+          <Button
+            variant="text"
+            label={t('common.undo')}
+            onPress={props.onUndo}
+            style={isCompactLayout && styles.compactAction}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -48,7 +73,9 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard on iOS only.
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const bottomOffset = Math.max(insets.bottom + BOTTOM_OFFSET, keyboardHeight + SCREEN_MARGIN);
+  const barHeight = useBottomBarStore((state) => state.totalHeight);
+  // The bar of a form rises with the keyboard.
+  const bottomOffset = Math.max(insets.bottom, keyboardHeight + barHeight) + BAR_GAP;
   return (
     <ColorSchemeContext value="dark">
       <Toast
@@ -62,19 +89,33 @@ export function ToastHost(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  toast: {
+  area: {
     alignSelf: 'stretch',
+    alignItems: 'flex-start',
+    marginLeft: SCREEN_MARGIN,
+    marginRight: ROW_BUTTON_CLEARANCE,
+    pointerEvents: 'box-none',
+  },
+  toast: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    minHeight: 52,
-    marginHorizontal: SCREEN_MARGIN,
-    paddingHorizontal: 16,
+    columnGap: 14,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADII.field,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  message: { flex: 1, paddingVertical: 10 },
+  compactToast: { flexDirection: 'column', alignItems: 'stretch' },
+  message: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 50,
+    paddingVertical: 10,
+  },
+  compactAction: { alignSelf: 'flex-end', marginTop: -10 },
 }));

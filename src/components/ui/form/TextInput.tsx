@@ -42,8 +42,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 12,
     paddingVertical: 8,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 220, paddingTop: 12, textAlignVertical: 'top' },
 });

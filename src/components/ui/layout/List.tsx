@@ -1,22 +1,44 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  useFlashListContext,
+} from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 // By default FlashList follows a visible row when it moves, which scrolls the list after a sort.
 const POSITION_TRACKING = { disabled: true };
 
-/** A virtualized list whose end stays clear of the home indicator. */
+/**
+ * A layout event can arrive after `data` has shrunk below the cell's `index`. FlashList, up to at
+ * least 2.3.3, then throws outside any error boundary. Remove this when it checks the index.
+ */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
+  const list = useFlashListContext();
+  return (
+    <View
+      {...props}
+      onLayout={(event) => {
+        if (list?.getRef()?.getLayout(index)) onLayout?.(event);
+      }}
+    />
+  );
+}
+
+/** A virtualized list. The end of a vertical one stays clear of the home indicator. */
 export function List<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
+  props: Omit<FlashListProps<Item>, 'CellRendererComponent'> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
+      CellRendererComponent={Cell}
       maintainVisibleContentPosition={POSITION_TRACKING}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
-      contentContainerStyle={{ paddingBottom: insets.bottom + 24 }}
+      contentContainerStyle={{ paddingBottom: props.horizontal ? 0 : insets.bottom + 24 }}
       {...props}
     />
   );

@@ -104,16 +104,23 @@ export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): Re
 
 interface SwitchRowProps extends RowContentProps {
   isOn: boolean;
+  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  isOn,
+  isDisabled,
+  onChange,
+  ...content
+}: SwitchRowProps): ReactElement {
   return (
     <Touchable
       role="switch"
       aria-label={content.label}
       accessibilityHint={content.description}
       aria-checked={isOn}
+      disabled={isDisabled}
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >

@@ -1,3 +1,4 @@
+import { BottomBar } from './BottomBar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,7 +34,9 @@ export function ScreenContent({ children }: ContainerProps): ReactElement {
 export function ScreenFooter({ children }: ContainerProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>{children}</View>;
+  return (
+    <BottomBar style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>{children}</BottomBar>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

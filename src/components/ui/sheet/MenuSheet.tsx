@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { ReactElement } from 'react';
 import type { Tone } from '../../../constants/theme';
 import type { IconName } from '../Icon';
@@ -21,8 +22,9 @@ interface MenuSheetProps {
 }
 
 export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
+  const { t } = useTranslation();
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title ?? t('common.more')} onClose={onClose}>
       <SheetRows>
         {actions.map(({ onPress, ...row }) => (
           <ListRow

@@ -1,11 +1,12 @@
+import { useRouteChange } from '../../../hooks/ui/useRouteChange';
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,22 +15,31 @@ import { MOTION_DURATION_MS, RADII } from '../../../constants/theme';
 import { useSheetRegistration } from '../../../hooks/stores/useOpenSheets';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const ANIMATION_CONFIG = { duration: 250, easing: Easing.out(Easing.cubic) };
 
 // The library's own backdrop, background and handle carry English accessibility labels.
 
+/** A `Touchable` takes the tap, so that a double tap does not close the sheet that it opened. */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const { t } = useTranslation();
+  const sheet = useBottomSheet();
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint={t('common.closeSheetHint')}
-    />
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior="none"
+      >
+        <Touchable
+          focusable={false}
+          onPress={() => sheet.close()}
+          style={StyleSheet.absoluteFill}
+        />
+      </BottomSheetBackdrop>
+    </View>
   );
 }
 
@@ -43,12 +53,9 @@ function Handle(): ReactElement {
   return <View style={styles.handle} />;
 }
 
-interface SheetProps {
-  title?: string;
+interface SheetProps extends SheetHeaderProps {
   /** Pass `false` when the content handles vertical drags itself. */
   isContentDraggable?: boolean;
-  /** Called when the user dismisses the sheet. It must unmount the sheet. */
-  onClose: () => void;
   children: ReactNode;
 }
 
@@ -58,6 +65,7 @@ interface SheetProps {
  */
 export function Sheet({
   title,
+  subtitle,
   isContentDraggable = true,
   onClose,
   children,
@@ -67,6 +75,7 @@ export function Sheet({
 
   useSheetRegistration();
   useBackButton(true, onClose);
+  useRouteChange(onClose);
   useEffect(() => {
     // Either would cover the sheet.
     Keyboard.dismiss();
@@ -99,11 +108,7 @@ export function Sheet({
         >
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
-              {title !== undefined && (
-                <Text variant="title" role="heading">
-                  {title}
-                </Text>
-              )}
+              <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
               {children}
             </View>
           </BottomSheetScrollView>
@@ -124,9 +129,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     width: 36,
     height: 5,
-    marginVertical: 8,
+    marginTop: 8,
+    marginBottom: 4,
     borderRadius: RADII.round,
     backgroundColor: colors.border,
   },
-  content: { gap: 12, paddingHorizontal: 20, paddingTop: 8 },
+  content: { gap: 12, paddingHorizontal: 20 },
 }));

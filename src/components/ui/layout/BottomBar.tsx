@@ -1,0 +1,18 @@
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactElement, use, useEffect, useState } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { useBottomBarRegistration } from '../../../hooks/stores/useBottomBarStore';
+
+/** A view at the bottom of a screen that toasts must not cover. */
+export function BottomBar(props: Omit<ViewProps, 'onLayout'>): ReactElement {
+  // `useIsFocused` throws on the startup screens, which render outside the navigator.
+  const navigation = use(NavigationContext);
+  const [isFocused, setIsFocused] = useState(() => navigation?.isFocused() ?? true);
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => navigation?.addListener('focus', () => setIsFocused(true)), [navigation]);
+  useEffect(() => navigation?.addListener('blur', () => setIsFocused(false)), [navigation]);
+  useBottomBarRegistration(isFocused ? height : 0);
+
+  return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
+}
