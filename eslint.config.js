@@ -37,6 +37,24 @@ const restrictedZones = [
   { target: ['src', 'index.ts'], from: ['dev', 'test', 'scripts'] },
 ];
 
+const restrictedImports = [
+  {
+    name: 'react',
+    importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+    message: 'FlashList changes its state during render, so an interrupted render crashes it.',
+  },
+  {
+    name: '@shopify/flash-list',
+    importNames: ['FlashList', 'AnimatedFlashList'],
+    message: 'Use List, which drops the stale layout events that crash FlashList.',
+  },
+  {
+    name: 'react-native',
+    importNames: ['Pressable', 'TouchableOpacity'],
+    message: 'Use Touchable, which guards against double taps.',
+  },
+];
+
 module.exports = defineConfig([
   { ignores: ['artifacts', '**/.expo', 'android', 'ios', 'src/utils/database/migrations'] },
   expoConfig,
@@ -88,6 +106,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'react/jsx-no-literals': 'error',
+      'no-restricted-imports': ['error', { paths: restrictedImports }],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes does not implement toSorted.' },
@@ -95,5 +114,9 @@ module.exports = defineConfig([
         { property: 'localeCompare', message: 'Hermes builds a collator per call; reuse one.' },
       ],
     },
+  },
+  {
+    files: ['src/components/ui/{Touchable,layout/List}.tsx'],
+    rules: { 'no-restricted-imports': 'off' },
   },
 ]);

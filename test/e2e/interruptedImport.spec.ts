@@ -1,4 +1,3 @@
-import { test } from '../helpers/browserTest';
 import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
@@ -6,6 +5,7 @@ import { unzipSync } from 'fflate';
 
 import { createLongArchive } from '../fixtures/zipFixtures';
 import { chooseArchive } from '../helpers/browserArchiveActions';
+import { test } from '../helpers/browserTest';
 
 async function openSettings(page: Page) {
   await page.goto('/?scenario=demo');

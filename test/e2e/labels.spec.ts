@@ -1,9 +1,9 @@
-import { test } from '../helpers/browserTest';
 import { expect } from '@playwright/test';
 import { createLabelContent, getSheetLayout } from '../../src/utils/documents/labelLayout';
 import { createLabelDocument, renderLabel } from '../../src/utils/documents/labelSheet';
 import { createPlantFields, createPlantRecord } from '../../src/utils/domain/plants/plant';
 import { createI18n } from '../../src/utils/localization/createI18n';
+import { test } from '../helpers/browserTest';
 
 const { t } = createI18n('en');
 

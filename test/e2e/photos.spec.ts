@@ -1,6 +1,6 @@
-import { test } from '../helpers/browserTest';
 import { expect } from '@playwright/test';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
+import { test } from '../helpers/browserTest';
 
 const COMPARED_PLANT_URL = '/plant/demo-3?scenario=demo';
 

@@ -1,5 +1,5 @@
-import { test } from '../helpers/browserTest';
 import { expect } from '@playwright/test';
+import { test } from '../helpers/browserTest';
 
 test('a plant and its watering survive a reload', async ({ page }) => {
   await page.goto('/?scenario=empty');

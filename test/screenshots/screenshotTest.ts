@@ -1,7 +1,7 @@
-import { test } from '../helpers/browserTest';
 import type { Page } from '@playwright/test';
 import type { Language } from '../../src/constants/languages';
 import { createI18n } from '../../src/utils/localization/createI18n';
+import { test } from '../helpers/browserTest';
 
 // Example: SCREENSHOT_VARIANTS=light-320x2-de,dark-390-ja npm run screenshots
 // `320x2` is a width of 320 pt with a text scale of 2.

@@ -1,9 +1,9 @@
-import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
 import { type NavigationContainerRef, useNavigation } from '@react-navigation/native';
 import { useReminderSync } from '../../hooks/care/useReminderSync';
 import { useReminderTaps } from '../../hooks/care/useReminderTaps';
 import { useUpdateSettings } from '../../hooks/settings/useSettings';
 import { setSearchText } from '../../hooks/stores/useSearchStore';
+import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
 import { PLANT_LIST_PARAMS, type RootStackParams } from '../navigation/routes';
 
 export function ReminderHost(): null {

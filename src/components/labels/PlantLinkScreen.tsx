@@ -1,7 +1,7 @@
-import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlantsQuery } from '../../hooks/plants/usePlants';
+import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
 import { PLANT_LIST_PARAMS, type RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/feedback/EmptyState';

@@ -1,4 +1,3 @@
-import { BottomBar } from '../ui/layout/BottomBar';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { RADII } from '../../constants/theme';
 import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { Icon } from '../ui/Icon';
+import { BottomBar } from '../ui/layout/BottomBar';
 import { TAB_ROLE } from '../ui/tabRole';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

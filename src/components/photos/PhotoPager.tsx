@@ -53,6 +53,7 @@ export function PhotoPager({ photos, index, onChange }: PhotoPagerProps): ReactE
         <View>
           {index > 0 && (
             <IconButton
+              isRepeatable
               variant="overlay"
               icon="chevron-left"
               label={t('photos.newer')}
@@ -62,6 +63,7 @@ export function PhotoPager({ photos, index, onChange }: PhotoPagerProps): ReactE
         </View>
         {index < photos.length - 1 && (
           <IconButton
+            isRepeatable
             variant="overlay"
             icon="chevron-right"
             label={t('photos.older')}

@@ -1,4 +1,3 @@
-import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 import type { ReactElement } from 'react';
 import {
   Pressable,
@@ -8,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { PRESSED_OPACITY } from '../../constants/theme';
+import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -1,4 +1,3 @@
-import { List } from '../../ui/layout/List';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
@@ -6,6 +5,7 @@ import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { Photo } from '../../../utils/domain/photos/photo';
 import { PhotoImage } from '../../shared/PhotoImage';
+import { List } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 

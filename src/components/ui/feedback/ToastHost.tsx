@@ -1,6 +1,3 @@
-import { useBottomBarStore } from '../../../hooks/stores/useBottomBarStore';
-import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
-import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +5,9 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
+import { useBottomBarStore } from '../../../hooks/stores/useBottomBarStore';
+import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { ColorSchemeContext, createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { ToastProps } from '../../../hooks/ui/useToast';
 import { Button } from '../Button';

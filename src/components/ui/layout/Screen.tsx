@@ -1,9 +1,9 @@
-import { BottomBar } from './BottomBar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
+import { BottomBar } from './BottomBar';
 
 interface ContainerProps {
   children?: ReactNode;

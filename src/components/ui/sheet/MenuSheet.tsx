@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../constants/theme';
 import type { IconName } from '../Icon';
 import { ListRow } from '../layout/ListRow';

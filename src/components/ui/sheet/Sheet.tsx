@@ -1,4 +1,3 @@
-import { useRouteChange } from '../../../hooks/ui/useRouteChange';
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -14,6 +13,7 @@ import Toast from 'react-native-toast-message';
 import { MOTION_DURATION_MS, RADII } from '../../../constants/theme';
 import { useSheetRegistration } from '../../../hooks/stores/useOpenSheets';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
+import { useRouteChange } from '../../../hooks/ui/useRouteChange';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { Touchable } from '../Touchable';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
