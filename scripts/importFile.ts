@@ -70,12 +70,12 @@ async function importFile(
     return importSpreadsheet(context, document, { locale, currency });
   }
   const readingOptions = { defaultCurrency: currency, localeDateOrder: getLocaleDateOrder(locale) };
-  const { plan } = await previewArchive(context, {
+  const preview = await previewArchive(context, {
     uri,
     legacyEncoding: getLegacyEncoding(locale),
     ...readingOptions,
   });
-  return importArchive(context, { uri, plan, mode: 'all' });
+  return importArchive(context, { uri, preview, mode: 'all' });
 }
 
 function omitGeneratedFields(record: object): object {

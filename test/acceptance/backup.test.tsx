@@ -1,4 +1,6 @@
+import { appendFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
+import { toFilePath } from '../fakes/NodeFileStore';
 import { waitForTextRemoval } from '../helpers/appAssertions';
 import { createBackup, openExportScreen, renderAppWithPhotos } from '../helpers/archiveActions';
 import { restartApp } from '../helpers/renderApp';
@@ -35,6 +37,16 @@ describe('exporting', () => {
     await createBackup();
 
     expect(await screen.findByText('1 photo is not in the file')).toBeOnTheScreen();
+  });
+
+  it('reports a photo file that has changed', async () => {
+    const { fileStore } = (await renderAppWithPhotos()).services;
+    const [fileName] = await fileStore.listFileNames('photos');
+    appendFileSync(toFilePath(fileStore.getFileUri('photos', fileName)), 'x');
+
+    await createBackup();
+
+    expect(await screen.findByText('1 photo is damaged on this phone')).toBeOnTheScreen();
   });
 
   it('offers an export without photos when free disk space is insufficient', async () => {

@@ -7,8 +7,18 @@ import { ImageDecodingError, type ImageProcessor } from '../../src/utils/service
 import { toFilePath, toFileUri } from './NodeFileStore';
 
 const JPEG_START_MARKER = 0xffd8;
+const APP1_MARKER = 0xffe1;
 
-/** Copies JPEG files unchanged, and rejects any other content as a decoder would. */
+/** Removes the APP1 segments that follow the start marker. They hold EXIF and XMP metadata. */
+function removeMetadata(bytes: Buffer): Buffer {
+  let byteOffset = 2;
+  while (byteOffset + 4 <= bytes.length && bytes.readUInt16BE(byteOffset) === APP1_MARKER) {
+    byteOffset += 2 + bytes.readUInt16BE(byteOffset + 2);
+  }
+  return Buffer.concat([bytes.subarray(0, 2), bytes.subarray(byteOffset)]);
+}
+
+/** Copies JPEG files without their metadata, and rejects any other content as a decoder would. */
 export class FakeImageProcessor implements ImageProcessor {
   /** After this many further encodings, each one fails with `storageFull`. */
   remainingEncodingCount = Infinity;
@@ -28,7 +38,7 @@ export class FakeImageProcessor implements ImageProcessor {
     }
     this.remainingEncodingCount -= 1;
     const outputPath = path.join(this.cacheDirectory, `${randomUUID()}.jpg`);
-    writeFileSync(outputPath, bytes);
+    writeFileSync(outputPath, removeMetadata(bytes));
     return toFileUri(outputPath);
   }
 

@@ -59,6 +59,10 @@ defineScreenshots('import', async ({ page, t, openApp, openTab, pressButton, cap
   await page.getByText(/^[1-9]\d?\s?%$/).waitFor();
   await captureScreen('import-progress');
   await pressButton(t('common.back'));
+  await pressButton(t('archive.import.stop.confirm'));
+  await page.getByText(t('archive.import.cancelled')).waitFor();
+  await captureScreen('import-cancelled');
+  await pressButton(t('common.back'));
 
   await chooseArchive(page, t('archive.settings.importArchive'), EDITED_ARCHIVE);
   await captureScreen('import-preview-edited');
@@ -74,3 +78,28 @@ defineScreenshots('import', async ({ page, t, openApp, openTab, pressButton, cap
   );
   await captureScreen('import-preview-present');
 });
+
+defineScreenshots(
+  'import-lineage',
+  async ({ page, t, openApp, openTab, pressButton, captureScreen }) => {
+    const chooseLineage = (parentName: string) =>
+      chooseArchive(
+        page,
+        t('archive.settings.importArchive'),
+        createArchive({ 'plants.csv': `id,name,parentPlantId\na,Aloe vera,b\nb,${parentName},` }),
+      );
+    await openApp('scenario=empty');
+    await openTab(t('settings.title'));
+    await chooseLineage('');
+    await pressButton(t('archive.import.start'));
+    await page.getByText(t('archive.result.title')).waitFor();
+    await captureScreen('import-result-unlinked');
+    await pressButton(t('common.back'));
+
+    await chooseLineage('Aloe vera');
+    await captureScreen('import-preview-relink');
+    await pressButton(t('archive.import.addOnlyNew'));
+    await page.getByText(t('archive.result.title')).waitFor();
+    await captureScreen('import-result-relinked');
+  },
+);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import { PLANT_LIST_PARAMS } from '../navigation/routes';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/feedback/Notice';
 import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
 import { RecordCounts } from './RecordCounts';
 import { SkippedRecordList } from './SkippedRecordList';
@@ -15,7 +16,16 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { addedCounts, skippedRecords, areSettingsRestored } = result;
+  const { unlinkedPlantCount, relinkedPlantCount } = result;
   const hasAddedPlants = addedCounts.plants > 0;
+
+  function getMessage(): string {
+    if (areSettingsRestored) return t('archive.result.settingsRestored');
+    return relinkedPlantCount > 0
+      ? t('archive.result.relinked', { count: relinkedPlantCount })
+      : t('archive.result.message');
+  }
+
   return (
     <>
       <ScreenContent>
@@ -23,11 +33,17 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
           icon={hasAddedPlants ? 'check' : 'alert-circle-outline'}
           tone={hasAddedPlants ? 'primary' : 'warning'}
           title={hasAddedPlants ? t('archive.result.title') : t('archive.result.emptyTitle')}
-          message={
-            areSettingsRestored ? t('archive.result.settingsRestored') : t('archive.result.message')
-          }
+          message={getMessage()}
         />
         <RecordCounts variant="added" counts={addedCounts} />
+        {unlinkedPlantCount > 0 && (
+          <Notice
+            icon="link-variant-off"
+            tone="warning"
+            title={t('archive.result.unlinkedTitle', { count: unlinkedPlantCount })}
+            message={t('archive.result.unlinkedMessage')}
+          />
+        )}
         <SkippedRecordList title={t('archive.result.skipped')} skippedRecords={skippedRecords} />
       </ScreenContent>
       <ScreenFooter>

@@ -10,26 +10,18 @@ import {
   recordBackup,
   saveArchiveToDirectory,
 } from '../../utils/commands/importExport/recordBackup';
+import type { ExportedArchive } from '../../utils/importExport/archive/writing/exportedArchive';
 import {
-  type CollectionTotals,
-  selectCollectionTotals,
-} from '../../utils/database/importExportQueries';
-import { estimateArchiveSize } from '../../utils/importExport/archive/estimateArchiveSize';
-import type { ExportedArchive } from '../../utils/importExport/archive/exportedArchive';
+  type ExportSummary,
+  selectExportSummary,
+} from '../../utils/importExport/archive/writing/exportSummary';
 import { useToast } from '../ui/useToast';
 import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
 import { type Mutation, useCommand } from '../useCommand';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
-export interface ExportSummary extends CollectionTotals {
-  estimatedByteSize: number;
-}
-
 export function useExportSummary(): UseQueryResult<ExportSummary> {
-  return useDatabaseQuery(QUERY_KEYS.exportSummary, async (session) => {
-    const totals = await selectCollectionTotals(session);
-    return { ...totals, estimatedByteSize: estimateArchiveSize(totals) };
-  });
+  return useDatabaseQuery(QUERY_KEYS.exportSummary, selectExportSummary);
 }
 
 export function useExportArchive(): CancellableCommand<ExportArchiveInput, ExportedArchive> {

@@ -8,8 +8,8 @@ import {
   previewArchive,
   selectImportTarget,
 } from '../../utils/commands/importExport/importArchive';
-import type { ImportTarget } from '../../utils/importExport/archive/narrowPlan';
-import type { ArchivePreview } from '../../utils/importExport/archive/planArchive';
+import type { ImportTarget } from '../../utils/importExport/archive/planning/filterImportPlan';
+import type { ArchivePreview } from '../../utils/importExport/archive/planning/planArchive';
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import { getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
 import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
@@ -41,7 +41,7 @@ export function useArchivePreview(
       );
     },
     placeholderData: keepPreviousData,
-    // A plan can hold 200,000 records, too many to compare or to keep.
+    // A preview holds every plant and photo, too many to compare or to keep.
     structuralSharing: false,
     gcTime: 0,
   });

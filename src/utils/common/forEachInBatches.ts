@@ -9,12 +9,14 @@ import {
 export async function forEachInBatches<Item>(
   items: readonly Item[],
   control: TaskControl,
-  processItem: (item: Item) => void,
+  processItem: (item: Item) => unknown,
 ): Promise<void> {
   const reportItemProgress = createProgressCounter(control, items.length);
   for (const item of items) {
     if (isYieldDue()) await yieldToEventLoop(control);
-    processItem(item);
+    const outcome = processItem(item);
+    // Awaiting every item would cost more than processing a typical one.
+    if (outcome instanceof Promise) await outcome;
     reportItemProgress(1);
   }
 }

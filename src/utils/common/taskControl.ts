@@ -53,3 +53,8 @@ export async function yieldToEventLoop(control: TaskControl): Promise<void> {
   lastYieldTime = performance.now();
   throwIfCancelled(control);
 }
+
+/** For a loop that awaits I/O, which can resolve without returning to the event loop. */
+export async function yieldIfDue(control: TaskControl): Promise<void> {
+  if (isYieldDue()) await yieldToEventLoop(control);
+}

@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import { insertRows, isInList } from './bulkSql';
+import { isInList } from './bulkSql';
 import type { Session } from './Database';
 import { pendingFileDeletions, photos } from './schema';
 
@@ -9,9 +9,14 @@ export async function selectPendingFileDeletions(session: Session): Promise<stri
   return rows.map(({ fileName }) => fileName);
 }
 
-export function insertPendingFileDeletions(session: Session, fileNames: string[]): Promise<void> {
-  const rows = fileNames.map((fileName) => ({ fileName }));
-  return insertRows(session, pendingFileDeletions, rows);
+/** Accepts a name that is already listed: on a full disk, removing it from the journal can fail. */
+export async function insertPendingFileDeletions(
+  session: Session,
+  fileNames: string[],
+): Promise<void> {
+  await session.run(sql`
+    insert or ignore into ${pendingFileDeletions} (file_name)
+    select value from json_each(${JSON.stringify(fileNames)})`);
 }
 
 /** Lists every photo file of the plant in the journal, and returns the file names. */
@@ -20,8 +25,9 @@ export async function journalPlantFiles(session: Session, plantId: string): Prom
     .select({ fileName: photos.fileName })
     .from(photos)
     .where(eq(photos.plantId, plantId));
-  await insertRows(session, pendingFileDeletions, rows);
-  return rows.map(({ fileName }) => fileName);
+  const fileNames = rows.map(({ fileName }) => fileName);
+  await insertPendingFileDeletions(session, fileNames);
+  return fileNames;
 }
 
 export async function deletePendingFileDeletions(

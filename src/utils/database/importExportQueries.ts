@@ -1,58 +1,61 @@
-import { count, getTableColumns, sql } from 'drizzle-orm';
-import type { CareLog } from '../domain/care/careLog';
-import type { Photo } from '../domain/photos/photo';
+import { getTableColumns, max, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { CalendarDate } from '../domain/calendar/calendarDate';
 import type { PlantRecord } from '../domain/plants/plant';
-import type { Settings } from '../domain/settings/settings';
 import { mapValuesToRows } from './bulkSql';
 import type { Session } from './Database';
-import { countPlants, selectPlants } from './plantQueries';
 import { careLogs, photos, plants } from './schema';
-import { selectSettings } from './settingsQueries';
 
-/** Every record, in insertion order. */
-export interface CollectionSnapshot {
-  plants: PlantRecord[];
-  careLogs: CareLog[];
-  photos: Photo[];
-  settings: Settings;
+/** What an import needs to know of a plant in the collection. */
+export type ExistingPlant = Pick<
+  PlantRecord,
+  'id' | 'originalPlantId' | 'parentPlantId' | 'name' | 'variety'
+>;
+
+const ROWS_PER_PAGE = 500;
+
+/** Yields every row of `table`, in insertion order. */
+export async function* selectRowPages<Row>(
+  session: Session,
+  table: SQLiteTable & { $inferSelect: Row },
+): AsyncGenerator<Row[]> {
+  const columns = getTableColumns<SQLiteTable>(table);
+  let lastRowId = 0;
+  while (true) {
+    const valueLists: unknown[][] = await session
+      .select({ ...columns, rowId: sql`rowid` })
+      .from(table)
+      .where(sql`rowid > ${lastRowId}`)
+      .orderBy(sql`rowid`)
+      .limit(ROWS_PER_PAGE)
+      .values();
+    if (valueLists.length === 0) return;
+    lastRowId = Number(valueLists.at(-1)?.at(-1));
+    yield mapValuesToRows<Row>(columns as Record<keyof Row, unknown>, valueLists);
+  }
 }
 
-export interface CollectionTotals {
-  plantCount: number;
-  careLogCount: number;
-  photoCount: number;
-  photoByteSize: number;
-}
-
-const INSERTION_ORDER = sql`rowid`;
-
-export async function selectCollectionSnapshot(session: Session): Promise<CollectionSnapshot> {
-  const careLogQuery = session.select().from(careLogs).orderBy(INSERTION_ORDER);
-  const photoQuery = session.select().from(photos).orderBy(INSERTION_ORDER);
-  return {
-    plants: await selectPlants(session),
-    careLogs: mapValuesToRows<CareLog>(getTableColumns(careLogs), await careLogQuery.values()),
-    photos: mapValuesToRows<Photo>(getTableColumns(photos), await photoQuery.values()),
-    settings: await selectSettings(session),
-  };
-}
-
-export async function selectCollectionTotals(session: Session): Promise<CollectionTotals> {
-  const [photoTotals] = await session
-    .select({ photoCount: count(), photoByteSize: sql<number>`total(${photos.byteSize})` })
+export async function selectPhotoByteSize(session: Session): Promise<number> {
+  const [row] = await session
+    .select({ byteSize: sql<number>`total(${photos.byteSize})` })
     .from(photos);
-  return {
-    plantCount: await countPlants(session),
-    careLogCount: await session.$count(careLogs),
-    photoCount: photoTotals?.photoCount ?? 0,
-    photoByteSize: photoTotals?.photoByteSize ?? 0,
-  };
+  return row?.byteSize ?? 0;
 }
 
-/** Returns the id of every plant, keyed by its `originalPlantId`. */
-export async function selectPlantIdsByOriginalId(session: Session): Promise<Map<string, string>> {
-  const query = session
-    .select({ originalPlantId: plants.originalPlantId, id: plants.id })
-    .from(plants);
-  return new Map((await query.values()) as [string, string][]);
+export async function selectLatestLogDate(session: Session): Promise<CalendarDate | null> {
+  const [row] = await session.select({ date: max(careLogs.date) }).from(careLogs);
+  return row?.date ?? null;
+}
+
+export async function selectPlantsByOriginalId(
+  session: Session,
+): Promise<Map<string, ExistingPlant>> {
+  const { id, originalPlantId, parentPlantId, name, variety } = plants;
+  const fields = { id, originalPlantId, parentPlantId, name, variety };
+  const rows = mapValuesToRows<ExistingPlant>(
+    fields,
+    await session.select(fields).from(plants).values(),
+  );
+  return new Map(rows.map((plant) => [plant.originalPlantId, plant]));
 }

@@ -1,5 +1,10 @@
-import { getFullName, type PlantRecord } from '../domain/plants/plant';
-import type { ImportPlan, PlannedRecord, SkipReason } from './importPlan';
+import type { PlantRecord } from '../domain/plants/plant';
+import {
+  type ImportPlan,
+  indexPlantNames,
+  type PlannedRecord,
+  type SkipReason,
+} from './importPlan';
 
 interface PlantChild {
   plantId: string;
@@ -12,7 +17,7 @@ export function excludePlants<PhotoRecord extends PlantChild>(
   plantReason: SkipReason,
 ): ImportPlan<PhotoRecord> {
   if (excludedPlants.length === 0) return plan;
-  const namesById = new Map(excludedPlants.map(({ record }) => [record.id, getFullName(record)]));
+  const namesById = indexPlantNames(excludedPlants);
   const skippedRecords = [...plan.skippedRecords];
 
   function filterRecords<Value>(

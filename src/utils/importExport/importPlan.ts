@@ -1,7 +1,8 @@
 import type { CareLog } from '../domain/care/careLog';
 import type { Photo } from '../domain/photos/photo';
-import type { PlantRecord } from '../domain/plants/plant';
+import { getFullName, type PlantRecord } from '../domain/plants/plant';
 import type { Settings } from '../domain/settings/settings';
+import type { RecordCounts } from './archive/format/archiveTables';
 
 /** `all` adds a second copy of each plant that is already present; `onlyNew` skips it. */
 export type ImportMode = 'all' | 'onlyNew';
@@ -64,9 +65,18 @@ export interface ImportPlan<PhotoRecord = Photo> {
 /** The records that an import added, and those that it did not. */
 export interface ImportResult {
   plants: PlantRecord[];
-  addedCounts: Record<'plants' | 'careLogs' | 'photos', number>;
+  addedCounts: RecordCounts;
   skippedRecords: SkippedRecord[];
   areSettingsRestored: boolean;
+  /** The added plants whose parent was skipped. */
+  unlinkedPlantCount: number;
+  /** The existing plants that were linked to an added parent. */
+  relinkedPlantCount: number;
+}
+
+/** Returns the full name of each plant, keyed by its id. */
+export function indexPlantNames(plants: PlannedRecord<PlantRecord>[]): Map<string, string> {
+  return new Map(plants.map(({ record }) => [record.id, getFullName(record)]));
 }
 
 /** Each code has a message for users under `archive.refusals` in the locale files. */
@@ -79,6 +89,7 @@ export type RefusalCode =
   | 'tooManyCareLogs'
   | 'tooManyEntries'
   | 'entryTooLarge'
+  | 'rowTooLarge'
   | 'spreadsheetTooLarge'
   | 'spreadsheetUnreadable'
   | 'workbookTooLarge'

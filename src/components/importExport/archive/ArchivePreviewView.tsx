@@ -4,9 +4,9 @@ import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import { useAvailableByteCount } from '../../../hooks/importExport/useAvailableByteCount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocalDate } from '../../../hooks/useLocalDate';
-import type { ImportTarget } from '../../../utils/importExport/archive/narrowPlan';
-import type { ArchivePreview } from '../../../utils/importExport/archive/planArchive';
-import { summarizePlan } from '../../../utils/importExport/archive/summarizePlan';
+import type { ImportTarget } from '../../../utils/importExport/archive/planning/filterImportPlan';
+import type { ArchivePreview } from '../../../utils/importExport/archive/planning/planArchive';
+import { summarizePlan } from '../../../utils/importExport/archive/planning/summarizePlan';
 import type { ImportMode } from '../../../utils/importExport/importPlan';
 import type { DateOrder } from '../../../utils/importExport/tables/parseDateCell';
 import { Button } from '../../ui/Button';
@@ -25,7 +25,7 @@ import { StepHeading } from '../StepHeading';
 interface ArchivePreviewViewProps {
   preview: ArchivePreview;
   target: ImportTarget;
-  /** Differs from `preview.dateOrder` while the archive is reread in the new order. */
+  /** Differs from that of `preview` while the archive is reread in the new order. */
   dateOrder: DateOrder;
   /** True while `preview` predates the user's latest choice. */
   isRereading: boolean;
@@ -43,13 +43,14 @@ export function ArchivePreviewView({
   onEncodingChange,
   onImport,
 }: ArchivePreviewViewProps): ReactElement {
-  const { plan, manifest, dateAmbiguity, encodingAmbiguity } = preview;
+  const { plan, recordCounts, dateAmbiguity, encodingAmbiguity } = preview;
+  const { manifest } = preview.source;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const availableByteCount = useAvailableByteCount();
   const exportDate = useLocalDate(manifest.exportedAt);
   const summary = useMemo(() => summarizePlan(plan, target), [plan, target]);
-  const { presentPlantCount } = summary;
+  const { presentPlantCount, relinkedPlantCount } = summary;
   const isDisabled = plan.plants.length === 0 || isRereading;
 
   return (
@@ -60,15 +61,13 @@ export function ArchivePreviewView({
           title={
             plan.plants.length > 0 ? t('archive.import.title') : t('archive.import.emptyTitle')
           }
-          message={t('archive.import.message')}
+          message={
+            relinkedPlantCount > 0
+              ? t('archive.import.relinkMessage', { count: relinkedPlantCount })
+              : t('archive.import.message')
+          }
         />
-        <RecordCounts
-          counts={{
-            plants: plan.plants.length,
-            careLogs: plan.careLogs.length,
-            photos: plan.photos.length,
-          }}
-        />
+        <RecordCounts counts={recordCounts} />
         <PlantLimitNotice
           skippedPlantCount={summary.overLimitPlantCount}
           skippedNewPlantCount={presentPlantCount > 0 ? summary.overLimitNewPlantCount : undefined}

@@ -8,7 +8,7 @@ import {
   useShareArchive,
 } from '../../../hooks/importExport/useArchiveExport';
 import { useByteSizeFormatter } from '../../../hooks/importExport/useByteSizeFormatter';
-import type { ExportedArchive } from '../../../utils/importExport/archive/exportedArchive';
+import type { ExportedArchive } from '../../../utils/importExport/archive/writing/exportedArchive';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { RowCard } from '../../ui/layout/Card';

@@ -28,8 +28,8 @@ export function ExportSummaryView({ onExport }: ExportSummaryViewProps): ReactEl
   const summaryQuery = useExportSummary();
 
   if (!summaryQuery.data) return <QueryFallback query={summaryQuery} />;
-  const { plantCount, careLogCount, photoCount, estimatedByteSize } = summaryQuery.data;
-  if (plantCount === 0) {
+  const { recordCounts, estimatedByteSize } = summaryQuery.data;
+  if (Object.values(recordCounts).every((recordCount) => recordCount === 0)) {
     return (
       <ScreenContent>
         <EmptyState
@@ -40,7 +40,7 @@ export function ExportSummaryView({ onExport }: ExportSummaryViewProps): ReactEl
     );
   }
 
-  const shouldOfferNoPhotos = photoCount > 0 && estimatedByteSize > availableByteCount;
+  const shouldOfferNoPhotos = recordCounts.photos > 0 && estimatedByteSize > availableByteCount;
   return (
     <>
       <ScreenContent>
@@ -53,7 +53,7 @@ export function ExportSummaryView({ onExport }: ExportSummaryViewProps): ReactEl
           requiredByteCount={estimatedByteSize}
           availableByteCount={availableByteCount}
         />
-        <RecordCounts counts={{ plants: plantCount, careLogs: careLogCount, photos: photoCount }} />
+        <RecordCounts counts={recordCounts} />
         <RowCard>
           <ListRow
             icon="folder-zip-outline"

@@ -2,18 +2,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../hooks/useFormatters';
-import type { ExportedArchive } from '../../../utils/importExport/archive/exportedArchive';
+import type {
+  ExportedArchive,
+  PhotoDescription,
+} from '../../../utils/importExport/archive/writing/exportedArchive';
 import { Notice } from '../../ui/feedback/Notice';
 import { RowCard } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
 import { PagedLines } from '../PagedLines';
 import { WarningRow } from '../WarningRow';
 
-/** States what `archive` lacks. Renders nothing for a complete backup. */
-export function ExportWarnings({ archive }: { archive: ExportedArchive }): ReactElement | null {
+interface PhotoWarningProps {
+  title: string;
+  message: string;
+  photos: PhotoDescription[];
+}
+
+function PhotoWarning({ title, message, photos }: PhotoWarningProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { includesPhotos, missingPhotos } = archive;
+  if (photos.length === 0) return null;
+  return (
+    <RowCard>
+      <WarningRow title={title}>
+        <Text variant="caption">{message}</Text>
+        <PagedLines
+          items={photos}
+          formatItem={({ plantName, takenAt }) =>
+            t('archive.export.missingPhoto', { plantName, date: formatDate(takenAt) })
+          }
+        />
+      </WarningRow>
+    </RowCard>
+  );
+}
+
+/** States what `archive` lacks. Renders nothing for a complete backup. */
+export function ExportWarnings({ archive }: { archive: ExportedArchive }): ReactElement {
+  const { t } = useTranslation();
+  const { includesPhotos, missingPhotos, damagedPhotos } = archive;
 
   if (!includesPhotos) {
     return (
@@ -25,18 +52,18 @@ export function ExportWarnings({ archive }: { archive: ExportedArchive }): React
       />
     );
   }
-  if (missingPhotos.length === 0) return null;
   return (
-    <RowCard>
-      <WarningRow title={t('archive.export.missingPhotosTitle', { count: missingPhotos.length })}>
-        <Text variant="caption">{t('archive.export.missingPhotosMessage')}</Text>
-        <PagedLines
-          items={missingPhotos}
-          formatItem={({ plantName, takenAt }) =>
-            t('archive.export.missingPhoto', { plantName, date: formatDate(takenAt) })
-          }
-        />
-      </WarningRow>
-    </RowCard>
+    <>
+      <PhotoWarning
+        title={t('archive.export.missingPhotosTitle', { count: missingPhotos.length })}
+        message={t('archive.export.missingPhotosMessage')}
+        photos={missingPhotos}
+      />
+      <PhotoWarning
+        title={t('archive.export.damagedPhotosTitle', { count: damagedPhotos.length })}
+        message={t('archive.export.damagedPhotosMessage')}
+        photos={damagedPhotos}
+      />
+    </>
   );
 }

@@ -55,11 +55,11 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
     <ArchivePreviewView
       preview={preview}
       target={targetQuery.data}
-      dateOrder={chosenDateOrder ?? preview.dateOrder}
+      dateOrder={chosenDateOrder ?? preview.source.parsingContext.dateOrder}
       isRereading={previewQuery.isPlaceholderData}
       onDateOrderChange={setChosenDateOrder}
       onEncodingChange={setChosenEncoding}
-      onImport={(mode) => startCommand({ uri, plan: preview.plan, mode })}
+      onImport={(mode) => startCommand({ uri, preview, mode })}
     />
   );
 }

@@ -3,7 +3,9 @@ import { readdirSync } from 'node:fs';
 import {
   exportToBytes,
   importFromBytes,
+  READING_OPTIONS,
   readStoredState,
+  withTemporaryFile,
 } from '../../../../test/fixtures/archiveFixtures';
 import {
   createArchive,
@@ -12,6 +14,7 @@ import {
 } from '../../../../test/fixtures/zipFixtures';
 import { createTestContext, createTestServices } from '../../../../test/helpers/createTestContext';
 import { TaskCancelledError } from '../../common/taskControl';
+import { importArchive, previewArchive } from './importArchive';
 
 const OWN_ARCHIVE = readArchiveFixture('format-1.zip');
 const FOREIGN_ARCHIVE = createArchive({
@@ -25,10 +28,11 @@ async function createCollection() {
   const services = createTestServices();
   const connection = await services.openSqlConnection();
   let remainingWriteCount = Infinity;
+  let failureCount = 1;
   services.openSqlConnection = async () => ({
     ...connection,
     executeSql(sql, params) {
-      if (SQL_WRITE_PATTERN.test(sql) && remainingWriteCount-- === 0) {
+      if (SQL_WRITE_PATTERN.test(sql) && remainingWriteCount-- <= 0 && failureCount-- > 0) {
         return Promise.reject(new Error('database or disk is full'));
       }
       return connection.executeSql(sql, params);
@@ -42,7 +46,10 @@ async function createCollection() {
       ...(await readStoredState(context)),
       cacheFileNames: [...readdirSync(services.cacheDirectory)],
     }),
-    failSqlWrite: (writeIndex: number) => (remainingWriteCount = writeIndex),
+    failSqlWrite: (writeIndex: number, consecutiveFailureCount = 1) => {
+      remainingWriteCount = writeIndex;
+      failureCount = consecutiveFailureCount;
+    },
     failFileWrite: (writeIndex: number) =>
       (context.fileStore.failingWriteIndex = context.fileStore.writeCount + writeIndex),
   };
@@ -85,7 +92,8 @@ it.each([0.33, 0.66, 1])(
     const controller = new AbortController();
     const control = {
       signal: controller.signal,
-      onProgress: (fraction: number) => fraction >= cancelFraction && controller.abort(),
+      onProgress: (progressFraction: number) =>
+        progressFraction >= cancelFraction && controller.abort(),
     };
 
     await expect(importFromBytes(context, OWN_ARCHIVE, { control })).rejects.toThrow(
@@ -95,3 +103,21 @@ it.each([0.33, 0.66, 1])(
     expect(await readState()).toEqual(initialState);
   },
 );
+
+it('can be retried after a full disk that also prevented the cleanup of the journal', async () => {
+  const { context, failSqlWrite } = await createCollection();
+
+  const { addedCounts } = await withTemporaryFile(context, OWN_ARCHIVE, async (uri) => {
+    const input = {
+      uri,
+      preview: await previewArchive(context, { uri, ...READING_OPTIONS }),
+      mode: 'all',
+    };
+    failSqlWrite(2, Infinity);
+    await expect(importArchive(context, input)).rejects.toMatchObject({ code: 'storageFull' });
+    failSqlWrite(Infinity);
+    return importArchive(context, input);
+  });
+
+  expect(addedCounts).toEqual({ plants: 4, careLogs: 6, photos: 3 });
+});

@@ -1,4 +1,5 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import { getTableConfig } from 'drizzle-orm/sqlite-core';
 import fc from 'fast-check';
 
 import {
@@ -16,8 +17,12 @@ import {
 } from '../../../../test/fixtures/recordFixtures';
 import { readArchiveFixture } from '../../../../test/fixtures/zipFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { CARE_LOGS_TABLE, PHOTOS_TABLE, PLANTS_TABLE } from '../../../constants/archive';
 import * as schema from '../../database/schema';
+import { listColumns } from '../../importExport/archive/format/archiveTable';
+import { ARCHIVE_TABLES } from '../../importExport/archive/format/archiveTables';
+
+/** These belong to one device. The manifest holds the settings that a backup restores. */
+const LOCAL_TABLES = [schema.settings, schema.entitlements, schema.pendingFileDeletions];
 
 const SOUTHERN_SETTINGS = {
   seasonMode: 'south',
@@ -25,6 +30,7 @@ const SOUTHERN_SETTINGS = {
   reminderHour: 19,
   reminderMinute: 30,
   dailySummaryEnabled: true,
+  currency: 'AUD',
 };
 
 async function exportSeed(seed) {
@@ -48,14 +54,77 @@ it('restores any collection field for field and byte for byte', async () => {
   );
 });
 
-it.each([
-  ['plants', PLANTS_TABLE],
-  ['careLogs', CARE_LOGS_TABLE],
-  ['photos', PHOTOS_TABLE],
-])('archives every column of the %s table', (tableName, format) => {
-  const databaseColumns = Object.keys(getTableColumns(schema[tableName]));
+describe('the schema', () => {
+  it('has no table that is neither exported nor listed as local', () => {
+    const exportedTables = ARCHIVE_TABLES.map(({ databaseTable }) => databaseTable);
 
-  expect(format.columns).toEqual(expect.arrayContaining(databaseColumns));
+    expect([...exportedTables, ...LOCAL_TABLES].map(getTableName).sort()).toEqual(
+      Object.values(schema).map(getTableName).sort(),
+    );
+  });
+
+  it.each(ARCHIVE_TABLES)('has exactly the columns that $fileName restores', (table) => {
+    const columnNames = listColumns(table).map(({ name }) => name);
+
+    expect(columnNames.sort()).toEqual(Object.keys(getTableColumns(table.databaseTable)).sort());
+  });
+
+  it.each(ARCHIVE_TABLES)('has exactly the foreign keys that $fileName remaps', (table) => {
+    const remappedKeys = listColumns(table)
+      .filter(({ referencedTable }) => referencedTable)
+      .map(({ name, referencedTable }) => [
+        table.databaseTable[name].name,
+        getTableName(referencedTable),
+      ]);
+    const foreignKeys = getTableConfig(table.databaseTable)
+      .foreignKeys.map((foreignKey) => foreignKey.reference())
+      .map(({ columns, foreignTable }) => [columns[0].name, getTableName(foreignTable)]);
+
+    expect(remappedKeys.sort()).toEqual(foreignKeys.sort());
+  });
+});
+
+it('restores logs whose notes span the chunks of the file', async () => {
+  const [source, target] = [await createTestContext(), await createTestContext()];
+  const plant = createPlantFixture();
+  const careLogs = Array.from({ length: 1200 }, (_, index) =>
+    createCareLogFixture(plant, {
+      note: `${'多肉🌵",\r\n'.repeat(index === 700 ? 20_000 : 20)}${index}`,
+    }),
+  );
+  await seedCollection(source.database, { plants: [plant], careLogs });
+
+  await importFromBytes(target, await exportToBytes(source));
+
+  expect(await describeCollection(target)).toEqual(await describeCollection(source));
+});
+
+it('restores a stored name of 80 characters that has a lone surrogate', async () => {
+  const archive = await exportSeed({
+    plants: [createPlantFixture({ name: `${'a'.repeat(79)}\ud83c` })],
+  });
+
+  const { plants } = await importFromBytes(await createTestContext(), archive);
+
+  expect(plants).toMatchObject([{ name: `${'a'.repeat(79)}\ufffd` }]);
+});
+
+it('restores the apostrophes and the lone surrogate in a backup of release 1.0', async () => {
+  const archive = readArchiveFixture('format-1-special-text.zip');
+
+  expect(await importFromBytes(await createTestContext(), archive)).toMatchObject({
+    plants: [
+      { name: `${'a'.repeat(79)}\ufffd` },
+      {
+        name: "'Lola'",
+        variety: "''Lola",
+        notes: "'=1+1",
+        location: "'",
+        seller: '+ Myrtillocalycium',
+      },
+    ],
+    careLogs: [{ note: "'-5 °C" }],
+  });
 });
 
 it('restores a backup of format version 1 whole', async () => {
@@ -81,7 +150,7 @@ it('restores the latest logs when the date of the importing phone is earlier', a
   expect(careLogs).toMatchObject([{ date: '2027-07-10' }]);
 });
 
-it('restores a log that was dated after the export, as after a flight west', async () => {
+it('restores a log whose date is later than the export date', async () => {
   const plant = createPlantFixture();
   const archive = await exportSeed({
     plants: [plant],
@@ -93,7 +162,7 @@ it('restores a log that was dated after the export, as after a flight west', asy
   expect(careLogs).toMatchObject([{ date: '2027-07-11' }]);
 });
 
-it('restores the season and reminder settings into an empty collection', async () => {
+it('restores the season, reminder and currency settings into an empty collection', async () => {
   const archive = await exportSeed({ plants: [createPlantFixture()], settings: SOUTHERN_SETTINGS });
   const target = await createTestContext();
 
@@ -113,4 +182,13 @@ it('keeps the settings of a collection that has plants', async () => {
     seasonMode: 'north',
     reminderHour: 8,
   });
+});
+
+it('keeps the default currency when the manifest has none', async () => {
+  const target = await createTestContext();
+  await seedCollection(target.database, { settings: { currency: 'CHF' } });
+
+  await importFromBytes(target, readArchiveFixture('format-1.zip'));
+
+  expect((await readSnapshot(target)).settings.currency).toBe('CHF');
 });

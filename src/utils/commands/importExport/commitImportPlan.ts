@@ -1,55 +1,94 @@
+import { forEachInBatches } from '../../common/forEachInBatches';
+import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
 import { insertCareLogs } from '../../database/careLogQueries';
-import { selectPlantIdsByOriginalId } from '../../database/importExportQueries';
+import type { DatabaseTask, Session } from '../../database/Database';
 import { insertPhotos } from '../../database/photoQueries';
-import { insertPlants, selectRemainingCapacity } from '../../database/plantQueries';
-import { upsertSettings } from '../../database/settingsQueries';
-import type { PlantRecord } from '../../domain/plants/plant';
+import { countPlants, insertPlants, selectRemainingCapacity } from '../../database/plantQueries';
+import { selectSettings, upsertSettings } from '../../database/settingsQueries';
+import { createRecordCounts } from '../../importExport/archive/format/archiveTables';
 import { applyPlantLimit } from '../../importExport/excludePlants';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';
-import { changeCollection } from '../changeCollection';
+import { readClock } from '../../services/Clock';
+import { recordUnexportedChange } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 
-/** Keeps `originalPlantId` unique, and detaches each plant whose parent will not exist. */
-function resolvePlantReferences(
-  plan: ImportPlan,
-  existingIdsByOriginalId: Map<string, string>,
-): PlantRecord[] {
-  const plants = plan.plants.map(({ record }) => record);
-  const plantIds = new Set([...existingIdsByOriginalId.values(), ...plants.map(({ id }) => id)]);
-  return plants.map((plant) => {
-    const { id, originalPlantId, parentPlantId } = plant;
-    return {
-      ...plant,
-      originalPlantId: existingIdsByOriginalId.has(originalPlantId) ? id : originalPlantId,
-      parentPlantId: parentPlantId !== null && plantIds.has(parentPlantId) ? parentPlantId : null,
-    };
+const RECORDS_PER_INSERTION = 500;
+
+/**
+ * Like `changeCollection`, but an import that adds no record is not an unexported change. A
+ * cancellation rolls the transaction back.
+ */
+export function runImportTransaction(
+  { clock, database }: CommandContext,
+  control: TaskControl,
+  insertRecords: (session: Session) => Promise<ImportResult>,
+): Promise<ImportResult> {
+  return database.runTransaction(async (session) => {
+    const result = await insertRecords(session);
+    if (Object.values(result.addedCounts).some((addedCount) => addedCount > 0)) {
+      await recordUnexportedChange(session, await selectSettings(session), readClock(clock).now);
+    }
+    control.onProgress?.(1);
+    throwIfCancelled(control);
+    return result;
   });
 }
 
-/**
- * Adds the plan's records in one transaction, and skips the plants past the free limit. The files
- * of `fullPlan.photos` must be stored and listed in the deletion journal.
- */
+function listInsertions<Row>(
+  records: Row[],
+  insertRecords: (session: Session, records: Row[]) => Promise<void>,
+): DatabaseTask<void>[] {
+  return Array.from({ length: Math.ceil(records.length / RECORDS_PER_INSERTION) }, (_, index) => {
+    const startIndex = index * RECORDS_PER_INSERTION;
+    return (session) =>
+      insertRecords(session, records.slice(startIndex, startIndex + RECORDS_PER_INSERTION));
+  });
+}
+
+/** The files of `plan.photos` must be stored and listed in the deletion journal. */
+export async function insertImportPlan(
+  session: Session,
+  plan: ImportPlan,
+  control: TaskControl,
+): Promise<ImportResult> {
+  const plants = plan.plants.map(({ record }) => record);
+  const careLogs = plan.careLogs.map(({ record }) => record);
+  const photos = plan.photos.map(({ record }) => record);
+  const settings = (await countPlants(session)) === 0 ? plan.settings : undefined;
+
+  const insertions = [
+    ...listInsertions(plants, insertPlants),
+    ...listInsertions(careLogs, insertCareLogs),
+    ...listInsertions(photos, insertPhotos),
+  ];
+  await forEachInBatches(insertions, control, (runInsertion) => runInsertion(session));
+  if (settings) await upsertSettings(session, settings);
+  return {
+    plants,
+    addedCounts: {
+      ...createRecordCounts(),
+      plants: plants.length,
+      careLogs: careLogs.length,
+      photos: photos.length,
+    },
+    skippedRecords: plan.skippedRecords,
+    areSettingsRestored: Boolean(settings),
+    unlinkedPlantCount: 0,
+    relinkedPlantCount: 0,
+  };
+}
+
+/** Adds the plan's records in one transaction, and skips the plants past the free limit. */
 export function commitImportPlan(
   context: CommandContext,
-  fullPlan: ImportPlan,
+  plan: ImportPlan,
+  control: TaskControl = {},
 ): Promise<ImportResult> {
-  return changeCollection(context, async ({ session }) => {
-    const plan = applyPlantLimit(fullPlan, await selectRemainingCapacity(session));
-    const existingIdsByOriginalId = await selectPlantIdsByOriginalId(session);
-    const plants = resolvePlantReferences(plan, existingIdsByOriginalId);
-    const careLogs = plan.careLogs.map(({ record }) => record);
-    const photos = plan.photos.map(({ record }) => record);
-    const settings = existingIdsByOriginalId.size === 0 ? plan.settings : undefined;
-
-    await insertPlants(session, plants);
-    await insertCareLogs(session, careLogs);
-    await insertPhotos(session, photos);
-    if (settings) {
-      await upsertSettings(session, settings);
-    }
-    const { skippedRecords } = plan;
-    const addedCounts = { plants: plants.length, careLogs: careLogs.length, photos: photos.length };
-    return { plants, addedCounts, skippedRecords, areSettingsRestored: Boolean(settings) };
-  });
+  return runImportTransaction(context, control, async (session) =>
+    insertImportPlan(
+      session,
+      applyPlantLimit(plan, await selectRemainingCapacity(session)),
+      control,
+    ),
+  );
 }

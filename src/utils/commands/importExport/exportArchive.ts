@@ -1,18 +1,15 @@
-import { CARE_LOGS_TABLE, PLANTS_TABLE } from '../../../constants/archive';
+import { reportError } from '../../common/reportError';
 import type { TaskControl } from '../../common/taskControl';
-import type { Session } from '../../database/Database';
-import {
-  type CollectionSnapshot,
-  selectCollectionSnapshot,
-  selectCollectionTotals,
-} from '../../database/importExportQueries';
+import type { Database } from '../../database/Database';
+import { selectPlantsByIds } from '../../database/plantQueries';
+import type { Photo } from '../../domain/photos/photo';
 import { getFullName } from '../../domain/plants/plant';
-import { assertRowCount } from '../../importExport/archive/archiveLimits';
 import {
   type ExportedArchive,
   getArchiveFileName,
-} from '../../importExport/archive/exportedArchive';
-import { writeArchive } from '../../importExport/archive/writeArchive';
+  type PhotoDescription,
+} from '../../importExport/archive/writing/exportedArchive';
+import { writeArchive } from '../../importExport/archive/writing/writeArchive';
 import { readClock } from '../../services/Clock';
 import { withWriteHandle } from '../../services/fileHandles';
 import type { CommandContext } from '../CommandContext';
@@ -21,11 +18,14 @@ export interface ExportArchiveInput {
   includesPhotos: boolean;
 }
 
-async function selectExportableSnapshot(session: Session): Promise<CollectionSnapshot> {
-  const { plantCount, careLogCount } = await selectCollectionTotals(session);
-  assertRowCount(PLANTS_TABLE, plantCount);
-  assertRowCount(CARE_LOGS_TABLE, careLogCount);
-  return selectCollectionSnapshot(session);
+async function describePhotos(database: Database, photos: Photo[]): Promise<PhotoDescription[]> {
+  const plantIds = photos.map(({ plantId }) => plantId);
+  const plants = await database.runRead((session) => selectPlantsByIds(session, plantIds));
+  const plantNamesById = new Map(plants.map((plant) => [plant.id, getFullName(plant)]));
+  return photos.map(({ plantId, takenAt }) => ({
+    plantName: plantNamesById.get(plantId) ?? '',
+    takenAt,
+  }));
 }
 
 /** Writes the collection to a ZIP file. A failure or cancellation leaves no file. */
@@ -35,24 +35,26 @@ export async function exportArchive(
   control: TaskControl = {},
 ): Promise<ExportedArchive> {
   const { now: exportedAt, today } = readClock(clock);
-  const snapshot = await database.runRead(selectExportableSnapshot);
-  const plantNamesById = new Map(snapshot.plants.map((plant) => [plant.id, getFullName(plant)]));
   const fileName = getArchiveFileName(today, includesPhotos);
   const uri = fileStore.getFileUri('temporary', fileName);
 
   // Truncating an earlier export would corrupt it for a share target that has it open.
   await fileStore.deleteFile(uri);
   try {
-    const unwrittenPhotos = await withWriteHandle(fileStore, uri, (handle) =>
-      writeArchive(handle, fileStore, { ...snapshot, exportedAt, includesPhotos }, control),
+    const faults = await withWriteHandle(fileStore, uri, (handle) =>
+      writeArchive(handle, { database, fileStore, exportedAt, includesPhotos }, control),
     );
-    const missingPhotos = unwrittenPhotos.map(({ id, plantId, takenAt }) => {
-      return { photoId: id, plantName: plantNamesById.get(plantId) ?? '', takenAt };
-    });
-    const byteSize = (await fileStore.getByteSize(uri)) ?? 0;
-    return { uri, fileName, byteSize, exportedAt, includesPhotos, missingPhotos };
+    return {
+      uri,
+      fileName,
+      byteSize: (await fileStore.getByteSize(uri)) ?? 0,
+      exportedAt,
+      includesPhotos,
+      missingPhotos: await describePhotos(database, faults.missingPhotos),
+      damagedPhotos: await describePhotos(database, faults.damagedPhotos),
+    };
   } catch (error) {
-    await fileStore.deleteFile(uri);
+    await fileStore.deleteFile(uri).catch(reportError);
     throw error;
   }
 }

@@ -41,8 +41,8 @@ describe('plants that are already present', () => {
 
     expect(skippedRecords.map(({ reason }) => reason)).toEqual([
       ...Array(4).fill('plantAlreadyPresent'),
-      ...Array(6).fill('logPlantSkipped'),
       ...Array(3).fill('photoPlantSkipped'),
+      ...Array(6).fill('logPlantSkipped'),
     ]);
   });
 
@@ -69,6 +69,22 @@ describe('plants that are already present', () => {
 
     expect(plants).toMatchObject([{ name: 'Agave' }]);
   });
+});
+
+describe('unexported changes', () => {
+  it.each([
+    ['all', '2027-07-10T10:00:00.000Z'],
+    ['onlyNew', null],
+  ])(
+    'importing a present plant in mode %s sets the first one to %s',
+    async (mode, expectedTime) => {
+      const context = await createCollection(createPlantFixtures(1));
+
+      await importFromBytes(context, await exportToBytes(context), { mode });
+
+      expect((await readSnapshot(context)).settings.firstUnexportedChangeAt).toBe(expectedTime);
+    },
+  );
 });
 
 describe('lineage', () => {
@@ -105,6 +121,53 @@ describe('lineage', () => {
     expect(plants).toMatchObject([{ name: 'Child', parentPlantId: null }]);
   });
 
+  it('counts the children whose parent is skipped', async () => {
+    const result = await importFromBytes(
+      await createCollection(createPlantFixtures(9)),
+      CHILD_FIRST_ARCHIVE,
+    );
+
+    expect(result.unlinkedPlantCount).toBe(1);
+  });
+
+  it('links a present child to a parent that a later import adds', async () => {
+    const context = await createCollection(createPlantFixtures(9));
+    await importFromBytes(context, CHILD_FIRST_ARCHIVE);
+    await seedCollection(context.database, { isUnlocked: true });
+
+    await importFromBytes(context, CHILD_FIRST_ARCHIVE, { mode: 'onlyNew' });
+
+    const [child, parent] = (await readSnapshot(context)).plants.slice(9);
+    expect(child).toMatchObject({ name: 'Child', parentPlantId: parent.id });
+  });
+
+  it('keeps the parent that a present child already has', async () => {
+    const parent = createPlantFixture();
+    const child = createPlantFixture({ parentPlantId: parent.id });
+    const context = await createCollection([parent, child]);
+    const archive = createArchive({
+      'plants.csv': `id,name,parentPlantId\n${child.id},Child,b\nb,Other,`,
+    });
+
+    await importFromBytes(context, archive, { mode: 'onlyNew' });
+
+    expect((await readSnapshot(context)).plants[1].parentPlantId).toBe(parent.id);
+  });
+
+  it('does not link a present plant to its own descendant', async () => {
+    const root = createPlantFixture();
+    const child = createPlantFixture({ parentPlantId: root.id });
+    const context = await createCollection([root, child]);
+    const archive = createArchive({
+      'plants.csv': `id,name,parentPlantId\n${root.id},Root,n\n${child.id},Child,\nn,New,${child.id}`,
+    });
+
+    await importFromBytes(context, archive, { mode: 'onlyNew' });
+
+    const { plants } = await readSnapshot(context);
+    expect(plants.map(({ parentPlantId }) => parentPlantId)).toEqual([null, root.id, child.id]);
+  });
+
   it('removes one link of a cycle', async () => {
     const archive = createArchive({ 'plants.csv': 'id,name,parentPlantId\na,A,b\nb,B,a' });
 
@@ -115,7 +178,7 @@ describe('lineage', () => {
 });
 
 describe('the free limit', () => {
-  it('gives no slot to a malformed row', async () => {
+  it('does not count a malformed row', async () => {
     const archive = createArchive({ 'plants.csv': 'id,name\na,\nb,Second\nc,Third' });
 
     const { plants } = await importFromBytes(

@@ -1,22 +1,21 @@
-import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
+import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
-import { selectPlantIdsByOriginalId } from '../../database/importExportQueries';
+import { selectPlantsByOriginalId } from '../../database/importExportQueries';
 import { selectRemainingCapacity } from '../../database/plantQueries';
-import { type ImportTarget, narrowPlan } from '../../importExport/archive/narrowPlan';
+import type { ImportTarget } from '../../importExport/archive/planning/filterImportPlan';
 import {
-  type ArchivePlan,
   type ArchivePreview,
   type ArchiveReadingOptions,
   planArchive,
-} from '../../importExport/archive/planArchive';
-import { readArchive } from '../../importExport/archive/readArchive';
+} from '../../importExport/archive/planning/planArchive';
+import { resolveImport } from '../../importExport/archive/planning/resolveImport';
 import type { ImportMode, ImportResult } from '../../importExport/importPlan';
 import { readClock } from '../../services/Clock';
 import { withReadHandle } from '../../services/fileHandles';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
-import { commitImportPlan } from './commitImportPlan';
+import { commitArchive } from './commitArchive';
 import { stageArchivePlan } from './stageArchivePlan';
 
 export interface PreviewArchiveInput extends ArchiveReadingOptions {
@@ -26,52 +25,71 @@ export interface PreviewArchiveInput extends ArchiveReadingOptions {
 export interface ImportArchiveInput {
   uri: string;
   /** From `previewArchive` of the same `uri`. */
-  plan: ArchivePlan;
+  preview: ArchivePreview;
   mode: ImportMode;
 }
 
+/** For progress: storing one photo takes about as long as inserting this many rows. */
+const ROWS_PER_PHOTO_EQUIVALENT = 200;
+
 export async function selectImportTarget(session: Session): Promise<ImportTarget> {
   return {
-    plantIdsByOriginalId: await selectPlantIdsByOriginalId(session),
+    plantsByOriginalId: await selectPlantsByOriginalId(session),
     remainingCapacity: await selectRemainingCapacity(session),
   };
 }
 
 /** Reads and validates the archive's rows, and writes nothing. */
 export async function previewArchive(
-  { clock, fileStore, generateId }: CommandContext,
+  { clock, database, fileStore }: CommandContext,
   { uri, ...readingOptions }: PreviewArchiveInput,
   control: TaskControl = {},
 ): Promise<ArchivePreview> {
-  const contents = await withReadHandle(fileStore, uri, (handle) =>
-    readArchive(handle, readingOptions.legacyEncoding),
-  );
-  const timeZone = clock.getTimeZone();
-  const options = { ...readingOptions, ...readClock(clock), timeZone, generateId };
-  return planArchive(contents, options, control);
+  const target = await database.runRead(selectImportTarget);
+  const options = { ...readingOptions, ...readClock(clock), timeZone: clock.getTimeZone(), target };
+  return withReadHandle(fileStore, uri, (handle) => planArchive(handle, options, control));
+}
+
+function countStreamedRecords({ recordCounts }: ArchivePreview): number {
+  const { plants, photos, ...streamedCounts } = recordCounts;
+  return Object.values(streamedCounts).reduce((sum, recordCount) => sum + recordCount, 0);
 }
 
 /** Stages the photos, then commits the rows. A failure or cancellation adds no row and no file. */
 export async function importArchive(
   context: CommandContext,
-  input: ImportArchiveInput,
+  { uri, preview, mode }: ImportArchiveInput,
   control: TaskControl = {},
 ): Promise<ImportResult> {
-  const { database, fileStore } = context;
-  const plan = narrowPlan(input.plan, await database.runRead(selectImportTarget), input.mode);
-  const uncommittedFileNames = new Set(plan.photos.map(({ record }) => record.fileName));
+  const { database, fileStore, generateId } = context;
+  const target = await database.runRead(selectImportTarget);
+  const resolvedImport = await resolveImport({ preview, target, mode, generateId }, control);
+  const { photos } = resolvedImport.plan;
+  const totalRowCount = photos.length * ROWS_PER_PHOTO_EQUIVALENT + countStreamedRecords(preview);
+  const reportRowProgress = createProgressCounter(control, totalRowCount);
+
+  async function reportPhotoProgress(): Promise<void> {
+    reportRowProgress(ROWS_PER_PHOTO_EQUIVALENT);
+    await yieldIfDue(control);
+  }
+
+  const uncommittedFileNames = new Set(photos.map(({ record }) => record.fileName));
   await database.runTransaction((session) =>
     insertPendingFileDeletions(session, [...uncommittedFileNames]),
   );
   try {
-    const stagedPlan = await withReadHandle(fileStore, input.uri, (handle) =>
-      stageArchivePlan(context, handle, plan, control),
-    );
-    control.onProgress?.(1);
-    throwIfCancelled(control);
-    const result = await commitImportPlan(context, stagedPlan);
-    stagedPlan.photos.forEach(({ record }) => uncommittedFileNames.delete(record.fileName));
-    return result;
+    return await withReadHandle(fileStore, uri, async (archiveHandle) => {
+      const plan = await stageArchivePlan(
+        context,
+        archiveHandle,
+        resolvedImport.plan,
+        reportPhotoProgress,
+      );
+      const stagedImport = { ...resolvedImport, plan, archiveHandle, reportRowProgress };
+      const result = await commitArchive(context, stagedImport, control);
+      plan.photos.forEach(({ record }) => uncommittedFileNames.delete(record.fileName));
+      return result;
+    });
   } finally {
     await deleteJournaledFiles(context, [...uncommittedFileNames]);
   }

@@ -1,5 +1,5 @@
 import { selectLastChangeTime, upsertSettings } from '../../database/settingsQueries';
-import type { ExportedArchive } from '../../importExport/archive/exportedArchive';
+import type { ExportedArchive } from '../../importExport/archive/writing/exportedArchive';
 import type { CommandContext } from '../CommandContext';
 
 /** Records that `archive` is stored outside the app. An export without photos is not a backup. */

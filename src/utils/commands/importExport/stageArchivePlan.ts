@@ -1,9 +1,12 @@
-import { createProgressCounter, type TaskControl } from '../../common/taskControl';
+import { reportError } from '../../common/reportError';
 import type { Photo } from '../../domain/photos/photo';
-import { getFullName } from '../../domain/plants/plant';
-import type { ArchivePlan } from '../../importExport/archive/planArchive';
-import { repairCovers } from '../../importExport/archive/repairCovers';
-import type { ImportPlan, PlannedRecord } from '../../importExport/importPlan';
+import type { ArchivePlan } from '../../importExport/archive/planning/planArchive';
+import { repairCovers } from '../../importExport/archive/planning/repairCovers';
+import {
+  type ImportPlan,
+  indexPlantNames,
+  type PlannedRecord,
+} from '../../importExport/importPlan';
 import { DamagedEntryError } from '../../importExport/zip/zipEntry';
 import type { ReadHandle } from '../../services/FileStore';
 import type { CommandContext } from '../CommandContext';
@@ -17,10 +20,9 @@ export async function stageArchivePlan(
   context: CommandContext,
   archiveHandle: ReadHandle,
   plan: ArchivePlan,
-  control: TaskControl,
+  onPhotoStaged: () => Promise<void>,
 ): Promise<ImportPlan> {
-  const plantNamesById = new Map(plan.plants.map(({ record }) => [record.id, getFullName(record)]));
-  const countPhotos = createProgressCounter(control, plan.photos.length);
+  const plantNamesById = indexPlantNames(plan.plants);
   const photos: PlannedRecord<Photo>[] = [];
   const skippedRecords = [...plan.skippedRecords];
 
@@ -32,10 +34,11 @@ export async function stageArchivePlan(
       });
     } catch (error) {
       if (!(error instanceof DamagedEntryError)) throw error;
+      reportError(error);
       const value = plantNamesById.get(record.plantId) ?? null;
       skippedRecords.push({ ...location, reason: 'photoDamaged', value });
     }
-    countPhotos(1);
+    await onPhotoStaged();
   }
   return repairCovers({ ...plan, photos, skippedRecords });
 }

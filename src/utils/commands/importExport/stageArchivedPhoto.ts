@@ -1,5 +1,6 @@
+import { reportError } from '../../common/reportError';
 import type { Photo } from '../../domain/photos/photo';
-import type { ArchivedPhoto } from '../../importExport/archive/planPhotos';
+import type { ArchivedPhoto } from '../../importExport/archive/planning/planPhotos';
 import { DamagedEntryError, readEntryChunks } from '../../importExport/zip/zipEntry';
 import { withWriteHandle } from '../../services/fileHandles';
 import type { FileStore, ReadHandle } from '../../services/FileStore';
@@ -38,7 +39,8 @@ async function reencodePhoto(
   } catch (error) {
     throw error instanceof ImageDecodingError ? new DamagedEntryError(entry, error) : error;
   } finally {
-    await Promise.allSettled([fileStore.deleteFile(sourceUri), imageProcessor.clearCache()]);
+    await fileStore.deleteFile(sourceUri).catch(reportError);
+    await imageProcessor.clearCache().catch(reportError);
   }
 }
 
@@ -53,18 +55,18 @@ export async function stageArchivedPhoto(
   photo: ArchivedPhoto,
 ): Promise<Photo> {
   const { fileStore } = context;
-  const { archiveId, entry, md5, crc32, ...fields } = photo;
+  const { entry, md5, crc32, ...fields } = photo;
   const uri = fileStore.getFileUri('photos', photo.fileName);
 
   // MD5 is native and CRC-32 is interpreted, so MD5 suffices when both declared CRC-32s agree.
-  const shouldVerifyCrc32 = md5 === null || crc32 !== entry.crc32;
+  const shouldVerifyCrc32 = md5 === '' || crc32 !== entry.crc32;
   const chunks = readEntryChunks(archiveHandle, entry, { shouldVerifyCrc32 });
   const isJpeg = await writeChunks(fileStore, uri, chunks);
-  const actualMd5 = md5 === null ? null : await fileStore.calculateMd5(uri);
+  const actualMd5 = md5 && (await fileStore.calculateMd5(uri));
   if (actualMd5 !== md5) {
     throw new DamagedEntryError(entry, `expected MD5 ${md5}, actual ${actualMd5}`);
   }
-  return md5 !== null && isJpeg
-    ? { ...fields, crc32: entry.crc32, md5 }
+  return md5 !== '' && isJpeg
+    ? { ...fields, byteSize: entry.byteSize, crc32: entry.crc32, md5 }
     : { ...fields, ...(await reencodePhoto(context, photo)) };
 }

@@ -1,8 +1,9 @@
 import { Reader, ZipReader } from '@zip.js/zip.js';
 
 import { MAX_ENTRY_COUNT } from '../../../constants/archive';
+import { TaskCancelledError, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
-import { assertEntryCount } from '../archive/archiveLimits';
+import { assertEntryCount } from '../archive/format/archiveLimits';
 import { ImportRefusalError } from '../importPlan';
 import type { ZipEntry } from './zipEntry';
 
@@ -34,7 +35,10 @@ class HandleReader extends Reader<ReadHandle> {
 }
 
 /** Returns the file entries of the central directory. */
-export async function listZipEntries(handle: ReadHandle): Promise<ZipEntry[]> {
+export async function listZipEntries(
+  handle: ReadHandle,
+  control: TaskControl = {},
+): Promise<ZipEntry[]> {
   const entries: ZipEntry[] = [];
   let declaredEntryCount = 0;
   const entryGenerator = new ZipReader(new HandleReader(handle)).getEntriesGenerator({
@@ -45,6 +49,7 @@ export async function listZipEntries(handle: ReadHandle): Promise<ZipEntry[]> {
   try {
     for await (const entry of entryGenerator) {
       assertEntryCount(declaredEntryCount);
+      await yieldIfDue(control);
       if (entry.directory) continue;
       entries.push({
         name: entry.filename,
@@ -56,7 +61,7 @@ export async function listZipEntries(handle: ReadHandle): Promise<ZipEntry[]> {
       });
     }
   } catch (cause) {
-    if (cause instanceof ImportRefusalError) throw cause;
+    if (cause instanceof ImportRefusalError || cause instanceof TaskCancelledError) throw cause;
     throw new ImportRefusalError('notAnExport', 'Cannot read the central directory', { cause });
   }
   return entries;

@@ -1,7 +1,7 @@
-import { importFromBytes, type ImportOptions } from '../../../../test/fixtures/archiveFixtures';
-import { createArchive, type ZipContents } from '../../../../test/fixtures/zipFixtures';
-import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { createPlantFields } from '../../domain/plants/plant';
+import { importFromBytes, type ImportOptions } from '../../../../../test/fixtures/archiveFixtures';
+import { createArchive, type ZipContents } from '../../../../../test/fixtures/zipFixtures';
+import { createTestContext } from '../../../../../test/helpers/createTestContext';
+import { createPlantFields } from '../../../domain/plants/plant';
 
 async function importContents(contents: ZipContents, options?: ImportOptions) {
   return importFromBytes(await createTestContext(), createArchive(contents), options);

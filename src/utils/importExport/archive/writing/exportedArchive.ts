@@ -1,7 +1,6 @@
-import type { CalendarDate, Timestamp } from '../../domain/calendar/calendarDate';
+import type { CalendarDate, Timestamp } from '../../../domain/calendar/calendarDate';
 
-export interface MissingPhoto {
-  photoId: string;
+export interface PhotoDescription {
   plantName: string;
   takenAt: CalendarDate;
 }
@@ -13,10 +12,13 @@ export interface ExportedArchive {
   byteSize: number;
   exportedAt: Timestamp;
   includesPhotos: boolean;
-  missingPhotos: MissingPhoto[];
+  /** Left out, because their files are missing or unreadable. */
+  missingPhotos: PhotoDescription[];
+  /** Included, although their files have changed since they were stored. */
+  damagedPhotos: PhotoDescription[];
 }
 
-/** The suffix keeps an export without photos from replacing, or passing for, a full backup. */
+/** The suffix distinguishes an export without photos, so that it cannot overwrite a full backup. */
 export function getArchiveFileName(date: CalendarDate, includesPhotos: boolean): string {
   return `ledger-${date.replaceAll('-', '')}${includesPhotos ? '' : '-no-photos'}.zip`;
 }

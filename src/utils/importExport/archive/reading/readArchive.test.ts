@@ -1,15 +1,16 @@
 import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 
-import { describeCollection, importFromBytes } from '../../../../test/fixtures/archiveFixtures';
+import { describeCollection, importFromBytes } from '../../../../../test/fixtures/archiveFixtures';
 import {
   createArchive,
   createJpegBytes,
   createZip,
+  declareEntrySize,
   readArchiveFixture,
   type ZipContents,
-} from '../../../../test/fixtures/zipFixtures';
-import { createTestContext } from '../../../../test/helpers/createTestContext';
+} from '../../../../../test/fixtures/zipFixtures';
+import { createTestContext } from '../../../../../test/helpers/createTestContext';
 
 const ORIGINAL_ENTRIES = Object.entries(
   unzipSync(new Uint8Array(readArchiveFixture('format-1.zip'))),
@@ -48,14 +49,6 @@ function renameEntries(getName: (name: string) => string): ZipContents {
 
 function reformatDate(cell: string, replacement: string): string {
   return cell.replace(/^(\d\d(\d\d))-0?(\d+)-0?(\d+)$/, replacement);
-}
-
-/** Overwrites the uncompressed size in the central directory header of `entryName`. */
-function declareEntrySize(archive: Uint8Array, entryName: string, byteSize: number): Buffer {
-  const sizeToNameDistance = 22;
-  const buffer = Buffer.from(archive);
-  buffer.writeUInt32LE(byteSize, buffer.lastIndexOf(entryName) - sizeToNameDistance);
-  return buffer;
 }
 
 async function importBytes(archive: Uint8Array) {
@@ -117,11 +110,36 @@ describe('an export that was edited and zipped again', () => {
   });
 });
 
+describe('a table of several chunks', () => {
+  const createLogTable = (notes: string[]) =>
+    ['id,plantId,type,date,note', ...notes.map((note) => `l,p1,other,2027-07-01,${note}`)].join(
+      '\r\n',
+    );
+  const LONG_NOTES = ['🌵é'.repeat(50_000), 'é'];
+  const LATE_ACCENT_NOTES = [...Array(300).fill('x'.repeat(1000)), 'café'];
+
+  it.each([
+    ['UTF-8 without a byte-order mark', LONG_NOTES, Buffer.from(createLogTable(LONG_NOTES))],
+    ['UTF-16', LONG_NOTES, Buffer.from(`\uFEFF${createLogTable(LONG_NOTES)}`, 'utf16le')],
+    [
+      'Windows-1252 with one accent at its end',
+      LATE_ACCENT_NOTES,
+      Buffer.from(createLogTable(LATE_ACCENT_NOTES), 'latin1'),
+    ],
+  ])('is read whole in %s', async (_description, expectedNotes, bytes) => {
+    const { careLogs } = await importBytes(
+      createArchive({ 'care_logs.csv': new Uint8Array(bytes) }),
+    );
+
+    expect(careLogs.map(({ note }) => note)).toEqual(expectedNotes);
+  });
+});
+
 describe('the manifest', () => {
   it.each([
     ['is not JSON', '{'],
     ['has invalid settings', '{"formatVersion":1,"settings":{"reminderHour":99}}'],
-  ])('costs only the settings when it %s', async (_description, text) => {
+  ])('loses only the settings when it %s', async (_description, text) => {
     const result = await importBytes(createArchive({ 'manifest.json': text }));
 
     expect(result).toMatchObject({ plants: [{ name: 'Aloe' }], areSettingsRestored: false });
@@ -129,11 +147,6 @@ describe('the manifest', () => {
 });
 
 describe('refusals', () => {
-  const PHOTO_ARCHIVE = createArchive({
-    'photos.csv': 'id,plantId\nf1,p1',
-    'photos/f1.jpg': createJpegBytes(),
-  });
-
   it.each([
     ['an empty file', new Uint8Array(0), 'notAnExport', {}],
     ['a file that is not a ZIP', createJpegBytes(), 'notAnExport', {}],
@@ -170,24 +183,6 @@ describe('refusals', () => {
       createArchive({ 'manifest.json': '{"formatVersion":2}' }),
       'archiveTooNew',
       {},
-    ],
-    [
-      '100,001 plants',
-      createArchive({ 'plants.csv': `\uFEFFid,name${'\np,A'.repeat(100_001)}` }),
-      'tooManyPlants',
-      { limit: 100_000 },
-    ],
-    [
-      'a table over 512 MiB',
-      declareEntrySize(createArchive(), 'plants.csv', 512 * 1024 ** 2 + 1),
-      'entryTooLarge',
-      { fileName: 'plants.csv', limit: 512 },
-    ],
-    [
-      'a photo over 64 MiB',
-      declareEntrySize(PHOTO_ARCHIVE, 'photos/f1.jpg', 64 * 1024 ** 2 + 1),
-      'entryTooLarge',
-      { fileName: 'photos/f1.jpg', limit: 64 },
     ],
     [
       'a table that expands past its declared size',

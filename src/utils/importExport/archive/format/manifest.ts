@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { ARCHIVE_FORMAT_VERSION } from '../../../constants/archive';
-import { SEASON_MODES, SEASONS } from '../../../constants/watering';
-import { areSeasonStartMonthsValid } from '../../domain/care/seasons';
-import { calendarDateSchema } from '../../domain/validation';
-import { ImportRefusalError } from '../importPlan';
+import { ARCHIVE_FORMAT_VERSION } from '../../../../constants/archive';
+import { SEASON_MODES, SEASONS } from '../../../../constants/watering';
+import { areSeasonStartMonthsValid } from '../../../domain/care/seasons';
+import { calendarDateSchema, plantFieldsSchema } from '../../../domain/validation';
+import { ImportRefusalError } from '../../importPlan';
 
 /** Parsing drops every other key, in both directions. */
 const archivedSettingsSchema = z.object({
@@ -13,6 +13,8 @@ const archivedSettingsSchema = z.object({
   reminderHour: z.int().min(0).max(23),
   reminderMinute: z.int().min(0).max(59),
   dailySummaryEnabled: z.boolean().default(false),
+  /** Absent from older archives, which leave the setting as it is. */
+  currency: plantFieldsSchema.shape.currency.nullable().optional(),
 });
 
 // The manifest is optional, so an invalid value gets the default of an absent one.

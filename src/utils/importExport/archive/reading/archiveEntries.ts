@@ -1,8 +1,10 @@
-import { PLANTS_TABLE } from '../../../constants/archive';
-import type { ReadHandle } from '../../services/FileStore';
-import { ImportRefusalError } from '../importPlan';
-import type { ZipEntry } from '../zip/zipEntry';
-import { listZipEntries } from '../zip/zipReader';
+import { forEachInBatches } from '../../../common/forEachInBatches';
+import type { TaskControl } from '../../../common/taskControl';
+import type { ReadHandle } from '../../../services/FileStore';
+import { ImportRefusalError } from '../../importPlan';
+import type { ZipEntry } from '../../zip/zipEntry';
+import { listZipEntries } from '../../zip/zipReader';
+import { PLANTS_TABLE } from '../format/plantsTable';
 
 /** Keyed by `normalizeEntryPath` of the path relative to the directory that holds `plants.csv`. */
 export type ArchiveEntries = ReadonlyMap<string, ZipEntry>;
@@ -12,6 +14,10 @@ const MACOS_METADATA_PATTERN = /(^|\/)(__macosx\/|\._)/;
 /** Some Windows tools separate directories with backslashes. */
 export function normalizeEntryPath(entryName: string): string {
   return entryName.replaceAll('\\', '/').toLowerCase();
+}
+
+export function createMissingEntryError(fileName: string): ImportRefusalError {
+  return new ImportRefusalError('tableUnreadable', `No entry is "${fileName}"`, { fileName });
 }
 
 function getPathDepth(path: string): number {
@@ -24,21 +30,26 @@ function findRootPrefix(paths: string[]): string {
   const [outermostPath, nextPath] = paths
     .filter((path) => path === fileName || path.endsWith(`/${fileName}`))
     .sort((first, second) => getPathDepth(first) - getPathDepth(second));
-  if (outermostPath === undefined) {
-    throw new ImportRefusalError('tableUnreadable', `No entry is "${fileName}"`, { fileName });
-  }
+  if (outermostPath === undefined) throw createMissingEntryError(fileName);
   if (nextPath !== undefined && getPathDepth(nextPath) === getPathDepth(outermostPath)) {
     throw new ImportRefusalError('notAnExport', `Found "${outermostPath}" and "${nextPath}"`);
   }
   return outermostPath.slice(0, -fileName.length);
 }
 
-export async function readArchiveEntries(handle: ReadHandle): Promise<ArchiveEntries> {
+export async function readArchiveEntries(
+  handle: ReadHandle,
+  control: TaskControl,
+): Promise<ArchiveEntries> {
   const entriesByPath = new Map<string, ZipEntry>();
-  for (const entry of await listZipEntries(handle)) {
-    const path = normalizeEntryPath(entry.name);
-    if (!MACOS_METADATA_PATTERN.test(path)) entriesByPath.set(path, entry);
-  }
+  await forEachInBatches(
+    await listZipEntries(handle, control),
+    { signal: control.signal },
+    (entry) => {
+      const path = normalizeEntryPath(entry.name);
+      if (!MACOS_METADATA_PATTERN.test(path)) entriesByPath.set(path, entry);
+    },
+  );
   const rootPrefix = findRootPrefix([...entriesByPath.keys()]);
   return new Map(
     [...entriesByPath]

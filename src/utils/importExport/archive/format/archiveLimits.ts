@@ -1,13 +1,21 @@
-import { BYTES_PER_MEBIBYTE, MAX_ENTRY_COUNT } from '../../../constants/archive';
-import { ImportRefusalError } from '../importPlan';
-import type { TableFormat } from './tableFormat';
+import { BYTES_PER_MEBIBYTE, MAX_ENTRY_COUNT, MAX_ROW_LENGTH } from '../../../../constants/archive';
+import { ImportRefusalError } from '../../importPlan';
+import type { ArchiveTable } from './archiveTable';
 
 // Export and import share these assertions, so export never writes what import would refuse.
 
-export function assertRowCount(format: TableFormat<string>, rowCount: number): void {
-  const { fileName, maxRowCount: limit, rowLimitCode } = format;
+export function assertRowCount(table: ArchiveTable, rowCount: number): void {
+  const { fileName, maxRowCount: limit, rowLimitCode } = table;
   if (rowCount > limit) {
     throw new ImportRefusalError(rowLimitCode, `"${fileName}" exceeds ${limit} rows`, { limit });
+  }
+}
+
+export function assertRowLength(fileName: string, rowLength: number): void {
+  const limit = MAX_ROW_LENGTH;
+  if (rowLength > limit) {
+    const message = `rowLength ${rowLength} in "${fileName}" exceeds ${limit}`;
+    throw new ImportRefusalError('rowTooLarge', message, { fileName, limit });
   }
 }
 

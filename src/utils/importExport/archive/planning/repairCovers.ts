@@ -1,5 +1,5 @@
-import type { Photo } from '../../domain/photos/photo';
-import type { ImportPlan } from '../importPlan';
+import type { Photo } from '../../../domain/photos/photo';
+import type { ImportPlan } from '../../importPlan';
 
 function isEarlier(photo: Photo, otherPhoto: Photo): boolean {
   return photo.takenAt === otherPhoto.takenAt

@@ -1,4 +1,4 @@
-import type { PlantRecord } from '../../domain/plants/plant';
+import type { PlantRecord } from '../../../domain/plants/plant';
 
 type LineageNode = Pick<PlantRecord, 'id' | 'parentPlantId'>;
 

@@ -1,0 +1,33 @@
+import { type ArchiveTable, listColumns } from './archiveTable';
+import { CARE_LOGS_TABLE } from './careLogsTable';
+import { PHOTOS_TABLE } from './photosTable';
+import { PLANTS_TABLE } from './plantsTable';
+
+/** Export, import, id remapping, the counts and the size estimate all follow from this list. */
+const TABLES_BY_NAME = { plants: PLANTS_TABLE, careLogs: CARE_LOGS_TABLE, photos: PHOTOS_TABLE };
+
+export type RecordCounts = Record<keyof typeof TABLES_BY_NAME, number>;
+
+export const ARCHIVE_TABLES: ArchiveTable[] = Object.values(TABLES_BY_NAME);
+
+/** An import holds plants and photos in memory, and passes these tables through in batches. */
+export const STREAMED_TABLES = ARCHIVE_TABLES.filter(
+  (table) => table !== PLANTS_TABLE && table !== PHOTOS_TABLE,
+);
+
+export function createRecordCounts(
+  countsByTable: ReadonlyMap<ArchiveTable, number> = new Map(),
+): RecordCounts {
+  const entries = Object.entries(TABLES_BY_NAME).map(([tableName, table]) => [
+    tableName,
+    countsByTable.get(table) ?? 0,
+  ]);
+  return Object.fromEntries(entries);
+}
+
+/** True when a column holds ids of `table`, which must therefore be unique. */
+export function isReferencedTable(table: ArchiveTable): boolean {
+  return ARCHIVE_TABLES.flatMap(listColumns).some(
+    ({ referencedTable }) => referencedTable === table.databaseTable,
+  );
+}

@@ -1,0 +1,80 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { CalendarDate, Timestamp } from '../../../domain/calendar/calendarDate';
+import { serializePriceAmount } from '../../../domain/plants/price';
+import { createEnumParser, memoizeCellParser } from '../../tables/cellParsers';
+import { parseBooleanCell } from '../../tables/parseBooleanCell';
+import { parseDateCell } from '../../tables/parseDateCell';
+import { parseIntervalCell } from '../../tables/parseIntervalCell';
+import { parseCurrencyColumnCell, parsePriceCell } from '../../tables/parsePriceCell';
+import { parseTimestampCell } from '../../tables/parseTimestampCell';
+import type { ArchiveColumn, CellReader, ParsingContext } from './archiveTable';
+
+/** `1.234` has either a third decimal or a grouping separator. */
+const AMBIGUOUS_PRICE_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const INTEGER_PATTERN = /^\d{1,15}$/;
+
+function parsePrice(text: string): number | null {
+  return AMBIGUOUS_PRICE_PATTERN.test(text) ? null : (parsePriceCell(text)?.priceAmount ?? null);
+}
+
+export const TEXT: ArchiveColumn<string> = { createParser: () => (text) => text };
+
+export const INTEGER: ArchiveColumn<number> = {
+  createParser: () => (text) => (INTEGER_PATTERN.test(text) ? Number(text) : null),
+};
+
+export const BOOLEAN: ArchiveColumn<boolean> = { createParser: () => parseBooleanCell };
+
+export const DAY_COUNT: ArchiveColumn<number> = {
+  createParser: () => memoizeCellParser(parseIntervalCell),
+};
+
+export const PRICE: ArchiveColumn<number> = {
+  createParser: () => memoizeCellParser(parsePrice),
+  serializeValue: serializePriceAmount,
+};
+
+export const CURRENCY: ArchiveColumn<string> = {
+  createParser: ({ defaultCurrency }) =>
+    memoizeCellParser((text) => parseCurrencyColumnCell(text, defaultCurrency)),
+};
+
+export const DATE: ArchiveColumn<CalendarDate> = {
+  createParser: ({ dateOrder }) => memoizeCellParser((text) => parseDateCell(text, dateOrder)),
+  hasDates: true,
+};
+
+export const TIMESTAMP: ArchiveColumn<Timestamp> = {
+  createParser: ({ dateOrder }) => memoizeCellParser((text) => parseTimestampCell(text, dateOrder)),
+  getDefault: ({ now }) => now,
+  ignoresInvalidCell: true,
+  hasDates: true,
+};
+
+/** Returns the value that a `TIMESTAMP` column gives `text`, for a default that depends on it. */
+export function readTimestamp(text: string, { dateOrder, now }: ParsingContext): Timestamp {
+  return (text && parseTimestampCell(text, dateOrder)) || now;
+}
+
+export function createEnumColumn<Value extends string>(
+  values: readonly Value[],
+): ArchiveColumn<Value> {
+  const parseCell = createEnumParser(values);
+  return { createParser: () => parseCell };
+}
+
+export function createReferenceColumn(referencedTable: SQLiteTable): ArchiveColumn<string> {
+  return { ...TEXT, referencedTable };
+}
+
+export function withDefault<Value>(
+  column: ArchiveColumn<Value>,
+  getDefault: (context: ParsingContext, readCell: CellReader) => NoInfer<Value>,
+): ArchiveColumn<Value> {
+  return { ...column, getDefault };
+}
+
+export function allowNull<Value>(column: ArchiveColumn<Value>): ArchiveColumn<Value | null> {
+  return { ...column, getDefault: () => null };
+}

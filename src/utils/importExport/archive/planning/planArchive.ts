@@ -1,0 +1,121 @@
+import type { TextEncoding } from '../../../../constants/tables/textEncodings';
+import type { TaskControl } from '../../../common/taskControl';
+import type { ClockReading } from '../../../services/Clock';
+import type { ReadHandle } from '../../../services/FileStore';
+import type { ImportPlan } from '../../importPlan';
+import { type DateAmbiguity, inferDateOrder } from '../../tables/dateOrder';
+import type { EncodingAmbiguity } from '../../tables/encodingAmbiguity';
+import type { DateOrder } from '../../tables/parseDateCell';
+import { type ArchiveTable, isRowRejection, type ParsingContext } from '../format/archiveTable';
+import { createRecordCounts, type RecordCounts, STREAMED_TABLES } from '../format/archiveTables';
+import type { Manifest } from '../format/manifest';
+import { PLANTS_TABLE } from '../format/plantsTable';
+import { readArchive } from '../reading/readArchive';
+import type { RecordSource } from '../reading/readRecords';
+import { assignPlantIdentities } from './assignPlantIdentities';
+import { breakParentCycles } from './breakParentCycles';
+import type { ImportTarget } from './filterImportPlan';
+import { type ArchivedPhoto, planPhotos } from './planPhotos';
+import { createPlanningState, type PlanningState, planTable } from './planTable';
+
+/** Has the archive's ids until `remapPlan`. `careLogs` is empty, because the logs are streamed. */
+export type ArchivePlan = ImportPlan<ArchivedPhoto>;
+
+export interface ArchiveReadingOptions {
+  /** For plants without a currency. */
+  defaultCurrency: string;
+  localeDateOrder: DateOrder;
+  /** For a table that is not Unicode. */
+  legacyEncoding: TextEncoding;
+  /** The user's choice. When absent, the order is inferred from the archive. */
+  dateOrder?: DateOrder;
+}
+
+export interface ArchivePlanningOptions extends ArchiveReadingOptions, ClockReading {
+  timeZone: string;
+  target: ImportTarget;
+}
+
+/** Everything valid in an archive, before the plant limit and the import mode apply. */
+export interface ArchivePreview {
+  plan: ArchivePlan;
+  /** The commit reads the streamed tables from it again. */
+  source: RecordSource;
+  /** The ids of the valid records, for each table that a column refers to. */
+  idsByTable: ReadonlyMap<ArchiveTable, string[]>;
+  recordCounts: RecordCounts;
+  dateAmbiguity: DateAmbiguity | null;
+  encodingAmbiguity: EncodingAmbiguity | null;
+}
+
+function createParsingContext(
+  { now, today, timeZone, defaultCurrency }: ArchivePlanningOptions,
+  { latestLogDate }: Manifest,
+  dateOrder: DateOrder,
+): ParsingContext {
+  const maxLogDate = latestLogDate !== null && latestLogDate > today ? latestLogDate : today;
+  return { now, timeZone, defaultCurrency, dateOrder, maxLogDate };
+}
+
+/** Also fills `plantValidityById`. */
+async function planPlants(
+  state: PlanningState,
+  plantValidityById: Map<string, boolean>,
+): Promise<ArchivePlan['plants']> {
+  const plants: ArchivePlan['plants'] = [];
+  await planTable(state, PLANTS_TABLE, ({ rowNumber, readCell, outcome }) => {
+    const plantId = readCell('id');
+    if (!isRowRejection(outcome)) {
+      plants.push({ fileName: PLANTS_TABLE.fileName, rowNumber, record: outcome });
+      plantValidityById.set(plantId, true);
+    } else if (plantId !== '' && !plantValidityById.has(plantId)) {
+      plantValidityById.set(plantId, false);
+    }
+    return outcome;
+  });
+  breakParentCycles(plants.map(({ record }) => record));
+  return plants;
+}
+
+/** Validates every row, and keeps only the plants and photos. Rejects with `ImportRefusalError`. */
+export async function planArchive(
+  handle: ReadHandle,
+  options: ArchivePlanningOptions,
+  control: TaskControl,
+): Promise<ArchivePreview> {
+  const contents = await readArchive(handle, options.legacyEncoding, control);
+  const { manifest } = contents;
+  const scannedTables = [...contents.scannedTables.values()];
+  const inference = inferDateOrder(
+    scannedTables.flatMap(({ dateTexts }) => dateTexts),
+    options.localeDateOrder,
+  );
+  const parsingContext = createParsingContext(
+    options,
+    manifest,
+    options.dateOrder ?? inference.dateOrder,
+  );
+  const plantValidityById = new Map<string, boolean>();
+  const source = { ...contents, parsingContext, plantValidityById };
+
+  const state = createPlanningState(handle, source, control);
+  const plants = await planPlants(state, plantValidityById);
+  for (const table of STREAMED_TABLES) await planTable(state, table);
+  const photos = await planPhotos(state, plants);
+  await assignPlantIdentities(
+    plants.map(({ record }) => record),
+    options.target,
+    state.ownerIds,
+    control,
+  );
+
+  const { skippedRecords, idsByTable, countsByTable } = state;
+  return {
+    plan: { plants, careLogs: [], photos, skippedRecords, settings: manifest.settings },
+    source,
+    idsByTable,
+    recordCounts: createRecordCounts(countsByTable),
+    dateAmbiguity: inference.ambiguity,
+    encodingAmbiguity: scannedTables.map((table) => table.encodingAmbiguity).find(Boolean) ?? null,
+  };
+}
