@@ -49,6 +49,8 @@ async function renderScheduledApp() {
 async function editAgave(changeForm) {
   await openPlant('Agave');
   await pressButton('Edit plant');
+  await pressButton('Watering');
+  await pressButton('More details');
   await changeForm();
   await pressButton('Save');
 }
@@ -192,6 +194,7 @@ describe('permission', () => {
   it('links to the system settings when denied', async () => {
     const { services } = await renderWithPermission('denied', false);
     await pressButton('New plant');
+    await pressButton('Watering');
     await setSwitch('Remind me', true);
     await screen.findByText('Notifications off in system settings');
 

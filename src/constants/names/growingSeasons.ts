@@ -31,6 +31,15 @@ const SPRING_AUTUMN_GROWERS = `
   Pachyveria Rosularia Sedeveria Sedum Sempervivum Sinocrassula Tulista
 `;
 
+/** These grow in spring and autumn, and rot if they are watered in summer or winter. */
+export const LIVING_STONE_GENERA = ['Dinteranthus', 'Lapidaria', 'Lithops', 'Pleiospilos'];
+export const LIVING_STONE_INTERVALS = {
+  intervalSpring: 21,
+  intervalSummer: null,
+  intervalAutumn: 14,
+  intervalWinter: null,
+};
+
 function splitGenera(genusList: string): string[] {
   return genusList.trim().split(/\s+/);
 }
@@ -38,10 +47,10 @@ function splitGenera(genusList: string): string[] {
 /**
  * The genera whose usual growing season in cultivation matches an interval preset. Model-written.
  * A genus is absent if its species differ (Euphorbia, Aloe, Crassula), or if every preset would
- * harm it: Lithops must stay dry in winter and midsummer, and forest cacti have no dry rest.
+ * harm it: forest cacti such as Rhipsalis have no dry rest.
  */
 export const GENERA_BY_PRESET_ID: Record<(typeof INTERVAL_PRESETS)[number]['id'], string[]> = {
   summer: splitGenera(SUMMER_CACTI + OTHER_SUMMER_GROWERS),
   winter: splitGenera(WINTER_GROWERS),
-  springAutumn: splitGenera(SPRING_AUTUMN_GROWERS),
+  springAutumn: [...splitGenera(SPRING_AUTUMN_GROWERS), ...LIVING_STONE_GENERA],
 };

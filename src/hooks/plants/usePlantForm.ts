@@ -7,12 +7,12 @@ import { createPlantFields, type Plant } from '../../utils/domain/plants/plant';
 import { createPlantEdit } from '../../utils/domain/plants/plantEdit';
 import {
   createChildFields,
-  createPlantFormSchema,
   type PlantDraft,
   type PlantFormOutput,
   type PlantFormValues,
   toPlantFormValues,
 } from '../../utils/domain/plants/plantForm';
+import { createPlantFormSchema } from '../../utils/domain/plants/plantFormSchema';
 import { useAddPhotos } from '../photos/useAddPhotos';
 import { useDefaultCurrency, useSettings } from '../settings/useSettings';
 import { useFormatters } from '../useFormatters';

@@ -9,7 +9,10 @@ export function describeIntervals(intervals: WateringIntervals, t: TFunction): s
   return joinDetails(
     SEASONS.map((season) => {
       const count = getSeasonInterval(intervals, season);
-      return count === null ? t('watering.rest') : t('common.days', { count });
+      // A no-break space keeps the number on the line of its unit.
+      return count === null
+        ? t('watering.rest')
+        : t('common.days', { count }).replace(' ', '\u00a0');
     }),
   );
 }

@@ -11,10 +11,8 @@ import type { Season } from '../../../utils/domain/care/seasons';
 import { hasIntervals } from '../../../utils/domain/care/watering';
 import { isActiveStatus } from '../../../utils/domain/plants/plant';
 import { createIntervalEdit } from '../../../utils/domain/plants/plantEdit';
-import {
-  partialPlantFormSchema,
-  type PlantFormValues,
-} from '../../../utils/domain/plants/plantForm';
+import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { createBulkEditSchema } from '../../../utils/domain/plants/plantFormSchema';
 import { BulkIntervalFields } from '../../care/BulkIntervalFields';
 import type { BulkEditKind, RootScreenProps } from '../../navigation/routes';
 import { PlantNameOrCount } from '../../shared/PlantNameOrCount';
@@ -38,7 +36,7 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
   };
   const form = useForm({
     defaultValues: defaultValuesByKind[kind],
-    resolver: zodResolver(partialPlantFormSchema),
+    resolver: zodResolver(createBulkEditSchema(plants, today)),
     mode: 'onChange',
   });
   const [restingSeasons, setRestingSeasons] = useState<Season[]>([]);

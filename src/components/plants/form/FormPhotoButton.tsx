@@ -1,19 +1,32 @@
 import { Image } from 'expo-image';
 import { type ReactElement, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../../constants/theme';
 import { useImageUri } from '../../../hooks/photos/useImageUri';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { PickedPhoto } from '../../../utils/domain/photos/photo';
-import type { PlantDraft } from '../../../utils/domain/plants/plantForm';
+import { getGrowthForm } from '../../../utils/domain/plants/growthForm';
+import type { PlantDraft, PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
+import { PhotoImage } from '../../shared/PhotoImage';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
+import { GrowthFormImage } from '../../ui/GrowthFormImage';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 
+function NameDrawing(): ReactElement {
+  const { control } = useFormContext<PlantFormValues>();
+  const growthForm = useWatch({ control, name: 'name', compute: getGrowthForm });
+  return <GrowthFormImage form={growthForm} />;
+}
+
 interface FormPhotoButtonProps {
+  /** The edited plant's cover. */
+  coverFileName: string | null;
   photos: PickedPhoto[];
   /** Returns the form's current state, which is stored while the picker is open. */
   getDraft: () => PlantDraft;
@@ -21,8 +34,12 @@ interface FormPhotoButtonProps {
   onRemove: () => void;
 }
 
-/** Collects photos that are added when the form is saved. */
+/**
+ * Collects photos that are added when the form is saved. Shows the first of them, or else the
+ * cover, or else the drawing for the typed name.
+ */
 export function FormPhotoButton({
+  coverFileName,
   photos,
   getDraft,
   onPick,
@@ -30,6 +47,7 @@ export function FormPhotoButton({
 }: FormPhotoButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   // Not `null` while the sheet is open.
   const [draft, setDraft] = useState<PlantDraft | null>(null);
   const previewUri = useImageUri(photos[0]?.uri ?? null).data;
@@ -44,18 +62,20 @@ export function FormPhotoButton({
       <Touchable
         aria-label={t('photos.add')}
         onPress={() => setDraft(getDraft())}
-        style={styles.button}
+        style={[styles.button, isStacked && styles.stackedButton]}
       >
-        {previewUri ? (
+        {previewUri && (
           <Image
             source={previewUri}
             cachePolicy="none"
             enforceEarlyResizing
             style={StyleSheet.absoluteFill}
           />
-        ) : (
-          <Icon name="camera-plus-outline" size={28} color="primary" />
         )}
+        {!previewUri && (coverFileName ? <PhotoImage fileName={coverFileName} /> : <NameDrawing />)}
+        <View style={styles.cameraBadge}>
+          <Icon name="camera-plus-outline" size={20} color="onPrimary" />
+        </View>
         {photos.length > 1 && (
           <Badge tone="overlay" label={String(photos.length)} style={styles.count} />
         )}
@@ -78,13 +98,19 @@ export function FormPhotoButton({
 
 const useStyles = createThemedStyles((colors) => ({
   button: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.field,
-    backgroundColor: colors.primaryTint,
+    height: 152,
+    borderRadius: RADII.card,
+    backgroundColor: colors.surfaceMuted,
     overflow: 'hidden',
   },
-  count: { position: 'absolute', right: 4, bottom: 4 },
+  stackedButton: { height: 96 },
+  cameraBadge: {
+    position: 'absolute',
+    right: 6,
+    bottom: 6,
+    padding: 8,
+    borderRadius: RADII.round,
+    backgroundColor: colors.primary,
+  },
+  count: { position: 'absolute', top: 6, right: 6 },
 }));

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -8,26 +8,21 @@ import {
   SEASON_INTERVAL_FIELDS,
   SEASONS,
 } from '../../../constants/watering';
+import { INTERVAL_FIELD_NAMES, useIntervalFields } from '../../../hooks/plants/useIntervalFields';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { Season } from '../../../utils/domain/care/seasons';
+import { getPresetIntervals } from '../../../utils/domain/care/suggestWateringSchedule';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
 import { ChipGroup } from '../../ui/form/ChipGroup';
 import { FieldError } from '../../ui/form/Field';
 import { TextField } from '../../ui/form/TextField';
 import { Icon } from '../../ui/Icon';
-import { RowCard } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
-
-type IntervalPreset = (typeof INTERVAL_PRESETS)[number];
-
-const FIELD_NAMES = SEASONS.map((season) => SEASON_INTERVAL_FIELDS[season]);
-
-function getPresetText(preset: IntervalPreset, season: Season): string {
-  return String(preset.days[season] ?? '');
-}
 
 function IntervalField({ season }: { season: Season }): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   return (
     <TextField
       isErrorHidden
@@ -44,32 +39,18 @@ function IntervalField({ season }: { season: Season }): ReactElement {
       placeholder="–"
       inputMode="numeric"
       selectTextOnFocus
-      containerStyle={styles.column}
+      containerStyle={isStacked ? styles.halfColumn : styles.quarterColumn}
       style={styles.input}
     />
   );
 }
 
-/** The presets and the four intervals. `children` are further rows of the same card. */
-export function IntervalFields({ children }: { children?: ReactNode }): ReactElement {
+/** The presets and the four intervals. */
+export function IntervalFields(): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<PlantFormValues>();
-  const texts = useWatch({ control, name: FIELD_NAMES });
-  const { errors } = useFormState({ control });
-  const firstError = FIELD_NAMES.map((name) => errors[name]).find(Boolean);
-  const matchingPreset = INTERVAL_PRESETS.find((preset) =>
-    SEASONS.every((season, index) => texts[index] === getPresetText(preset, season)),
-  );
-
-  function applyPreset(preset: IntervalPreset): void {
-    for (const season of SEASONS) {
-      setValue(SEASON_INTERVAL_FIELDS[season], getPresetText(preset, season), {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
-  }
-
+  const { matchesIntervals, setIntervals } = useIntervalFields();
+  const { errors } = useFormState<PlantFormValues>();
+  const firstError = INTERVAL_FIELD_NAMES.map((name) => errors[name]).find(Boolean);
   return (
     <View style={styles.group}>
       <ChipGroup
@@ -78,32 +59,29 @@ export function IntervalFields({ children }: { children?: ReactNode }): ReactEle
           value: preset,
           label: t(`plantForm.presets.${preset.id}`),
         }))}
-        value={matchingPreset ?? null}
-        onChange={applyPreset}
+        value={
+          INTERVAL_PRESETS.find((preset) => matchesIntervals(getPresetIntervals(preset))) ?? null
+        }
+        onChange={(preset) => setIntervals(getPresetIntervals(preset))}
       />
-      <RowCard>
-        <View style={styles.intervals}>
-          <View style={styles.columns}>
-            {SEASONS.map((season) => (
-              <IntervalField key={season} season={season} />
-            ))}
-          </View>
-          <FieldError message={getValidationMessage(firstError, t)} />
-          <Text variant="caption" color="textSecondary">
-            {t('plantForm.intervalHint')}
-          </Text>
-        </View>
-        {children}
-      </RowCard>
+      <View style={styles.columns}>
+        {SEASONS.map((season) => (
+          <IntervalField key={season} season={season} />
+        ))}
+      </View>
+      <FieldError message={getValidationMessage(firstError, t)} />
+      <Text variant="caption" color="textSecondary">
+        {t('plantForm.intervalHint')}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: 8 },
-  intervals: { gap: 8, padding: 12 },
-  columns: { flexDirection: 'row', gap: 6 },
-  column: { flex: 1 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  quarterColumn: { flex: 1 },
+  halfColumn: { flexGrow: 1, flexBasis: '40%' },
   seasonLabel: { alignItems: 'center', gap: 2 },
   input: { paddingHorizontal: 0, textAlign: 'center' },
 });

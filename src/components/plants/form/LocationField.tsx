@@ -1,28 +1,41 @@
-import { type ReactElement, useMemo } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { foldText } from '../../../utils/common/text';
 import { countPlantsByLocation } from '../../../utils/domain/plants/plantFilter';
-import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
-import { Chip } from '../../ui/Chip';
-import { ChipScroller } from '../../ui/ChipScroller';
 import { TextField } from '../../ui/form/TextField';
+import { SuggestionChips } from './SuggestionChips';
 
 const SUGGESTION_LIMIT = 12;
 
+export function LocationSuggestions(): ReactElement {
+  const plants = usePlants();
+  const locations = useMemo(
+    () => countPlantsByLocation(plants).map(({ location }) => location),
+    [plants],
+  );
+  const listSuggestions = useCallback(
+    (typedText: string) => {
+      const query = typedText.trim();
+      return locations
+        .filter((location) => location !== query && foldText(location).includes(foldText(query)))
+        .slice(0, SUGGESTION_LIMIT);
+    },
+    [locations],
+  );
+  return (
+    <SuggestionChips
+      fieldName="location"
+      icon="map-marker-outline"
+      listSuggestions={listSuggestions}
+    />
+  );
+}
+
+/** The location with its suggestions below it, for a form that has no other field. */
 export function LocationField(): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<PlantFormValues>();
-  const typedText = useWatch({ control, name: 'location' })?.trim() ?? '';
-  const plants = usePlants();
-  const locationCounts = useMemo(() => countPlantsByLocation(plants), [plants]);
-  const suggestions = locationCounts
-    .filter(
-      ({ location }) => location !== typedText && foldText(location).includes(foldText(typedText)),
-    )
-    .slice(0, SUGGESTION_LIMIT);
   return (
     <View style={styles.field}>
       <TextField
@@ -30,18 +43,7 @@ export function LocationField(): ReactElement {
         label={t('fields.location')}
         placeholder={t('plantForm.locationPlaceholder')}
       />
-      {suggestions.length > 0 && (
-        <ChipScroller>
-          {suggestions.map(({ location }) => (
-            <Chip
-              key={location}
-              icon="map-marker-outline"
-              label={location}
-              onPress={() => setValue('location', location, { shouldDirty: true })}
-            />
-          ))}
-        </ChipScroller>
-      )}
+      <LocationSuggestions />
     </View>
   );
 }

@@ -1,15 +1,26 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { findPlantByAccessionNumber } from '../../../utils/domain/plants/accessionNumber';
 import { getFullName } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { CollapsibleFields } from '../../ui/form/CollapsibleFields';
+import { FieldRow } from '../../ui/form/FieldRow';
 import { TextField } from '../../ui/form/TextField';
-import { Icon } from '../../ui/Icon';
-import { SectionHeader } from '../../ui/layout/Section';
 import { LiveText } from '../../ui/LiveText';
-import { Touchable } from '../../ui/Touchable';
+import { StatusFields } from './StatusFields';
+
+const FIELD_NAMES = [
+  'status',
+  'statusChangedDate',
+  'statusReason',
+  'notes',
+  'accessionNumber',
+  'fieldNumber',
+  'locality',
+];
 
 interface RepeatedNumberWarningProps {
   accessionNumber: string;
@@ -34,55 +45,54 @@ function RepeatedNumberWarning({
 export function MoreDetailsFields({ plantId }: { plantId: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<PlantFormValues>();
-  const accessionNumber = useWatch({ control, name: 'accessionNumber' });
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [status, accessionNumber, fieldNumber, locality, notes] = useWatch({
+    control,
+    name: ['status', 'accessionNumber', 'fieldNumber', 'locality', 'notes'],
+  });
+  const summary = joinDetails([
+    t(`status.${status}`),
+    accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
+    joinDetails([fieldNumber, locality, notes && t('fields.notes')]) ||
+      t('plantForm.moreDetailsHint'),
+  ]);
   return (
-    <>
-      <Touchable
-        aria-label={t('plantForm.moreDetails')}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      >
-        <SectionHeader
-          title={t('plantForm.moreDetails')}
-          detail={
-            accessionNumber && !isExpanded
-              ? t('plants.accessionNumber', { number: accessionNumber })
-              : undefined
-          }
-          action={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textSecondary" />}
+    <CollapsibleFields
+      title={t('plantForm.moreDetails')}
+      summary={summary}
+      icon="tag-outline"
+      fieldNames={FIELD_NAMES}
+    >
+      <StatusFields />
+      <TextField
+        multiline
+        name="notes"
+        label={t('fields.notes')}
+        placeholder={t('plantForm.notesPlaceholder')}
+      />
+      <FieldRow>
+        <TextField
+          name="accessionNumber"
+          nextFieldName="fieldNumber"
+          label={t('fields.accessionNumber')}
+          autoCapitalize="none"
+          autoCorrect={false}
         />
-      </Touchable>
-      {isExpanded && (
-        <>
-          <TextField
-            name="accessionNumber"
-            label={t('fields.accessionNumber')}
-            autoCapitalize="none"
-            autoCorrect={false}
-          />
-          <RepeatedNumberWarning accessionNumber={accessionNumber ?? ''} plantId={plantId} />
-          <TextField
-            name="fieldNumber"
-            label={t('fields.fieldNumber')}
-            placeholder={t('plantForm.fieldNumberPlaceholder')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
-          <TextField
-            name="locality"
-            label={t('fields.locality')}
-            placeholder={t('plantForm.localityPlaceholder')}
-            autoCorrect={false}
-          />
-          <TextField
-            name="seller"
-            label={t('fields.seller')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        </>
-      )}
-    </>
+        <TextField
+          name="fieldNumber"
+          nextFieldName="locality"
+          label={t('fields.fieldNumber')}
+          placeholder={t('plantForm.fieldNumberPlaceholder')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <RepeatedNumberWarning accessionNumber={accessionNumber ?? ''} plantId={plantId} />
+      <TextField
+        name="locality"
+        label={t('fields.locality')}
+        placeholder={t('plantForm.localityPlaceholder')}
+        autoCorrect={false}
+      />
+    </CollapsibleFields>
   );
 }

@@ -1,86 +1,43 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePlantProjection } from '../../../hooks/plants/usePlants';
-import type { Plant } from '../../../utils/domain/plants/plant';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
-import { suggestNames } from '../../../utils/domain/search/suggestNames';
-import { Chip } from '../../ui/Chip';
-import { ChipScroller } from '../../ui/ChipScroller';
 import { TextField } from '../../ui/form/TextField';
-import { PossibleDuplicates } from './PossibleDuplicates';
 
-const SUGGESTION_LIMIT = 6;
-
-function listNames(plants: Plant[]): string[] {
-  return plants.map(({ name }) => name);
-}
-
-function NameSuggestions(): ReactElement | null {
-  const { control, setValue, setFocus, formState } = useFormContext<PlantFormValues>();
-  const name = useWatch({ control, name: 'name' });
-  const ownedNames = usePlantProjection(listNames);
-  const suggestions = useMemo(
-    () => suggestNames(name, ownedNames, SUGGESTION_LIMIT),
-    [name, ownedNames],
-  );
-
-  function applySuggestion(suggestion: string): void {
-    // After a genus, typing continues with the species. Saving trims the space.
-    const text = suggestion.includes(' ') ? suggestion : `${suggestion} `;
-    setValue('name', text, { shouldDirty: true, shouldValidate: true });
-    setFocus('name');
-  }
-
-  if (suggestions.length === 0 || name === formState.defaultValues?.name) return null;
-  return (
-    <ChipScroller>
-      {suggestions.map((suggestion) => (
-        <Chip key={suggestion} label={suggestion} onPress={() => applySuggestion(suggestion)} />
-      ))}
-    </ChipScroller>
-  );
-}
-
-interface NameFieldsProps {
-  /** The plant that is not reported as a duplicate. */
-  ignoredPlantId: string | undefined;
-  photoButton: ReactNode;
-}
-
-export function NameFields({ ignoredPlantId, photoButton }: NameFieldsProps): ReactElement {
+export function NameFields({ photoButton }: { photoButton: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { setFocus, formState } = useFormContext<PlantFormValues>();
+  const hasColumns = !useIsStackedLayout();
+  const { formState } = useFormContext<PlantFormValues>();
   return (
-    <>
-      <View style={styles.nameLine}>
-        {photoButton}
+    <View style={[styles.group, hasColumns && styles.columns]}>
+      <View style={hasColumns && styles.photoColumn}>{photoButton}</View>
+      <View style={[styles.fields, hasColumns && styles.fieldColumn]}>
         <TextField
           name="name"
+          nextFieldName="variety"
           label={t('fields.name')}
           placeholder={t('plantForm.namePlaceholder')}
           autoFocus={formState.defaultValues?.name === ''}
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('variety')}
-          containerStyle={styles.name}
+        />
+        <TextField
+          name="variety"
+          nextFieldName="priceAmount"
+          label={t('fields.variety')}
+          placeholder={t('plantForm.varietyPlaceholder')}
+          autoCorrect={false}
         />
       </View>
-      <NameSuggestions />
-      <PossibleDuplicates ignoredPlantId={ignoredPlantId} />
-      <TextField
-        name="variety"
-        label={t('fields.variety')}
-        placeholder={t('plantForm.varietyPlaceholder')}
-        autoCorrect={false}
-      />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  nameLine: { flexDirection: 'row', gap: 12 },
-  name: { flex: 1 },
+  group: { gap: 12 },
+  columns: { flexDirection: 'row' },
+  photoColumn: { width: '30%' },
+  fields: { gap: 8 },
+  fieldColumn: { flex: 1 },
 });

@@ -14,7 +14,7 @@ export function ParentFields({ parent }: { parent: Plant }): ReactElement {
   });
   return (
     <RowCard>
-      <PlantSummary plant={parent} details={t('lineage.parent')} />
+      <PlantSummary isCompact plant={parent} details={t('lineage.parent')} />
       <SwitchRow label={t('lineage.logOnParent')} isOn={field.value} onChange={field.onChange} />
     </RowCard>
   );

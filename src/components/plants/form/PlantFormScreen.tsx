@@ -12,18 +12,18 @@ import { getFullName } from '../../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
+import { FieldRow } from '../../ui/form/FieldRow';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import { ActiveFieldSuggestions } from './ActiveFieldSuggestions';
 import { FormPhotoButton } from './FormPhotoButton';
-import { LocationField } from './LocationField';
-import { MoreDetailsFields } from './MoreDetailsFields';
 import { NameFields } from './NameFields';
+import { OptionalFieldsCard } from './OptionalFieldsCard';
 import { ParentFields } from './ParentFields';
+import { PossibleDuplicates } from './PossibleDuplicates';
 import { PurchaseFields } from './PurchaseFields';
-import { StatusFields } from './StatusFields';
-import { WateringFields } from './WateringFields';
 
 function PlantForm({
   navigation,
@@ -41,6 +41,7 @@ function PlantForm({
   });
   const deletePlant = usePlantDeletion();
   const remainingCapacity = usePlantCapacity().data?.remainingCapacity ?? 0;
+  const canAddAnother = !plant && remainingCapacity > 1;
 
   function saveAndContinue(onSaved: (plantId: string) => void): void {
     submitForm((output) => savePlant(output, photos), onSaved);
@@ -72,12 +73,19 @@ function PlantForm({
         title={plant ? t('plantForm.editTitle') : t('plants.new')}
         isSaveDisabled={isSaving}
         onSave={() => saveAndContinue(showDetail)}
+        onSaveAndAddAnother={canAddAnother ? () => saveAndContinue(showNextForm) : undefined}
+        accessory={
+          <>
+            <PossibleDuplicates lineagePlantId={plant?.id ?? parent?.id} />
+            <ActiveFieldSuggestions />
+          </>
+        }
       >
         {parent && <ParentFields parent={parent} />}
         <NameFields
-          ignoredPlantId={plant?.id ?? parent?.id}
           photoButton={
             <FormPhotoButton
+              coverFileName={plant?.coverFileName ?? null}
               photos={photos}
               getDraft={() => ({ ...draft, values: form.getValues(), photos })}
               onPick={appendPhotos}
@@ -86,24 +94,17 @@ function PlantForm({
           }
         />
         <PurchaseFields />
-        <LocationField />
-        <StatusFields />
-        <WateringFields plant={plant} />
-        <TextField
-          multiline
-          name="notes"
-          label={t('fields.notes')}
-          placeholder={t('plantForm.notesPlaceholder')}
-        />
-        <MoreDetailsFields plantId={plant?.id} />
-        {!plant && remainingCapacity > 1 && (
-          <Button
-            variant="tinted"
-            label={t('plantForm.saveAndAddAnother')}
-            isDisabled={isSaving}
-            onPress={() => saveAndContinue(showNextForm)}
+        <FieldRow>
+          <TextField
+            name="seller"
+            nextFieldName="location"
+            label={t('fields.seller')}
+            autoCapitalize="words"
+            autoCorrect={false}
           />
-        )}
+          <TextField name="location" label={t('fields.location')} />
+        </FieldRow>
+        <OptionalFieldsCard plant={plant} />
         {plant && (
           <Button
             variant="tinted"

@@ -1,39 +1,58 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import { usePlants } from '../../../hooks/plants/usePlants';
 import { useNameMatches } from '../../../hooks/plants/usePlantSearch';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import { collectLineageIds } from '../../../utils/domain/plants/lineage';
+import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { PlantThumbnail } from '../../shared/PlantCover';
 import { PlantLinkRow } from '../../shared/PlantLinkRow';
 import { StatusBadge } from '../../shared/StatusBadge';
+import { Icon } from '../../ui/Icon';
 import { LiveText } from '../../ui/LiveText';
+import { Sheet } from '../../ui/sheet/Sheet';
+import { SheetRows } from '../../ui/sheet/SheetRows';
 import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 
-const VISIBLE_MATCH_COUNT = 3;
+const MAX_LISTED_PLANT_COUNT = 20;
+/** The notice shares the space above the keyboard with the focused field. The sheet scales fully. */
+const MAX_NOTICE_TEXT_SCALE = 1.4;
 
-export function PossibleDuplicates({
-  ignoredPlantId,
-}: {
-  ignoredPlantId: string | undefined;
-}): ReactElement | null {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { describeAccessionNumber } = usePlantFormatters();
+function useDuplicatePlants(lineagePlantId: string | undefined): Plant[] {
+  const plants = usePlants();
   const { control } = useFormContext<PlantFormValues>();
   const [name, variety, fieldNumber] = useWatch({
     control,
     name: ['name', 'variety', 'fieldNumber'],
   });
-  const matches = useNameMatches({ name, variety, fieldNumber }).filter(
-    ({ plant }) => plant.id !== ignoredPlantId,
+  const lineageIds = useMemo(
+    () => (lineagePlantId ? collectLineageIds(plants, lineagePlantId) : new Set()),
+    [plants, lineagePlantId],
   );
+  return useNameMatches({ name, variety, fieldNumber })
+    .map(({ plant }) => plant)
+    .filter(({ id }) => !lineageIds.has(id));
+}
+
+function DuplicatesSheet({
+  plants,
+  onClose,
+}: {
+  plants: Plant[];
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { describeAccessionNumber } = usePlantFormatters();
 
   function describePlant(plant: Plant): string {
     const date = plant.purchaseDate && formatDate(plant.purchaseDate, 'shortMonthYear');
@@ -44,31 +63,87 @@ export function PossibleDuplicates({
     ]);
   }
 
-  if (matches.length === 0) return null;
   return (
-    <View style={styles.box}>
-      <LiveText variant="label" color="warning" style={styles.text}>
-        {t('plantForm.possibleDuplicates')}
-      </LiveText>
-      {matches.slice(0, VISIBLE_MATCH_COUNT).map(({ plant }) => (
-        <PlantLinkRow
-          key={plant.id}
-          isCompact
-          plant={plant}
-          lead={!isActiveStatus(plant.status) && <StatusBadge status={plant.status} />}
-          details={describePlant(plant)}
-        />
-      ))}
-      {matches.length > VISIBLE_MATCH_COUNT && (
-        <Text variant="caption" color="warning" style={styles.text}>
-          {t('common.andMore', { count: matches.length - VISIBLE_MATCH_COUNT })}
+    <Sheet title={t('plantForm.possibleDuplicates')} onClose={onClose}>
+      <SheetRows>
+        {plants.slice(0, MAX_LISTED_PLANT_COUNT).map((plant) => (
+          <PlantLinkRow
+            key={plant.id}
+            plant={plant}
+            lead={!isActiveStatus(plant.status) && <StatusBadge status={plant.status} />}
+            details={describePlant(plant)}
+          />
+        ))}
+      </SheetRows>
+      {plants.length > MAX_LISTED_PLANT_COUNT && (
+        <Text variant="caption" color="textSecondary">
+          {t('common.andMore', { count: plants.length - MAX_LISTED_PLANT_COUNT })}
         </Text>
       )}
-    </View>
+    </Sheet>
+  );
+}
+
+interface PossibleDuplicatesProps {
+  /** The edited plant, or the parent of a new one. Its lineage is not reported. */
+  lineagePlantId: string | undefined;
+}
+
+/** Names the closest match, and opens a sheet with all of them. */
+export function PossibleDuplicates({
+  lineagePlantId,
+}: PossibleDuplicatesProps): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { describeAccessionNumber } = usePlantFormatters();
+  const isStacked = useIsStackedLayout();
+  const plants = useDuplicatePlants(lineagePlantId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closestPlant = plants.find(({ status }) => isActiveStatus(status)) ?? plants[0];
+
+  if (!closestPlant) return null;
+  return (
+    <>
+      <Touchable onPress={() => setIsSheetOpen(true)} style={styles.notice}>
+        {!isStacked && <PlantThumbnail plant={closestPlant} size={40} />}
+        <View style={[styles.texts, isStacked && styles.indentedTexts]}>
+          <LiveText variant="label" color="warning" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
+            {t('plantForm.possibleDuplicates')}
+          </LiveText>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
+            {joinDetails([
+              isActiveStatus(closestPlant.status) ? null : t(`status.${closestPlant.status}`),
+              getFullName(closestPlant),
+              describeAccessionNumber(closestPlant),
+              closestPlant.location,
+            ])}
+          </Text>
+        </View>
+        {plants.length > 1 && (
+          <Text
+            variant="calloutStrong"
+            color="warning"
+          >{`+${formatNumber(plants.length - 1)}`}</Text>
+        )}
+        <Icon name="chevron-right" size={20} color="warning" />
+      </Touchable>
+      {isSheetOpen && <DuplicatesSheet plants={plants} onClose={() => setIsSheetOpen(false)} />}
+    </>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  box: { paddingVertical: 8, borderRadius: RADII.field, backgroundColor: colors.warningTint },
-  text: { paddingHorizontal: 12, paddingVertical: 2 },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    marginBottom: 2,
+    padding: 4,
+    paddingRight: 8,
+    borderRadius: RADII.field,
+    backgroundColor: colors.warningTint,
+  },
+  texts: { flex: 1 },
+  indentedTexts: { marginLeft: 6 },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../Chip';
+import { ChipScroller } from '../ChipScroller';
 import type { Option } from '../Option';
 import { Text } from '../Text';
 
@@ -8,6 +9,8 @@ interface ChipGroupProps<Value> {
   label: string;
   options: Option<Value>[];
   value: Value | null;
+  /** Scrolls sideways instead of wrapping, so that the height is equal in every language. */
+  isSingleLine?: boolean;
   onChange: (value: Value) => void;
 }
 
@@ -16,30 +19,41 @@ export function ChipGroup<Value>({
   label,
   options,
   value,
+  isSingleLine,
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
+  const chips = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, !isSingleLine && styles.wrappingChips]}
+    >
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
   return (
-    <View>
+    <View style={styles.group}>
       <Text variant="label" color="textSecondary" style={styles.label}>
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
-        {options.map((option) => (
-          <Chip
-            key={option.label}
-            role="radio"
-            label={option.label}
-            icon={option.icon}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        ))}
-      </View>
+      {isSingleLine ? <ChipScroller>{chips}</ChipScroller> : chips}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // A chip's touch target is taller than its outline.
+  group: { marginBottom: -4 },
   label: { marginLeft: 2, marginBottom: 2 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  chips: { flexDirection: 'row', columnGap: 6 },
+  wrappingChips: { flexWrap: 'wrap' },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { RADII } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
@@ -20,6 +20,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
 }
 
 interface FieldProps {
+  ref?: Ref<View>;
   /** Text, or an element that replaces the standard label. */
   label: string | ReactElement;
   error?: string;
@@ -32,6 +33,7 @@ interface FieldProps {
 
 /** The label, outline and error of a form control. */
 export function Field({
+  ref,
   label,
   error,
   isInvalid = error !== undefined,
@@ -41,7 +43,7 @@ export function Field({
 }: FieldProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.field, style]}>
+    <View ref={ref} style={[styles.field, style]}>
       {typeof label === 'string' ? (
         <Text variant="label" color="textSecondary" style={styles.label}>
           {label}

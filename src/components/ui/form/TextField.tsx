@@ -1,14 +1,17 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
 import { Field } from './Field';
+import { useFormScreen } from './FormScreenContext';
 import { TextInput, type TextInputProps } from './TextInput';
 
 interface TextFieldProps extends TextInputProps {
   /** The name of a text value in the surrounding `FormProvider`. */
   name: string;
+  /** The field that the return key focuses. */
+  nextFieldName?: string;
   label: string;
   /** Replaces the visible label. `label` remains the accessibility label. */
   labelElement?: ReactElement;
@@ -20,6 +23,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   name,
+  nextFieldName,
   label,
   labelElement,
   isErrorHidden,
@@ -28,6 +32,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
+  const { setFocus } = useFormContext();
+  const { setActiveFieldName } = useFormScreen();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -36,6 +42,15 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   // Erased text returns to the initial `null`, so that the form is unchanged again.
   const emptyValue = defaultValues?.[name] === null ? null : '';
+  // On a number pad, iOS turns `done` into an English toolbar that displaces the form's footer.
+  const isNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'decimal';
+  const returnKeyProps: TextInputProps = nextFieldName
+    ? {
+        returnKeyType: 'next',
+        submitBehavior: 'submit',
+        onSubmitEditing: () => setFocus(nextFieldName),
+      }
+    : { returnKeyType: inputProps.multiline || isNumberPad ? 'default' : 'done' };
   return (
     <Field
       label={labelElement ?? label}
@@ -48,13 +63,19 @@ export function TextField({
         ref={ref}
         aria-label={label}
         value={value ?? ''}
-        returnKeyType={inputProps.multiline ? 'default' : 'done'}
-        onChangeText={(text) => onChange(text || emptyValue)}
-        onFocus={() => setIsFocused(true)}
+        onChangeText={(text) => {
+          setActiveFieldName(name);
+          onChange(text || emptyValue);
+        }}
+        onFocus={() => {
+          setActiveFieldName(name);
+          setIsFocused(true);
+        }}
         onBlur={() => {
           setIsFocused(false);
           onBlur();
         }}
+        {...returnKeyProps}
         {...inputProps}
       />
       {accessory}

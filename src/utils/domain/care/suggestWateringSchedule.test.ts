@@ -42,7 +42,14 @@ it.each([
   });
 });
 
-it.each(['Euphorbia', 'Crassula', 'Lithops', 'Rhipsalis'])('has no preset for %s', (genus) => {
+it('gives Lithops no interval in summer and winter', () => {
+  expect(suggestWateringSchedule('Lithops', []).intervals).toMatchObject({
+    intervalSummer: null,
+    intervalWinter: null,
+  });
+});
+
+it.each(['Euphorbia', 'Crassula', 'Rhipsalis'])('has no preset for %s', (genus) => {
   expect(suggestWateringSchedule(genus, [])).toBeNull();
 });
 

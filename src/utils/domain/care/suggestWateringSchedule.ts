@@ -1,4 +1,8 @@
-import { GENERA_BY_PRESET_ID } from '../../../constants/names/growingSeasons';
+import {
+  GENERA_BY_PRESET_ID,
+  LIVING_STONE_GENERA,
+  LIVING_STONE_INTERVALS,
+} from '../../../constants/names/growingSeasons';
 import { INTERVAL_PRESETS } from '../../../constants/watering';
 import { appendValue } from '../../common/multimap';
 import { getGenusName } from '../names/getGenusName';
@@ -62,7 +66,10 @@ function suggestFromCollection(genus: string, plants: PlantFields[]): Collection
 function suggestFromPreset(genus: string): PresetSuggestion | null {
   const preset = INTERVAL_PRESETS.find(({ id }) => GENERA_BY_PRESET_ID[id].includes(genus));
   if (!preset) return null;
-  return { source: 'preset', intervals: getPresetIntervals(preset), presetId: preset.id };
+  const intervals = LIVING_STONE_GENERA.includes(genus)
+    ? LIVING_STONE_INTERVALS
+    : getPresetIntervals(preset);
+  return { source: 'preset', intervals, presetId: preset.id };
 }
 
 /**

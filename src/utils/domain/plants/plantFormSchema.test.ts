@@ -5,7 +5,8 @@ import { LANGUAGES } from '../../../constants/languages';
 import { MAX_PRICE_AMOUNT } from '../../../constants/limits';
 import { createFormatters } from '../../localization/formatters';
 import { createPlantFields } from './plant';
-import { createPlantFormSchema, toPlantFormValues } from './plantForm';
+import { toPlantFormValues } from './plantForm';
+import { createBulkEditSchema, createPlantFormSchema } from './plantFormSchema';
 
 const fields = createPlantFields('Agave', 'EUR');
 
@@ -124,6 +125,20 @@ it('accepts the death of a plant that is stored with a future purchase date', ()
   const values = { purchaseDate, status: 'dead', statusChangedDate: '2027-07-10' };
 
   expect(parseForm(values, schema).success).toBe(true);
+});
+
+it.each([
+  ['2027-05-01', 'beforePurchase'],
+  ['2027-05-02', undefined],
+])('checks a bulk death on %s against each purchase date', (statusChangedDate, expectedMessage) => {
+  const schema = createBulkEditSchema(
+    [fields, { ...fields, purchaseDate: '2027-05-02' }],
+    '2027-07-10',
+  );
+
+  const { error } = schema.safeParse({ status: 'dead', statusChangedDate });
+
+  expect(error?.issues[0].message).toBe(expectedMessage);
 });
 
 it('counts the name length in code points after trimming', () => {
