@@ -11,6 +11,7 @@ test('a plant and its watering survive a reload', async ({ page }) => {
 
   await page.reload();
   await page.getByRole('button', { name: /^Echeveria Lola/ }).click();
+  await page.getByRole('button', { name: /No intervals set/ }).click();
 
   await expect(page.getByText('Last watered today')).toBeVisible();
 });

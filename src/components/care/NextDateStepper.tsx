@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../constants/theme';
+import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { addCalendarDays, type CalendarDate } from '../../utils/domain/calendar/calendarDate';
+import { joinDetails } from '../../utils/localization/joinDetails';
 import { IconButton } from '../ui/IconButton';
 import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
@@ -15,23 +18,27 @@ const TEXT_HEIGHT = 52;
 interface NextDateStepperProps {
   date: CalendarDate;
   minimumDate: CalendarDate;
-  caption: string;
+  /** Says where `date` comes from. Left out when the text is too large for one line. */
+  note: string | null;
   onChange: (date: CalendarDate) => void;
 }
 
 export function NextDateStepper({
   date,
   minimumDate,
-  caption,
+  note,
   onChange,
 }: NextDateStepperProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { fontScale } = useWindowDimensions();
+  const isStacked = useIsStackedLayout();
+  const { describeDueDate } = usePlantFormatters();
   return (
     <View style={styles.stepper}>
       <IconButton
+        isRepeatable
         icon="minus"
         label={t('suggestion.earlier')}
         isDisabled={date <= minimumDate}
@@ -39,7 +46,7 @@ export function NextDateStepper({
       />
       <View accessible style={[styles.texts, { height: TEXT_HEIGHT * fontScale }]}>
         <LiveText variant="headline" align="center" numberOfLines={1} adjustsFontSizeToFit>
-          {formatDate(date, 'shortWeekdayDayMonth')}
+          {formatDate(date, isStacked ? 'dayMonth' : 'shortWeekdayDayMonth')}
         </LiveText>
         <Text
           variant="caption"
@@ -48,10 +55,11 @@ export function NextDateStepper({
           numberOfLines={1}
           adjustsFontSizeToFit
         >
-          {caption}
+          {joinDetails([describeDueDate(date), isStacked ? null : note])}
         </Text>
       </View>
       <IconButton
+        isRepeatable
         icon="plus"
         label={t('suggestion.later')}
         onPress={() => onChange(addCalendarDays(date, 1))}
@@ -69,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.background,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, justifyContent: 'center' },
 }));

@@ -1,4 +1,5 @@
 import { type NavigationContainerRef, useNavigation } from '@react-navigation/native';
+import { usePlantRefetchOnDateChange } from '../../hooks/care/usePlantRefetchOnDateChange';
 import { useReminderSync } from '../../hooks/care/useReminderSync';
 import { useReminderTaps } from '../../hooks/care/useReminderTaps';
 import { useUpdateSettings } from '../../hooks/settings/useSettings';
@@ -10,6 +11,7 @@ export function ReminderHost(): null {
   // Outside a screen, the navigation object is the container.
   const navigation = useNavigation<NavigationContainerRef<RootStackParams>>();
   const updateSettings = useUpdateSettings();
+  usePlantRefetchOnDateChange();
   useReminderSync();
   useReminderTaps((plantId) => {
     if (plantId === null) {

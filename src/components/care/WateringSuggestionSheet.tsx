@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useEditPlants } from '../../hooks/plants/usePlantCommands';
-import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
 import { usePlants } from '../../hooks/plants/usePlants';
 import { useSettings } from '../../hooks/settings/useSettings';
 import {
@@ -18,14 +17,11 @@ import type { WateringSchedule } from '../../utils/domain/care/watering';
 import type { Plant } from '../../utils/domain/plants/plant';
 import type { UndoRecord } from '../../utils/domain/undo';
 import { describeChange } from '../../utils/localization/changeTexts';
-import { joinDetails } from '../../utils/localization/joinDetails';
 import { PlantName } from '../shared/PlantName';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/form/DateTimePicker';
-import { IconBadge } from '../ui/IconBadge';
 import { Section } from '../ui/layout/Section';
 import { Sheet } from '../ui/sheet/Sheet';
-import { Text } from '../ui/Text';
 import { NextDateStepper } from './NextDateStepper';
 import { RestNotice } from './RestNotice';
 
@@ -40,7 +36,6 @@ function WateringSuggestionSheet({
 }: WateringSuggestionSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { describeDueDate } = usePlantFormatters();
   const today = useToday();
   const editPlants = useEditPlants();
   const undoChange = useUndoChange();
@@ -85,28 +80,23 @@ function WateringSuggestionSheet({
     );
   }
   return (
-    <Sheet onClose={acceptDate}>
-      <View style={styles.header}>
-        <IconBadge icon="check" tone="water" />
-        <View style={styles.titles}>
-          <Text variant="title" role="heading">
-            {wateringDate === today
-              ? t('suggestion.wateredToday')
-              : t('suggestion.wateredOn', { date: formatDate(wateringDate, 'dayMonth') })}
-          </Text>
-          <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={1} />
-        </View>
-        <Button variant="text" label={t('common.undo')} onPress={undoWatering} />
-      </View>
+    <Sheet
+      title={
+        wateringDate === today
+          ? t('suggestion.wateredToday')
+          : t('suggestion.wateredOn', { date: formatDate(wateringDate, 'dayMonth') })
+      }
+      subtitle={
+        <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={1} />
+      }
+      onClose={acceptDate}
+    >
       {nextDate !== null && (
         <Section label={t('fields.nextWatering')}>
           <NextDateStepper
             date={nextDate}
             minimumDate={minimumDate}
-            caption={joinDetails([
-              describeDueDate(nextDate),
-              isEdited ? null : t(`suggestion.interval.${season}`),
-            ])}
+            note={isEdited ? null : t(`suggestion.interval.${season}`)}
             onChange={setPickedDate}
           />
         </Section>
@@ -115,11 +105,14 @@ function WateringSuggestionSheet({
       <RestNotice plant={plant} date={plant.nextWateringDate ?? wateringDate} onPick={skipRest} />
       <View style={styles.actions}>
         <Button label={t('common.done')} onPress={acceptDate} />
-        <Button
-          variant="text"
-          label={nextDate === null ? t('suggestion.pickDate') : t('suggestion.pickAnotherDate')}
-          onPress={() => setIsPickerOpen(true)}
-        />
+        <View style={styles.secondaryActions}>
+          <Button
+            variant="text"
+            label={nextDate === null ? t('suggestion.pickDate') : t('suggestion.pickAnotherDate')}
+            onPress={() => setIsPickerOpen(true)}
+          />
+          <Button variant="text" icon="undo" label={t('common.undo')} onPress={undoWatering} />
+        </View>
       </View>
     </Sheet>
   );
@@ -135,7 +128,11 @@ export function WateringSuggestionHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  titles: { flex: 1 },
+  secondaryActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: 24,
+  },
   actions: { gap: 4, marginTop: 4 },
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportResult } from '../../utils/importExport/importPlan';
+import { GenusWateringOffer } from '../care/genusWatering/GenusWateringOffer';
 import { PLANT_LIST_PARAMS } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
@@ -44,6 +45,7 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
             message={t('archive.result.unlinkedMessage')}
           />
         )}
+        <GenusWateringOffer importedPlantIds={result.plants.map(({ id }) => id)} />
         <SkippedRecordList title={t('archive.result.skipped')} skippedRecords={skippedRecords} />
       </ScreenContent>
       <ScreenFooter>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { CareLogFormScreen } from '../care/CareLogFormScreen';
+import { GenusWateringScreen } from '../care/genusWatering/GenusWateringScreen';
 import { ExportScreen } from '../importExport/archive/ExportScreen';
 import { ImportArchiveScreen } from '../importExport/archive/ImportArchiveScreen';
 import { ImportSpreadsheetScreen } from '../importExport/spreadsheet/ImportSpreadsheetScreen';
@@ -29,6 +30,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />
       <Stack.Screen name="ImportSpreadsheet" component={ImportSpreadsheetScreen} />
+      <Stack.Screen name="GenusWatering" component={GenusWateringScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
         <Stack.Screen name="PlantForm" component={PlantFormScreen} />
         <Stack.Screen name="BulkEdit" component={BulkEditScreen} />

@@ -42,6 +42,7 @@ export type RootStackParams = {
   PhotoViewer: { plantId: string; photoId: string };
   Compare: { plantId: string };
   Labels: { plantIds: string[] };
+  GenusWatering: { plantIds: string[] };
   Seasons: undefined;
   Currency: undefined;
   Export: undefined;

@@ -1,12 +1,10 @@
 import * as Haptics from 'expo-haptics';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ChangeResult } from '../../utils/domain/changeResult';
 import { useToast } from '../ui/useToast';
 import { useChangeFeedback } from '../useUndo';
 import { useLogWatering } from './useCareLogs';
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Returns a stable function that waters plants today, and calls `onWatered` if any changed. */
 export function useWaterPlants(
@@ -14,7 +12,6 @@ export function useWaterPlants(
 ): (plantIds: string[]) => void {
   const { t } = useTranslation();
   const { showMessage } = useToast();
-  const lastCallTimeRef = useRef(-Infinity);
   const showFeedback = useChangeFeedback('watering');
   const { mutate } = useLogWatering((result, plantIds) => {
     const isRepeatedTap = plantIds.length === 1 && result.skippedCounts.has('alreadyWatered');
@@ -25,9 +22,6 @@ export function useWaterPlants(
 
   return useCallback(
     (plantIds) => {
-      // A watered row leaves the list, so the second tap of a double tap lands on another plant.
-      if (performance.now() - lastCallTimeRef.current < DOUBLE_TAP_INTERVAL_MS) return;
-      lastCallTimeRef.current = performance.now();
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
       mutate(plantIds);
     },
