@@ -9,8 +9,36 @@ export type PaperSize = keyof typeof PAPER_SIZES;
 /** Regions whose usual paper size is Letter. */
 export const LETTER_REGIONS = ['US', 'CA', 'MX', 'CL', 'CO', 'PH'];
 
-/** In points: 63.5 × 25.4 mm. */
-export const LABEL_SIZE = { width: 180, height: 72 } as const;
+/** In points. `nameBox` and `detailsBox` limit the text beside the QR code. */
+export const LABEL_FORMATS = {
+  /** 63.5 × 25.4 mm. */
+  standard: {
+    width: 180,
+    height: 72,
+    textWidth: 108,
+    padding: 6,
+    qrCodeSize: 60,
+    errorCorrectionLevel: 'M',
+    nameBox: { height: 46, maxFontSize: 12 },
+    detailsBox: { height: 18, maxFontSize: 7.5 },
+  },
+  /** 50 × 15 mm. */
+  stake: {
+    width: 141.75,
+    height: 42.5,
+    textWidth: 95,
+    padding: 4,
+    qrCodeSize: 39,
+    // Level L needs 29 modules per side instead of 33, which keeps a module above 0.4 mm.
+    errorCorrectionLevel: 'L',
+    nameBox: { height: 26, maxFontSize: 9 },
+    detailsBox: { height: 10, maxFontSize: 6 },
+  },
+} as const;
+
+export const LABEL_SIZES = ['standard', 'stake'] as const;
+
+export type LabelSize = (typeof LABEL_SIZES)[number];
 
 /** In points. Most printers cannot print closer to the edge. */
 export const MIN_PAGE_MARGIN = 24;

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import decodeQrCode from 'jsqr';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { createPlantFixture } from '../fixtures/recordFixtures';
-import { renderApp } from '../helpers/renderApp';
+import { renderApp, restartApp } from '../helpers/renderApp';
 import { openTab, pressButton, selectPlantRows } from '../helpers/userActions';
 
 const PIXELS_PER_MODULE = 6;
@@ -15,16 +15,22 @@ const lithops = createPlantFixture({
   originalPlantId: '0b9a4f0e-6c1d-4c59-9a57-3f1f1f6f2a11',
 });
 
-async function openLabelScreen() {
-  const { services } = await renderApp({ plants: [lithops] });
-  await selectPlantRows('Lithops lesliei');
+const deadAloe = createPlantFixture({ name: 'Aloe vera', status: 'dead' });
+const givenAgave = createPlantFixture({ name: 'Agave parryi', status: 'given_away' });
+
+afterEach(() => {
+  Platform.OS = 'ios';
+});
+
+async function openLabelScreen(plants = [lithops]) {
+  await selectPlantRows(...plants.map(({ name }) => name));
   await pressButton('More actions');
   await pressButton('Print labels');
-  return services.printer;
 }
 
-async function printLabel() {
-  const printer = await openLabelScreen();
+async function printLabels(plants = [lithops]) {
+  const { printer } = (await renderApp({ plants })).services;
+  await openLabelScreen(plants);
   await pressButton('Print');
   await waitFor(() => expect(printer.printedDocuments).toHaveLength(1));
   return printer.printedDocuments[0].html;
@@ -44,22 +50,53 @@ function decodeFirstCode(html) {
 }
 
 it('prints the botanical name with both numbers', async () => {
-  expect(await printLabel()).toMatch(/<i>Lithops lesliei<\/i>.*No\. 007 · C 036/s);
+  expect(await printLabels()).toMatch(/<i>Lithops lesliei<\/i>.*No\. 007 · C 036/s);
 });
 
 it('prints a QR code of the link to originalPlantId', async () => {
-  expect(decodeFirstCode(await printLabel())).toBe(`areole://plant/${lithops.originalPlantId}`);
+  expect(decodeFirstCode(await printLabels())).toBe(`areole://plant/${lithops.originalPlantId}`);
 });
 
-it('shares a PDF on Letter paper', async () => {
-  const printer = await openLabelScreen();
+it('omits former plants from a mixed selection, and says so', async () => {
+  const html = await printLabels([lithops, deadAloe, givenAgave]);
 
+  expect(html.match(/Lithops|Aloe|Agave/g)).toEqual(['Lithops']);
+  expect(screen.getByText(/^2 plants get no label/)).toBeOnTheScreen();
+});
+
+it('prints a selection of only former plants', async () => {
+  const html = await printLabels([deadAloe, givenAgave]);
+
+  expect(html.match(/Aloe|Agave/g).sort()).toEqual(['Agave', 'Aloe']);
+});
+
+it('shares a PDF with the label size and paper size chosen before a restart', async () => {
+  const app = await renderApp({ plants: [lithops] });
+  await openLabelScreen();
+  await openTab('Stake');
   await openTab('Letter');
+  await screen.findByRole('button', { name: 'Letter', selected: true });
+
+  await restartApp(app);
+  await openLabelScreen();
   await pressButton('Share as PDF');
 
   await waitFor(() =>
-    expect(printer.sharedDocuments).toMatchObject([{ pageWidth: 612, pageHeight: 792 }]),
+    expect(app.services.printer.sharedDocuments).toMatchObject([
+      { pageWidth: 612, pageHeight: 792, html: expect.stringContaining('height: 42.5pt') },
+    ]),
   );
+});
+
+it('names Google Lens on Android', async () => {
+  await renderApp({ plants: [lithops] });
+  await selectPlantRows('Lithops lesliei');
+  await pressButton('More actions');
+  Platform.OS = 'android';
+
+  await pressButton('Print labels');
+
+  expect(await screen.findByText(/Google Lens/)).toBeOnTheScreen();
 });
 
 it('opens the plant from its link', async () => {

@@ -16,45 +16,78 @@ const NAMES = [
   '<b>Aloe</b> & "Co"',
 ];
 
-function createSheetHtml(paperSize, labelCount) {
+const PLANT_ID = '0b9a4f0e-6c1d-4c59-9a57-3f1f1f6f2a11';
+
+function createSheetHtml(sheetFormat, labelCount) {
   const labels = Array.from({ length: labelCount }, (_, index) => {
     const fields = {
       ...createPlantFields(NAMES[index % NAMES.length], 'EUR'),
       accessionNumber: `2027-${index}`,
       fieldNumber: 'SB 1234',
     };
-    return renderLabel(createLabelContent(createPlantRecord(crypto.randomUUID(), fields, ''), t));
+    const plant = createPlantRecord(PLANT_ID, fields, '');
+    return renderLabel(createLabelContent(plant, sheetFormat.labelSize, t));
   });
-  return createLabelDocument(labels, paperSize).html;
+  return createLabelDocument(labels, sheetFormat).html;
 }
 
-test('long names fit their labels', async ({ page }) => {
-  await page.setContent(createSheetHtml('a4', NAMES.length));
+/** Returns the text of the QR code in a screenshot of `locator`. */
+async function scanQrCode(page, locator) {
+  const screenshot = await locator.screenshot();
+  await page.addScriptTag({ path: require.resolve('jsqr') });
+  return page.evaluate(async (bytes) => {
+    const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+    const { width, height } = image;
+    const context = new OffscreenCanvas(width, height).getContext('2d');
+    context.drawImage(image, 0, 0);
+    return window.jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
+  }, [...screenshot]);
+}
 
-  const overflowingTexts = await page
-    .locator('.texts')
-    .evaluateAll((elements) =>
-      elements
-        .filter(
-          (element) =>
-            element.offsetHeight > element.parentElement.offsetHeight ||
-            element.scrollWidth > element.clientWidth,
-        )
-        .map((element) => element.textContent),
-    );
+// 192 dpi, which is coarser than a home printer.
+test.use({ deviceScaleFactor: 2 });
 
-  expect(overflowingTexts).toEqual([]);
-});
+for (const labelSize of ['standard', 'stake']) {
+  test(`long names fit ${labelSize} labels`, async ({ page }) => {
+    await page.setContent(createSheetHtml({ paperSize: 'a4', labelSize }, NAMES.length));
 
-for (const paperSize of ['a4', 'letter']) {
-  test(`two full ${paperSize} sheets print on two pages`, async ({ page }) => {
-    await page.setContent(createSheetHtml(paperSize, 2 * getSheetLayout(paperSize).labelsPerPage));
+    const overflowingTexts = await page
+      .locator('.texts')
+      .evaluateAll((elements) =>
+        elements
+          .filter(
+            (element) =>
+              element.offsetHeight > element.parentElement.offsetHeight ||
+              element.scrollWidth > element.clientWidth,
+          )
+          .map((element) => element.textContent),
+      );
 
-    const pdf = await page.pdf({
-      preferCSSPageSize: true,
-      path: `artifacts/labels-${paperSize}.pdf`,
-    });
-
-    expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
+    expect(overflowingTexts).toEqual([]);
   });
+
+  test(`the QR code of a ${labelSize} label scans beside each name`, async ({ page }) => {
+    await page.setContent(createSheetHtml({ paperSize: 'a4', labelSize }, NAMES.length));
+
+    for (const index of NAMES.keys()) {
+      const link = await scanQrCode(page, page.locator('.label').nth(index));
+
+      expect(link).toBe(`areole://plant/${PLANT_ID}`);
+    }
+  });
+
+  for (const paperSize of ['a4', 'letter']) {
+    test(`two full ${paperSize} sheets of ${labelSize} labels print on two pages`, async ({ page }) => {
+      const sheetFormat = { paperSize, labelSize };
+      const { labelsPerPage } = getSheetLayout(sheetFormat);
+      await page.setContent(createSheetHtml(sheetFormat, 2 * labelsPerPage));
+
+      const pdf = await page.pdf({
+        preferCSSPageSize: true,
+        path: `artifacts/labels-${labelSize}-${paperSize}.pdf`,
+      });
+
+      expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(2);
+    });
+  }
 }

@@ -2,16 +2,20 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { LABEL_COLORS, LABEL_SIZE } from '../../constants/labels';
+import { LABEL_COLORS, LABEL_FORMATS, type LabelSize } from '../../constants/labels';
 import {
   createLabelContent,
   LABEL_LINE_HEIGHT,
-  LABEL_PADDING,
-  QR_CODE_SIZE,
+  LABEL_TEXT_GAP,
 } from '../../utils/documents/labelLayout';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { PlantName } from '../shared/PlantName';
 import { Text } from '../ui/Text';
+
+interface LabelPreviewProps {
+  plant: Plant;
+  labelSize: LabelSize;
+}
 
 const PREVIEW_SCALE = 1.5;
 
@@ -25,12 +29,13 @@ function getFontStyle(printedFontSize: number): {
 }
 
 /** An enlarged picture of the printed label, so it follows neither the theme nor the text size. */
-export const LabelPreview = memo(function LabelPreview({ plant }: { plant: Plant }): ReactElement {
+export const LabelPreview = memo(function LabelPreview({ plant, labelSize }: LabelPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { nameFontSize, details, detailsFontSize, qrCode } = createLabelContent(plant, t);
+  const { nameFontSize, details, detailsFontSize, qrCode } = createLabelContent(plant, labelSize, t);
+  const { width, height, textWidth, padding, qrCodeSize } = LABEL_FORMATS[labelSize];
   return (
-    <View accessible style={styles.label}>
-      <View style={styles.texts}>
+    <View accessible style={[styles.label, { width: width * PREVIEW_SCALE, height: height * PREVIEW_SCALE }]}>
+      <View style={[styles.texts, { width: textWidth * PREVIEW_SCALE, marginLeft: padding * PREVIEW_SCALE }]}>
         <PlantName
           plant={plant}
           numberOfLines={0}
@@ -44,8 +49,9 @@ export const LabelPreview = memo(function LabelPreview({ plant }: { plant: Plant
         )}
       </View>
       <Svg
-        width={QR_CODE_SIZE * PREVIEW_SCALE}
-        height={QR_CODE_SIZE * PREVIEW_SCALE}
+        style={styles.qrCode}
+        width={qrCodeSize * PREVIEW_SCALE}
+        height={qrCodeSize * PREVIEW_SCALE}
         viewBox={`0 0 ${qrCode.size} ${qrCode.size}`}
       >
         <Path d={qrCode.path} fill={LABEL_COLORS.ink} />
@@ -58,13 +64,11 @@ const styles = StyleSheet.create({
   label: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: LABEL_SIZE.width * PREVIEW_SCALE,
-    height: LABEL_SIZE.height * PREVIEW_SCALE,
-    paddingHorizontal: LABEL_PADDING * PREVIEW_SCALE,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: LABEL_COLORS.cutLine,
     backgroundColor: LABEL_COLORS.paper,
   },
-  texts: { flex: 1, gap: 4 },
+  texts: { gap: LABEL_TEXT_GAP * PREVIEW_SCALE },
+  qrCode: { marginHorizontal: 'auto' },
 });

@@ -1,11 +1,12 @@
-import { useLocales } from 'expo-localization';
-import { type ReactElement, useState } from 'react';
+import { SheetFormatFields } from './SheetFormatFields';
+import { Notice } from '../ui/feedback/Notice';
+import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { LETTER_REGIONS, type PaperSize } from '../../constants/labels';
+import { Platform, StyleSheet } from 'react-native';
 import { usePrintLabels } from '../../hooks/labels/usePrintLabels';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
-import { getSheetLayout } from '../../utils/documents/labelLayout';
+import { filterPlantsToLabel, getSheetLayout } from '../../utils/documents/labelLayout';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
@@ -14,7 +15,6 @@ import { Card } from '../ui/layout/Card';
 import { Screen, ScreenContent, ScreenFooter } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { Section } from '../ui/layout/Section';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
 import { LabelPreview } from './LabelPreview';
 
@@ -22,13 +22,12 @@ const PREVIEW_LABEL_COUNT = 4;
 
 export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement {
   const { t } = useTranslation();
-  const plants = usePlantsWithIds(route.params.plantIds);
-  const [{ regionCode }] = useLocales();
-  const [paperSize, setPaperSize] = useState<PaperSize>(
-    LETTER_REGIONS.includes(regionCode ?? '') ? 'letter' : 'a4',
-  );
+  const selectedPlants = usePlantsWithIds(route.params.plantIds);
+  const plants = useMemo(() => filterPlantsToLabel(selectedPlants), [selectedPlants]);
+  const excludedPlantCount = selectedPlants.length - plants.length;
+  const sheetFormat = useSheetFormat();
   const printing = usePrintLabels();
-  const pageCount = Math.ceil(plants.length / getSheetLayout(paperSize).labelsPerPage);
+  const pageCount = Math.ceil(plants.length / getSheetLayout(sheetFormat).labelsPerPage);
   return (
     <Screen>
       <ScreenHeader
@@ -39,21 +38,15 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
         ])}
       />
       <ScreenContent>
-        <Text color="textSecondary">{t('labels.hint')}</Text>
-        <Section label={t('labels.paperSize')}>
-          <SegmentedControl<PaperSize>
-            options={[
-              { value: 'a4', label: t('labels.a4') },
-              { value: 'letter', label: t('labels.letter') },
-            ]}
-            value={paperSize}
-            onChange={setPaperSize}
-          />
-        </Section>
+        <Text color="textSecondary">{t(Platform.OS === 'android' ? 'labels.androidHint' : 'labels.hint')}</Text>
+        {excludedPlantCount > 0 && (
+          <Notice icon="information-outline" tone="neutral" title={t('labels.excluded', { count: excludedPlantCount })} />
+        )}
+        <SheetFormatFields />
         <Section label={t('labels.preview')}>
           <Card style={styles.previews}>
             {plants.slice(0, PREVIEW_LABEL_COUNT).map((plant) => (
-              <LabelPreview key={plant.id} plant={plant} />
+              <LabelPreview key={plant.id} plant={plant} labelSize={sheetFormat.labelSize} />
             ))}
             {plants.length > PREVIEW_LABEL_COUNT && (
               <Text variant="caption" color="textSecondary">
@@ -68,12 +61,12 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           <Button
             icon="printer-outline"
             label={t('labels.print')}
-            onPress={() => printing.startCommand({ t, plants, paperSize, output: 'print' })}
+            onPress={() => printing.startCommand({ t, plants, sheetFormat, output: 'print' })}
           />
           <Button
             variant="text"
             label={t('labels.share')}
-            onPress={() => printing.startCommand({ t, plants, paperSize, output: 'share' })}
+            onPress={() => printing.startCommand({ t, plants, sheetFormat, output: 'share' })}
           />
         </ScreenFooter>
       ) : (

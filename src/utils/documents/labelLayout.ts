@@ -1,10 +1,15 @@
 import type { TFunction } from 'i18next';
 import { encode } from 'uqr';
-import { LABEL_SIZE, MIN_PAGE_MARGIN, PAPER_SIZES, type PaperSize } from '../../constants/labels';
+import { LABEL_FORMATS, type LabelSize, MIN_PAGE_MARGIN, PAPER_SIZES, type PaperSize } from '../../constants/labels';
 import { LINK_PREFIX, PLANT_LINK_PATH } from '../../constants/links';
 import { formatBotanicalName, type NameSegment } from '../domain/names/formatBotanicalName';
-import type { Plant } from '../domain/plants/plant';
+import { isActiveStatus, type Plant } from '../domain/plants/plant';
 import { joinDetails } from '../localization/joinDetails';
+
+export interface SheetFormat {
+  paperSize: PaperSize;
+  labelSize: LabelSize;
+}
 
 export interface SheetLayout {
   columnCount: number;
@@ -17,20 +22,34 @@ export interface QrCodePath {
   path: string;
 }
 
-export const QR_CODE_SIZE = 60;
-export const LABEL_PADDING = 6;
-export const LABEL_LINE_HEIGHT = 1.15;
-export const LABEL_TEXT_WIDTH = LABEL_SIZE.width - QR_CODE_SIZE - 2 * LABEL_PADDING;
+interface TextBox {
+  height: number;
+  maxFontSize: number;
+}
 
-const NAME_BOX = { height: 46, maxFontSize: 12 };
-const DETAILS_BOX = { height: 18, maxFontSize: 7.5 };
+export const LABEL_LINE_HEIGHT = 1.15;
+/** In points, between the name and the details. */
+export const LABEL_TEXT_GAP = 2;
+
+const MILLIMETERS_PER_POINT = 25.4 / 72;
 const MIN_FONT_SIZE = 3;
 
-export function getSheetLayout(paperSize: PaperSize): SheetLayout {
+export function getSheetLayout({ paperSize, labelSize }: SheetFormat): SheetLayout {
   const { width, height } = PAPER_SIZES[paperSize];
-  const columnCount = Math.floor((width - 2 * MIN_PAGE_MARGIN) / LABEL_SIZE.width);
-  const rowCount = Math.floor((height - 2 * MIN_PAGE_MARGIN) / LABEL_SIZE.height);
+  const columnCount = Math.floor((width - 2 * MIN_PAGE_MARGIN) / LABEL_FORMATS[labelSize].width);
+  const rowCount = Math.floor((height - 2 * MIN_PAGE_MARGIN) / LABEL_FORMATS[labelSize].height);
   return { columnCount, labelsPerPage: columnCount * rowCount };
+}
+
+/** Rounds to one decimal. */
+export function convertToMillimeters(pointCount: number): number {
+  return Math.round(pointCount * MILLIMETERS_PER_POINT * 10) / 10;
+}
+
+/** Omits the plants that have left the collection, unless `selectedPlants` has no others. */
+export function filterPlantsToLabel(selectedPlants: Plant[]): Plant[] {
+  const activePlants = selectedPlants.filter(({ status }) => isActiveStatus(status));
+  return activePlants.length > 0 ? activePlants : selectedPlants;
 }
 
 /** Returns an upper estimate in em. The print view runs no script that could measure text. */
@@ -53,12 +72,12 @@ function countLines(wordWidths: number[], lineWidth: number): number {
   return lineCount;
 }
 
-function fitFontSize(text: string, { height, maxFontSize }: typeof NAME_BOX): number {
+function fitFontSize(text: string, width: number, { height, maxFontSize }: TextBox): number {
   const wordWidths = text.split(/\s+/).map((word) => estimateTextWidth(`${word} `));
   let fontSize = maxFontSize;
   while (
     fontSize > MIN_FONT_SIZE &&
-    countLines(wordWidths, LABEL_TEXT_WIDTH / fontSize) * fontSize * LABEL_LINE_HEIGHT > height
+    countLines(wordWidths, width / fontSize) * fontSize * LABEL_LINE_HEIGHT > height
   ) {
     fontSize -= 0.5;
   }
@@ -66,9 +85,9 @@ function fitFontSize(text: string, { height, maxFontSize }: typeof NAME_BOX): nu
 }
 
 /** Returns one rectangle per horizontal run of dark modules, as SVG path data. */
-function createQrCodePath(text: string): QrCodePath {
+function createQrCodePath(text: string, errorCorrectionLevel: 'L' | 'M'): QrCodePath {
   // Scoring all eight masks dominates the encoding time, and a random id suits any of them.
-  const { size, data } = encode(text, { ecc: 'M', border: 2, maskPattern: 2 });
+  const { size, data } = encode(text, { ecc: errorCorrectionLevel, border: 2, maskPattern: 2 });
   const rectangles = data.flatMap((modules, y) =>
     [...modules.map(Number).join('').matchAll(/1+/g)].map(
       (run) => `M${run.index} ${y}h${run[0].length}v1H${run.index}z`,
@@ -86,7 +105,8 @@ export interface LabelContent {
 }
 
 /** Serves both the printed label and its preview. Font sizes are in points. */
-export function createLabelContent(plant: Plant, t: TFunction): LabelContent {
+export function createLabelContent(plant: Plant, labelSize: LabelSize, t: TFunction): LabelContent {
+  const { textWidth, nameBox, detailsBox, errorCorrectionLevel } = LABEL_FORMATS[labelSize];
   const { accessionNumber, fieldNumber, originalPlantId } = plant;
   const nameSegments = formatBotanicalName(plant);
   const details = joinDetails([
@@ -95,11 +115,12 @@ export function createLabelContent(plant: Plant, t: TFunction): LabelContent {
   ]);
   return {
     nameSegments,
-    nameFontSize: fitFontSize(nameSegments.map(({ text }) => text).join(''), NAME_BOX),
+    nameFontSize: fitFontSize(nameSegments.map(({ text }) => text).join(''), textWidth, nameBox),
     details,
-    detailsFontSize: fitFontSize(details, DETAILS_BOX),
+    detailsFontSize: fitFontSize(details, textWidth, detailsBox),
     qrCode: createQrCodePath(
       `${LINK_PREFIX}${PLANT_LINK_PATH}/${encodeURIComponent(originalPlantId)}`,
+      errorCorrectionLevel,
     ),
   };
 }

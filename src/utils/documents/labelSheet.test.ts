@@ -12,15 +12,17 @@ it('escapes HTML in names and numbers', () => {
     fieldNumber: 'A&B',
   });
 
-  expect(renderLabel(createLabelContent(plant, t))).not.toMatch(/<script|<img|A&B/);
+  expect(renderLabel(createLabelContent(plant, 'standard', t))).not.toMatch(/<script|<img|A&B/);
 });
 
 it.each([
-  ['a4', 33, 1],
-  ['a4', 34, 2],
-  ['letter', 31, 2],
-])('lays out on %s %i labels as %i pages', (paperSize, labelCount, expectedPageCount) => {
-  const { html } = createLabelDocument(Array(labelCount).fill(''), paperSize);
+  [33, 'standard', 'a4', 1],
+  [34, 'standard', 'a4', 2],
+  [31, 'standard', 'letter', 2],
+  [54, 'stake', 'a4', 1],
+  [52, 'stake', 'letter', 2],
+])('lays out %i %s labels on %s as %i pages', (labelCount, labelSize, paperSize, expectedPageCount) => {
+  const { html } = createLabelDocument(Array(labelCount).fill(''), { paperSize, labelSize });
 
   expect(html.match(/class="page"/g)).toHaveLength(expectedPageCount);
 });

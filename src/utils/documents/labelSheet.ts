@@ -1,18 +1,11 @@
-import {
-  LABEL_COLORS,
-  LABEL_SIZE,
-  MIN_PAGE_MARGIN,
-  PAPER_SIZES,
-  type PaperSize,
-} from '../../constants/labels';
+import { LABEL_COLORS, LABEL_FORMATS, MIN_PAGE_MARGIN, PAPER_SIZES } from '../../constants/labels';
 import type { PrintDocument } from '../services/Printer';
 import {
   getSheetLayout,
   LABEL_LINE_HEIGHT,
-  LABEL_PADDING,
-  LABEL_TEXT_WIDTH,
+  LABEL_TEXT_GAP,
   type LabelContent,
-  QR_CODE_SIZE,
+  type SheetFormat,
 } from './labelLayout';
 
 function escapeHtml(text: string): string {
@@ -38,23 +31,24 @@ export function renderLabel({
 </div>`;
 }
 
-function renderStyles(paperSize: PaperSize): string {
-  const { width, height } = PAPER_SIZES[paperSize];
-  const gridWidth = getSheetLayout(paperSize).columnCount * LABEL_SIZE.width;
+function renderStyles(sheetFormat: SheetFormat): string {
+  const { width, height } = PAPER_SIZES[sheetFormat.paperSize];
+  const label = LABEL_FORMATS[sheetFormat.labelSize];
+  const gridWidth = getSheetLayout(sheetFormat).columnCount * label.width;
   return `@page { size: ${width}pt ${height}pt; margin: 0; }
 body { width: ${width}pt; margin: 0; line-height: ${LABEL_LINE_HEIGHT}; color: ${LABEL_COLORS.ink}; -webkit-text-size-adjust: none; }
 .page { display: flex; flex-wrap: wrap; width: ${gridWidth}pt; margin: 0 auto; padding: ${MIN_PAGE_MARGIN}pt 0 1pt; }
 .page + .page { break-before: page; }
-.label { display: flex; align-items: center; width: ${LABEL_SIZE.width}pt; height: ${LABEL_SIZE.height}pt; outline: 0.5pt solid ${LABEL_COLORS.cutLine}; outline-offset: -0.25pt; overflow: hidden; break-inside: avoid; }
-.texts { width: ${LABEL_TEXT_WIDTH}pt; margin: 0 2pt 0 ${LABEL_PADDING}pt; overflow-wrap: anywhere; }
+.label { display: flex; align-items: center; width: ${label.width}pt; height: ${label.height}pt; outline: 0.5pt solid ${LABEL_COLORS.cutLine}; outline-offset: -0.25pt; overflow: hidden; break-inside: avoid; }
+.texts { width: ${label.textWidth}pt; margin-left: ${label.padding}pt; overflow-wrap: anywhere; }
 .name { font-family: Georgia, 'Noto Serif', 'Times New Roman', serif; }
-.details { margin-top: 2pt; font-family: Helvetica, Roboto, Arial, sans-serif; }
-svg { width: ${QR_CODE_SIZE}pt; height: ${QR_CODE_SIZE}pt; shape-rendering: crispEdges; }`;
+.details { margin-top: ${LABEL_TEXT_GAP}pt; font-family: Helvetica, Roboto, Arial, sans-serif; }
+svg { width: ${label.qrCodeSize}pt; height: ${label.qrCodeSize}pt; margin: 0 auto; shape-rendering: crispEdges; }`;
 }
 
 /** Lays out the results of `renderLabel` on as many pages as they need. */
-export function createLabelDocument(labels: string[], paperSize: PaperSize): PrintDocument {
-  const { labelsPerPage } = getSheetLayout(paperSize);
+export function createLabelDocument(labels: string[], sheetFormat: SheetFormat): PrintDocument {
+  const { labelsPerPage } = getSheetLayout(sheetFormat);
   const pages: string[] = [];
   for (let startIndex = 0; startIndex < labels.length; startIndex += labelsPerPage) {
     pages.push(
@@ -62,8 +56,8 @@ export function createLabelDocument(labels: string[], paperSize: PaperSize): Pri
     );
   }
   const html = `<!DOCTYPE html>
-<html><head><meta charset="utf-8"><style>${renderStyles(paperSize)}</style></head>
+<html><head><meta charset="utf-8"><style>${renderStyles(sheetFormat)}</style></head>
 <body>${pages.join('')}</body></html>`;
-  const { width, height } = PAPER_SIZES[paperSize];
+  const { width, height } = PAPER_SIZES[sheetFormat.paperSize];
   return { fileName: 'areole-labels.pdf', html, pageWidth: width, pageHeight: height };
 }

@@ -1,28 +1,27 @@
 import type { TFunction } from 'i18next';
-import type { PaperSize } from '../../../constants/labels';
 import { forEachInBatches } from '../../common/forEachInBatches';
 import type { TaskControl } from '../../common/taskControl';
-import { createLabelContent } from '../../documents/labelLayout';
+import { createLabelContent, type SheetFormat } from '../../documents/labelLayout';
 import { createLabelDocument, renderLabel } from '../../documents/labelSheet';
 import type { Plant } from '../../domain/plants/plant';
 import type { CommandContext } from '../CommandContext';
 
 export interface PrintLabelsInput {
   plants: Plant[];
-  paperSize: PaperSize;
+  sheetFormat: SheetFormat;
   output: 'print' | 'share';
   t: TFunction;
 }
 
 export async function printLabels(
   { printer }: CommandContext,
-  { plants, paperSize, output, t }: PrintLabelsInput,
+  { plants, sheetFormat, output, t }: PrintLabelsInput,
   control: TaskControl,
 ): Promise<void> {
   const labels: string[] = [];
   await forEachInBatches(plants, control, (plant) => {
-    labels.push(renderLabel(createLabelContent(plant, t)));
+    labels.push(renderLabel(createLabelContent(plant, sheetFormat.labelSize, t)));
   });
-  const document = createLabelDocument(labels, paperSize);
+  const document = createLabelDocument(labels, sheetFormat);
   await (output === 'print' ? printer.printDocument(document) : printer.sharePdf(document));
 }

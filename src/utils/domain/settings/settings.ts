@@ -1,3 +1,4 @@
+import type { LabelSize, PaperSize } from '../../../constants/labels';
 import type { Language } from '../../../constants/languages';
 import { HEMISPHERE_START_MONTHS } from '../../../constants/watering';
 import type { Timestamp } from '../calendar/calendarDate';
@@ -25,6 +26,9 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   deletedAccessionNumbers: string[];
   appearance: Appearance;
   plantLayout: PlantLayout;
+  /** The paper of printed documents. `null` follows the device's region. */
+  paperSize: PaperSize | null;
+  labelSize: LabelSize;
   lastBackupAt: Timestamp | null;
   /** The time of the oldest change that no backup contains. */
   firstUnexportedChangeAt: Timestamp | null;
@@ -52,6 +56,8 @@ export const DEFAULT_SETTINGS: Settings = {
   statusFilter: [],
   locationFilter: null,
   plantLayout: 'list',
+  paperSize: null,
+  labelSize: 'standard',
   lastBackupAt: null,
   firstUnexportedChangeAt: null,
   backupPromptDismissedAt: null,
