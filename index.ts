@@ -4,7 +4,9 @@ import { createElement } from 'react';
 import { App } from './src/components/App';
 import { NativeDateTimePicker } from './src/components/ui/form/NativeDateTimePicker';
 import { nativeServices } from './src/utils/native/nativeServices';
+import { reportUncaughtErrors } from './src/utils/native/reportUncaughtErrors';
 
+reportUncaughtErrors();
 void SplashScreen.preventAutoHideAsync();
 
 registerRootComponent(() =>

@@ -30,6 +30,15 @@ export function createBrowserSystemUi(): SystemUi {
       });
       if (isConfirmed) location.assign('/?notifications=granted&photoAccess=granted');
     },
+    async openUrl(url) {
+      await requestConfirmation({
+        title: 'Browser',
+        message: `A phone opens ${url} here.`,
+        confirmLabel: 'OK',
+        cancelLabel: 'Cancel',
+        isDestructive: false,
+      });
+    },
     setAppearance: (appearance) => useDialogStore.setState({ appearance }),
   };
 }

@@ -12,6 +12,7 @@ import { FakeReminders } from '../../test/FakeReminders';
 import { FakeBilling } from '../FakeBilling';
 import { seedOnFirstLaunch } from '../scenarios/seedScenario';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { browserErrorLogFile, reportUncaughtBrowserErrors } from './browserErrorLog';
 import { BrowserFileStore } from './BrowserFileStore';
 import { browserImageProcessor } from './browserImageProcessor';
 import { BrowserPhotoPicker } from './BrowserPhotoPicker';
@@ -40,6 +41,7 @@ function freezeDocumentTitle(): void {
 
 /** Returns the app with stand-ins for what a browser lacks. */
 export async function loadBrowserApp(): Promise<ComponentType> {
+  reportUncaughtBrowserErrors();
   const systemUi = createBrowserSystemUi();
   const fakes: ConfigurableFakes = {
     billing: new FakeBilling(),
@@ -53,6 +55,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
     generateId: randomUUID,
     clock: nativeClock,
     documentPicker: createBrowserDocumentPicker(fakes.fileStore),
+    errorLogFile: browserErrorLogFile,
     imageProcessor: browserImageProcessor,
     printer: browserPrinter,
     sharing: createBrowserSharing(fakes.fileStore),

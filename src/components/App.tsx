@@ -3,6 +3,7 @@ import { type ComponentType, type ReactElement, useEffect, useState } from 'reac
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorLogContext, useErrorRecording } from '../hooks/errorLog/useErrorLog';
 import { reportError } from '../utils/common/reportError';
 import type { Services } from '../utils/services/Services';
 import { CollectionGate } from './startup/CollectionGate';
@@ -28,6 +29,7 @@ function createQueryClient(): QueryClient {
 
 export function App({ services, DateTimePicker }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
+  const errorLog = useErrorRecording(services);
 
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
@@ -37,7 +39,9 @@ export function App({ services, DateTimePicker }: AppProps): ReactElement {
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
             <DateTimePickerContext value={DateTimePicker}>
-              <CollectionGate services={services} />
+              <ErrorLogContext value={errorLog}>
+                <CollectionGate services={services} />
+              </ErrorLogContext>
             </DateTimePickerContext>
           </QueryClientProvider>
         </KeyboardProvider>

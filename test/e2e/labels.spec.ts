@@ -35,13 +35,16 @@ function createSheetHtml(sheetFormat, labelCount) {
 async function scanQrCode(page, locator) {
   const screenshot = await locator.screenshot();
   await page.addScriptTag({ path: require.resolve('jsqr') });
-  return page.evaluate(async (bytes) => {
-    const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
-    const { width, height } = image;
-    const context = new OffscreenCanvas(width, height).getContext('2d');
-    context.drawImage(image, 0, 0);
-    return window.jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
-  }, [...screenshot]);
+  return page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const { width, height } = image;
+      const context = new OffscreenCanvas(width, height).getContext('2d');
+      context.drawImage(image, 0, 0);
+      return window.jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
+    },
+    [...screenshot],
+  );
 }
 
 // 192 dpi, which is coarser than a home printer.
@@ -77,7 +80,9 @@ for (const labelSize of ['standard', 'stake']) {
   });
 
   for (const paperSize of ['a4', 'letter']) {
-    test(`two full ${paperSize} sheets of ${labelSize} labels print on two pages`, async ({ page }) => {
+    test(`two full ${paperSize} sheets of ${labelSize} labels print on two pages`, async ({
+      page,
+    }) => {
       const sheetFormat = { paperSize, labelSize };
       const { labelsPerPage } = getSheetLayout(sheetFormat);
       await page.setContent(createSheetHtml(sheetFormat, 2 * labelsPerPage));

@@ -5,6 +5,7 @@ export class FakeSystemUi implements SystemUi {
   /** The user's answer to every confirmation dialog. */
   confirmationAnswer = true;
   readonly confirmationRequests: ConfirmationRequest[] = [];
+  readonly openedUrls: string[] = [];
   appSettingsOpenCount = 0;
   appearance: Appearance = 'system';
 
@@ -15,6 +16,10 @@ export class FakeSystemUi implements SystemUi {
 
   async openAppSettings(): Promise<void> {
     this.appSettingsOpenCount += 1;
+  }
+
+  async openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
   }
 
   setAppearance(appearance: Appearance): void {

@@ -13,6 +13,7 @@ import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePrinter } from './FakePrinter';
 import { FakeSharing } from './FakeSharing';
 import { FakeSystemUi } from './FakeSystemUi';
+import { NodeErrorLogFile } from './NodeErrorLogFile';
 import { NodeFileStore } from './NodeFileStore';
 import { openSqlJsConnection } from './openSqlJsConnection';
 
@@ -45,6 +46,7 @@ export function createNodeServices(): NodeServices {
     billing: new FakeBilling(),
     clock,
     documentPicker: new FakeDocumentPicker(fileStore),
+    errorLogFile: new NodeErrorLogFile(rootDirectory),
     fileStore,
     imageProcessor: new FakeImageProcessor(cacheDirectory),
     photoPicker: new FakePhotoPicker(cacheDirectory),

@@ -33,6 +33,18 @@ defineScreenshots(
   },
 );
 
+defineScreenshots('declined purchase', async ({ page, t, openApp, pressButton, captureScreen }) => {
+  await openApp('scenario=atPlantLimit&billing=pending');
+  await pressButton(t('plants.new'));
+  await pressButton(t('purchase.buy', { price }));
+  // The dev panel appears only in a wide window.
+  const phoneSize = page.viewportSize();
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.getByText('Decline pending payment').click();
+  await page.setViewportSize(phoneSize);
+  await captureScreen('purchase-declined');
+});
+
 defineScreenshots('slow purchase', async ({ page, t, openApp, pressButton, captureScreen }) => {
   await openApp('scenario=atPlantLimit&billing=slow');
   await pressButton(t('plants.new'));

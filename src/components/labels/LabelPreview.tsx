@@ -29,13 +29,28 @@ function getFontStyle(printedFontSize: number): {
 }
 
 /** An enlarged picture of the printed label, so it follows neither the theme nor the text size. */
-export const LabelPreview = memo(function LabelPreview({ plant, labelSize }: LabelPreviewProps): ReactElement {
+export const LabelPreview = memo(function LabelPreview({
+  plant,
+  labelSize,
+}: LabelPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const { nameFontSize, details, detailsFontSize, qrCode } = createLabelContent(plant, labelSize, t);
+  const { nameFontSize, details, detailsFontSize, qrCode } = createLabelContent(
+    plant,
+    labelSize,
+    t,
+  );
   const { width, height, textWidth, padding, qrCodeSize } = LABEL_FORMATS[labelSize];
   return (
-    <View accessible style={[styles.label, { width: width * PREVIEW_SCALE, height: height * PREVIEW_SCALE }]}>
-      <View style={[styles.texts, { width: textWidth * PREVIEW_SCALE, marginLeft: padding * PREVIEW_SCALE }]}>
+    <View
+      accessible
+      style={[styles.label, { width: width * PREVIEW_SCALE, height: height * PREVIEW_SCALE }]}
+    >
+      <View
+        style={[
+          styles.texts,
+          { width: textWidth * PREVIEW_SCALE, marginLeft: padding * PREVIEW_SCALE },
+        ]}
+      >
         <PlantName
           plant={plant}
           numberOfLines={0}

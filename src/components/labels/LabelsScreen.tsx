@@ -1,15 +1,14 @@
-import { SheetFormatFields } from './SheetFormatFields';
-import { Notice } from '../ui/feedback/Notice';
-import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { usePrintLabels } from '../../hooks/labels/usePrintLabels';
+import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { filterPlantsToLabel, getSheetLayout } from '../../utils/documents/labelLayout';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/feedback/Notice';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
 import { Card } from '../ui/layout/Card';
 import { Screen, ScreenContent, ScreenFooter } from '../ui/layout/Screen';
@@ -17,6 +16,7 @@ import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/Text';
 import { LabelPreview } from './LabelPreview';
+import { SheetFormatFields } from './SheetFormatFields';
 
 const PREVIEW_LABEL_COUNT = 4;
 
@@ -38,9 +38,15 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
         ])}
       />
       <ScreenContent>
-        <Text color="textSecondary">{t(Platform.OS === 'android' ? 'labels.androidHint' : 'labels.hint')}</Text>
+        <Text color="textSecondary">
+          {t(Platform.OS === 'android' ? 'labels.androidHint' : 'labels.hint')}
+        </Text>
         {excludedPlantCount > 0 && (
-          <Notice icon="information-outline" tone="neutral" title={t('labels.excluded', { count: excludedPlantCount })} />
+          <Notice
+            icon="information-outline"
+            tone="neutral"
+            title={t('labels.excluded', { count: excludedPlantCount })}
+          />
         )}
         <SheetFormatFields />
         <Section label={t('labels.preview')}>

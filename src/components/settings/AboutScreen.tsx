@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useOpenUrl } from '../../hooks/settings/useOpenUrl';
+import { Icon } from '../ui/Icon';
 import { RowCard } from '../ui/layout/Card';
 import { ListRow } from '../ui/layout/ListRow';
 import { Screen, ScreenContent } from '../ui/layout/Screen';
@@ -9,6 +11,7 @@ import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { Section } from '../ui/layout/Section';
 import { Rosette } from '../ui/Rosette';
 import { Text } from '../ui/Text';
+import { ErrorLogSection } from './ErrorLogSection';
 
 const PRIVACY_TOPICS = [
   { id: 'device', icon: 'cellphone-lock' },
@@ -19,6 +22,8 @@ const PRIVACY_TOPICS = [
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
+  const { mutate: openUrl } = useOpenUrl();
+  const privacyPolicyUrl: string | undefined = Constants.expoConfig?.extra?.privacyPolicyUrl;
   return (
     <Screen>
       <ScreenHeader title={t('about.title')} />
@@ -40,11 +45,24 @@ export function AboutScreen(): ReactElement {
                 key={id}
                 icon={icon}
                 label={t(`about.privacy.${id}.title`)}
-                description={t(`about.privacy.${id}.message`)}
+                description={
+                  id === 'backup' && Platform.OS === 'android'
+                    ? t('about.privacy.backup.androidMessage')
+                    : t(`about.privacy.${id}.message`)
+                }
               />
             ))}
+            {privacyPolicyUrl ? (
+              <ListRow
+                icon="shield-lock-outline"
+                label={t('about.privacyPolicy')}
+                accessory={<Icon name="open-in-new" size={20} color="textSecondary" />}
+                onPress={() => openUrl(privacyPolicyUrl)}
+              />
+            ) : null}
           </RowCard>
         </Section>
+        <ErrorLogSection />
       </ScreenContent>
     </Screen>
   );

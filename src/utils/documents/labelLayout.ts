@@ -1,6 +1,12 @@
 import type { TFunction } from 'i18next';
 import { encode } from 'uqr';
-import { LABEL_FORMATS, type LabelSize, MIN_PAGE_MARGIN, PAPER_SIZES, type PaperSize } from '../../constants/labels';
+import {
+  LABEL_FORMATS,
+  type LabelSize,
+  MIN_PAGE_MARGIN,
+  PAPER_SIZES,
+  type PaperSize,
+} from '../../constants/labels';
 import { LINK_PREFIX, PLANT_LINK_PATH } from '../../constants/links';
 import { formatBotanicalName, type NameSegment } from '../domain/names/formatBotanicalName';
 import { isActiveStatus, type Plant } from '../domain/plants/plant';

@@ -21,8 +21,11 @@ it.each([
   [31, 'standard', 'letter', 2],
   [54, 'stake', 'a4', 1],
   [52, 'stake', 'letter', 2],
-])('lays out %i %s labels on %s as %i pages', (labelCount, labelSize, paperSize, expectedPageCount) => {
-  const { html } = createLabelDocument(Array(labelCount).fill(''), { paperSize, labelSize });
+])(
+  'lays out %i %s labels on %s as %i pages',
+  (labelCount, labelSize, paperSize, expectedPageCount) => {
+    const { html } = createLabelDocument(Array(labelCount).fill(''), { paperSize, labelSize });
 
-  expect(html.match(/class="page"/g)).toHaveLength(expectedPageCount);
-});
+    expect(html.match(/class="page"/g)).toHaveLength(expectedPageCount);
+  },
+);

@@ -3,6 +3,7 @@ import type { Services } from '../services/Services';
 import { nativeBilling } from './nativeBilling';
 import { nativeClock } from './nativeClock';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
+import { nativeErrorLogFile } from './nativeErrorLogFile';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeImageProcessor } from './nativeImageProcessor';
 import { nativePhotoPicker } from './nativePhotoPicker';
@@ -18,6 +19,7 @@ export const nativeServices: Services = {
   billing: nativeBilling,
   clock: nativeClock,
   documentPicker: nativeDocumentPicker,
+  errorLogFile: nativeErrorLogFile,
   fileStore: nativeFileStore,
   imageProcessor: nativeImageProcessor,
   photoPicker: nativePhotoPicker,

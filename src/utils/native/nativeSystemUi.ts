@@ -19,6 +19,7 @@ export const nativeSystemUi: SystemUi = {
       );
     }),
   openAppSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
   setAppearance: (appearance) =>
     Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 };

@@ -1,6 +1,7 @@
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { DocumentPicker } from './DocumentPicker';
+import type { ErrorLogFile } from './ErrorLogFile';
 import type { FileStore } from './FileStore';
 import type { ImageProcessor } from './ImageProcessor';
 import type { PhotoPicker } from './PhotoPicker';
@@ -18,6 +19,7 @@ export interface Services {
   billing: Billing;
   clock: Clock;
   documentPicker: DocumentPicker;
+  errorLogFile: ErrorLogFile;
   fileStore: FileStore;
   imageProcessor: ImageProcessor;
   photoPicker: PhotoPicker;

@@ -14,6 +14,8 @@ export interface SystemUi {
   requestConfirmation(request: ConfirmationRequest): Promise<boolean>;
   /** Opens this app's page in the system settings. */
   openAppSettings(): Promise<void>;
+  /** Opens `url` in the user's browser. */
+  openUrl(url: string): Promise<void>;
   /** Applies `appearance` to native dialogs, pickers and the keyboard. */
   setAppearance(appearance: Appearance): void;
 }
