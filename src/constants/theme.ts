@@ -87,6 +87,9 @@ export const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** For text that does not scroll away: headers, tabs, bottom bars and toasts. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+
 export const SCREEN_MARGIN = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const RADII = { card: 20, field: 14, sheet: 28, round: 999 } as const;

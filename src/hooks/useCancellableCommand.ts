@@ -55,7 +55,7 @@ export function useCancellableCommand<Input, Result>(
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   function startCommand(input: Input): void {
-    // The second press of a double tap arrives before the button is replaced.
+    // A second run would replace the controller, and the first could no longer be cancelled.
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
     setProgressFraction(0);

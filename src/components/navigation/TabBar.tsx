@@ -48,7 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={icon} color={color} />
             </View>
-            <Text variant="badge" color={color} numberOfLines={1}>
+            <Text variant="badge" color={color} numberOfLines={1} adjustsFontSizeToFit>
               {t(labelKey)}
             </Text>
           </Touchable>
@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: 6, paddingVertical: 8 },
   indicator: {
     paddingHorizontal: 17,
     paddingVertical: 4,

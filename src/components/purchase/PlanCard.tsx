@@ -7,6 +7,7 @@ import { usePlantCapacity } from '../../hooks/purchase/usePlantCapacity';
 import { usePurchaseStore } from '../../hooks/stores/usePurchaseStore';
 import { useUpgradeSheetStore } from '../../hooks/stores/useUpgradeSheetStore';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/layout/Card';
@@ -20,12 +21,17 @@ function FreePlanCard({ plantCount }: { plantCount: number }): ReactElement {
   const { openUpgradeSheet } = useUpgradeSheetStore();
   const { isAwaitingApproval } = usePurchaseStore();
   const isCompactLayout = useIsCompactLayout();
+  const isStacked = useIsStackedLayout();
   const usage = { plantCount, limit: FREE_PLANT_LIMIT };
   return (
     <Card>
       <View style={styles.summary}>
         {!isCompactLayout && <Rosette size={48} />}
-        <View accessible aria-label={t('purchase.plan.usageLabel', usage)} style={styles.texts}>
+        <View
+          accessible
+          aria-label={t('purchase.plan.usageLabel', usage)}
+          style={[styles.texts, isStacked && styles.fullWidth]}
+        >
           <Text variant="title">{t('purchase.plan.usage', usage)}</Text>
           <Text variant="caption" color="textSecondary">
             {t('purchase.plan.free')}
@@ -51,9 +57,10 @@ function FreePlanCard({ plantCount }: { plantCount: number }): ReactElement {
 function UnlimitedPlanCard({ plantCount }: { plantCount: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
     <Card style={styles.summary}>
-      <Rosette size={48} />
+      {!isStacked && <Rosette size={48} />}
       <View accessible style={styles.texts}>
         <Text variant="title">{t('purchase.benefits.unlimited')}</Text>
         <Text variant="caption" color="textSecondary">
@@ -77,6 +84,7 @@ export function PlanCard(): ReactElement | null {
 const useStyles = createThemedStyles((colors) => ({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
   texts: { flexGrow: 1, flexBasis: 80 },
+  fullWidth: { flexBasis: '100%' },
   meter: { flexDirection: 'row', gap: 4 },
   segment: { flex: 1, height: 6, borderRadius: RADII.round, backgroundColor: colors.border },
   usedSegment: { backgroundColor: colors.primary },

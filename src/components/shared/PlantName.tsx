@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
 import { FONT_FAMILIES } from '../../constants/theme';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
+import { useMaxFontScale } from '../../hooks/ui/useMaxFontScale';
 import { SystemFontContext } from '../../hooks/ui/useTextStyle';
 import { formatBotanicalName } from '../../utils/domain/names/formatBotanicalName';
-import type { PlantFields } from '../../utils/domain/plants/plant';
+import { getFullName, type PlantFields } from '../../utils/domain/plants/plant';
 import { Text, type TextProps } from '../ui/Text';
 
 interface PlantNameProps extends TextProps {
@@ -11,10 +13,21 @@ interface PlantNameProps extends TextProps {
 }
 
 /** Sets a name botanically. Latin text keeps the serif font in every language. */
-export function PlantName({ plant, ...textProps }: PlantNameProps): ReactElement {
+export function PlantName({
+  plant,
+  variant = 'plantName',
+  ...textProps
+}: PlantNameProps): ReactElement {
+  const maxFontScale = useMaxFontScale(variant, getFullName(plant));
+  const lineLimit = useIsStackedLayout() ? undefined : 2;
   return (
     <SystemFontContext value={false}>
-      <Text variant="plantName" numberOfLines={2} {...textProps}>
+      <Text
+        variant={variant}
+        numberOfLines={lineLimit}
+        maxFontSizeMultiplier={maxFontScale}
+        {...textProps}
+      >
         {formatBotanicalName(plant).map(({ text, isItalic }, index) => (
           <NativeText key={index} style={isItalic && styles.italic}>
             {text}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { Text } from '../ui/Text';
 import { PlantThumbnail } from './PlantCover';
@@ -17,7 +18,7 @@ export interface PlantSummaryProps {
   accessory?: ReactNode;
 }
 
-/** The content of a row that shows one plant. */
+/** The content of a row that shows one plant. With large text, the name has its own lines. */
 export function PlantSummary({
   plant,
   isCompact,
@@ -27,36 +28,36 @@ export function PlantSummary({
   accessory,
 }: PlantSummaryProps): ReactElement {
   const isCompactLayout = useIsCompactLayout();
+  const isStacked = useIsStackedLayout();
+  const name = <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} />;
   return (
-    <View style={[styles.row, isCompact && styles.compactRow]}>
-      <View style={isMuted && styles.mutedThumbnail}>
-        <PlantThumbnail plant={plant} size={isCompact || isCompactLayout ? 44 : 60} />
-      </View>
-      <View style={styles.texts}>
-        <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} />
-        <View style={styles.detailLine}>
-          {lead}
-          {details ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={2}>
-              {details}
-            </Text>
-          ) : null}
+    <View style={[styles.summary, isCompact && styles.compactSummary]}>
+      {isStacked && name}
+      <View style={styles.row}>
+        <View style={isMuted && styles.mutedThumbnail}>
+          <PlantThumbnail plant={plant} size={isCompact || isCompactLayout ? 44 : 60} />
         </View>
+        <View style={styles.texts}>
+          {!isStacked && name}
+          <View style={styles.detailLine}>
+            {lead}
+            {details ? (
+              <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 4 : 2}>
+                {details}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+        {accessory}
       </View>
-      {accessory}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-  },
-  compactRow: { paddingVertical: 6 },
+  summary: { gap: 4, paddingHorizontal: 12, paddingVertical: 10 },
+  compactSummary: { paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   mutedThumbnail: { opacity: 0.5 },
   texts: { flex: 1, gap: 3 },
   detailLine: {

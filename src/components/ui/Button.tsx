@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../constants/theme';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useTheme } from '../../hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   const contentColor = variant === 'filled' ? 'onPrimary' : tone;
   const backgroundColors = { filled: colors[tone], tinted: colors[`${tone}Tint`], text: undefined };
   return (
@@ -45,6 +47,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
+        isStacked && styles.narrowPadding,
         variant === 'text' && styles.textOnly,
         { backgroundColor: backgroundColors[variant] },
         style,
@@ -67,9 +70,11 @@ const styles = StyleSheet.create({
     gap: 8,
     maxWidth: '100%',
     paddingVertical: 6,
-    borderRadius: RADII.round,
+    // Fully round for one line. A larger radius would cut into a label of several lines.
+    borderRadius: RADII.sheet,
   },
   large: { minHeight: 52, paddingHorizontal: 24 },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18 },
+  narrowPadding: { paddingHorizontal: 14 },
   textOnly: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, paddingHorizontal: 2, gap: 4 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../constants/theme';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles, useTheme } from '../../hooks/ui/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +32,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   const color = isSelected ? 'onPrimary' : (tone ?? 'text');
   const toneStyle = tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' };
   return (
@@ -46,7 +48,7 @@ export function Chip({
         <Text
           variant={isSelected || tone ? 'calloutStrong' : 'callout'}
           color={color}
-          numberOfLines={1}
+          numberOfLines={isStacked ? 3 : 1}
         >
           {label}
         </Text>
@@ -60,6 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
   touchTarget: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: 280,
+    paddingVertical: 3,
     flexShrink: 1,
     justifyContent: 'center',
   },
@@ -71,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 12,
     paddingVertical: 6,
-    borderRadius: RADII.round,
+    borderRadius: RADII.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,

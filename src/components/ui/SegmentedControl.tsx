@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import type { Option } from './Option';
 import { TAB_ROLE } from './tabRole';
@@ -19,8 +20,9 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   return (
-    <View role="tablist" style={styles.track}>
+    <View role="tablist" style={[styles.track, isStacked && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -29,11 +31,13 @@ export function SegmentedControl<Value>({
             role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isStacked && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
-                variant={isSelected ? 'button' : 'body'}
+                // A change of weight would resize a wrapping segment under the finger.
+                variant={isSelected || isStacked ? 'button' : 'body'}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
                 numberOfLines={1}
@@ -51,7 +55,9 @@ export function SegmentedControl<Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADII.field, backgroundColor: colors.surfaceMuted },
-  touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  wrappingTrack: { flexWrap: 'wrap' },
+  equalWidth: { flexBasis: 0 },
+  touchTarget: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADII.field - 3 },
   selected: { backgroundColor: colors.surface },
 }));

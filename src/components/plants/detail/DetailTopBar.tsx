@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_MARGIN } from '../../../constants/theme';
+import { MAX_PINNED_FONT_SCALE, SCREEN_MARGIN } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { SnoozeSheet } from '../../care/SnoozeSheet';
@@ -45,7 +45,13 @@ export function DetailTopBar({ plant, isOverCover, children }: DetailTopBarProps
           onPress={() => navigation.goBack()}
         />
         <View style={styles.title}>
-          {!isOverCover && <PlantName plant={plant} numberOfLines={1} />}
+          {!isOverCover && (
+            <PlantName
+              plant={plant}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            />
+          )}
         </View>
         <IconButton
           variant={variant}

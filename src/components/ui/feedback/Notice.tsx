@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, type Tone } from '../../../constants/theme';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { useTheme } from '../../../hooks/ui/useTheme';
 import { Icon, type IconName } from '../Icon';
 import { LiveText } from '../LiveText';
@@ -29,8 +30,15 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View
+      style={[
+        styles.notice,
+        isStacked && styles.stackedNotice,
+        { backgroundColor: colors[`${tone}Tint`] },
+      ]}
+    >
       <Icon name={icon} size={titleVariant === 'title' ? 28 : 22} color={tone} />
       <View style={styles.texts}>
         <LiveText variant={titleVariant}>{title}</LiveText>
@@ -44,7 +52,8 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: 12, padding: 14, borderRadius: RADII.card },
-  texts: { flex: 1, gap: 2 },
+  stackedNotice: { flexDirection: 'column', gap: 4 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

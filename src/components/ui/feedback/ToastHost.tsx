@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
+import { MAX_PINNED_FONT_SCALE, RADII, SCREEN_MARGIN } from '../../../constants/theme';
 import { useBottomBarStore } from '../../../hooks/stores/useBottomBarStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
+import { MaxFontScaleContext } from '../../../hooks/ui/useMaxFontScale';
 import { ColorSchemeContext, createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { ToastProps } from '../../../hooks/ui/useToast';
 import { Button } from '../Button';
@@ -17,8 +18,6 @@ import { Text } from '../Text';
 const BAR_GAP = 12;
 /** The width of the column, at the right screen edge, in which rows have their buttons. */
 const ROW_BUTTON_CLEARANCE = 80;
-/** At a larger scale, a long genus does not fit on a line of the toast. */
-const MAX_TEXT_SCALE = 1.6;
 
 function ToastMessage({
   type,
@@ -43,11 +42,7 @@ function ToastMessage({
               color={isError ? 'danger' : 'primary'}
             />
           )}
-          <Text
-            variant="callout"
-            color={isError && isStacked ? 'danger' : 'text'}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
+          <Text variant="callout" color={isError && isStacked ? 'danger' : 'text'}>
             {text1}
           </Text>
         </View>
@@ -78,12 +73,14 @@ export function ToastHost(): ReactElement {
   const bottomOffset = Math.max(insets.bottom, keyboardHeight + barHeight) + BAR_GAP;
   return (
     <ColorSchemeContext value="dark">
-      <Toast
-        config={TOAST_CONFIG}
-        position="bottom"
-        avoidKeyboard={false}
-        bottomOffset={bottomOffset}
-      />
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        <Toast
+          config={TOAST_CONFIG}
+          position="bottom"
+          avoidKeyboard={false}
+          bottomOffset={bottomOffset}
+        />
+      </MaxFontScaleContext>
     </ColorSchemeContext>
   );
 }

@@ -1,7 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactElement, use, useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { MAX_PINNED_FONT_SCALE } from '../../../constants/theme';
 import { useBottomBarRegistration } from '../../../hooks/stores/useBottomBarStore';
+import { MaxFontScaleContext } from '../../../hooks/ui/useMaxFontScale';
 
 /** A view at the bottom of a screen that toasts must not cover. */
 export function BottomBar(props: Omit<ViewProps, 'onLayout'>): ReactElement {
@@ -14,5 +16,9 @@ export function BottomBar(props: Omit<ViewProps, 'onLayout'>): ReactElement {
   useEffect(() => navigation?.addListener('blur', () => setIsFocused(false)), [navigation]);
   useBottomBarRegistration(isFocused ? height : 0);
 
-  return <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />;
+  return (
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <View {...props} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} />
+    </MaxFontScaleContext>
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Toggle } from '../Toggle';
@@ -22,9 +23,10 @@ function RowContent({
   tone = 'primary',
   value,
 }: RowContentProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <>
-      {icon && <Icon name={icon} color={tone} />}
+      {icon && !isStacked && <Icon name={icon} color={tone} />}
       <View style={styles.texts}>
         <View style={styles.labelLine}>
           <Text color={tone === 'danger' ? 'danger' : 'text'}>{label}</Text>
@@ -57,9 +59,11 @@ export function ListRow({
   accessory,
   ...content
 }: ListRowProps): ReactElement {
+  const isStacked = useIsStackedLayout() && Boolean(accessory);
+  const style = [styles.row, isStacked && styles.stackedRow];
   if (!onPress) {
     return (
-      <View style={styles.row}>
+      <View style={style}>
         <RowContent {...content} />
         {accessory}
       </View>
@@ -70,7 +74,7 @@ export function ListRow({
       aria-label={getRowLabel(content)}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.row}
+      style={style}
     >
       <RowContent {...content} />
       {accessory === undefined ? (
@@ -114,6 +118,7 @@ export function SwitchRow({
   onChange,
   ...content
 }: SwitchRowProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <Touchable
       role="switch"
@@ -122,7 +127,7 @@ export function SwitchRow({
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
     >
       <RowContent {...content} />
       <Toggle isOn={isOn} />
@@ -139,7 +144,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  stackedRow: { flexDirection: 'column', alignItems: 'flex-start', gap: 8 },
+  texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
   labelLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../constants/theme';
+import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../constants/theme';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
+import { MaxFontScaleContext } from '../../../hooks/ui/useMaxFontScale';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
@@ -32,23 +34,37 @@ export function ScreenHeader({
   leading = <BackButton />,
   trailing,
 }: ScreenHeaderProps): ReactElement {
+  const isStacked = useIsStackedLayout();
+  const hasTitlesBelow = isStacked && Boolean(trailing);
+  const align = isStacked ? undefined : 'center';
+  const titles = (
+    <>
+      {title !== undefined && (
+        <Text variant="button" role="heading" align={align} numberOfLines={3}>
+          {title}
+        </Text>
+      )}
+      {subtitle !== undefined && (
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align={align}
+          numberOfLines={isStacked ? 2 : 1}
+        >
+          {subtitle}
+        </Text>
+      )}
+    </>
+  );
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
-      <View style={styles.titles}>
-        {title !== undefined && (
-          <Text variant="button" role="heading" align="center" numberOfLines={2}>
-            {title}
-          </Text>
-        )}
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" align="center" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <View style={styles.header}>
+        <View style={styles.side}>{leading}</View>
+        <View style={styles.titles}>{!hasTitlesBelow && titles}</View>
+        <View style={!isStacked && styles.side}>{trailing}</View>
       </View>
-      <View style={styles.side}>{trailing}</View>
-    </View>
+      {hasTitlesBelow && <View style={styles.titlesBelow}>{titles}</View>}
+    </MaxFontScaleContext>
   );
 }
 
@@ -60,8 +76,9 @@ export function TabHeader({
   title: string;
   children?: ReactNode;
 }): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isStacked && styles.wrappingHeader]}>
       <Text
         variant="display"
         role="heading"
@@ -71,7 +88,7 @@ export function TabHeader({
       >
         {title}
       </Text>
-      {children}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }
@@ -85,7 +102,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 8,
   },
+  wrappingHeader: { flexWrap: 'wrap', rowGap: 0 },
   side: { minWidth: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
+  titlesBelow: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   tabTitle: { flexGrow: 1 },
 });
