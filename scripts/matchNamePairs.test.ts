@@ -3,12 +3,24 @@ import { join } from 'node:path';
 
 import { matchNamePairs } from './matchNamePairs';
 
+function readFixture(fileName: string) {
+  return readFileSync(join(__dirname, '../test/fixtures/names', fileName));
+}
+
 describe('matchNamePairs', () => {
   it('returns the expected column of cases.tsv', () => {
-    const fileBytes = readFileSync(join(__dirname, '../test/fixtures/names/cases.tsv'));
+    const fileBytes = readFixture('cases.tsv');
     const [, ...lines] = fileBytes.toString().trim().split('\n');
 
     expect(matchNamePairs(fileBytes)).toEqual(lines.map((line) => line.split('\t')[2]));
+  });
+
+  it.each(['heldOutNames.tsv', 'tuningNames.tsv'])('matches at least 9 in 10 pairs of %s', (fileName) => {
+    const matchTypes = matchNamePairs(readFixture(fileName));
+
+    const matchCount = matchTypes.filter((matchType) => matchType !== 'none').length;
+
+    expect(matchCount / matchTypes.length).toBeGreaterThanOrEqual(0.9);
   });
 
   it('reads a file with a byte order mark and CRLF line ends', () => {

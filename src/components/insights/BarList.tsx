@@ -4,8 +4,14 @@ import { type ColorName, RADII } from '../../constants/theme';
 import { useTheme } from '../../hooks/ui/useTheme';
 import { Text } from '../ui/Text';
 
+export interface Bar {
+  label: string;
+  value: number;
+  color?: ColorName;
+}
+
 interface BarListProps {
-  bars: { label: string; value: number; color?: ColorName }[];
+  bars: Bar[];
   formatValue: (value: number) => string;
 }
 

@@ -3,11 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendar/calendarMonth';
-import {
-  calculateSizeHistory,
-  calculateSpending,
-  countPlantsByGenus,
-} from '../../utils/domain/insights/insights';
+import { calculateGenusDistribution, calculateSizeHistory, calculateSpending } from '../../utils/domain/insights/insights';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
@@ -51,19 +47,15 @@ export function SizeInsight({ plants }: InsightProps): ReactElement {
 export function GenusInsight({ plants }: InsightProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const counts = countPlantsByGenus(plants);
+  const { genusCounts, otherPlantCount } = calculateGenusDistribution(plants, VISIBLE_GENUS_COUNT);
+  const bars: Bar[] = genusCounts.map(({ genus, plantCount }) => ({ label: genus, value: plantCount }));
+  if (otherPlantCount > 0) {
+    bars.push({ label: t('plants.otherGenera'), value: otherPlantCount, color: 'other' });
+  }
   return (
-    <InsightSection id="genus" hasData={counts.length > 1}>
+    <InsightSection id="genus" hasData={bars.length > 1}>
       <Card>
-        <BarList
-          bars={counts.slice(0, VISIBLE_GENUS_COUNT).map(([label, value]) => ({ label, value }))}
-          formatValue={formatNumber}
-        />
-        {counts.length > VISIBLE_GENUS_COUNT && (
-          <Text variant="caption" color="textSecondary">
-            {t('common.andMore', { count: counts.length - VISIBLE_GENUS_COUNT })}
-          </Text>
-        )}
+        <BarList bars={bars} formatValue={formatNumber} />
       </Card>
     </InsightSection>
   );

@@ -1,8 +1,8 @@
 import { type CalendarDate, compareDates, fromLocalDate } from '../calendar/calendarDate';
 import { addCalendarMonths, type CalendarMonth, getMonthOfDate } from '../calendar/calendarMonth';
 import type { CareType } from '../care/careLog';
-import { GENUS_PATTERN } from '../names/formatBotanicalName';
 import { isActiveStatus, type Plant } from '../plants/plant';
+import { countPlantsByGenus, type GenusCount } from '../plants/plantFilter';
 
 export interface MonthlyCareCount {
   month: CalendarMonth;
@@ -64,18 +64,19 @@ export function calculateSizeHistory(
   return history;
 }
 
-/** The first word after any hybrid or chimera sign, capitalised. */
-function getGenusLabel(name: string): string {
-  const firstWord = GENUS_PATTERN.exec(name)?.[1] ?? name.split(/[\s・]/)[0] ?? name;
-  return firstWord.charAt(0).toUpperCase() + firstWord.slice(1).toLowerCase();
+interface GenusDistribution {
+  /** The largest genus first. */
+  genusCounts: GenusCount[];
+  /** The plants without a known genus, and those of the genera past `maxGenusCount`. */
+  otherPlantCount: number;
 }
 
-/** Counts the plants still owned, the largest genus first. */
-export function countPlantsByGenus(plants: Plant[]): [genus: string, plantCount: number][] {
+/** Counts the plants still owned. */
+export function calculateGenusDistribution(plants: Plant[], maxGenusCount: number): GenusDistribution {
   const ownedPlants = plants.filter(({ status }) => isActiveStatus(status));
-  return [...sumByKey(ownedPlants.map(({ name }) => [getGenusLabel(name), 1]))].sort(
-    ([, first], [, second]) => second - first,
-  );
+  const genusCounts = countPlantsByGenus(ownedPlants).slice(0, maxGenusCount);
+  const listedPlantCount = genusCounts.reduce((sum, { plantCount }) => sum + plantCount, 0);
+  return { genusCounts, otherPlantCount: ownedPlants.length - listedPlantCount };
 }
 
 export interface CurrencySpending {

@@ -6,11 +6,11 @@ import {
 
 const AUTHOR = String.raw`[A-ZÀ-Þ][A-Za-zÀ-ÖØ-öø-ž.-]*`;
 const AUTHOR_LIST = String.raw`${AUTHOR}(?:(?: & | ex | et |, | )${AUTHOR}){0,7}`;
-/** A lower-case epithet, the original authors in parentheses, and the current ones. */
-const CITATION_PATTERN = new RegExp(
-  String.raw`( [a-z][a-z-]{3,})(?: \(${AUTHOR_LIST}\))? ${AUTHOR_LIST}(?=\s*$| [^\dA-Z])`,
-  'g',
-);
+const EPITHET = ' [a-z][a-z-]{3,}';
+const ORIGINAL_AUTHORS = String.raw`(?: \(${AUTHOR_LIST}\))?`;
+/** A following capital or digit would make the last author the code of a field number. */
+const CITATION_END = String.raw`(?=\s*$| [^\dA-Z])`;
+const CITATION_PATTERN = new RegExp(`(${EPITHET})${ORIGINAL_AUTHORS} ${AUTHOR_LIST}${CITATION_END}`, 'g');
 /** Titles start cultivar names, as in "Dr. John Creech". */
 const TITLES = new Set(['dr', 'mme', 'mr', 'mrs', 'mt', 'st']);
 const NON_AUTHOR_WORD_SETS = [TITLES, BOTANICAL_RANKS, CULTIVAR_RANKS, NAME_QUALIFIERS];

@@ -17,15 +17,21 @@ export interface NameSegment {
 /** A `connector` is a rank, qualifier or hybrid sign, after which an epithet is expected. */
 type WordRole = 'genus' | 'epithet' | 'connector' | 'other';
 
-/** Captures a leading Latin word after any hybrid or chimera sign. */
-export const GENUS_PATTERN = /^\s*(?:[×+]\s*|[xX]\s+|x(?=[A-Z]))?([A-Za-zÀ-ÖØ-öø-ž]+)/;
+const HYBRID_OR_CHIMERA_SIGN = String.raw`[×+]\s*|[xX]\s+|x(?=[A-Z])`;
+const LATIN_WORD = '[A-Za-zÀ-ÖØ-öø-ž]+';
+const GENUS_PATTERN = new RegExp(String.raw`^\s*(?:${HYBRID_OR_CHIMERA_SIGN})?(${LATIN_WORD})`);
 const STRAIGHT_QUOTES_PATTERN = /(^|[\s(])(['"])(\S.{0,160}?)\2(?=$|[\s),.;])/g;
-/** A quoted or parenthesised phrase, a hybrid sign or a word. */
-const WORD_PATTERN = /['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)|\([^)]*\)?|[×,]|[^\s(×,‘“.]+\.?/g;
+
+const QUOTED_PHRASE = `['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)`;
+const PARENTHESISED_PHRASE = String.raw`\([^)]*\)?`;
+const PLAIN_WORD = String.raw`[^\s(×,‘“.]+\.?`;
+const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${PARENTHESISED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
-/** Shops capitalise epithets. These endings are too rare in cultivar names to be one. */
-const CAPITALISED_EPITHET_PATTERN =
-  /^[A-Z][a-z]+(?:ii|eri|oides|ensis|escens|formis|(?:at|[a-z]os|foli|flor|[a-z]ian)(?:a|us|um))$/;
+
+const FIXED_ENDING = 'ii|eri|oides|ensis|escens|formis';
+const GENDERED_ENDING = '(?:at|[a-z]os|foli|flor|[a-z]ian)(?:a|us|um)';
+/** Shops capitalise epithets. Cultivar names rarely have these endings. */
+const CAPITALISED_EPITHET_PATTERN = new RegExp(`^[A-Z][a-z]+(?:${FIXED_ENDING}|${GENDERED_ENDING})$`);
 const CAPITALISED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
 function getTerm(word: string): string {

@@ -25,8 +25,11 @@ export interface Genus {
   expansions: string[];
   /** `expansions`, and the known genera that the word may misspell. */
   candidates: string[];
-  moves: Move[];
-  /** `candidates`, and the genera of `moves`. */
+  /** The moves that involve one of `expansions`. */
+  expansionMoves: Move[];
+  /** The moves that involve one of `candidates`. */
+  candidateMoves: Move[];
+  /** `candidates`, and the genera of `candidateMoves`. */
   relatedGenera: string[];
 }
 
@@ -52,6 +55,11 @@ const shortGenera = [...foldedGenera].filter((genus) => genus.length <= MAX_SHOR
 
 export function isKnownGenus(foldedWord: string): boolean {
   return foldedGenera.has(foldedWord);
+}
+
+/** True for "haworthi", which lacks the end of a known genus. */
+export function isIncompleteGenus(foldedWord: string): boolean {
+  return !isKnownGenus(foldedWord) && [...foldedGenera].some((genus) => genus.startsWith(foldedWord));
 }
 
 interface GenusTables {
@@ -106,18 +114,20 @@ function createGenus(foldedWord: string): Genus {
   const candidates = isKnown
     ? expansions
     : [...expansions, ...findCorrections(spellings, spelling)];
-  const moves = [...collectValues(movesByGenus, candidates)];
-  const relatedGenera = [...new Set([...candidates, ...moves.flatMap((move) => move.genera)])];
-  return { spelling, isKnown, expansions, candidates, moves, relatedGenera };
+  const expansionMoves = [...collectValues(movesByGenus, expansions)];
+  const candidateMoves = [...collectValues(movesByGenus, candidates)];
+  const movedGenera = candidateMoves.flatMap((move) => move.genera);
+  const relatedGenera = [...new Set([...candidates, ...movedGenera])];
+  return { spelling, isKnown, expansions, candidates, expansionMoves, candidateMoves, relatedGenera };
 }
 
 export const resolveGenus = memoizeByText(createGenus, MAX_CACHE_SIZE);
 
-/** True if the species named `epithet` is sold under both genera. */
-export function hasSharedMove(first: Genus, second: Genus, epithet: string): boolean {
-  return first.moves.some(
+/** True if both lists contain a move that applies to the species named `epithet`. */
+export function hasSharedMove(firstMoves: Move[], secondMoves: Move[], epithet: string): boolean {
+  return firstMoves.some(
     (move) =>
-      second.moves.includes(move) &&
+      secondMoves.includes(move) &&
       (move.epithets?.some((movedEpithet) => isSimilarWord(movedEpithet, epithet)) ?? true),
   );
 }

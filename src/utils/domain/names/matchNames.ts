@@ -8,7 +8,7 @@ import { getLatinStem, isSimilarSpelling, isSimilarWord } from './spelling';
 export type MatchType = 'exact' | 'synonym' | 'fuzzy' | 'none';
 export type PlantNameFields = Pick<PlantFields, 'name' | 'variety' | 'fieldNumber'>;
 
-/** How far apart two names are. `misspelling` and `relative` are both reported as `fuzzy`. */
+/** The distances between two names. `misspelling` and `relative` are both reported as `fuzzy`. */
 export const DISTANCE = { exact: 0, synonym: 1, misspelling: 2, relative: 3, none: 4 } as const;
 
 /** Shorter suffixes are compared as epithets only. */
@@ -23,17 +23,20 @@ function measureGenusDistance(first: ParsedName, second: ParsedName): number {
   const { epithet } = first;
   const genus = resolveGenus(first.genus);
   const otherGenus = resolveGenus(second.genus);
-  if (genus.isKnown && otherGenus.isKnown) {
-    return hasSharedMove(genus, otherGenus, epithet) ? DISTANCE.synonym : DISTANCE.none;
-  }
-  const isAbbreviated =
+  const isSameGenus =
     isInitialOf(first.genus, second.genus) ||
     isInitialOf(second.genus, first.genus) ||
     genus.expansions.some((name) => otherGenus.expansions.includes(name));
-  if (isAbbreviated) return DISTANCE.exact;
+  if (isSameGenus) return DISTANCE.exact;
+  // Almost any two initials expand to a pair of related genera, so one genus must be complete.
+  const isMoved =
+    (genus.isKnown || otherGenus.isKnown) &&
+    hasSharedMove(genus.expansionMoves, otherGenus.expansionMoves, epithet);
+  if (isMoved) return DISTANCE.synonym;
+  if (genus.isKnown && otherGenus.isKnown) return DISTANCE.none;
   const isSimilar =
     genus.candidates.some((name) => otherGenus.candidates.includes(name)) ||
-    hasSharedMove(genus, otherGenus, epithet) ||
+    hasSharedMove(genus.candidateMoves, otherGenus.candidateMoves, epithet) ||
     isSimilarSpelling(genus.spelling, otherGenus.spelling);
   return isSimilar ? DISTANCE.misspelling : DISTANCE.none;
 }

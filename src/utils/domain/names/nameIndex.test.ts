@@ -34,6 +34,7 @@ const PAIRS_BY_MATCH_TYPE: Record<MatchType, [string, string, string][]> = {
     ['a moved variety', 'Parodia scopa var. cristata', 'Notocactus scopa f. cristatus'],
     ['a moved cultivar', "Sansevieria 'Moonshine'", 'dracaena moonshine'],
     ['a hybrid under a parent genus', "Graptoveria 'Debbie'", "Echeveria 'Debbie'"],
+    ['an abbreviated older genus', 'Curio rowleyanus', 'S. rowleyanus'],
     ['a changed epithet', 'Aloe vera', 'Aloe barbadensis Mill.'],
     ['a changed genus and epithet', 'Kalanchoe delagoensis', 'Bryophyllum tubiflorum'],
   ],
@@ -44,7 +45,7 @@ const PAIRS_BY_MATCH_TYPE: Record<MatchType, [string, string, string][]> = {
     ['a phonetic spelling', 'Pachyphytum oviferum', 'pakifitum oviferum'],
     ['another ending in one genus', 'Mammillaria plumosa', 'Mammillaria plumosus'],
     ['a misspelled cultivar without quotes', "Echeveria 'Doris Taylor'", 'echeveria doris tailor'],
-    ['an abbreviated older genus', 'Curio rowleyanus', 'S. rowleyanus'],
+    ['two abbreviated genera', 'C. rowleyanus', 'S. rowleyanus'],
     ['two cultivars without quotes', 'agave titanota black and blue', 'agave titanota white ice'],
     ['a moved species with a cultivar', "Haworthiopsis fasciata 'Big Band'", 'Haworthia fasciata'],
     ['a cultivar without its species', "Aeonium arboreum 'Zwartkop'", 'aeonium zwartkop'],
@@ -133,7 +134,7 @@ describe('findNameMatches', () => {
     ]);
   });
 
-  it('does not take very long texts with a common start as equal', () => {
+  it('returns none for very long texts with a common prefix', () => {
     const text = 'Aloe vera '.repeat(10_000);
 
     expect(getMatchType(`${text}alpha`, `${text}omega`)).toBe('none');

@@ -1,6 +1,6 @@
 import { appendValue, collectValues, type Multimap } from '../../common/multimap';
 import { type CandidateIndex, createCandidateIndex, iterateCandidates } from './candidateIndex';
-import { isKnownGenus } from './genus';
+import { isIncompleteGenus, isKnownGenus } from './genus';
 import { DISTANCE, type MatchType, measureNameDistance, type PlantNameFields } from './matchNames';
 import {
   listEntryVariants,
@@ -9,6 +9,9 @@ import {
   type NameVariant,
 } from './nameVariants';
 import type { ParsedName } from './parseName';
+import { createSpelling } from './spelling';
+import { findSimilarWords } from './spellingIndex';
+import { splitName } from './splitName';
 
 export interface NameMatch {
   entryIndex: number;
@@ -100,4 +103,26 @@ export function findNameMatches(index: NameIndex, query: PlantNameFields): NameM
       (first, second) => first.distance - second.distance || first.entryIndex - second.entryIndex,
     )
     .map(({ entryIndex, distance }) => ({ entryIndex, matchType: getMatchType(distance) }));
+}
+
+/** If `query` is a genus alone, possibly misspelled, returns the indexes of that genus's entries. */
+export function findGenusEntries({ candidateIndex }: NameIndex, query: string): number[] {
+  const [word, ...otherParts] = splitName(query);
+  if (word === undefined || otherParts.length > 0 || isIncompleteGenus(word)) return [];
+  // Two known genera are distinct however alike they are, and two unknown words need not be genera.
+  const isSameGenus = (genus: string): boolean =>
+    genus === word ? isKnownGenus(word) : isKnownGenus(genus) !== isKnownGenus(word);
+  return findSimilarWords(candidateIndex.genusSpellings, createSpelling(word))
+    .filter(isSameGenus)
+    .flatMap((genus) => candidateIndex.itemsByGenus.get(genus) ?? [])
+    .map(({ entryIndex }) => entryIndex);
+}
+
+/** If `query` is a collector's code and number, returns the indexes of the entries that have it. */
+export function findFieldNumberEntries({ variantsByFragment }: NameIndex, query: string): number[] {
+  if (!/\d/.test(query)) return [];
+  const numberPart = splitName(query).join('');
+  return (variantsByFragment.get(numberPart) ?? [])
+    .filter(({ name }) => name.parts.includes(numberPart))
+    .map(({ entryIndex }) => entryIndex);
 }

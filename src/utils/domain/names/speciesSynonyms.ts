@@ -1,6 +1,5 @@
 import { SPECIES_SYNONYMS } from '../../../constants/names/speciesSynonyms';
 import { appendValue, type Multimap } from '../../common/multimap';
-import { isKnownGenus } from './genus';
 import { DISTANCE, measureNameDistance } from './matchNames';
 import { type ParsedName, parseName } from './parseName';
 import { createSpelling } from './spelling';
@@ -53,11 +52,9 @@ export function listSpeciesSynonyms(name: ParsedName): SpeciesSynonym[] {
     .flatMap((group) => {
       const speciesDistance = measureNameDistance(parseName(name.parts.slice(0, 2)), group.name);
       if (speciesDistance === DISTANCE.none) return [];
-      // An abbreviated genus could stand for another one, so the synonym is only a guess.
-      const minDistance = isKnownGenus(name.genus) ? DISTANCE.synonym : DISTANCE.misspelling;
       return group.otherNames.map((otherName) => ({
         parts: [...otherName.parts, ...name.parts.slice(2)],
-        distance: Math.max(minDistance, speciesDistance),
+        distance: Math.max(DISTANCE.synonym, speciesDistance),
       }));
     });
 }

@@ -1,51 +1,65 @@
-import type { MatchType } from '../names/matchNames';
 import { isActiveStatus, type Plant } from '../plants/plant';
+import type { SearchMatchType } from './plantSearch';
 
 export interface PlantMatch {
   plant: Plant;
-  /** `none` marks a plant that only contains the search text. */
-  matchType: MatchType;
+  matchType: SearchMatchType;
 }
 
-export type OwnershipVerdict = 'owned' | 'probablyOwned' | 'ownedBefore' | 'similar' | 'notOwned';
+export type OwnershipStatus =
+  | 'owned'
+  | 'probablyOwned'
+  | 'number'
+  | 'genus'
+  | 'similar'
+  | 'ownedBefore'
+  | 'partialName'
+  | 'detail'
+  | 'notOwned';
 
-export interface OwnershipAnswer {
-  /** `null` when the query only occurs as text, as an incomplete name or a location does. */
-  verdict: OwnershipVerdict | null;
-  /** The plant on which the verdict rests. */
+export const MATCH_GROUPS = ['owned', 'similar', 'former', 'otherFields'] as const;
+
+export type MatchGroup = (typeof MATCH_GROUPS)[number];
+type MatchesByGroup = Record<MatchGroup, PlantMatch[]>;
+
+export interface OwnershipResult {
+  ownershipStatus: OwnershipStatus;
+  /** The first plant that determines `ownershipStatus`. `null` for `notOwned`. */
   bestMatch: Plant | null;
-  ownedPlants: Plant[];
-  similarPlants: Plant[];
-  formerPlants: Plant[];
+  matchesByGroup: MatchesByGroup;
 }
 
-function isSamePlant({ matchType }: PlantMatch): boolean {
-  return matchType === 'exact' || matchType === 'synonym';
+interface StatusRule {
+  ownershipStatus: OwnershipStatus;
+  group: MatchGroup;
+  matchTypes: SearchMatchType[];
 }
 
-function getPlants(matches: PlantMatch[]): Plant[] {
-  return matches.map(({ plant }) => plant);
+/** In order of precedence. */
+const STATUS_RULES: StatusRule[] = [
+  { ownershipStatus: 'owned', group: 'owned', matchTypes: ['exact'] },
+  { ownershipStatus: 'probablyOwned', group: 'owned', matchTypes: ['synonym'] },
+  { ownershipStatus: 'number', group: 'owned', matchTypes: ['number'] },
+  { ownershipStatus: 'genus', group: 'owned', matchTypes: ['genus'] },
+  { ownershipStatus: 'similar', group: 'similar', matchTypes: ['fuzzy'] },
+  { ownershipStatus: 'ownedBefore', group: 'former', matchTypes: ['exact', 'synonym', 'number', 'genus'] },
+  { ownershipStatus: 'partialName', group: 'owned', matchTypes: ['partialName'] },
+  { ownershipStatus: 'detail', group: 'otherFields', matchTypes: ['detail'] },
+];
+
+function getMatchGroup({ plant, matchType }: PlantMatch): MatchGroup {
+  if (matchType === 'detail' || matchType === 'note') return 'otherFields';
+  if (!isActiveStatus(plant.status)) return 'former';
+  return matchType === 'fuzzy' ? 'similar' : 'owned';
 }
 
-export function determineOwnership(matches: PlantMatch[]): OwnershipAnswer {
-  const activeMatches = matches.filter(({ plant }) => isActiveStatus(plant.status));
-  const formerMatches = matches.filter(({ plant }) => !isActiveStatus(plant.status));
-  const similarMatches = activeMatches.filter(({ matchType }) => matchType === 'fuzzy');
+export function determineOwnership(matches: PlantMatch[]): OwnershipResult {
+  const matchesByGroup: MatchesByGroup = { owned: [], similar: [], former: [], otherFields: [] };
+  matches.forEach((match) => matchesByGroup[getMatchGroup(match)].push(match));
 
-  const candidates: [OwnershipVerdict, PlantMatch | undefined][] = [
-    ['owned', activeMatches.find(({ matchType }) => matchType === 'exact')],
-    ['probablyOwned', activeMatches.find(({ matchType }) => matchType === 'synonym')],
-    ['similar', similarMatches[0]],
-    ['ownedBefore', formerMatches.find(isSamePlant)],
-  ];
-  const defaultVerdict = activeMatches.length === 0 ? 'notOwned' : null;
-  const [verdict, bestMatch] = candidates.find(([, match]) => match) ?? [defaultVerdict];
-
-  return {
-    verdict,
-    bestMatch: bestMatch?.plant ?? null,
-    ownedPlants: getPlants(activeMatches.filter(({ matchType }) => matchType !== 'fuzzy')),
-    similarPlants: getPlants(similarMatches),
-    formerPlants: getPlants(formerMatches),
-  };
+  for (const { ownershipStatus, group, matchTypes } of STATUS_RULES) {
+    const match = matchesByGroup[group].find(({ matchType }) => matchTypes.includes(matchType));
+    if (match) return { ownershipStatus, bestMatch: match.plant, matchesByGroup };
+  }
+  return { ownershipStatus: 'notOwned', bestMatch: null, matchesByGroup };
 }

@@ -55,6 +55,7 @@ export const DEFAULT_SETTINGS: Settings = {
   sortAsc: true,
   statusFilter: [],
   locationFilter: null,
+  genusFilter: null,
   plantLayout: 'list',
   paperSize: null,
   labelSize: 'standard',
