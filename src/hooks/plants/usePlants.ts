@@ -1,3 +1,5 @@
+import { useToday } from '../useToday';
+import { useSettings } from '../settings/useSettings';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
@@ -41,11 +43,13 @@ export function useSortedPlants({ sortKey, sortAsc }: PlantSort): Plant[] {
   const plants = usePlants();
   const fullNames = usePlantProjection(listFullNames);
   const { collator } = useFormatters();
+  const { seasonMode, customSeasonStartMonths } = useSettings();
+  const today = useToday();
   const nameRanks = useMemo(() => rankNames(fullNames, collator), [fullNames, collator]);
-  return useMemo(
-    () => sortPlants(plants, { sortKey, sortAsc }, nameRanks),
-    [plants, sortKey, sortAsc, nameRanks],
-  );
+  return useMemo(() => {
+    const seasonConfig = { seasonMode, customSeasonStartMonths };
+    return sortPlants(plants, { sortKey, sortAsc }, { nameRanks, today, seasonConfig });
+  }, [plants, sortKey, sortAsc, nameRanks, today, seasonMode, customSeasonStartMonths]);
 }
 
 export function usePlantsById(): ReadonlyMap<string, Plant> {

@@ -1,20 +1,27 @@
+import { fromLocalDate } from '../../utils/domain/calendar/calendarDate';
 import { isActiveStatus, type Plant } from '../../utils/domain/plants/plant';
+import type { PlantSortKey } from '../../utils/domain/plants/plantSort';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import { useFormatters } from '../useFormatters';
 import { usePlantFormatters } from './usePlantFormatters';
-import type { PlantSectionKey } from './usePlantSections';
 
-/** Returns the secondary text of a plant in the list. Search results add the price. */
-export function useRowDetails(plant: Plant, sectionKey: PlantSectionKey): string {
+/** Returns the secondary text of a plant in the list. It includes the value of `extraField`. */
+export function useRowDetails(plant: Plant, extraField: PlantSortKey | null): string {
   const { formatDate } = useFormatters();
-  const { describePrice } = usePlantFormatters();
+  const { describeAccessionNumber, describePrice } = usePlantFormatters();
   const { status, statusChangedDate, statusReason, fieldNumber, location } = plant;
-  if (!isActiveStatus(status)) {
-    return joinDetails([
-      statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'),
-      statusReason,
-    ]);
+
+  /** A row shows the name and the next watering outside its details. */
+  function describeExtraField(): string | null {
+    if (extraField === 'priceAmount') return describePrice(plant);
+    if (extraField === 'purchaseDate') return plant.purchaseDate && formatDate(plant.purchaseDate);
+    if (extraField === 'createdAt') return formatDate(fromLocalDate(new Date(plant.createdAt)));
+    return null;
   }
-  const isSearchResult = sectionKey === 'owned' || sectionKey === 'similar';
-  return joinDetails([fieldNumber, location, isSearchResult ? describePrice(plant) : null]);
+
+  const statusDetails = isActiveStatus(status)
+    ? [fieldNumber, location]
+    : [statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'), statusReason];
+  // Long details are truncated at the end, so the extra field is first.
+  return joinDetails([describeExtraField(), describeAccessionNumber(plant), ...statusDetails]);
 }

@@ -1,41 +1,41 @@
+import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
-import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
 import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
+import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantCover } from '../../shared/PlantCover';
 import { PlantName } from '../../shared/PlantName';
 import { StatusBadge } from '../../shared/StatusBadge';
 import { Text } from '../../ui/Text';
-import { GALLERY_COLUMN_COUNT } from './listItems';
 import { SelectablePlant, SelectionMark } from './SelectablePlant';
 
 interface GalleryTileProps {
   plant: Plant;
-  sectionKey: PlantSectionKey;
+  extraField: PlantSortKey | null;
 }
 
 const GalleryTile = memo(function GalleryTile({
   plant,
-  sectionKey,
+  extraField,
 }: GalleryTileProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const details = useRowDetails(plant, sectionKey);
+  const details = useRowDetails(plant, extraField);
   const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
+  const isMuted = !isActiveStatus(plant.status);
   return (
     <SelectablePlant
       plantId={plant.id}
       label={joinDetails([getFullName(plant), t(`status.${plant.status}`), details])}
     >
       <View style={styles.cover}>
-        <PlantCover plant={plant} />
+        <View style={[styles.image, isMuted && styles.mutedImage]}><PlantCover plant={plant} /></View>
         <View style={[styles.overlay, isSelected && styles.selectedOverlay]}>
           <View style={styles.mark}>
             {isSelecting && <SelectionMark isSelected={isSelected} />}
@@ -44,7 +44,7 @@ const GalleryTile = memo(function GalleryTile({
         </View>
       </View>
       <View style={styles.texts}>
-        <PlantName plant={plant} />
+        <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} />
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {details}
         </Text>
@@ -55,18 +55,19 @@ const GalleryTile = memo(function GalleryTile({
 
 interface GalleryRowProps {
   plants: Plant[];
-  sectionKey: PlantSectionKey;
+  columnCount: number;
+  extraField: PlantSortKey | null;
 }
 
-export function GalleryRow({ plants, sectionKey }: GalleryRowProps): ReactElement {
+export function GalleryRow({ plants, columnCount, extraField }: GalleryRowProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {/* Index keys let FlashList recycle the tiles with the row. */}
       {plants.map((plant, columnIndex) => (
-        <GalleryTile key={columnIndex} plant={plant} sectionKey={sectionKey} />
+        <GalleryTile key={columnIndex} plant={plant} extraField={extraField} />
       ))}
-      {plants.length < GALLERY_COLUMN_COUNT && <View style={styles.emptyColumn} />}
+      {plants.length < columnCount && <View style={styles.emptyColumn} />}
     </View>
   );
 }
@@ -75,6 +76,8 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16 },
   emptyColumn: { flex: 1 },
   cover: { aspectRatio: 1, borderRadius: RADII.card, overflow: 'hidden' },
+  image: { flex: 1 },
+  mutedImage: { opacity: 0.5 },
   overlay: {
     position: 'absolute',
     inset: 0,

@@ -1,114 +1,130 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useWaterPlantsWithUndo } from '../../../hooks/care/useWaterPlants';
-import type { PlantSection } from '../../../hooks/plants/usePlantSections';
+import type { PlantSection, PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useSettings } from '../../../hooks/settings/useSettings';
-import { useToday } from '../../../hooks/useToday';
-import { getPlannedWateringDate } from '../../../utils/domain/care/watering';
-import type { OwnershipAnswer } from '../../../utils/domain/search/ownership';
+import { useIsSelecting } from '../../../hooks/stores/useSelectionStore';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
+import type { OwnershipResult } from '../../../utils/domain/search/ownership';
 import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
 import { BackupPrompt } from '../../importExport/BackupPrompt';
-import { Button } from '../../ui/Button';
-import { CardSegment, getSegmentPosition } from '../../ui/layout/Card';
 import { List } from '../../ui/layout/List';
-import { AddSearchedPlantButton } from './AddSearchedPlantButton';
-import { GalleryRow } from './GalleryRow';
-import { createListItems, type PlantListItem } from './listItems';
-import { OwnershipNotice } from './OwnershipNotice';
-import { PlantRow } from './PlantRow';
-import { PlantSectionHeader } from './PlantSectionHeader';
+import { CollapsingHeader } from '../listHeader/CollapsingHeader';
+import { LetterJumpButton } from '../listHeader/LetterJumpButton';
+import { ShortcutRow } from '../listHeader/ShortcutRow';
+import { AddSearchedPlantButton } from '../search/AddSearchedPlantButton';
+import { OwnershipNotice } from '../search/OwnershipNotice';
+import { SearchBar } from '../search/SearchBar';
+import { createListItems, indexInitials, type PlantListItem } from './listItems';
+import { PlantListCell } from './PlantListCell';
+import { PlantListTitleBar } from '../listHeader/PlantListTitleBar';
+import { SelectionHeader } from './SelectionHeader';
+import { FilterSpacer } from '../filter/FilterSpacer';
+
+/** The height of the title bar at the default text size. It applies until the bar is measured. */
+const INITIAL_TITLE_HEIGHT = 60;
 
 interface PlantListProps {
   sections: PlantSection[];
-  answer: OwnershipAnswer | null;
-  searchText: string;
+  ownershipResult: OwnershipResult | null;
+  /** `null` while the search field is closed. */
+  searchText: string | null;
 }
 
 export const PlantList = memo(function PlantList({
   sections,
-  answer,
+  ownershipResult,
   searchText,
 }: PlantListProps): ReactElement {
-  const { t } = useTranslation();
-  const settings = useSettings();
-  const { plantLayout, locationFilter, statusFilter } = settings;
-  const today = useToday();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const items = useMemo(
-    () => createListItems(sections, plantLayout, isExpanded),
-    [sections, plantLayout, isExpanded],
-  );
-  const listRef = useRef<FlashListRef<PlantListItem>>(null);
+  const { plantLayout, locationFilter } = useSettings();
+  const isSelecting = useIsSelecting();
   const waterPlants = useWaterPlantsWithUndo();
+  const query = searchText ?? '';
 
+  const columnCount = useIsStackedLayout() ? 1 : 2;
+  const galleryColumnCount = plantLayout === 'gallery' ? columnCount : null;
+  const [expandedKeys, setExpandedKeys] = useState<PlantSectionKey[]>([]);
+  const items = useMemo(
+    () => createListItems(sections, { galleryColumnCount, expandedKeys }),
+    [sections, galleryColumnCount, expandedKeys],
+  );
+  const indexesByInitial = useMemo(() => indexInitials(items), [items]);
+
+  const hasTitle = isSelecting || searchText === null;
+  const [measuredTitleHeight, setMeasuredTitleHeight] = useState(INITIAL_TITLE_HEIGHT);
+  const titleHeight = hasTitle ? measuredTitleHeight : 0;
+
+  const listRef = useAnimatedRef<FlashListRef<PlantListItem>>();
+  const scrollOffset = useScrollOffset(listRef);
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [searchText, locationFilter]);
+  }, [listRef, query, locationFilter]);
 
-  // The status filter changes only "All plants", which can be below the visible rows.
-  const shownStatusFilterRef = useRef(statusFilter);
-  useEffect(() => {
-    if (shownStatusFilterRef.current === statusFilter) return;
-    shownStatusFilterRef.current = statusFilter;
-    void listRef.current?.scrollToIndex({ index: items.findIndex(({ key }) => key === 'all') });
-  }, [items, statusFilter]);
+  function scrollToItem(index: number): void {
+    void listRef.current?.scrollToIndex({ index, viewOffset: isSelecting ? -titleHeight : 0 });
+  }
 
-  function renderItem({ item }: { item: PlantListItem }): ReactElement {
-    const { section } = item;
-    switch (item.type) {
-      case 'header':
-        return <PlantSectionHeader section={section} onWater={waterPlants} />;
-      case 'galleryRow':
-        return <GalleryRow plants={item.plants} sectionKey={section.key} />;
-      case 'row':
-        return (
-          <PlantRow
-            plant={item.plant}
-            plannedDate={getPlannedWateringDate(item.plant, today, settings)}
-            sectionKey={section.key}
-            onWater={waterPlants}
-            {...getSegmentPosition(item.index, section.plants.length)}
-          />
-        );
-      case 'expander':
-        return (
-          <CardSegment isFirst={false} isLast>
-            <Button
-              variant="text"
-              label={t('common.showAll', { total: section.plants.length })}
-              onPress={() => setIsExpanded(true)}
-            />
-          </CardSegment>
-        );
-    }
+  function setSectionExpanded(sectionKey: PlantSectionKey, isExpanded: boolean): void {
+    setExpandedKeys((keys) => (isExpanded ? [...keys, sectionKey] : keys.filter((key) => key !== sectionKey)));
+    if (!isExpanded) listRef.current?.scrollToTop({ animated: false });
   }
 
   return (
-    <List
-      ref={listRef}
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      ListHeaderComponent={
-        <View style={styles.margins}>
-          {answer && <OwnershipNotice answer={answer} />}
-          {!answer && <ReminderPermissionPrompt />}
-          {!answer && <BackupPrompt />}
-        </View>
-      }
-      ListFooterComponent={
-        <View style={styles.margins}>
-          {answer && <AddSearchedPlantButton answer={answer} searchText={searchText} />}
-        </View>
-      }
-    />
+    <View style={styles.container}>
+      <CollapsingHeader overlapHeight={titleHeight} scrollOffset={scrollOffset} isPinned={isSelecting}>
+        {hasTitle && (
+          <View onLayout={({ nativeEvent }) => setMeasuredTitleHeight(nativeEvent.layout.height)}>
+            {isSelecting ? <SelectionHeader sections={sections} /> : <PlantListTitleBar />}
+          </View>
+        )}
+        <SearchBar
+          accessory={
+            indexesByInitial.size > 1 && (
+              <LetterJumpButton indexesByInitial={indexesByInitial} onJump={scrollToItem} />
+            )
+          }
+        />
+      </CollapsingHeader>
+      <List
+        ref={listRef}
+        data={items}
+        renderItem={({ item }) => (
+          <PlantListCell item={item} onWater={waterPlants} onExpandedChange={setSectionExpanded} />
+        )}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => item.type}
+        ListHeaderComponent={
+          <View style={[styles.margins, { paddingTop: titleHeight }]}>
+            {ownershipResult ? (
+              <OwnershipNotice ownershipResult={ownershipResult} />
+            ) : (
+              <>
+                <ShortcutRow />
+                <ReminderPermissionPrompt />
+                <BackupPrompt />
+              </>
+            )}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.margins}>
+            {ownershipResult === null && <FilterSpacer sections={sections} />}
+            {ownershipResult && ownershipResult.ownershipStatus !== 'number' && (
+              <AddSearchedPlantButton ownershipStatus={ownershipResult.ownershipStatus} searchText={query} />
+            )}
+          </View>
+        }
+      />
+    </View>
   );
 });
 
-const styles = StyleSheet.create({ margins: { gap: 8, paddingHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  margins: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+});

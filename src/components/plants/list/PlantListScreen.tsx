@@ -1,3 +1,4 @@
+import { ActiveFilterBar } from '../filter/ActiveFilterBar';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
@@ -9,14 +10,11 @@ import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { Screen } from '../../ui/layout/Screen';
 import { EmptyCollection } from './EmptyCollection';
 import { PlantList } from './PlantList';
-import { PlantListTitleBar } from './PlantListTitleBar';
-import { SearchAndFilters } from './SearchAndFilters';
 import { SelectionBar } from './SelectionBar';
-import { SelectionHeader } from './SelectionHeader';
 
 function Collection(): ReactElement {
   const searchText = useSearchStore((state) => state.searchText);
-  const { sections, answer } = usePlantSections(searchText);
+  const { sections, ownershipResult } = usePlantSections(searchText);
   const isSelecting = useIsSelecting();
   const isFocused = useIsFocused();
 
@@ -35,10 +33,8 @@ function Collection(): ReactElement {
 
   return (
     <>
-      {isSelecting && <SelectionHeader sections={sections} />}
-      {!isSelecting && searchText === null && <PlantListTitleBar />}
-      <SearchAndFilters />
-      <PlantList sections={sections} answer={answer} searchText={searchText ?? ''} />
+      <PlantList sections={sections} ownershipResult={ownershipResult} searchText={searchText} />
+      {ownershipResult === null && <ActiveFilterBar />}
       {isSelecting && <SelectionBar />}
     </>
   );

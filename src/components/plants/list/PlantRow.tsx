@@ -1,4 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { useSearchStore } from '../../../hooks/stores/useSearchStore';
+import { ExcerptText } from '../search/ExcerptText';
+import { findExcerpt } from '../../../utils/domain/search/findExcerpt';
+import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
@@ -10,7 +14,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
 import { isPlantOverdue } from '../../../utils/domain/care/watering';
-import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
+import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../shared/PlantSummary';
 import { StatusBadge } from '../../shared/StatusBadge';
@@ -86,6 +90,7 @@ function StatusRowContent({
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
+        isMuted={!isActiveStatus(plant.status)}
         lead={
           <>
             <StatusBadge status={plant.status} />
@@ -99,11 +104,50 @@ function StatusRowContent({
   );
 }
 
+function ExcerptRowContent({ plant, selectionMark }: RowContentProps): ReactElement {
+  const { t } = useTranslation();
+  const searchText = useSearchStore((state) => state.searchText);
+  const excerpt = findExcerpt(plant, searchText ?? '');
+  const isFormer = !isActiveStatus(plant.status);
+  const label = joinDetails([
+    getFullName(plant),
+    t(`status.${plant.status}`),
+    excerpt && t(`fields.${excerpt.field}`),
+    excerpt && excerpt.prefix + excerpt.match + excerpt.suffix,
+  ]);
+  return (
+    <SelectablePlant plantId={plant.id} label={label}>
+      <PlantSummary
+        plant={plant}
+        isMuted={isFormer}
+        lead={
+          <>
+            {isFormer && <StatusBadge status={plant.status} />}
+            {excerpt && <ExcerptText {...excerpt} />}
+          </>
+        }
+        accessory={selectionMark}
+      />
+    </SelectablePlant>
+  );
+}
+
+const ROW_CONTENTS: Record<PlantSectionKey, ComponentType<RowContentProps>> = {
+  due: DueRowContent,
+  resume: DueRowContent,
+  all: StatusRowContent,
+  owned: StatusRowContent,
+  similar: StatusRowContent,
+  former: StatusRowContent,
+  otherFields: ExcerptRowContent,
+};
+
 interface PlantRowProps extends SegmentPosition {
   plant: Plant;
   /** The next watering date, or the end of the plant's rest. */
   plannedDate: CalendarDate | null;
   sectionKey: PlantSectionKey;
+  extraField: PlantSortKey | null;
   onWater: (plantIds: string[]) => void;
 }
 
@@ -111,15 +155,16 @@ export const PlantRow = memo(function PlantRow({
   plant,
   plannedDate,
   sectionKey,
+  extraField,
   onWater,
   ...position
 }: PlantRowProps): ReactElement {
   const { t } = useTranslation();
-  const details = useRowDetails(plant, sectionKey);
+  const details = useRowDetails(plant, extraField);
   const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
   const isDueRow = isWateringSection(sectionKey);
-  const RowContent = isDueRow ? DueRowContent : StatusRowContent;
+  const RowContent = ROW_CONTENTS[sectionKey];
   return (
     <CardSegment {...position} isHighlighted={isSelected}>
       <View style={styles.row}>

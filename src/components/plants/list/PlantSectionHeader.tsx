@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { PlantSection } from '../../../hooks/plants/usePlantSections';
-import { useUpdateSettings } from '../../../hooks/settings/useSettings';
+import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { EMPTY_FILTER } from '../../../utils/domain/plants/plantFilter';
+import { joinDetails } from '../../../utils/localization/joinDetails';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SectionHeader } from '../../ui/layout/Section';
+import { FilterChips } from '../filter/FilterChips';
+import { LayoutButton } from '../filter/LayoutButton';
+import { SortButton } from '../filter/SortButton';
 import { isWateringSection } from './listItems';
-import { SortButton } from './SortButton';
 
 function NoFilterResults(): ReactElement {
   const { t } = useTranslation();
@@ -24,9 +28,30 @@ function NoFilterResults(): ReactElement {
       <Button
         variant="tinted"
         label={t('plants.clearFilters')}
-        onPress={() => updateSettings.mutate({ statusFilter: [], locationFilter: null })}
+        onPress={() => updateSettings.mutate(EMPTY_FILTER)}
       />
     </EmptyState>
+  );
+}
+
+export function AllPlantsHeader({ plantCount }: { plantCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  return (
+    <View style={[styles.header, styles.allPlantsHeader]}>
+      <SectionHeader
+        title={t('plants.sections.all')}
+        detail={formatNumber(plantCount)}
+        action={
+          <View style={styles.actions}>
+            <SortButton />
+            <LayoutButton />
+          </View>
+        }
+      />
+      <FilterChips />
+      {plantCount === 0 && <NoFilterResults />}
+    </View>
   );
 }
 
@@ -41,27 +66,32 @@ export function PlantSectionHeader({
 }: PlantSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { locationFilter } = useSettings();
   const isSelecting = useIsSelecting();
-  const action = isWateringSection(key) ? (
-    <Button
-      variant="text"
-      tone="water"
-      label={t('watering.waterAll')}
-      onPress={() => onWater(plants.map(({ id }) => id))}
-    />
-  ) : (
-    key === 'all' && <SortButton />
-  );
+  const isWatering = isWateringSection(key);
   return (
     <View style={styles.header}>
       <SectionHeader
         title={t(`plants.sections.${key}`)}
-        detail={formatNumber(plants.length)}
-        action={!isSelecting && action}
+        detail={joinDetails([formatNumber(plants.length), isWatering ? locationFilter : null])}
+        action={
+          isWatering && (
+            <Button
+              variant="text"
+              tone="water"
+              label={t('watering.waterAll')}
+              isDisabled={isSelecting}
+              onPress={() => onWater(plants.map(({ id }) => id))}
+            />
+          )
+        }
       />
-      {plants.length === 0 && <NoFilterResults />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 6 } });
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+  allPlantsHeader: { paddingBottom: 6 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1, marginRight: -8 },
+});

@@ -1,66 +1,98 @@
 import type { PlantSection, PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import type { Plant } from '../../../utils/domain/plants/plant';
-import type { PlantLayout } from '../../../utils/domain/settings/settings';
+import type { PlantGroup } from '../../../utils/domain/plants/plantGroups';
+import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/Card';
 
-export const GALLERY_COLUMN_COUNT = 2;
-
-/** A longer watering section is collapsed, so that "All plants" stays within reach. */
-const COLLAPSED_ROW_COUNT = 12;
+/** A longer watering section is collapsed, so that "All plants" starts on the first screen. */
+const MAX_UNCOLLAPSED_ROW_COUNT = 5;
+const COLLAPSED_ROW_COUNT = 3;
 
 export type PlantListItem = { key: string; section: PlantSection } & (
-  | { type: 'header' }
-  | { type: 'row'; plant: Plant; index: number }
-  | { type: 'galleryRow'; plants: Plant[] }
-  | { type: 'expander' }
+  | { type: 'sectionHeader' }
+  | { type: 'allPlantsHeader' }
+  | { type: 'groupHeading'; group: PlantGroup }
+  | { type: 'row'; plant: Plant; position: SegmentPosition }
+  | { type: 'galleryRow'; plants: Plant[]; columnCount: number }
+  | { type: 'expander'; isExpanded: boolean }
 );
+
+interface ListLayout {
+  /** `null` shows rows. */
+  galleryColumnCount: number | null;
+  expandedKeys: PlantSectionKey[];
+}
 
 export function isWateringSection(key: PlantSectionKey): boolean {
   return key === 'due' || key === 'resume';
 }
 
-function createRows(section: PlantSection, plants: Plant[]): PlantListItem[] {
+/** `segmentCount` is the row count of the card, which can end with an expander. */
+function createRows(section: PlantSection, plants: Plant[], segmentCount = plants.length): PlantListItem[] {
   return plants.map((plant, index) => ({
     type: 'row',
     key: section.key + plant.id,
     section,
     plant,
-    index,
+    position: getSegmentPosition(index, segmentCount),
   }));
 }
 
-/** Each row has a watering button, so these sections stay rows in the gallery layout. */
 function createWateringRows(section: PlantSection, isExpanded: boolean): PlantListItem[] {
   const { key, plants } = section;
-  if (isExpanded || plants.length <= COLLAPSED_ROW_COUNT) return createRows(section, plants);
+  if (plants.length <= MAX_UNCOLLAPSED_ROW_COUNT) return createRows(section, plants);
+  const visiblePlants = isExpanded ? plants : plants.slice(0, COLLAPSED_ROW_COUNT);
   return [
-    ...createRows(section, plants.slice(0, COLLAPSED_ROW_COUNT)),
-    { type: 'expander', key: `${key}Expander`, section },
+    ...createRows(section, visiblePlants, visiblePlants.length + 1),
+    { type: 'expander', key: `${key}Expander`, section, isExpanded },
   ];
 }
 
-function createGalleryRows(section: PlantSection): PlantListItem[] {
-  const { key, plants } = section;
-  return Array.from({ length: Math.ceil(plants.length / GALLERY_COLUMN_COUNT) }, (_, rowIndex) => {
-    const startIndex = rowIndex * GALLERY_COLUMN_COUNT;
-    const rowPlants = plants.slice(startIndex, startIndex + GALLERY_COLUMN_COUNT);
-    return { type: 'galleryRow', key: key + rowIndex, section, plants: rowPlants };
+function createGalleryRows(section: PlantSection, plants: Plant[], columnCount: number): PlantListItem[] {
+  return Array.from({ length: Math.ceil(plants.length / columnCount) }, (_, rowIndex) => {
+    const rowPlants = plants.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
+    const key = `${section.key}Gallery${rowPlants[0]?.id}`;
+    return { type: 'galleryRow', key, section, plants: rowPlants, columnCount };
   });
 }
 
-/** Omits empty sections, except "All plants", whose header explains the empty result. */
-export function createListItems(
-  sections: PlantSection[],
-  layout: PlantLayout,
-  isExpanded: boolean,
+function createSectionContent(
+  section: PlantSection,
+  { galleryColumnCount, expandedKeys }: ListLayout,
 ): PlantListItem[] {
-  function createSectionRows(section: PlantSection): PlantListItem[] {
-    if (isWateringSection(section.key)) return createWateringRows(section, isExpanded);
-    return layout === 'list' ? createRows(section, section.plants) : createGalleryRows(section);
-  }
+  const { key, plants, groups } = section;
+  // A gallery tile has no watering button and no excerpt, so these sections are always rows.
+  if (isWateringSection(key)) return createWateringRows(section, expandedKeys.includes(key));
+  if (key === 'otherFields') return createRows(section, plants);
+
+  const createPlantItems = (itemPlants: Plant[]): PlantListItem[] =>
+    galleryColumnCount === null
+      ? createRows(section, itemPlants)
+      : createGalleryRows(section, itemPlants, galleryColumnCount);
+  if (!groups) return createPlantItems(plants);
+  return groups.flatMap((group) => [
+    { type: 'groupHeading', key: `${key}Heading${group.plants[0]?.id}`, section, group },
+    ...createPlantItems(group.plants),
+  ]);
+}
+
+/** Omits empty sections, except "All plants", whose header explains the empty result. */
+export function createListItems(sections: PlantSection[], layout: ListLayout): PlantListItem[] {
   return sections
     .filter(({ key, plants }) => key === 'all' || plants.length > 0)
     .flatMap((section) => [
-      { type: 'header', key: section.key, section },
-      ...createSectionRows(section),
+      { type: section.key === 'all' ? 'allPlantsHeader' : 'sectionHeader', key: section.key, section },
+      ...createSectionContent(section, layout),
     ]);
+}
+
+/** Returns the item index of the first heading of each initial, in list order. */
+export function indexInitials(items: PlantListItem[]): Map<string | null, number> {
+  const indexesByInitial = new Map<string | null, number>();
+  items.forEach((item, itemIndex) => {
+    const group = item.type === 'groupHeading' ? item.group : null;
+    if (group?.type === 'name' && !indexesByInitial.has(group.initial)) {
+      indexesByInitial.set(group.initial, itemIndex);
+    }
+  });
+  return indexesByInitial;
 }

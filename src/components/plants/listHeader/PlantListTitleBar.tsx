@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
-import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { setSelection } from '../../../hooks/stores/useSelectionStore';
 import { IconButton } from '../../ui/IconButton';
 import { TabHeader } from '../../ui/layout/ScreenHeader';
@@ -10,9 +9,7 @@ import { MenuSheet } from '../../ui/sheet/MenuSheet';
 
 export function PlantListTitleBar(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isGallery = useSettings().plantLayout === 'gallery';
-  const updateSettings = useUpdateSettings();
+  const openInsights = useOpenInsights();
   const openNewPlantForm = useOpenNewPlantForm();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -21,11 +18,6 @@ export function PlantListTitleBar(): ReactElement {
         icon="dots-horizontal"
         label={t('common.more')}
         onPress={() => setIsMenuOpen(true)}
-      />
-      <IconButton
-        icon={isGallery ? 'format-list-bulleted' : 'view-grid-outline'}
-        label={isGallery ? t('plants.showList') : t('plants.showGallery')}
-        onPress={() => updateSettings.mutate({ plantLayout: isGallery ? 'list' : 'gallery' })}
       />
       <IconButton variant="filled" icon="plus" label={t('plants.new')} onPress={openNewPlantForm} />
       {isMenuOpen && (
@@ -36,15 +28,7 @@ export function PlantListTitleBar(): ReactElement {
               label: t('selection.start'),
               onPress: () => setSelection([]),
             },
-            {
-              icon: 'chart-box-outline',
-              label: t('insights.title'),
-              onPress: () =>
-                navigation.navigate('Tabs', {
-                  screen: 'PlantsTab',
-                  params: { screen: 'Insights' },
-                }),
-            },
+            { icon: 'chart-donut', label: t('insights.title'), onPress: openInsights },
           ]}
           onClose={() => setIsMenuOpen(false)}
         />

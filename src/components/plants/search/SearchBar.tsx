@@ -1,14 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { CancelButton } from '../../ui/CancelButton';
 import { SearchField } from '../../ui/form/SearchField';
-import { FilterChips } from './FilterChips';
 
-/** Stays visible during multi-select, so that the list does not move under a long press. */
-export function SearchAndFilters(): ReactElement {
+/** `accessory` is beside the field while the search is closed. */
+export function SearchBar({ accessory }: { accessory: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const searchText = useSearchStore((state) => state.searchText);
   const isSearching = searchText !== null;
@@ -19,8 +18,7 @@ export function SearchAndFilters(): ReactElement {
   }
 
   return (
-    <View style={[styles.controls, isSearching && styles.searchingControls]}>
-      <View style={styles.searchLine}>
+    <View style={styles.bar}>
         <View style={styles.searchField}>
           <SearchField
             placeholder={t('plants.searchPlaceholder')}
@@ -30,16 +28,12 @@ export function SearchAndFilters(): ReactElement {
             onFocus={() => setSearchText(searchText ?? '')}
           />
         </View>
-        {isSearching && <CancelButton onPress={closeSearch} />}
-      </View>
-      {!searchText?.trim() && <FilterChips />}
+        {isSearching ? <CancelButton onPress={closeSearch} /> : accessory}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 4 },
-  searchingControls: { paddingTop: 8 },
-  searchLine: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
   searchField: { flex: 1 },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PLANT_SORT_KEYS } from '../../../constants/plants';
@@ -20,6 +21,7 @@ export function SortButton(): ReactElement {
         label={keyLabel}
         accessibilityLabel={t('sort.current', { key: keyLabel })}
         onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
       />
       {isSheetOpen && (
         <OptionSheet
@@ -43,3 +45,5 @@ export function SortButton(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
+import { useSettings } from '../../../hooks/settings/useSettings';
+import { useToday } from '../../../hooks/useToday';
+import { getPlannedWateringDate } from '../../../utils/domain/care/watering';
+import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
+import { Button } from '../../ui/Button';
+import { CardSegment } from '../../ui/layout/Card';
+import { GalleryRow } from './GalleryRow';
+import { GroupHeading } from './GroupHeading';
+import type { PlantListItem } from './listItems';
+import { PlantRow } from './PlantRow';
+import { AllPlantsHeader, PlantSectionHeader } from './PlantSectionHeader';
+
+/** "All plants" shows the value that it is sorted by, and a search result shows the price. */
+function getExtraField(sectionKey: PlantSectionKey, sortKey: PlantSortKey): PlantSortKey | null {
+  if (sectionKey === 'all') return sortKey;
+  return sectionKey === 'owned' || sectionKey === 'similar' ? 'priceAmount' : null;
+}
+
+interface PlantListCellProps {
+  item: PlantListItem;
+  onWater: (plantIds: string[]) => void;
+  onExpandedChange: (sectionKey: PlantSectionKey, isExpanded: boolean) => void;
+}
+
+export function PlantListCell({ item, onWater, onExpandedChange }: PlantListCellProps): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const today = useToday();
+  const { section } = item;
+  const extraField = getExtraField(section.key, settings.sortKey);
+
+  switch (item.type) {
+    case 'sectionHeader':
+      return <PlantSectionHeader section={section} onWater={onWater} />;
+    case 'allPlantsHeader':
+      return <AllPlantsHeader plantCount={section.plants.length} />;
+    case 'groupHeading':
+      return <GroupHeading group={item.group} />;
+    case 'galleryRow':
+      return <GalleryRow plants={item.plants} columnCount={item.columnCount} extraField={extraField} />;
+    case 'row':
+      return (
+        <PlantRow
+          plant={item.plant}
+          plannedDate={getPlannedWateringDate(item.plant, today, settings)}
+          sectionKey={section.key}
+          extraField={extraField}
+          onWater={onWater}
+          {...item.position}
+        />
+      );
+    case 'expander':
+      return (
+        <CardSegment isFirst={false} isLast>
+          <Button
+            variant="text"
+            label={item.isExpanded ? t('plants.showFewer') : t('common.showAll', { total: section.plants.length })}
+            onPress={() => onExpandedChange(section.key, !item.isExpanded)}
+          />
+        </CardSegment>
+      );
+  }
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Tone } from '../../../constants/theme';
+import type { OwnershipResult, OwnershipStatus } from '../../../utils/domain/search/ownership';
+import { PlantName } from '../../shared/PlantName';
+import { Notice } from '../../ui/feedback/Notice';
+import type { IconName } from '../../ui/Icon';
+
+interface StatusAppearance {
+  icon: IconName;
+  tone: Tone;
+  /** True if the message continues with the name of the best match. */
+  showsName: boolean;
+}
+
+const STATUS_APPEARANCES: Record<OwnershipStatus, StatusAppearance> = {
+  owned: { icon: 'check-circle', tone: 'primary', showsName: true },
+  probablyOwned: { icon: 'check-circle', tone: 'primary', showsName: true },
+  number: { icon: 'tag-outline', tone: 'primary', showsName: true },
+  genus: { icon: 'family-tree', tone: 'neutral', showsName: false },
+  similar: { icon: 'approximately-equal-box', tone: 'warning', showsName: true },
+  ownedBefore: { icon: 'history', tone: 'neutral', showsName: true },
+  partialName: { icon: 'text-search', tone: 'neutral', showsName: false },
+  detail: { icon: 'text-search', tone: 'neutral', showsName: false },
+  notOwned: { icon: 'sprout-outline', tone: 'neutral', showsName: false },
+};
+
+export function OwnershipNotice({
+  ownershipResult: { ownershipStatus, bestMatch },
+}: {
+  ownershipResult: OwnershipResult;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone, showsName } = STATUS_APPEARANCES[ownershipStatus];
+  return (
+    <View style={styles.notice}>
+      <Notice
+        icon={icon} tone={tone}
+        titleVariant="title"
+        title={t(`ownership.${ownershipStatus}.title`)}
+        message={t(`ownership.${ownershipStatus}.message`)}
+        detail={showsName && bestMatch && <PlantName plant={bestMatch} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { marginTop: 8 } });
