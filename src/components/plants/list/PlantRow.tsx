@@ -37,9 +37,10 @@ function DueRowContent({ plant, details, selectionMark }: RowContentProps): Reac
   const { t } = useTranslation();
   const { describeDueDate } = usePlantFormatters();
   const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'water';
+  const resumeText = plant.lastWateringDate === null ? t('watering.neverWatered') : t('watering.restOver');
   const dueText =
     plant.nextWateringDate === null
-      ? t('watering.restOver')
+      ? resumeText
       : describeDueDate(plant.nextWateringDate);
   return (
     <SelectablePlant plantId={plant.id} label={joinDetails([getFullName(plant), dueText, details])}>
