@@ -101,7 +101,7 @@ describe.each(BULK_ACTIONS)('$action', ({ action, complete, sql, expectedRows })
 it('waters one location in three taps', async () => {
   const app = await renderApp({ plants });
 
-  await pressButton('Location');
+  await pressButton('Filter');
   await chooseOption(/^Shelf/);
   await waitForRowNames(['Crassula', 'Crassula']);
   await pressButton('Water all');

@@ -32,7 +32,6 @@ const careLogs = [
 
 async function openInsights(seed = { plants, careLogs }) {
   await renderApp(seed);
-  await pressButton('More actions');
   await pressButton('Insights');
   await screen.findByText('Collection size');
 }
@@ -47,6 +46,14 @@ it('counts a genus regardless of letter case', async () => {
   await openInsights();
 
   expect(screen.getByLabelText('Agave: 2')).toBeOnTheScreen();
+});
+
+it('counts names without a genus as "Other"', async () => {
+  const names = ['Agave parryi', 'E. lola', 'String of pearls'];
+
+  await openInsights({ plants: names.map((name) => createPlantFixture({ name })) });
+
+  expect(screen.getByLabelText('Other: 2')).toBeOnTheScreen();
 });
 
 it('totals each currency separately', async () => {

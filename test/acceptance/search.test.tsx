@@ -6,7 +6,7 @@ import { enterText, pressButton } from '../helpers/userActions';
 
 const plants = [
   createPlantFixture({ name: 'Haworthiopsis attenuata', location: 'Shelf 1', priceAmount: 400 }),
-  createPlantFixture({ name: 'Mammillaria plumosa', seller: 'Kakteen-Gärtnerei' }),
+  createPlantFixture({ name: 'Mammillaria plumosa', seller: 'Kakteen-Gärtnerei', accessionNumber: '5', notes: 'Swapped for an Aloe ferox' }),
   createPlantFixture({
     name: 'Aloe polyphylla',
     status: 'dead',
@@ -19,13 +19,15 @@ it.each([
   ['H. attenuata', 'You already own this'],
   ['haworthia attenuata', 'You probably own this'],
   ['Mamillaria plumosa', 'You own something similar'],
+  ['Mamillaria', 'You own this genus'],
+  ['No. 5', 'Found by number'],
   ['Ariocarpus retusus', 'Not in your collection'],
-])('answers "%s" with "%s" despite an active filter', async (query, expectedAnswer) => {
+])('for "%s", shows "%s" despite an active filter', async (query, expectedTitle) => {
   await renderApp({ plants, settings: { statusFilter: ['dormant'] } });
 
   await enterText('Search', query);
 
-  expect(await screen.findByText(expectedAnswer)).toBeOnTheScreen();
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 it('finds a substring of any text field regardless of case and accents', async () => {
@@ -42,6 +44,16 @@ it('lists a plant found by its epithet alone as owned, not as similar', async ()
   await enterText('Search', 'plumosa');
 
   expect(await screen.findByRole('heading', { name: 'In your collection' })).toBeOnTheScreen();
+});
+
+it('lists a name from the notes under its own heading, with the matched text', async () => {
+  await renderApp({ plants });
+
+  await enterText('Search', 'aloe ferox');
+
+  expect(await screen.findByText('Not in your collection')).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Found in other details' })).toBeOnTheScreen();
+  expect(screen.getByText('Notes · Swapped for an Aloe ferox')).toBeOnTheScreen();
 });
 
 it('shows the location and price of a match', async () => {

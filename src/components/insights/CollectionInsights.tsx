@@ -7,7 +7,7 @@ import { calculateGenusDistribution, calculateSizeHistory, calculateSpending } f
 import type { Plant } from '../../utils/domain/plants/plant';
 import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
-import { BarList } from './BarList';
+import { type Bar, BarList } from './BarList';
 import { InsightSection } from './InsightSection';
 import { AreaChart } from './TimeCharts';
 

@@ -91,7 +91,6 @@ function StatusRowContent({
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
-        isMuted={!isActiveStatus(plant.status)}
         lead={
           <>
             <StatusBadge status={plant.status} />
@@ -120,7 +119,6 @@ function ExcerptRowContent({ plant, selectionMark }: RowContentProps): ReactElem
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
-        isMuted={isFormer}
         lead={
           <>
             {isFormer && <StatusBadge status={plant.status} />}
