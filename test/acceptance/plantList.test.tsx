@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { createTestServices } from '../helpers/createTestContext';
+import { screen } from '@testing-library/react-native';
 import { createPlantFixture, createPlantFixtures } from '../fixtures/recordFixtures';
 import { waitForRowNames, waitForRows } from '../helpers/appAssertions';
 import { renderApp, restartApp } from '../helpers/renderApp';
@@ -95,6 +96,23 @@ it('shows the year of a far watering date', async () => {
   expect(await screen.findByText(/Jul.* 2028/)).toBeOnTheScreen();
 });
 
+/** `pauseDatabase` delays every SQL statement until the function that it returns is called. */
+function createPausableServices() {
+  const services = createTestServices();
+  let pause = Promise.resolve();
+  async function openSqlConnection() {
+    const connection = await services.openSqlConnection();
+    const executeSql = (sql, params) => pause.then(() => connection.executeSql(sql, params));
+    return { ...connection, executeSql };
+  }
+  function pauseDatabase() {
+    let resumeDatabase;
+    pause = new Promise((resolve) => (resumeDatabase = resolve));
+    return resumeDatabase;
+  }
+  return { services: { ...services, openSqlConnection }, pauseDatabase };
+}
+
 describe('filters', () => {
   const locatedPlants = [
     createPlantFixture({ name: 'Aloe ferox', location: 'Patio', status: 'dead' }),
@@ -103,10 +121,14 @@ describe('filters', () => {
   ];
 
   it('applies both of two status taps that precede the first write', async () => {
-    await renderApp({ plants: locatedPlants });
-    const chips = await screen.findAllByRole('checkbox', { name: /Dormant|Dead/ });
+    const { services, pauseDatabase } = createPausableServices();
+    await renderApp({ plants: locatedPlants }, services);
+    await screen.findByText('All plants');
+    const resumeDatabase = pauseDatabase();
 
-    await Promise.all(chips.map((chip) => fireEvent.press(chip)));
+    await toggleCheckbox('Dormant');
+    await toggleCheckbox('Dead');
+    resumeDatabase();
 
     await waitForRowNames(['Aloe ferox', 'Aloe vera']);
   });

@@ -61,7 +61,7 @@ it('shows the location and price of a match', async () => {
 
   await enterText('Search', 'Haworthiopsis attenuata');
 
-  expect(await screen.findByText(/Shelf 1 · \D*4\.00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/4\.00 · Shelf 1/)).toBeOnTheScreen();
 });
 
 it('lists a dead plant under "Owned before" with its date and reason', async () => {

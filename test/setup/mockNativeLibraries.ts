@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { setDeviceLocale } from '../fakes/fakeLocalization';
 import { resetStores } from '../fakes/resettableZustand';
 import './linkFakeNativeModules';
@@ -29,6 +30,8 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   // The app runs on real timers, so queries, lists and navigators update outside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  // Reanimated's `useScrollOffset` needs a view tag, which the preset's mock does not return.
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
   resetStores();
   setDeviceLocale();
 });

@@ -68,7 +68,7 @@ export function usePlant(plantId: string): UseQueryResult<Plant | null> {
   const queryClient = useQueryClient();
   return useDatabaseQuery<Plant | null>(
     [...QUERY_KEYS.plant, plantId],
-    (session) => selectPlant(session, plantId),
+    (session, today) => selectPlant(session, plantId, today),
     {
       // The list's copy lets a screen open without a loading state.
       placeholderData: () =>

@@ -21,7 +21,7 @@ function NoFilterResults(): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
     <EmptyState
-      icon="filter-outline"
+      growthForm="pad"
       title={t('plants.noResultsTitle')}
       message={t('plants.noResultsMessage')}
     >
