@@ -15,13 +15,16 @@ describe('matchNamePairs', () => {
     expect(matchNamePairs(fileBytes)).toEqual(lines.map((line) => line.split('\t')[2]));
   });
 
-  it.each(['heldOutNames.tsv', 'tuningNames.tsv'])('matches at least 9 in 10 pairs of %s', (fileName) => {
-    const matchTypes = matchNamePairs(readFixture(fileName));
+  it.each(['heldOutNames.tsv', 'tuningNames.tsv'])(
+    'matches at least 9 in 10 pairs of %s',
+    (fileName) => {
+      const matchTypes = matchNamePairs(readFixture(fileName));
 
-    const matchCount = matchTypes.filter((matchType) => matchType !== 'none').length;
+      const matchCount = matchTypes.filter((matchType) => matchType !== 'none').length;
 
-    expect(matchCount / matchTypes.length).toBeGreaterThanOrEqual(0.9);
-  });
+      expect(matchCount / matchTypes.length).toBeGreaterThanOrEqual(0.9);
+    },
+  );
 
   it('reads a file with a byte order mark and CRLF line ends', () => {
     const text = '\ufeffQuery\tOwned\r\naloe vera\tAloe vera\r\n';

@@ -1,7 +1,7 @@
-import { createTestServices } from '../helpers/createTestContext';
 import { screen } from '@testing-library/react-native';
 import { createPlantFixture, createPlantFixtures } from '../fixtures/recordFixtures';
 import { waitForRowNames, waitForRows } from '../helpers/appAssertions';
+import { createTestServices } from '../helpers/createTestContext';
 import { renderApp, restartApp } from '../helpers/renderApp';
 import {
   chooseOption,
@@ -201,7 +201,11 @@ describe('"Time to Water"', () => {
   it('shows the three most overdue of six due plants', async () => {
     await renderApp({ plants: createDuePlants(6) });
 
-    expect(await listWaterButtonLabels()).toEqual(['Water Plant 4', 'Water Plant 5', 'Water Plant 6']);
+    expect(await listWaterButtonLabels()).toEqual([
+      'Water Plant 4',
+      'Water Plant 5',
+      'Water Plant 6',
+    ]);
   });
 
   it('shows every due plant after "Show all"', async () => {
@@ -222,7 +226,10 @@ describe('"Time to Water"', () => {
 it('shows genus headings for 50 plants', async () => {
   const sedums = createPlantFixtures(49, { name: 'Sedum acre' });
 
-  await renderApp({ plants: [...sedums, createPlantFixture({ name: 'Aloe vera' })] });
+  await renderApp({
+    plants: [...sedums, createPlantFixture({ name: 'Aloe vera' })],
+    isUnlocked: true,
+  });
 
   expect(await screen.findByRole('heading', { name: 'Sedum' })).toBeOnTheScreen();
 });

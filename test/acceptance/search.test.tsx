@@ -6,7 +6,12 @@ import { enterText, pressButton } from '../helpers/userActions';
 
 const plants = [
   createPlantFixture({ name: 'Haworthiopsis attenuata', location: 'Shelf 1', priceAmount: 400 }),
-  createPlantFixture({ name: 'Mammillaria plumosa', seller: 'Kakteen-Gärtnerei', accessionNumber: '5', notes: 'Swapped for an Aloe ferox' }),
+  createPlantFixture({
+    name: 'Mammillaria plumosa',
+    seller: 'Kakteen-Gärtnerei',
+    accessionNumber: '5',
+    notes: 'Swapped for an Aloe ferox',
+  }),
   createPlantFixture({
     name: 'Aloe polyphylla',
     status: 'dead',

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { getFirstDate, getMonthOfDate } from '../../utils/domain/calendar/calendarMonth';
-import { calculateGenusDistribution, calculateSizeHistory, calculateSpending } from '../../utils/domain/insights/insights';
+import {
+  calculateGenusDistribution,
+  calculateSizeHistory,
+  calculateSpending,
+} from '../../utils/domain/insights/insights';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
@@ -48,7 +52,10 @@ export function GenusInsight({ plants }: InsightProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { genusCounts, otherPlantCount } = calculateGenusDistribution(plants, VISIBLE_GENUS_COUNT);
-  const bars: Bar[] = genusCounts.map(({ genus, plantCount }) => ({ label: genus, value: plantCount }));
+  const bars: Bar[] = genusCounts.map(({ genus, plantCount }) => ({
+    label: genus,
+    value: plantCount,
+  }));
   if (otherPlantCount > 0) {
     bars.push({ label: t('plants.otherGenera'), value: otherPlantCount, color: 'other' });
   }

@@ -15,7 +15,8 @@ export function usePlantFilter(plants: Plant[]): PlantFilter {
     [statusFilter, locationFilter, genusFilter, plants],
   );
 
-  const hasUnusedFilter = filter.locationFilter !== locationFilter || filter.genusFilter !== genusFilter;
+  const hasUnusedFilter =
+    filter.locationFilter !== locationFilter || filter.genusFilter !== genusFilter;
   useEffect(() => {
     if (hasUnusedFilter) updateSettings((settings) => clearUnusedFilters(settings, plants));
   }, [hasUnusedFilter, plants, updateSettings]);

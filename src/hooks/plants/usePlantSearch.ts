@@ -1,11 +1,16 @@
-import { getSearchFields, type SearchFields } from '../../utils/domain/search/searchFields';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import type { PlantNameFields } from '../../utils/domain/names/matchNames';
 import { findNameMatches } from '../../utils/domain/names/nameIndex';
 import type { Plant } from '../../utils/domain/plants/plant';
 import type { PlantMatch } from '../../utils/domain/search/ownership';
-import { createSearchIndex, type SearchIndex, searchPlants, type SearchResult } from '../../utils/domain/search/plantSearch';
+import {
+  createSearchIndex,
+  type SearchIndex,
+  searchPlants,
+  type SearchResult,
+} from '../../utils/domain/search/plantSearch';
+import { getSearchFields, type SearchFields } from '../../utils/domain/search/searchFields';
 import { usePlants } from './usePlants';
 
 let cache: { plants: Plant[]; entries: SearchFields[]; index: SearchIndex } | undefined;

@@ -3,7 +3,12 @@ import { filterDuePlants, isReadyToResume } from '../../utils/domain/care/wateri
 import type { Plant } from '../../utils/domain/plants/plant';
 import { EMPTY_FILTER, filterPlants } from '../../utils/domain/plants/plantFilter';
 import { groupPlants, type PlantGroup } from '../../utils/domain/plants/plantGroups';
-import { determineOwnership, MATCH_GROUPS, type MatchGroup, type OwnershipResult } from '../../utils/domain/search/ownership';
+import {
+  determineOwnership,
+  MATCH_GROUPS,
+  type MatchGroup,
+  type OwnershipResult,
+} from '../../utils/domain/search/ownership';
 import { useSettings } from '../settings/useSettings';
 import { useToday } from '../useToday';
 import { usePlantFilter } from './usePlantFilter';

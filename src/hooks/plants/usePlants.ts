@@ -1,13 +1,13 @@
-import { useToday } from '../useToday';
-import { useSettings } from '../settings/useSettings';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import { selectChildPlants, selectPlant, selectPlants } from '../../utils/database/plantQueries';
 import { getFullName, type Plant } from '../../utils/domain/plants/plant';
 import { type PlantSort, rankNames, sortPlants } from '../../utils/domain/plants/plantSort';
+import { useSettings } from '../settings/useSettings';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFormatters } from '../useFormatters';
+import { useToday } from '../useToday';
 
 export interface Lineage {
   parent: Plant | null;

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PLANT_STATUSES } from '../../../constants/plants';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import { EMPTY_FILTER, isFilterActive, isLivingFilter } from '../../../utils/domain/plants/plantFilter';
+import {
+  EMPTY_FILTER,
+  isFilterActive,
+  isLivingFilter,
+} from '../../../utils/domain/plants/plantFilter';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
+import { BottomBar } from '../../ui/layout/BottomBar';
 import { LiveText } from '../../ui/LiveText';
 
 /**
@@ -30,7 +34,7 @@ export function ActiveFilterBar(): ReactElement | null {
         .join(t('common.listSeparator'));
   const filters = joinDetails([locationFilter, genusFilter, statusText]);
   return (
-    <View style={styles.bar}>
+    <BottomBar style={styles.bar}>
       <Icon name="tune-variant" size={18} color="primary" />
       <LiveText variant="calloutStrong" color="primary" numberOfLines={2} style={styles.text}>
         {t('plants.activeFilters', { filters })}
@@ -41,7 +45,7 @@ export function ActiveFilterBar(): ReactElement | null {
         label={t('plants.showAllPlants')}
         onPress={() => updateSettings.mutate(EMPTY_FILTER)}
       />
-    </View>
+    </BottomBar>
   );
 }
 

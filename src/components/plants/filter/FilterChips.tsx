@@ -4,11 +4,15 @@ import { PLANT_STATUSES } from '../../../constants/plants';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { getGenusName } from '../../../utils/domain/names/getGenusName';
-import { isLivingFilter, LIVING_STATUSES, toggleStatus } from '../../../utils/domain/plants/plantFilter';
+import type { PlantStatus } from '../../../utils/domain/plants/plant';
+import {
+  isLivingFilter,
+  LIVING_STATUSES,
+  toggleStatus,
+} from '../../../utils/domain/plants/plantFilter';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
 import { FilterSheet } from './FilterSheet';
-import type { PlantStatus } from '../../../utils/domain/plants/plant';
 
 export function FilterChips(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +48,9 @@ export function FilterChips(): ReactElement {
         role="checkbox"
         label={t('plants.living')}
         isSelected={isLiving}
-        onPress={() => updateStatusFilter((statuses) => (isLivingFilter(statuses) ? [] : LIVING_STATUSES))}
+        onPress={() =>
+          updateStatusFilter((statuses) => (isLivingFilter(statuses) ? [] : LIVING_STATUSES))
+        }
       />
       {PLANT_STATUSES.map((status) => (
         <Chip

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { useFormatters } from '../../../hooks/useFormatters';
-import { countPlantsByGenus, countPlantsByLocation, isSameLocation, type PlantFilter } from '../../../utils/domain/plants/plantFilter';
+import {
+  countPlantsByGenus,
+  countPlantsByLocation,
+  isSameLocation,
+  type PlantFilter,
+} from '../../../utils/domain/plants/plantFilter';
 import { ChipGroup } from '../../ui/form/ChipGroup';
 import type { Option } from '../../ui/Option';
 import { Sheet } from '../../ui/sheet/Sheet';
@@ -32,7 +37,9 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactElement 
   const genusOptions = createOptions(
     countPlantsByGenus(plants).map(({ genus, plantCount }) => [genus, plantCount]),
   );
-  const selectedLocation = locationOptions.find(({ value }) => isSameLocation(value, locationFilter));
+  const selectedLocation = locationOptions.find(({ value }) =>
+    isSameLocation(value, locationFilter),
+  );
 
   return (
     <Sheet title={t('plants.filter')} onClose={onClose}>

@@ -1,6 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PLANT_SORT_KEYS } from '../../../constants/plants';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { Button } from '../../ui/Button';

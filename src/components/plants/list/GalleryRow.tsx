@@ -1,4 +1,3 @@
-import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { useRowDetails } from '../../../hooks/plants/useRowDetails';
 import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantCover } from '../../shared/PlantCover';
 import { PlantName } from '../../shared/PlantName';
@@ -35,7 +35,9 @@ const GalleryTile = memo(function GalleryTile({
       label={joinDetails([getFullName(plant), t(`status.${plant.status}`), details])}
     >
       <View style={styles.cover}>
-        <View style={[styles.image, isMuted && styles.mutedImage]}><PlantCover plant={plant} /></View>
+        <View style={[styles.image, isMuted && styles.mutedImage]}>
+          <PlantCover plant={plant} />
+        </View>
         <View style={[styles.overlay, isSelected && styles.selectedOverlay]}>
           <View style={styles.mark}>
             {isSelecting && <SelectionMark isSelected={isSelected} />}

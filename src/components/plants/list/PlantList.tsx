@@ -13,17 +13,17 @@ import type { OwnershipResult } from '../../../utils/domain/search/ownership';
 import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
 import { BackupPrompt } from '../../importExport/BackupPrompt';
 import { List } from '../../ui/layout/List';
+import { FilterSpacer } from '../filter/FilterSpacer';
 import { CollapsingHeader } from '../listHeader/CollapsingHeader';
 import { LetterJumpButton } from '../listHeader/LetterJumpButton';
+import { PlantListTitleBar } from '../listHeader/PlantListTitleBar';
 import { ShortcutRow } from '../listHeader/ShortcutRow';
 import { AddSearchedPlantButton } from '../search/AddSearchedPlantButton';
 import { OwnershipNotice } from '../search/OwnershipNotice';
 import { SearchBar } from '../search/SearchBar';
 import { createListItems, indexInitials, type PlantListItem } from './listItems';
 import { PlantListCell } from './PlantListCell';
-import { PlantListTitleBar } from '../listHeader/PlantListTitleBar';
 import { SelectionHeader } from './SelectionHeader';
-import { FilterSpacer } from '../filter/FilterSpacer';
 
 /** The height of the title bar at the default text size. It applies until the bar is measured. */
 const INITIAL_TITLE_HEIGHT = 60;
@@ -70,13 +70,19 @@ export const PlantList = memo(function PlantList({
   }
 
   function setSectionExpanded(sectionKey: PlantSectionKey, isExpanded: boolean): void {
-    setExpandedKeys((keys) => (isExpanded ? [...keys, sectionKey] : keys.filter((key) => key !== sectionKey)));
+    setExpandedKeys((keys) =>
+      isExpanded ? [...keys, sectionKey] : keys.filter((key) => key !== sectionKey),
+    );
     if (!isExpanded) listRef.current?.scrollToTop({ animated: false });
   }
 
   return (
     <View style={styles.container}>
-      <CollapsingHeader overlapHeight={titleHeight} scrollOffset={scrollOffset} isPinned={isSelecting}>
+      <CollapsingHeader
+        overlapHeight={titleHeight}
+        scrollOffset={scrollOffset}
+        isPinned={isSelecting}
+      >
         {hasTitle && (
           <View onLayout={({ nativeEvent }) => setMeasuredTitleHeight(nativeEvent.layout.height)}>
             {isSelecting ? <SelectionHeader sections={sections} /> : <PlantListTitleBar />}
@@ -115,7 +121,10 @@ export const PlantList = memo(function PlantList({
           <View style={styles.margins}>
             {ownershipResult === null && <FilterSpacer sections={sections} />}
             {ownershipResult && ownershipResult.ownershipStatus !== 'number' && (
-              <AddSearchedPlantButton ownershipStatus={ownershipResult.ownershipStatus} searchText={query} />
+              <AddSearchedPlantButton
+                ownershipStatus={ownershipResult.ownershipStatus}
+                searchText={query}
+              />
             )}
           </View>
         }

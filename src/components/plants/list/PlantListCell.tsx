@@ -25,7 +25,11 @@ interface PlantListCellProps {
   onExpandedChange: (sectionKey: PlantSectionKey, isExpanded: boolean) => void;
 }
 
-export function PlantListCell({ item, onWater, onExpandedChange }: PlantListCellProps): ReactElement {
+export function PlantListCell({
+  item,
+  onWater,
+  onExpandedChange,
+}: PlantListCellProps): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const today = useToday();
@@ -40,7 +44,9 @@ export function PlantListCell({ item, onWater, onExpandedChange }: PlantListCell
     case 'groupHeading':
       return <GroupHeading group={item.group} />;
     case 'galleryRow':
-      return <GalleryRow plants={item.plants} columnCount={item.columnCount} extraField={extraField} />;
+      return (
+        <GalleryRow plants={item.plants} columnCount={item.columnCount} extraField={extraField} />
+      );
     case 'row':
       return (
         <PlantRow
@@ -57,7 +63,11 @@ export function PlantListCell({ item, onWater, onExpandedChange }: PlantListCell
         <CardSegment isFirst={false} isLast>
           <Button
             variant="text"
-            label={item.isExpanded ? t('plants.showFewer') : t('common.showAll', { total: section.plants.length })}
+            label={
+              item.isExpanded
+                ? t('plants.showFewer')
+                : t('common.showAll', { total: section.plants.length })
+            }
             onPress={() => onExpandedChange(section.key, !item.isExpanded)}
           />
         </CardSegment>

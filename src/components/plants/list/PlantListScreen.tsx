@@ -1,4 +1,3 @@
-import { ActiveFilterBar } from '../filter/ActiveFilterBar';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
@@ -8,6 +7,7 @@ import { endSelection, useIsSelecting } from '../../../hooks/stores/useSelection
 import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { Screen } from '../../ui/layout/Screen';
+import { ActiveFilterBar } from '../filter/ActiveFilterBar';
 import { EmptyCollection } from './EmptyCollection';
 import { PlantList } from './PlantList';
 import { SelectionBar } from './SelectionBar';

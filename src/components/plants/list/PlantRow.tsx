@@ -1,13 +1,10 @@
-import { useSearchStore } from '../../../hooks/stores/useSearchStore';
-import { ExcerptText } from '../search/ExcerptText';
-import { findExcerpt } from '../../../utils/domain/search/findExcerpt';
-import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
+import { useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -15,6 +12,8 @@ import { useToday } from '../../../hooks/useToday';
 import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
 import { isPlantOverdue } from '../../../utils/domain/care/watering';
 import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
+import { findExcerpt } from '../../../utils/domain/search/findExcerpt';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../shared/PlantSummary';
 import { StatusBadge } from '../../shared/StatusBadge';
@@ -22,6 +21,7 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { CardSegment, type SegmentPosition } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
+import { ExcerptText } from '../search/ExcerptText';
 import { isWateringSection } from './listItems';
 import { SelectablePlant, SelectionMark } from './SelectablePlant';
 
@@ -37,11 +37,10 @@ function DueRowContent({ plant, details, selectionMark }: RowContentProps): Reac
   const { t } = useTranslation();
   const { describeDueDate } = usePlantFormatters();
   const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'water';
-  const resumeText = plant.lastWateringDate === null ? t('watering.neverWatered') : t('watering.restOver');
+  const resumeText =
+    plant.lastWateringDate === null ? t('watering.neverWatered') : t('watering.restOver');
   const dueText =
-    plant.nextWateringDate === null
-      ? resumeText
-      : describeDueDate(plant.nextWateringDate);
+    plant.nextWateringDate === null ? resumeText : describeDueDate(plant.nextWateringDate);
   return (
     <SelectablePlant plantId={plant.id} label={joinDetails([getFullName(plant), dueText, details])}>
       <PlantSummary
@@ -91,6 +90,7 @@ function StatusRowContent({
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
+        isMuted={!isActiveStatus(plant.status)}
         lead={
           <>
             <StatusBadge status={plant.status} />
@@ -119,6 +119,7 @@ function ExcerptRowContent({ plant, selectionMark }: RowContentProps): ReactElem
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
+        isMuted={isFormer}
         lead={
           <>
             {isFormer && <StatusBadge status={plant.status} />}

@@ -27,7 +27,11 @@ export function isWateringSection(key: PlantSectionKey): boolean {
 }
 
 /** `segmentCount` is the row count of the card, which can end with an expander. */
-function createRows(section: PlantSection, plants: Plant[], segmentCount = plants.length): PlantListItem[] {
+function createRows(
+  section: PlantSection,
+  plants: Plant[],
+  segmentCount = plants.length,
+): PlantListItem[] {
   return plants.map((plant, index) => ({
     type: 'row',
     key: section.key + plant.id,
@@ -47,7 +51,11 @@ function createWateringRows(section: PlantSection, isExpanded: boolean): PlantLi
   ];
 }
 
-function createGalleryRows(section: PlantSection, plants: Plant[], columnCount: number): PlantListItem[] {
+function createGalleryRows(
+  section: PlantSection,
+  plants: Plant[],
+  columnCount: number,
+): PlantListItem[] {
   return Array.from({ length: Math.ceil(plants.length / columnCount) }, (_, rowIndex) => {
     const rowPlants = plants.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
     const key = `${section.key}Gallery${rowPlants[0]?.id}`;
@@ -80,7 +88,11 @@ export function createListItems(sections: PlantSection[], layout: ListLayout): P
   return sections
     .filter(({ key, plants }) => key === 'all' || plants.length > 0)
     .flatMap((section) => [
-      { type: section.key === 'all' ? 'allPlantsHeader' : 'sectionHeader', key: section.key, section },
+      {
+        type: section.key === 'all' ? 'allPlantsHeader' : 'sectionHeader',
+        key: section.key,
+        section,
+      },
       ...createSectionContent(section, layout),
     ]);
 }

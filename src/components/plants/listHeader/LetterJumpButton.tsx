@@ -15,7 +15,10 @@ interface LetterJumpButtonProps {
 }
 
 /** Opens a grid of initials. An index along the screen edge would have targets of under 20 pt. */
-export function LetterJumpButton({ indexesByInitial, onJump }: LetterJumpButtonProps): ReactElement {
+export function LetterJumpButton({
+  indexesByInitial,
+  onJump,
+}: LetterJumpButtonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,6 +1,6 @@
-import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { setSelection } from '../../../hooks/stores/useSelectionStore';
 import { IconButton } from '../../ui/IconButton';

@@ -36,7 +36,8 @@ export function OwnershipNotice({
   return (
     <View style={styles.notice}>
       <Notice
-        icon={icon} tone={tone}
+        icon={icon}
+        tone={tone}
         titleVariant="title"
         title={t(`ownership.${ownershipStatus}.title`)}
         message={t(`ownership.${ownershipStatus}.message`)}

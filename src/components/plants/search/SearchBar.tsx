@@ -19,21 +19,28 @@ export function SearchBar({ accessory }: { accessory: ReactNode }): ReactElement
 
   return (
     <View style={styles.bar}>
-        <View style={styles.searchField}>
-          <SearchField
-            placeholder={t('plants.searchPlaceholder')}
-            value={searchText ?? ''}
-            isActive={isSearching}
-            onChangeText={setSearchText}
-            onFocus={() => setSearchText(searchText ?? '')}
-          />
-        </View>
-        {isSearching ? <CancelButton onPress={closeSearch} /> : accessory}
+      <View style={styles.searchField}>
+        <SearchField
+          placeholder={t('plants.searchPlaceholder')}
+          value={searchText ?? ''}
+          isActive={isSearching}
+          onChangeText={setSearchText}
+          onFocus={() => setSearchText(searchText ?? '')}
+        />
+      </View>
+      {isSearching ? <CancelButton onPress={closeSearch} /> : accessory}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 8 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 4,
+    paddingBottom: 8,
+  },
   searchField: { flex: 1 },
 });

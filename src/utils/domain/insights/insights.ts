@@ -72,7 +72,10 @@ interface GenusDistribution {
 }
 
 /** Counts the plants still owned. */
-export function calculateGenusDistribution(plants: Plant[], maxGenusCount: number): GenusDistribution {
+export function calculateGenusDistribution(
+  plants: Plant[],
+  maxGenusCount: number,
+): GenusDistribution {
   const ownedPlants = plants.filter(({ status }) => isActiveStatus(status));
   const genusCounts = countPlantsByGenus(ownedPlants).slice(0, maxGenusCount);
   const listedPlantCount = genusCounts.reduce((sum, { plantCount }) => sum + plantCount, 0);

@@ -10,7 +10,10 @@ const EPITHET = ' [a-z][a-z-]{3,}';
 const ORIGINAL_AUTHORS = String.raw`(?: \(${AUTHOR_LIST}\))?`;
 /** A following capital or digit would make the last author the code of a field number. */
 const CITATION_END = String.raw`(?=\s*$| [^\dA-Z])`;
-const CITATION_PATTERN = new RegExp(`(${EPITHET})${ORIGINAL_AUTHORS} ${AUTHOR_LIST}${CITATION_END}`, 'g');
+const CITATION_PATTERN = new RegExp(
+  `(${EPITHET})${ORIGINAL_AUTHORS} ${AUTHOR_LIST}${CITATION_END}`,
+  'g',
+);
 /** Titles start cultivar names, as in "Dr. John Creech". */
 const TITLES = new Set(['dr', 'mme', 'mr', 'mrs', 'mt', 'st']);
 const NON_AUTHOR_WORD_SETS = [TITLES, BOTANICAL_RANKS, CULTIVAR_RANKS, NAME_QUALIFIERS];

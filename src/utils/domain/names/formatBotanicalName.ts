@@ -31,7 +31,9 @@ const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
 const FIXED_ENDING = 'ii|eri|oides|ensis|escens|formis';
 const GENDERED_ENDING = '(?:at|[a-z]os|foli|flor|[a-z]ian)(?:a|us|um)';
 /** Shops capitalise epithets. Cultivar names rarely have these endings. */
-const CAPITALISED_EPITHET_PATTERN = new RegExp(`^[A-Z][a-z]+(?:${FIXED_ENDING}|${GENDERED_ENDING})$`);
+const CAPITALISED_EPITHET_PATTERN = new RegExp(
+  `^[A-Z][a-z]+(?:${FIXED_ENDING}|${GENDERED_ENDING})$`,
+);
 const CAPITALISED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
 function getTerm(word: string): string {

@@ -59,7 +59,9 @@ export function isKnownGenus(foldedWord: string): boolean {
 
 /** True for "haworthi", which lacks the end of a known genus. */
 export function isIncompleteGenus(foldedWord: string): boolean {
-  return !isKnownGenus(foldedWord) && [...foldedGenera].some((genus) => genus.startsWith(foldedWord));
+  return (
+    !isKnownGenus(foldedWord) && [...foldedGenera].some((genus) => genus.startsWith(foldedWord))
+  );
 }
 
 interface GenusTables {
@@ -118,7 +120,15 @@ function createGenus(foldedWord: string): Genus {
   const candidateMoves = [...collectValues(movesByGenus, candidates)];
   const movedGenera = candidateMoves.flatMap((move) => move.genera);
   const relatedGenera = [...new Set([...candidates, ...movedGenera])];
-  return { spelling, isKnown, expansions, candidates, expansionMoves, candidateMoves, relatedGenera };
+  return {
+    spelling,
+    isKnown,
+    expansions,
+    candidates,
+    expansionMoves,
+    candidateMoves,
+    relatedGenera,
+  };
 }
 
 export const resolveGenus = memoizeByText(createGenus, MAX_CACHE_SIZE);

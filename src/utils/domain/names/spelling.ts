@@ -3,7 +3,9 @@ import { countBits, getLetterMask, isWithinEditDistance } from '../../common/edi
 const REGULAR_ENDING = '[aiu]s|um|a|i|ae|[ae]ns|[bfg]er';
 const NEUTER_ENDING = 'ense|[ai]le|are|forme|gne';
 const GREEK_OR_IRREGULAR_ENDING = '[do]es|ides|o[nrs]|[aeioy]x|ys|ps';
-const LATIN_ENDING_PATTERN = new RegExp(`(?:${REGULAR_ENDING}|${NEUTER_ENDING}|${GREEK_OR_IRREGULAR_ENDING})$`);
+const LATIN_ENDING_PATTERN = new RegExp(
+  `(?:${REGULAR_ENDING}|${NEUTER_ENDING}|${GREEK_OR_IRREGULAR_ENDING})$`,
+);
 const GENDER_ENDING_PATTERN = /(?:us|um|a|is|e|ii?|on|os)$/;
 /** Endings that so many epithets share that they do not count towards a word's length. */
 const COMMON_SUFFIX_PATTERN = /(?:ens(?:is|e)|escens|i(?:foli|flor)(?:a|us|um)|iform(?:is|e))$/;

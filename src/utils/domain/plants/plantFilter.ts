@@ -11,7 +11,11 @@ export interface PlantFilter {
   genusFilter: string | null;
 }
 
-export const EMPTY_FILTER: PlantFilter = { statusFilter: [], locationFilter: null, genusFilter: null };
+export const EMPTY_FILTER: PlantFilter = {
+  statusFilter: [],
+  locationFilter: null,
+  genusFilter: null,
+};
 
 export const LIVING_STATUSES = PLANT_STATUSES.filter(isActiveStatus);
 
@@ -30,7 +34,11 @@ function getLocationKey(location: string): string {
   return location.toLowerCase();
 }
 
-export function isFilterActive({ statusFilter, locationFilter, genusFilter }: PlantFilter): boolean {
+export function isFilterActive({
+  statusFilter,
+  locationFilter,
+  genusFilter,
+}: PlantFilter): boolean {
   return statusFilter.length > 0 || locationFilter !== null || genusFilter !== null;
 }
 
@@ -64,8 +72,10 @@ export function filterPlants(plants: Plant[], filter: PlantFilter): Plant[] {
 export function clearUnusedFilters(filter: PlantFilter, plants: Plant[]): PlantFilter {
   const { statusFilter, locationFilter, genusFilter } = filter;
   const isLocationUsed =
-    locationFilter !== null && plants.some(({ location }) => isSameLocation(location, locationFilter));
-  const isGenusUsed = genusFilter !== null && plants.some(({ name }) => getGenusName(name) === genusFilter);
+    locationFilter !== null &&
+    plants.some(({ location }) => isSameLocation(location, locationFilter));
+  const isGenusUsed =
+    genusFilter !== null && plants.some(({ name }) => getGenusName(name) === genusFilter);
   return {
     statusFilter,
     locationFilter: isLocationUsed ? locationFilter : null,

@@ -48,15 +48,20 @@ function groupByName(plants: Plant[], sortAsc: boolean): NameGroup[] {
 }
 
 /** Splits `sortedPlants` into the groups that get a heading. Returns `null` for a plain list. */
-export function groupPlants(sortedPlants: Plant[], { sortKey, sortAsc }: PlantSort): PlantGroup[] | null {
+export function groupPlants(
+  sortedPlants: Plant[],
+  { sortKey, sortAsc }: PlantSort,
+): PlantGroup[] | null {
   if (sortKey === 'name' && sortedPlants.length >= MIN_PLANT_COUNT_FOR_GENUS_GROUPS) {
     const groups = groupByName(sortedPlants, sortAsc);
     return groups.length > 1 ? groups : null;
   }
   if (sortKey === 'priceAmount') {
-    const groups = groupByCurrency(sortedPlants).map(
-      ([currency, plants]): CurrencyGroup => ({ type: 'currency', currency, plants }),
-    );
+    const groups = groupByCurrency(sortedPlants).map(([currency, plants]): CurrencyGroup => ({
+      type: 'currency',
+      currency,
+      plants,
+    }));
     return groups.filter(({ currency }) => currency !== null).length > 1 ? groups : null;
   }
   return null;

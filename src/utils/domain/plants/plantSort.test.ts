@@ -27,7 +27,12 @@ describe('sortPlants', () => {
       { name: 'August', nextWateringDate: '2027-08-01' },
     ];
 
-    expect(listSortedNames(plants, 'nextWateringDate', true)).toEqual(['August', 'Resting until September', 'October', 'No schedule']);
+    expect(listSortedNames(plants, 'nextWateringDate', true)).toEqual([
+      'August',
+      'Resting until September',
+      'October',
+      'No schedule',
+    ]);
   });
 
   it.each([

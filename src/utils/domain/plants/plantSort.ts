@@ -47,11 +47,13 @@ export function groupByCurrency(plants: Plant[]): [currency: string | null, plan
   for (const plant of plants) {
     appendValue(plantsByCurrency, plant.priceAmount === null ? null : plant.currency, plant);
   }
-  return [...plantsByCurrency].sort(([firstCurrency, firstPlants], [secondCurrency, secondPlants]) => {
-    if (firstCurrency === null) return 1;
-    if (secondCurrency === null) return -1;
-    return secondPlants.length - firstPlants.length || (firstCurrency < secondCurrency ? -1 : 1);
-  });
+  return [...plantsByCurrency].sort(
+    ([firstCurrency, firstPlants], [secondCurrency, secondPlants]) => {
+      if (firstCurrency === null) return 1;
+      if (secondCurrency === null) return -1;
+      return secondPlants.length - firstPlants.length || (firstCurrency < secondCurrency ? -1 : 1);
+    },
+  );
 }
 
 /**
@@ -74,7 +76,10 @@ export function sortPlants(
       const nameRank = nameRanks.get(getFullName(plant)) ?? 0;
       return { plant, nameRank, value: getSortValue(plant, nameRank) };
     })
-    .sort((first, second) => compareSortValues(first.value, second.value, sortAsc) || first.nameRank - second.nameRank)
+    .sort(
+      (first, second) =>
+        compareSortValues(first.value, second.value, sortAsc) || first.nameRank - second.nameRank,
+    )
     .map(({ plant }) => plant);
   return sortKey === 'priceAmount'
     ? groupByCurrency(sortedPlants).flatMap(([, currencyPlants]) => currencyPlants)

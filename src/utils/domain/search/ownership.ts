@@ -42,7 +42,11 @@ const STATUS_RULES: StatusRule[] = [
   { ownershipStatus: 'number', group: 'owned', matchTypes: ['number'] },
   { ownershipStatus: 'genus', group: 'owned', matchTypes: ['genus'] },
   { ownershipStatus: 'similar', group: 'similar', matchTypes: ['fuzzy'] },
-  { ownershipStatus: 'ownedBefore', group: 'former', matchTypes: ['exact', 'synonym', 'number', 'genus'] },
+  {
+    ownershipStatus: 'ownedBefore',
+    group: 'former',
+    matchTypes: ['exact', 'synonym', 'number', 'genus'],
+  },
   { ownershipStatus: 'partialName', group: 'owned', matchTypes: ['partialName'] },
   { ownershipStatus: 'detail', group: 'otherFields', matchTypes: ['detail'] },
 ];

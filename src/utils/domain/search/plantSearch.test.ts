@@ -1,8 +1,8 @@
-import { createI18n } from '../../localization/createI18n';
 import { LANGUAGES } from '../../../constants/languages';
-import { getSearchFields, type SearchFields } from './searchFields';
+import { createI18n } from '../../localization/createI18n';
 import { createPlantFields } from '../plants/plant';
 import { createSearchIndex, searchPlants, type SearchResult } from './plantSearch';
+import { getSearchFields, type SearchFields } from './searchFields';
 
 function runSearch(plants: Partial<SearchFields>[], query: string): SearchResult[] {
   const entries = plants.map((plant) =>

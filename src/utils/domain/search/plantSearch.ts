@@ -16,12 +16,7 @@ import { parseTextQuery } from './textQuery';
  * `partialName`; or it occurs only with the help of a `detail` field or a `note` field.
  */
 export type SearchMatchType =
-  | NameMatch['matchType']
-  | 'number'
-  | 'genus'
-  | 'partialName'
-  | 'detail'
-  | 'note';
+  NameMatch['matchType'] | 'number' | 'genus' | 'partialName' | 'detail' | 'note';
 
 export interface SearchResult {
   entryIndex: number;

@@ -1,7 +1,13 @@
 import type { PlantFields } from '../plants/plant';
 
 /** Fields that hold places, people and numbers. */
-export const DETAIL_FIELDS = ['accessionNumber', 'fieldNumber', 'location', 'locality', 'seller'] as const;
+export const DETAIL_FIELDS = [
+  'accessionNumber',
+  'fieldNumber',
+  'location',
+  'locality',
+  'seller',
+] as const;
 
 /** Fields of free text, which can mention the name of another plant. */
 export const NOTE_FIELDS = ['notes', 'statusReason'] as const;
