@@ -66,7 +66,11 @@ export const PlantList = memo(function PlantList({
   }, [listRef, query, locationFilter]);
 
   function scrollToItem(index: number): void {
-    void listRef.current?.scrollToIndex({ index, viewOffset: isSelecting ? -titleHeight : 0 });
+    void listRef.current?.scrollToIndex({
+      index,
+      animated: false,
+      viewOffset: isSelecting ? -titleHeight : 0,
+    });
   }
 
   function setSectionExpanded(sectionKey: PlantSectionKey, isExpanded: boolean): void {
