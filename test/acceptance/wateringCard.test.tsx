@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPlantFixture } from '../fixtures/recordFixtures';
 import { createTestServices } from '../helpers/createTestContext';
 import { renderApp } from '../helpers/renderApp';
-import { openPlant, pressButton, setSwitch } from '../helpers/userActions';
+import { openPlant, pressButton, returnToForeground, setSwitch } from '../helpers/userActions';
 
 async function openAgave(overrides, settings?, services?) {
   const plant = createPlantFixture({
@@ -67,4 +67,18 @@ it('shows a skipped season as a rest', async () => {
   await pressButton('Rest until 1 Dec');
 
   expect(await screen.findByText('Rests until 1 Dec')).toBeOnTheScreen();
+});
+
+it('stops counting a watering once the clock is corrected to before it', async () => {
+  const services = createTestServices();
+  services.clock.now = new Date('2028-07-10T10:00Z');
+  await openAgave({}, undefined, services);
+  await pressButton('Water now');
+  await pressButton('Done');
+  await pressButton(/Every 7 days in summer/);
+
+  services.clock.now = new Date('2027-07-10T10:00Z');
+  await returnToForeground();
+
+  expect(await screen.findByText('No watering logged yet')).toBeOnTheScreen();
 });

@@ -50,11 +50,12 @@ export function DatePicker({
   onChange,
   onClose,
 }: DatePickerProps): ReactElement {
+  // A date stored under a wrong clock can exceed `maximumDate`, which a picker cannot show.
   return (
     <DateTimePicker
       mode="date"
       title={title}
-      value={toPickerValue(value)}
+      value={toPickerValue(value > maximumDate ? maximumDate : value)}
       minimumDate={toPickerValue(minimumDate)}
       maximumDate={toPickerValue(maximumDate)}
       onConfirm={(pickedValue) => {
