@@ -27,6 +27,7 @@ const OPTION_LABELS: Record<DevOptionKey, string> = {
 
 /** The app reads these options only at launch. */
 const LAUNCH_OPTION_KEYS: DevOptionKey[] = ['scenario', 'notifications', 'textScale'];
+const LAUNCH_STORAGE_VALUES = ['unreadable', 'damaged', 'damagedWithoutCopy'];
 
 function resetData(): void {
   setSeededScenario(null);
@@ -41,7 +42,8 @@ export function DevPanel({ fakes }: { fakes: ConfigurableFakes }): ReactElement 
     saveDevOption(key, value);
     applyDevOptions(newOptions, fakes);
     setOptions(newOptions);
-    if (LAUNCH_OPTION_KEYS.includes(key) || value === 'unreadable') location.assign('/');
+    if (LAUNCH_OPTION_KEYS.includes(key) || LAUNCH_STORAGE_VALUES.includes(value))
+      location.assign('/');
   }
 
   function tapNextNotification(): void {

@@ -10,7 +10,7 @@ export const DEV_OPTION_VALUES = {
   billing: BILLING_MODES,
   notifications: ['granted', 'undetermined', 'denied'],
   photoAccess: ['granted', 'cameraDenied', 'libraryDenied'],
-  storage: ['available', 'full', 'unreadable'],
+  storage: ['available', 'full', 'unreadable', 'damaged', 'damagedWithoutCopy'],
   textScale: ['1', '1.3', '1.5', '2'],
 } as const;
 

@@ -1,16 +1,17 @@
 import { randomUUID } from 'expo-crypto';
-import { deleteDatabaseAsync } from 'expo-sqlite';
 import type { ComponentType } from 'react';
 import { App } from '../../src/components/App';
 import { nativeClock } from '../../src/utils/native/nativeClock';
-import {
-  DATABASE_NAME,
-  openNativeSqlConnection,
-} from '../../src/utils/native/openNativeSqlConnection';
 import type { Services } from '../../src/utils/services/Services';
 import { FakeReminders } from '../../test/FakeReminders';
 import { FakeBilling } from '../FakeBilling';
-import { seedOnFirstLaunch } from '../scenarios/seedScenario';
+import { damageDatabase } from '../scenarios/damageDatabase';
+import { seedScenario } from '../scenarios/seedScenario';
+import {
+  browserDatabaseFiles,
+  deleteBrowserDatabases,
+  openBrowserSqlConnection,
+} from './browserDatabase';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { browserErrorLogFile, reportUncaughtBrowserErrors } from './browserErrorLog';
 import { BrowserFileStore } from './BrowserFileStore';
@@ -51,9 +52,10 @@ export async function loadBrowserApp(): Promise<ComponentType> {
   };
   const services: Services = {
     ...fakes,
-    openSqlConnection: openNativeSqlConnection,
+    openSqlConnection: openBrowserSqlConnection,
     generateId: randomUUID,
     clock: nativeClock,
+    databaseFiles: browserDatabaseFiles,
     documentPicker: createBrowserDocumentPicker(fakes.fileStore),
     errorLogFile: browserErrorLogFile,
     imageProcessor: browserImageProcessor,
@@ -64,17 +66,19 @@ export async function loadBrowserApp(): Promise<ComponentType> {
 
   const options = loadDevOptions();
   if (options.scenario !== getSeededScenario()) {
-    // Rejects when there is no database yet.
-    await deleteDatabaseAsync(DATABASE_NAME).catch(() => undefined);
+    await deleteBrowserDatabases();
     await fakes.fileStore.deleteAllFiles();
-    await seedOnFirstLaunch(services, options.scenario);
+    await seedScenario(services, options.scenario);
     setSeededScenario(options.scenario);
   }
   applyDevOptions(options, fakes);
-  services.openSqlConnection = async () => {
+  if (options.storage === 'damaged' || options.storage === 'damagedWithoutCopy') {
+    await damageDatabase(services, { hasCopy: options.storage === 'damaged' });
+  }
+  services.openSqlConnection = async (fileName) => {
     if (loadDevOptions().storage === 'unreadable')
       throw new Error('The storage option is "unreadable"');
-    return openNativeSqlConnection();
+    return openBrowserSqlConnection(fileName);
   };
 
   const textScale = Number(options.textScale);

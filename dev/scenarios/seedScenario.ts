@@ -79,12 +79,9 @@ const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
   benchmarkCollection: (context) => seedLargeCollection(context, 5000, 40),
 };
 
-/** Seeds `scenario` unless the database already exists. */
-export async function seedOnFirstLaunch(services: Services, scenario: Scenario): Promise<void> {
-  const connection = await services.openSqlConnection();
-  const tables = await connection.executeSql('SELECT name FROM sqlite_schema');
-  if (tables.length === 0) {
-    await SEEDERS[scenario]({ ...services, database: await openDatabase(connection) });
-  }
-  await connection.close();
+/** The database must not exist yet. */
+export async function seedScenario(services: Services, scenario: Scenario): Promise<void> {
+  const database = await openDatabase(await services.openSqlConnection());
+  await SEEDERS[scenario]({ ...services, database });
+  await database.close();
 }

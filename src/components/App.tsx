@@ -1,12 +1,11 @@
-import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
+import { type ComponentType, type ReactElement, useReducer } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorLogContext, useErrorRecording } from '../hooks/errorLog/useErrorLog';
-import { reportError } from '../utils/common/reportError';
 import type { Services } from '../utils/services/Services';
 import { CollectionGate } from './startup/CollectionGate';
+import { QueryProvider } from './startup/QueryProvider';
 import { DateTimePickerContext, type DateTimePickerProps } from './ui/form/DateTimePicker';
 
 export interface AppProps {
@@ -14,36 +13,21 @@ export interface AppProps {
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
-function createQueryClient(): QueryClient {
-  return new QueryClient({
-    queryCache: new QueryCache({ onError: reportError }),
-    mutationCache: new MutationCache({ onError: reportError }),
-    defaultOptions: {
-      // All data is local and changes only through commands, which invalidate their queries.
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      // A finished mutation can hold a whole import plan.
-      mutations: { networkMode: 'always', gcTime: 0 },
-    },
-  });
-}
-
 export function App({ services, DateTimePicker }: AppProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [mountKey, remountApp] = useReducer((key: number) => key + 1, 0);
   const errorLog = useErrorRecording(services);
-
-  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <QueryClientProvider client={queryClient}>
+          <QueryProvider key={mountKey}>
             <DateTimePickerContext value={DateTimePicker}>
               <ErrorLogContext value={errorLog}>
-                <CollectionGate services={services} />
+                <CollectionGate services={services} remountApp={remountApp} />
               </ErrorLogContext>
             </DateTimePickerContext>
-          </QueryClientProvider>
+          </QueryProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

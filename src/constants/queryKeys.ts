@@ -1,6 +1,7 @@
 /** Key prefixes of the queries that read the database. */
 export const QUERY_KEYS = {
   database: ['database'],
+  lastChangeTime: ['database', 'lastChangeTime'],
   settings: ['database', 'settings'],
   /** Values that depend on both the plant count and the entitlement. */
   plantCapacity: ['database', 'plantCapacity'],

@@ -2,6 +2,6 @@ import type { Services } from '../utils/services/Services';
 import { useCommandContext } from './useCommandContext';
 
 /** Returns the entry point's services, without access to the database. */
-export function useServices(): Omit<Services, 'openSqlConnection'> {
+export function useServices(): Omit<Services, 'databaseFiles' | 'openSqlConnection'> {
   return useCommandContext();
 }

@@ -13,6 +13,7 @@ import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePrinter } from './FakePrinter';
 import { FakeSharing } from './FakeSharing';
 import { FakeSystemUi } from './FakeSystemUi';
+import { NodeDatabaseFiles } from './NodeDatabaseFiles';
 import { NodeErrorLogFile } from './NodeErrorLogFile';
 import { NodeFileStore } from './NodeFileStore';
 import { openSqlJsConnection } from './openSqlJsConnection';
@@ -20,6 +21,7 @@ import { openSqlJsConnection } from './openSqlJsConnection';
 export interface NodeServices extends Services {
   billing: FakeBilling;
   clock: FakeClock;
+  databaseFiles: NodeDatabaseFiles;
   documentPicker: FakeDocumentPicker;
   fileStore: NodeFileStore;
   imageProcessor: FakeImageProcessor;
@@ -39,12 +41,14 @@ export function createNodeServices(): NodeServices {
   const cacheDirectory = path.join(rootDirectory, 'cache');
   mkdirSync(cacheDirectory);
   const clock = new FakeClock();
+  const databaseFiles = new NodeDatabaseFiles(path.join(rootDirectory, 'SQLite'));
   const fileStore = new NodeFileStore(rootDirectory);
   return {
-    openSqlConnection: () => openSqlJsConnection(path.join(rootDirectory, 'areole.db')),
+    openSqlConnection: (fileName) => openSqlJsConnection(databaseFiles.getFilePath(fileName)),
     generateId: randomUUID,
     billing: new FakeBilling(),
     clock,
+    databaseFiles,
     documentPicker: new FakeDocumentPicker(fileStore),
     errorLogFile: new NodeErrorLogFile(rootDirectory),
     fileStore,

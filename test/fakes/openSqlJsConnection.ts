@@ -1,6 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '../../src/utils/services/SqlConnection';
 
@@ -19,6 +20,16 @@ export async function openSqlJsConnection(filePath: string): Promise<SqlConnecti
         return rows;
       } finally {
         statement.free();
+      }
+    },
+    async writeCopy(fileName) {
+      // sql.js keeps each database in a file of its own in-memory file system.
+      const copy = new Database() as SqlJsDatabase & { filename: string };
+      try {
+        database.run('VACUUM INTO ?', [copy.filename]);
+        writeFileSync(path.join(path.dirname(filePath), fileName), copy.export(), { flag: 'wx' });
+      } finally {
+        copy.close();
       }
     },
     async close() {

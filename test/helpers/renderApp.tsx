@@ -10,7 +10,8 @@ import { createTestContext, createTestServices } from './createTestContext';
 /** Renders the app on whatever `services` has stored, and waits for its first screen. */
 export async function launchApp(services: NodeServices) {
   let connection: SqlConnection;
-  const openSqlConnection = async () => (connection = await services.openSqlConnection());
+  const openSqlConnection = async (fileName) =>
+    (connection = await services.openSqlConnection(fileName));
   await render(
     <App services={{ ...services, openSqlConnection }} DateTimePicker={FakeDateTimePicker} />,
   );

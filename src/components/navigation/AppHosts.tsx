@@ -4,6 +4,8 @@ import { WateringSuggestionHost } from '../care/WateringSuggestionSheet';
 import { PhotoProgressHost } from '../photos/PhotoProgressHost';
 import { PhotoRecoveryHost } from '../photos/PhotoRecoveryHost';
 import { PurchaseHost } from '../purchase/PurchaseHost';
+import { BackupImportHost } from '../startup/BackupImportHost';
+import { DailyCopyHost } from '../startup/DailyCopyHost';
 
 /** Subscriptions and sheets that outlive any one screen. Mounted once the navigator is ready. */
 export function AppHosts(): ReactElement {
@@ -11,6 +13,8 @@ export function AppHosts(): ReactElement {
     <>
       <ReminderHost />
       <WateringSuggestionHost />
+      <DailyCopyHost />
+      <BackupImportHost />
       <PhotoRecoveryHost />
       <PhotoProgressHost />
       <PurchaseHost />

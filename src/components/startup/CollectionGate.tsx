@@ -12,9 +12,14 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { LocaleProvider } from './LocaleProvider';
 import { SettingsProvider } from './SettingsProvider';
 
+interface CollectionGateProps {
+  services: Services;
+  remountApp: () => void;
+}
+
 /** Keeps the splash screen up until the fonts and the database are ready or have failed. */
-export function CollectionGate({ services }: { services: Services }): ReactElement | null {
-  const { context, settings, error, retry } = useCollection(services);
+export function CollectionGate({ services, remountApp }: CollectionGateProps): ReactElement | null {
+  const { context, settings, error, retry, closeDatabase } = useCollection(services);
   const today = useCurrentDate(services.clock);
   const isReady = useAppFonts() && (settings !== undefined || error !== null);
 
@@ -33,7 +38,11 @@ export function CollectionGate({ services }: { services: Services }): ReactEleme
                 <AppNavigation />
               </CollectionProvider>
             ) : (
-              <DatabaseErrorScreen error={error} onRetry={retry} />
+              <DatabaseErrorScreen
+                error={error}
+                recoveryContext={{ services, closeDatabase, remountApp }}
+                onRetry={retry}
+              />
             )}
           </ErrorBoundary>
         </LocaleProvider>

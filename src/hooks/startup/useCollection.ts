@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { getLocales } from 'expo-localization';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import type { CommandContext } from '../../utils/commands/CommandContext';
 import { initializeSeasons } from '../../utils/commands/settings/initializeSeasons';
@@ -14,18 +14,22 @@ import { CollectionContext } from '../useCommandContext';
 export const CollectionProvider = CollectionContext.Provider;
 
 interface CollectionState {
+  /** `undefined` until the database is open, and again once a task has found it damaged. */
   context: CommandContext | undefined;
   settings: Settings | undefined;
-  error: Error | null;
+  /** `null` without a failure. */
+  error: unknown;
   retry: () => void;
+  closeDatabase: () => Promise<void>;
 }
 
 /** Opens the database for the lifetime of the calling component, and loads the settings. */
 export function useCollection(services: Services): CollectionState {
+  const [damageError, setDamageError] = useState<unknown>(null);
   const contextQuery = useQuery({
     queryKey: ['collection'],
     queryFn: async () => {
-      const context = await openCollection(services);
+      const context = await openCollection(services, setDamageError);
       await initializeSeasons(context, getLocales()[0].regionCode).catch(reportError);
       return context;
     },
@@ -37,13 +41,14 @@ export function useCollection(services: Services): CollectionState {
     queryFn: database ? () => database.runRead(selectSettings) : skipToken,
   });
 
-  useEffect(() => () => void database?.close(), [database]);
+  useEffect(() => () => void database?.close().catch(reportError), [database]);
 
   const currentQuery = database ? settingsQuery : contextQuery;
   return {
-    context: contextQuery.data,
+    context: damageError ? undefined : contextQuery.data,
     settings: settingsQuery.data,
-    error: currentQuery.error,
+    error: damageError ?? currentQuery.error,
     retry: () => void currentQuery.refetch(),
+    closeDatabase: async () => database?.close().catch(reportError),
   };
 }

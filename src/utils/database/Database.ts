@@ -1,4 +1,5 @@
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+import type { SqlConnection } from '../services/SqlConnection';
 
 /** Exclusive access to the connection, valid until the callback that received it settles. */
 export type Session = Omit<SqliteRemoteDatabase, 'transaction'>;
@@ -14,5 +15,8 @@ export interface Database {
   runRead<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Commits when `task` resolves and rolls back when it rejects. */
   runTransaction<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** For statements that have no drizzle form, such as a `PRAGMA`. */
+  runOnConnection<Result>(task: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  /** Idempotent. */
   close(): Promise<void>;
 }

@@ -1,5 +1,4 @@
 import { copyFileSync } from 'node:fs';
-import path from 'node:path';
 import { createTestContext, createTestServices } from '../../../test/helpers/createTestContext';
 import { migrateDatabase } from './migrateDatabase';
 import { openDatabase } from './openDatabase';
@@ -10,10 +9,7 @@ const SCHEMA_SQL = 'SELECT sql FROM sqlite_schema ORDER BY name';
 /** Opens a copy of a database that format version 1 wrote. The fixture never changes. */
 function createVersion1Services() {
   const services = createTestServices();
-  copyFileSync(
-    'test/fixtures/databases/version-1.db',
-    path.join(services.fileStore.rootDirectory, 'areole.db'),
-  );
+  copyFileSync('test/fixtures/databases/version-1.db', services.databaseFiles.getFilePath());
   return services;
 }
 
@@ -23,7 +19,7 @@ it('migrates version 1 to the schema of a new database', async () => {
     await createTestServices().openSqlConnection(),
   ];
 
-  await Promise.all(connections.map(openDatabase));
+  await Promise.all(connections.map((connection) => openDatabase(connection)));
 
   expect(await connections[0].executeSql(SCHEMA_SQL)).toEqual(
     await connections[1].executeSql(SCHEMA_SQL),

@@ -21,10 +21,14 @@ async function applyMigration(
   });
 }
 
+/** Runs once when migrations are pending. A rejection prevents them. */
+export type MigrationHook = (connection: SqlConnection, storedVersion: number) => Promise<void>;
+
 /** Leaves foreign keys enabled. */
 export async function migrateDatabase(
   connection: SqlConnection,
   migrations: string[],
+  beforeMigration?: MigrationHook,
 ): Promise<void> {
   const [versionRow] = await connection.executeSql('PRAGMA user_version');
   const storedVersion = Number(versionRow?.[0]);
@@ -34,6 +38,7 @@ export async function migrateDatabase(
       `Database user_version ${storedVersion} exceeds the supported version ${migrations.length}`,
     );
   }
+  if (storedVersion < migrations.length) await beforeMigration?.(connection, storedVersion);
 
   // With foreign keys on, a migration that rebuilds a table cascade-deletes its child rows.
   await connection.executeSql('PRAGMA foreign_keys = OFF');

@@ -1,6 +1,12 @@
 /** Each code has a message for users under `errors` in the locale files. */
 export type ErrorCode =
-  'databaseTooNew' | 'plantLimit' | 'recordNotFound' | 'storageFull' | 'storeUnreachable';
+  | 'databaseDamaged'
+  | 'databaseEmpty'
+  | 'databaseTooNew'
+  | 'plantLimit'
+  | 'recordNotFound'
+  | 'storageFull'
+  | 'storeUnreachable';
 
 /** A failure with a specific message for users. `message` is for developers. */
 export class AppError extends Error {

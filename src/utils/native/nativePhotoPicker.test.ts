@@ -1,4 +1,13 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import * as ImagePicker from 'expo-image-picker';
+import {
+  DEVICE_DIRECTORIES,
+  fakeDevice,
+  setUpFakeDevice,
+  toDeviceUri,
+  writeDeviceFile,
+} from '../../../test/fakes/nativeModules/fakeDevice';
 import { nativePhotoPicker } from './nativePhotoPicker';
 
 jest.mock('expo-image-picker', () => ({
@@ -6,6 +15,8 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
+
+setUpFakeDevice();
 
 it('returns library photos with their EXIF dates', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({
@@ -34,4 +45,28 @@ it('reports a permission error of the picker as denied', async () => {
   ImagePicker.launchImageLibraryAsync.mockRejectedValue({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
 
   expect(await nativePhotoPicker.pickPhotos('library')).toEqual({ status: 'denied' });
+});
+
+it('rejects with storageFull when the picker cannot copy a photo', async () => {
+  fakeDevice.availableByteCount = 0;
+  ImagePicker.launchImageLibraryAsync.mockRejectedValue({ code: 'ERR_FAILED_TO_WRITE_FILE' });
+
+  await expect(nativePhotoPicker.pickPhotos('library')).rejects.toMatchObject({
+    code: 'storageFull',
+  });
+});
+
+it('lists the files in the cache directory of the picker', async () => {
+  const modificationTime = new Date('2027-07-10T10:00:00Z');
+  fs.mkdirSync(path.join(DEVICE_DIRECTORIES.cache, 'ImagePicker'));
+  const filePath = writeDeviceFile('cache', 'ImagePicker/shot.jpg', 'JPEG');
+  fs.utimesSync(filePath, modificationTime, modificationTime);
+
+  expect(await nativePhotoPicker.listCachedFiles()).toEqual([
+    { uri: toDeviceUri(filePath), byteSize: 4, modificationTime },
+  ]);
+});
+
+it('lists no file before the first pick', async () => {
+  expect(await nativePhotoPicker.listCachedFiles()).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services/Services';
+import { nativeDatabaseFiles, openNativeSqlConnection } from './database/nativeDatabase';
 import { nativeBilling } from './nativeBilling';
 import { nativeClock } from './nativeClock';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
@@ -11,13 +12,13 @@ import { nativePrinter } from './nativePrinter';
 import { nativeReminders } from './nativeReminders';
 import { nativeSharing } from './nativeSharing';
 import { nativeSystemUi } from './nativeSystemUi';
-import { openNativeSqlConnection } from './openNativeSqlConnection';
 
 export const nativeServices: Services = {
   openSqlConnection: openNativeSqlConnection,
   generateId: randomUUID,
   billing: nativeBilling,
   clock: nativeClock,
+  databaseFiles: nativeDatabaseFiles,
   documentPicker: nativeDocumentPicker,
   errorLogFile: nativeErrorLogFile,
   fileStore: nativeFileStore,

@@ -1,5 +1,6 @@
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
+import type { DatabaseFiles } from './DatabaseFiles';
 import type { DocumentPicker } from './DocumentPicker';
 import type { ErrorLogFile } from './ErrorLogFile';
 import type { FileStore } from './FileStore';
@@ -13,11 +14,13 @@ import type { SystemUi } from './SystemUi';
 
 /** The platform functions that an entry point passes to the app. */
 export interface Services {
-  openSqlConnection: () => Promise<SqlConnection>;
+  /** Opens or creates `fileName`, which defaults to `DATABASE_FILE_NAME`. */
+  openSqlConnection: (fileName?: string) => Promise<SqlConnection>;
   /** Returns a random UUID. */
   generateId: () => string;
   billing: Billing;
   clock: Clock;
+  databaseFiles: DatabaseFiles;
   documentPicker: DocumentPicker;
   errorLogFile: ErrorLogFile;
   fileStore: FileStore;

@@ -36,6 +36,10 @@ class FileSystemPath {
     return this.stats ? Math.floor(this.stats.mtimeMs) : null;
   }
 
+  get lastModified(): number | null {
+    return this.modificationTime;
+  }
+
   validatePath(): void {}
 
   delete(): void {

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useQueuedBatchActions } from '../../../hooks/photos/useQueuedBatchActions';
+import { useSheetRegistration } from '../../../hooks/stores/useOpenSheets';
 import type { QueuedBatch } from '../../../hooks/stores/usePhotoQueueStore';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { hasErrorCode } from '../../../utils/domain/errors';
@@ -29,6 +30,7 @@ export function QueuedBatchDialog({
   const { addedCount = 0, totalCount = 0, error } = batch.lastAttempt ?? {};
   const count = batch.photos.length;
 
+  useSheetRegistration();
   useBackButton(true, onPostpone);
   useEffect(() => Keyboard.dismiss(), []);
 
