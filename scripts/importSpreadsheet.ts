@@ -1,8 +1,8 @@
 import type { CommandContext } from '../src/utils/commands/CommandContext';
 import { importSheet, openSpreadsheet } from '../src/utils/commands/importExport/importSpreadsheet';
 import type { ImportResult } from '../src/utils/importExport/importPlan';
-import { inferSheetDateOrder } from '../src/utils/importExport/spreadsheet/createRowConverter';
-import { proposeMapping, proposeSheet } from '../src/utils/importExport/spreadsheet/proposeMapping';
+import { inferSheetDateOrder } from '../src/utils/importExport/spreadsheet/rows/createRowConverter';
+import { proposeMapping, proposeSheet } from '../src/utils/importExport/spreadsheet/mapping/proposeMapping';
 import { getLocaleDateOrder } from '../src/utils/importExport/tables/dateOrder';
 import { getLegacyEncoding } from '../src/utils/importExport/tables/decodeText';
 import type { PickedDocument } from '../src/utils/services/DocumentPicker';

@@ -4,8 +4,8 @@ import { useMemo, useState } from 'react';
 import {
   inferSheetDateOrder,
   type SheetImport,
-} from '../../utils/importExport/spreadsheet/createRowConverter';
-import { proposeMapping } from '../../utils/importExport/spreadsheet/proposeMapping';
+} from '../../utils/importExport/spreadsheet/rows/createRowConverter';
+import { proposeMapping } from '../../utils/importExport/spreadsheet/mapping/proposeMapping';
 import type { ColumnMapping, Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
 import { type DateAmbiguity, getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';

@@ -8,7 +8,7 @@ import {
   previewSheet,
 } from '../../utils/commands/importExport/importSpreadsheet';
 import type { ImportResult } from '../../utils/importExport/importPlan';
-import type { SheetImport } from '../../utils/importExport/spreadsheet/createRowConverter';
+import type { SheetImport } from '../../utils/importExport/spreadsheet/rows/createRowConverter';
 import type { SheetPreview } from '../../utils/importExport/spreadsheet/planSheetImport';
 import type { Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
 import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';

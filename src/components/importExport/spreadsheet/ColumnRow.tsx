@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../../constants/theme';
-import { type Column, getColumnLetters } from '../../../utils/importExport/spreadsheet/listColumns';
+import { type Column, getColumnLetters } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
 import {
   type ColumnField,
   summarizeCells,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
-import type { Column } from '../../../utils/importExport/spreadsheet/listColumns';
+import type { Column } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
 import {
   type ColumnField,
   type ColumnFieldGroup,

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { NAME_FIELDS } from '../../../constants/spreadsheet/columnFields';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { type Column, listColumns } from '../../../utils/importExport/spreadsheet/listColumns';
+import { type Column, listColumns } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
 import {
   assignField,
   proposeMapping,
-} from '../../../utils/importExport/spreadsheet/proposeMapping';
+} from '../../../utils/importExport/spreadsheet/mapping/proposeMapping';
 import {
   type ColumnField,
   type ColumnMapping,

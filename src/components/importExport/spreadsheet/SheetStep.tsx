@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findHeaderIndex } from '../../../utils/importExport/spreadsheet/findHeaderIndex';
+import { findHeaderIndex } from '../../../utils/importExport/spreadsheet/mapping/findHeaderIndex';
 import {
   getDataRows,
   type Sheet,

@@ -7,8 +7,8 @@ import {
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { TaskCancelledError } from '../../common/taskControl';
 import { countPlants } from '../../database/plantQueries';
-import { proposeMapping } from '../../importExport/spreadsheet/proposeMapping';
-import { readTextSheet } from '../../importExport/spreadsheet/readTextSheet';
+import { proposeMapping } from '../../importExport/spreadsheet/mapping/proposeMapping';
+import { readTextSheet } from '../../importExport/spreadsheet/files/readTextSheet';
 import { importSheet, type ImportSheetInput, previewSheet } from './importSpreadsheet';
 
 function createInput(names: string[]): ImportSheetInput {

@@ -1,13 +1,13 @@
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
-import type { TaskControl } from '../../common/taskControl';
+import { type TaskControl, yieldToEventLoop } from '../../common/taskControl';
 import { selectPlants } from '../../database/plantQueries';
 import { selectSettings } from '../../database/settingsQueries';
 import { excludePlants } from '../../importExport/excludePlants';
 import type { ImportMode, ImportPlan, ImportResult } from '../../importExport/importPlan';
-import { type SheetImport } from '../../importExport/spreadsheet/createRowConverter';
-import { listOwnedPlants } from '../../importExport/spreadsheet/listOwnedPlants';
-import { planSheetImport, type SheetPreview } from '../../importExport/spreadsheet/planSheetImport';
-import { readSpreadsheet } from '../../importExport/spreadsheet/readSpreadsheet';
+import { readSpreadsheet } from '../../importExport/spreadsheet/files/readSpreadsheet';
+import { listOwnedRows, type OwnedRow } from '../../importExport/spreadsheet/listOwnedRows';
+import { planSheetImport } from '../../importExport/spreadsheet/planSheetImport';
+import type { SheetImport } from '../../importExport/spreadsheet/rows/createRowConverter';
 import type { Spreadsheet } from '../../importExport/spreadsheet/spreadsheet';
 import { readClock } from '../../services/Clock';
 import type { PickedDocument } from '../../services/DocumentPicker';
@@ -15,7 +15,14 @@ import { withReadHandle } from '../../services/fileHandles';
 import type { CommandContext } from '../CommandContext';
 import { commitImportPlan } from './commitImportPlan';
 
-export interface ImportSheetInput extends SheetImport {
+export interface SheetPreview {
+  /** Before the plant limit is applied. */
+  plan: ImportPlan;
+  /** Those of `plan.plants` that match a plant in the collection. */
+  ownedRows: OwnedRow[];
+}
+
+export interface ImportSheetInput extends SheetPreview {
   mode: ImportMode;
 }
 
@@ -30,35 +37,27 @@ export function openSpreadsheet(
   );
 }
 
-async function createPlan(
-  { database, clock, generateId }: CommandContext,
-  sheetImport: SheetImport,
-  control: TaskControl,
-): Promise<ImportPlan> {
-  const seasonConfig = await database.runRead(selectSettings);
-  return planSheetImport({ ...readClock(clock), seasonConfig, generateId }, sheetImport, control);
-}
-
-/** Returns what `importSheet` would add, and changes nothing. */
+/** Converts the sheet's rows into records, and changes nothing. */
 export async function previewSheet(
-  context: CommandContext,
+  { database, clock, generateId }: CommandContext,
   sheetImport: SheetImport,
   control: TaskControl = {},
 ): Promise<SheetPreview> {
-  const plan = await createPlan(context, sheetImport, control);
-  const existingPlants = await context.database.runRead(selectPlants);
-  const ownedPlants = await listOwnedPlants(plan, existingPlants, { signal: control.signal });
-  return { plan, ownedPlants };
+  const seasonConfig = await database.runRead(selectSettings);
+  const planningContext = { ...readClock(clock), seasonConfig, generateId };
+  const plan = await planSheetImport(planningContext, sheetImport, control);
+  const existingPlants = await database.runRead(selectPlants);
+  const ownedRows = await listOwnedRows(plan.plants, existingPlants, { signal: control.signal });
+  return { plan, ownedRows };
 }
 
+/** Commits the records of `previewSheet`. */
 export async function importSheet(
   context: CommandContext,
-  { mode, ...sheetImport }: ImportSheetInput,
+  { plan, ownedRows, mode }: ImportSheetInput,
   control: TaskControl = {},
 ): Promise<ImportResult> {
-  if (mode === 'all') {
-    return commitImportPlan(context, await createPlan(context, sheetImport, control));
-  }
-  const { plan, ownedPlants } = await previewSheet(context, sheetImport, control);
-  return commitImportPlan(context, excludePlants(plan, ownedPlants, 'plantAlreadyPresent'));
+  const excludedRows = mode === 'onlyNew' ? ownedRows : [];
+  await yieldToEventLoop(control);
+  return commitImportPlan(context, excludePlants(plan, excludedRows, 'plantAlreadyPresent'));
 }

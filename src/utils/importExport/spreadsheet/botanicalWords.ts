@@ -1,24 +1,31 @@
-import { GENERA } from '../../../constants/names/genera';
+import {
+  BOTANICAL_RANKS,
+  CULTIVAR_RANKS,
+  NAME_QUALIFIERS,
+} from '../../../constants/names/nameTerms';
+import { foldText } from '../../common/text';
+import { isKnownGenus } from '../../domain/names/genus';
+import { hasLatinEnding } from '../../domain/names/spelling';
 
-const HYBRID_SIGN_PATTERN = /^(?:× ?|x )/;
+// The first word after any hybrid sign.
+const FIRST_WORD_PATTERN = /^(?:× ?|x )?(\S*)/;
 const LEADING_LOWERCASE_WORDS_PATTERN = /^[a-z][a-z. -]*/;
-// A Latin ending, or the abbreviation of a rank such as "v." or "ssp".
-const LATIN_WORD_PATTERN = /(?:[aix.]|[aeinopuy]s|um|on|[eo]r|[almrs]e|^s?sp|^var|^cv)$/;
-
-const lowercaseGenera = new Set(GENERA.map((genus) => genus.toLowerCase()));
 
 export function isGenus(word: string): boolean {
-  return lowercaseGenera.has(word.toLowerCase());
+  return isKnownGenus(foldText(word));
 }
 
 export function startsWithGenus(text: string): boolean {
-  const [firstWord = ''] = text.replace(HYBRID_SIGN_PATTERN, '').split(/\s/, 1);
-  return isGenus(firstWord);
+  return isGenus(FIRST_WORD_PATTERN.exec(text)?.[1] ?? '');
+}
+
+function isRankOrQualifier(word: string): boolean {
+  return BOTANICAL_RANKS.has(word) || CULTIVAR_RANKS.has(word) || NAME_QUALIFIERS.has(word);
 }
 
 /** True for "retusus v. furfuraceus SB 310", and false for "zebra plant" and "aloe vera". */
 export function startsWithEpithet(text: string): boolean {
-  const words = LEADING_LOWERCASE_WORDS_PATTERN.exec(text)?.[0].trim().split(/ +/);
-  if (!words || startsWithGenus(text)) return false;
-  return words.every((word) => LATIN_WORD_PATTERN.test(word) && word !== 'cactus');
+  const words = LEADING_LOWERCASE_WORDS_PATTERN.exec(text)?.[0].match(/[a-z][a-z-]*/g);
+  if (!words || startsWithGenus(text) || words.includes('cactus')) return false;
+  return words.every((word) => hasLatinEnding(word) || isRankOrQualifier(word) || word === 'x');
 }

@@ -1,79 +1,53 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
 import type { TaskControl } from '../../common/taskControl';
 import type { SeasonConfig } from '../../domain/care/seasons';
-import { calculateAutoSchedule } from '../../domain/care/watering';
+import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord } from '../../domain/plants/plant';
 import type { ClockReading } from '../../services/Clock';
-import type { ImportPlan, RowLocation } from '../importPlan';
-import { completeRows } from './completeRows';
-import { createRowConverter, type SheetImport } from './createRowConverter';
-import type { SheetPlant } from './readPlant';
-import { summarizeCells } from './spreadsheet';
+import type { ImportPlan, SkipReason } from '../importPlan';
+import { createRowCompleter } from './rows/createRowCompleter';
+import { createRowConverter, type SheetImport } from './rows/createRowConverter';
+import type { SheetPlant } from './rows/readPlant';
+import { getDataRows, type SheetRow, summarizeCells } from './spreadsheet';
 
-export interface PlanningContext extends ClockReading {
+interface PlanningContext extends ClockReading {
   seasonConfig: SeasonConfig;
   generateId: () => string;
 }
 
-export interface SheetPreview {
-  /** Before the plant limit is applied. */
-  plan: ImportPlan;
-  /** Those of `plan.plants` that look like plants in the collection. */
-  ownedPlants: ImportPlan['plants'];
-}
-
-function appendPlant(
-  plan: ImportPlan,
-  location: RowLocation,
-  { fields, lastWateringDate }: SheetPlant,
-  context: PlanningContext,
-): void {
-  const { generateId, now, seasonConfig } = context;
-  const plantId = generateId();
-  const schedule =
-    fields.nextWateringSource === 'auto'
-      ? calculateAutoSchedule(lastWateringDate, fields, seasonConfig)
-      : {};
-  plan.plants.push({
-    ...location,
-    record: createPlantRecord(plantId, { ...fields, ...schedule }, now),
-  });
-  if (lastWateringDate === null) return;
-  plan.careLogs.push({
-    ...location,
-    record: {
-      id: generateId(),
-      plantId,
-      type: 'watering',
-      date: lastWateringDate,
-      note: null,
-      createdAt: now,
-    },
-  });
-}
-
+/** Each row of the sheet but its header becomes either a plant or a skipped record. */
 export async function planSheetImport(
-  context: PlanningContext,
+  { generateId, now, today, seasonConfig }: PlanningContext,
   sheetImport: SheetImport,
   control: TaskControl,
 ): Promise<ImportPlan> {
-  const rows = completeRows(sheetImport.sheet, sheetImport.mapping);
-  const convertRow = createRowConverter(sheetImport, context.today);
+  const { fileName, sheet, mapping } = sheetImport;
+  const completeRow = createRowCompleter(sheet, mapping);
+  const convertRow = createRowConverter(sheetImport, today);
   const plan: ImportPlan = { plants: [], careLogs: [], photos: [], skippedRecords: [] };
 
-  await forEachInBatches(rows, control, (row) => {
-    const location = { fileName: sheetImport.fileName, rowNumber: row.rowNumber };
-    const result = convertRow(row);
-    if (result === 'heading') return;
-    if (typeof result === 'string') {
-      plan.skippedRecords.push({
-        ...location,
-        reason: result,
-        value: summarizeCells(row.cells),
-      });
-    } else {
-      appendPlant(plan, location, result, context);
+  function skipRow({ rowNumber, cells }: SheetRow, reason: SkipReason): void {
+    plan.skippedRecords.push({ fileName, rowNumber, reason, value: summarizeCells(cells) });
+  }
+
+  function addPlant({ rowNumber }: SheetRow, { fields, careLogs }: SheetPlant): void {
+    const plantId = generateId();
+    if (fields.nextWateringSource === 'auto') {
+      const wateringDate = careLogs.find(({ type }) => type === 'watering')?.date ?? null;
+      Object.assign(fields, calculateInitialSchedule(wateringDate, fields, today, seasonConfig));
     }
+    plan.plants.push({ fileName, rowNumber, record: createPlantRecord(plantId, fields, now) });
+    for (const { type, date } of careLogs) {
+      const record = { id: generateId(), plantId, type, date, note: null, createdAt: now };
+      plan.careLogs.push({ fileName, rowNumber, record });
+    }
+  }
+
+  sheet.rows.slice(0, mapping.headerIndex ?? 0).forEach((row) => skipRow(row, 'aboveHeader'));
+  await forEachInBatches(getDataRows(sheet, mapping.headerIndex), control, (row) => {
+    const result = convertRow(completeRow(row));
+    if (typeof result === 'string') skipRow(row, result);
+    else addPlant(row, result);
   });
   return plan;
 }

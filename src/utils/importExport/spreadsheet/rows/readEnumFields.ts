@@ -3,19 +3,19 @@ import {
   APPROXIMATE_STATUS_WORDS,
   SOURCE_WORDS,
   STATUS_WORDS,
-} from '../../../constants/spreadsheet/valueWords';
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
+} from '../../../../constants/spreadsheet/valueWords';
+import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import {
   isActiveStatus,
   type PlantFields,
   type PlantSource,
   type PlantStatus,
-} from '../../domain/plants/plant';
-import { type CellParser, memoizeCellParser } from '../tables/cellParsers';
-import { createWordIndex } from '../tables/createWordIndex';
-import { normalizeHeader } from '../tables/normalizeHeader';
-import { parseBooleanCell } from '../tables/parseBooleanCell';
-import { isStatusDateHeader } from './matchHeader';
+} from '../../../domain/plants/plant';
+import { type CellParser, memoizeCellParser } from '../../tables/cellParsers';
+import { createWordIndex } from '../../tables/createWordIndex';
+import { normalizeHeader } from '../../tables/normalizeHeader';
+import { parseBooleanCell } from '../../tables/parseBooleanCell';
+import { isStatusDateHeader } from '../mapping/matchHeader';
 import { getHeader, type RowReader, type SheetLayout } from './RowReader';
 
 type StatusFields = Pick<PlantFields, 'status' | 'statusChangedDate' | 'statusReason'>;

@@ -1,13 +1,13 @@
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import { isActiveStatus, type PlantFields } from '../../domain/plants/plant';
-import { plantFieldsSchema } from '../../domain/validation';
-import { memoizeCellParser } from '../tables/cellParsers';
-import { type DateOrder, parseDateCell } from '../tables/parseDateCell';
+import type { CalendarDate } from '../../../domain/calendar/calendarDate';
+import { isActiveStatus, type PlantFields } from '../../../domain/plants/plant';
+import { plantFieldsSchema } from '../../../domain/validation';
+import { memoizeCellParser } from '../../tables/cellParsers';
+import { type DateOrder, parseDateCell } from '../../tables/parseDateCell';
 import { createStatusReader, readSource } from './readEnumFields';
 import { createIntervalParsers, readIntervals } from './readIntervals';
 import { createPriceReader, type PriceFormat } from './readPrice';
 import type { RowReader, SheetLayout } from './RowReader';
-import { collapseWhitespace } from './spreadsheet';
+import { collapseWhitespace } from '../spreadsheet';
 
 export interface CellFormats {
   dateOrder: DateOrder;

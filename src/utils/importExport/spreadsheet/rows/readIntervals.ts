@@ -1,7 +1,7 @@
-import type { WateringIntervals } from '../../domain/plants/plant';
-import { plantFieldsSchema } from '../../domain/validation';
-import { type CellParser, memoizeCellParser } from '../tables/cellParsers';
-import { findIntervalUnit, parseIntervalCell } from '../tables/parseIntervalCell';
+import type { WateringIntervals } from '../../../domain/plants/plant';
+import { plantFieldsSchema } from '../../../domain/validation';
+import { type CellParser, memoizeCellParser } from '../../tables/cellParsers';
+import { findIntervalUnit, parseIntervalCell } from '../../tables/parseIntervalCell';
 import { getHeader, type RowReader, type SheetLayout } from './RowReader';
 
 export type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;

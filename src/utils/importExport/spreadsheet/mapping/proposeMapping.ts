@@ -1,5 +1,5 @@
-import { REPEATABLE_FIELDS } from '../../../constants/spreadsheet/columnFields';
-import { startsWithGenus } from './botanicalWords';
+import { REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { startsWithGenus } from '../botanicalWords';
 import { findHeaderIndex } from './findHeaderIndex';
 import { type Column, listColumns, matchesMostSamples } from './listColumns';
 import { matchColumns } from './matchColumns';
@@ -12,7 +12,7 @@ import {
   isOneOf,
   type Sheet,
   type Spreadsheet,
-} from './spreadsheet';
+} from '../spreadsheet';
 
 const BINOMIAL_PATTERN = /^[A-Z]\S+\s+\S/;
 

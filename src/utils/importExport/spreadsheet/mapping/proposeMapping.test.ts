@@ -1,5 +1,5 @@
 import { assignField, proposeMapping } from './proposeMapping';
-import { readTextSheet } from './readTextSheet';
+import { readTextSheet } from '../files/readTextSheet';
 
 function proposeForLines(...lines: string[]) {
   return proposeMapping(readTextSheet(lines.join('\n')));

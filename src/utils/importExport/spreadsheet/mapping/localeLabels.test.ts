@@ -1,5 +1,5 @@
-import { importLines } from '../../../../test/fixtures/spreadsheetFixtures';
-import { TRANSLATIONS } from '../../../constants/locales/resources';
+import { importLines } from '../../../../../test/fixtures/spreadsheetFixtures';
+import { TRANSLATIONS } from '../../../../constants/locales/resources';
 import { proposeMapping } from './proposeMapping';
 
 /** Locale keys that differ from the name of their column field. */

@@ -1,14 +1,14 @@
-import type { TextEncoding } from '../../../constants/tables/textEncodings';
-import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
-import { assertSpreadsheetSize, hasZipSignature } from '../importFileType';
-import { ImportRefusalError } from '../importPlan';
-import { decodeTable } from '../tables/encodingAmbiguity';
+import type { TextEncoding } from '../../../../constants/tables/textEncodings';
+import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../../services/FileStore';
+import { assertSpreadsheetSize, hasZipSignature } from '../../importFileType';
+import { ImportRefusalError } from '../../importPlan';
+import { decodeTable } from '../../tables/encodingAmbiguity';
 import { expandWorkbook } from './expandWorkbook';
-import { findHeaderIndex } from './findHeaderIndex';
+import { findHeaderIndex } from '../mapping/findHeaderIndex';
 import { readTextSheet } from './readTextSheet';
 import type * as WorkbookModule from './readWorkbookSheets';
-import { assertDataRowCount } from './rowLimit';
-import { getDataRows, type Sheet, type Spreadsheet } from './spreadsheet';
+import { assertDataRowCount } from './sheetLimits';
+import { getDataRows, type Sheet, type Spreadsheet } from '../spreadsheet';
 
 interface FileContents extends Pick<Spreadsheet, 'encodingAmbiguity'> {
   sheets: Sheet[];

@@ -1,4 +1,4 @@
-import { getDataRows, getHeaders, type Sheet } from './spreadsheet';
+import { getDataRows, getHeaders, type Sheet } from '../spreadsheet';
 
 export interface Column {
   index: number;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { importLines, importNames } from '../../../../test/fixtures/spreadsheetFixtures';
-import { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
+import { importLines, importNames } from '../../../../../test/fixtures/spreadsheetFixtures';
+import { COLUMN_FIELD_GROUPS } from '../../../../constants/spreadsheet/columnFields';
 import { createRowConverter } from './createRowConverter';
 
 async function importPlant(header: string, row: string) {

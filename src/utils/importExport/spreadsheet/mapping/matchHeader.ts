@@ -1,12 +1,12 @@
-import { NAME_FIELDS } from '../../../constants/spreadsheet/columnFields';
+import { NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import {
   GENERIC_NAME_WORDS,
   HEADER_WORDS,
   STATUS_DATE_WORDS,
   WHOLE_HEADER_WORDS,
-} from '../../../constants/spreadsheet/headerWords';
-import { foldText } from '../../common/text';
-import { type ColumnField, isOneOf } from './spreadsheet';
+} from '../../../../constants/spreadsheet/headerWords';
+import { foldText } from '../../../common/text';
+import { type ColumnField, isOneOf } from '../spreadsheet';
 
 export type HeaderField = ColumnField | 'genericName';
 

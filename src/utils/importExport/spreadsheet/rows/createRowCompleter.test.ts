@@ -1,4 +1,4 @@
-import { importLines, importNames } from '../../../../test/fixtures/spreadsheetFixtures';
+import { importLines, importNames } from '../../../../../test/fixtures/spreadsheetFixtures';
 
 describe('a genus column', () => {
   it.each(['', '-', '〃'])('continues the genus above for the cell %j', async (genusCell) => {

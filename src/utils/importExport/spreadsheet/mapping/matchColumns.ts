@@ -1,6 +1,6 @@
-import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../constants/spreadsheet/columnFields';
-import { parseIntervalCell } from '../tables/parseIntervalCell';
-import { parseCurrencyCell, parsePriceCell } from '../tables/parsePriceCell';
+import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { parseIntervalCell } from '../../tables/parseIntervalCell';
+import { parseCurrencyCell, parsePriceCell } from '../../tables/parsePriceCell';
 import { type Column, matchesMostSamples } from './listColumns';
 import {
   type HeaderField,
@@ -9,8 +9,8 @@ import {
   MATCH_SCORES,
   matchHeader,
 } from './matchHeader';
-import { parseSource } from './readEnumFields';
-import { hasLetter, isOneOf } from './spreadsheet';
+import { parseSource } from '../rows/readEnumFields';
+import { hasLetter, isOneOf } from '../spreadsheet';
 
 const CURRENCY_HEADER_PATTERN = /^(?:\p{Sc}|[A-Z]{3})$/u;
 

@@ -1,4 +1,4 @@
-import type { ColumnField, SheetRow } from './spreadsheet';
+import type { ColumnField, SheetRow } from '../spreadsheet';
 
 /** The columns of a sheet, by index. */
 export interface SheetLayout {

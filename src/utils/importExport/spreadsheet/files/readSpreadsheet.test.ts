@@ -4,8 +4,8 @@ import {
   createWorkbookBytes,
   importContent,
   readSpreadsheetFixture,
-} from '../../../../test/fixtures/spreadsheetFixtures';
-import { serializePriceAmount } from '../../domain/plants/price';
+} from '../../../../../test/fixtures/spreadsheetFixtures';
+import { serializePriceAmount } from '../../../domain/plants/price';
 import { readSpreadsheet } from './readSpreadsheet';
 
 const MEBIBYTE = 1024 * 1024;

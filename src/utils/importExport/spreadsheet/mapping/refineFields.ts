@@ -1,7 +1,7 @@
-import { isGenus, startsWithEpithet } from './botanicalWords';
+import { isGenus, startsWithEpithet } from '../botanicalWords';
 import { type Column, matchesMostSamples } from './listColumns';
 import { isStatusDateHeader } from './matchHeader';
-import type { ColumnField } from './spreadsheet';
+import type { ColumnField } from '../spreadsheet';
 
 const COLLECTION_HEADER_PATTERN = /^coll(?:\.|ection|ector)? ?(?:#|n[oru])/i;
 const FIELD_NUMBER_PATTERN = /^[A-Z][A-Za-z]{0,5} ?\d/;

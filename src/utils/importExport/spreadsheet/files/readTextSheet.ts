@@ -1,8 +1,8 @@
-import { ImportRefusalError } from '../importPlan';
-import { parseRows } from '../tables/delimitedRows';
+import { ImportRefusalError } from '../../importPlan';
+import { parseRows } from '../../tables/delimitedRows';
 import { cleanCell } from './cleanCell';
-import { assertSheetRowCount } from './rowLimit';
-import type { Sheet, SheetRow } from './spreadsheet';
+import { assertSheetRowCount } from './sheetLimits';
+import type { Sheet, SheetRow } from '../spreadsheet';
 
 // The start of a PDF, RTF, HTML, XML or JSON file.
 const OTHER_FORMAT_PATTERN = /^\s*(?:%PDF|\{\\rtf|<[!?a-z]|(?:\[\s*)?\{\s*")/i;

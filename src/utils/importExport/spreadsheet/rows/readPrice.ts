@@ -1,14 +1,14 @@
-import { FREE_PRICE_WORDS } from '../../../constants/spreadsheet/valueWords';
-import type { PlantFields } from '../../domain/plants/plant';
-import { plantFieldsSchema } from '../../domain/validation';
-import { memoizeCellParser } from '../tables/cellParsers';
-import { normalizeHeader } from '../tables/normalizeHeader';
+import { FREE_PRICE_WORDS } from '../../../../constants/spreadsheet/valueWords';
+import type { PlantFields } from '../../../domain/plants/plant';
+import { plantFieldsSchema } from '../../../domain/validation';
+import { memoizeCellParser } from '../../tables/cellParsers';
+import { normalizeHeader } from '../../tables/normalizeHeader';
 import {
   parseCurrencyCell,
   parseCurrencyColumnCell,
   parsePriceCell,
   type PriceCell,
-} from '../tables/parsePriceCell';
+} from '../../tables/parsePriceCell';
 import type { RowReader } from './RowReader';
 
 /** What a price column as a whole says about its cells. */

@@ -1,6 +1,6 @@
-import { PLANT_COUNT_WORDS, TOTALS_WORDS } from '../../../constants/spreadsheet/valueWords';
-import { foldText } from '../../common/text';
-import { collapseWhitespace } from './spreadsheet';
+import { PLANT_COUNT_WORDS, TOTALS_WORDS } from '../../../../constants/spreadsheet/valueWords';
+import { foldText } from '../../../common/text';
+import { collapseWhitespace } from '../spreadsheet';
 
 const TOTALS_PATTERN = new RegExp(`^(?:${foldText(TOTALS_WORDS)})(?: ?:.*|\\P{L}*)$`, 'u');
 const PLANT_COUNT_PATTERN = new RegExp(`^\\d+ ?(?:${foldText(PLANT_COUNT_WORDS)})$`);

@@ -1,8 +1,8 @@
-import { DATE_FIELDS } from '../../../constants/spreadsheet/columnFields';
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { SkipReason } from '../importPlan';
-import { type DateOrderInference, inferDateOrder } from '../tables/dateOrder';
-import type { DateOrder } from '../tables/parseDateCell';
+import { DATE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import type { CalendarDate } from '../../../domain/calendar/calendarDate';
+import type { SkipReason } from '../../importPlan';
+import { type DateOrderInference, inferDateOrder } from '../../tables/dateOrder';
+import type { DateOrder } from '../../tables/parseDateCell';
 import type { CompletedRow } from './completeRows';
 import { isNameTooLong, readName, truncateName } from './readName';
 import { createPlantReader, type SheetPlant } from './readPlant';
@@ -16,7 +16,7 @@ import {
   getHeaders,
   hasLetter,
   type Sheet,
-} from './spreadsheet';
+} from '../spreadsheet';
 
 /** A sheet, and every choice about how to read it. */
 export interface SheetImport {

@@ -1,0 +1,99 @@
+import { HEADER_SEARCH_ROW_COUNT } from '../../../../constants/spreadsheet/spreadsheetLimits';
+import { startsWithGenus } from '../botanicalWords';
+import { countFilledCells, hasLetter, type Sheet } from '../spreadsheet';
+import { type HeaderMatch, isNameField, MATCH_SCORES, matchHeader } from './matchHeader';
+
+const MAX_SCORED_CELL_COUNT = 100;
+
+function isNumeric(cell: string): boolean {
+  return /\d/.test(cell) && !hasLetter(cell);
+}
+
+function isDataCell(cell: string): boolean {
+  return startsWithGenus(cell) || isNumeric(cell);
+}
+
+/** Matches only a cell that is a header phrase and nothing else: "Shelf", but not "Shelf 2". */
+function matchWholeCell(cell: string): HeaderMatch | undefined {
+  if (/\d/.test(cell)) return undefined;
+  return matchHeader(cell).find(({ score }) => score !== MATCH_SCORES.partial);
+}
+
+function isExactNameHeader(cell: string): boolean {
+  const match = matchWholeCell(cell);
+  return match?.score === MATCH_SCORES.exact && isNameField(match.field);
+}
+
+function countNamedFields(cells: string[]): number {
+  return new Set(cells.flatMap((cell) => matchHeader(cell)[0]?.field ?? [])).size;
+}
+
+/** Omits each cell whose column holds mostly header words, such as "Shop" among "Nursery". */
+function omitValueCells(cells: string[], rows: string[][]): string[] {
+  return cells.filter((_cell, columnIndex) => {
+    const values = rows.flatMap((row) => (row === cells ? [] : row[columnIndex] || []));
+    return values.filter(matchWholeCell).length <= values.length / 2;
+  });
+}
+
+function hasHeaderWords(cells: string[]): boolean {
+  const wholeMatches = cells.flatMap((cell) => matchWholeCell(cell) ?? []);
+  if (wholeMatches.some(({ field }) => isNameField(field) || field === 'variety')) return true;
+  return wholeMatches.length > 0 && countNamedFields(cells) > 1 && !cells.some(isNumeric);
+}
+
+function isPlausibleHeader(cells: string[], rowIndex: number, rows: string[][]): boolean {
+  if (cells.some(startsWithGenus)) return false;
+  if (cells.some(isExactNameHeader)) return true;
+  const cellCount = countFilledCells(cells);
+  if (cellCount === 1 || !hasHeaderWords(cells)) return false;
+  // A title is narrower than its table. Below a row as wide, one unknown cell can be a plant's name.
+  const isWidestSoFar = rows.slice(0, rowIndex).every((row) => countFilledCells(row) < cellCount);
+  return cells.filter(matchWholeCell).length === cellCount
+    ? true
+    : isWidestSoFar && hasHeaderWords(omitValueCells(cells, rows));
+}
+
+/** The first plausible row wins, unless it is a caption above a wider one that names more fields. */
+function findHeaderByWords(rows: string[][]): string[] | undefined {
+  const firstRow = rows.find(isPlausibleHeader);
+  if (!firstRow) return undefined;
+  const widerRow = rows.find(
+    (cells, rowIndex) =>
+      countFilledCells(cells) > countFilledCells(firstRow) &&
+      cells.some(isExactNameHeader) &&
+      countNamedFields(cells) > countNamedFields(firstRow) &&
+      isPlausibleHeader(cells, rowIndex, rows),
+  );
+  return widerRow ?? firstRow;
+}
+
+/** Finds a header without known words: a first row of text, one cell of it above numbers. */
+function findHeaderByShape(rows: string[][]): string[] | undefined {
+  const headers = rows.find((cells) => countFilledCells(cells) > 1);
+  if (!headers || headers.some(isDataCell)) return undefined;
+  const dataRows = rows.slice(rows.indexOf(headers) + 1);
+  const hasNumericColumn = headers.some((header, columnIndex) => {
+    const numericRows = dataRows.filter((cells) => isNumeric(cells[columnIndex] ?? ''));
+    return hasLetter(header) && numericRows.length > dataRows.length / 2;
+  });
+  return hasNumericColumn ? headers : undefined;
+}
+
+/** Finds a first row such as "My plants". Further down, the same words are a row of the list. */
+function findListTitle([cells = []]: string[][]): string[] | undefined {
+  return countFilledCells(cells) === 1 && hasHeaderWords(cells) ? cells : undefined;
+}
+
+/** Returns the index of the header in `sheet.rows`, or `null` when the sheet has none. */
+export function findHeaderIndex(sheet: Sheet): number | null {
+  const rows = sheet.rows
+    .slice(0, HEADER_SEARCH_ROW_COUNT)
+    .map(({ cells }) => cells.slice(0, MAX_SCORED_CELL_COUNT));
+  const headers = findHeaderByWords(rows) ?? findHeaderByShape(rows) ?? findListTitle(rows);
+  if (!headers) return null;
+  const headerIndex = rows.indexOf(headers);
+  // One row that starts with a genus can be a title. Two are plants.
+  const genusRows = rows.slice(0, headerIndex).filter((cells) => cells.some(startsWithGenus));
+  return genusRows.length < 2 ? headerIndex : null;
+}
