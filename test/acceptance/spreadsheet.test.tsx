@@ -6,6 +6,7 @@ import {
   createPlantFixtures,
 } from '../fixtures/recordFixtures';
 import { readSpreadsheetFixture } from '../fixtures/spreadsheetFixtures';
+import { readArchiveFixture } from '../fixtures/zipFixtures';
 import { renderApp } from '../helpers/renderApp';
 import { chooseOption, createRowPattern, openTab, pressButton } from '../helpers/userActions';
 
@@ -42,6 +43,22 @@ it('imports a spreadsheet from the empty Plants tab', async () => {
   expect(
     await screen.findByRole('button', { name: createRowPattern('Haworthia truncata') }),
   ).toBeOnTheScreen();
+});
+
+it('opens a spreadsheet picked under Import ZIP', async () => {
+  const { services } = await renderApp();
+  services.documentPicker.selectedFile = { fileName: 'plants.csv', bytes: Buffer.from('Aloe') };
+  await openTab('Settings');
+
+  await pressButton('Import ZIP');
+
+  expect(await screen.findByText('Match your columns')).toBeOnTheScreen();
+});
+
+it('opens a backup picked under Import spreadsheet', async () => {
+  await openSpreadsheet(readArchiveFixture('format-1.zip'));
+
+  expect(await screen.findByText('Ready to import')).toBeOnTheScreen();
 });
 
 describe('mapping', () => {
@@ -127,6 +144,27 @@ describe('preview', () => {
     await pressButton('Preview');
 
     expect(await screen.findByText('1 looks like a plant you own')).toBeOnTheScreen();
+  });
+
+  it('lists each owned row with the plant that it matches', async () => {
+    await openSpreadsheet('No.,Name\n2,Lithops\n3,Lithops', {
+      plants: [createPlantFixture({ name: 'Lithops julii', accessionNumber: '2', status: 'dead' })],
+    });
+
+    await pressButton('Preview');
+
+    expect(
+      await screen.findByText(/^Row 2: Lithops.*saved as “Lithops julii”.*Dead$/),
+    ).toBeOnTheScreen();
+  });
+
+  it('adds an owned plant again on "Add all"', async () => {
+    await openSpreadsheet('Aloe vera', { plants: [createPlantFixture({ name: 'Aloe vera' })] });
+
+    await pressButton('Preview');
+    await pressButton('Add all');
+
+    expect(await screen.findByLabelText('1 plant added')).toBeOnTheScreen();
   });
 
   it('leaves out owned plants on "Add only new"', async () => {

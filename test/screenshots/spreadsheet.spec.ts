@@ -33,15 +33,14 @@ defineScreenshots('spreadsheet import from CSV', async (driver) => {
     path.join(FIXTURE_DIRECTORY, 'german-windows-1252.csv'),
   );
   await captureScreen('spreadsheet-mapping');
-  await pressButton(t('spreadsheet.encoding.change'));
-  await captureScreen('spreadsheet-encoding');
-  await findByRole('radio', /Nürnberg/).click();
   await pressButton(/Gattung/);
   await captureScreen('spreadsheet-field');
   await findByRole('radio', t('spreadsheet.fields.genus')).click();
   await pressButton(t('spreadsheet.mapping.showPreview'));
   await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
   await captureScreen('spreadsheet-preview');
+  await pressButton(t('spreadsheet.encoding.change'));
+  await captureScreen('spreadsheet-encoding');
 });
 
 defineScreenshots('spreadsheet import from a workbook', async (driver) => {
@@ -78,7 +77,12 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
   await chooseFile(
     driver,
     t('archive.settings.importSpreadsheet'),
-    createCsvFile(['Name,Bought', ...names.map((name) => `${name},03/04/2026`)]),
+    createCsvFile([
+      'Bought this spring',
+      'Name,Bought,Status',
+      ...names.map((name) => `${name},03/04/2026,`),
+      'Aztekium ritteri,,Wishlist',
+    ]),
   );
   await pressButton(t('spreadsheet.mapping.showPreview'));
   await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();

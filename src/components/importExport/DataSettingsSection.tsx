@@ -13,7 +13,7 @@ import { IMPORT_ROUTES } from './importRoutes';
 
 const IMPORT_ROWS = [
   { labelKey: 'importArchive', icon: 'tray-arrow-down', expectedFileType: 'archive' },
-  { labelKey: 'importSpreadsheet', icon: 'table-large', expectedFileType: 'any' },
+  { labelKey: 'importSpreadsheet', icon: 'table-large', expectedFileType: 'spreadsheet' },
 ] as const;
 
 export function DataSettingsSection(): ReactElement {

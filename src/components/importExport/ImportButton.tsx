@@ -17,7 +17,7 @@ export function ImportButton(): ReactElement {
       variant="text"
       label={t('archive.importButton')}
       isBusy={picker.isPending}
-      onPress={() => picker.mutate('any')}
+      onPress={() => picker.mutate('spreadsheet')}
     />
   );
 }

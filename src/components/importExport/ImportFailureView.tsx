@@ -27,7 +27,7 @@ export function ImportFailureView({ error, onRetry }: ImportFailureViewProps): R
         <Button
           label={t('archive.import.chooseAnotherFile')}
           isBusy={picker.isPending}
-          onPress={() => picker.mutate('any')}
+          onPress={() => picker.mutate('spreadsheet')}
         />
       ) : (
         <Button label={t('common.retry')} onPress={onRetry} />

@@ -23,6 +23,7 @@ export const COLUMN_FIELD_GROUPS = {
     'intervalAutumn',
     'intervalWinter',
   ],
+  care: ['lastRepottingDate', 'lastFertilizingDate'],
   other: ['notes', 'unmapped', 'ignored'],
 } as const;
 
@@ -33,8 +34,23 @@ export const DATE_FIELDS = [
   'purchaseDate',
   'lastWateringDate',
   'nextWateringDate',
+  'lastRepottingDate',
+  'lastFertilizingDate',
   'deathDate',
 ] as const;
 
+/** A date in one of these fields becomes a care log of `type`. */
+export const CARE_LOG_FIELDS = [
+  { field: 'lastWateringDate', type: 'watering' },
+  { field: 'lastRepottingDate', type: 'repotting' },
+  { field: 'lastFertilizingDate', type: 'fertilizing' },
+] as const;
+
 /** Several columns can have these fields. Every other field belongs to one column. */
-export const REPEATABLE_FIELDS = ['subspecies', 'variety', 'unmapped', 'ignored'] as const;
+export const REPEATABLE_FIELDS = [
+  'subspecies',
+  'variety',
+  'location',
+  'unmapped',
+  'ignored',
+] as const;

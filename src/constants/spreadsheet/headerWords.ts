@@ -6,6 +6,16 @@
  * fields, the earlier field wins: "Summer watering" is a season, "Seller name" a seller.
  */
 export const HEADER_WORDS = {
+  lastRepottingDate:
+    'last repotted|last repotting|last repot|last re potted|last potted|repotted on|date repotted|' +
+    'zuletzt umgetopft|umgetopft am|letztes Umtopfen|último trasplante|dernier rempotage|' +
+    'ultimo rinvaso|último replantio|último transplante|前回の植え替え|最終植え替え|最後の植え替え|' +
+    '마지막 분갈이|최근 분갈이|上次换盆|最近换盆|上次換盆|最近換盆',
+  lastFertilizingDate:
+    'last fertilized|last fertilised|last fertilizing|last fertilising|last fed|last feeding|' +
+    'date fertilized|date fertilised|zuletzt gedüngt|gedüngt am|letzte Düngung|último abonado|' +
+    'última fertilización|dernier engrais|dernière fertilisation|ultima concimazione|última adubação|' +
+    '前回の施肥|最終施肥|前回の肥料|마지막 비료|최근 비료|上次施肥|最近施肥',
   // Subjects without a field, so that "Winter temperature" and "Sale price" match nothing below.
   unmapped:
     'family|author|owner|synonym|synonyms|former|previous|old|parent|parents|photo|image|picture|url|link|' +
@@ -122,10 +132,11 @@ export const STATUS_DATE_WORDS =
 
 /** These words name a field only when they are the whole header, and lose to `HEADER_WORDS`. */
 export const WHOLE_HEADER_WORDS = {
+  // Not "succulent" or "cactus": in the singular they are values of a Type column.
   genericName:
-    'plant|plants|my plants|plant list|succulent|succulents|my succulents|cactus|cacti|my cacti|specimen|item|title|' +
-    'Pflanze|Pflanzen|Pflanzenliste|Kakteen|Sukkulenten|planta|plantas|suculenta|suculentas|plante|plantes|' +
-    'pianta|piante|植物|多肉|多肉植物|식물|다육이|다육식물',
+    'plant|plants|my plants|plant list|succulents|my succulents|cacti|my cacti|specimen|item|title|' +
+    'Pflanze|Pflanzen|Pflanzenliste|Kakteen|Sukkulenten|planta|plantas|suculentas|plante|plantes|' +
+    'pianta|piante|植物|식물',
   genus: '属|屬|속',
   species: 'sp|spp|Art|Art Sorte|種|種名|종|종명|种|种名|物种|物種',
   subspecies: 'forma',
@@ -143,7 +154,13 @@ export const WHOLE_HEADER_WORDS = {
   seller:
     'from|where from|bought at|purchased at|nursery|shop|store|grower|Gärtnerei|vivero|tienda|pépinière|magasin|' +
     'vivaio|negozio|viveiro|loja|店|店名|店铺|店家',
-  location: 'where|place|spot|site|Ort|wo|lugar|lieu|pièce|luogo|dove|local',
+  location:
+    'where|place|spot|site|Ort|wo|lugar|lieu|pièce|luogo|dove|local|' +
+    'area|rack|greenhouse|Bereich|Gewächshaus|estante|étagère|ripiano|prateleira|エリア|棚|구역|선반|区域|區域',
+  interval: 'water|Wasser|agua|regar|eau|arroser|acqua|水|물',
+  lastRepottingDate:
+    'repotted|umgetopft|trasplantado|rempoté|rinvasato|植え替え日|분갈이 날짜|换盆日期|換盆日期',
+  lastFertilizingDate: 'fertilized|fertilised|fed|gedüngt',
   status: 'state|condition|health|alive|living|dead|died|dormant|lebt|tot',
   lastWateringDate: 'watered|watering date|gegossen|水やり日|浇水日期|澆水日期',
   nextWateringDate: 'next due',

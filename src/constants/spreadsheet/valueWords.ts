@@ -31,6 +31,13 @@ export const APPROXIMATE_STATUS_WORDS = {
   dead: 'lost|rotted|killed|verfault|vertrocknet|erfroren|podrida|pourrie|marcita|仙去|化水',
 };
 
+/** As a status, these mark a plant that the user does not own. */
+export const WISHLIST_WORDS =
+  'wishlist|on wishlist|wish|want|wanted|want list|to buy|Wunschliste|Wunsch|gesucht|lista de deseos|' +
+  'deseada|liste de souhaits|liste d’envies|à acheter|lista dei desideri|desiderata|lista de desejos|' +
+  'desejada|欲しい|ほしい|欲しいものリスト|ほしい物リスト|ウィッシュリスト|購入予定|위시리스트|위시|구매 예정|' +
+  '心愿单|愿望清单|想买|想要|心願單|願望清單|想買';
+
 export const SOURCE_WORDS = {
   market:
     'market|plant market|plant fair|fair|Markt|Pflanzenmarkt|Börse|Pflanzenbörse|mercado|mercado de plantas|' +

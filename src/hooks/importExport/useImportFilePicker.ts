@@ -1,11 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import {
-  type ExpectedFileType,
-  type ImportFile,
-  pickImportFile,
-} from '../../utils/commands/importExport/pickImportFile';
+import { type ImportFile, pickImportFile } from '../../utils/commands/importExport/pickImportFile';
+import type { ImportFileType } from '../../utils/importExport/importFileType';
 import { ImportRefusalError } from '../../utils/importExport/importPlan';
 import { getRefusalText } from '../../utils/importExport/refusalText';
 import { useToast } from '../ui/useToast';
@@ -15,7 +12,7 @@ import { useCommandContext } from '../useCommandContext';
 /** The mutation stays pending while the picked file is copied. */
 export function useImportFilePicker(
   onPick: (file: ImportFile) => void,
-): Mutation<ExpectedFileType, ImportFile | null> {
+): Mutation<ImportFileType, ImportFile | null> {
   const context = useCommandContext();
   const { t } = useTranslation();
   const { showError, showWarning } = useToast();

@@ -1,11 +1,11 @@
 import { useLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 
+import { proposeMapping } from '../../utils/importExport/spreadsheet/mapping/proposeMapping';
 import {
   inferSheetDateOrder,
   type SheetImport,
 } from '../../utils/importExport/spreadsheet/rows/createRowConverter';
-import { proposeMapping } from '../../utils/importExport/spreadsheet/mapping/proposeMapping';
 import type { ColumnMapping, Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
 import { type DateAmbiguity, getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
 import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';

@@ -6,16 +6,18 @@ import {
   type ImportSheetInput,
   openSpreadsheet,
   previewSheet,
+  type SheetPreview,
 } from '../../utils/commands/importExport/importSpreadsheet';
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import type { SheetImport } from '../../utils/importExport/spreadsheet/rows/createRowConverter';
-import type { SheetPreview } from '../../utils/importExport/spreadsheet/planSheetImport';
 import type { Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
 import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 import type { CancellableCommand } from '../useCancellableCommand';
 import { useCommandContext } from '../useCommandContext';
 import { useImportCommand } from './useImportCommand';
+
+export type { ImportSheetInput };
 
 // A result can hold 100,000 rows, too many to compare or to keep.
 const LARGE_QUERY_OPTIONS = { structuralSharing: false, gcTime: 0 };

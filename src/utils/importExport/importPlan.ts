@@ -28,6 +28,9 @@ export type SkipReason =
   | 'plantOverLimit'
   | 'plantAlreadyPresent'
   | 'totalsRow'
+  | 'aboveHeader'
+  | 'headingRow'
+  | 'wishlistRow'
   | 'rowQuoteInvalid'
   | 'rowTooLong'
   | 'logIdInvalid'
@@ -94,6 +97,7 @@ export type RefusalCode =
   | 'spreadsheetUnreadable'
   | 'workbookTooLarge'
   | 'tooManyRows'
+  | 'tooManyCells'
   | 'noRows';
 
 export interface RefusalValues {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../../constants/theme';
-import { type Column, getColumnLetters } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
+import { type Column } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
 import {
   type ColumnField,
   summarizeCells,
@@ -22,11 +22,8 @@ interface ColumnRowProps {
   onPress: () => void;
 }
 
-export function getColumnTitle({ header, index }: Column, t: TFunction): string {
-  return (
-    summarizeCells([header]) ||
-    t('spreadsheet.mapping.column', { letters: getColumnLetters(index) })
-  );
+export function getColumnTitle({ header, letters }: Column, t: TFunction): string {
+  return summarizeCells([header]) || t('spreadsheet.mapping.column', { letters });
 }
 
 export function ColumnRow({ column, field, onPress }: ColumnRowProps): ReactElement {

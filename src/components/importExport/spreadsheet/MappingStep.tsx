@@ -1,10 +1,13 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { NAME_FIELDS } from '../../../constants/spreadsheet/columnFields';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { type Column, listColumns } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
+import {
+  type Column,
+  listColumns,
+} from '../../../utils/importExport/spreadsheet/mapping/listColumns';
 import {
   assignField,
   proposeMapping,
@@ -28,7 +31,6 @@ import { StepTitle } from './StepTitle';
 interface MappingStepProps {
   sheet: Sheet;
   mapping: ColumnMapping;
-  encodingChoice: ReactNode;
   onChange: (mapping: ColumnMapping) => void;
   onContinue: () => void;
 }
@@ -36,7 +38,6 @@ interface MappingStepProps {
 export function MappingStep({
   sheet,
   mapping,
-  encodingChoice,
   onChange,
   onContinue,
 }: MappingStepProps): ReactElement {
@@ -71,7 +72,6 @@ export function MappingStep({
               title={t('spreadsheet.mapping.title')}
               message={t('spreadsheet.mapping.message')}
             />
-            {encodingChoice}
             <HeaderRowChoice sheet={sheet} headerIndex={headerIndex} onChange={selectHeaderIndex} />
           </View>
         }

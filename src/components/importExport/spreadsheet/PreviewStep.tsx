@@ -1,37 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextEncoding } from '../../../constants/tables/textEncodings';
 
 import type { SheetChoices } from '../../../hooks/importExport/useSheetChoices';
-import { useSheetPreview } from '../../../hooks/importExport/useSpreadsheetImport';
+import {
+  type ImportSheetInput,
+  useSheetPreview,
+} from '../../../hooks/importExport/useSpreadsheetImport';
 import { usePlantCapacity } from '../../../hooks/purchase/usePlantCapacity';
-import type { ImportMode } from '../../../utils/importExport/importPlan';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/feedback/Notice';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
-import { ScreenContent, ScreenFooter } from '../../ui/layout/Screen';
+import { ScreenContent } from '../../ui/layout/Screen';
 import { DateOrderChoice } from '../DateOrderChoice';
+import { EncodingChoice } from '../EncodingChoice';
 import { ImportFailureView } from '../ImportFailureView';
 import { PlantLimitNotice } from '../PlantLimitNotice';
 import { SkippedRecordList } from '../SkippedRecordList';
 import { TaskProgressView } from '../TaskProgressView';
+import { OwnedRowsNotice } from './OwnedRowsNotice';
+import { PreviewFooter } from './PreviewFooter';
 import { PreviewPlants } from './PreviewPlants';
 import { StepTitle } from './StepTitle';
 
 interface PreviewStepProps {
   spreadsheet: Spreadsheet;
   choices: SheetChoices;
-  encodingChoice: ReactNode;
   isRereading: boolean;
-  onImport: (mode: ImportMode) => void;
+  onEncodingChange: (encoding: TextEncoding) => void;
+  onImport: (input: ImportSheetInput) => void;
 }
 
 export function PreviewStep({
   spreadsheet,
   choices,
-  encodingChoice,
   isRereading,
+  onEncodingChange,
   onImport,
 }: PreviewStepProps): ReactElement {
   const { sheetImport, dateAmbiguity, setDateOrder } = choices;
@@ -51,9 +55,14 @@ export function PreviewStep({
   if (!capacityQuery.data) return <QueryFallback query={capacityQuery} />;
 
   const { plants, skippedRecords } = preview.plan;
-  const ownedPlantCount = preview.ownedPlants.length;
-  const isUpdating = isRereading || isFetching;
-  const addedPlantCount = Math.min(plants.length, capacityQuery.data.remainingCapacity);
+  const { ownedRows } = preview;
+  const { remainingCapacity } = capacityQuery.data;
+  const hasOwnedRows = ownedRows.length > 0;
+  const newPlantCount = plants.length - ownedRows.length;
+  const addedPlantCounts = {
+    all: Math.min(plants.length, remainingCapacity),
+    onlyNew: Math.min(newPlantCount, remainingCapacity),
+  };
   return (
     <>
       <ScreenContent>
@@ -68,16 +77,18 @@ export function PreviewStep({
             message={t('spreadsheet.preview.emptyMessage')}
           />
         )}
-        <PlantLimitNotice skippedPlantCount={plants.length - addedPlantCount} />
-        {ownedPlantCount > 0 && (
-          <Notice
-            icon="content-copy"
-            tone="warning"
-            title={t('spreadsheet.preview.ownedTitle', { count: ownedPlantCount })}
-            message={t('spreadsheet.preview.ownedMessage')}
+        <PlantLimitNotice
+          skippedPlantCount={plants.length - addedPlantCounts.all}
+          skippedNewPlantCount={hasOwnedRows ? newPlantCount - addedPlantCounts.onlyNew : undefined}
+        />
+        <OwnedRowsNotice ownedRows={ownedRows} />
+        {spreadsheet.encodingAmbiguity && (
+          <EncodingChoice
+            ambiguity={spreadsheet.encodingAmbiguity}
+            isBusy={isRereading}
+            onChange={onEncodingChange}
           />
         )}
-        {encodingChoice}
         {dateAmbiguity && (
           <DateOrderChoice
             ambiguity={dateAmbiguity}
@@ -91,26 +102,12 @@ export function PreviewStep({
           skippedRecords={skippedRecords}
         />
       </ScreenContent>
-      <ScreenFooter>
-        <Button
-          label={
-            addedPlantCount > 0
-              ? t('spreadsheet.preview.import', { count: addedPlantCount })
-              : t('archive.import.start')
-          }
-          isDisabled={addedPlantCount === 0}
-          isBusy={isUpdating}
-          onPress={() => onImport('all')}
-        />
-        {ownedPlantCount > 0 && ownedPlantCount < plants.length && (
-          <Button
-            variant="tinted"
-            label={t('archive.import.addOnlyNew')}
-            isDisabled={addedPlantCount === 0 || isUpdating}
-            onPress={() => onImport('onlyNew')}
-          />
-        )}
-      </ScreenFooter>
+      <PreviewFooter
+        addedPlantCounts={addedPlantCounts}
+        hasOwnedRows={hasOwnedRows}
+        isUpdating={isRereading || isFetching}
+        onImport={(mode) => onImport({ ...preview, mode })}
+      />
     </>
   );
 }

@@ -6,7 +6,6 @@ import { useSheetChoices } from '../../../hooks/importExport/useSheetChoices';
 import { useImportSheet } from '../../../hooks/importExport/useSpreadsheetImport';
 import { useDiscardGuard } from '../../../hooks/ui/useDiscardGuard';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
-import { EncodingChoice } from '../EncodingChoice';
 import { ImportFailureView } from '../ImportFailureView';
 import { ImportResultView } from '../ImportResultView';
 import { TaskProgressView } from '../TaskProgressView';
@@ -28,7 +27,7 @@ export function SpreadsheetSteps({
   isRereading,
   onEncodingChange,
 }: SpreadsheetStepsProps): ReactElement {
-  const { sheets, encodingAmbiguity } = spreadsheet;
+  const { sheets } = spreadsheet;
   const { t } = useTranslation();
   const firstStep = sheets.length > 1 ? 'sheet' : 'mapping';
   const [step, setStep] = useState<Step>(firstStep);
@@ -59,19 +58,10 @@ export function SpreadsheetSteps({
       />
     );
   if (step === 'sheet') return <SheetStep sheets={sheets} onSelect={selectSheet} />;
-
-  const encodingChoice = encodingAmbiguity && (
-    <EncodingChoice
-      ambiguity={encodingAmbiguity}
-      isBusy={isRereading}
-      onChange={onEncodingChange}
-    />
-  );
   return step === 'mapping' ? (
     <MappingStep
       sheet={choices.sheetImport.sheet}
       mapping={choices.sheetImport.mapping}
-      encodingChoice={encodingChoice}
       onChange={choices.setMapping}
       onContinue={() => setStep('preview')}
     />
@@ -79,9 +69,9 @@ export function SpreadsheetSteps({
     <PreviewStep
       spreadsheet={spreadsheet}
       choices={choices}
-      encodingChoice={encodingChoice}
+      onEncodingChange={onEncodingChange}
       isRereading={isRereading}
-      onImport={(mode) => startCommand({ ...choices.sheetImport, mode })}
+      onImport={startCommand}
     />
   );
 }

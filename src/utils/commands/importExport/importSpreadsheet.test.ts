@@ -4,72 +4,102 @@ import {
   createPlantFixtures,
   seedCollection,
 } from '../../../../test/fixtures/recordFixtures';
+import { previewContent } from '../../../../test/fixtures/spreadsheetFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { TaskCancelledError } from '../../common/taskControl';
 import { countPlants } from '../../database/plantQueries';
-import { proposeMapping } from '../../importExport/spreadsheet/mapping/proposeMapping';
-import { readTextSheet } from '../../importExport/spreadsheet/files/readTextSheet';
-import { importSheet, type ImportSheetInput, previewSheet } from './importSpreadsheet';
+import type { PlantRecord } from '../../domain/plants/plant';
+import { importSheet } from './importSpreadsheet';
 
-function createInput(names: string[]): ImportSheetInput {
-  const sheet = readTextSheet(names.join('\n'));
-  return {
-    fileName: 'plants.csv',
-    sheet,
-    mapping: proposeMapping(sheet),
-    dateOrder: 'dayFirst',
-    defaultCurrency: 'EUR',
-    mode: 'all',
-  };
-}
-
-async function createSeededContext(seed: CollectionSeed) {
+async function previewLines(seed: CollectionSeed, lines: string[]) {
   const context = await createTestContext();
   await seedCollection(context.database, seed);
-  return context;
+  return { context, preview: await previewContent(context, lines.join('\n')) };
 }
 
-it('counts a synonym as already owned', async () => {
-  const context = await createSeededContext({
-    plants: [createPlantFixture({ name: 'Haworthiopsis attenuata' })],
-  });
-  const { ownedPlants } = await previewSheet(
-    context,
-    createInput(['Aloe vera', 'Haworthia attenuata']),
-  );
-  expect(ownedPlants).toMatchObject([{ rowNumber: 2 }]);
-});
+/** Each of `lines` is an accession number, a name and a status. */
+async function listOwnedLines(plants: Partial<PlantRecord>[], lines: string[]) {
+  const seed = { plants: plants.map((plant) => createPlantFixture(plant)) };
+  const { preview } = await previewLines(seed, ['Accession number,Name,Status', ...lines]);
+  return preview.ownedRows.map(({ rowNumber }) => lines[rowNumber - 2]);
+}
 
-it('does not count the replacement of a dead plant as already owned', async () => {
-  const context = await createSeededContext({
-    plants: [createPlantFixture({ name: 'Aloe vera', status: 'dead' })],
+describe('owned rows', () => {
+  it.each([
+    ['Haworthiopsis attenuata', 'Haworthia attenuata'],
+    ['Parodia magnifica', 'Notocactus magnificus'],
+    ["Echeveria 'Lola'", 'E. Lola'],
+  ])('match %s to its synonym %s', async (name, synonym) => {
+    expect(await listOwnedLines([{ name }], [',Aloe vera', `,${synonym}`])).toEqual([
+      `,${synonym}`,
+    ]);
   });
-  expect((await previewSheet(context, createInput(['Aloe vera']))).ownedPlants).toEqual([]);
+
+  it('exclude another cultivar of an owned species', async () => {
+    const plants = [{ name: 'Echeveria agavoides', variety: 'Ebony' }];
+    expect(await listOwnedLines(plants, [",Echeveria agavoides 'Romeo'"])).toEqual([]);
+  });
+
+  it('match by accession number before name', async () => {
+    const plants = [{ name: 'Lithops', accessionNumber: '2' }];
+    expect(await listOwnedLines(plants, [',Lithops', '3,Lithops', '2,Lithops'])).toEqual([
+      '2,Lithops',
+    ]);
+  });
+
+  it('exclude an equal name with another accession number', async () => {
+    expect(
+      await listOwnedLines([{ name: 'Lithops', accessionNumber: '2' }], ['3,Lithops']),
+    ).toEqual([]);
+  });
+
+  it('match a renamed plant by its accession number', async () => {
+    const plants = [{ name: 'Rebutia heliosa', accessionNumber: '12A' }];
+    expect(await listOwnedLines(plants, ['12a,Unknown'])).toEqual(['12a,Unknown']);
+  });
+
+  it.each([
+    ['the row', '4', ',Aloe vera'],
+    ['the plant', null, '4,Aloe vera'],
+  ])('match by name when %s has no accession number', async (_subject, accessionNumber, line) => {
+    expect(await listOwnedLines([{ name: 'Aloe vera', accessionNumber }], [line])).toEqual([line]);
+  });
+
+  it('include a plant that has since been marked dead', async () => {
+    expect(await listOwnedLines([{ name: 'Aloe vera', status: 'dead' }], [',Aloe vera'])).toEqual([
+      ',Aloe vera',
+    ]);
+  });
+
+  it('exclude the replacement of a dead plant that has its own row', async () => {
+    const lines = [',Aloe vera,Growing', ',Aloe vera,Dead'];
+    expect(await listOwnedLines([{ name: 'Aloe vera', status: 'dead' }], lines)).toEqual([
+      ',Aloe vera,Dead',
+    ]);
+  });
 });
 
 it('skips one row for each owned plant in mode onlyNew', async () => {
-  const context = await createSeededContext({
-    plants: [createPlantFixture({ name: 'Aloe vera' })],
-  });
-  const { skippedRecords } = await importSheet(context, {
-    ...createInput(['Aloe vera', 'Aloe vera']),
-    mode: 'onlyNew',
-  });
+  const plants = [createPlantFixture({ name: 'Aloe vera' })];
+  const { context, preview } = await previewLines({ plants }, ['Aloe vera', 'Aloe vera']);
+  const { skippedRecords } = await importSheet(context, { ...preview, mode: 'onlyNew' });
   expect(skippedRecords).toMatchObject([{ reason: 'plantAlreadyPresent', rowNumber: 1 }]);
 });
 
 it('skips the rows past the free limit', async () => {
-  const context = await createSeededContext({ plants: createPlantFixtures(9) });
-  const { skippedRecords } = await importSheet(context, createInput(['Aloe vera', 'Agave parryi']));
+  const plants = createPlantFixtures(9);
+  const { context, preview } = await previewLines({ plants }, ['Aloe vera', 'Agave parryi']);
+  const { skippedRecords } = await importSheet(context, { ...preview, mode: 'all' });
   expect(skippedRecords).toMatchObject([{ reason: 'plantOverLimit', rowNumber: 2 }]);
 });
 
 it('adds nothing when cancelled partway', async () => {
-  const context = await createSeededContext({ isUnlocked: true });
+  const { context, preview } = await previewLines({ isUnlocked: true }, Array(1000).fill('Aloe'));
   const controller = new AbortController();
   const control = { signal: controller.signal, onProgress: () => controller.abort() };
-  await expect(
-    importSheet(context, createInput(Array(1000).fill('Aloe')), control),
-  ).rejects.toThrow(TaskCancelledError);
+
+  const importPromise = importSheet(context, { ...preview, mode: 'all' }, control);
+
+  await expect(importPromise).rejects.toThrow(TaskCancelledError);
   expect(await context.database.runRead(countPlants)).toBe(0);
 });

@@ -1,5 +1,5 @@
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
-import { type TaskControl, yieldToEventLoop } from '../../common/taskControl';
+import type { TaskControl } from '../../common/taskControl';
 import { selectPlants } from '../../database/plantQueries';
 import { selectSettings } from '../../database/settingsQueries';
 import { excludePlants } from '../../importExport/excludePlants';
@@ -52,12 +52,12 @@ export async function previewSheet(
 }
 
 /** Commits the records of `previewSheet`. */
-export async function importSheet(
+export function importSheet(
   context: CommandContext,
   { plan, ownedRows, mode }: ImportSheetInput,
   control: TaskControl = {},
 ): Promise<ImportResult> {
   const excludedRows = mode === 'onlyNew' ? ownedRows : [];
-  await yieldToEventLoop(control);
-  return commitImportPlan(context, excludePlants(plan, excludedRows, 'plantAlreadyPresent'));
+  const selectedPlan = excludePlants(plan, excludedRows, 'plantAlreadyPresent');
+  return commitImportPlan(context, selectedPlan, control);
 }

@@ -7,9 +7,6 @@ import {
 import type { PickedDocument } from '../../services/DocumentPicker';
 import type { CommandContext } from '../CommandContext';
 
-/** `archive` treats any file as an archive; `any` detects its type. */
-export type ExpectedFileType = 'archive' | 'any';
-
 export interface ImportFile {
   fileType: ImportFileType;
   document: PickedDocument;
@@ -18,13 +15,11 @@ export interface ImportFile {
 /** Resolves to `null` when the user cancels. Refuses an oversized spreadsheet before copying it. */
 export async function pickImportFile(
   { documentPicker, fileStore }: CommandContext,
-  expectedFileType: ExpectedFileType,
+  expectedFileType: ImportFileType,
 ): Promise<ImportFile | null> {
-  const shouldDetectType = expectedFileType === 'any';
   const document = await documentPicker.pickDocument(({ fileName, byteSize }) => {
-    if (shouldDetectType && hasSpreadsheetExtension(fileName)) assertSpreadsheetSize(byteSize ?? 0);
+    if (hasSpreadsheetExtension(fileName)) assertSpreadsheetSize(byteSize ?? 0);
   });
   if (!document) return null;
-  const fileType = shouldDetectType ? await detectImportFileType(fileStore, document) : 'archive';
-  return { fileType, document };
+  return { fileType: await detectImportFileType(fileStore, document, expectedFileType), document };
 }

@@ -16,7 +16,7 @@ const SAMPLE_PRICE_AMOUNT = 123_456_789;
 const SAMPLE_GROUP_SEPARATOR_PATTERN = /(\D)567/;
 const AMOUNT_PATTERN = /\d.*\d/;
 /** Captures the group separator. Indian amounts have inner groups of two digits. */
-const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}(?!\d)/;
+export const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}(?!\d)/;
 
 export type PriceFormatter = (priceAmount: number, currency: string) => string;
 

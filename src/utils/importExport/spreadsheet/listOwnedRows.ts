@@ -39,7 +39,10 @@ function isUnnumbered(plant: PlantRecord): boolean {
   return !isNumbered(plant);
 }
 
-function createKeyLookup(plants: PlantRecord[], getKey: (plant: PlantRecord) => string): PlantLookup {
+function createKeyLookup(
+  plants: PlantRecord[],
+  getKey: (plant: PlantRecord) => string,
+): PlantLookup {
   const plantsByKey: Multimap<PlantRecord> = new Map();
   plants.forEach((plant) => appendValue(plantsByKey, getKey(plant), plant));
   return (query) => [plantsByKey.get(getKey(query)) ?? []];

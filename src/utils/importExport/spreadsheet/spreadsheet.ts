@@ -7,7 +7,7 @@ export interface SheetRow {
   /** Trimmed text, as the user sees it. The dates of a workbook are in ISO form. */
   cells: string[];
   /** The exact values of a workbook's numeric cells, by column index. */
-  numbers?: Record<number, number>;
+  numbers?: (number | undefined)[];
 }
 
 export interface Sheet {
@@ -15,6 +15,8 @@ export interface Sheet {
   name: string | null;
   /** Without the empty rows. */
   rows: SheetRow[];
+  /** `rows` omit a workbook's empty columns. This is the workbook's index of each other column. */
+  sourceColumnIndexes?: number[];
 }
 
 export interface Spreadsheet {
@@ -48,6 +50,10 @@ export function getHeaders({ rows }: Sheet, headerIndex: number | null): string[
 
 export function getDataRows({ rows }: Sheet, headerIndex: number | null): SheetRow[] {
   return headerIndex === null ? rows : rows.slice(headerIndex + 1);
+}
+
+export function countFilledCells(cells: string[]): number {
+  return cells.filter(Boolean).length;
 }
 
 export function collapseWhitespace(text: string): string {

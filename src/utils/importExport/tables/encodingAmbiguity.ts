@@ -17,11 +17,6 @@ interface CellReading {
   text: string;
 }
 
-export interface DecodedTable {
-  text: string;
-  encodingAmbiguity: EncodingAmbiguity | null;
-}
-
 const NON_ASCII_PATTERN = /[\x80-\xff]/;
 const UNDECODABLE_PATTERN = /[\x80-\x9f\ufffd]/;
 
@@ -54,11 +49,4 @@ export function findEncodingAmbiguity(
     ({ encoding, text }) => encoding === 'utf-8' || !UNDECODABLE_PATTERN.test(text),
   );
   return { ...readCell(legacyEncoding), readings };
-}
-
-export function decodeTable(bytes: Uint8Array, legacyEncoding: TextEncoding): DecodedTable {
-  return {
-    text: decodeText(bytes, legacyEncoding),
-    encodingAmbiguity: findEncodingAmbiguity(bytes, legacyEncoding),
-  };
 }

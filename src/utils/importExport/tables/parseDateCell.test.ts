@@ -47,6 +47,8 @@ it.each([
   '5/2024',
   '3/14',
   'before 2 Nov 2024',
+  '17.5.24 10:30 at the fair',
+  '17.5.24 (gift)',
   '1.2.3',
   'spring',
 ])('returns null for %j', (text) => {

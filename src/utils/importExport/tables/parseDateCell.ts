@@ -10,17 +10,31 @@ import {
 /** How to read `03/04/05`. It has no effect on a date that starts with a four-digit year. */
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
-/** The time of day, with its zone, that can follow a date. Matches folded text. */
-export const TIME_SUFFIX_PATTERN =
-  /(?:t|,? (?:at |um )?)(?:(?:午前|午後|上午|下午|오전|오후) ?)?\d{1,2}:\d\d.*$/;
+// The parts of a time of day after a date. All patterns here match folded text.
+const TIME_SEPARATOR = '(?:t|,? (?:at |um )?)';
+const LEADING_DAY_PERIOD = '(?:(?:午前|午後|上午|下午|오전|오후) ?)?';
+const CLOCK_TIME = String.raw`\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?`;
+const TRAILING_DAY_PERIOD = String.raw`(?: ?[ap]\.? ?m\.?| uhr)?`;
+const TIME_ZONE = String.raw`(?: ?(?:z|utc|gmt))?(?: ?[+-][\d:]{1,5})?`;
+const TIME_SUFFIX_PATTERN = new RegExp(
+  `${TIME_SEPARATOR}${LEADING_DAY_PERIOD}${CLOCK_TIME}${TRAILING_DAY_PERIOD}${TIME_ZONE}$`,
+);
+const MIDNIGHT_PATTERN = /^\D*(?:0[0:.,]+(?:$|[^\d:.,])|12[0:]+ ?a)/;
+const BRACKETED_SUFFIX_PATTERN = / ?\((\p{L}+)\.?\)$/u;
+const EAST_ASIAN_WEEKDAY_PATTERN = / ?\(?(?:\p{L}(?:曜日|요일)|[星周週]期?\p{L})\)?$/u;
+const EAST_ASIAN_WEEKDAY_INITIALS = [...'月火水木金土日월화수목금토일一二三四五六'];
 
 const MAX_DATE_TEXT_LENGTH = 80;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d\d)(\d\d)$/;
 // Five digits cover 1927 to 2091, and leave out a bare year.
 const SERIAL_NUMBER_PATTERN = /^([1-6]\d{4})(?:[.,]\d+)?$/;
 const SERIAL_NUMBER_EPOCH = '1899-12-30';
-const NUMERIC_DATE_PATTERN =
-  /^(\d{1,4}) ?([-–./ 年년]) ?(\d{1,2}) ?[-–./ 月월] ?(\d{1,4}) ?[.日일号號]?(?: ?\(\p{L}+\)| ?\p{L}(?:曜日|요일)| ?星期\p{L})?$/u;
+const FIRST_DATE_PART = String.raw`(\d{1,4}) ?([-–./ 年년]) ?`;
+const SECOND_DATE_PART = String.raw`(\d{1,2}) ?([-–./ 月월]) ?`;
+const THIRD_DATE_PART = String.raw`(\d{1,4}) ?[.日일号號]?`;
+const NUMERIC_DATE_PATTERN = new RegExp(
+  `^${FIRST_DATE_PART}${SECOND_DATE_PART}${THIRD_DATE_PART}$`,
+);
 const ORDINAL_SUFFIX_PATTERN = /(\d)(?:st|nd|rd|th|er|o)\b/g;
 const FILLER_WORD_PATTERN = /^(?:de|del|of|the)$/;
 const TWO_DIGIT_YEAR_PIVOT = 50;
@@ -33,6 +47,19 @@ const foldedWeekdayNames = WEEKDAY_NAMES.split('|').map(foldText);
 
 function isWeekdayWord(word: string): boolean {
   return foldedWeekdayNames.some((name) => name.startsWith(word));
+}
+
+/** Removes "(Sat)", "(土)", "土曜日", "토요일" or "星期六". */
+function removeWeekdaySuffix(text: string): string {
+  return text
+    .replace(EAST_ASIAN_WEEKDAY_PATTERN, '')
+    .replace(BRACKETED_SUFFIX_PATTERN, (suffix, word: string) =>
+      isWeekdayWord(word) || EAST_ASIAN_WEEKDAY_INITIALS.includes(word) ? '' : suffix,
+    );
+}
+
+function foldDateText(text: string): string {
+  return foldText(text).replace(/\s+/g, ' ').trim();
 }
 
 /** Returns 1 to 12, or `null` when `word` abbreviates no month or several. */
@@ -60,9 +87,12 @@ function buildDate(yearText: string, month: number, dayText: string): CalendarDa
 }
 
 function parseNumericDate(text: string, dateOrder: DateOrder): CalendarDate | null {
-  const [, first, separator, second = '', third = ''] = NUMERIC_DATE_PATTERN.exec(text) ?? [];
-  if (first === undefined) return null;
-  if (first.length === 4 || separator === '年' || separator === '년' || dateOrder === 'yearFirst') {
+  const [, first, separator, second = '', secondSeparator, third = ''] =
+    NUMERIC_DATE_PATTERN.exec(text) ?? [];
+  const hasYearSign = separator === '年' || separator === '년';
+  // "4 3.50" and "4/3.50" are two numbers.
+  if (first === undefined || (separator !== secondSeparator && !hasYearSign)) return null;
+  if (first.length === 4 || hasYearSign || dateOrder === 'yearFirst') {
     return buildDate(first, Number(second), third);
   }
   return dateOrder === 'dayFirst'
@@ -104,10 +134,17 @@ function parseNumberAsDate(text: string): CalendarDate | null {
 export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate | null {
   if (isCalendarDate(text)) return text;
   if (text.length > MAX_DATE_TEXT_LENGTH) return null;
-  const dateText = foldText(text).replace(/\s+/g, ' ').trim().replace(TIME_SUFFIX_PATTERN, '');
+  const dateText = removeWeekdaySuffix(foldDateText(text).replace(TIME_SUFFIX_PATTERN, ''));
   return (
     parseNumericDate(convertEraYear(dateText), dateOrder) ??
     parseNumberAsDate(dateText) ??
     parseNamedMonthDate(dateText)
   );
+}
+
+/** True when `parseDateCell` ignores a time in `text`. Exporters append midnight to a plain date. */
+export function hasTimeOfDay(text: string): boolean {
+  if (!/[:：]/.test(text)) return false;
+  const [timeText] = TIME_SUFFIX_PATTERN.exec(foldDateText(text)) ?? [];
+  return timeText !== undefined && !MIDNIGHT_PATTERN.test(timeText);
 }

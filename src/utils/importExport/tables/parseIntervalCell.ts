@@ -10,8 +10,10 @@ import { createWordIndex } from './createWordIndex';
 
 export type IntervalUnit = keyof typeof INTERVAL_UNIT_DAY_COUNTS;
 
+const UNIT_COUNT = String.raw`(?:(\d+)(?:[.,]0+)?)?`;
+const UNIT_WORD = String.raw`(\p{L}*?)\.?`;
 const INTERVAL_PATTERN = new RegExp(
-  `^(${INTERVAL_PREFIXES})? ?(?:(\\d+)(?:[.,]0+)?)?[ -]?(\\p{L}*?)\\.? ?(?:${INTERVAL_SUFFIXES})?$`,
+  `^(${INTERVAL_PREFIXES})? ?${UNIT_COUNT}[ -]?${UNIT_WORD} ?(?:${INTERVAL_SUFFIXES})?$`,
   'u',
 );
 

@@ -11,6 +11,7 @@ it.each([
   ['6.5000', 650, null],
   ['£1,250.00', 125_000, 'GBP'],
   ['1.250,00 €', 125_000, 'EUR'],
+  ['1 250,00 €', 125_000, 'EUR'],
   ['12,- EUR', 1200, 'EUR'],
   ['Fr. 12.50', 1250, 'CHF'],
   ['$.50', 50, 'USD'],
@@ -26,12 +27,25 @@ it('reads a shared symbol as the preferred currency', () => {
   expect(parsePriceCell('$12', 'AUD')?.currency).toBe('AUD');
 });
 
-it.each(['', '€', '-3', '(3.00)', '5-10', '3 for 10', '12 cm', '0.125', '1,2,3', '14.03.2024'])(
-  'returns null for %j',
-  (text) => {
-    expect(parsePriceCell(text)).toBeNull();
-  },
-);
+it.each([
+  '',
+  '€',
+  '-3',
+  '(3.00)',
+  '5-10',
+  '3 for 10',
+  '12 cm',
+  '0.125',
+  '1,2,3',
+  '14.03.2024',
+  '3 4',
+  '5\n10',
+  '5\n100',
+  '2 3.50',
+  '5, 10',
+])('returns null for %j', (text) => {
+  expect(parsePriceCell(text)).toBeNull();
+});
 
 it.each([...LANGUAGES, 'de-CH', 'en-IN'])('reads any amount as %s formats it', (locale) => {
   const format = new Intl.NumberFormat(locale, { style: 'currency', currency: 'EUR' });

@@ -1,6 +1,6 @@
 import { CURRENCIES_BY_SYMBOL } from '../../../constants/tables/currencySymbols';
 import { foldText } from '../../common/text';
-import { parsePriceAmount } from '../../domain/plants/price';
+import { GROUPED_INTEGER_PATTERN, parsePriceAmount } from '../../domain/plants/price';
 import { plantFieldsSchema } from '../../domain/validation';
 
 export interface PriceCell {
@@ -10,10 +10,11 @@ export interface PriceCell {
   currency: string | null;
 }
 
-// A symbol, an amount, the dash that stands for no cents in "12,-", and a symbol.
-const PRICE_PATTERN = /^(?:([^\d.,]*[a-z])\.|([^\d.,]*))([\d.,'’]*\d)(?:[.,][-–]{1,2})?(\D*?)\.?$/;
-// The second group repeats one grouping separator. Indian amounts have groups of two digits.
-const GROUPED_AMOUNT_PATTERN = /^([1-9]\d{0,2}([.,'’])(?:\d{2,3}\2)*\d{3})(?!\2)([.,]\d+)?$/;
+// The amount, and the text before and after it.
+const PRICE_PATTERN = /^(\D*?)([.,]?\d(?:.*\d)?)(\D*)$/;
+const ABBREVIATION_DOT_PATTERN = /([a-z])\./g;
+// The dash that stands for no cents in "12,-", a final full stop, and spaces.
+const SUFFIX_PUNCTUATION_PATTERN = /^[.,][-–]{1,2}|\.$|\s/g;
 const EXTRA_DECIMAL_ZEROS_PATTERN = /([.,]\d\d)0+$/;
 const MAX_PRICE_TEXT_LENGTH = 40;
 
@@ -43,20 +44,22 @@ export function parseCurrencyColumnCell(text: string, preferredCurrency: string)
 
 /** A price has at most two decimals, so a separator before three digits groups thousands. */
 function parseGroupedAmount(text: string): number | null {
-  const [, integerPart, , fractionPart = ''] = GROUPED_AMOUNT_PATTERN.exec(text) ?? [];
-  const ungroupedText = integerPart ? integerPart.replace(/\D/g, '') + fractionPart : text;
+  const [integerText, separator] = GROUPED_INTEGER_PATTERN.exec(text) ?? [''];
+  const remainingText = text.slice(integerText.length);
+  if (separator && remainingText.includes(separator)) return null;
+  const ungroupedText = integerText.replace(/\D/g, '') + remainingText;
   return parsePriceAmount(ungroupedText.replace(EXTRA_DECIMAL_ZEROS_PATTERN, '$1'));
 }
 
 /** Reads `6.50`, `3,50 €`, `£1,250.00` or `12,800円`. Returns `null` for any other text. */
 export function parsePriceCell(text: string, preferredCurrency?: string): PriceCell | null {
   if (text.length > MAX_PRICE_TEXT_LENGTH) return null;
-  const compactText = foldText(text).replace(/\s/g, '');
-  const [, abbreviation, prefix, amountText = '', suffix] = PRICE_PATTERN.exec(compactText) ?? [];
+  const foldedText = foldText(text).replace(ABBREVIATION_DOT_PATTERN, '$1');
+  const [, prefix = '', amountText = '', suffix = ''] = PRICE_PATTERN.exec(foldedText) ?? [];
   const priceAmount = parseGroupedAmount(amountText);
-  const currencies = [abbreviation, prefix, suffix].flatMap((symbol) =>
-    symbol ? [parseCurrencyCell(symbol, preferredCurrency)] : [],
-  );
+  const currencies = [prefix.replace(/\s/g, ''), suffix.replace(SUFFIX_PUNCTUATION_PATTERN, '')]
+    .filter(Boolean)
+    .map((symbol) => parseCurrencyCell(symbol, preferredCurrency));
   if (priceAmount === null || currencies.includes(null)) return null;
   // In "$12 CAD" the suffix is the more specific.
   return { priceAmount, currency: currencies.at(-1) ?? null };

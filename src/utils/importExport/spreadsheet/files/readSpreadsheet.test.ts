@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import {
   createWorkbookBytes,
@@ -29,20 +29,31 @@ function declareEntrySize(zipBytes: Uint8Array, byteSize: number) {
   return bytes;
 }
 
-describe('text files', () => {
-  const expectationsByFileName = JSON.parse(readSpreadsheetFixture('expected.json').toString());
+function editEntry(zipBytes: Uint8Array, name: string, editText: (text: string) => string) {
+  const bytesByName = unzipSync(zipBytes);
+  return zipSync(
+    { ...bytesByName, [name]: strToU8(editText(strFromU8(bytesByName[name]))) },
+    { level: 0 },
+  );
+}
+
+describe.each(['.', 'edge-cases'])('fixtures in %s', (directory) => {
+  const expectationsByFileName = JSON.parse(
+    readSpreadsheetFixture(`${directory}/expected.json`).toString(),
+  );
 
   it.each(Object.keys(expectationsByFileName))('imports %s', async (fileName) => {
-    const { locale, plants: expectedPlants } = expectationsByFileName[fileName];
-    const { plants } = await importContent(readSpreadsheetFixture(fileName), locale);
-    expect(
-      plants.map((plant) => ({
-        ...plant,
-        priceAmount: plant.priceAmount && serializePriceAmount(plant.priceAmount),
-      })),
-    ).toMatchObject(expectedPlants);
+    const { locale, ...expectedResult } = expectationsByFileName[fileName];
+    const result = await importContent(readSpreadsheetFixture(`${directory}/${fileName}`), locale);
+    const plants = result.plants.map((plant) => ({
+      ...plant,
+      priceAmount: plant.priceAmount && serializePriceAmount(plant.priceAmount),
+    }));
+    expect({ ...result, plants }).toMatchObject(expectedResult);
   });
+});
 
+describe('text files', () => {
   it('offers other readings of a legacy encoding', async () => {
     const { encodingAmbiguity } = await readContent(Buffer.from('Name\nN\x9frnberg', 'latin1'));
     expect(encodingAmbiguity?.readings).toContainEqual({ encoding: 'macintosh', text: 'Nürnberg' });
@@ -81,6 +92,14 @@ describe('workbooks', () => {
   it.each([
     ['Bought', 45598, 'm/d/yy', { purchaseDate: '2024-11-02' }],
     ['Bought', 45598, 'General', { purchaseDate: '2024-11-02' }],
+    ['Bought', 45413, 'mmm-yy', { purchaseDate: null, notes: 'Bought: May-24' }],
+    ['Bought', 45429, 'mmm-yy', { purchaseDate: '2024-05-17' }],
+    [
+      'Bought',
+      45598.5,
+      'm/d/yy h:mm',
+      { purchaseDate: '2024-11-02', notes: 'Bought: 2024-11-02 12:00' },
+    ],
     ['No.', 7, '000', { accessionNumber: '007' }],
     ['No.', 202411020001, 'General', { accessionNumber: '202411020001' }],
     ['Price', 3.333, 'General', { priceAmount: 333 }],
@@ -88,6 +107,38 @@ describe('workbooks', () => {
     ['Price', 4.5, '_-"£"* #,##0.00_-', { priceAmount: 450, currency: 'GBP' }],
   ])('reads %s %d in the format %s', async (header, value, format, expectedFields) => {
     expect(await importCell(header, { t: 'n', v: value, z: format })).toMatchObject(expectedFields);
+  });
+
+  async function importWithFormatId(formatId: number, locale: string) {
+    const bytes = editEntry(
+      readSpreadsheetFixture('edge-cases/date-format-56.xlsx'),
+      'xl/styles.xml',
+      (xml) => xml.replace('numFmtId="56"', `numFmtId="${formatId}"`),
+    );
+    return (await importContent(bytes, locale)).plants.map(({ purchaseDate }) => purchaseDate);
+  }
+
+  it.each([27, 28, 29, 30, 31, 34, 35, 36, 50, 51, 52, 53, 54, 55, 56, 57, 58])(
+    'reads the East Asian date format %d',
+    async (formatId) => {
+      expect(await importWithFormatId(formatId, 'ko-KR')).toEqual([
+        '2024-04-03',
+        '2025-11-20',
+        '2026-06-01',
+      ]);
+    },
+  );
+
+  it.each([
+    [55, 'ja-JP'],
+    [57, 'zh-CN'],
+  ])('adds no day to a month in the format %d of %s', async (formatId, locale) => {
+    expect((await importWithFormatId(formatId, locale))[2]).toBeNull();
+  });
+
+  it('omits the empty columns before a cell in the last column', async () => {
+    const { sheets } = await readContent(readSpreadsheetFixture('edge-cases/last-column.xlsx'));
+    expect(sheets[0].rows[1].cells).toEqual(['Aloe vera', '1']);
   });
 
   it('reads the 1904 date system', async () => {
@@ -139,11 +190,29 @@ describe('limits', () => {
     });
   });
 
-  it('refuses a workbook that expands past 200 MiB', async () => {
-    const bytes = declareEntrySize(createWorkbookBytes({ Plants: ALOE_ROWS }), 200 * MEBIBYTE);
+  it('refuses too many workbook rows before parsing their cells', async () => {
+    const unparsableRows = '<row><c t="s"><v>999</v></c></row>'.repeat(100_031);
+    const bytes = editEntry(
+      createWorkbookBytes({ Plants: ALOE_ROWS }),
+      'xl/worksheets/sheet1.xml',
+      (xml) => xml.replace('</sheetData>', `${unparsableRows}$&`),
+    );
+    await expect(readContent(bytes)).rejects.toMatchObject({ code: 'tooManyRows' });
+  });
+
+  it('refuses a sheet that spans more than 3,000,000 cells', async () => {
+    const text = `sep=,\nName${',Pot'.repeat(999)}${'\nAloe'.repeat(3000)}`;
+    await expect(readContent(text)).rejects.toMatchObject({
+      code: 'tooManyCells',
+      values: { limit: 3_000_000 },
+    });
+  });
+
+  it('refuses a workbook that expands past 50 MiB', async () => {
+    const bytes = declareEntrySize(createWorkbookBytes({ Plants: ALOE_ROWS }), 50 * MEBIBYTE);
     await expect(readContent(bytes)).rejects.toMatchObject({
       code: 'workbookTooLarge',
-      values: { limit: 200 },
+      values: { limit: 50 },
     });
   });
 });

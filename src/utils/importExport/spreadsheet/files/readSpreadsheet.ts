@@ -2,23 +2,27 @@ import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../../services/FileStore';
 import { assertSpreadsheetSize, hasZipSignature } from '../../importFileType';
 import { ImportRefusalError } from '../../importPlan';
-import { decodeTable } from '../../tables/encodingAmbiguity';
-import { expandWorkbook } from './expandWorkbook';
+import { decodeText } from '../../tables/decodeText';
+import { findEncodingAmbiguity } from '../../tables/encodingAmbiguity';
 import { findHeaderIndex } from '../mapping/findHeaderIndex';
+import { getDataRows, type Sheet, type Spreadsheet } from '../spreadsheet';
+import { expandWorkbook } from './expandWorkbook';
 import { readTextSheet } from './readTextSheet';
 import type * as WorkbookModule from './readWorkbookSheets';
 import { assertDataRowCount } from './sheetLimits';
-import { getDataRows, type Sheet, type Spreadsheet } from '../spreadsheet';
 
 interface FileContents extends Pick<Spreadsheet, 'encodingAmbiguity'> {
   sheets: Sheet[];
 }
 
-async function readWorkbook(handle: ReadHandle): Promise<FileContents> {
-  const bytes = await expandWorkbook(handle);
+async function readWorkbook(
+  handle: ReadHandle,
+  legacyEncoding: TextEncoding,
+): Promise<FileContents> {
+  const workbook = await expandWorkbook(handle, legacyEncoding);
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loads SheetJS on demand
   const { readWorkbookSheets }: typeof WorkbookModule = require('./readWorkbookSheets');
-  return { sheets: readWorkbookSheets(bytes), encodingAmbiguity: null };
+  return { sheets: readWorkbookSheets(workbook), encodingAmbiguity: null };
 }
 
 async function readTextFile(
@@ -29,17 +33,19 @@ async function readTextFile(
   for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += FILE_CHUNK_BYTE_SIZE) {
     bytes.set(await handle.readBytes(byteOffset, FILE_CHUNK_BYTE_SIZE), byteOffset);
   }
-  const { text, encodingAmbiguity } = decodeTable(bytes, legacyEncoding);
-  return { sheets: [readTextSheet(text)], encodingAmbiguity };
+  return {
+    sheets: [readTextSheet(decodeText(bytes, legacyEncoding))],
+    encodingAmbiguity: findEncodingAmbiguity(bytes, legacyEncoding),
+  };
 }
 
 async function readContents(
   handle: ReadHandle,
   legacyEncoding: TextEncoding,
 ): Promise<FileContents> {
-  const isWorkbook = await hasZipSignature(handle);
+  const readFile = (await hasZipSignature(handle)) ? readWorkbook : readTextFile;
   try {
-    return await (isWorkbook ? readWorkbook(handle) : readTextFile(handle, legacyEncoding));
+    return await readFile(handle, legacyEncoding);
   } catch (cause) {
     if (cause instanceof ImportRefusalError) throw cause;
     throw new ImportRefusalError(

@@ -1,8 +1,8 @@
 import { ImportRefusalError } from '../../importPlan';
 import { parseRows } from '../../tables/delimitedRows';
-import { cleanCell } from './cleanCell';
-import { assertSheetRowCount } from './sheetLimits';
 import type { Sheet, SheetRow } from '../spreadsheet';
+import { cleanCell } from './cleanCell';
+import { assertCellCount, assertSheetRowCount } from './sheetLimits';
 
 // The start of a PDF, RTF, HTML, XML or JSON file.
 const OTHER_FORMAT_PATTERN = /^\s*(?:%PDF|\{\\rtf|<[!?a-z]|(?:\[\s*)?\{\s*")/i;
@@ -22,9 +22,14 @@ export function readTextSheet(text: string): Sheet {
     throw new ImportRefusalError('spreadsheetUnreadable', 'The file is not delimited text');
   }
   const rows: SheetRow[] = [];
-  for (const { rowNumber, cells } of parseRows(text, { allowsDittoMarks: true })) {
-    rows.push({ rowNumber, cells: cells.map(cleanCell) });
+  let columnCount = 0;
+  for (const row of parseRows(text, { allowsDittoMarks: true })) {
+    // Excel pads each row with empty cells up to the last column that was ever formatted.
+    const cells = row.cells.slice(0, row.cells.findLastIndex(Boolean) + 1).map(cleanCell);
+    if (cells.some(Boolean)) rows.push({ rowNumber: row.rowNumber, cells });
+    columnCount = Math.max(columnCount, cells.length);
     assertSheetRowCount(rows.length);
+    assertCellCount(rows.length * columnCount);
   }
   return { name: null, rows };
 }

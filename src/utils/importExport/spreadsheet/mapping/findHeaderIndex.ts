@@ -36,10 +36,14 @@ function omitValueCells(cells: string[], rows: string[][]): string[] {
   });
 }
 
+function isNameHeader(cell: string): boolean {
+  const field = matchWholeCell(cell)?.field;
+  return field !== undefined && (isNameField(field) || field === 'variety');
+}
+
 function hasHeaderWords(cells: string[]): boolean {
-  const wholeMatches = cells.flatMap((cell) => matchWholeCell(cell) ?? []);
-  if (wholeMatches.some(({ field }) => isNameField(field) || field === 'variety')) return true;
-  return wholeMatches.length > 0 && countNamedFields(cells) > 1 && !cells.some(isNumeric);
+  if (cells.some(isNameHeader)) return true;
+  return cells.some(matchWholeCell) && countNamedFields(cells) > 1 && !cells.some(isNumeric);
 }
 
 function isPlausibleHeader(cells: string[], rowIndex: number, rows: string[][]): boolean {
@@ -47,11 +51,10 @@ function isPlausibleHeader(cells: string[], rowIndex: number, rows: string[][]):
   if (cells.some(isExactNameHeader)) return true;
   const cellCount = countFilledCells(cells);
   if (cellCount === 1 || !hasHeaderWords(cells)) return false;
-  // A title is narrower than its table. Below a row as wide, one unknown cell can be a plant's name.
+  if (cells.some(isNameHeader) && cells.filter(matchWholeCell).length === cellCount) return true;
+  // The row has a cell that can be a plant's name, so the rows above must be narrower, as titles are.
   const isWidestSoFar = rows.slice(0, rowIndex).every((row) => countFilledCells(row) < cellCount);
-  return cells.filter(matchWholeCell).length === cellCount
-    ? true
-    : isWidestSoFar && hasHeaderWords(omitValueCells(cells, rows));
+  return isWidestSoFar && hasHeaderWords(omitValueCells(cells, rows));
 }
 
 /** The first plausible row wins, unless it is a caption above a wider one that names more fields. */
@@ -82,7 +85,7 @@ function findHeaderByShape(rows: string[][]): string[] | undefined {
 
 /** Finds a first row such as "My plants". Further down, the same words are a row of the list. */
 function findListTitle([cells = []]: string[][]): string[] | undefined {
-  return countFilledCells(cells) === 1 && hasHeaderWords(cells) ? cells : undefined;
+  return countFilledCells(cells) === 1 && cells.some(isNameHeader) ? cells : undefined;
 }
 
 /** Returns the index of the header in `sheet.rows`, or `null` when the sheet has none. */

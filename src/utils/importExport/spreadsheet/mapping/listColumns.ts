@@ -1,18 +1,23 @@
 import { getDataRows, getHeaders, type Sheet } from '../spreadsheet';
 
 export interface Column {
+  /** An index into `SheetRow.cells`. */
   index: number;
+  /** The column's name in a spreadsheet app. */
+  letters: string;
   /** Empty when the column has none. */
   header: string;
   /** The first distinct values. Empty only when the whole column is. */
   samples: string[];
+  /** The number of non-empty cells. */
+  valueCount: number;
 }
 
 const SAMPLE_COUNT = 20;
 const ALPHABET_LENGTH = 26;
 
 /** Returns the letters by which a spreadsheet app names the column: A, B, … Z, AA. */
-export function getColumnLetters(columnIndex: number): string {
+function getColumnLetters(columnIndex: number): string {
   const letter = String.fromCharCode('A'.charCodeAt(0) + (columnIndex % ALPHABET_LENGTH));
   const prefixIndex = Math.floor(columnIndex / ALPHABET_LENGTH) - 1;
   return prefixIndex < 0 ? letter : getColumnLetters(prefixIndex) + letter;
@@ -26,15 +31,19 @@ export function matchesMostSamples(
 }
 
 export function listColumns(sheet: Sheet, headerIndex: number | null): Column[] {
-  const columns = getHeaders(sheet, headerIndex).map((header, index): Column => ({
-    index,
-    header,
-    samples: [],
-  }));
+  function createColumn(header: string, index: number): Column {
+    const letters = getColumnLetters(sheet.sourceColumnIndexes?.[index] ?? index);
+    return { index, letters, header, samples: [], valueCount: 0 };
+  }
+
+  const columns = getHeaders(sheet, headerIndex).map(createColumn);
   for (const { cells } of getDataRows(sheet, headerIndex)) {
     cells.forEach((cell, index) => {
-      const { samples } = (columns[index] ??= { index, header: '', samples: [] });
-      if (cell && samples.length < SAMPLE_COUNT && !samples.includes(cell)) samples.push(cell);
+      const column = (columns[index] ??= createColumn('', index));
+      if (!cell) return;
+      column.valueCount += 1;
+      const { samples } = column;
+      if (samples.length < SAMPLE_COUNT && !samples.includes(cell)) samples.push(cell);
     });
   }
   return columns;

@@ -1,6 +1,8 @@
 import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { parseIntervalCell } from '../../tables/parseIntervalCell';
 import { parseCurrencyCell, parsePriceCell } from '../../tables/parsePriceCell';
+import { parseSource } from '../rows/readEnumFields';
+import { hasLetter, isOneOf } from '../spreadsheet';
 import { type Column, matchesMostSamples } from './listColumns';
 import {
   type HeaderField,
@@ -9,8 +11,6 @@ import {
   MATCH_SCORES,
   matchHeader,
 } from './matchHeader';
-import { parseSource } from '../rows/readEnumFields';
-import { hasLetter, isOneOf } from '../spreadsheet';
 
 const CURRENCY_HEADER_PATTERN = /^(?:\p{Sc}|[A-Z]{3})$/u;
 
@@ -27,7 +27,7 @@ function matchColumn(column: Column): HeaderMatch | undefined {
   const { header, samples } = column;
   const isCurrency = CURRENCY_HEADER_PATTERN.test(header) && parseCurrencyCell(header) !== null;
   const matches: HeaderMatch[] = isCurrency
-    ? [{ field: 'priceAmount', score: MATCH_SCORES.vague }]
+    ? [{ field: 'priceAmount', score: MATCH_SCORES.ambiguous }]
     : matchHeader(header);
   // "Origin" names both a locality and a source.
   const holdsSources =
@@ -39,7 +39,13 @@ function matchColumn(column: Column): HeaderMatch | undefined {
   );
 }
 
-/** Gives each field to its best column, and on a tie to the leftmost. */
+/** "Room" and "Shelf" are parts of one location. "Winter location" is an alternative to it. */
+function canShareField({ header }: Column, field: HeaderField): boolean {
+  if (field === 'location') return matchHeader(header).every((match) => match.field === field);
+  return isOneOf(field, REPEATABLE_FIELDS);
+}
+
+/** Gives each field that cannot be shared to its best column, and on a tie to the leftmost. */
 export function matchColumns(columns: Column[]): HeaderField[] {
   const matches = columns.map(matchColumn);
   const bestMatches = new Map<HeaderField, HeaderMatch>();
@@ -47,9 +53,10 @@ export function matchColumns(columns: Column[]): HeaderField[] {
     if (match && match.score > (bestMatches.get(match.field)?.score ?? 0))
       bestMatches.set(match.field, match);
   }
-  return matches.map((match) =>
-    match && (isOneOf(match.field, REPEATABLE_FIELDS) || bestMatches.get(match.field) === match)
-      ? match.field
-      : 'unmapped',
-  );
+  return columns.map((column) => {
+    const match = matches[column.index];
+    if (!match) return 'unmapped';
+    const isBestMatch = bestMatches.get(match.field) === match;
+    return isBestMatch || canShareField(column, match.field) ? match.field : 'unmapped';
+  });
 }

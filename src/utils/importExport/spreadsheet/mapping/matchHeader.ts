@@ -5,13 +5,14 @@ import {
   STATUS_DATE_WORDS,
   WHOLE_HEADER_WORDS,
 } from '../../../../constants/spreadsheet/headerWords';
+import { memoizeByText } from '../../../common/memoizeByText';
 import { foldText } from '../../../common/text';
 import { type ColumnField, isOneOf } from '../spreadsheet';
 
 export type HeaderField = ColumnField | 'genericName';
 
-/** How surely a header names a field. */
-export const MATCH_SCORES = { exact: 3, partial: 2, vague: 1 };
+/** The confidence that a header names a field. */
+export const MATCH_SCORES = { exact: 3, partial: 2, ambiguous: 1 };
 
 export interface HeaderMatch {
   field: HeaderField;
@@ -24,6 +25,7 @@ interface FieldPhrases {
 }
 
 const MAX_HEADER_LENGTH = 80;
+const MAX_CACHE_SIZE = 3_000;
 const CAMEL_CASE_PATTERN = /([a-z])([A-Z])/g;
 const NUMBER_SIGN_PATTERN = /#|\bn\.? ?[°º]/gi;
 const BRACKETED_PATTERN = /[(（[].*[)）\]]/;
@@ -64,15 +66,14 @@ export function isStatusDateHeader(header: string): boolean {
   return STATUS_DATE_WORDS.split('|').map(toPhrase).includes(toPhrase(header));
 }
 
-let vocabulary: Record<'specific' | 'vague', FieldPhrases[]> | undefined;
+let vocabulary: Record<'specific' | 'ambiguous', FieldPhrases[]> | undefined;
 
-/** Returns the fields that `header` can name, most likely first. */
-export function matchHeader(header: string): HeaderMatch[] {
+function findHeaderMatches(header: string): HeaderMatch[] {
   if (header === '' || header.length > MAX_HEADER_LENGTH) return [];
   // Built on first use, to keep it out of the app's launch.
   vocabulary ??= {
     specific: listFieldPhrases({ ...HEADER_WORDS, genericName: GENERIC_NAME_WORDS }),
-    vague: listFieldPhrases(WHOLE_HEADER_WORDS),
+    ambiguous: listFieldPhrases(WHOLE_HEADER_WORDS),
   };
   const fullPhrase = toPhrase(header);
   const unbracketedPhrase = toPhrase(header.replace(BRACKETED_PATTERN, ''));
@@ -85,11 +86,17 @@ export function matchHeader(header: string): HeaderMatch[] {
   const partialMatches = findMatches(vocabulary.specific, MATCH_SCORES.partial, (phrase) =>
     fullPhrase.includes(phrase),
   );
-  const vagueMatches = findMatches(
-    vocabulary.vague,
-    MATCH_SCORES.vague,
+  const ambiguousMatches = findMatches(
+    vocabulary.ambiguous,
+    MATCH_SCORES.ambiguous,
     (phrase) => phrase === unbracketedPhrase,
   );
-  const matches = [...(exactMatches.length > 0 ? exactMatches : partialMatches), ...vagueMatches];
+  const matches = [
+    ...(exactMatches.length > 0 ? exactMatches : partialMatches),
+    ...ambiguousMatches,
+  ];
   return matches[0]?.field === 'unmapped' ? [] : matches;
 }
+
+/** Returns the fields that a header can name, most likely first. */
+export const matchHeader = memoizeByText(findHeaderMatches, MAX_CACHE_SIZE);

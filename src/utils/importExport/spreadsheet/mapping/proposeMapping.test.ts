@@ -1,5 +1,5 @@
-import { assignField, proposeMapping } from './proposeMapping';
 import { readTextSheet } from '../files/readTextSheet';
+import { assignField, proposeMapping } from './proposeMapping';
 
 function proposeForLines(...lines: string[]) {
   return proposeMapping(readTextSheet(lines.join('\n')));
@@ -14,6 +14,29 @@ describe('header row', () => {
     ['nowhere in a column of names', ['Haworthia species', 'Jade plant', 'No name'], null],
     ['nowhere when the first plant has a common name', ['Jade,Sill', 'Aloe vera,Patio'], null],
     ['nowhere when values are header words', ['Aeonium,Nursery,Winter', 'Aloe,Shop,Summer'], null],
+    [
+      'above rows that name more fields',
+      ['Plant,Type,Rest', 'Jade,Succulent,Summer', 'Lola,Cultivar,Winter'],
+      0,
+    ],
+    [
+      'below a row of column groups',
+      ['Plant,,Watering,', 'Name,Pot,Summer,Winter', 'Jade,9,7,30'],
+      1,
+    ],
+    ['below a title as wide as it', ['Kept by,me', 'Plant,Price', 'Jade,3'], 1],
+    ['above numbered names', ['Plant,Light', 'Plant 1,Full', 'Plant 2,Low'], 0],
+    [
+      'nowhere when common names have header words beside them',
+      ['Jade,Shop,Summer', 'Panda,Nursery,Winter'],
+      null,
+    ],
+    [
+      'nowhere when one later row has header words',
+      ['Jade,Gift,None', 'Panda,Shop,Summer', 'Lola,Swap,None'],
+      null,
+    ],
+    ['nowhere when a value is a plant category', ['Jade,Succulent', 'Pothos,Vine'], null],
   ])('is found %s', (_description, lines, expectedIndex) => {
     expect(proposeForLines(...lines).headerIndex).toBe(expectedIndex);
   });
@@ -62,7 +85,10 @@ describe('fields', () => {
     ['Waterings per month', '2', 'unmapped'],
     ['Family name', 'Cactaceae', 'unmapped'],
     ['Sale price', '4', 'unmapped'],
-    ['Date repotted', '2025-01-03', 'unmapped'],
+    ['Date repotted', '2025-01-03', 'lastRepottingDate'],
+    ['Next repotting', '2025-01-03', 'unmapped'],
+    ['Water', 'weekly', 'interval'],
+    ['Water', 'sparingly', 'unmapped'],
     ['Number of heads', '3', 'unmapped'],
   ])('maps "%s" holding %s to %s', (header, value, expectedField) => {
     expect(proposeForLines(`Plant,${header}`, `Aloe,${value}`).fields).toEqual([
@@ -85,6 +111,25 @@ describe('fields', () => {
   ])('maps the Location "%s" beside a field number to %s', (value, expectedField) => {
     const { fields } = proposeForLines('Name,Field no,Location', `Lobivia,P 143,"${value}"`);
     expect(fields[2]).toBe(expectedField);
+  });
+
+  it.each([
+    ['two values', ['Indoor,Jade', 'Indoor,Panda', 'Outdoor,Houseleek']],
+    ['a genus', ['Echeveria,Lola', 'Echeveria,Ebony']],
+  ])('does not take a column that repeats %s as the name', (_description, lines) => {
+    expect(proposeForLines(...lines).fields).toEqual(['unmapped', 'name']);
+  });
+
+  it('takes a column that repeats a species as the name', () => {
+    expect(proposeForLines('Lithops julii,grey', 'Lithops julii,pink').fields).toEqual([
+      'name',
+      'unmapped',
+    ]);
+  });
+
+  it('does not join a seasonal location to the location', () => {
+    const { fields } = proposeForLines('Name,Location,Winter location', 'Aloe,Patio,Garage');
+    expect(fields).toEqual(['name', 'location', 'unmapped']);
   });
 
   it('finds genus and species columns without a header', () => {

@@ -1,20 +1,47 @@
 import { REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { startsWithGenus } from '../botanicalWords';
-import { findHeaderIndex } from './findHeaderIndex';
-import { type Column, listColumns, matchesMostSamples } from './listColumns';
-import { matchColumns } from './matchColumns';
-import type { HeaderField } from './matchHeader';
-import { refineFields } from './refineFields';
 import {
   type ColumnField,
   type ColumnMapping,
   hasLetter,
   isOneOf,
   type Sheet,
-  type Spreadsheet,
 } from '../spreadsheet';
+import { findHeaderIndex } from './findHeaderIndex';
+import { type Column, listColumns, matchesMostSamples } from './listColumns';
+import { matchColumns } from './matchColumns';
+import type { HeaderField } from './matchHeader';
+import { isSplitName, refineFields } from './refineFields';
 
+const MAX_CATEGORY_COUNT = 2;
 const BINOMIAL_PATTERN = /^[A-Z]\S+\s+\S/;
+
+/** True for a column that repeats one or two values, such as "Indoor" and "Outdoor". */
+function isCategoryColumn({ samples, valueCount }: Column): boolean {
+  return samples.length <= MAX_CATEGORY_COUNT && valueCount > samples.length;
+}
+
+/** Finds the names among columns whose header names no field. */
+function findNameColumnByValues(columns: Column[]): Column | undefined {
+  const textColumns = columns.filter(
+    (column) => column.valueCount > 0 && matchesMostSamples(column, hasLetter),
+  );
+  // A column with few values, such as remarks, would leave most rows without a name.
+  const minValueCount = Math.max(...textColumns.map(({ valueCount }) => valueCount)) / 2;
+  const filledColumns = textColumns.filter(({ valueCount }) => valueCount > minValueCount);
+  const variedColumns = filledColumns.filter((column) => !isCategoryColumn(column));
+  const candidates = variedColumns.length > 0 ? variedColumns : filledColumns;
+  // A specialist's list repeats one species, or one genus beside its epithets.
+  const holdsSpecies = (column: Column, index: number): boolean =>
+    matchesMostSamples(column, (text) => startsWithGenus(text) && BINOMIAL_PATTERN.test(text)) ||
+    isSplitName(filledColumns, index);
+  return (
+    candidates.find((column) => matchesMostSamples(column, startsWithGenus)) ??
+    filledColumns.find(holdsSpecies) ??
+    candidates.find((column) => matchesMostSamples(column, (text) => !/\d/.test(text))) ??
+    candidates[0]
+  );
+}
 
 /** Returns the column of whole names, or `undefined` when genus and species columns give them. */
 function findNameColumn(columns: Column[], fields: HeaderField[]): Column | undefined {
@@ -34,18 +61,21 @@ function findNameColumn(columns: Column[], fields: HeaderField[]): Column | unde
   if (fields.includes('genus')) {
     return fields.includes('species') ? undefined : findColumn('genericName');
   }
+  const unmappedColumn = findNameColumnByValues(
+    columns.filter(({ index }) => fields[index] === 'unmapped'),
+  );
+  const holdsGenera = unmappedColumn && matchesMostSamples(unmappedColumn, startsWithGenus);
   return (
     // Beside a nickname, "Species" often holds the whole botanical name.
     findColumn('species', (text) => BINOMIAL_PATTERN.test(text)) ??
     findColumn('genericName') ??
     findColumn('species', startsWithGenus) ??
     findColumn('variety', startsWithGenus) ??
-    findColumn('unmapped', startsWithGenus) ??
+    (holdsGenera ? unmappedColumn : undefined) ??
     findColumn('species') ??
     findColumn('commonName') ??
     findColumn('variety') ??
-    findColumn('unmapped', (text) => hasLetter(text) && !/\d/.test(text)) ??
-    findColumn('unmapped', hasLetter)
+    unmappedColumn
   );
 }
 
@@ -59,20 +89,6 @@ export function proposeMapping(sheet: Sheet, headerIndex = findHeaderIndex(sheet
     return field === 'genericName' ? 'commonName' : field;
   });
   return { headerIndex, fields: refineFields(columns, fields) };
-}
-
-/** Counts the rows that name a genus, and the columns whose header names a field. */
-function scoreSheet(sheet: Sheet): number {
-  const plantRows = sheet.rows.filter(({ cells }) => cells.some(startsWithGenus));
-  const headerFields = matchColumns(listColumns(sheet, findHeaderIndex(sheet)));
-  return plantRows.length + headerFields.filter((field) => field !== 'unmapped').length;
-}
-
-/** Returns the sheet that most resembles a plant list, and on a tie the first. */
-export function proposeSheet({ sheets }: Spreadsheet): Sheet {
-  if (sheets.length === 1) return sheets[0];
-  const scores = sheets.map(scoreSheet);
-  return sheets[scores.indexOf(Math.max(...scores))] ?? sheets[0];
 }
 
 /** Gives `field` to one column. The column that had it goes into the notes. */

@@ -1,7 +1,7 @@
 import { isGenus, startsWithEpithet } from '../botanicalWords';
+import type { ColumnField } from '../spreadsheet';
 import { type Column, matchesMostSamples } from './listColumns';
 import { isStatusDateHeader } from './matchHeader';
-import type { ColumnField } from '../spreadsheet';
 
 const COLLECTION_HEADER_PATTERN = /^coll(?:\.|ection|ector)? ?(?:#|n[oru])/i;
 const FIELD_NUMBER_PATTERN = /^[A-Z][A-Za-z]{0,5} ?\d/;
@@ -9,7 +9,7 @@ const FIELD_NUMBER_PATTERN = /^[A-Z][A-Za-z]{0,5} ?\d/;
 const LOCALITY_PATTERN = /, \p{Lu}\D*$/u;
 
 /** Returns whether the column at `columnIndex` holds genera, and the next one epithets. */
-function isSplitName(columns: Column[], columnIndex: number): boolean {
+export function isSplitName(columns: Column[], columnIndex: number): boolean {
   const genusColumn = columns[columnIndex];
   const speciesColumn = columns[columnIndex + 1];
   if (!genusColumn || !speciesColumn?.samples.length) return false;

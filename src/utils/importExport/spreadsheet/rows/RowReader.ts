@@ -1,3 +1,6 @@
+import type { CalendarDate } from '../../../domain/calendar/calendarDate';
+import type { CellParser } from '../../tables/cellParsers';
+import { hasTimeOfDay } from '../../tables/parseDateCell';
 import type { ColumnField, SheetRow } from '../spreadsheet';
 
 /** The columns of a sheet, by index. */
@@ -43,13 +46,20 @@ export class RowReader {
     return value;
   }
 
+  /** A record holds no time of day, so a cell that has one is read but not consumed. */
+  consumeDate(field: ColumnField, parseDate: CellParser<CalendarDate>): CalendarDate | null {
+    const text = this.peekText(field);
+    if (!text) return null;
+    return hasTimeOfDay(text) ? parseDate(text) : this.consumeValue(field, parseDate);
+  }
+
   /** Returns whether the cell was consumed. */
   consumeIf(field: ColumnField, predicate: (text: string) => boolean): boolean {
     return this.consumeValue(field, (text) => (predicate(text) ? text : null)) !== null;
   }
 
-  /** Consumes the cell of every column that has `field`, and joins them with spaces. */
-  consumeText(field: ColumnField): string {
+  /** Consumes the cell of every column that has `field`, and joins them. */
+  consumeText(field: ColumnField, separator = ' '): string {
     const { fields } = this.layout;
     const texts: string[] = [];
     for (
@@ -62,7 +72,7 @@ export class RowReader {
       texts.push(text);
       this.cells[index] = '';
     }
-    return texts.join(' ');
+    return texts.join(separator);
   }
 
   /** Returns the notes cell, then a "Header: value" line for each cell that is not consumed. */

@@ -37,8 +37,17 @@ describe('a name column', () => {
     expect(await importNames('Name', 'MAMMILLARIA', cell)).toEqual([expectedName]);
   });
 
-  it('continues the genus of the name above', async () => {
-    expect(await importNames('Name', 'Aloe vera', 'ferox')).toEqual(['Aloe vera', 'Aloe ferox']);
+  it.each(['ferox', 'lola'])('does not give "%s" the genus of the plant above', async (name) => {
+    expect(await importNames('Name', 'Aloe vera', name)).toEqual(['Aloe vera', name]);
+  });
+
+  it('expands an abbreviation of the genus above', async () => {
+    expect(await importNames('Name', 'Aloe vera', 'A. ferox')).toEqual(['Aloe vera', 'Aloe ferox']);
+  });
+
+  it('continues a heading past a full name of its genus', async () => {
+    const names = await importNames('Name', 'Aloe', 'vera', 'Aloe ferox', 'juvenna');
+    expect(names).toEqual(['Aloe vera', 'Aloe ferox', 'Aloe juvenna']);
   });
 
   it.each([

@@ -26,8 +26,8 @@ function replaceMarks(cells: string[], previousCells: string[]): string[] {
 }
 
 /**
- * Yields the data rows with what they take from the rows above written out: a cell with a ditto
- * mark, and a genus or a species that the list gives once.
+ * The result writes out what a row takes from the rows above: a cell with a ditto mark, and a genus
+ * or a species that the list gives once. Call it once per data row, in order.
  */
 export function createRowCompleter(
   sheet: Sheet,

@@ -59,6 +59,9 @@ describe('fields', () => {
     ['Price', 'Free', { priceAmount: 0 }],
     ['No.', '"=""007"""', { accessionNumber: '007' }],
     ['Water every (weeks),Winter', '2,30', { intervalSpring: 14, intervalWinter: 30 }],
+    ['Room,Shelf', 'Kitchen,2', { location: 'Kitchen, 2' }],
+    ['Bought', '2/1/2026 12:00:00 AM', { purchaseDate: '2026-02-01' }],
+    ['Bought', '2026-02-01T00:00:00.000Z', { purchaseDate: '2026-02-01' }],
     ['Alive?', 'no', { status: 'dead' }],
     ['Date died', '2026-02-01', { status: 'dead', statusChangedDate: '2026-02-01' }],
     [
@@ -84,11 +87,13 @@ describe('fields', () => {
     expect(plants[2].currency).toBe('GBP');
   });
 
-  it('turns "Last watered" into a watering log', async () => {
-    const { plants, careLogs } = await importLines('Name,Last watered', 'Aloe,2027-07-01');
-    expect(careLogs).toMatchObject([
-      { plantId: plants[0].id, type: 'watering', date: '2027-07-01' },
-    ]);
+  it.each([
+    ['Last watered', 'watering'],
+    ['Last repotted', 'repotting'],
+    ['Last fertilized', 'fertilizing'],
+  ])('turns "%s" into a %s log', async (header, type) => {
+    const { plants, careLogs } = await importLines(`Name,${header}`, 'Aloe,2027-07-01');
+    expect(careLogs).toMatchObject([{ plantId: plants[0].id, type, date: '2027-07-01' }]);
   });
 });
 
@@ -96,6 +101,8 @@ describe('notes', () => {
   it.each([
     ['Pot size', '7 cm'],
     ['Purchased', '17.05.20233'],
+    ['Purchased', '17.05.2023 10:30'],
+    ['Purchased', '17.05.2023 00:30'],
     ['Status', 'Sulking'],
     ['Source', 'Mesa Garden'],
     ['Price', '3 for 10'],
@@ -164,7 +171,7 @@ describe('skipped rows', () => {
   it.each([
     [',4', 'plantNameMissing'],
     ['#N/A,4', 'plantNameMissing'],
-    ['Name,Price', 'plantNameMissing'],
+    ['Name,Price', 'headingRow'],
     ['Total:,4', 'totalsRow'],
     ['152 plants,4', 'totalsRow'],
     [`${'A footnote. '.repeat(8)},`, 'plantNameTooLong'],

@@ -3,20 +3,21 @@ import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { SkipReason } from '../../importPlan';
 import { type DateOrderInference, inferDateOrder } from '../../tables/dateOrder';
 import type { DateOrder } from '../../tables/parseDateCell';
-import type { CompletedRow } from './completeRows';
-import { isNameTooLong, readName, truncateName } from './readName';
-import { createPlantReader, type SheetPlant } from './readPlant';
-import { inferPriceFormat } from './readPrice';
-import { isRepeatedHeader, isTotalsLabel } from './rowKinds';
-import { getHeader, RowReader } from './RowReader';
 import {
   type ColumnField,
   type ColumnMapping,
+  countFilledCells,
   getDataRows,
   getHeaders,
   hasLetter,
   type Sheet,
 } from '../spreadsheet';
+import type { CompletedRow } from './createRowCompleter';
+import { isNameTooLong, readName, truncateName } from './readName';
+import { createPlantReader, type SheetPlant } from './readPlant';
+import { inferPriceFormat } from './readPrice';
+import { isTotalsLabel, isWishlistStatus } from './rowKinds';
+import { getHeader, RowReader } from './RowReader';
 
 /** A sheet, and every choice about how to read it. */
 export interface SheetImport {
@@ -27,9 +28,6 @@ export interface SheetImport {
   /** The currency of prices when the sheet names none. */
   defaultCurrency: string;
 }
-
-/** A `heading` is not reported, because its genus becomes part of the names below it. */
-type RowExclusion = SkipReason | 'heading';
 
 const FAMILY_PATTERN = /^[a-z]+aceae$/i;
 
@@ -52,13 +50,12 @@ export function inferSheetDateOrder(
   );
 }
 
-function findExclusion(row: CompletedRow, name: string, headers: string[]): RowExclusion | null {
-  const { cells } = row;
-  if (isTotalsLabel(name || (cells.find(hasLetter) ?? ''))) return 'totalsRow';
-  const hasOneCell = cells.filter(Boolean).length === 1;
-  if (row.isGenusHeading) return 'heading';
-  const isFamilyHeading = hasOneCell && FAMILY_PATTERN.test(name);
-  if (name === '' || isFamilyHeading || isRepeatedHeader(cells, headers)) return 'plantNameMissing';
+function findSkipReason(cells: string[], name: string, headers: string[]): SkipReason | null {
+  if (name === '')
+    return isTotalsLabel(cells.find(hasLetter) ?? '') ? 'totalsRow' : 'plantNameMissing';
+  if (isTotalsLabel(name)) return 'totalsRow';
+  const hasOneCell = countFilledCells(cells) === 1;
+  if (hasOneCell && FAMILY_PATTERN.test(name)) return 'headingRow';
   // Long text alone in a row of a wider table is a footnote.
   const isFootnote = isNameTooLong(name) && headers.length > 1 && hasOneCell;
   return isFootnote ? 'plantNameTooLong' : null;
@@ -67,7 +64,7 @@ function findExclusion(row: CompletedRow, name: string, headers: string[]): RowE
 export function createRowConverter(
   { sheet, mapping, dateOrder, defaultCurrency }: SheetImport,
   today: CalendarDate,
-): (row: CompletedRow) => SheetPlant | RowExclusion {
+): (row: CompletedRow) => SheetPlant | SkipReason {
   const layout = { headers: getHeaders(sheet, mapping.headerIndex), fields: mapping.fields };
   const priceFormat = inferPriceFormat(
     getHeader(layout, 'priceAmount'),
@@ -77,8 +74,10 @@ export function createRowConverter(
   const readPlant = createPlantReader(layout, { dateOrder, priceFormat, today });
 
   return (row) => {
+    if (row.skipReason) return row.skipReason;
     const reader = new RowReader(layout, row);
+    if (isWishlistStatus(reader.peekText('status'))) return 'wishlistRow';
     const name = readName(reader);
-    return findExclusion(row, name, layout.headers) ?? readPlant(reader, truncateName(name));
+    return findSkipReason(row.cells, name, layout.headers) ?? readPlant(reader, truncateName(name));
   };
 }

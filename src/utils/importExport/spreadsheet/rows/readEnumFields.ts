@@ -28,7 +28,7 @@ function createWordParser<Value extends string>(
   let valuesByWord: Map<string, Value> | undefined;
   return (text) => {
     valuesByWord ??= createWordIndex(wordsByValue, normalizeHeader);
-    // "Dead?" is a doubt, and belongs in the notes.
+    // "Dead?" is uncertain, so it stays in the notes.
     if (text === '' || text.includes('?')) return null;
     return valuesByWord.get(normalizeHeader(text)) ?? null;
   };
@@ -77,7 +77,7 @@ export function createStatusReader(
     if (isActiveStatus(status)) return { status, statusChangedDate: null, statusReason: null };
     return {
       status,
-      statusChangedDate: reader.consumeValue('deathDate', parseDate),
+      statusChangedDate: reader.consumeDate('deathDate', parseDate),
       statusReason: reader.consumeText('statusReason'),
     };
   };

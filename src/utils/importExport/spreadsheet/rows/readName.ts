@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../../../constants/limits';
 import { startsWithEpithet, startsWithGenus } from '../botanicalWords';
-import type { RowReader } from './RowReader';
 import { collapseWhitespace, type ColumnField, hasLetter, truncateText } from '../spreadsheet';
+import type { RowReader } from './RowReader';
 
 const FORMULA_ERROR_PATTERN = /^#(?:N\/?[ADV]|[A-Z/0]+[!?])$/;
 const BULLET_PATTERN = /^(?:[-–] |[•・] ?)/;

@@ -1,13 +1,15 @@
+import { CARE_LOG_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
+import type { CareLog } from '../../../domain/care/careLog';
 import { isActiveStatus, type PlantFields } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
 import { memoizeCellParser } from '../../tables/cellParsers';
 import { type DateOrder, parseDateCell } from '../../tables/parseDateCell';
+import { collapseWhitespace } from '../spreadsheet';
 import { createStatusReader, readSource } from './readEnumFields';
 import { createIntervalParsers, readIntervals } from './readIntervals';
 import { createPriceReader, type PriceFormat } from './readPrice';
 import type { RowReader, SheetLayout } from './RowReader';
-import { collapseWhitespace } from '../spreadsheet';
 
 export interface CellFormats {
   dateOrder: DateOrder;
@@ -17,7 +19,7 @@ export interface CellFormats {
 
 export interface SheetPlant {
   fields: PlantFields;
-  lastWateringDate: CalendarDate | null;
+  careLogs: Pick<CareLog, 'type' | 'date'>[];
 }
 
 /** Reading never fails for a valid `name`: a cell that its field rejects goes into the notes. */
@@ -30,14 +32,19 @@ export function createPlantReader(
   const readStatus = createStatusReader(layout, parseDate);
   const readPrice = createPriceReader(priceFormat);
 
+  function parseLogDate(text: string): CalendarDate | null {
+    const date = parseDate(text);
+    return date !== null && date <= today ? date : null;
+  }
+
   return (reader, name) => {
     const statusFields = readStatus(reader);
-    const lastWateringDate = reader.consumeValue('lastWateringDate', (text) => {
-      const date = parseDate(text);
-      return date !== null && date <= today ? date : null;
+    const careLogs = CARE_LOG_FIELDS.flatMap(({ field, type }) => {
+      const date = reader.consumeDate(field, parseLogDate);
+      return date === null ? [] : { type, date };
     });
     const nextWateringDate = isActiveStatus(statusFields.status)
-      ? reader.consumeValue('nextWateringDate', parseDate)
+      ? reader.consumeDate('nextWateringDate', parseDate)
       : null;
 
     const fields: Omit<PlantFields, 'notes'> = {
@@ -46,10 +53,10 @@ export function createPlantReader(
       accessionNumber: reader.consumeText('accessionNumber'),
       fieldNumber: reader.consumeText('fieldNumber'),
       locality: reader.consumeText('locality'),
-      location: reader.consumeText('location'),
+      location: reader.consumeText('location', ', '),
       seller: reader.consumeText('seller'),
       source: readSource(reader),
-      purchaseDate: reader.consumeValue('purchaseDate', parseDate),
+      purchaseDate: reader.consumeDate('purchaseDate', parseDate),
       nextWateringDate,
       nextWateringSource: nextWateringDate === null ? 'auto' : 'manual',
       reminderEnabled: false,
@@ -59,7 +66,7 @@ export function createPlantReader(
     };
     return {
       fields: plantFieldsSchema.parse({ ...fields, notes: reader.consumeNotes() }),
-      lastWateringDate,
+      careLogs,
     };
   };
 }

@@ -1,9 +1,20 @@
-import { PLANT_COUNT_WORDS, TOTALS_WORDS } from '../../../../constants/spreadsheet/valueWords';
+import {
+  PLANT_COUNT_WORDS,
+  TOTALS_WORDS,
+  WISHLIST_WORDS,
+} from '../../../../constants/spreadsheet/valueWords';
 import { foldText } from '../../../common/text';
+import { normalizeHeader } from '../../tables/normalizeHeader';
 import { collapseWhitespace } from '../spreadsheet';
 
 const TOTALS_PATTERN = new RegExp(`^(?:${foldText(TOTALS_WORDS)})(?: ?:.*|\\P{L}*)$`, 'u');
 const PLANT_COUNT_PATTERN = new RegExp(`^\\d+ ?(?:${foldText(PLANT_COUNT_WORDS)})$`);
+
+const wishlistWords = new Set(WISHLIST_WORDS.split('|').map(normalizeHeader));
+
+export function isWishlistStatus(text: string): boolean {
+  return text !== '' && wishlistWords.has(normalizeHeader(text));
+}
 
 export function isTotalsLabel(text: string): boolean {
   const foldedText = foldText(text);
