@@ -9,8 +9,8 @@ import { waitForRowNames } from '../helpers/appAssertions';
 import { createBackup } from '../helpers/archiveActions';
 import { createCopiedCollection } from '../helpers/copiedCollection';
 import { createTestContext } from '../helpers/createTestContext';
-import { launchApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/userActions';
+import { launchApp, renderApp } from '../helpers/renderApp';
+import { enterText, pressButton } from '../helpers/userActions';
 
 const DAMAGE_TITLE = 'Your collection’s file is damaged';
 
@@ -81,5 +81,18 @@ it('writes the daily copy when the app enters the background', async () => {
 
   await waitFor(async () =>
     expect(await listDatabaseCopies(services.databaseFiles)).toHaveLength(2),
+  );
+});
+
+it('writes the daily copy after a change', async () => {
+  const { services } = await renderApp();
+  await pressButton('Add plant');
+  await enterText('Name', 'Agave');
+
+  await pressButton('Save');
+
+  await waitFor(
+    async () => expect(await listDatabaseCopies(services.databaseFiles)).toHaveLength(1),
+    { timeout: 60_000, interval: 500 },
   );
 });

@@ -1,6 +1,6 @@
 import { useDailyCopy } from '../../hooks/startup/useDailyCopy';
 
-/** Renders nothing, so that observing every change renders nothing else again. */
+/** A component of its own, because the hook renders again after every change. */
 export function DailyCopyHost(): null {
   useDailyCopy();
   return null;

@@ -129,6 +129,21 @@ it('keeps the photos added before a cancel', async () => {
   expect(await readPhotos(context)).toHaveLength(1);
 });
 
+it('does not store a truncated thumbnail', async () => {
+  const context = await createPhotoContext();
+  const [photoOutput, thumbnailOutput] = createPickedPhotos(context, [null, null]);
+  truncateSync(toFilePath(thumbnailOutput.uri), 1000);
+  jest
+    .spyOn(context.imageProcessor, 'encodeJpeg')
+    .mockResolvedValueOnce(photoOutput.uri)
+    .mockResolvedValueOnce(thumbnailOutput.uri);
+
+  const { addedCount } = await addOnePhoto(context);
+
+  expect(addedCount).toBe(1);
+  expect(await context.fileStore.listFileNames('thumbnails')).toEqual([]);
+});
+
 it('rebuilds on demand a thumbnail whose write failed', async () => {
   const context = await createPhotoContext();
   context.fileStore.failingWriteIndex = THUMBNAIL_WRITE_INDEX;

@@ -14,12 +14,8 @@ async function hasJpegEndMarker(handle: ReadHandle): Promise<boolean> {
   return firstByte === 0xff && secondByte === 0xd9;
 }
 
-function verifyStoredJpeg(fileStore: FileStore, uri: string): Promise<PhotoChecksums> {
+function calculateChecksums(fileStore: FileStore, uri: string): Promise<PhotoChecksums> {
   return withReadHandle(fileStore, uri, async (handle) => {
-    // On a full disk, Android's encoder truncates the file and still reports success.
-    if (!(await hasJpegEndMarker(handle))) {
-      throw new AppError('storageFull', `"${uri}" has no JPEG end marker`);
-    }
     let crc32 = 0;
     for (let byteOffset = 0; byteOffset < handle.byteSize; byteOffset += FILE_CHUNK_BYTE_SIZE) {
       crc32 = calculateCrc32(await handle.readBytes(byteOffset, FILE_CHUNK_BYTE_SIZE), crc32);
@@ -45,6 +41,10 @@ export async function encodeJpegFile(
   }
   const encodedUri = await imageProcessor.encodeJpeg(imageUri, options);
   try {
+    // On a full disk, Android's encoder truncates the file and still reports success.
+    if (!(await withReadHandle(fileStore, encodedUri, hasJpegEndMarker))) {
+      throw new AppError('storageFull', `The encoding of "${sourceUri}" has no JPEG end marker`);
+    }
     await fileStore.moveFile(encodedUri, targetUri);
   } finally {
     await fileStore.deleteFile(encodedUri);
@@ -59,5 +59,5 @@ export async function storePhotoFile(
 ): Promise<PhotoChecksums> {
   const targetUri = context.fileStore.getFileUri('photos', fileName);
   await encodeJpegFile(context, sourceUri, targetUri, PHOTO_JPEG_OPTIONS);
-  return verifyStoredJpeg(context.fileStore, targetUri);
+  return calculateChecksums(context.fileStore, targetUri);
 }
