@@ -14,7 +14,7 @@ export function BackupImportHost(): null {
   useEffect(() => {
     if (!useBackupImportStore.getState().isRequested) return;
     useBackupImportStore.setState({ isRequested: false });
-    pickFile('any');
+    pickFile('archive');
   }, [pickFile]);
 
   return null;
