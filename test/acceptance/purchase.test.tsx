@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { BillingMode } from '../../dev/FakeBilling';
 import { createPlantFixtures } from '../fixtures/recordFixtures';
@@ -27,10 +27,6 @@ async function startPurchase(mode: BillingMode) {
   app.services.billing.mode = mode;
   await pressButton(BUY_LABEL);
   return app;
-}
-
-function dismissSheet() {
-  return fireEvent(screen.getByText(OFFER_TITLE), 'accessibilityEscape');
 }
 
 describe('free limit (check 2)', () => {
@@ -177,7 +173,7 @@ describe('slow store', () => {
 
   it('unlocks when the purchase succeeds after the sheet is closed', async () => {
     const sendResponse = await startDeferredPurchase();
-    await dismissSheet();
+    await pressButton('Close');
     await openTab('Settings');
 
     sendResponse('succeed');
@@ -187,7 +183,7 @@ describe('slow store', () => {
 
   it('shows the error when the purchase fails after the sheet is closed', async () => {
     const sendResponse = await startDeferredPurchase();
-    await dismissSheet();
+    await pressButton('Close');
 
     sendResponse('unreachable');
 
@@ -234,7 +230,7 @@ describe('declined purchase', () => {
 
     billing.declinePendingPurchase();
     await screen.findByText('Purchase not completed');
-    await dismissSheet();
+    await pressButton('Close');
     await openTab('Settings');
     await screen.findByText('10 / 10');
 
@@ -243,7 +239,7 @@ describe('declined purchase', () => {
 
   it('removes the pending notice when a restore finds nothing', async () => {
     const billing = await startPendingPurchase();
-    await dismissSheet();
+    await pressButton('Close');
     await openTab('Settings');
     billing.purchase = null;
 
@@ -259,7 +255,7 @@ describe('declined purchase', () => {
     await pressButton(BUY_LABEL);
     await screen.findByText('Approval requested');
 
-    await dismissSheet();
+    await pressButton('Close');
     await pressButton(ADD_LABEL);
     await screen.findByRole('button', { name: BUY_LABEL });
 

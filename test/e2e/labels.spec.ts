@@ -47,8 +47,13 @@ async function scanQrCode(page, locator) {
   );
 }
 
-// 192 dpi, which is coarser than a home printer.
-test.use({ deviceScaleFactor: 2 });
+test.use({
+  // 192 dpi, which is coarser than a home printer.
+  deviceScaleFactor: 2,
+  // The minimum font size is that of Android's WebView.
+  launchOptions: ({ launchOptions }, provideValue) =>
+    provideValue({ ...launchOptions, args: ['--blink-settings=minimumFontSize=8'] }),
+});
 
 for (const labelSize of ['standard', 'stake']) {
   test(`long names fit ${labelSize} labels`, async ({ page }) => {
@@ -60,7 +65,7 @@ for (const labelSize of ['standard', 'stake']) {
         elements
           .filter(
             (element) =>
-              element.offsetHeight > element.parentElement.offsetHeight ||
+              element.getBoundingClientRect().height > element.parentElement.offsetHeight ||
               element.scrollWidth > element.clientWidth,
           )
           .map((element) => element.textContent),

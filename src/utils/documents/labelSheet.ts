@@ -8,6 +8,13 @@ import {
   type SheetFormat,
 } from './labelLayout';
 
+/** Android's WebView enlarges fonts below 6 pt, so text is laid out larger and scaled down. */
+const TEXT_LAYOUT_SCALE = 2;
+
+function formatTextLength(pointCount: number): string {
+  return `${pointCount * TEXT_LAYOUT_SCALE}pt`;
+}
+
 function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
@@ -24,8 +31,8 @@ export function renderLabel({
     .join('');
   return `<div class="label">
 <div class="texts">
-<div class="name" style="font-size:${nameFontSize}pt">${name}</div>
-<div class="details" style="font-size:${detailsFontSize}pt">${escapeHtml(details)}</div>
+<div class="name" style="font-size:${formatTextLength(nameFontSize)}">${name}</div>
+<div class="details" style="font-size:${formatTextLength(detailsFontSize)}">${escapeHtml(details)}</div>
 </div>
 <svg viewBox="0 0 ${qrCode.size} ${qrCode.size}"><path d="${qrCode.path}"/></svg>
 </div>`;
@@ -39,10 +46,10 @@ function renderStyles(sheetFormat: SheetFormat): string {
 body { width: ${width}pt; margin: 0; line-height: ${LABEL_LINE_HEIGHT}; color: ${LABEL_COLORS.ink}; -webkit-text-size-adjust: none; }
 .page { display: flex; flex-wrap: wrap; width: ${gridWidth}pt; margin: 0 auto; padding: ${MIN_PAGE_MARGIN}pt 0 1pt; }
 .page + .page { break-before: page; }
-.label { display: flex; align-items: center; width: ${label.width}pt; height: ${label.height}pt; outline: 0.5pt solid ${LABEL_COLORS.cutLine}; outline-offset: -0.25pt; overflow: hidden; break-inside: avoid; }
-.texts { width: ${label.textWidth}pt; margin-left: ${label.padding}pt; overflow-wrap: anywhere; }
+.label { display: flex; align-items: center; width: ${label.width}pt; height: ${label.height}pt; outline: 0.5pt solid ${LABEL_COLORS.cutLine}; outline-offset: -0.25pt; overflow: hidden; contain: size; break-inside: avoid; }
+.texts { flex: none; width: ${formatTextLength(label.textWidth)}; margin: 0 ${label.textWidth * (1 - TEXT_LAYOUT_SCALE)}pt 0 ${label.padding}pt; transform: scale(${1 / TEXT_LAYOUT_SCALE}); transform-origin: left; overflow-wrap: anywhere; }
 .name { font-family: Georgia, 'Noto Serif', 'Times New Roman', serif; }
-.details { margin-top: ${LABEL_TEXT_GAP}pt; font-family: Helvetica, Roboto, Arial, sans-serif; }
+.details { margin-top: ${formatTextLength(LABEL_TEXT_GAP)}; font-family: Helvetica, Roboto, Arial, sans-serif; }
 svg { width: ${label.qrCodeSize}pt; height: ${label.qrCodeSize}pt; margin: 0 auto; shape-rendering: crispEdges; }`;
 }
 

@@ -1,3 +1,4 @@
+import { ImportRefusalError } from '../../importExport/importPlan';
 import { getTableName, isTable } from 'drizzle-orm';
 import { LOGGED_ERROR_PHRASES } from '../../../constants/errorLog';
 import * as schema from '../../database/schema';
@@ -18,7 +19,7 @@ const SQL_PHRASES = Object.values(schema)
   .flatMap((name) => [`insert into "${name}"`, `update "${name}"`, `from "${name}"`]);
 
 function getErrorCode(error: Error): string | undefined {
-  if (error instanceof AppError) return error.code;
+  if (error instanceof AppError || error instanceof ImportRefusalError) return error.code;
   return 'code' in error ? NATIVE_CODE_PATTERN.exec(String(error.code))?.[0] : undefined;
 }
 
