@@ -25,7 +25,7 @@ function throwFileError() {
 it('writes the time, the version and the description', () => {
   errorLog.recordError(createCodedError('ERR_A'));
 
-  expect(services.errorLogFile.readText()).toBe('2027-07-10T10:00Z Areole 1.0\nError, ERR_A');
+  expect(services.errorLogFile.readText()).toBe('2027-07-10T1000Z Areole 1.0\nError, ERR_A');
 });
 
 it('keeps the entries of an earlier launch', () => {

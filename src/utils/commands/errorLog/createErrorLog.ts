@@ -27,8 +27,9 @@ function getDescription(entry: string): string {
   return entry.slice(entry.indexOf('\n') + 1);
 }
 
+/** Omits the colon, because metro-symbolicate reads `10:30` as a source position. */
 function formatMinute(instant: Date): string {
-  return `${instant.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length)}Z`;
+  return `${instant.toISOString().slice(0, 'YYYY-MM-DDTHH:mm'.length).replace(':', '')}Z`;
 }
 
 /** Keeps the latest distinct errors in `errorLogFile`, newest first. It needs no database. */

@@ -33,7 +33,7 @@ it('returns "cancelled" when the user cancels the sign-in prompt', async () => {
   expect(await restoreUpgrade(context)).toBe('cancelled');
 });
 
-it.each([[[]], [null]])('rejects when an offline store answers %p', async (ownedProductIds) => {
+it.each([[[]], [null]])('rejects when an offline store returns %p', async (ownedProductIds) => {
   const context = await createTestContext();
   jest.spyOn(context.billing, 'restore').mockResolvedValue(ownedProductIds);
   const networkError = new AppError('storeUnreachable', 'NETWORK_ERROR');
