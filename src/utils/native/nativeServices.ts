@@ -1,16 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services/Services';
 import { nativeDatabaseFiles, openNativeSqlConnection } from './database/nativeDatabase';
+import { nativeDocumentPicker } from './files/nativeDocumentPicker';
+import { nativeErrorLogFile } from './files/nativeErrorLogFile';
+import { nativeFileStore } from './files/nativeFileStore';
+import { nativePrinter } from './files/nativePrinter';
+import { nativeSharing } from './files/nativeSharing';
 import { nativeBilling } from './nativeBilling';
 import { nativeClock } from './nativeClock';
-import { nativeDocumentPicker } from './nativeDocumentPicker';
-import { nativeErrorLogFile } from './nativeErrorLogFile';
-import { nativeFileStore } from './nativeFileStore';
 import { nativeImageProcessor } from './nativeImageProcessor';
 import { nativePhotoPicker } from './nativePhotoPicker';
-import { nativePrinter } from './nativePrinter';
 import { nativeReminders } from './nativeReminders';
-import { nativeSharing } from './nativeSharing';
 import { nativeSystemUi } from './nativeSystemUi';
 
 export const nativeServices: Services = {

@@ -1,8 +1,8 @@
 import { readDeviceFiles, setUpFakeDevice } from '../../../test/fakes/nativeModules/fakeDevice';
 import { createErrorLog } from '../commands/errorLog/createErrorLog';
 import { subscribeToErrors } from '../common/reportError';
+import { nativeErrorLogFile } from './files/nativeErrorLogFile';
 import { nativeClock } from './nativeClock';
-import { nativeErrorLogFile } from './nativeErrorLogFile';
 import { reportUncaughtErrors } from './reportUncaughtErrors';
 
 setUpFakeDevice();

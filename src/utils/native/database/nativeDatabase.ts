@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { DATABASE_FILE_NAME, type DatabaseFiles } from '../../services/DatabaseFiles';
 import type { SqlConnection } from '../../services/SqlConnection';
-import { nativeFileStore } from '../nativeFileStore';
+import { nativeFileStore } from '../files/nativeFileStore';
 import { executeStatement } from './executeStatement';
 
 /** expo-sqlite's default directory on both platforms. The library cannot list or move files. */

@@ -8,7 +8,7 @@ import {
   setUpFakeDevice,
   toDevicePath,
   writeDeviceFile,
-} from '../../../test/fakes/nativeModules/fakeDevice';
+} from '../../../../test/fakes/nativeModules/fakeDevice';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeFileStore } from './nativeFileStore';
 

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { ERROR_LOG_FILE_NAME, type ErrorLogFile } from '../services/ErrorLogFile';
+import { ERROR_LOG_FILE_NAME, type ErrorLogFile } from '../../services/ErrorLogFile';
 
 const file = new File(Paths.document, ERROR_LOG_FILE_NAME);
 

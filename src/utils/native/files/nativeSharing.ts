@@ -1,10 +1,10 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { BYTES_PER_MEBIBYTE } from '../../constants/archive';
-import { reportError } from '../common/reportError';
-import type { Sharing } from '../services/Sharing';
-import { getNativeErrorCode } from './getNativeErrorCode';
-import { runFileWrite } from './runFileWrite';
+import { BYTES_PER_MEBIBYTE } from '../../../constants/archive';
+import { reportError } from '../../common/reportError';
+import type { Sharing } from '../../services/Sharing';
+import { getNativeErrorCode } from '../getNativeErrorCode';
+import { runFileWrite } from '../runFileWrite';
 
 // Android: ERR_PICKER_CANCELLED. iOS: ERR_FILE_PICKING_CANCELLED.
 const CANCELLATION_CODE_PATTERN = /^ERR_.*_CANCELLED$/;

@@ -8,7 +8,7 @@ import {
   setUpFakeDevice,
   toDeviceUri,
   writeDeviceFile,
-} from '../../../test/fakes/nativeModules/fakeDevice';
+} from '../../../../test/fakes/nativeModules/fakeDevice';
 import { nativeSharing } from './nativeSharing';
 
 setUpFakeDevice();

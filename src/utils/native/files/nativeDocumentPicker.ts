@@ -3,9 +3,9 @@ import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import type { DocumentPicker } from '../services/DocumentPicker';
+import type { DocumentPicker } from '../../services/DocumentPicker';
+import { runFileWrite } from '../runFileWrite';
 import { nativeFileStore } from './nativeFileStore';
-import { runFileWrite } from './runFileWrite';
 
 /** A document provider can end the stream early without an error, so the sizes are compared. */
 async function copyFromProvider(

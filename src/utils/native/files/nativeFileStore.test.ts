@@ -5,10 +5,10 @@ import {
   DEVICE_DIRECTORIES,
   fakeDevice,
   setUpFakeDevice,
-} from '../../../test/fakes/nativeModules/fakeDevice';
-import { NodeFileStore } from '../../../test/fakes/NodeFileStore';
-import { withReadHandle, withWriteHandle } from '../services/fileHandles';
-import type { FileStore } from '../services/FileStore';
+} from '../../../../test/fakes/nativeModules/fakeDevice';
+import { NodeFileStore } from '../../../../test/fakes/NodeFileStore';
+import { withReadHandle, withWriteHandle } from '../../services/fileHandles';
+import type { FileStore } from '../../services/FileStore';
 import { nativeFileStore } from './nativeFileStore';
 
 setUpFakeDevice();

@@ -1,6 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import type { FileStore, StorageDirectory } from '../services/FileStore';
-import { runFileWrite } from './runFileWrite';
+import type { FileStore, StorageDirectory } from '../../services/FileStore';
+import { runFileWrite } from '../runFileWrite';
 
 /** The longest run of synchronous I/O before yielding to the event loop. */
 const MAX_BLOCKING_MS = 48;

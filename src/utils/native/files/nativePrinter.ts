@@ -1,9 +1,9 @@
 import * as Print from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { PrintDocument, Printer } from '../services/Printer';
-import { getNativeErrorCode } from './getNativeErrorCode';
+import type { PrintDocument, Printer } from '../../services/Printer';
+import { getNativeErrorCode } from '../getNativeErrorCode';
+import { runFileWrite } from '../runFileWrite';
 import { nativeFileStore } from './nativeFileStore';
-import { runFileWrite } from './runFileWrite';
 
 /** iOS rejects with this code when the user closes the print dialog. */
 const PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';

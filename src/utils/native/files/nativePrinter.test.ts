@@ -4,7 +4,7 @@ import {
   fakeDevice,
   readDeviceFiles,
   setUpFakeDevice,
-} from '../../../test/fakes/nativeModules/fakeDevice';
+} from '../../../../test/fakes/nativeModules/fakeDevice';
 import { nativePrinter } from './nativePrinter';
 
 const DOCUMENT = { fileName: 'labels.pdf', html: '<p>Aloe</p>', pageWidth: 595, pageHeight: 842 };
