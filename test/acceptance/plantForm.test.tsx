@@ -272,3 +272,12 @@ it('does not propose the accession number of a deleted plant', async () => {
 
   expect(await screen.findByText(/^Growing · No\. 2 ·/)).toBeOnTheScreen();
 });
+
+it('confirms the added plant in the form that "Save and add another" opens', async () => {
+  await openNewPlantForm();
+  await enterText('Name', 'Agave');
+
+  await pressButton('Save and add another');
+
+  expect(await screen.findByText('Agave added')).toBeOnTheScreen();
+});

@@ -90,3 +90,29 @@ test('name suggestions and possible duplicates move no control', async ({ page }
   await expect(page.getByText('Possible duplicates')).toBeVisible();
   expect(await listControlBounds(page)).toEqual(expectedBounds);
 });
+
+test('a rejected Save scrolls to the invalid field', async ({ page }) => {
+  await page.goto('/?scenario=empty');
+  await findControl(page, 'button', 'Add plant').click();
+  await findControl(page, 'button', 'More details').click();
+  await findControl(page, 'textbox', 'Name').focus();
+  await findControl(page, 'textbox', 'Locality').scrollIntoViewIfNeeded();
+
+  // Like a tap on a phone, the event leaves the focus on the name.
+  await findControl(page, 'button', 'Save').dispatchEvent('click');
+
+  await expect(page.getByText('Enter a name.')).toBeInViewport();
+});
+
+test('the return key moves the focus from the name through the variety to the price', async ({
+  page,
+}) => {
+  await page.goto('/?scenario=empty');
+  await findControl(page, 'button', 'Add plant').click();
+
+  await findControl(page, 'textbox', 'Name').press('Enter');
+  await expect(findControl(page, 'textbox', 'Variety')).toBeFocused();
+  await page.keyboard.press('Enter');
+
+  await expect(findControl(page, 'textbox', 'Price')).toBeFocused();
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { findPlantByAccessionNumber } from '../../../utils/domain/plants/accessionNumber';
 import { getFullName } from '../../../utils/domain/plants/plant';
@@ -70,13 +71,16 @@ export function MoreDetailsFields({ plantId }: { plantId: string | undefined }):
         placeholder={t('plantForm.notesPlaceholder')}
       />
       <FieldRow>
-        <TextField
-          name="accessionNumber"
-          nextFieldName="fieldNumber"
-          label={t('fields.accessionNumber')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <View style={styles.numberField}>
+          <TextField
+            name="accessionNumber"
+            nextFieldName="fieldNumber"
+            label={t('fields.accessionNumber')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <RepeatedNumberWarning accessionNumber={accessionNumber ?? ''} plantId={plantId} />
+        </View>
         <TextField
           name="fieldNumber"
           nextFieldName="locality"
@@ -86,7 +90,6 @@ export function MoreDetailsFields({ plantId }: { plantId: string | undefined }):
           autoCorrect={false}
         />
       </FieldRow>
-      <RepeatedNumberWarning accessionNumber={accessionNumber ?? ''} plantId={plantId} />
       <TextField
         name="locality"
         label={t('fields.locality')}
@@ -96,3 +99,5 @@ export function MoreDetailsFields({ plantId }: { plantId: string | undefined }):
     </CollapsibleFields>
   );
 }
+
+const styles = StyleSheet.create({ numberField: { gap: 6 } });

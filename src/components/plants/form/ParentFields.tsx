@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { PlantSummary } from '../../shared/PlantSummary';
@@ -15,7 +16,12 @@ export function ParentFields({ parent }: { parent: Plant }): ReactElement {
   return (
     <RowCard>
       <PlantSummary isCompact plant={parent} details={t('lineage.parent')} />
-      <SwitchRow label={t('lineage.logOnParent')} isOn={field.value} onChange={field.onChange} />
+      <View style={styles.switchRow}>
+        <SwitchRow label={t('lineage.logOnParent')} isOn={field.value} onChange={field.onChange} />
+      </View>
     </RowCard>
   );
 }
+
+// Trims the row to 44 pt, so that the form fits one screen with this card.
+const styles = StyleSheet.create({ switchRow: { marginVertical: -4 } });

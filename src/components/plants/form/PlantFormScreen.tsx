@@ -7,7 +7,6 @@ import { usePlantForm } from '../../../hooks/plants/usePlantForm';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
 import { usePlantCapacity } from '../../../hooks/purchase/usePlantCapacity';
 import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
-import { useToast } from '../../../hooks/ui/useToast';
 import { getFullName } from '../../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -17,6 +16,7 @@ import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
 import { Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
+import { LiveText } from '../../ui/LiveText';
 import { ActiveFieldSuggestions } from './ActiveFieldSuggestions';
 import { FormPhotoButton } from './FormPhotoButton';
 import { NameFields } from './NameFields';
@@ -25,12 +25,21 @@ import { ParentFields } from './ParentFields';
 import { PossibleDuplicates } from './PossibleDuplicates';
 import { PurchaseFields } from './PurchaseFields';
 
+/** Shown in the header, because a toast would cover the next name's suggestions. */
+function AddedPlantMessage({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LiveText variant="label" color="primary">
+      {t('plantForm.added', { name })}
+    </LiveText>
+  );
+}
+
 function PlantForm({
   navigation,
   route: { params: draft },
 }: RootScreenProps<'PlantForm'>): ReactElement {
   const { t } = useTranslation();
-  const { showMessage } = useToast();
   const { form, plant, parent, savePlant } = usePlantForm(draft);
   const { photos, appendPhotos, discardPhotos } = usePickedPhotos(draft.photos);
   // Only a draft that was recovered after a restart has `photos`, and its input is unsaved.
@@ -55,9 +64,9 @@ function PlantForm({
   /** Consecutive new plants usually share their purchase and location. */
   function showNextForm(): void {
     const { source, seller, currency, purchaseDate, location, ...values } = form.getValues();
-    showMessage(t('plantForm.added', { name: getFullName(values) }));
     navigation.replace('PlantForm', {
       parentPlantId: draft.parentPlantId,
+      previousPlantName: getFullName(values),
       values: { source, seller, currency, purchaseDate, location },
     });
   }
@@ -71,6 +80,7 @@ function PlantForm({
     <FormProvider {...form}>
       <FormScreen
         title={plant ? t('plantForm.editTitle') : t('plants.new')}
+        subtitle={draft.previousPlantName && <AddedPlantMessage name={draft.previousPlantName} />}
         isSaveDisabled={isSaving}
         onSave={() => saveAndContinue(showDetail)}
         onSaveAndAddAnother={canAddAnother ? () => saveAndContinue(showNextForm) : undefined}

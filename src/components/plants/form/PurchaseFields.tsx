@@ -10,7 +10,6 @@ import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
 import { ChipGroup } from '../../ui/form/ChipGroup';
 import { DateField } from '../../ui/form/DateField';
-import { FieldError } from '../../ui/form/Field';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { TextField } from '../../ui/form/TextField';
 import { TextInput } from '../../ui/form/TextInput';
@@ -39,6 +38,7 @@ export function PurchaseFields(): ReactElement {
           name="priceAmount"
           label={t('fields.price')}
           inputMode="decimal"
+          accessoryError={getValidationMessage(currencyError, t)}
           accessory={
             <View style={styles.currency}>
               <TextInput
@@ -64,7 +64,6 @@ export function PurchaseFields(): ReactElement {
           maximumDate={today}
         />
       </FieldRow>
-      <FieldError message={getValidationMessage(currencyError, t)} />
     </>
   );
 }

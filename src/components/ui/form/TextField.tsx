@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { TextInput as NativeTextInput, StyleProp, View, ViewStyle } from 'react-native';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
 import { Field } from './Field';
 import { useFormScreen } from './FormScreenContext';
@@ -18,6 +18,8 @@ interface TextFieldProps extends TextInputProps {
   /** For a field too narrow for its error message, which the parent then shows. */
   isErrorHidden?: boolean;
   accessory?: ReactNode;
+  /** The error of an input in `accessory`. The field's own error takes precedence. */
+  accessoryError?: string;
   containerStyle?: StyleProp<ViewStyle>;
 }
 
@@ -28,18 +30,31 @@ export function TextField({
   labelElement,
   isErrorHidden,
   accessory,
+  accessoryError,
   containerStyle,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
   const { setFocus } = useFormContext();
-  const { setActiveFieldName } = useFormScreen();
+  const { setActiveFieldName, scrollToView } = useFormScreen();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
     formState: { defaultValues },
   } = useController({ name });
   const [isFocused, setIsFocused] = useState(false);
+  const viewRef = useRef<View>(null);
+  const inputRef = useRef<NativeTextInput>(null);
+
+  // A rejected submission calls `focus`, which would not reveal an input that already has it.
+  useImperativeHandle(ref, () => ({
+    focus(): void {
+      if (isFocused && viewRef.current) scrollToView(viewRef.current);
+      else inputRef.current?.focus();
+    },
+  }));
+
+  const error = getValidationMessage(fieldState.error, t) ?? accessoryError;
   // Erased text returns to the initial `null`, so that the form is unchanged again.
   const emptyValue = defaultValues?.[name] === null ? null : '';
   // On a number pad, iOS turns `done` into an English toolbar that displaces the form's footer.
@@ -53,14 +68,15 @@ export function TextField({
     : { returnKeyType: inputProps.multiline || isNumberPad ? 'default' : 'done' };
   return (
     <Field
+      ref={viewRef}
       label={labelElement ?? label}
-      error={isErrorHidden ? undefined : getValidationMessage(fieldState.error, t)}
-      isInvalid={fieldState.invalid}
+      error={isErrorHidden ? undefined : error}
+      isInvalid={error !== undefined}
       isFocused={isFocused}
       style={containerStyle}
     >
       <TextInput
-        ref={ref}
+        ref={inputRef}
         aria-label={label}
         value={value ?? ''}
         onChangeText={(text) => {

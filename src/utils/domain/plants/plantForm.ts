@@ -22,6 +22,8 @@ export type PlantFormOutput = PlantFields & NewPlantOptions;
 export interface PlantDraft {
   plantId?: string;
   parentPlantId?: string;
+  /** The plant that "Save and add another" has just added. */
+  previousPlantName?: string;
   /** Unsaved input, applied over the stored or default values. */
   values?: Partial<PlantFormValues>;
   photos?: PickedPhoto[];
