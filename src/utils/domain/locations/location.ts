@@ -1,0 +1,28 @@
+import type { Plant } from '../plants/plant';
+
+export interface LocationGroup {
+  /** As the first of `plants` spells it. `null` for the plants without a location. */
+  location: string | null;
+  plants: Plant[];
+}
+
+/** Locations that differ only in letter case are the same location. */
+export function getLocationKey(location: string | null): string {
+  return location?.toLowerCase() ?? '';
+}
+
+/** Orders the groups by name, with `null` last. Each group keeps the order of `plants`. */
+export function groupPlantsByLocation(plants: Plant[], collator: Intl.Collator): LocationGroup[] {
+  const groupsByKey = new Map<string, LocationGroup>();
+  for (const plant of plants) {
+    const key = getLocationKey(plant.location);
+    const group = groupsByKey.get(key);
+    if (group) group.plants.push(plant);
+    else groupsByKey.set(key, { location: plant.location, plants: [plant] });
+  }
+  return [...groupsByKey.values()].sort((first, second) => {
+    if (first.location === null) return 1;
+    if (second.location === null) return -1;
+    return collator.compare(first.location, second.location);
+  });
+}
