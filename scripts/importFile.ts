@@ -89,13 +89,17 @@ function countRecords({ addedCounts, skippedRecords }: ImportResult): object {
 }
 
 async function listRecords(context: CommandContext, result: ImportResult): Promise<object> {
-  const { plants, careLogs, photos, skippedRecords } = await readImportedRecords(context, result);
+  const { plants, careLogs, followUps, photos, skippedRecords } = await readImportedRecords(
+    context,
+    result,
+  );
   return {
     plants: plants.map((plant) => ({
       ...omitGeneratedFields(plant),
       priceAmount: plant.priceAmount === null ? null : serializePriceAmount(plant.priceAmount),
     })),
     careLogs: careLogs.map(omitGeneratedFields),
+    followUps: followUps.map(omitGeneratedFields),
     // A photo's file name is its new id.
     photos: photos.map(({ fileName, ...photo }) => omitGeneratedFields(photo)),
     skippedRecords,

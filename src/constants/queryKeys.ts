@@ -8,6 +8,7 @@ export const QUERY_KEYS = {
   plantList: ['database', 'plantList'],
   plant: ['database', 'plant'],
   careLogs: ['database', 'careLogs'],
+  followUps: ['database', 'followUps'],
   photos: ['database', 'photos'],
   exportSummary: ['database', 'exportSummary'],
 } as const;

@@ -3,11 +3,15 @@ import { updatePlants } from '../database/plantQueries';
 import type { UndoRecord } from '../domain/undo';
 import { changeCollection } from './changeCollection';
 import type { CommandContext } from './CommandContext';
+import { saveFollowUpChange } from './followUps/saveFollowUpChange';
 
 /** Valid only while the write that returned `record` is the latest write to the plants. */
 export function undoChange(context: CommandContext, record: UndoRecord): Promise<void> {
   return changeCollection(context, async ({ session }) => {
     await deleteCareLogRows(session, record.createdLogIds);
     await updatePlants(session, record.previousPlants);
+    for (const { removed, added } of [...(record.followUpChanges ?? [])].reverse()) {
+      await saveFollowUpChange(session, { removed: added, added: removed });
+    }
   });
 }

@@ -15,6 +15,7 @@ export const plants = sqliteTable(
     currency: text('currency').notNull(),
     purchaseDate: text('purchase_date'),
     location: text('location'),
+    previousLocation: text('previous_location'),
     status: text('status', { enum: PLANT_STATUSES }).notNull(),
     notes: text('notes'),
     coverPhotoId: text('cover_photo_id').references((): AnySQLiteColumn => photos.id, {
@@ -79,6 +80,21 @@ export const careLogs = sqliteTable(
     index('care_logs_by_plant').on(table.plantId, table.type, table.date),
     index('care_logs_by_date').on(table.date, table.type),
   ],
+);
+
+export const followUps = sqliteTable(
+  'follow_ups',
+  {
+    id: text('id').primaryKey(),
+    plantId: text('plant_id')
+      .notNull()
+      .references(() => plants.id, { onDelete: 'cascade' }),
+    type: text('type', { enum: CARE_TYPES }).notNull(),
+    dueDate: text('due_date').notNull(),
+    note: text('note'),
+    repeatDayCount: integer('repeat_day_count'),
+  },
+  (table) => [index('follow_ups_by_plant').on(table.plantId, table.type)],
 );
 
 /** One row per setting that has been written. `value` is JSON. */

@@ -1,15 +1,38 @@
+import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
 
 /** New values for some columns of one plant. */
 export type PlantPatch = Pick<PlantRecord, 'id'> & Partial<PlantRecord>;
+
+/** A changed follow-up is in both lists. */
+export interface FollowUpChange {
+  removed: FollowUp[];
+  added: FollowUp[];
+}
 
 /** The data needed to revert one write. */
 export interface UndoRecord {
   createdLogIds: string[];
   /** The previous values of the columns that the write changed. */
   previousPlants: PlantPatch[];
+  /** In order of execution. */
+  followUpChanges?: FollowUpChange[];
 }
 
 export function getChangedPlantIds(record: UndoRecord): string[] {
   return record.previousPlants.map(({ id }) => id);
+}
+
+/** Combines the records of the steps of one transaction, given in order of execution. */
+export function mergeUndoRecords(records: UndoRecord[]): UndoRecord {
+  const patchesById = new Map<string, PlantPatch>();
+  for (const patch of records.flatMap(({ previousPlants }) => previousPlants)) {
+    // The earliest value of a column is the one from before the transaction.
+    patchesById.set(patch.id, { ...patch, ...patchesById.get(patch.id) });
+  }
+  return {
+    createdLogIds: records.flatMap(({ createdLogIds }) => createdLogIds),
+    previousPlants: [...patchesById.values()],
+    followUpChanges: records.flatMap(({ followUpChanges = [] }) => followUpChanges),
+  };
 }

@@ -5,10 +5,11 @@ import type { CareLogFields } from '../../domain/care/careLog';
 import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
-import type { PlantPatch } from '../../domain/undo';
+import type { PlantPatch, UndoRecord } from '../../domain/undo';
 import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
+import { completeDueFollowUps } from '../followUps/saveFollowUpChange';
 import { savePlantEdits } from '../plants/savePlantEdits';
 
 export interface LogCareInput {
@@ -43,23 +44,42 @@ function rescheduleWateredPlants(
   );
 }
 
+/** Moves the next watering dates and completes the follow-ups that the care satisfies. */
+async function applyCareEffects(
+  transaction: CollectionTransaction,
+  plants: Plant[],
+  fields: CareLogFields,
+): Promise<Omit<UndoRecord, 'createdLogIds'>> {
+  const plantIds = plants.map(({ id }) => id);
+  const { followUpChanges } = await completeDueFollowUps(transaction.session, plantIds, fields);
+  const wateredPlants = fields.type === 'watering' ? plants : [];
+  const previousPlants = await rescheduleWateredPlants(transaction, wateredPlants, fields.date);
+  return { previousPlants, followUpChanges };
+}
+
+/** The body of `logCare`, for a command that has further steps in its transaction. */
+export async function saveCareLogs(
+  context: CommandContext,
+  transaction: CollectionTransaction,
+  input: LogCareInput,
+): Promise<ChangeResult> {
+  const { plantIds } = input;
+  const { session, today } = transaction;
+  const fields = createCareLogFieldsSchema(today).parse(input.fields);
+  const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
+    plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive',
+  );
+  const plants = partition.changedPlants;
+  return {
+    ...partition,
+    ...(await applyCareEffects(transaction, plants, fields)),
+    createdLogIds: await createCareLogs(context, transaction, plants, fields),
+  };
+}
+
 /** Adds the same log to each plant. With several plants, skips dead and given-away ones. */
 export function logCare(context: CommandContext, input: LogCareInput): Promise<ChangeResult> {
-  const { plantIds } = input;
-  return changeCollection(context, async (transaction) => {
-    const { session, today } = transaction;
-    const fields = createCareLogFieldsSchema(today).parse(input.fields);
-    const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
-      plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive',
-    );
-    const plants = partition.changedPlants;
-    const wateredPlants = fields.type === 'watering' ? plants : [];
-    return {
-      ...partition,
-      createdLogIds: await createCareLogs(context, transaction, plants, fields),
-      previousPlants: await rescheduleWateredPlants(transaction, wateredPlants, fields.date),
-    };
-  });
+  return changeCollection(context, (transaction) => saveCareLogs(context, transaction, input));
 }
 
 function getWateringSkipReason(plant: Plant, today: CalendarDate): SkipReason | null {
@@ -67,20 +87,27 @@ function getWateringSkipReason(plant: Plant, today: CalendarDate): SkipReason | 
   return plant.lastWateringDate === today && !isPlantDue(plant, today) ? 'alreadyWatered' : null;
 }
 
+/** The body of `logWatering`, for a command that has further steps in its transaction. */
+export async function saveWaterings(
+  context: CommandContext,
+  transaction: CollectionTransaction,
+  plantIds: string[],
+): Promise<ChangeResult> {
+  const { session, today } = transaction;
+  const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
+    getWateringSkipReason(plant, today),
+  );
+  const plants = partition.changedPlants;
+  const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);
+  const fields: CareLogFields = { type: 'watering', date: today, note: null };
+  return {
+    ...partition,
+    ...(await applyCareEffects(transaction, plants, fields)),
+    createdLogIds: await createCareLogs(context, transaction, unwateredPlants, fields),
+  };
+}
+
 /** Waters the plants today. Idempotent: a plant with today's watering log gets no second one. */
 export function logWatering(context: CommandContext, plantIds: string[]): Promise<ChangeResult> {
-  return changeCollection(context, async (transaction) => {
-    const { session, today } = transaction;
-    const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
-      getWateringSkipReason(plant, today),
-    );
-    const plants = partition.changedPlants;
-    const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);
-    const fields: CareLogFields = { type: 'watering', date: today, note: null };
-    return {
-      ...partition,
-      createdLogIds: await createCareLogs(context, transaction, unwateredPlants, fields),
-      previousPlants: await rescheduleWateredPlants(transaction, plants, today),
-    };
-  });
+  return changeCollection(context, (transaction) => saveWaterings(context, transaction, plantIds));
 }

@@ -41,9 +41,9 @@ async function exportSeed(seed) {
 
 it('restores any collection field for field and byte for byte', async () => {
   await fc.assert(
-    fc.asyncProperty(arbitraryCollection, async ({ plants, careLogs, photos }) => {
+    fc.asyncProperty(arbitraryCollection, async ({ photos, ...seed }) => {
       const [source, target] = [await createTestContext(), await createTestContext()];
-      await seedCollection(source.database, { plants, careLogs });
+      await seedCollection(source.database, seed);
       for (const photo of photos) await seedStoredPhoto(source, photo.plantId, photo);
 
       await importFromBytes(target, await exportToBytes(source));
@@ -127,11 +127,11 @@ it('restores the apostrophes and the lone surrogate in a backup of release 1.0',
   });
 });
 
-it('restores a backup of format version 1 whole', async () => {
+it.each([1, 2])('restores a backup of format version %i whole', async (version) => {
   const target = await createTestContext();
-  const expectedCollection = JSON.parse(readArchiveFixture('format-1.json').toString());
+  const expectedCollection = JSON.parse(readArchiveFixture(`format-${version}.json`).toString());
 
-  await importFromBytes(target, readArchiveFixture('format-1.zip'));
+  await importFromBytes(target, readArchiveFixture(`format-${version}.zip`));
 
   expect(await describeCollection(target)).toMatchObject(expectedCollection);
 });

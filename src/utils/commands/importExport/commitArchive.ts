@@ -1,6 +1,7 @@
 import type { ProgressCounter, TaskControl } from '../../common/taskControl';
 import { insertRows } from '../../database/bulkSql';
 import type { Session } from '../../database/Database';
+import { deleteEndedFollowUps } from '../../database/followUpQueries';
 import { updatePlants } from '../../database/plantQueries';
 import {
   type ArchiveRecord,
@@ -85,10 +86,14 @@ export function commitArchive(
       );
     }
 
+    const streamedCounts = createRecordCounts(countsByTable);
+    // An edited archive can have a follow-up for a plant that is dead or given away.
+    streamedCounts.followUps -= (await deleteEndedFollowUps(session)).length;
+
     const { plants, photos } = result.addedCounts;
     return {
       ...result,
-      addedCounts: { ...createRecordCounts(countsByTable), plants, photos },
+      addedCounts: { ...streamedCounts, plants, photos },
       skippedRecords,
       unlinkedPlantCount,
       relinkedPlantCount: parentPatches.length,

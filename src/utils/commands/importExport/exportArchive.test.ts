@@ -47,6 +47,7 @@ describe('exportArchive', () => {
       'manifest.json',
       'plants.csv',
       'care_logs.csv',
+      'follow_ups.csv',
       `photos/${photo.id}.jpg`,
       'photos.csv',
     ]);

@@ -1,3 +1,4 @@
+import { deleteEndedFollowUps } from '../../database/followUpQueries';
 import { selectPlantsByIds } from '../../database/plantQueries';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
@@ -40,6 +41,8 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
       return isEditApplied(plant, edit) ? 'unchanged' : null;
     });
     const previousPlants = await savePlantEdits(transaction, partition.changedPlants, () => edit);
-    return { ...partition, createdLogIds: [], previousPlants };
+    const removed = edit.status ? await deleteEndedFollowUps(transaction.session) : [];
+    const followUpChanges = [{ removed, added: [] }];
+    return { ...partition, createdLogIds: [], previousPlants, followUpChanges };
   });
 }

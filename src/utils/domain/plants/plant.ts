@@ -49,6 +49,8 @@ export interface PlantRecord extends PlantFields {
   originalPlantId: string;
   parentPlantId: string | null;
   coverPhotoId: string | null;
+  /** `location` before the last move: empty if there was none, `null` if the plant never moved. */
+  previousLocation: string | null;
   createdAt: Timestamp;
   updatedAt: Timestamp;
 }
@@ -108,6 +110,7 @@ export function createPlantRecord(id: string, fields: PlantFields, now: Timestam
     originalPlantId: id,
     parentPlantId: null,
     coverPhotoId: null,
+    previousLocation: null,
     createdAt: now,
     updatedAt: now,
   };

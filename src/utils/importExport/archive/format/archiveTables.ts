@@ -1,10 +1,16 @@
 import { type ArchiveTable, listColumns } from './archiveTable';
 import { CARE_LOGS_TABLE } from './careLogsTable';
+import { FOLLOW_UPS_TABLE } from './followUpsTable';
 import { PHOTOS_TABLE } from './photosTable';
 import { PLANTS_TABLE } from './plantsTable';
 
 /** Export, import, id remapping, the counts and the size estimate all follow from this list. */
-const TABLES_BY_NAME = { plants: PLANTS_TABLE, careLogs: CARE_LOGS_TABLE, photos: PHOTOS_TABLE };
+const TABLES_BY_NAME = {
+  plants: PLANTS_TABLE,
+  careLogs: CARE_LOGS_TABLE,
+  followUps: FOLLOW_UPS_TABLE,
+  photos: PHOTOS_TABLE,
+};
 
 export type RecordCounts = Record<keyof typeof TABLES_BY_NAME, number>;
 

@@ -9,16 +9,32 @@ import { parseIntervalCell } from '../../tables/parseIntervalCell';
 import { parseCurrencyColumnCell, parsePriceCell } from '../../tables/parsePriceCell';
 import { parseTimestampCell } from '../../tables/parseTimestampCell';
 import type { ArchiveColumn, CellReader, ParsingContext } from './archiveTable';
+import { escapeFormula } from './formulaEscape';
 
 /** `1.234` has either a third decimal or a grouping separator. */
 const AMBIGUOUS_PRICE_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const INTEGER_PATTERN = /^\d{1,15}$/;
+const EMPTY_TEXT_MARKER = '(none)';
+
+function hasOnlyMarkers(text: string): boolean {
+  return text.replaceAll(EMPTY_TEXT_MARKER, '') === '';
+}
 
 function parsePrice(text: string): number | null {
   return AMBIGUOUS_PRICE_PATTERN.test(text) ? null : (parsePriceCell(text)?.priceAmount ?? null);
 }
 
 export const TEXT: ArchiveColumn<string> = { createParser: () => (text) => text };
+
+/**
+ * An empty cell means `null`, so empty text is written as a marker. Text that consists of markers
+ * gets one more, which keeps every value distinct.
+ */
+export const POSSIBLY_EMPTY_TEXT: ArchiveColumn<string> = {
+  createParser: () => (text) =>
+    hasOnlyMarkers(text) ? text.slice(EMPTY_TEXT_MARKER.length) : text,
+  serializeValue: (text) => (hasOnlyMarkers(text) ? EMPTY_TEXT_MARKER + text : escapeFormula(text)),
+};
 
 export const INTEGER: ArchiveColumn<number> = {
   createParser: () => (text) => (INTEGER_PATTERN.test(text) ? Number(text) : null),

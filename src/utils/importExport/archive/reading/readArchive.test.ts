@@ -180,7 +180,7 @@ describe('refusals', () => {
     ],
     [
       'a newer format',
-      createArchive({ 'manifest.json': '{"formatVersion":2}' }),
+      createArchive({ 'manifest.json': '{"formatVersion":3}' }),
       'archiveTooNew',
       {},
     ],

@@ -1,0 +1,40 @@
+import type { Session } from '../../database/Database';
+import {
+  deleteFollowUpRows,
+  insertFollowUps,
+  selectFollowUpsOfType,
+} from '../../database/followUpQueries';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { CareLogFields } from '../../domain/care/careLog';
+import { type FollowUp, listNextRepetitions } from '../../domain/followUps/followUp';
+import type { FollowUpChange, UndoRecord } from '../../domain/undo';
+
+export async function saveFollowUpChange(
+  session: Session,
+  change: FollowUpChange,
+): Promise<UndoRecord> {
+  await deleteFollowUpRows(session, change.removed);
+  await insertFollowUps(session, change.added);
+  return { createdLogIds: [], previousPlants: [], followUpChanges: [change] };
+}
+
+/** Ends each follow-up or, if it repeats, moves it on from `completionDate`. */
+export function saveCompletions(
+  session: Session,
+  followUps: FollowUp[],
+  completionDate: CalendarDate,
+): Promise<UndoRecord> {
+  const added = listNextRepetitions(followUps, completionDate);
+  return saveFollowUpChange(session, { removed: followUps, added });
+}
+
+/** Completes the plants' follow-ups of the log's type that are due on or before its date. */
+export async function completeDueFollowUps(
+  session: Session,
+  plantIds: string[],
+  { type, date }: CareLogFields,
+): Promise<UndoRecord> {
+  const followUps = await selectFollowUpsOfType(session, plantIds, type);
+  const dueFollowUps = followUps.filter(({ dueDate }) => dueDate <= date);
+  return saveCompletions(session, dueFollowUps, date);
+}
