@@ -6,8 +6,8 @@ import { seedCollection } from '../test/fixtures/recordFixtures';
 /** Runs `task` on an empty, unlocked collection, and then deletes its files. */
 export async function withEmptyCollection<Result>(
   task: (context: CommandContext) => Promise<Result>,
+  services = createNodeServices(),
 ): Promise<Result> {
-  const services = createNodeServices();
   const context = await openCollection(services);
   try {
     await seedCollection(context.database, { isUnlocked: true });

@@ -103,3 +103,28 @@ defineScreenshots(
     await captureScreen('import-result-relinked');
   },
 );
+
+defineScreenshots(
+  'export-warnings',
+  async ({ page, t, openApp, openTab, pressButton, captureScreen }) => {
+    await openApp('scenario=empty');
+    await chooseArchive(page, t('archive.importButton'), readArchiveFixture('format-1.zip'));
+    await pressButton(t('archive.import.start'));
+    await pressButton(t('archive.result.viewPlants'));
+    await openTab(t('settings.title'));
+    // Deletes one photo file and overwrites another, in the preview's IndexedDB store.
+    await page.evaluate(async () => {
+      const getResult = (request) =>
+        new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const database = await getResult(indexedDB.open('keyval-store'));
+      const store = database.transaction('keyval', 'readwrite').objectStore('keyval');
+      const uris = (await getResult(store.getAllKeys())).filter((uri) => uri.includes('/photos/'));
+      store.delete(uris[0]);
+      await getResult(store.put(new Blob(['damaged']), uris[1]));
+    });
+    await pressButton(new RegExp(`^${t('archive.settings.export')}`));
+    await pressButton(t('archive.export.start'));
+    await page.getByText(t('archive.export.confirmTitle')).waitFor();
+    await captureScreen('export-warnings');
+  },
+);

@@ -23,8 +23,9 @@ import { useImportCommand } from './useImportCommand';
 /** While a new choice is applied, the previous preview remains as placeholder data. */
 export function useArchivePreview(
   uri: string,
-  dateOrder?: DateOrder,
-  encoding?: TextEncoding,
+  dateOrder: DateOrder | undefined,
+  encoding: TextEncoding | undefined,
+  onProgress: (progressFraction: number) => void,
 ): UseQueryResult<ArchivePreview> {
   const context = useCommandContext();
   const defaultCurrency = useDefaultCurrency();
@@ -37,7 +38,7 @@ export function useArchivePreview(
       return previewArchive(
         context,
         { uri, defaultCurrency, localeDateOrder, dateOrder, legacyEncoding },
-        { signal },
+        { signal, onProgress },
       );
     },
     placeholderData: keepPreviousData,

@@ -23,7 +23,8 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
   const navigation = useNavigation();
   const [chosenDateOrder, setChosenDateOrder] = useState<DateOrder>();
   const [chosenEncoding, setChosenEncoding] = useState<TextEncoding>();
-  const previewQuery = useArchivePreview(uri, chosenDateOrder, chosenEncoding);
+  const [readFraction, setReadFraction] = useState<number>();
+  const previewQuery = useArchivePreview(uri, chosenDateOrder, chosenEncoding, setReadFraction);
   const targetQuery = useImportTarget();
   const { startCommand, cancelCommand, resetCommand, isRunning, progressFraction, result, error } =
     useImportArchive();
@@ -47,7 +48,11 @@ function ImportArchiveStep({ uri }: { uri: string }): ReactElement {
   }
   if (!preview) {
     return (
-      <TaskProgressView title={t('archive.import.reading')} onCancel={() => navigation.goBack()} />
+      <TaskProgressView
+        title={t('archive.import.reading')}
+        progressFraction={readFraction}
+        onCancel={() => navigation.goBack()}
+      />
     );
   }
   if (!targetQuery.data) return <QueryFallback query={targetQuery} />;

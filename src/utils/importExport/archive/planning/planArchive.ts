@@ -10,8 +10,10 @@ import { type ArchiveTable, isRowRejection, type ParsingContext } from '../forma
 import { createRecordCounts, type RecordCounts, STREAMED_TABLES } from '../format/archiveTables';
 import type { Manifest } from '../format/manifest';
 import { PLANTS_TABLE } from '../format/plantsTable';
+import { readArchiveEntries } from '../reading/archiveEntries';
 import { readArchive } from '../reading/readArchive';
 import type { RecordSource } from '../reading/readRecords';
+import { trackReadProgress } from '../reading/trackReadProgress';
 import { assignPlantIdentities } from './assignPlantIdentities';
 import { breakParentCycles } from './breakParentCycles';
 import type { ImportTarget } from './filterImportPlan';
@@ -79,11 +81,13 @@ async function planPlants(
 
 /** Validates every row, and keeps only the plants and photos. Rejects with `ImportRefusalError`. */
 export async function planArchive(
-  handle: ReadHandle,
+  archiveHandle: ReadHandle,
   options: ArchivePlanningOptions,
   control: TaskControl,
 ): Promise<ArchivePreview> {
-  const contents = await readArchive(handle, options.legacyEncoding, control);
+  const entries = await readArchiveEntries(archiveHandle, control);
+  const handle = trackReadProgress(archiveHandle, entries, control);
+  const contents = await readArchive(handle, entries, options.legacyEncoding, control);
   const { manifest } = contents;
   const scannedTables = [...contents.scannedTables.values()];
   const inference = inferDateOrder(

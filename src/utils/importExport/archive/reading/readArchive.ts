@@ -1,7 +1,7 @@
 import { BYTES_PER_MEBIBYTE, MANIFEST_FILE_NAME } from '../../../../constants/archive';
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import { reportError } from '../../../common/reportError';
-import type { TaskControl } from '../../../common/taskControl';
+import { type TaskControl, throwIfCancelled } from '../../../common/taskControl';
 import type { ReadHandle } from '../../../services/FileStore';
 import { decodeText } from '../../tables/decodeText';
 import { readEntryBytes } from '../../zip/zipEntry';
@@ -13,7 +13,7 @@ import {
   type Manifest,
   parseManifest,
 } from '../format/manifest';
-import { type ArchiveEntries, createMissingEntryError, readArchiveEntries } from './archiveEntries';
+import { type ArchiveEntries, createMissingEntryError } from './archiveEntries';
 import { type ScannedTable, scanTable } from './scanTable';
 
 export interface ArchiveContents {
@@ -24,12 +24,17 @@ export interface ArchiveContents {
 }
 
 /** An unreadable manifest loses only the settings, so it does not block the records. */
-async function readManifest(handle: ReadHandle, entries: ArchiveEntries): Promise<Manifest> {
+async function readManifest(
+  handle: ReadHandle,
+  entries: ArchiveEntries,
+  control: TaskControl,
+): Promise<Manifest> {
   const entry = entries.get(MANIFEST_FILE_NAME);
   if (!entry || entry.byteSize > BYTES_PER_MEBIBYTE) return DEFAULT_MANIFEST;
   try {
     return parseManifest(decodeText(await readEntryBytes(handle, entry), 'utf-8'));
   } catch (error) {
+    throwIfCancelled(control);
     reportError(error);
     return DEFAULT_MANIFEST;
   }
@@ -38,11 +43,11 @@ async function readManifest(handle: ReadHandle, entries: ArchiveEntries): Promis
 /** Checks the archive's structure and limits. Rejects with `ImportRefusalError`. */
 export async function readArchive(
   handle: ReadHandle,
+  entries: ArchiveEntries,
   legacyEncoding: TextEncoding,
   control: TaskControl,
 ): Promise<ArchiveContents> {
-  const entries = await readArchiveEntries(handle, control);
-  const manifest = await readManifest(handle, entries);
+  const manifest = await readManifest(handle, entries, control);
   assertSupportedVersion(manifest);
 
   const scannedTables = new Map<ArchiveTable, ScannedTable>();
