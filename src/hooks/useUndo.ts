@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { undoChange } from '../utils/commands/undoChange';
 import type { ChangeResult } from '../utils/domain/changeResult';
-import { getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
+import { findNextFollowUpDate, getChangedPlantIds, type UndoRecord } from '../utils/domain/undo';
 import {
   type ChangeKind,
   describeChange,
@@ -10,6 +10,7 @@ import {
 import { endSelection } from './stores/useSelectionStore';
 import { useToast } from './ui/useToast';
 import { type Mutation, useCommand } from './useCommand';
+import { useFormatters } from './useFormatters';
 
 interface UndoInput {
   /** Describes the change, for the message that confirms the undo. */
@@ -56,10 +57,15 @@ export function useChangeFeedback(
   kind: ChangeKind,
 ): (result: ChangeResult, warning?: string) => void {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const { showWarning } = useToast();
   const offerUndo = useUndoOffer();
   return (result, warning) => {
     const details = describeSkippedPlants(result, t).concat(warning ?? []);
+    const followUpDate = findNextFollowUpDate(result);
+    if (followUpDate !== null) {
+      details.unshift(t('followUps.next', { date: formatDate(followUpDate, 'dayMonth') }));
+    }
     if (result.changedPlants.length === 0) {
       showWarning(details.join('\n') || t('errors.recordNotFound'));
     } else {

@@ -1,3 +1,4 @@
+import type { CalendarDate } from './calendar/calendarDate';
 import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
 
@@ -21,6 +22,12 @@ export interface UndoRecord {
 
 export function getChangedPlantIds(record: UndoRecord): string[] {
   return record.previousPlants.map(({ id }) => id);
+}
+
+/** Returns the earliest date for which the write created a follow-up or to which it moved one. */
+export function findNextFollowUpDate({ followUpChanges = [] }: UndoRecord): CalendarDate | null {
+  const dueDates = followUpChanges.flatMap(({ added }) => added.map(({ dueDate }) => dueDate));
+  return dueDates.sort()[0] ?? null;
 }
 
 /** Combines the records of the steps of one transaction, given in order of execution. */

@@ -14,6 +14,11 @@ export function listPlantIds(followUps: FollowUp[]): string[] {
   return [...new Set(followUps.map(({ plantId }) => plantId))];
 }
 
+/** Returns the distinct intervals of the follow-ups that repeat. */
+export function listRepeatDayCounts({ followUps }: FollowUpGroup): number[] {
+  return [...new Set(followUps.flatMap(({ repeatDayCount }) => repeatDayCount ?? []))];
+}
+
 /** Returns the groups, the earliest first. */
 export function groupFollowUps(followUps: FollowUp[]): FollowUpGroup[] {
   const groupsByKey = new Map<string, Omit<FollowUpGroup, 'plantIds'>>();
