@@ -1,3 +1,4 @@
+import type { StatusOption } from '../../utils/domain/plants/plantFilter';
 import { useTranslation } from 'react-i18next';
 import { type CalendarDate, countDaysBetween } from '../../utils/domain/calendar/calendarDate';
 import type { Plant } from '../../utils/domain/plants/plant';
@@ -7,6 +8,7 @@ import { useToday } from '../useToday';
 interface PlantFormatters {
   describeAccessionNumber: (plant: Plant) => string | null;
   describePrice: (plant: Plant) => string | null;
+  describeStatusOption: (option: StatusOption) => string;
   /** "3 days late", "Today", "Tomorrow" or "In 5 days". */
   describeDueDate: (date: CalendarDate) => string;
 }
@@ -20,6 +22,7 @@ export function usePlantFormatters(): PlantFormatters {
       accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
     describePrice: ({ priceAmount, currency }) =>
       priceAmount === null ? null : formatPrice(priceAmount, currency),
+    describeStatusOption: (option) => (option === 'living' ? t('plants.living') : t(`status.${option}`)),
     describeDueDate: (date) => {
       const dayCount = countDaysBetween(today, date);
       if (dayCount < 0) return t('watering.daysLate', { count: -dayCount });

@@ -46,7 +46,6 @@ export interface Formatters extends LocalePreferences {
   collator: Intl.Collator;
   /** A style of day and month adds the year to a date more than half a year from today. */
   formatDate: (date: CalendarDate, style?: DateStyle) => string;
-  formatCompactDate: (date: CalendarDate, today: CalendarDate) => string;
   /** A whole date that is short enough for a thumbnail. */
   formatDateStamp: (date: CalendarDate) => string;
   /** `month` is 1 (January) to 12. */
@@ -115,7 +114,6 @@ export function createFormatters(preferences: LocalePreferences, today: Calendar
     ...preferences,
     collator: new Intl.Collator(locale, { numeric: true }),
     formatDate,
-    formatCompactDate: (date) => formatDate(date, 'dayMonth'),
     formatDateStamp: (date) => formatDate(date, stampStyle),
     formatMonthName: (month, style) =>
       getDateFormat(DATE_STYLES[style]).format(Date.UTC(2000, month - 1)),

@@ -1,13 +1,13 @@
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLANT_STATUSES } from '../../../constants/plants';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import {
   EMPTY_FILTER,
   isFilterActive,
-  isLivingFilter,
+  listSelectedOptions,
 } from '../../../utils/domain/plants/plantFilter';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { Icon } from '../../ui/Icon';
@@ -22,16 +22,13 @@ import { LiveText } from '../../ui/LiveText';
 export function ActiveFilterBar(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { describeStatusOption } = usePlantFormatters();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   if (!isFilterActive(settings)) return null;
 
   const { statusFilter, locationFilter, genusFilter } = settings;
-  const statusText = isLivingFilter(statusFilter)
-    ? t('plants.living')
-    : PLANT_STATUSES.filter((status) => statusFilter.includes(status))
-        .map((status) => t(`status.${status}`))
-        .join(t('common.listSeparator'));
+  const statusText = listSelectedOptions(statusFilter).map(describeStatusOption).join(t('common.listSeparator'));
   const filters = joinDetails([locationFilter, genusFilter, statusText]);
   return (
     <BottomBar style={styles.bar}>

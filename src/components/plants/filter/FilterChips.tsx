@@ -1,15 +1,10 @@
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import { listSelectedOptions, STATUS_OPTIONS, toggleStatusOption } from '../../../utils/domain/plants/plantFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PLANT_STATUSES } from '../../../constants/plants';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { getGenusName } from '../../../utils/domain/names/getGenusName';
-import type { PlantStatus } from '../../../utils/domain/plants/plant';
-import {
-  isLivingFilter,
-  LIVING_STATUSES,
-  toggleStatus,
-} from '../../../utils/domain/plants/plantFilter';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
 import { FilterSheet } from './FilterSheet';
@@ -22,11 +17,8 @@ export function FilterChips(): ReactElement {
     ({ location, name }) => location !== null || getGenusName(name) !== null,
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isLiving = isLivingFilter(statusFilter);
-
-  function updateStatusFilter(getNextStatuses: (statuses: PlantStatus[]) => PlantStatus[]): void {
-    updateSettings.mutate((settings) => ({ statusFilter: getNextStatuses(settings.statusFilter) }));
-  }
+  const { describeStatusOption } = usePlantFormatters();
+  const selectedOptions = listSelectedOptions(statusFilter);
 
   return (
     <ChipScroller>
@@ -42,23 +34,17 @@ export function FilterChips(): ReactElement {
         role="checkbox"
         label={t('plants.allStatuses')}
         isSelected={statusFilter.length === 0}
-        onPress={() => updateStatusFilter(() => [])}
+        onPress={() => updateSettings.mutate({ statusFilter: [] })}
       />
-      <Chip
-        role="checkbox"
-        label={t('plants.living')}
-        isSelected={isLiving}
-        onPress={() =>
-          updateStatusFilter((statuses) => (isLivingFilter(statuses) ? [] : LIVING_STATUSES))
-        }
-      />
-      {PLANT_STATUSES.map((status) => (
+      {STATUS_OPTIONS.map((option) => (
         <Chip
-          key={status}
+          key={option}
           role="checkbox"
-          label={t(`status.${status}`)}
-          isSelected={!isLiving && statusFilter.includes(status)}
-          onPress={() => updateStatusFilter((statuses) => toggleStatus(statuses, status))}
+          label={describeStatusOption(option)}
+          isSelected={selectedOptions.includes(option)}
+          onPress={() =>
+            updateSettings.mutate((settings) => ({ statusFilter: toggleStatusOption(settings.statusFilter, option) }))
+          }
         />
       ))}
       {isSheetOpen && <FilterSheet onClose={() => setIsSheetOpen(false)} />}

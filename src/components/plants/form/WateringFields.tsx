@@ -22,7 +22,7 @@ const FIELD_NAMES = [...INTERVAL_FIELD_NAMES, 'lastWateringDate', 'nextWateringD
 
 function useWateringSummary(): string {
   const { t } = useTranslation();
-  const { formatCompactDate } = useFormatters();
+  const { formatDate } = useFormatters();
   const today = useToday();
   const { intervals } = useIntervalFields();
   const { control } = useFormContext<PlantFormValues>();
@@ -35,7 +35,7 @@ function useWateringSummary(): string {
   const manualDate = source === 'manual' ? date : null;
   const schedule = joinDetails([
     hasIntervals(intervals) ? describeIntervals(intervals, t) : null,
-    manualDate && t('watering.nextOn', { date: formatCompactDate(manualDate, today) }),
+    manualDate && t('watering.nextOn', { date: formatDate(manualDate, 'dayMonth') }),
   ]);
   return schedule || t('plantForm.noSchedule');
 }

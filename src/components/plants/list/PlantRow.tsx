@@ -1,3 +1,4 @@
+import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,11 +30,11 @@ interface RowContentProps {
   plant: Plant;
   plannedDate: CalendarDate | null;
   details: string;
-  /** Present during multi-select. */
-  selectionMark: ReactElement | null;
+  /** The selection mark, or space for the watering button. */
+  accessory: ReactElement | null;
 }
 
-function DueRowContent({ plant, details, selectionMark }: RowContentProps): ReactElement {
+function DueRowContent({ plant, details, accessory }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { describeDueDate } = usePlantFormatters();
   const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'water';
@@ -51,7 +52,7 @@ function DueRowContent({ plant, details, selectionMark }: RowContentProps): Reac
           </Text>
         }
         details={details}
-        accessory={selectionMark}
+        accessory={accessory}
       />
     </SelectablePlant>
   );
@@ -61,7 +62,7 @@ function StatusRowContent({
   plant,
   plannedDate,
   details,
-  selectionMark,
+  accessory,
 }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -98,13 +99,13 @@ function StatusRowContent({
           </>
         }
         details={details}
-        accessory={selectionMark ?? (!isCompactLayout && dateLabel)}
+        accessory={accessory ?? (!isCompactLayout && dateLabel)}
       />
     </SelectablePlant>
   );
 }
 
-function ExcerptRowContent({ plant, selectionMark }: RowContentProps): ReactElement {
+function ExcerptRowContent({ plant, accessory }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const searchText = useSearchStore((state) => state.searchText);
   const excerpt = findExcerpt(plant, searchText ?? '');
@@ -126,7 +127,7 @@ function ExcerptRowContent({ plant, selectionMark }: RowContentProps): ReactElem
             {excerpt && <ExcerptText {...excerpt} />}
           </>
         }
-        accessory={selectionMark}
+        accessory={accessory}
       />
     </SelectablePlant>
   );
@@ -164,6 +165,9 @@ export const PlantRow = memo(function PlantRow({
   const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
   const isDueRow = isWateringSection(sectionKey);
+  // A stacked name needs the whole width, so the button then overlays the end of the details.
+  const isButtonOverlaid = useIsStackedLayout() && isDueRow;
+  const buttonSpacer = isButtonOverlaid ? <View style={styles.buttonSpacer} /> : null;
   const RowContent = ROW_CONTENTS[sectionKey];
   return (
     <CardSegment {...position} isHighlighted={isSelected}>
@@ -172,10 +176,10 @@ export const PlantRow = memo(function PlantRow({
           plannedDate={plannedDate}
           plant={plant}
           details={details}
-          selectionMark={isSelecting ? <SelectionMark isSelected={isSelected} /> : null}
+          accessory={isSelecting ? <SelectionMark isSelected={isSelected} /> : buttonSpacer}
         />
         {isDueRow && !isSelecting && (
-          <View style={styles.waterButton}>
+          <View style={isButtonOverlaid ? styles.overlaidButton : styles.button}>
             <IconButton
               variant="water"
               icon="water"
@@ -192,5 +196,7 @@ export const PlantRow = memo(function PlantRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   date: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  waterButton: { marginRight: 12 },
+  button: { marginRight: 12 },
+  overlaidButton: { position: 'absolute', right: 12, bottom: 10 },
+  buttonSpacer: { width: MIN_TOUCH_SIZE },
 });

@@ -17,7 +17,11 @@ export const EMPTY_FILTER: PlantFilter = {
   genusFilter: null,
 };
 
-export const LIVING_STATUSES = PLANT_STATUSES.filter(isActiveStatus);
+const LIVING_STATUSES = PLANT_STATUSES.filter(isActiveStatus);
+
+export const STATUS_OPTIONS = ['living', ...PLANT_STATUSES] as const;
+
+export type StatusOption = (typeof STATUS_OPTIONS)[number];
 
 export interface GenusCount {
   genus: string;
@@ -42,16 +46,22 @@ export function isFilterActive({
   return statusFilter.length > 0 || locationFilter !== null || genusFilter !== null;
 }
 
-export function isLivingFilter(statusFilter: PlantStatus[]): boolean {
-  return statusFilter.length === LIVING_STATUSES.length && statusFilter.every(isActiveStatus);
+/** Returns the selected options. `living` replaces the three statuses that it stands for. */
+export function listSelectedOptions(statusFilter: PlantStatus[]): StatusOption[] {
+  const statuses = PLANT_STATUSES.filter((status) => statusFilter.includes(status));
+  return LIVING_STATUSES.every((status) => statuses.includes(status))
+    ? ['living', ...statuses.filter((status) => !isActiveStatus(status))]
+    : statuses;
 }
 
-/** Like the empty filter, the living filter is replaced by `status`. */
-export function toggleStatus(statusFilter: PlantStatus[], status: PlantStatus): PlantStatus[] {
-  if (isLivingFilter(statusFilter)) return [status];
-  return statusFilter.includes(status)
-    ? statusFilter.filter((otherStatus) => otherStatus !== status)
-    : [...statusFilter, status];
+/** Selecting `living` hides every former plant. Selecting one of its statuses narrows it. */
+export function toggleStatusOption(statusFilter: PlantStatus[], option: StatusOption): PlantStatus[] {
+  const selectedOptions = listSelectedOptions(statusFilter);
+  const formerStatuses = statusFilter.filter((status) => !isActiveStatus(status));
+  if (option === 'living') return selectedOptions.includes(option) ? formerStatuses : LIVING_STATUSES;
+  if (selectedOptions.includes(option)) return statusFilter.filter((status) => status !== option);
+  const narrowsLiving = selectedOptions.includes('living') && isActiveStatus(option);
+  return [...(narrowsLiving ? formerStatuses : statusFilter), option];
 }
 
 export function isSameLocation(first: string | null, second: string | null): boolean {
