@@ -6,7 +6,9 @@ async function jumpToLetter(page: Page, letter: string) {
   await page.getByRole('button', { name: letter, exact: true }).click();
 }
 
-test('a letter jump puts the first genus of the letter directly below the search', async ({ page }) => {
+test('a letter jump puts the first genus of the letter directly below the search', async ({
+  page,
+}) => {
   await page.goto('/?scenario=largeCollection');
 
   await jumpToLetter(page, 'M');

@@ -22,7 +22,8 @@ export function usePlantFormatters(): PlantFormatters {
       accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
     describePrice: ({ priceAmount, currency }) =>
       priceAmount === null ? null : formatPrice(priceAmount, currency),
-    describeStatusOption: (option) => (option === 'living' ? t('plants.living') : t(`status.${option}`)),
+    describeStatusOption: (option) =>
+      option === 'living' ? t('plants.living') : t(`status.${option}`),
     describeDueDate: (date) => {
       const dayCount = countDaysBetween(today, date);
       if (dayCount < 0) return t('watering.daysLate', { count: -dayCount });

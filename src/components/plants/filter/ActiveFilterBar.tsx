@@ -28,7 +28,9 @@ export function ActiveFilterBar(): ReactElement | null {
   if (!isFilterActive(settings)) return null;
 
   const { statusFilter, locationFilter, genusFilter } = settings;
-  const statusText = listSelectedOptions(statusFilter).map(describeStatusOption).join(t('common.listSeparator'));
+  const statusText = listSelectedOptions(statusFilter)
+    .map(describeStatusOption)
+    .join(t('common.listSeparator'));
   const filters = joinDetails([locationFilter, genusFilter, statusText]);
   return (
     <BottomBar style={styles.bar}>

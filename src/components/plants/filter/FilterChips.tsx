@@ -1,5 +1,9 @@
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
-import { listSelectedOptions, STATUS_OPTIONS, toggleStatusOption } from '../../../utils/domain/plants/plantFilter';
+import {
+  listSelectedOptions,
+  STATUS_OPTIONS,
+  toggleStatusOption,
+} from '../../../utils/domain/plants/plantFilter';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlants } from '../../../hooks/plants/usePlants';
@@ -43,7 +47,9 @@ export function FilterChips(): ReactElement {
           label={describeStatusOption(option)}
           isSelected={selectedOptions.includes(option)}
           onPress={() =>
-            updateSettings.mutate((settings) => ({ statusFilter: toggleStatusOption(settings.statusFilter, option) }))
+            updateSettings.mutate((settings) => ({
+              statusFilter: toggleStatusOption(settings.statusFilter, option),
+            }))
           }
         />
       ))}

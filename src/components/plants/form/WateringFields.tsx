@@ -23,7 +23,6 @@ const FIELD_NAMES = [...INTERVAL_FIELD_NAMES, 'lastWateringDate', 'nextWateringD
 function useWateringSummary(): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const today = useToday();
   const { intervals } = useIntervalFields();
   const { control } = useFormContext<PlantFormValues>();
   const [status, source, date] = useWatch({

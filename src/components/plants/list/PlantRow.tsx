@@ -1,3 +1,4 @@
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -55,10 +55,14 @@ export function listSelectedOptions(statusFilter: PlantStatus[]): StatusOption[]
 }
 
 /** Selecting `living` hides every former plant. Selecting one of its statuses narrows it. */
-export function toggleStatusOption(statusFilter: PlantStatus[], option: StatusOption): PlantStatus[] {
+export function toggleStatusOption(
+  statusFilter: PlantStatus[],
+  option: StatusOption,
+): PlantStatus[] {
   const selectedOptions = listSelectedOptions(statusFilter);
   const formerStatuses = statusFilter.filter((status) => !isActiveStatus(status));
-  if (option === 'living') return selectedOptions.includes(option) ? formerStatuses : LIVING_STATUSES;
+  if (option === 'living')
+    return selectedOptions.includes(option) ? formerStatuses : LIVING_STATUSES;
   if (selectedOptions.includes(option)) return statusFilter.filter((status) => status !== option);
   const narrowsLiving = selectedOptions.includes('living') && isActiveStatus(option);
   return [...(narrowsLiving ? formerStatuses : statusFilter), option];
