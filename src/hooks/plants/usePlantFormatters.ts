@@ -1,7 +1,7 @@
-import type { StatusOption } from '../../utils/domain/plants/plantFilter';
 import { useTranslation } from 'react-i18next';
 import { type CalendarDate, countDaysBetween } from '../../utils/domain/calendar/calendarDate';
 import type { Plant } from '../../utils/domain/plants/plant';
+import type { StatusOption } from '../../utils/domain/plants/plantFilter';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 

@@ -1,7 +1,7 @@
-import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SCREEN_MARGIN } from '../../../constants/theme';
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import {

@@ -1,14 +1,14 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import { usePlants } from '../../../hooks/plants/usePlants';
+import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
+import { getGenusName } from '../../../utils/domain/names/getGenusName';
 import {
   listSelectedOptions,
   STATUS_OPTIONS,
   toggleStatusOption,
 } from '../../../utils/domain/plants/plantFilter';
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { usePlants } from '../../../hooks/plants/usePlants';
-import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
-import { getGenusName } from '../../../utils/domain/names/getGenusName';
 import { Chip } from '../../ui/Chip';
 import { ChipScroller } from '../../ui/ChipScroller';
 import { FilterSheet } from './FilterSheet';

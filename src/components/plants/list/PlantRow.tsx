@@ -1,14 +1,14 @@
-import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
-import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
 import { useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';

@@ -21,9 +21,9 @@ interface Move {
 export interface Genus {
   spelling: Spelling;
   isKnown: boolean;
-  /** The known genera that the word equals or abbreviates. */
+  /** The known genus that the word equals, or the current genera that it abbreviates. */
   expansions: string[];
-  /** `expansions`, and the known genera that the word may misspell. */
+  /** `expansions`, and the other known genera that the word may abbreviate or misspell. */
   candidates: string[];
   /** The moves that involve one of `expansions`. */
   expansionMoves: Move[];
@@ -51,6 +51,7 @@ export const KNOWN_GENERA: readonly string[] = [
 ];
 
 const foldedGenera = new Set(KNOWN_GENERA.map((genus) => genus.toLowerCase()));
+const currentGenera = new Set(GENERA.map((genus) => genus.toLowerCase()));
 const shortGenera = [...foldedGenera].filter((genus) => genus.length <= MAX_SHORT_GENUS_LENGTH);
 
 export function isKnownGenus(foldedWord: string): boolean {
@@ -72,7 +73,7 @@ interface GenusTables {
 
 function createGenusTables(): GenusTables {
   const generaByAbbreviation: Multimap<string> = new Map();
-  for (const genus of GENERA.map((name) => name.toLowerCase())) {
+  for (const genus of foldedGenera) {
     const maxLength = Math.min(MAX_ABBREVIATION_LENGTH, genus.length - MIN_OMITTED_LETTER_COUNT);
     for (let length = 1; length <= maxLength; length += 1) {
       appendValue(generaByAbbreviation, genus.slice(0, length), genus);
@@ -112,10 +113,12 @@ function createGenus(foldedWord: string): Genus {
   const { generaByAbbreviation, spellings, movesByGenus } = genusTables;
   const spelling = createSpelling(foldedWord);
   const isKnown = isKnownGenus(foldedWord);
-  const expansions = isKnown ? [foldedWord] : (generaByAbbreviation.get(foldedWord) ?? []);
+  const fullGenera = isKnown ? [foldedWord] : (generaByAbbreviation.get(foldedWord) ?? []);
+  // Labels rarely abbreviate an obsolete genus, so such a reading is only a candidate.
+  const expansions = isKnown ? fullGenera : fullGenera.filter((genus) => currentGenera.has(genus));
   const candidates = isKnown
-    ? expansions
-    : [...expansions, ...findCorrections(spellings, spelling)];
+    ? fullGenera
+    : [...fullGenera, ...findCorrections(spellings, spelling)];
   const expansionMoves = [...collectValues(movesByGenus, expansions)];
   const candidateMoves = [...collectValues(movesByGenus, candidates)];
   const movedGenera = candidateMoves.flatMap((move) => move.genera);

@@ -45,6 +45,7 @@ const PAIRS_BY_MATCH_TYPE: Record<MatchType, [string, string, string][]> = {
     ['a phonetic spelling', 'Pachyphytum oviferum', 'pakifitum oviferum'],
     ['another ending in one genus', 'Mammillaria plumosa', 'Mammillaria plumosus'],
     ['a misspelled cultivar without quotes', "Echeveria 'Doris Taylor'", 'echeveria doris tailor'],
+    ['an abbreviated obsolete genus', 'Kalanchoe daigremontiana', 'B. daigremontianum'],
     ['two abbreviated genera', 'C. rowleyanus', 'S. rowleyanus'],
     ['two cultivars without quotes', 'agave titanota black and blue', 'agave titanota white ice'],
     ['a moved species with a cultivar', "Haworthiopsis fasciata 'Big Band'", 'Haworthia fasciata'],
