@@ -1,3 +1,4 @@
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +29,9 @@ function PlantFilterChip(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plant = useCalendarPlant();
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.filter}>
+    <View style={!isStacked && styles.filter}>
       <Chip
         hasMenu
         label={plant ? getFullName(plant) : t('plants.sections.all')}

@@ -1,3 +1,4 @@
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -79,6 +80,7 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, firstWeekday } = useFormatters();
   const titleStyle = useIsCompactLayout() ? 'shortMonthYear' : 'monthYear';
+  const isStacked = useIsStackedLayout();
   const weeks = listWeeksOfMonth(month, firstWeekday);
   return (
     <View>
@@ -86,7 +88,7 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
         <LiveText variant="title" role="heading" style={styles.column}>
           {formatDate(getFirstDate(month), titleStyle)}
         </LiveText>
-        {action}
+        {!isStacked && action}
         <IconButton
           isRepeatable
           variant="plain"
@@ -126,6 +128,7 @@ export function MonthGrid(props: MonthGridProps): ReactElement {
           )}
         </View>
       ))}
+      {isStacked && action}
     </View>
   );
 }

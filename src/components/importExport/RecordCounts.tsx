@@ -1,3 +1,4 @@
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,8 +22,9 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const countVariant = Math.max(...Object.values(counts)) > MAX_DISPLAY_COUNT ? 'title' : 'display';
+  const isStacked = useIsStackedLayout();
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, !isStacked && styles.row]}>
       {RECORD_TYPES.map((recordType) => {
         const count = counts[recordType];
         const label = t(`archive.counts.${variant}.${recordType}`, { count });
@@ -31,7 +33,7 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
             key={recordType}
             accessible
             aria-label={`${formatNumber(count)} ${label}`}
-            style={styles.tile}
+            style={[styles.tile, !isStacked && styles.column]}
           >
             <Text variant={countVariant} align="center" numberOfLines={1} adjustsFontSizeToFit>
               {formatNumber(count)}
@@ -47,6 +49,8 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: 8 },
-  tile: { flex: 1, gap: 0, paddingHorizontal: 4, paddingVertical: 12 },
+  tiles: { gap: 8 },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+  tile: { gap: 0, paddingHorizontal: 4, paddingVertical: 12 },
 });
