@@ -1,4 +1,3 @@
-import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import {
   useDuePlantsByDate,
 } from '../../hooks/calendar/useCalendar';
 import { usePlantsById } from '../../hooks/plants/usePlants';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { type CalendarDate, compareDates } from '../../utils/domain/calendar/calendarDate';

@@ -1,9 +1,9 @@
-import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII } from '../../constants/theme';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';

@@ -1,7 +1,7 @@
-import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../ui/layout/Card';

@@ -32,6 +32,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior="none"
+        accessibilityRole={null}
       >
         <Touchable
           focusable={false}
