@@ -1,3 +1,4 @@
+import { createTestServices } from '../helpers/createTestContext';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setDeviceLocale } from '../fakes/fakeLocalization';
 import {
@@ -12,8 +13,8 @@ import { chooseOption, createRowPattern, openTab, pressButton } from '../helpers
 
 const AMBIGUOUS_DATE_CSV = 'Name,Bought\nAloe vera,03/04/2026';
 
-async function openSpreadsheet(content: string | Uint8Array, seed: CollectionSeed = {}) {
-  const app = await renderApp(seed);
+async function openSpreadsheet(content: string | Uint8Array, seed: CollectionSeed = {}, services = createTestServices()) {
+  const app = await renderApp(seed, services);
   app.services.documentPicker.selectedFile = {
     fileName: 'plants.csv',
     bytes: Buffer.from(content),
@@ -223,6 +224,48 @@ describe('preview', () => {
     await confirmImport();
 
     expect(await executeSql('SELECT name FROM plants')).toEqual([['Perle von Nürnberg']]);
+  });
+});
+
+describe('a running import', () => {
+  /** Starts an import that waits before inserting its plants until `resumeImport` is called. */
+  async function startPausedImport() {
+    let resumeImport;
+    const resumption = new Promise((resolve) => (resumeImport = resolve));
+    const services = createTestServices();
+    const openSqlConnection = async (fileName) => {
+      const connection = await services.openSqlConnection(fileName);
+      const executeSql = async (sql, params) => {
+        if (sql.includes('insert into "plants"') && String(params).includes('Aloe')) await resumption;
+        return connection.executeSql(sql, params);
+      };
+      return { ...connection, executeSql };
+    };
+    await openSpreadsheet('Aloe vera', {}, { ...services, openSqlConnection });
+    await pressButton('Preview');
+    await pressButton('Import 1 plant');
+    await screen.findByText('Importing your plants');
+    return { systemUi: services.systemUi, resumeImport };
+  }
+
+  it('says on Cancel that nothing was added', async () => {
+    const { resumeImport } = await startPausedImport();
+
+    await pressButton('Cancel');
+    resumeImport();
+
+    await screen.findByText('1 plant found');
+    expect(screen.getByText('Import cancelled. Nothing was added.')).toBeOnTheScreen();
+  });
+
+  it('asks for confirmation on Back', async () => {
+    const { systemUi, resumeImport } = await startPausedImport();
+
+    await pressButton('Back');
+    resumeImport();
+
+    await screen.findByText('1 plant found');
+    expect(systemUi.confirmationRequests).toMatchObject([{ title: 'Stop importing?' }]);
   });
 });
 

@@ -134,6 +134,10 @@ function parseNumberAsDate(text: string): CalendarDate | null {
 export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate | null {
   if (isCalendarDate(text)) return text;
   if (text.length > MAX_DATE_TEXT_LENGTH) return null;
+  // Most dates are plain numbers, and folding them is slow on an interpreter.
+  const numericDate = parseNumericDate(text, dateOrder);
+  if (numericDate) return numericDate;
+
   const dateText = removeWeekdaySuffix(foldDateText(text).replace(TIME_SUFFIX_PATTERN, ''));
   return (
     parseNumericDate(convertEraYear(dateText), dateOrder) ??

@@ -6,6 +6,8 @@ import type { ColumnField, SheetRow } from '../spreadsheet';
 /** The columns of a sheet, by index. */
 export interface SheetLayout {
   headers: string[];
+  /** The cells of a row of units below the header, such as "€" or "weeks". Empty without one. */
+  units: string[];
   fields: ColumnField[];
 }
 
@@ -13,6 +15,10 @@ const TRAILING_COLON_PATTERN = /\s*[:：]$/;
 
 export function getHeader({ headers, fields }: SheetLayout, field: ColumnField): string {
   return headers[fields.indexOf(field)] ?? '';
+}
+
+export function getHeaderWithUnit(layout: SheetLayout, field: ColumnField): string {
+  return `${getHeader(layout, field)} ${layout.units[layout.fields.indexOf(field)] ?? ''}`;
 }
 
 /** Reads a row by field, and tracks which cells are consumed so that the rest go into the notes. */

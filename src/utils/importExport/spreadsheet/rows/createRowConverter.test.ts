@@ -62,6 +62,7 @@ describe('fields', () => {
     ['Room,Shelf', 'Kitchen,2', { location: 'Kitchen, 2' }],
     ['Bought', '2/1/2026 12:00:00 AM', { purchaseDate: '2026-02-01' }],
     ['Bought', '2026-02-01T00:00:00.000Z', { purchaseDate: '2026-02-01' }],
+    ['Location', 'Shelf\u00a02', { location: 'Shelf 2' }],
     ['Alive?', 'no', { status: 'dead' }],
     ['Date died', '2026-02-01', { status: 'dead', statusChangedDate: '2026-02-01' }],
     [
@@ -80,6 +81,11 @@ describe('fields', () => {
 
   it('does not infer death from a date under Since', async () => {
     expect((await importPlant('Status,Since', ',2026-02-01')).status).toBe('growing');
+  });
+
+  it('applies a row of units below the header', async () => {
+    const { plants } = await importLines('Name,Price,Water', ',€,weeks', 'Aloe,4,2');
+    expect(plants).toMatchObject([{ currency: 'EUR', intervalSummer: 14 }]);
   });
 
   it('gives a bare amount the currency of most prices', async () => {

@@ -1,4 +1,4 @@
-import { DATE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { DATE_FIELDS, NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { SkipReason } from '../../importPlan';
 import { type DateOrderInference, inferDateOrder } from '../../tables/dateOrder';
@@ -17,7 +17,7 @@ import { isNameTooLong, readName, truncateName } from './readName';
 import { createPlantReader, type SheetPlant } from './readPlant';
 import { inferPriceFormat } from './readPrice';
 import { isTotalsLabel, isWishlistStatus } from './rowKinds';
-import { getHeader, RowReader } from './RowReader';
+import { getHeaderWithUnit, RowReader, type SheetLayout } from './RowReader';
 
 /** A sheet, and every choice about how to read it. */
 export interface SheetImport {
@@ -50,6 +50,13 @@ export function inferSheetDateOrder(
   );
 }
 
+function createLayout(sheet: Sheet, { headerIndex, fields }: ColumnMapping): SheetLayout {
+  const firstCells = getDataRows(sheet, headerIndex)[0]?.cells ?? [];
+  const hasName = NAME_FIELDS.some((field) => firstCells[fields.indexOf(field)]);
+  const isUnitRow = !hasName && !firstCells.some((cell) => /\d/.test(cell));
+  return { headers: getHeaders(sheet, headerIndex), units: isUnitRow ? firstCells : [], fields };
+}
+
 function findSkipReason(cells: string[], name: string, headers: string[]): SkipReason | null {
   if (name === '')
     return isTotalsLabel(cells.find(hasLetter) ?? '') ? 'totalsRow' : 'plantNameMissing';
@@ -65,9 +72,9 @@ export function createRowConverter(
   { sheet, mapping, dateOrder, defaultCurrency }: SheetImport,
   today: CalendarDate,
 ): (row: CompletedRow) => SheetPlant | SkipReason {
-  const layout = { headers: getHeaders(sheet, mapping.headerIndex), fields: mapping.fields };
+  const layout = createLayout(sheet, mapping);
   const priceFormat = inferPriceFormat(
-    getHeader(layout, 'priceAmount'),
+    getHeaderWithUnit(layout, 'priceAmount'),
     listCells(sheet, mapping, 'priceAmount'),
     defaultCurrency,
   );

@@ -2,14 +2,14 @@ import type { WateringIntervals } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
 import { type CellParser, memoizeCellParser } from '../../tables/cellParsers';
 import { findIntervalUnit, parseIntervalCell } from '../../tables/parseIntervalCell';
-import { getHeader, type RowReader, type SheetLayout } from './RowReader';
+import { getHeaderWithUnit, type RowReader, type SheetLayout } from './RowReader';
 
 export type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;
 
 /** A header such as "Interval (weeks)" gives the unit of its column. */
 export function createIntervalParsers(layout: SheetLayout): IntervalParsers {
   function createParser(field: keyof IntervalParsers): CellParser<number> {
-    const unit = findIntervalUnit(getHeader(layout, field));
+    const unit = findIntervalUnit(getHeaderWithUnit(layout, field));
     const schema = plantFieldsSchema.shape.intervalSpring;
     return memoizeCellParser(
       (text) => schema.safeParse(parseIntervalCell(text, unit)).data ?? null,

@@ -38,35 +38,37 @@ export function createPlantReader(
   }
 
   return (reader, name) => {
-    const statusFields = readStatus(reader);
+    const { status, statusChangedDate, statusReason } = readStatus(reader);
+    const { priceAmount, currency } = readPrice(reader);
+    const intervals = readIntervals(reader, intervalParsers);
     const careLogs = CARE_LOG_FIELDS.flatMap(({ field, type }) => {
       const date = reader.consumeDate(field, parseLogDate);
       return date === null ? [] : { type, date };
     });
-    const nextWateringDate = isActiveStatus(statusFields.status)
-      ? reader.consumeDate('nextWateringDate', parseDate)
-      : null;
+    const nextWateringDate = isActiveStatus(status) ? reader.consumeDate('nextWateringDate', parseDate) : null;
 
-    const fields: Omit<PlantFields, 'notes'> = {
+    const fields: PlantFields = {
       name,
       variety: collapseWhitespace(reader.consumeText('variety')),
       accessionNumber: reader.consumeText('accessionNumber'),
       fieldNumber: reader.consumeText('fieldNumber'),
       locality: reader.consumeText('locality'),
-      location: reader.consumeText('location', ', '),
+      location: collapseWhitespace(reader.consumeText('location', ', ')),
       seller: reader.consumeText('seller'),
       source: readSource(reader),
       purchaseDate: reader.consumeDate('purchaseDate', parseDate),
+      priceAmount,
+      currency,
+      status,
+      statusChangedDate,
+      statusReason,
       nextWateringDate,
       nextWateringSource: nextWateringDate === null ? 'auto' : 'manual',
       reminderEnabled: false,
-      ...statusFields,
-      ...readPrice(reader),
-      ...readIntervals(reader, intervalParsers),
+      // Evaluated after every other read, because it takes the remaining cells.
+      notes: reader.consumeNotes(),
+      ...intervals,
     };
-    return {
-      fields: plantFieldsSchema.parse({ ...fields, notes: reader.consumeNotes() }),
-      careLogs,
-    };
+    return { fields: plantFieldsSchema.parse(fields), careLogs };
   };
 }
