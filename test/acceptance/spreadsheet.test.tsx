@@ -1,4 +1,3 @@
-import { createTestServices } from '../helpers/createTestContext';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setDeviceLocale } from '../fakes/fakeLocalization';
 import {
@@ -8,12 +7,17 @@ import {
 } from '../fixtures/recordFixtures';
 import { readSpreadsheetFixture } from '../fixtures/spreadsheetFixtures';
 import { readArchiveFixture } from '../fixtures/zipFixtures';
+import { createTestServices } from '../helpers/createTestContext';
 import { renderApp } from '../helpers/renderApp';
 import { chooseOption, createRowPattern, openTab, pressButton } from '../helpers/userActions';
 
 const AMBIGUOUS_DATE_CSV = 'Name,Bought\nAloe vera,03/04/2026';
 
-async function openSpreadsheet(content: string | Uint8Array, seed: CollectionSeed = {}, services = createTestServices()) {
+async function openSpreadsheet(
+  content: string | Uint8Array,
+  seed: CollectionSeed = {},
+  services = createTestServices(),
+) {
   const app = await renderApp(seed, services);
   app.services.documentPicker.selectedFile = {
     fileName: 'plants.csv',
@@ -236,7 +240,8 @@ describe('a running import', () => {
     const openSqlConnection = async (fileName) => {
       const connection = await services.openSqlConnection(fileName);
       const executeSql = async (sql, params) => {
-        if (sql.includes('insert into "plants"') && String(params).includes('Aloe')) await resumption;
+        if (sql.includes('insert into "plants"') && String(params).includes('Aloe'))
+          await resumption;
         return connection.executeSql(sql, params);
       };
       return { ...connection, executeSql };

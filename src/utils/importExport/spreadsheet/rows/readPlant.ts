@@ -45,7 +45,9 @@ export function createPlantReader(
       const date = reader.consumeDate(field, parseLogDate);
       return date === null ? [] : { type, date };
     });
-    const nextWateringDate = isActiveStatus(status) ? reader.consumeDate('nextWateringDate', parseDate) : null;
+    const nextWateringDate = isActiveStatus(status)
+      ? reader.consumeDate('nextWateringDate', parseDate)
+      : null;
 
     const fields: PlantFields = {
       name,
