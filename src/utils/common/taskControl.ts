@@ -54,7 +54,8 @@ export async function yieldToEventLoop(control: TaskControl): Promise<void> {
   throwIfCancelled(control);
 }
 
-/** For a loop that awaits I/O, which can resolve without returning to the event loop. */
-export async function yieldIfDue(control: TaskControl): Promise<void> {
+/** For a loop whose I/O can resolve without returning to the event loop. Throws when cancelled. */
+export async function yieldIfDue(control: TaskControl = {}): Promise<void> {
   if (isYieldDue()) await yieldToEventLoop(control);
+  else throwIfCancelled(control);
 }

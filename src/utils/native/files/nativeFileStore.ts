@@ -1,22 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { yieldIfDue } from '../../common/taskControl';
 import type { FileStore, StorageDirectory } from '../../services/FileStore';
 import { runFileWrite } from '../runFileWrite';
-
-/** The longest run of synchronous I/O before yielding to the event loop. */
-const MAX_BLOCKING_MS = 48;
 
 const PURGEABLE_DIRECTORIES: StorageDirectory[] = ['thumbnails', 'temporary'];
 
 const directoryUris = new Map<StorageDirectory, string>();
-let lastYieldTime = 0;
-
-/** A timer costs up to one frame, so yielding after every chunk would dominate a large copy. */
-async function yieldPeriodically(): Promise<void> {
-  if (performance.now() - lastYieldTime > MAX_BLOCKING_MS) {
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    lastYieldTime = performance.now();
-  }
-}
 
 function getDirectoryUri(directory: StorageDirectory): string {
   const uri =
@@ -45,7 +34,7 @@ export const nativeFileStore: FileStore = {
   },
 
   async getByteSize(uri) {
-    await yieldPeriodically();
+    await yieldIfDue();
     const file = new File(uri);
     return file.exists ? file.size : null;
   },
@@ -53,7 +42,7 @@ export const nativeFileStore: FileStore = {
   getAvailableByteCount: async () => Paths.availableDiskSpace,
 
   async calculateMd5(uri) {
-    await yieldPeriodically();
+    await yieldIfDue();
     const { md5 } = new File(uri);
     if (md5 === null) {
       throw new Error(`Cannot read "${uri}" to calculate its MD5`);
@@ -68,7 +57,7 @@ export const nativeFileStore: FileStore = {
     return {
       byteSize,
       async readBytes(byteOffset, byteCount) {
-        await yieldPeriodically();
+        await yieldIfDue();
         if (byteOffset >= byteSize) return new Uint8Array(0);
         handle.offset = byteOffset;
         return handle.readBytes(Math.min(byteCount, byteSize - byteOffset));
@@ -87,7 +76,7 @@ export const nativeFileStore: FileStore = {
     return {
       async writeBytes(bytes) {
         await runFileWrite(() => handle.writeBytes(bytes));
-        await yieldPeriodically();
+        await yieldIfDue();
       },
       close: async () => handle.close(),
     };
@@ -101,7 +90,7 @@ export const nativeFileStore: FileStore = {
     }),
 
   async deleteFile(uri) {
-    await yieldPeriodically();
+    await yieldIfDue();
     const file = new File(uri);
     if (file.exists) file.delete();
   },
