@@ -5,7 +5,6 @@ import {
   describeCollection,
   exportToBytes,
   importFromBytes,
-  readImportedRecords,
   readStoredState,
   withTemporaryFile,
 } from '../../../../test/fixtures/archiveFixtures';
