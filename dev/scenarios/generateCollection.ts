@@ -19,6 +19,7 @@ import { type ClockReading, readClock } from '../../src/utils/services/Clock';
 export interface GenerationOptions {
   plantCount: number;
   logsPerPlant: number;
+  locationCount?: number;
   firstAccessionNumber?: number;
 }
 
@@ -54,7 +55,7 @@ function createRandomInteger(seed: number): (limit: number) => number {
 
 /** The same options give the same records, and a smaller `plantCount` gives a prefix of them. */
 function generateCollection(
-  { plantCount, logsPerPlant, firstAccessionNumber = 1 }: GenerationOptions,
+  { plantCount, logsPerPlant, locationCount = 14, firstAccessionNumber = 1 }: GenerationOptions,
   { now, today }: ClockReading,
   generateId: () => string,
 ): { plants: PlantRecord[]; careLogs: CareLog[] } {
@@ -87,7 +88,8 @@ function generateCollection(
       status: pickItem(STATUSES),
       priceAmount: 200 + 50 * getRandomInteger(60),
       purchaseDate: getPastDate(getRandomInteger(3650)),
-      location: `Shelf ${1 + getRandomInteger(14)}`,
+      // The demo plants have Shelf 1.
+      location: `Shelf ${2 + getRandomInteger(locationCount)}`,
       accessionNumber: String(firstAccessionNumber + plantIndex),
       fieldNumber: getRandomInteger(3) === 0 ? `SB ${getRandomInteger(2000)}` : null,
       intervalSpring: interval,

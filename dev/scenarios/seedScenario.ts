@@ -25,6 +25,8 @@ export const SCENARIOS = [
 
 export type Scenario = (typeof SCENARIOS)[number];
 
+type CollectionSize = Record<'plantCount' | 'logsPerPlant' | 'locationCount', number>;
+
 const LATEST_PHOTO_AGE_DAYS = 9;
 
 /** Spreads the growth stages from the purchase until recently. The last one becomes the cover. */
@@ -58,15 +60,16 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
   }
 }
 
+/** The counts include the demo plants and their locations. */
 async function seedLargeCollection(
   context: CommandContext,
-  plantCount: number,
-  logsPerPlant: number,
+  { plantCount, logsPerPlant, locationCount }: CollectionSize,
 ): Promise<void> {
   await seedDemoPlants(context, DEMO_PLANTS);
   await insertGeneratedCollection(context, {
     plantCount: plantCount - DEMO_PLANTS.length,
     logsPerPlant,
+    locationCount: locationCount - new Set(DEMO_PLANTS.map(({ fields }) => fields.location)).size,
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
 }
@@ -75,8 +78,10 @@ const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
   demo: (context) => seedDemoPlants(context, DEMO_PLANTS),
   empty: async () => undefined,
   atPlantLimit: (context) => seedDemoPlants(context, [...DEMO_PLANTS, ...EXTRA_DEMO_PLANTS]),
-  largeCollection: (context) => seedLargeCollection(context, 1000, 20),
-  benchmarkCollection: (context) => seedLargeCollection(context, 5000, 40),
+  largeCollection: (context) =>
+    seedLargeCollection(context, { plantCount: 1000, logsPerPlant: 20, locationCount: 19 }),
+  benchmarkCollection: (context) =>
+    seedLargeCollection(context, { plantCount: 5000, logsPerPlant: 40, locationCount: 100 }),
 };
 
 /** The database must not exist yet. */

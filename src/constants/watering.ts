@@ -38,6 +38,9 @@ export const INTERVAL_PRESETS = [
 
 export const SNOOZE_DAY_COUNTS = [1, 3, 7] as const;
 
+/** The snooze of a plant that is left dry in a watering round. */
+export const LEAVE_DRY_DAY_COUNT = 3;
+
 export const SEASON_TONES = {
   spring: 'primary',
   summer: 'warning',

@@ -7,6 +7,7 @@ import {
 import type { Session } from '../utils/database/Database';
 import type { CalendarDate } from '../utils/domain/calendar/calendarDate';
 import { readClock } from '../utils/services/Clock';
+import { useIsQueryPaused } from './stores/useQueryPauseStore';
 import { useCommandContext } from './useCommandContext';
 
 type QueryOptions<Rows, Data> = Omit<UseQueryOptions<Rows, Error, Data>, 'queryKey' | 'queryFn'>;
@@ -18,9 +19,11 @@ export function useDatabaseQuery<Rows, Data = Rows>(
   options?: QueryOptions<Rows, Data>,
 ): UseQueryResult<Data> {
   const { database, clock } = useCommandContext();
+  const isPaused = useIsQueryPaused();
   return useQuery({
     queryKey,
     queryFn: () => database.runRead((session) => selectRows(session, readClock(clock).today)),
+    subscribed: !isPaused,
     ...options,
   });
 }

@@ -7,6 +7,10 @@ import { ImportArchiveScreen } from '../importExport/archive/ImportArchiveScreen
 import { ImportSpreadsheetScreen } from '../importExport/spreadsheet/ImportSpreadsheetScreen';
 import { LabelsScreen } from '../labels/LabelsScreen';
 import { PlantLinkScreen } from '../labels/PlantLinkScreen';
+import { LocationScreen } from '../locations/LocationScreen';
+import { LocationsScreen } from '../locations/LocationsScreen';
+import { RenameLocationScreen } from '../locations/RenameLocationScreen';
+import { WateringRoundScreen } from '../locations/round/WateringRoundScreen';
 import { CompareScreen } from '../photos/compare/CompareScreen';
 import { PhotoViewerScreen } from '../photos/PhotoViewerScreen';
 import { PlantDetailScreen } from '../plants/detail/PlantDetailScreen';
@@ -26,6 +30,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
       <Stack.Screen name="PlantLink" component={PlantLinkScreen} />
+      <Stack.Screen name="Locations" component={LocationsScreen} />
+      <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />
@@ -35,6 +41,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="PlantForm" component={PlantFormScreen} />
         <Stack.Screen name="BulkEdit" component={BulkEditScreen} />
         <Stack.Screen name="CareLogForm" component={CareLogFormScreen} />
+        <Stack.Screen name="RenameLocation" component={RenameLocationScreen} />
+        <Stack.Screen name="WateringRound" component={WateringRoundScreen} />
         <Stack.Screen name="Seasons" component={SeasonsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
       </Stack.Group>

@@ -43,6 +43,12 @@ export type RootStackParams = {
   Compare: { plantId: string };
   Labels: { plantIds: string[] };
   GenusWatering: { plantIds: string[] };
+  Locations: undefined;
+  /** `null` shows the plants without a location. */
+  Location: { location: string | null };
+  RenameLocation: { location: string };
+  /** `plantIds` are the due plants that the round covers. */
+  WateringRound: { plantIds: string[] };
   Seasons: undefined;
   Currency: undefined;
   Export: undefined;

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { toggleSetValue } from '../../utils/common/toggleSetValue';
 
 interface SelectionState {
   /** `null` outside multi-select. */
@@ -14,8 +15,7 @@ export function setSelection(plantIds: Iterable<string>): void {
 
 /** Enters multi-select if needed. */
 export function toggleSelection(plantId: string): void {
-  const selectedIds = new Set(useSelectionStore.getState().selectedIds);
-  if (!selectedIds.delete(plantId)) selectedIds.add(plantId);
+  const selectedIds = toggleSetValue(useSelectionStore.getState().selectedIds, plantId);
   useSelectionStore.setState({ selectedIds });
 }
 

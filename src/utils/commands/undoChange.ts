@@ -1,5 +1,6 @@
 import { deleteCareLogRows } from '../database/careLogQueries';
 import { updatePlants } from '../database/plantQueries';
+import { upsertSettings } from '../database/settingsQueries';
 import type { UndoRecord } from '../domain/undo';
 import { changeCollection } from './changeCollection';
 import type { CommandContext } from './CommandContext';
@@ -10,6 +11,9 @@ export function undoChange(context: CommandContext, record: UndoRecord): Promise
   return changeCollection(context, async ({ session }) => {
     await deleteCareLogRows(session, record.createdLogIds);
     await updatePlants(session, record.previousPlants);
+    if (record.previousLocationFilter !== undefined) {
+      await upsertSettings(session, { locationFilter: record.previousLocationFilter });
+    }
     for (const { removed, added } of [...(record.followUpChanges ?? [])].reverse()) {
       await saveFollowUpChange(session, { removed: added, added: removed });
     }

@@ -3,7 +3,13 @@ import type { UndoRecord } from './undo';
 
 /** Why a command left a plant out. Each has a text under `skippedPlants` in the locale files. */
 export type SkipReason =
-  'alreadyWatered' | 'inactive' | 'laterDate' | 'noRest' | 'resting' | 'unchanged';
+  | 'alreadyWatered'
+  | 'inactive'
+  | 'laterDate'
+  | 'noPreviousLocation'
+  | 'noRest'
+  | 'resting'
+  | 'unchanged';
 
 interface PlantPartition {
   /** As they were before the command. */

@@ -18,6 +18,8 @@ export interface UndoRecord {
   previousPlants: PlantPatch[];
   /** In order of execution. */
   followUpChanges?: FollowUpChange[];
+  /** Set when the write renamed the location of the list's filter. */
+  previousLocationFilter?: string;
 }
 
 export function getChangedPlantIds(record: UndoRecord): string[] {
@@ -41,5 +43,6 @@ export function mergeUndoRecords(records: UndoRecord[]): UndoRecord {
     createdLogIds: records.flatMap(({ createdLogIds }) => createdLogIds),
     previousPlants: [...patchesById.values()],
     followUpChanges: records.flatMap(({ followUpChanges = [] }) => followUpChanges),
+    previousLocationFilter: records.flatMap((record) => record.previousLocationFilter ?? [])[0],
   };
 }

@@ -78,6 +78,12 @@ export const typedNameSchema = plantFieldsSchema.shape.name.refine(
   'nameRequired',
 );
 
+export const locationNameSchema = z
+  .string()
+  .trim()
+  .overwrite(replaceLoneSurrogates)
+  .refine(hasVisibleCharacter, 'nameRequired');
+
 export const typedCurrencySchema = plantFieldsSchema.shape.currency.refine(
   (code) => CURRENCY_CODES.has(code),
   'invalidCurrency',

@@ -7,6 +7,7 @@ const COUNT_KEYS = {
   log: 'careLog.added',
   snooze: 'snooze.done',
   edit: 'bulk.updated',
+  moveBack: 'locations.movedBack',
 } as const;
 
 export type ChangeKind = keyof typeof COUNT_KEYS;

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReminderPermission } from '../../../hooks/care/useReminderPermission';
 import { useSetReminders } from '../../../hooks/care/useSetReminders';
+import { usePlantsWithIds } from '../../../hooks/plants/usePlants';
+import { canMoveBack } from '../../../utils/domain/locations/locationChange';
 import type { BulkEditKind } from '../../navigation/routes';
 import type { IconName } from '../../ui/Icon';
 import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
@@ -10,18 +12,26 @@ import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
 interface BulkActionSheetProps {
   plantIds: string[];
   onSnooze: () => void;
+  onMoveBack: () => void;
   onClose: () => void;
 }
 
 export function BulkActionSheet({
   plantIds,
   onSnooze,
+  onMoveBack,
   onClose,
 }: BulkActionSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { permission } = useReminderPermission();
   const setReminders = useSetReminders();
+  const plants = usePlantsWithIds(plantIds);
+  const moveBackAction: MenuAction = {
+    icon: 'arrow-u-left-top',
+    label: t('locations.moveBack'),
+    onPress: onMoveBack,
+  };
 
   function createEditAction(kind: BulkEditKind, icon: IconName): MenuAction {
     return {
@@ -42,6 +52,7 @@ export function BulkActionSheet({
         },
         { icon: 'alarm-snooze', label: t('snooze.title'), onPress: onSnooze },
         createEditAction('location', 'map-marker-outline'),
+        ...(plants.some(canMoveBack) ? [moveBackAction] : []),
         createEditAction('status', 'sprout-outline'),
         createEditAction('intervals', 'calendar-sync-outline'),
         {

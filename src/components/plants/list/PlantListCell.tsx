@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useSettings } from '../../../hooks/settings/useSettings';
 import { useToday } from '../../../hooks/useToday';
 import { getPlannedWateringDate } from '../../../utils/domain/care/watering';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
-import { Button } from '../../ui/Button';
-import { CardSegment } from '../../ui/layout/Card';
 import { GalleryRow } from './GalleryRow';
 import { GroupHeading } from './GroupHeading';
 import type { PlantListItem } from './listItems';
 import { PlantRow } from './PlantRow';
 import { AllPlantsHeader, PlantSectionHeader } from './PlantSectionHeader';
+import { SectionFooter } from './SectionFooter';
 
 /** "All plants" shows the value that it is sorted by, and a search result shows the price. */
 function getExtraField(sectionKey: PlantSectionKey, sortKey: PlantSortKey): PlantSortKey | null {
@@ -30,7 +28,6 @@ export function PlantListCell({
   onWater,
   onExpandedChange,
 }: PlantListCellProps): ReactElement {
-  const { t } = useTranslation();
   const settings = useSettings();
   const today = useToday();
   const { section } = item;
@@ -58,19 +55,12 @@ export function PlantListCell({
           {...item.position}
         />
       );
-    case 'expander':
+    case 'sectionFooter':
       return (
-        <CardSegment isFirst={false} isLast>
-          <Button
-            variant="text"
-            label={
-              item.isExpanded
-                ? t('plants.showFewer')
-                : t('common.showAll', { total: section.plants.length })
-            }
-            onPress={() => onExpandedChange(section.key, !item.isExpanded)}
-          />
-        </CardSegment>
+        <SectionFooter
+          item={item}
+          onToggle={() => onExpandedChange(section.key, !item.isExpanded)}
+        />
       );
   }
 }

@@ -13,7 +13,7 @@ export type PlantListItem = { key: string; section: PlantSection } & (
   | { type: 'groupHeading'; group: PlantGroup }
   | { type: 'row'; plant: Plant; position: SegmentPosition }
   | { type: 'galleryRow'; plants: Plant[]; columnCount: number }
-  | { type: 'expander'; isExpanded: boolean }
+  | { type: 'sectionFooter'; hasExpander: boolean; isExpanded: boolean; hasRound: boolean }
 );
 
 interface ListLayout {
@@ -26,7 +26,7 @@ export function isWateringSection(key: PlantSectionKey): boolean {
   return key === 'due' || key === 'resume';
 }
 
-/** `segmentCount` is the row count of the card, which can end with an expander. */
+/** `segmentCount` is the row count of the card, which can end with a footer. */
 function createRows(
   section: PlantSection,
   plants: Plant[],
@@ -43,11 +43,13 @@ function createRows(
 
 function createWateringRows(section: PlantSection, isExpanded: boolean): PlantListItem[] {
   const { key, plants } = section;
-  if (plants.length <= MAX_UNCOLLAPSED_ROW_COUNT) return createRows(section, plants);
-  const visiblePlants = isExpanded ? plants : plants.slice(0, COLLAPSED_ROW_COUNT);
+  const hasExpander = plants.length > MAX_UNCOLLAPSED_ROW_COUNT;
+  const hasRound = key === 'due' && plants.length > 1;
+  if (!hasExpander && !hasRound) return createRows(section, plants);
+  const visiblePlants = hasExpander && !isExpanded ? plants.slice(0, COLLAPSED_ROW_COUNT) : plants;
   return [
     ...createRows(section, visiblePlants, visiblePlants.length + 1),
-    { type: 'expander', key: `${key}Expander`, section, isExpanded },
+    { type: 'sectionFooter', key: `${key}Footer`, section, hasExpander, isExpanded, hasRound },
   ];
 }
 

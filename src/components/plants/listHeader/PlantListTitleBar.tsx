@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
+import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { setSelection } from '../../../hooks/stores/useSelectionStore';
 import { IconButton } from '../../ui/IconButton';
@@ -10,6 +11,7 @@ import { MenuSheet } from '../../ui/sheet/MenuSheet';
 export function PlantListTitleBar(): ReactElement {
   const { t } = useTranslation();
   const openInsights = useOpenInsights();
+  const openLocations = useOpenLocations();
   const openNewPlantForm = useOpenNewPlantForm();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -28,6 +30,7 @@ export function PlantListTitleBar(): ReactElement {
               label: t('selection.start'),
               onPress: () => setSelection([]),
             },
+            { icon: 'map-marker-outline', label: t('locations.title'), onPress: openLocations },
             { icon: 'chart-donut', label: t('insights.title'), onPress: openInsights },
           ]}
           onClose={() => setIsMenuOpen(false)}

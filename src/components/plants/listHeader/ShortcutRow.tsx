@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../../constants/theme';
 import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
+import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useTheme } from '../../../hooks/ui/useTheme';
-import { isActiveStatus } from '../../../utils/domain/plants/plant';
+import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { countPlantsByGenus } from '../../../utils/domain/plants/plantFilter';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -44,30 +45,39 @@ function Shortcut({ icon, tone, label, summary, onPress }: ShortcutProps): React
   );
 }
 
-function InsightsShortcut(): ReactElement {
-  const { t } = useTranslation();
-  const openInsights = useOpenInsights();
-  const plants = usePlants();
-  const genusCount = useMemo(
-    () => countPlantsByGenus(plants.filter(({ status }) => isActiveStatus(status))).length,
-    [plants],
-  );
-  return (
-    <Shortcut
-      icon="chart-donut"
-      tone="warning"
-      label={t('insights.title')}
-      summary={genusCount > 0 ? t('plants.genusCount', { count: genusCount }) : undefined}
-      onPress={openInsights}
-    />
-  );
+function countLivingGenera(plants: Plant[]): number {
+  return countPlantsByGenus(plants.filter(({ status }) => isActiveStatus(status))).length;
 }
 
 /** Links to the screens beside the three tabs. The shortcuts share the width, and wrap. */
 export function ShortcutRow(): ReactElement {
+  const { t } = useTranslation();
+  const openLocations = useOpenLocations();
+  const openInsights = useOpenInsights();
+  const plants = usePlants();
+  const hasLocations = plants.some(({ location, status }) => location && isActiveStatus(status));
+  // Only a shortcut that has the row to itself has room for a summary.
+  const genusCount = useMemo(
+    () => (hasLocations ? 0 : countLivingGenera(plants)),
+    [hasLocations, plants],
+  );
   return (
     <View style={styles.row}>
-      <InsightsShortcut />
+      {hasLocations && (
+        <Shortcut
+          icon="map-marker-outline"
+          tone="water"
+          label={t('locations.title')}
+          onPress={openLocations}
+        />
+      )}
+      <Shortcut
+        icon="chart-donut"
+        tone="warning"
+        label={t('insights.title')}
+        summary={genusCount > 0 ? t('plants.genusCount', { count: genusCount }) : undefined}
+        onPress={openInsights}
+      />
     </View>
   );
 }

@@ -39,8 +39,19 @@ export function ScreenFooter({ children }: ContainerProps): ReactElement {
   );
 }
 
+/** A `ScreenFooter` on its own surface, below content that scrolls up to it. */
+export function ActionBar({ children }: ContainerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.actionBar}>
+      <ScreenFooter>{children}</ScreenFooter>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4 },
+  actionBar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
 }));

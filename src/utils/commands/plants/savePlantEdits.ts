@@ -10,6 +10,7 @@ type PlantColumn = keyof PlantRecord;
 const DERIVED_COLUMNS: PlantColumn[] = [
   'nextWateringDate',
   'nextWateringSource',
+  'previousLocation',
   'statusChangedDate',
   'statusReason',
 ];

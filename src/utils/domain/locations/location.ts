@@ -1,4 +1,4 @@
-import type { Plant } from '../plants/plant';
+import { isActiveStatus, type Plant } from '../plants/plant';
 
 export interface LocationGroup {
   /** As the first of `plants` spells it. `null` for the plants without a location. */
@@ -9,6 +9,18 @@ export interface LocationGroup {
 /** Locations that differ only in letter case are the same location. */
 export function getLocationKey(location: string | null): string {
   return location?.toLowerCase() ?? '';
+}
+
+export function isSameLocation(first: string | null, second: string | null): boolean {
+  return getLocationKey(first) === getLocationKey(second);
+}
+
+/** Returns the living plants in `location`. A former plant keeps the text, but is not there. */
+export function listPlantsInLocation(plants: Plant[], location: string | null): Plant[] {
+  const key = getLocationKey(location);
+  return plants.filter(
+    (plant) => getLocationKey(plant.location) === key && isActiveStatus(plant.status),
+  );
 }
 
 /** Orders the groups by name, with `null` last. Each group keeps the order of `plants`. */
@@ -25,4 +37,11 @@ export function groupPlantsByLocation(plants: Plant[], collator: Intl.Collator):
     if (second.location === null) return -1;
     return collator.compare(first.location, second.location);
   });
+}
+
+/** Returns the first `coverCount` plants, preferring those that have a photo. */
+export function pickCoverPlants(plants: Plant[], coverCount: number): Plant[] {
+  const photographedPlants = plants.filter(({ coverFileName }) => coverFileName !== null);
+  const otherPlants = plants.filter(({ coverFileName }) => coverFileName === null);
+  return photographedPlants.concat(otherPlants).slice(0, coverCount);
 }

@@ -3,6 +3,7 @@ import type { CalendarDate } from '../calendar/calendarDate';
 import { recalculateAutoDate } from '../care/recalculateAutoDate';
 import type { Season, SeasonConfig } from '../care/seasons';
 import { calculateInitialSchedule, getSeasonInterval } from '../care/watering';
+import { getPreviousLocation } from '../locations/locationChange';
 import { applyStatusRules, isActiveStatus, type Plant, type PlantFields } from './plant';
 
 export type PlantEdit = Partial<PlantFields>;
@@ -34,7 +35,7 @@ export function createIntervalEdit(intervals: PlantEdit, restingSeasons: Season[
   return edit;
 }
 
-/** Applies `edit` and its consequences for the next watering date and the status date. */
+/** Applies `edit` and its consequences for the next watering, the status date and the last move. */
 export function applyPlantEdit(
   plant: Plant,
   edit: PlantEdit,
@@ -46,6 +47,9 @@ export function applyPlantEdit(
     ...plant,
     ...(hasNewStatus && { statusChangedDate: null, statusReason: null }),
     ...edit,
+    ...(edit.location !== undefined && {
+      previousLocation: getPreviousLocation(plant, edit.location),
+    }),
   });
 
   if (!isActiveStatus(editedPlant.status)) {

@@ -21,6 +21,13 @@ export function rankNames(fullNames: string[], collator: Intl.Collator): NameRan
   return new Map(sortedNames.map((name, index) => [name, index]));
 }
 
+/** For a part of the collection, since it collates on every call. */
+export function sortPlantsByName(plants: Plant[], collator: Intl.Collator): Plant[] {
+  return [...plants].sort((first, second) =>
+    collator.compare(getFullName(first), getFullName(second)),
+  );
+}
+
 interface SortContext {
   nameRanks: NameRanks;
   today: CalendarDate;

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocations } from '../../hooks/locations/useLocations';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
+import { useToday } from '../../hooks/useToday';
+import { filterDuePlants } from '../../utils/domain/care/watering';
+import { getLocationKey } from '../../utils/domain/locations/location';
+import { Notice } from '../ui/feedback/Notice';
+import { Grid } from '../ui/layout/Grid';
+import { Screen } from '../ui/layout/Screen';
+import { ScreenHeader } from '../ui/layout/ScreenHeader';
+import { EmptyLocationScreen } from './EmptyLocationScreen';
+import { LocationCard } from './LocationCard';
+import { FOOTER_BUTTON_STYLE, LocationFooter } from './LocationFooter';
+import { StartRoundButton } from './StartRoundButton';
+
+export function LocationsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { plants, groups } = useLocations();
+  const today = useToday();
+  const columnCount = useIsStackedLayout() ? 1 : 2;
+  if (plants.length === 0) return <EmptyLocationScreen title={t('locations.title')} />;
+
+  const hasNamedLocation = groups.some(({ location }) => location !== null);
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('locations.title')}
+        subtitle={t('plants.count', { count: plants.length })}
+      />
+      <Grid
+        data={groups}
+        columnCount={columnCount}
+        columnGap={12}
+        keyExtractor={({ location }) => getLocationKey(location)}
+        renderCell={(group) => <LocationCard {...group} />}
+        header={
+          hasNamedLocation ? null : (
+            <Notice
+              icon="map-marker-outline"
+              title={t('locations.hintTitle')}
+              message={t('locations.hintMessage')}
+            />
+          )
+        }
+      />
+      <LocationFooter>
+        <StartRoundButton duePlants={filterDuePlants(plants, today)} style={FOOTER_BUTTON_STYLE} />
+      </LocationFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLocationFormatter } from '../../../hooks/locations/useLocations';
+import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
+import type { LocationGroup } from '../../../utils/domain/locations/location';
+import { Grid } from '../../ui/layout/Grid';
+import { LiveText } from '../../ui/LiveText';
+import { Text } from '../../ui/Text';
+import { RoundTile } from './RoundTile';
+
+interface RoundGridProps {
+  step: LocationGroup;
+  dryIds: ReadonlySet<string>;
+  onToggle: (plantId: string) => void;
+}
+
+export function RoundGrid({ step, dryIds, onToggle }: RoundGridProps): ReactElement {
+  const { t } = useTranslation();
+  const formatLocation = useLocationFormatter();
+  const unstackedColumnCount = useIsCompactLayout() ? 2 : 3;
+  const columnCount = useIsStackedLayout() ? 1 : unstackedColumnCount;
+  return (
+    <Grid
+      data={step.plants}
+      columnCount={columnCount}
+      columnGap={8}
+      keyExtractor={({ id }) => id}
+      renderCell={(plant) => (
+        <RoundTile plant={plant} isDry={dryIds.has(plant.id)} onToggle={onToggle} />
+      )}
+      header={
+        <View style={styles.heading}>
+          <LiveText variant="headline" role="heading">
+            {formatLocation(step.location)}
+          </LiveText>
+          <Text variant="caption" color="textSecondary">
+            {t('round.hint')}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 12,
+    paddingHorizontal: 2,
+    paddingTop: 8,
+  },
+});
