@@ -39,7 +39,7 @@ export const DayEntryRow = memo(function DayEntryRow({
     <CardSegment {...position}>
       <PlantLinkRow
         plant={plant}
-        lead={
+        detailsPrefix={
           <Text variant="label" color={tone}>
             {text}
           </Text>

@@ -77,7 +77,7 @@ export function InactivityInsight({
           <PlantLinkRow
             key={plant.id}
             plant={plant}
-            lead={<Text variant="label">{formatDuration(sinceDate, today, t)}</Text>}
+            detailsPrefix={<Text variant="label">{formatDuration(sinceDate, today, t)}</Text>}
             details={hasOccurred ? formatDate(sinceDate) : t(`insights.${activity}.never`)}
           />
         ))}

@@ -13,7 +13,7 @@ export interface PlantSummaryProps {
   /** Dims the thumbnail and the name. */
   isMuted?: boolean;
   /** Starts the line below the name: a badge or emphasised text. */
-  lead?: ReactNode;
+  detailsPrefix?: ReactNode;
   details?: string | null;
   accessory?: ReactNode;
 }
@@ -23,7 +23,7 @@ export function PlantSummary({
   plant,
   isCompact,
   isMuted,
-  lead,
+  detailsPrefix,
   details,
   accessory,
 }: PlantSummaryProps): ReactElement {
@@ -40,7 +40,7 @@ export function PlantSummary({
         <View style={styles.texts}>
           {!isStacked && name}
           <View style={styles.detailLine}>
-            {lead}
+            {detailsPrefix}
             {details ? (
               <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 4 : 2}>
                 {details}

@@ -38,7 +38,11 @@ function PreviewPlant({ record }: { record: PlantRecord }): ReactElement {
   ]);
   return (
     <View accessible>
-      <PlantSummary plant={plant} lead={<StatusBadge status={plant.status} />} details={details} />
+      <PlantSummary
+        plant={plant}
+        detailsPrefix={<StatusBadge status={plant.status} />}
+        details={details}
+      />
       {purchase !== '' && <DetailLine icon="tag-outline" text={purchase} />}
       {plant.notes !== null && <DetailLine icon="note-text-outline" text={plant.notes} />}
     </View>

@@ -17,7 +17,7 @@ function RelativeRow({ plant, relation }: { plant: Plant; relation: string }): R
   return (
     <PlantLinkRow
       plant={plant}
-      lead={
+      detailsPrefix={
         <Text variant="label" color="primary">
           {relation}
         </Text>

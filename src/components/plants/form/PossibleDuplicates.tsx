@@ -70,7 +70,7 @@ function DuplicatesSheet({
           <PlantLinkRow
             key={plant.id}
             plant={plant}
-            lead={!isActiveStatus(plant.status) && <StatusBadge status={plant.status} />}
+            detailsPrefix={!isActiveStatus(plant.status) && <StatusBadge status={plant.status} />}
             details={describePlant(plant)}
           />
         ))}

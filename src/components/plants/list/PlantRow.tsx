@@ -47,7 +47,7 @@ function DueRowContent({ plant, details, accessory }: RowContentProps): ReactEle
     <SelectablePlant plantId={plant.id} label={joinDetails([getFullName(plant), dueText, details])}>
       <PlantSummary
         plant={plant}
-        lead={
+        detailsPrefix={
           <Text variant="label" color={color}>
             {dueText}
           </Text>
@@ -93,7 +93,7 @@ function StatusRowContent({
       <PlantSummary
         plant={plant}
         isMuted={!isActiveStatus(plant.status)}
-        lead={
+        detailsPrefix={
           <>
             <StatusBadge status={plant.status} />
             {isCompactLayout && dateLabel}
@@ -122,7 +122,7 @@ function ExcerptRowContent({ plant, accessory }: RowContentProps): ReactElement 
       <PlantSummary
         plant={plant}
         isMuted={isFormer}
-        lead={
+        detailsPrefix={
           <>
             {isFormer && <StatusBadge status={plant.status} />}
             {excerpt && <ExcerptText {...excerpt} />}
