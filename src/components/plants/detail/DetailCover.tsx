@@ -14,6 +14,10 @@ import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
 const MIN_COMPARED_PHOTO_COUNT = 2;
+const COMPARE_BUTTON_OFFSET = RADII.sheet + 12;
+
+/** The distance from the top of the Compare button to the bottom of the cover. */
+export const COVER_FOOTER_HEIGHT = COMPARE_BUTTON_OFFSET + MIN_TOUCH_SIZE;
 
 function CompareButton({ plantId }: { plantId: string }): ReactElement {
   const styles = useStyles();
@@ -87,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
   compareBackground: {
     position: 'absolute',
     right: SCREEN_MARGIN,
-    bottom: RADII.sheet + 12,
+    bottom: COMPARE_BUTTON_OFFSET,
     borderRadius: RADII.round,
     backgroundColor: colors.scrim,
   },

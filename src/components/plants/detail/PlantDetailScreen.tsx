@@ -10,7 +10,7 @@ import { WateringCard } from '../../care/WateringCard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantLoader } from '../../shared/PlantLoader';
 import { DetailActionBar, MIN_ACTION_BAR_HEIGHT } from './DetailActionBar';
-import { DetailCover } from './DetailCover';
+import { COVER_FOOTER_HEIGHT, DetailCover } from './DetailCover';
 import type { DetailItem } from './detailItems';
 import { DetailList } from './DetailList';
 import { type DetailTab, DetailTabs } from './DetailTabs';
@@ -23,7 +23,7 @@ function PlantDetail({ plant }: { plant: Plant }): ReactElement {
   const listRef = useRef<FlashListRef<DetailItem>>(null);
   const { height: windowHeight } = useWindowDimensions();
   const topBarHeight = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
-  const cover = useScrollThreshold(topBarHeight + RADII.sheet);
+  const cover = useScrollThreshold(topBarHeight + COVER_FOOTER_HEIGHT);
   const header = useScrollThreshold(topBarHeight);
 
   function showTab(newTab: DetailTab): void {
