@@ -24,6 +24,11 @@ jest.mock('expo-haptics');
 jest.mock('expo-localization', () => jest.requireActual('../fakes/fakeLocalization'));
 jest.mock('zustand', () => jest.requireActual('../fakes/resettableZustand'));
 
+// The preset's `jest.fn` would record each of the millions of calls that React makes.
+performance.now = Date.now;
+// React captures a stack trace per element, and Jest sets this limit to 100.
+Error.stackTraceLimit = 10;
+
 // Generous, because a slow machine must not fail a query that is only waiting for a render.
 configure({ asyncUtilTimeout: 15_000 });
 

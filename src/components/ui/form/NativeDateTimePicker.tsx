@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { Sheet } from '../sheet/Sheet';
 import { type DateTimePickerProps, fromPickerValue, toPickerValue } from './DateTimePicker';
 
-function AndroidPicker({
+export function AndroidPicker({
   mode,
   value,
   minimumDate,
@@ -56,7 +56,7 @@ function AndroidPicker({
   return null;
 }
 
-function IosPicker({
+export function IosPicker({
   title,
   value,
   onConfirm,
