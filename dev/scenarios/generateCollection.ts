@@ -19,7 +19,7 @@ import { type ClockReading, readClock } from '../../src/utils/services/Clock';
 export interface GenerationOptions {
   plantCount: number;
   logsPerPlant: number;
-  locationCount?: number;
+  locations?: string[];
   firstAccessionNumber?: number;
 }
 
@@ -44,6 +44,10 @@ const VARIETIES = [null, null, null, null, 'f. cristata', 'f. variegata', "'Comp
 const STATUSES: PlantStatus[] = [...Array<PlantStatus>(15).fill('growing'), ...PLANT_STATUSES];
 const LOG_TYPES: CareType[] = [...Array<CareType>(20).fill('watering'), ...CARE_TYPES];
 
+export function listShelfNames(shelfCount: number): string[] {
+  return Array.from({ length: shelfCount }, (_, index) => `Shelf ${index + 1}`);
+}
+
 /** Returns a seeded Lehmer generator of integers below `limit`. */
 function createRandomInteger(seed: number): (limit: number) => number {
   let state = seed;
@@ -55,7 +59,12 @@ function createRandomInteger(seed: number): (limit: number) => number {
 
 /** The same options give the same records, and a smaller `plantCount` gives a prefix of them. */
 function generateCollection(
-  { plantCount, logsPerPlant, locationCount = 14, firstAccessionNumber = 1 }: GenerationOptions,
+  {
+    plantCount,
+    logsPerPlant,
+    locations = listShelfNames(14),
+    firstAccessionNumber = 1,
+  }: GenerationOptions,
   { now, today }: ClockReading,
   generateId: () => string,
 ): { plants: PlantRecord[]; careLogs: CareLog[] } {
@@ -88,8 +97,7 @@ function generateCollection(
       status: pickItem(STATUSES),
       priceAmount: 200 + 50 * getRandomInteger(60),
       purchaseDate: getPastDate(getRandomInteger(3650)),
-      // The demo plants have Shelf 1.
-      location: `Shelf ${2 + getRandomInteger(locationCount)}`,
+      location: pickItem(locations),
       accessionNumber: String(firstAccessionNumber + plantIndex),
       fieldNumber: getRandomInteger(3) === 0 ? `SB ${getRandomInteger(2000)}` : null,
       intervalSpring: interval,

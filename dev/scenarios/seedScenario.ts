@@ -13,7 +13,7 @@ import { readClock } from '../../src/utils/services/Clock';
 import type { Services } from '../../src/utils/services/Services';
 import { createDemoRecords } from './createDemoRecords';
 import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
-import { insertGeneratedCollection } from './generateCollection';
+import { insertGeneratedCollection, listShelfNames } from './generateCollection';
 
 export const SCENARIOS = [
   'demo',
@@ -66,10 +66,12 @@ async function seedLargeCollection(
   { plantCount, logsPerPlant, locationCount }: CollectionSize,
 ): Promise<void> {
   await seedDemoPlants(context, DEMO_PLANTS);
+  const demoLocations = DEMO_PLANTS.flatMap(({ fields }) => fields.location ?? []);
+  const locations = new Set([...demoLocations, ...listShelfNames(locationCount)]);
   await insertGeneratedCollection(context, {
     plantCount: plantCount - DEMO_PLANTS.length,
     logsPerPlant,
-    locationCount: locationCount - new Set(DEMO_PLANTS.map(({ fields }) => fields.location)).size,
+    locations: [...locations].slice(0, locationCount),
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
 }
@@ -79,7 +81,7 @@ const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
   empty: async () => undefined,
   atPlantLimit: (context) => seedDemoPlants(context, [...DEMO_PLANTS, ...EXTRA_DEMO_PLANTS]),
   largeCollection: (context) =>
-    seedLargeCollection(context, { plantCount: 1000, logsPerPlant: 20, locationCount: 19 }),
+    seedLargeCollection(context, { plantCount: 1000, logsPerPlant: 20, locationCount: 14 }),
   benchmarkCollection: (context) =>
     seedLargeCollection(context, { plantCount: 5000, logsPerPlant: 40, locationCount: 100 }),
 };

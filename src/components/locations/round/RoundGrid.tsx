@@ -10,6 +10,9 @@ import { LiveText } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
 import { RoundTile } from './RoundTile';
 
+/** This many tiles fit on the screen in two columns. */
+const MAX_LARGE_TILE_COUNT = 4;
+
 interface RoundGridProps {
   step: LocationGroup;
   dryIds: ReadonlySet<string>;
@@ -19,7 +22,8 @@ interface RoundGridProps {
 export function RoundGrid({ step, dryIds, onToggle }: RoundGridProps): ReactElement {
   const { t } = useTranslation();
   const formatLocation = useLocationFormatter();
-  const unstackedColumnCount = useIsCompactLayout() ? 2 : 3;
+  const unstackedColumnCount =
+    useIsCompactLayout() || step.plants.length <= MAX_LARGE_TILE_COUNT ? 2 : 3;
   const columnCount = useIsStackedLayout() ? 1 : unstackedColumnCount;
   return (
     <Grid

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { isSameLocation } from '../../../utils/domain/locations/location';
 import {
   countPlantsByGenus,
   countPlantsByLocation,
-  isSameLocation,
   type PlantFilter,
 } from '../../../utils/domain/plants/plantFilter';
 import { ChipGroup } from '../../ui/form/ChipGroup';

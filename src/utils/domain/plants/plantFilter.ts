@@ -1,4 +1,5 @@
 import { PLANT_STATUSES } from '../../../constants/plants';
+import { getLocationKey, isSameLocation } from '../locations/location';
 import { getGenusName } from '../names/getGenusName';
 import { isActiveStatus, type Plant, type PlantStatus } from './plant';
 
@@ -33,11 +34,6 @@ export interface LocationCount {
   plantCount: number;
 }
 
-/** Locations that differ only in letter case are the same location. */
-function getLocationKey(location: string): string {
-  return location.toLowerCase();
-}
-
 export function isFilterActive({
   statusFilter,
   locationFilter,
@@ -66,10 +62,6 @@ export function toggleStatusOption(
   if (selectedOptions.includes(option)) return statusFilter.filter((status) => status !== option);
   const narrowsLiving = selectedOptions.includes('living') && isActiveStatus(option);
   return [...(narrowsLiving ? formerStatuses : statusFilter), option];
-}
-
-export function isSameLocation(first: string | null, second: string | null): boolean {
-  return getLocationKey(first ?? '') === getLocationKey(second ?? '');
 }
 
 export function filterPlants(plants: Plant[], filter: PlantFilter): Plant[] {
