@@ -20,7 +20,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-haptics');
+// An automatic mock would evaluate Expo's runtime again, which replaces the global TextDecoder.
+jest.mock('expo-haptics', () => ({
+  ImpactFeedbackStyle: { Light: 'light' },
+  impactAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 jest.mock('expo-localization', () => jest.requireActual('../fakes/fakeLocalization'));
 jest.mock('zustand', () => jest.requireActual('../fakes/resettableZustand'));
 
