@@ -3,7 +3,7 @@ import { isKnownGenus } from './genus';
 import { splitName } from './splitName';
 
 /** Several times the name count of a large collection, so that one pass never clears the cache. */
-const MAX_CACHE_SIZE = 50_000;
+export const NAME_CACHE_SIZE = 50_000;
 
 function parseGenusName(name: string): string | null {
   const [firstPart = '', ...laterParts] = splitName(name);
@@ -18,5 +18,5 @@ function parseGenusName(name: string): string | null {
  */
 export const getGenusName: (name: string) => string | null = memoizeByText(
   parseGenusName,
-  MAX_CACHE_SIZE,
+  NAME_CACHE_SIZE,
 );

@@ -1,4 +1,5 @@
-import { getGenusName } from '../names/getGenusName';
+import { memoizeByText } from '../../common/memoizeByText';
+import { getGenusName, NAME_CACHE_SIZE } from '../names/getGenusName';
 import { normalizeSearchText } from '../search/searchText';
 import type { Plant } from './plant';
 import { compareSortValues, groupByCurrency, type PlantSort } from './plantSort';
@@ -25,10 +26,13 @@ const MIN_PLANT_COUNT_FOR_GENUS_GROUPS = 50;
 /** A Latin letter, a katakana, or the first consonant of a Hangul syllable. */
 const INITIAL_PATTERN = /^[a-zァ-ン\u1100-\u1112]/;
 
-function getInitial(name: string): string | null {
+function parseInitial(name: string): string | null {
   const decomposedName = normalizeSearchText(name).normalize('NFD');
   return INITIAL_PATTERN.exec(decomposedName)?.[0].toUpperCase() ?? null;
 }
+
+// The list is regrouped after every write, and `normalize` is slow on Hermes.
+const getInitial = memoizeByText(parseInitial, NAME_CACHE_SIZE);
 
 function groupByName(plants: Plant[], sortAsc: boolean): NameGroup[] {
   const groupsByKey = new Map<string | null, NameGroup>();

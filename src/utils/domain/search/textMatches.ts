@@ -41,7 +41,7 @@ function classifyMatch(
 ): keyof TextMatches | null {
   if (nameText.startsWith(phrase)) return 'namePrefix';
 
-  // With several words, each must start a word of the name: "Crassula ovata" is no "C. obovata".
+  // With several words, each must start a word of the name, so "ovata" does not match "obovata".
   const remainingWords = words.filter((word) =>
     words.length === 1 ? !nameText.includes(word) : findWordPrefix(nameText, word) === -1,
   );
