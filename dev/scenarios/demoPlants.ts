@@ -2,6 +2,12 @@ import type { CareType } from '../../src/utils/domain/care/careLog';
 import type { PlantFields } from '../../src/utils/domain/plants/plant';
 import { DEMO_IMAGES } from './demoImages';
 
+interface DemoFollowUp {
+  /** Counted from the log. */
+  dayCount: number;
+  isRepeating?: boolean;
+}
+
 export interface DemoPlant {
   name: string;
   fields: Partial<PlantFields>;
@@ -14,7 +20,7 @@ export interface DemoPlant {
   ownedDayCount: number;
   /** Negative for an overdue plant. Ignored while the season has no interval. */
   dueInDays: number;
-  otherCare: [type: CareType, ageDays: number, note: string][];
+  otherCare: [type: CareType, ageDays: number, note: string, followUp?: DemoFollowUp][];
   images: number[];
 }
 
@@ -37,7 +43,10 @@ export const DEMO_PLANTS: DemoPlant[] = [
     intervals: [10, 21, 10, 30],
     ownedDayCount: 610,
     dueInDays: -3,
-    otherCare: [['repotting', 300, 'Removed two offsets']],
+    otherCare: [
+      ['repotting', 300, 'Removed two offsets'],
+      ['pesticide', 10, 'Mealybugs', { dayCount: 10 }],
+    ],
     images: DEMO_IMAGES.haworthiopsis,
   },
   {
@@ -49,7 +58,7 @@ export const DEMO_PLANTS: DemoPlant[] = [
     otherCare: [
       ['repotting', 200, '9 cm clay, pumice'],
       ['leaf_propagation', 75, 'Three leaves'],
-      ['fertilizing', 6, 'Half strength'],
+      ['fertilizing', 6, 'Half strength', { dayCount: 14, isRepeating: true }],
     ],
     images: DEMO_IMAGES.echeveria,
   },
@@ -60,7 +69,7 @@ export const DEMO_PLANTS: DemoPlant[] = [
     ownedDayCount: 400,
     dueInDays: 4,
     otherCare: [
-      ['pesticide', 2, 'Against mites'],
+      ['pesticide', 2, 'Against mites', { dayCount: 7 }],
       ['fertilizing', 120, 'Slow release'],
     ],
     images: DEMO_IMAGES.agave,
@@ -112,7 +121,10 @@ export const DEMO_PLANTS: DemoPlant[] = [
     intervals: [7, 10, 7, 14],
     ownedDayCount: 130,
     dueInDays: 2,
-    otherCare: [['leaf_propagation', 130, 'From a swapped leaf']],
+    otherCare: [
+      ['leaf_propagation', 130, 'From a swapped leaf'],
+      ['pesticide', 10, 'Mealybugs', { dayCount: 10 }],
+    ],
     images: DEMO_IMAGES.pachyphytum,
   },
 ];

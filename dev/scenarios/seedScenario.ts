@@ -6,6 +6,7 @@ import { addPhotos } from '../../src/utils/commands/photos/addPhotos';
 import { initializeSeasons } from '../../src/utils/commands/settings/initializeSeasons';
 import { updateSettings } from '../../src/utils/commands/settings/updateSettings';
 import { insertCareLogs } from '../../src/utils/database/careLogQueries';
+import { insertFollowUps } from '../../src/utils/database/followUpQueries';
 import { openDatabase } from '../../src/utils/database/openDatabase';
 import { insertPlants } from '../../src/utils/database/plantQueries';
 import { addCalendarDays } from '../../src/utils/domain/calendar/calendarDate';
@@ -14,6 +15,7 @@ import type { Services } from '../../src/utils/services/Services';
 import { createDemoRecords } from './createDemoRecords';
 import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
 import { insertGeneratedCollection, listShelfNames } from './generateCollection';
+import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
 
 export const SCENARIOS = [
   'demo',
@@ -55,6 +57,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
       const { plant, careLogs } = createDemoRecords(demoPlant, plantId, transaction);
       await insertPlants(session, [{ ...plant, accessionNumber: String(index + 1) }]);
       await insertCareLogs(session, careLogs);
+      await insertFollowUps(session, createDemoFollowUps(demoPlant, plantId, transaction.today));
     });
     await seedDemoPhotos(context, plantId, demoPlant);
   }
@@ -68,12 +71,13 @@ async function seedLargeCollection(
   await seedDemoPlants(context, DEMO_PLANTS);
   const demoLocations = DEMO_PLANTS.flatMap(({ fields }) => fields.location ?? []);
   const locations = new Set([...demoLocations, ...listShelfNames(locationCount)]);
-  await insertGeneratedCollection(context, {
+  const plants = await insertGeneratedCollection(context, {
     plantCount: plantCount - DEMO_PLANTS.length,
     logsPerPlant,
     locations: [...locations].slice(0, locationCount),
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
+  await seedGeneratedFollowUps(context, plants);
 }
 
 const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {

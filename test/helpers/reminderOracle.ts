@@ -1,8 +1,9 @@
 // Restates the reminder rules by walking the calendar one day at a time. It imports nothing from
 // `src`, so a fault in the production schedule cannot appear on both sides of a comparison.
 
-const SUMMARY_COUNT = 60;
+const MAX_REMINDER_COUNT = 60;
 const MAX_DAY_COUNT = 2500;
+const FOLLOW_UP_TITLES = { watering: 'Water again', repotting: 'Repot again' };
 const START_MONTHS = {
   north: { spring: 3, summer: 6, autumn: 9, winter: 12 },
   south: { spring: 9, summer: 12, autumn: 3, winter: 6 },
@@ -48,15 +49,12 @@ function listSummaries(plants, firstDate, settings) {
     const dueCount = plants.filter((plant) => isDue(plant, date, settings)).length;
     const title = dueCount === 1 ? 'Water 1 plant' : `Water ${dueCount} plants`;
     if (dueCount > 0) summaries.push({ plantId: null, title, localTime: `${date} 08:00` });
-    if (summaries.length === SUMMARY_COUNT) break;
+    if (summaries.length === MAX_REMINDER_COUNT) break;
   }
   return summaries;
 }
 
-/** For at most 60 plants and reminders at 08:00. Local times have the form `YYYY-MM-DD HH:mm`. */
-export function listExpectedReminders(allPlants, settings, localNow) {
-  const [today, time] = localNow.split(' ');
-  const firstDate = time < '08:00' ? today : addDays(today, 1);
+function listWateringReminders(allPlants, settings, today, firstDate) {
   const plants = allPlants.filter(({ status }) => status !== 'dead' && status !== 'given_away');
   if (settings.dailySummaryEnabled) return listSummaries(plants, firstDate, settings);
   return plants
@@ -70,4 +68,33 @@ export function listExpectedReminders(allPlants, settings, localNow) {
       };
       return date >= firstDate ? reminder : [];
     });
+}
+
+/** For follow-ups without a note, so that each type is one row. */
+function listFollowUpReminders(followUps, firstDate) {
+  const dates = new Set(
+    followUps.map(({ dueDate }) => dueDate).filter((date) => date >= firstDate),
+  );
+  return [...dates].map((date) => {
+    const types = [
+      ...new Set(followUps.filter(({ dueDate }) => dueDate === date).map(({ type }) => type)),
+    ];
+    const title = types.length === 1 ? FOLLOW_UP_TITLES[types[0]] : `${types.length} follow-ups`;
+    return { plantId: null, title, localTime: `${date} 08:00` };
+  });
+}
+
+/**
+ * For reminders at 08:00, and at most 60 plants and follow-up dates together. Local times have the
+ * form `YYYY-MM-DD HH:mm`.
+ */
+export function listExpectedReminders(plants, followUps, settings, localNow) {
+  const [today, time] = localNow.split(' ');
+  const firstDate = time < '08:00' ? today : addDays(today, 1);
+  return [
+    ...listWateringReminders(plants, settings, today, firstDate),
+    ...listFollowUpReminders(followUps, firstDate),
+  ]
+    .sort((first, second) => first.localTime.localeCompare(second.localTime))
+    .slice(0, MAX_REMINDER_COUNT);
 }

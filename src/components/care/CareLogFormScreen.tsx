@@ -11,10 +11,15 @@ import { useConfirmation } from '../../hooks/ui/useConfirmation';
 import { useFormSubmission } from '../../hooks/ui/useFormSubmission';
 import { useToday } from '../../hooks/useToday';
 import { useChangeFeedback } from '../../hooks/useUndo';
-import type { CareLogFields } from '../../utils/domain/care/careLog';
+import {
+  type CareLogFormValues,
+  createCareLogFormSchema,
+  createCareLogFormValues,
+  getFollowUpRequest,
+} from '../../utils/domain/care/careLogForm';
 import type { ChangeResult } from '../../utils/domain/changeResult';
 import { isActiveStatus } from '../../utils/domain/plants/plant';
-import { createCareLogFieldsSchema } from '../../utils/domain/validation';
+import { FollowUpFields } from '../followUps/FollowUpFields';
 import type { RootScreenProps } from '../navigation/routes';
 import { PlantNameOrCount } from '../shared/PlantNameOrCount';
 import { Button } from '../ui/Button';
@@ -22,11 +27,12 @@ import { ChipGroup } from '../ui/form/ChipGroup';
 import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
+import { KeepDryField } from './KeepDryField';
 
 function CareLogInputs(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { field } = useController<CareLogFields, 'type'>({ name: 'type' });
+  const { field } = useController<CareLogFormValues, 'type'>({ name: 'type' });
   return (
     <>
       <ChipGroup
@@ -39,7 +45,13 @@ function CareLogInputs(): ReactElement {
         value={field.value}
         onChange={field.onChange}
       />
-      <DateField isRequired name="date" label={t('careLog.date')} maximumDate={today} />
+      <DateField
+        isRequired
+        name="date"
+        dependentName="followUpDate"
+        label={t('careLog.date')}
+        maximumDate={today}
+      />
       <TextField
         multiline
         name="note"
@@ -64,9 +76,9 @@ export function CareLogFormScreen({
   const deleteCareLog = useDeleteCareLog();
   const showFeedback = useChangeFeedback('log');
   const requestConfirmation = useConfirmation();
-  const form = useForm<CareLogFields, unknown, CareLogFields>({
-    defaultValues: careLog ?? { type: 'watering', date: today, note: null },
-    resolver: zodResolver(createCareLogFieldsSchema(today, careLog?.date)),
+  const form = useForm<CareLogFormValues, unknown, CareLogFormValues>({
+    defaultValues: createCareLogFormValues(today, careLog),
+    resolver: zodResolver(createCareLogFormSchema(today, careLog?.date)),
   });
   const { isSaving, submitForm, disableGuard } = useFormSubmission(form);
 
@@ -75,9 +87,14 @@ export function CareLogFormScreen({
     navigation.goBack();
   }
 
+  function addLog(values: CareLogFormValues): Promise<ChangeResult> {
+    const followUp = getFollowUpRequest(values);
+    return logCare.mutateAsync({ plantIds, fields: values, followUp, keepsDry: values.keepsDry });
+  }
+
   function handleLogAdded(result: ChangeResult): void {
     closeForm();
-    const isRescheduled = result.previousPlants.length > 0;
+    const isRescheduled = form.getValues('type') === 'watering' && result.previousPlants.length > 0;
     if (singlePlant && isActiveStatus(singlePlant.status) && isRescheduled) {
       endSelection();
       setWateringSuggestion({ plantId: singlePlant.id, undoRecord: result });
@@ -90,7 +107,7 @@ export function CareLogFormScreen({
     if (careLog) {
       submitForm((fields) => editCareLog.mutateAsync({ careLogId: careLog.id, fields }), closeForm);
     } else {
-      submitForm((fields) => logCare.mutateAsync({ plantIds, fields }), handleLogAdded);
+      submitForm(addLog, handleLogAdded);
     }
   }
 
@@ -112,6 +129,12 @@ export function CareLogFormScreen({
         onSave={saveLog}
       >
         <CareLogInputs />
+        {!careLog && plants.some(({ status }) => isActiveStatus(status)) && (
+          <>
+            <KeepDryField />
+            <FollowUpFields />
+          </>
+        )}
         {careLog && (
           <Button
             variant="tinted"

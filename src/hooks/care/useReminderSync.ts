@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reconcileReminders } from '../../utils/commands/care/reconcileReminders';
 import { reportError } from '../../utils/common/reportError';
 import { createTaskQueue } from '../../utils/common/taskQueue';
+import { useFollowUps } from '../followUps/useFollowUps';
 import { usePlantsQuery } from '../plants/usePlants';
 import { useSettings } from '../settings/useSettings';
 import { useCommandContext } from '../useCommandContext';
@@ -19,6 +20,7 @@ export function useReminderSync(): void {
   const context = useCommandContext();
   const { t } = useTranslation();
   const plants = usePlantsQuery().data;
+  const followUps = useFollowUps().data;
   const settings = useSettings();
   const today = useToday();
   const [{ timeZone }] = useCalendars();
@@ -35,9 +37,10 @@ export function useReminderSync(): void {
   useEffect(() => {
     let isSuperseded = false;
     enqueueTask(async () => {
-      if (isSuperseded || !plants) return;
+      if (isSuperseded || !plants || !followUps) return;
       await reconcileReminders(context, {
         plants,
+        followUps,
         settings,
         t,
         isColdStart: isColdStartRef.current,
@@ -47,5 +50,16 @@ export function useReminderSync(): void {
     return () => {
       isSuperseded = true;
     };
-  }, [context, enqueueTask, plants, settings, t, today, timeZone, permission, foregroundCount]);
+  }, [
+    context,
+    enqueueTask,
+    plants,
+    followUps,
+    settings,
+    t,
+    today,
+    timeZone,
+    permission,
+    foregroundCount,
+  ]);
 }

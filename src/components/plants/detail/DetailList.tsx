@@ -3,18 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useCareLogs } from '../../../hooks/care/useCareLogs';
+import { usePlantFollowUpGroups } from '../../../hooks/followUps/useFollowUps';
 import { usePhotoColumnCount } from '../../../hooks/photos/usePhotoColumnCount';
 import { usePhotos } from '../../../hooks/photos/usePhotos';
+import { useToday } from '../../../hooks/useToday';
 import { type CareLogEntry, isWateringRun } from '../../../utils/domain/care/careLogSections';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { CareLogRow, WateringRunRow } from '../../care/CareLogRow';
+import { FollowUpRow } from '../../followUps/FollowUpRow';
 import { PhotoCell } from '../../photos/PhotoCell';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { CardSegment } from '../../ui/layout/Card';
 import { List } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
-import { createCareLogItems, createPhotoItems, type DetailItem } from './detailItems';
+import {
+  createCareLogItems,
+  createFollowUpItems,
+  createPhotoItems,
+  type DetailItem,
+} from './detailItems';
 import { DetailsTab } from './DetailsTab';
 import type { DetailTab } from './DetailTabs';
 
@@ -39,14 +47,22 @@ interface DetailListProps extends Omit<
 
 /** One list holds the header and the content of `tab`, so that they scroll together. */
 export function DetailList({ plant, tab, ...listProps }: DetailListProps): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const followUpGroups = usePlantFollowUpGroups(plant.id);
   const columnCount = usePhotoColumnCount();
   const photosQuery = usePhotos(plant.id);
   const careLogsQuery = useCareLogs(plant.id);
   const [expandedRunIds, setExpandedRunIds] = useState<string[]>([]);
   const items = useMemo(() => {
     if (tab === 'photos') return createPhotoItems(photosQuery.data ?? []);
-    return tab === 'careLog' ? createCareLogItems(careLogsQuery.data ?? [], expandedRunIds) : [];
-  }, [tab, photosQuery.data, careLogsQuery.data, expandedRunIds]);
+    if (tab !== 'careLog' || !careLogsQuery.data) return [];
+    const upcomingGroups = followUpGroups.filter(({ dueDate }) => dueDate > today);
+    return [
+      ...createFollowUpItems(upcomingGroups, t('followUps.upcoming')),
+      ...createCareLogItems(careLogsQuery.data, expandedRunIds),
+    ];
+  }, [tab, photosQuery.data, careLogsQuery.data, expandedRunIds, followUpGroups, today, t]);
 
   function renderEntry(entry: CareLogEntry): ReactElement {
     if (!isWateringRun(entry)) return <CareLogRow careLog={entry} />;
@@ -71,16 +87,22 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
             columnCount={columnCount}
           />
         );
-      case 'year':
+      case 'heading':
         return (
           <Text
             variant="label"
             color="textSecondary"
             role="heading"
-            style={[styles.year, index > 0 && styles.earlierYear]}
+            style={[styles.heading, index > 0 && styles.laterHeading]}
           >
-            {item.year}
+            {item.text}
           </Text>
+        );
+      case 'followUp':
+        return (
+          <CardSegment {...item.position}>
+            <FollowUpRow isOnPlantScreen group={item.group} />
+          </CardSegment>
         );
       case 'careLogEntry':
         return <CardSegment {...item.position}>{renderEntry(item.entry)}</CardSegment>;
@@ -110,6 +132,6 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
 }
 
 const styles = StyleSheet.create({
-  year: { paddingHorizontal: SCREEN_MARGIN + 2, paddingBottom: 6 },
-  earlierYear: { paddingTop: 16 },
+  heading: { paddingHorizontal: SCREEN_MARGIN + 2, paddingBottom: 6 },
+  laterHeading: { paddingTop: 16 },
 });

@@ -7,6 +7,7 @@ import { useScrollThreshold } from '../../../hooks/ui/useScrollThreshold';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { WateringCard } from '../../care/WateringCard';
+import { PlantDueFollowUps } from '../../followUps/PlantDueFollowUps';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantLoader } from '../../shared/PlantLoader';
 import { DetailActionBar, MIN_ACTION_BAR_HEIGHT } from './DetailActionBar';
@@ -57,6 +58,7 @@ function PlantDetail({ plant }: { plant: Plant }): ReactElement {
               <View style={styles.summary}>
                 <DetailTitle plant={plant} />
                 {isActiveStatus(plant.status) && <WateringCard plant={plant} />}
+                <PlantDueFollowUps plantId={plant.id} />
               </View>
             </View>
             <View aria-hidden={header.isPassed}>

@@ -4,6 +4,7 @@ import { useSettings } from '../../../hooks/settings/useSettings';
 import { useToday } from '../../../hooks/useToday';
 import { getPlannedWateringDate } from '../../../utils/domain/care/watering';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
+import { DueFollowUpSection } from '../../followUps/DueFollowUpSection';
 import { GalleryRow } from './GalleryRow';
 import { GroupHeading } from './GroupHeading';
 import type { PlantListItem } from './listItems';
@@ -37,7 +38,12 @@ export function PlantListCell({
     case 'sectionHeader':
       return <PlantSectionHeader section={section} onWater={onWater} />;
     case 'allPlantsHeader':
-      return <AllPlantsHeader plantCount={section.plants.length} />;
+      return (
+        <>
+          <DueFollowUpSection />
+          <AllPlantsHeader plantCount={section.plants.length} />
+        </>
+      );
     case 'groupHeading':
       return <GroupHeading group={item.group} />;
     case 'galleryRow':

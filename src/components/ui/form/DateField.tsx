@@ -13,6 +13,7 @@ interface DateFieldProps {
   /** A field that is validated again when this one changes. */
   dependentName?: string;
   label: string;
+  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
   isRequired?: boolean;
   hasTodayChip?: boolean;

@@ -19,6 +19,7 @@ interface DateInputProps {
   date: CalendarDate | null;
   /** Replaces "Not set". */
   placeholder?: string;
+  minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
   error?: string;
   isDisabled?: boolean;
@@ -35,6 +36,7 @@ export function DateInput({
   label,
   date,
   placeholder,
+  minimumDate,
   maximumDate,
   error,
   isDisabled,
@@ -90,6 +92,7 @@ export function DateInput({
         <DatePicker
           title={label}
           value={pickerDate}
+          minimumDate={minimumDate}
           maximumDate={maximumDate}
           onChange={onChange}
           onClose={() => setIsPickerOpen(false)}

@@ -7,6 +7,7 @@ import type { Plant } from '../../domain/plants/plant';
 import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
+import { completeDueFollowUps } from '../followUps/saveFollowUpChange';
 import { savePlantEdits } from '../plants/savePlantEdits';
 
 export interface EditCareLogInput {
@@ -25,7 +26,8 @@ function isScheduledFromFutureLog(plant: Plant, careLog: CareLog, today: Calenda
 
 /**
  * Updates the log, or deletes it when `newFields` is `null`. Recalculates the next watering date
- * if the watering that it counts from has changed.
+ * if the watering that it counts from has changed. A new type or date completes follow-ups as a
+ * new log does.
  */
 function changeCareLog(
   context: CommandContext,
@@ -45,6 +47,9 @@ function changeCareLog(
 
     const plant = await requirePlant(session, careLog.plantId, today);
     const isNoteEdit = newFields?.type === careLog.type && newFields.date === careLog.date;
+    if (newFields !== null && !isNoteEdit) {
+      await completeDueFollowUps(session, [plant.id], newFields);
+    }
     const isDateStale =
       plant.lastWateringDate !== previousPlant.lastWateringDate ||
       (!isNoteEdit && isScheduledFromFutureLog(plant, careLog, today));

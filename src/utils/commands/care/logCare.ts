@@ -2,19 +2,29 @@ import { insertCareLogs } from '../../database/careLogQueries';
 import { selectPlantsByIds } from '../../database/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
+import { getDryPeriodEndDate } from '../../domain/care/keepDry';
 import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
+import type { FollowUpRequest } from '../../domain/followUps/followUp';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
-import type { PlantPatch, UndoRecord } from '../../domain/undo';
+import { mergeUndoRecords, type PlantPatch, type UndoRecord } from '../../domain/undo';
 import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
+import { createFollowUps } from '../followUps/createFollowUps';
 import { completeDueFollowUps } from '../followUps/saveFollowUpChange';
 import { savePlantEdits } from '../plants/savePlantEdits';
+import { keepPlantsDry } from './keepPlantsDry';
 
-export interface LogCareInput {
+interface CareLogsInput {
   plantIds: string[];
   fields: CareLogFields;
+}
+
+export interface LogCareInput extends CareLogsInput {
+  followUp?: FollowUpRequest | null;
+  /** Applies only to a repotting. */
+  keepsDry?: boolean;
 }
 
 async function createCareLogs(
@@ -57,11 +67,11 @@ async function applyCareEffects(
   return { previousPlants, followUpChanges };
 }
 
-/** The body of `logCare`, for a command that has further steps in its transaction. */
+/** Adds the same log to each plant. With several plants, skips dead and given-away ones. */
 export async function saveCareLogs(
   context: CommandContext,
   transaction: CollectionTransaction,
-  input: LogCareInput,
+  input: CareLogsInput,
 ): Promise<ChangeResult> {
   const { plantIds } = input;
   const { session, today } = transaction;
@@ -77,9 +87,27 @@ export async function saveCareLogs(
   };
 }
 
-/** Adds the same log to each plant. With several plants, skips dead and given-away ones. */
+/** Saves the log form: the logs, their follow-ups and the dry period after a repotting. */
 export function logCare(context: CommandContext, input: LogCareInput): Promise<ChangeResult> {
-  return changeCollection(context, (transaction) => saveCareLogs(context, transaction, input));
+  return changeCollection(context, async (transaction) => {
+    const { session, today } = transaction;
+    const fields = createCareLogFieldsSchema(today).parse(input.fields);
+    const result = await saveCareLogs(context, transaction, input);
+    const plants = result.changedPlants.filter(({ status }) => isActiveStatus(status));
+    const undoRecords: UndoRecord[] = [result];
+
+    if (input.followUp) {
+      const plantIds = plants.map(({ id }) => id);
+      undoRecords.push(
+        await createFollowUps(context, session, { plantIds, fields, request: input.followUp }),
+      );
+    }
+    const dryPeriodEndDate = getDryPeriodEndDate(fields, today);
+    if (input.keepsDry && dryPeriodEndDate !== null) {
+      undoRecords.push(await keepPlantsDry(transaction, plants, dryPeriodEndDate));
+    }
+    return { ...result, ...mergeUndoRecords(undoRecords) };
+  });
 }
 
 function getWateringSkipReason(plant: Plant, today: CalendarDate): SkipReason | null {

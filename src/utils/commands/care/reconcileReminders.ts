@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Reminder } from '../../domain/care/reminder';
 import { calculateReminderSchedule } from '../../domain/care/reminderSchedule';
+import type { FollowUp } from '../../domain/followUps/followUp';
 import type { Plant } from '../../domain/plants/plant';
 import type { Settings } from '../../domain/settings/settings';
 import { createReminderTexts } from '../../localization/reminderTexts';
@@ -8,6 +9,7 @@ import type { CommandContext } from '../CommandContext';
 
 export interface ReconcileRemindersInput {
   plants: Plant[];
+  followUps: FollowUp[];
   settings: Settings;
   t: TFunction;
   /** Schedules every reminder again: after a force-stop, Android lists requests with no alarm. */
@@ -21,11 +23,12 @@ function getContentKey({ id, title, body, fireAt }: Reminder): string {
 /** Makes the pending notifications equal to the expected schedule. */
 export async function reconcileReminders(
   { reminders, clock }: CommandContext,
-  { plants, settings, t, isColdStart }: ReconcileRemindersInput,
+  { plants, followUps, settings, t, isColdStart }: ReconcileRemindersInput,
 ): Promise<void> {
   const isGranted = (await reminders.permission()) === 'granted';
   const expectedReminders = calculateReminderSchedule({
     plants: isGranted ? plants : [],
+    followUps: isGranted ? followUps : [],
     settings,
     now: clock.getNow(),
     timeZone: clock.getTimeZone(),

@@ -1,7 +1,7 @@
 export interface Reminder {
   /** Derived from the plant id or the date, so that scheduling again replaces the request. */
   id: string;
-  /** `null` for a summary. */
+  /** `null` for a summary of waterings or of follow-ups. */
   plantId: string | null;
   title: string;
   /** Empty except in a summary. */

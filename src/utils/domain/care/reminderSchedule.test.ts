@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 import { intervalsArbitrary, seasonConfigArbitrary } from '../../../../test/fixtures/arbitraries';
-import { createPlantFixture, createPlantFixtures } from '../../../../test/fixtures/recordFixtures';
+import {
+  createFollowUpFixture,
+  createPlantFixture,
+  createPlantFixtures,
+} from '../../../../test/fixtures/recordFixtures';
 import { createI18n } from '../../localization/createI18n';
 import { createReminderTexts } from '../../localization/reminderTexts';
 import { addCalendarDays } from '../calendar/calendarDate';
@@ -8,9 +12,15 @@ import { DEFAULT_SETTINGS } from '../settings/settings';
 import { calculateReminderSchedule, getReminderStatus } from './reminderSchedule';
 import { calculateAutoSchedule } from './watering';
 
-function calculateSchedule(plants, now = '2027-07-10T07:00:00Z', settings = DEFAULT_SETTINGS) {
+function calculateSchedule(
+  plants,
+  now = '2027-07-10T07:00:00Z',
+  settings = DEFAULT_SETTINGS,
+  followUps = [],
+) {
   return calculateReminderSchedule({
     plants,
+    followUps,
     settings,
     now: new Date(now),
     timeZone: 'UTC',
@@ -120,4 +130,61 @@ it('reports a reminder date in the status exactly when one is scheduled for it',
       },
     ),
   );
+});
+
+describe('follow-ups', () => {
+  const agave = createPlantFixture({ name: 'Agave' });
+  const aloe = createPlantFixture({ name: 'Aloe' });
+  const treatment = createFollowUpFixture(agave, { dueDate: '2027-07-12', note: 'Mites' });
+
+  function scheduleFollowUps(followUps, otherPlants = [], settings = DEFAULT_SETTINGS) {
+    return calculateSchedule(
+      [agave, aloe, ...otherPlants],
+      '2027-07-10T12:00Z',
+      settings,
+      followUps,
+    );
+  }
+
+  it('names the care, the plants and the note of a single row', () => {
+    expect(scheduleFollowUps([treatment, { ...treatment, plantId: aloe.id }])).toMatchObject([
+      { title: 'Treat again', body: 'Agave, Aloe · Mites', fireAt: new Date('2027-07-12T08:00Z') },
+    ]);
+  });
+
+  it('schedules one notification for several rows on one date', () => {
+    expect(scheduleFollowUps([treatment, { ...treatment, type: 'fertilizing' }])).toMatchObject([
+      { title: '2 follow-ups', body: 'Agave' },
+    ]);
+  });
+
+  it('schedules nothing once the reminder time has passed', () => {
+    expect(scheduleFollowUps([{ ...treatment, dueDate: '2027-07-10' }])).toEqual([]);
+  });
+
+  it.each([
+    [59, 60],
+    [60, 2],
+  ])('beside %i plant reminders, schedules %i notifications', (plantCount, expectedCount) => {
+    expect(
+      scheduleFollowUps([treatment], createPlantsDueOn('2027-07-11', plantCount)),
+    ).toHaveLength(expectedCount);
+  });
+
+  it('replaces the last of 60 daily summaries', () => {
+    const settings = { ...DEFAULT_SETTINGS, dailySummaryEnabled: true };
+
+    const schedule = scheduleFollowUps([treatment], createPlantsDueOn('2027-07-11'), settings);
+
+    expect(schedule).toHaveLength(60);
+    expect(schedule[2].id).toBe('follow-ups-2027-07-12');
+  });
+
+  it('keeps the soonest 60 of 70 dates', () => {
+    const followUps = Array.from({ length: 70 }, (_, index) =>
+      createFollowUpFixture(agave, { dueDate: addCalendarDays('2027-09-18', -index) }),
+    );
+
+    expect(scheduleFollowUps(followUps).at(-1).id).toBe('follow-ups-2027-09-08');
+  });
 });

@@ -3,6 +3,8 @@ import { appendValue } from '../../common/multimap';
 import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
 import { getMonthOfDate } from '../calendar/calendarMonth';
 import { getDateInTimeZone, getInstantInTimeZone } from '../calendar/timeZone';
+import type { FollowUp } from '../followUps/followUp';
+import { type FollowUpGroup, groupFollowUpsByDate } from '../followUps/followUpGroups';
 import { getFullName, type Plant } from '../plants/plant';
 import type { Settings } from '../settings/settings';
 import { createPlantReminder, type Reminder } from './reminder';
@@ -12,6 +14,10 @@ export interface ReminderTexts {
   getPlantTitle: (name: string) => string;
   getSummaryTitle: (plantCount: number) => string;
   getSummaryBody: (plants: Plant[]) => string;
+  getFollowUpContent: (
+    groups: FollowUpGroup[],
+    plants: Plant[],
+  ) => Pick<Reminder, 'title' | 'body'>;
 }
 
 export interface ReminderContext {
@@ -22,6 +28,7 @@ export interface ReminderContext {
 
 export interface ScheduleInput extends ReminderContext {
   plants: Plant[];
+  followUps: FollowUp[];
   texts: ReminderTexts;
 }
 
@@ -101,14 +108,14 @@ function listDailySummaryDays(plants: Plant[], context: ReminderContext): Remind
   return days;
 }
 
-/** Returns the notifications that should be pending, the soonest first. */
-export function calculateReminderSchedule(input: ScheduleInput): Reminder[] {
+/** Switches to one summary per date when one reminder per plant would exceed `maxCount`. */
+function listWateringReminders(input: ScheduleInput, maxCount: number): Reminder[] {
   const { settings, texts } = input;
   const days = settings.dailySummaryEnabled
     ? listDailySummaryDays(input.plants, input)
     : listPlantReminderDays(input.plants, input);
   const plantCount = days.reduce((sum, { plants }) => sum + plants.length, 0);
-  const usesSummaries = settings.dailySummaryEnabled || plantCount > MAX_PENDING_REMINDERS;
+  const usesSummaries = settings.dailySummaryEnabled || plantCount > maxCount;
 
   return days.slice(0, MAX_PENDING_REMINDERS).flatMap(({ date, plants }) => {
     const fireAt = getFireTime(date, input);
@@ -126,4 +133,33 @@ export function calculateReminderSchedule(input: ScheduleInput): Reminder[] {
       fireAt,
     };
   });
+}
+
+/** One notification per date, whatever the number of follow-ups and the watering settings. */
+function listFollowUpReminders(input: ScheduleInput): Reminder[] {
+  const { firstDate } = getReminderDates(input);
+  const followUps = input.followUps.filter(({ dueDate }) => dueDate >= firstDate);
+  if (followUps.length === 0) return [];
+
+  const plantsById = new Map(input.plants.map((plant) => [plant.id, plant]));
+  const days = [...groupFollowUpsByDate(followUps, firstDate)].slice(0, MAX_PENDING_REMINDERS);
+  return days.map(([date, groups]) => {
+    const plantIds = new Set(groups.flatMap((group) => group.plantIds));
+    const plants = [...plantIds].flatMap((plantId) => plantsById.get(plantId) ?? []);
+    return {
+      id: `follow-ups-${date}`,
+      plantId: null,
+      ...input.texts.getFollowUpContent(groups, plants),
+      fireAt: getFireTime(date, input),
+    };
+  });
+}
+
+/** Returns the notifications that should be pending, the soonest first. */
+export function calculateReminderSchedule(input: ScheduleInput): Reminder[] {
+  const followUpReminders = listFollowUpReminders(input);
+  return listWateringReminders(input, MAX_PENDING_REMINDERS - followUpReminders.length)
+    .concat(followUpReminders)
+    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
+    .slice(0, MAX_PENDING_REMINDERS);
 }

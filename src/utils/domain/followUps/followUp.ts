@@ -1,4 +1,5 @@
-import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
+import { MAX_FOLLOW_UP_DAY_COUNT } from '../../../constants/followUps';
+import { addCalendarDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
 import type { CareType } from '../care/careLog';
 
 /** Care that is planned for a plant. A dead or given-away plant has none. */
@@ -10,6 +11,17 @@ export interface FollowUp {
   note: string | null;
   /** `null` for a follow-up that happens once. */
   repeatDayCount: number | null;
+}
+
+/** The follow-up of a new log. It repeats at its distance from the log's date. */
+export interface FollowUpRequest {
+  dueDate: CalendarDate;
+  isRepeating: boolean;
+}
+
+export function isFollowUpDateValid(dueDate: CalendarDate, logDate: CalendarDate): boolean {
+  const dayCount = countDaysBetween(logDate, dueDate);
+  return dayCount >= 1 && dayCount <= MAX_FOLLOW_UP_DAY_COUNT;
 }
 
 /** Returns what remains of `followUps` after they are completed on `completionDate`. */

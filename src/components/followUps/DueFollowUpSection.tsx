@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { useDueFollowUpGroups, useFollowUps } from '../../hooks/followUps/useFollowUps';
+import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
+import { useFormatters } from '../../hooks/useFormatters';
+import { QueryFallback } from '../ui/feedback/QueryStates';
+import { SectionHeader } from '../ui/layout/Section';
+import { FollowUpRow } from './FollowUpRow';
+import { PagedRowCard } from './PagedRowCard';
+
+/** The section of the plant list below "Time to Water". Renders nothing while none is due. */
+export function DueFollowUpSection(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const isSelecting = useIsSelecting();
+  const query = useFollowUps();
+  const groups = useDueFollowUpGroups();
+  if (query.isError) return <QueryFallback query={query} />;
+  if (groups.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={t('followUps.title')} detail={formatNumber(groups.length)} />
+      <PagedRowCard
+        items={groups}
+        renderRow={(group) => (
+          <FollowUpRow key={group.key} group={group} isDisabled={isSelecting} />
+        )}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 } });

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { usePlantFollowUpGroups } from '../../hooks/followUps/useFollowUps';
+import { useToday } from '../../hooks/useToday';
+import { FollowUpRow } from './FollowUpRow';
+import { PagedRowCard } from './PagedRowCard';
+
+/** The plant's due follow-ups, which show above its tabs. Later ones are in its care log. */
+export function PlantDueFollowUps({ plantId }: { plantId: string }): ReactElement | null {
+  const today = useToday();
+  const groups = usePlantFollowUpGroups(plantId).filter(({ dueDate }) => dueDate <= today);
+  if (groups.length === 0) return null;
+  return (
+    <PagedRowCard
+      items={groups}
+      renderRow={(group) => <FollowUpRow key={group.key} isOnPlantScreen group={group} />}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { defineScreenshots } from './screenshotTest';
+
+defineScreenshots('follow-ups in the list', async (driver) => {
+  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const rowPattern = new RegExp(`^${t('followUps.action.pesticide')}`);
+  await openApp('scenario=largeCollection');
+  await findByRole('button', rowPattern).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await captureScreen('follow-ups-list');
+  await pressButton(rowPattern);
+  await captureScreen('follow-ups-sheet');
+});
+
+defineScreenshots('follow-ups on a plant', async (driver) => {
+  const { t, openApp, pressButton, findByRole, scrollBy, captureScreen } = driver;
+  await openApp('scenario=demo&notifications=denied', '/plant/demo-2');
+  await captureScreen('follow-ups-plant-due');
+  await pressButton(t('careLog.add'));
+  await findByRole('radio', t('careType.repotting')).click();
+  await findByRole('switch', t('careLog.keepDry', { count: 10 })).click();
+  await captureScreen('follow-ups-form');
+  await findByRole('radio', t('common.days', { count: 14 })).click();
+  await findByRole('switch', t('followUps.repeat', { count: 14 })).click();
+  await scrollBy(400);
+  await captureScreen('follow-ups-form-repeating');
+  await pressButton(t('common.save'));
+  await findByRole('button', t('common.undo')).waitFor();
+  await scrollBy(400);
+  await captureScreen('follow-ups-plant-upcoming');
+});
