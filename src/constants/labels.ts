@@ -1,14 +1,3 @@
-/** In points (1/72 inch). */
-export const PAPER_SIZES = {
-  a4: { width: 595, height: 842 },
-  letter: { width: 612, height: 792 },
-} as const;
-
-export type PaperSize = keyof typeof PAPER_SIZES;
-
-/** Regions whose usual paper size is Letter. */
-export const LETTER_REGIONS = ['US', 'CA', 'MX', 'CL', 'CO', 'PH'];
-
 /** In points. `nameBox` and `detailsBox` limit the text beside the QR code. */
 export const LABEL_FORMATS = {
   /** 63.5 × 25.4 mm. */
@@ -39,8 +28,5 @@ export const LABEL_FORMATS = {
 export const LABEL_SIZES = ['standard', 'stake'] as const;
 
 export type LabelSize = (typeof LABEL_SIZES)[number];
-
-/** In points. Most printers cannot print closer to the edge. */
-export const MIN_PAGE_MARGIN = 24;
 
 export const LABEL_COLORS = { ink: '#000000', paper: '#FFFFFF', cutLine: '#8A8A8A' } as const;

@@ -3,6 +3,7 @@ export const QUERY_KEYS = {
   database: ['database'],
   lastChangeTime: ['database', 'lastChangeTime'],
   settings: ['database', 'settings'],
+  sitterSheet: ['database', 'settings', 'sitterSheet'],
   /** Values that depend on both the plant count and the entitlement. */
   plantCapacity: ['database', 'plantCapacity'],
   plantList: ['database', 'plantList'],

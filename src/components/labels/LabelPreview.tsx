@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { LABEL_COLORS, LABEL_FORMATS, type LabelSize } from '../../constants/labels';
-import {
-  createLabelContent,
-  LABEL_LINE_HEIGHT,
-  LABEL_TEXT_GAP,
-} from '../../utils/documents/labelLayout';
+import { PRINT_LINE_HEIGHT } from '../../utils/documents/fitFontSize';
+import { createLabelContent, LABEL_TEXT_GAP } from '../../utils/documents/labelLayout';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { PlantName } from '../shared/PlantName';
 import { Text } from '../ui/Text';
@@ -25,7 +22,7 @@ function getFontStyle(printedFontSize: number): {
   color: string;
 } {
   const fontSize = printedFontSize * PREVIEW_SCALE;
-  return { fontSize, lineHeight: fontSize * LABEL_LINE_HEIGHT, color: LABEL_COLORS.ink };
+  return { fontSize, lineHeight: fontSize * PRINT_LINE_HEIGHT, color: LABEL_COLORS.ink };
 }
 
 /** An enlarged picture of the printed label, so it follows neither the theme nor the text size. */

@@ -1,17 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { usePrintLabels } from '../../hooks/labels/usePrintLabels';
 import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
+import { usePrintLabels } from '../../hooks/printing/usePrinting';
 import { filterPlantsToLabel, getSheetLayout } from '../../utils/documents/labelLayout';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
-import { Button } from '../ui/Button';
+import { PrintFooter } from '../printing/PrintFooter';
 import { Notice } from '../ui/feedback/Notice';
-import { ProgressBar } from '../ui/feedback/ProgressBar';
 import { Card } from '../ui/layout/Card';
-import { Screen, ScreenContent, ScreenFooter } from '../ui/layout/Screen';
+import { Screen, ScreenContent } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { Section } from '../ui/layout/Section';
 import { Text } from '../ui/Text';
@@ -62,28 +61,11 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           </Card>
         </Section>
       </ScreenContent>
-      {!printing.isRunning ? (
-        <ScreenFooter>
-          <Button
-            icon="printer-outline"
-            label={t('labels.print')}
-            onPress={() => printing.startCommand({ t, plants, sheetFormat, output: 'print' })}
-          />
-          <Button
-            variant="text"
-            label={t('labels.share')}
-            onPress={() => printing.startCommand({ t, plants, sheetFormat, output: 'share' })}
-          />
-        </ScreenFooter>
-      ) : (
-        <ScreenFooter>
-          <Text color="textSecondary" align="center">
-            {t('labels.preparing')}
-          </Text>
-          <ProgressBar label={t('labels.preparing')} progressFraction={printing.progressFraction} />
-          <Button variant="text" label={t('common.cancel')} onPress={printing.cancelCommand} />
-        </ScreenFooter>
-      )}
+      <PrintFooter
+        printing={printing}
+        progressLabel={t('labels.preparing')}
+        onStart={(output) => printing.startCommand({ t, plants, sheetFormat, output })}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { LABEL_FORMATS, LABEL_SIZES, type PaperSize } from '../../constants/labels';
+import { LABEL_FORMATS, LABEL_SIZES } from '../../constants/labels';
 import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
 import { useUpdateSettings } from '../../hooks/settings/useSettings';
 import { convertToMillimeters } from '../../utils/documents/labelLayout';
+import { PaperSizeField } from '../printing/PaperSizeField';
 import { Section } from '../ui/layout/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
@@ -29,16 +30,7 @@ export function SheetFormatFields(): ReactElement {
           })}
         </Text>
       </Section>
-      <Section label={t('labels.paperSize')}>
-        <SegmentedControl<PaperSize>
-          options={[
-            { value: 'a4', label: t('labels.a4') },
-            { value: 'letter', label: t('labels.letter') },
-          ]}
-          value={sheetFormat.paperSize}
-          onChange={(paperSize) => updateSettings({ paperSize })}
-        />
-      </Section>
+      <PaperSizeField />
     </>
   );
 }

@@ -18,6 +18,7 @@ import { BulkEditScreen } from '../plants/form/BulkEditScreen';
 import { PlantFormScreen } from '../plants/form/PlantFormScreen';
 import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SeasonsScreen } from '../settings/SeasonsScreen';
+import { TripScreen } from '../trip/TripScreen';
 import type { RootStackParams } from './routes';
 import { Tabs } from './Tabs';
 
@@ -33,6 +34,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />
+      <Stack.Screen name="Trip" component={TripScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />
       <Stack.Screen name="ImportSpreadsheet" component={ImportSpreadsheetScreen} />

@@ -49,6 +49,7 @@ export type RootStackParams = {
   RenameLocation: { location: string };
   /** `plantIds` are the due plants that the round covers. */
   WateringRound: { plantIds: string[] };
+  Trip: undefined;
   Seasons: undefined;
   Currency: undefined;
   Export: undefined;

@@ -14,6 +14,7 @@ export function undoChange(context: CommandContext, record: UndoRecord): Promise
     if (record.previousLocationFilter !== undefined) {
       await upsertSettings(session, { locationFilter: record.previousLocationFilter });
     }
+    if (record.previousTrip) await upsertSettings(session, record.previousTrip);
     for (const { removed, added } of [...(record.followUpChanges ?? [])].reverse()) {
       await saveFollowUpChange(session, { removed: added, added: removed });
     }

@@ -1,12 +1,20 @@
-import { eq, ne, sql } from 'drizzle-orm';
+import { eq, notInArray, sql } from 'drizzle-orm';
 import type { Timestamp } from '../domain/calendar/calendarDate';
 import { AppError } from '../domain/errors';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
+import type { SitterSheet } from '../domain/trip/trip';
 import type { Session } from './Database';
 import { settings } from './schema';
 
-/** Changes with every write, so it is kept out of `Settings`, which most screens observe. */
-const LAST_CHANGE_KEY = 'lastChangeAt';
+/** The rows that are kept out of `Settings`, which most screens observe. */
+interface UnobservedSettings {
+  /** Changes with every write. */
+  lastChangeAt: Timestamp;
+  /** Can hold thousands of ids. */
+  sitterSheet: SitterSheet | null;
+}
+
+const UNOBSERVED_KEYS: (keyof UnobservedSettings)[] = ['lastChangeAt', 'sitterSheet'];
 
 /** SQLite has no checksums, so damage inside a long value shows only here. */
 function parseSettingValue({ key, value }: typeof settings.$inferSelect): unknown {
@@ -18,7 +26,10 @@ function parseSettingValue({ key, value }: typeof settings.$inferSelect): unknow
 }
 
 export async function selectSettings(session: Session): Promise<Settings> {
-  const rows = await session.select().from(settings).where(ne(settings.key, LAST_CHANGE_KEY));
+  const rows = await session
+    .select()
+    .from(settings)
+    .where(notInArray(settings.key, UNOBSERVED_KEYS));
   const storedSettings = Object.fromEntries(rows.map((row) => [row.key, parseSettingValue(row)]));
   return { ...DEFAULT_SETTINGS, ...storedSettings };
 }
@@ -30,7 +41,7 @@ export async function hasStoredSetting(session: Session, key: keyof Settings): P
 
 export async function upsertSettings(
   session: Session,
-  changes: Partial<Settings & { [LAST_CHANGE_KEY]: Timestamp }>,
+  changes: Partial<Settings & UnobservedSettings>,
 ): Promise<void> {
   const rows = Object.entries(changes).map(([key, value]) => ({
     key,
@@ -42,7 +53,18 @@ export async function upsertSettings(
     .onConflictDoUpdate({ target: settings.key, set: { value: sql`excluded.value` } });
 }
 
-export async function selectLastChangeTime(session: Session): Promise<Timestamp | null> {
-  const [row] = await session.select().from(settings).where(eq(settings.key, LAST_CHANGE_KEY));
-  return row ? (parseSettingValue(row) as Timestamp) : null;
+async function selectUnobservedSetting<Key extends keyof UnobservedSettings>(
+  session: Session,
+  key: Key,
+): Promise<UnobservedSettings[Key] | null> {
+  const [row] = await session.select().from(settings).where(eq(settings.key, key));
+  return row ? (parseSettingValue(row) as UnobservedSettings[Key]) : null;
+}
+
+export function selectLastChangeTime(session: Session): Promise<Timestamp | null> {
+  return selectUnobservedSetting(session, 'lastChangeAt');
+}
+
+export function selectSitterSheet(session: Session): Promise<SitterSheet | null> {
+  return selectUnobservedSetting(session, 'sitterSheet');
 }

@@ -1,16 +1,12 @@
 import type { TFunction } from 'i18next';
 import { encode } from 'uqr';
-import {
-  LABEL_FORMATS,
-  type LabelSize,
-  MIN_PAGE_MARGIN,
-  PAPER_SIZES,
-  type PaperSize,
-} from '../../constants/labels';
+import { LABEL_FORMATS, type LabelSize } from '../../constants/labels';
 import { LINK_PREFIX, PLANT_LINK_PATH } from '../../constants/links';
+import { MIN_PAGE_MARGIN, PAPER_SIZES, type PaperSize } from '../../constants/paper';
 import { formatBotanicalName, type NameSegment } from '../domain/names/formatBotanicalName';
 import { isActiveStatus, type Plant } from '../domain/plants/plant';
 import { joinDetails } from '../localization/joinDetails';
+import { fitFontSize } from './fitFontSize';
 
 export interface SheetFormat {
   paperSize: PaperSize;
@@ -28,17 +24,10 @@ export interface QrCodePath {
   path: string;
 }
 
-interface TextBox {
-  height: number;
-  maxFontSize: number;
-}
-
-export const LABEL_LINE_HEIGHT = 1.15;
 /** In points, between the name and the details. */
 export const LABEL_TEXT_GAP = 2;
 
 const MILLIMETERS_PER_POINT = 25.4 / 72;
-const MIN_FONT_SIZE = 3;
 
 export function getSheetLayout({ paperSize, labelSize }: SheetFormat): SheetLayout {
   const { width, height } = PAPER_SIZES[paperSize];
@@ -56,38 +45,6 @@ export function convertToMillimeters(pointCount: number): number {
 export function filterPlantsToLabel(selectedPlants: Plant[]): Plant[] {
   const activePlants = selectedPlants.filter(({ status }) => isActiveStatus(status));
   return activePlants.length > 0 ? activePlants : selectedPlants;
-}
-
-/** Returns an upper estimate in em. The print view runs no script that could measure text. */
-function estimateTextWidth(text: string): number {
-  const narrowCount = text.match(/[a-ln-vx-z\d\s.,'‘’()-]/g)?.length ?? 0;
-  return narrowCount * 0.56 + (text.length - narrowCount);
-}
-
-function countLines(wordWidths: number[], lineWidth: number): number {
-  let lineCount = 0;
-  let remainingWidth = 0;
-  for (const wordWidth of wordWidths) {
-    if (wordWidth > remainingWidth) {
-      const addedLineCount = Math.ceil(wordWidth / lineWidth);
-      lineCount += addedLineCount;
-      remainingWidth = addedLineCount * lineWidth;
-    }
-    remainingWidth -= wordWidth;
-  }
-  return lineCount;
-}
-
-function fitFontSize(text: string, width: number, { height, maxFontSize }: TextBox): number {
-  const wordWidths = text.split(/\s+/).map((word) => estimateTextWidth(`${word} `));
-  let fontSize = maxFontSize;
-  while (
-    fontSize > MIN_FONT_SIZE &&
-    countLines(wordWidths, width / fontSize) * fontSize * LABEL_LINE_HEIGHT > height
-  ) {
-    fontSize -= 0.5;
-  }
-  return fontSize;
 }
 
 /** Returns one rectangle per horizontal run of dark modules, as SVG path data. */

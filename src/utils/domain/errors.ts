@@ -5,6 +5,7 @@ export type ErrorCode =
   | 'databaseTooNew'
   | 'plantLimit'
   | 'recordNotFound'
+  | 'sheetTooLarge'
   | 'storageFull'
   | 'storeUnreachable';
 

@@ -1,6 +1,7 @@
 import type { CalendarDate } from './calendar/calendarDate';
 import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
+import type { SitterSheet, Trip } from './trip/trip';
 
 /** New values for some columns of one plant. */
 export type PlantPatch = Pick<PlantRecord, 'id'> & Partial<PlantRecord>;
@@ -20,6 +21,7 @@ export interface UndoRecord {
   followUpChanges?: FollowUpChange[];
   /** Set when the write renamed the location of the list's filter. */
   previousLocationFilter?: string;
+  previousTrip?: { trip: Trip | null; sitterSheet: SitterSheet };
 }
 
 export function getChangedPlantIds(record: UndoRecord): string[] {

@@ -12,3 +12,13 @@ export interface Printer {
   /** Renders a PDF and opens it in the share sheet. */
   sharePdf(document: PrintDocument): Promise<void>;
 }
+
+export type PrintOutput = 'print' | 'share';
+
+export function outputDocument(
+  printer: Printer,
+  document: PrintDocument,
+  output: PrintOutput,
+): Promise<void> {
+  return output === 'print' ? printer.printDocument(document) : printer.sharePdf(document);
+}

@@ -12,6 +12,7 @@ import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { OwnershipResult } from '../../../utils/domain/search/ownership';
 import { ReminderPermissionPrompt } from '../../care/ReminderPermissionNotice';
 import { BackupPrompt } from '../../importExport/BackupPrompt';
+import { TripPrompt } from '../../trip/TripPrompt';
 import { List } from '../../ui/layout/List';
 import { FilterSpacer } from '../filter/FilterSpacer';
 import { CollapsingHeader } from '../listHeader/CollapsingHeader';
@@ -115,6 +116,7 @@ export const PlantList = memo(function PlantList({
             ) : (
               <>
                 <ShortcutRow />
+                <TripPrompt />
                 <ReminderPermissionPrompt />
                 <BackupPrompt />
               </>

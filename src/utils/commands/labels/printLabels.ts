@@ -4,12 +4,13 @@ import type { TaskControl } from '../../common/taskControl';
 import { createLabelContent, type SheetFormat } from '../../documents/labelLayout';
 import { createLabelDocument, renderLabel } from '../../documents/labelSheet';
 import type { Plant } from '../../domain/plants/plant';
+import { outputDocument, type PrintOutput } from '../../services/Printer';
 import type { CommandContext } from '../CommandContext';
 
 export interface PrintLabelsInput {
   plants: Plant[];
   sheetFormat: SheetFormat;
-  output: 'print' | 'share';
+  output: PrintOutput;
   t: TFunction;
 }
 
@@ -22,6 +23,5 @@ export async function printLabels(
   await forEachInBatches(plants, control, (plant) => {
     labels.push(renderLabel(createLabelContent(plant, sheetFormat.labelSize, t)));
   });
-  const document = createLabelDocument(labels, sheetFormat);
-  await (output === 'print' ? printer.printDocument(document) : printer.sharePdf(document));
+  await outputDocument(printer, createLabelDocument(labels, sheetFormat), output);
 }

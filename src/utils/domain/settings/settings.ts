@@ -1,11 +1,13 @@
-import type { LabelSize, PaperSize } from '../../../constants/labels';
+import type { LabelSize } from '../../../constants/labels';
 import type { Language } from '../../../constants/languages';
+import type { PaperSize } from '../../../constants/paper';
 import { HEMISPHERE_START_MONTHS } from '../../../constants/watering';
 import type { Timestamp } from '../calendar/calendarDate';
 import type { SeasonConfig } from '../care/seasons';
 import type { PlantFilter } from '../plants/plantFilter';
 import type { PlantDraft } from '../plants/plantForm';
 import type { PlantSort } from '../plants/plantSort';
+import type { Trip } from '../trip/trip';
 
 export type Appearance = 'system' | 'light' | 'dark';
 export type PlantLayout = 'list' | 'gallery';
@@ -29,6 +31,7 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   /** The paper of printed documents. `null` follows the device's region. */
   paperSize: PaperSize | null;
   labelSize: LabelSize;
+  trip: Trip | null;
   lastBackupAt: Timestamp | null;
   /** The time of the oldest change that no backup contains. */
   firstUnexportedChangeAt: Timestamp | null;
@@ -59,6 +62,7 @@ export const DEFAULT_SETTINGS: Settings = {
   plantLayout: 'list',
   paperSize: null,
   labelSize: 'standard',
+  trip: null,
   lastBackupAt: null,
   firstUnexportedChangeAt: null,
   backupPromptDismissedAt: null,

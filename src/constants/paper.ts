@@ -1,0 +1,13 @@
+/** In points (1/72 inch). */
+export const PAPER_SIZES = {
+  a4: { width: 595, height: 842 },
+  letter: { width: 612, height: 792 },
+} as const;
+
+export type PaperSize = keyof typeof PAPER_SIZES;
+
+/** Regions whose usual paper size is Letter. */
+export const LETTER_REGIONS = ['US', 'CA', 'MX', 'CL', 'CO', 'PH'];
+
+/** In points. Most printers cannot print closer to the edge. */
+export const MIN_PAGE_MARGIN = 24;

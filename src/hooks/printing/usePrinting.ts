@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { printLabels, type PrintLabelsInput } from '../../utils/commands/labels/printLabels';
+import {
+  printSitterSheet,
+  type PrintSitterSheetInput,
+} from '../../utils/commands/trip/printSitterSheet';
+import { useToast } from '../ui/useToast';
+import { type CancellableCommand, useCancellableCommand } from '../useCancellableCommand';
+
+function useErrorToast(error: Error | null): void {
+  const { showError } = useToast();
+  useEffect(() => {
+    if (error) showError(error);
+  }, [error, showError]);
+}
+
+export function usePrintLabels(): CancellableCommand<PrintLabelsInput, void> {
+  const printing = useCancellableCommand(printLabels, { writes: 'none' });
+  useErrorToast(printing.error);
+  return printing;
+}
+
+export function usePrintSitterSheet(): CancellableCommand<PrintSitterSheetInput, void> {
+  const printing = useCancellableCommand(printSitterSheet, { writes: 'settings' });
+  useErrorToast(printing.error);
+  return printing;
+}
