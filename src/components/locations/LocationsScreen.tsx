@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocations } from '../../hooks/locations/useLocations';
@@ -5,6 +6,7 @@ import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useToday } from '../../hooks/useToday';
 import { filterDuePlants } from '../../utils/domain/care/watering';
 import { getLocationKey } from '../../utils/domain/locations/location';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
 import { Grid } from '../ui/layout/Grid';
 import { Screen } from '../ui/layout/Screen';
@@ -16,6 +18,7 @@ import { StartRoundButton } from './StartRoundButton';
 
 export function LocationsScreen(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { plants, groups } = useLocations();
   const today = useToday();
   const columnCount = useIsStackedLayout() ? 1 : 2;
@@ -46,6 +49,13 @@ export function LocationsScreen(): ReactElement {
       />
       <LocationFooter>
         <StartRoundButton duePlants={filterDuePlants(plants, today)} style={FOOTER_BUTTON_STYLE} />
+        <Button
+          variant="tinted"
+          icon="bag-suitcase-outline"
+          label={t('trip.title')}
+          style={FOOTER_BUTTON_STYLE}
+          onPress={() => navigation.navigate('Trip')}
+        />
       </LocationFooter>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { groupPlantsByLocation } from '../../utils/domain/locations/location';
 import type { Plant } from '../../utils/domain/plants/plant';
-import { createNameComparator } from '../../utils/domain/trip/trip';
+import { sortPlantsByName } from '../../utils/domain/plants/plantSort';
 import { getSegmentPosition, type SegmentPosition } from '../ui/layout/Card';
 import type { TripGroup, TripSection } from './tripSections';
 
@@ -22,10 +22,8 @@ export function createTripItems(
   collator: Intl.Collator,
 ): TripItem[] {
   function createRows(group: TripGroup, isExpanded: boolean): TripRow[] {
-    const visiblePlants = isExpanded ? [...group.plants] : [];
-    visiblePlants.sort(createNameComparator(visiblePlants, collator));
-    const plantRows = groupPlantsByLocation(visiblePlants, collator)
-      .flatMap(({ plants }) => plants)
+    const plantRows = groupPlantsByLocation(isExpanded ? group.plants : [], collator)
+      .flatMap(({ plants }) => sortPlantsByName(plants, collator))
       .map((plant): TripRow => ({ type: 'plant', key: `${group.key}:${plant.id}`, group, plant }));
     return [{ type: 'group', key: group.key, group, isExpanded }, ...plantRows];
   }

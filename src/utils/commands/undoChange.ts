@@ -11,10 +11,7 @@ export function undoChange(context: CommandContext, record: UndoRecord): Promise
   return changeCollection(context, async ({ session }) => {
     await deleteCareLogRows(session, record.createdLogIds);
     await updatePlants(session, record.previousPlants);
-    if (record.previousLocationFilter !== undefined) {
-      await upsertSettings(session, { locationFilter: record.previousLocationFilter });
-    }
-    if (record.previousTrip) await upsertSettings(session, record.previousTrip);
+    if (record.previousSettings) await upsertSettings(session, record.previousSettings);
     for (const { removed, added } of [...(record.followUpChanges ?? [])].reverse()) {
       await saveFollowUpChange(session, { removed: added, added: removed });
     }

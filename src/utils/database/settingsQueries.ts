@@ -1,18 +1,14 @@
 import { eq, notInArray, sql } from 'drizzle-orm';
 import type { Timestamp } from '../domain/calendar/calendarDate';
 import { AppError } from '../domain/errors';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings/settings';
+import {
+  DEFAULT_SETTINGS,
+  type Settings,
+  type UnobservedSettings,
+} from '../domain/settings/settings';
 import type { SitterSheet } from '../domain/trip/trip';
 import type { Session } from './Database';
 import { settings } from './schema';
-
-/** The rows that are kept out of `Settings`, which most screens observe. */
-interface UnobservedSettings {
-  /** Changes with every write. */
-  lastChangeAt: Timestamp;
-  /** Can hold thousands of ids. */
-  sitterSheet: SitterSheet | null;
-}
 
 const UNOBSERVED_KEYS: (keyof UnobservedSettings)[] = ['lastChangeAt', 'sitterSheet'];
 

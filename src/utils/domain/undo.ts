@@ -1,7 +1,7 @@
 import type { CalendarDate } from './calendar/calendarDate';
 import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
-import type { SitterSheet, Trip } from './trip/trip';
+import type { Settings, UnobservedSettings } from './settings/settings';
 
 /** New values for some columns of one plant. */
 export type PlantPatch = Pick<PlantRecord, 'id'> & Partial<PlantRecord>;
@@ -19,9 +19,7 @@ export interface UndoRecord {
   previousPlants: PlantPatch[];
   /** In order of execution. */
   followUpChanges?: FollowUpChange[];
-  /** Set when the write renamed the location of the list's filter. */
-  previousLocationFilter?: string;
-  previousTrip?: { trip: Trip | null; sitterSheet: SitterSheet };
+  previousSettings?: Partial<Settings & UnobservedSettings>;
 }
 
 export function getChangedPlantIds(record: UndoRecord): string[] {
@@ -41,10 +39,16 @@ export function mergeUndoRecords(records: UndoRecord[]): UndoRecord {
     // The earliest value of a column is the one from before the transaction.
     patchesById.set(patch.id, { ...patch, ...patchesById.get(patch.id) });
   }
+  let previousSettings: UndoRecord['previousSettings'];
+  for (const record of records) {
+    if (record.previousSettings) {
+      previousSettings = { ...record.previousSettings, ...previousSettings };
+    }
+  }
   return {
     createdLogIds: records.flatMap(({ createdLogIds }) => createdLogIds),
     previousPlants: [...patchesById.values()],
     followUpChanges: records.flatMap(({ followUpChanges = [] }) => followUpChanges),
-    previousLocationFilter: records.flatMap((record) => record.previousLocationFilter ?? [])[0],
+    previousSettings,
   };
 }

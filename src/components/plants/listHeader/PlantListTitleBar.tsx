@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
@@ -10,6 +11,7 @@ import { MenuSheet } from '../../ui/sheet/MenuSheet';
 
 export function PlantListTitleBar(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openInsights = useOpenInsights();
   const openLocations = useOpenLocations();
   const openNewPlantForm = useOpenNewPlantForm();
@@ -31,6 +33,11 @@ export function PlantListTitleBar(): ReactElement {
               onPress: () => setSelection([]),
             },
             { icon: 'map-marker-outline', label: t('locations.title'), onPress: openLocations },
+            {
+              icon: 'bag-suitcase-outline',
+              label: t('trip.title'),
+              onPress: () => navigation.navigate('Trip'),
+            },
             { icon: 'chart-donut', label: t('insights.title'), onPress: openInsights },
           ]}
           onClose={() => setIsMenuOpen(false)}

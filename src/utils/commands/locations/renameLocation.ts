@@ -43,7 +43,7 @@ export function renameLocation(
       previousPlants: plants.map(({ id, location, previousLocation, updatedAt }) => {
         return { id, location, previousLocation, updatedAt };
       }),
-      previousLocationFilter: isFilterRenamed ? oldName : undefined,
+      previousSettings: isFilterRenamed ? { locationFilter: oldName } : undefined,
     };
   });
 }

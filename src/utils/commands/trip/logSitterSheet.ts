@@ -27,7 +27,7 @@ export function logSitterSheet(context: CommandContext): Promise<SheetLogResult>
       records.push(await saveCareLogs(context, transaction, { plantIds, fields }));
     }
     await upsertSettings(session, { trip: null, sitterSheet: null });
-    const previousTrip = { trip: settings.trip, sitterSheet: sheet };
-    return { ...mergeUndoRecords(records), previousTrip, waterings };
+    const previousSettings = { trip: settings.trip, sitterSheet: sheet };
+    return { ...mergeUndoRecords(records), previousSettings, waterings };
   });
 }

@@ -3,7 +3,8 @@ import type { PaperSize } from '../../../constants/paper';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { getLocationKey, groupPlantsByLocation } from '../../domain/locations/location';
 import type { Plant } from '../../domain/plants/plant';
-import { createNameComparator, listWateredPlants } from '../../domain/trip/trip';
+import { sortPlantsByName } from '../../domain/plants/plantSort';
+import { listWateredPlants } from '../../domain/trip/trip';
 import { countSheetEntries, type TripPlan } from '../../domain/trip/tripPlan';
 import type { Formatters } from '../../localization/formatters';
 import type { JpegOptions } from '../../services/ImageProcessor';
@@ -59,7 +60,6 @@ export function createSections(plan: TripPlan, { formatters }: SheetOptions): Sh
   const wateredLocationKeys = new Set(
     wateredPlants.map(({ location }) => getLocationKey(location)),
   );
-  const compareNames = createNameComparator([...wateredPlants, ...dryPlants], collator);
   const photoFormat =
     countSheetEntries(plan) > MAX_ENTRY_COUNT_FOR_LARGE_CELLS
       ? CELL_FORMATS.small
@@ -69,7 +69,7 @@ export function createSections(plan: TripPlan, { formatters }: SheetOptions): Sh
     const locationRows = groupPlantsByLocation(sectionPlants, collator).map(
       ({ location, plants }) => ({
         location,
-        plants: plants.sort(compareNames),
+        plants: sortPlantsByName(plants, collator),
         isSummary:
           location !== null &&
           plants.length >= MIN_PLANT_COUNT_FOR_SUMMARY &&

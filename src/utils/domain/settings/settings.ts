@@ -7,7 +7,7 @@ import type { SeasonConfig } from '../care/seasons';
 import type { PlantFilter } from '../plants/plantFilter';
 import type { PlantDraft } from '../plants/plantForm';
 import type { PlantSort } from '../plants/plantSort';
-import type { Trip } from '../trip/trip';
+import type { SitterSheet, Trip } from '../trip/trip';
 
 export type Appearance = 'system' | 'light' | 'dark';
 export type PlantLayout = 'list' | 'gallery';
@@ -42,6 +42,14 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   cameraLaunchedAt: Timestamp | null;
   /** Set while the photo picker is open, during which Android may restart the app. */
   photoPickerTarget: PhotoTarget | null;
+}
+
+/** The rows that are kept out of `Settings`, which most screens observe. */
+export interface UnobservedSettings {
+  /** Changes with every write. */
+  lastChangeAt: Timestamp;
+  /** Can hold thousands of ids. */
+  sitterSheet: SitterSheet | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {

@@ -1,7 +1,6 @@
 import { MAX_TRIP_DAY_COUNT } from '../../../constants/trip';
 import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
-import { getFullName, type Plant } from '../plants/plant';
-import { rankNames } from '../plants/plantSort';
+import type { Plant } from '../plants/plant';
 
 /** The collector waters on both dates, and the sitter on the days between them. */
 export interface TripDates {
@@ -52,16 +51,6 @@ export function countWaterings(days: WateringDay[]): number {
 /** Returns each plant once. */
 export function listWateredPlants(days: WateringDay[]): Plant[] {
   return [...new Set(days.flatMap(({ plants }) => plants))];
-}
-
-/** Collates the names of `plants` once, and returns a fast comparison of any two of them. */
-export function createNameComparator(
-  plants: Plant[],
-  collator: Intl.Collator,
-): (first: Plant, second: Plant) => number {
-  const nameRanks = rankNames(plants.map(getFullName), collator);
-  const getRank = (plant: Plant): number => nameRanks.get(getFullName(plant)) ?? 0;
-  return (first, second) => getRank(first) - getRank(second);
 }
 
 /** Returns the days of `sheet` after `departureDate` and before `today`. */
