@@ -2,7 +2,7 @@ import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { zipSync } from 'fflate';
 
 import { BYTES_PER_MEBIBYTE } from '../../../../constants/archive';
-import { MAX_EXPANDED_WORKBOOK_MEBIBYTES } from '../../../../constants/spreadsheet/spreadsheetLimits';
+import { MAX_EXPANDED_WORKBOOK_MEBIBYTES, MAX_SPREADSHEET_CELL_COUNT } from '../../../../constants/spreadsheet/spreadsheetLimits';
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { ReadHandle } from '../../../services/FileStore';
 import { isWorkbookEntry } from '../../importFileType';
@@ -11,12 +11,12 @@ import { readEntryBytes, type ZipEntry } from '../../zip/zipEntry';
 import { listZipEntries } from '../../zip/zipReader';
 import { defineEastAsianFormats } from './defineEastAsianFormats';
 import { assertSheetRowCount } from './sheetLimits';
-import { countWorksheetRows, hasDistantColumn } from './worksheetXml';
+import { measureWorksheet } from './worksheetXml';
 
 export interface ExpandedWorkbook {
   /** The workbook's XML entries as an uncompressed ZIP. */
   zipBytes: Uint8Array;
-  /** A sheet has a cell so far to the right that one array per row would be mostly empty. */
+  /** So many rows have a cell far to the right that one array per row would exhaust the heap. */
   isSparse: boolean;
 }
 
@@ -55,18 +55,18 @@ export async function expandWorkbook(
   assertExpandedSize(entries);
 
   const bytesByName: Record<string, Uint8Array> = {};
-  let isSparse = false;
+  let denseCellCount = 0;
   for (const entry of entries) {
     // Only ASCII markup is inspected, and Latin-1 preserves every other byte.
     let bytes = await readEntryBytes(handle, entry);
     if (WORKSHEET_ENTRY_PATTERN.test(entry.name)) {
-      const xml = latin1toString(bytes);
-      assertSheetRowCount(countWorksheetRows(xml));
-      isSparse ||= hasDistantColumn(xml);
+      const size = measureWorksheet(latin1toString(bytes));
+      assertSheetRowCount(size.rowCount);
+      denseCellCount += size.denseCellCount;
     } else if (STYLES_ENTRY_PATTERN.test(entry.name)) {
       bytes = latin1fromString(defineEastAsianFormats(latin1toString(bytes), legacyEncoding));
     }
     bytesByName[entry.name] = bytes;
   }
-  return { zipBytes: zipSync(bytesByName, { level: 0 }), isSparse };
+  return { zipBytes: zipSync(bytesByName, { level: 0 }), isSparse: denseCellCount > MAX_SPREADSHEET_CELL_COUNT };
 }

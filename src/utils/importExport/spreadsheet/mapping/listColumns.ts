@@ -1,3 +1,4 @@
+import { getColumnLetters } from '../columnLetters';
 import { getDataRows, getHeaders, type Sheet } from '../spreadsheet';
 
 export interface Column {
@@ -14,14 +15,6 @@ export interface Column {
 }
 
 const SAMPLE_COUNT = 20;
-const ALPHABET_LENGTH = 26;
-
-/** Returns the letters by which a spreadsheet app names the column: A, B, … Z, AA. */
-function getColumnLetters(columnIndex: number): string {
-  const letter = String.fromCharCode('A'.charCodeAt(0) + (columnIndex % ALPHABET_LENGTH));
-  const prefixIndex = Math.floor(columnIndex / ALPHABET_LENGTH) - 1;
-  return prefixIndex < 0 ? letter : getColumnLetters(prefixIndex) + letter;
-}
 
 export function matchesMostSamples(
   { samples }: Column,
