@@ -125,6 +125,23 @@ it.each([
   expect(readCells(text, { allowsDittoMarks: true })).toEqual(expectedCells);
 });
 
+it.each([
+  ['a stray quote and an inch mark', 'a,b,c\nd,"big,3\ne,f,4\ng,h,5"'],
+  ['a ditto mark and an inch mark', 'a,b,c\nd,",3\ne,f,5"'],
+  ['a ditto mark and an inch mark of one column', 'a,b\nc,"\nd,2\ne,5"'],
+  ['the ditto marks of a single column', 'a\n"\nb\n"'],
+])('keeps the rows between %s', (_description, text) => {
+  const expectedCells = text.split('\n').map((line) => line.split(','));
+  expect(readCells(text, { allowsDittoMarks: true })).toEqual(expectedCells);
+});
+
+it.each([
+  ['whose lines are as wide as the table', 'a,b\nc,"one\ntwo, three"', 'one\ntwo, three'],
+  ['in a short row', 'a,b,c\nd,e,f\nc,"one\ntwo"', 'one\ntwo'],
+])('keeps a quoted note %s as one cell', (_description, text, expectedNote) => {
+  expect(readCells(text, { allowsDittoMarks: true }).at(-1)).toEqual(['c', expectedNote]);
+});
+
 it.each(['\nnote\n', ',,'])('does not read the quotes around %j as ditto marks', (cell) => {
   expect(readCells(`a,b\nc,"${cell}"`, { allowsDittoMarks: true })[1]).toEqual(['c', cell]);
 });

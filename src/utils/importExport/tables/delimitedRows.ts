@@ -13,7 +13,7 @@ export interface TableRow {
 export interface RowParserOptions {
   /** When absent, it is detected from the first chunk. The text's own `sep=` line overrides it. */
   delimiter?: string;
-  /** The text may be typed by hand, with an unescaped `"` as a ditto mark. */
+  /** The text may be typed by hand, with an unescaped `"` as a ditto or inch mark. */
   allowsDittoMarks?: boolean;
   /** Receives the length of each row, an unfinished one included, and throws to refuse it. */
   assertRowLength?: (rowLength: number) => void;
@@ -24,6 +24,7 @@ export type RowParser = (chunk: string, isLastChunk: boolean) => Generator<Table
 
 // Excel reads this first line as the delimiter, and does not show it as a row.
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t]*(?:\r\n|\r|\n)/i;
+const LINE_BREAK_PATTERN = /[\r\n]/;
 
 export function hasText(cell: string): boolean {
   return cell.trim() !== '';
@@ -42,8 +43,25 @@ function hasPairedDittoMarks(
     if (cell === '' || !isCellBoundary(cell[0], delimiter)) return false;
     if (!isCellBoundary(cell.at(-1), delimiter)) return false;
     const hasOuterDelimiter = cell[0] === delimiter || cell.at(-1) === delimiter;
-    return cells.length !== columnCount || (hasOuterDelimiter && /[\r\n]/.test(cell));
+    return cells.length !== columnCount || (hasOuterDelimiter && LINE_BREAK_PATTERN.test(cell));
   });
+}
+
+/**
+ * A stray quote or a ditto mark, and an inch mark some rows below it, are valid CSV for one cell.
+ * It encloses rows when it is implausible as a cell, and each of its lines has the table's width.
+ */
+function hasEnclosedRows(
+  rowText: string,
+  cells: string[],
+  delimiter: string | null,
+  columnCount: number,
+): boolean {
+  const multilineCell = cells.find((cell) => LINE_BREAK_PATTERN.test(cell));
+  if (multilineCell === undefined) return false;
+  if (cells.length === columnCount && !isCellBoundary(multilineCell[0], delimiter)) return false;
+  const lines = rowText.split(LINE_BREAK_PATTERN).filter(Boolean);
+  return lines.every((line) => scanRow(line, 0, { delimiter }).cells.length === columnCount);
 }
 
 /** Creates a parser for one CSV or TSV text that arrives in chunks. */
@@ -63,9 +81,13 @@ export function createRowParser(options: RowParserOptions = {}): RowParser {
 
   function readRow(text: string, offset: number): ScannedRow {
     const row = scanRow(text, offset, { delimiter });
-    const canHaveDittoMarks = options.allowsDittoMarks && columnCount > 0;
-    return canHaveDittoMarks && hasPairedDittoMarks(row.cells, delimiter, columnCount)
-      ? scanRow(text, offset, { delimiter, isLoneQuoteText: true })
+    if (!options.allowsDittoMarks || columnCount === 0) return row;
+    const rowText = text.slice(offset, row.endOffset);
+    if (!rowText.includes('"')) return row;
+    const isLoneQuoteText = hasPairedDittoMarks(row.cells, delimiter, columnCount);
+    const isSingleLine = hasEnclosedRows(rowText, row.cells, delimiter, columnCount);
+    return isLoneQuoteText || isSingleLine
+      ? scanRow(text, offset, { delimiter, isLoneQuoteText, isSingleLine })
       : row;
   }
 

@@ -13,6 +13,8 @@ export interface ScanOptions {
   delimiter: string | null;
   /** Reads a quote that stands alone between two cell boundaries as text. */
   isLoneQuoteText?: boolean;
+  /** Reads a quote that does not close on its own line as text. */
+  isSingleLine?: boolean;
 }
 
 const LINE_BREAK_PATTERN = /[\r\n]/g;
@@ -36,10 +38,10 @@ function findCellEnd(text: string, offset: number, delimiter: string | null): nu
 }
 
 /** Returns the index of the quote that closes the one at `offset`, or -1. `""` is an escape. */
-function findClosingQuote(text: string, offset: number): number {
+function findClosingQuote(text: string, offset: number, maxOffset: number): number {
   let index = text.indexOf('"', offset + 1);
   while (index !== -1 && text[index + 1] === '"') index = text.indexOf('"', index + 2);
-  return index;
+  return index < maxOffset ? index : -1;
 }
 
 function skipLineBreak(text: string, lineEnd: number): number {
@@ -49,8 +51,9 @@ function skipLineBreak(text: string, lineEnd: number): number {
 function scanRowWithQuotes(
   text: string,
   rowOffset: number,
-  { delimiter, isLoneQuoteText }: ScanOptions,
+  { delimiter, isLoneQuoteText, isSingleLine }: ScanOptions,
 ): ScannedRow {
+  const maxOffset = isSingleLine ? findLineEnd(text, rowOffset) : text.length;
   const cells: string[] = [];
   let hasQuoteError = false;
   let hasUnclosedQuote = false;
@@ -59,7 +62,7 @@ function scanRowWithQuotes(
     const offset = cellEnd + 1;
     const opensQuote =
       text[offset] === '"' && !(isLoneQuoteText && isCellBoundary(text[offset + 1], delimiter));
-    const quoteIndex = opensQuote ? findClosingQuote(text, offset) : -1;
+    const quoteIndex = opensQuote ? findClosingQuote(text, offset, maxOffset) : -1;
     if (quoteIndex !== -1 && isCellBoundary(text[quoteIndex + 1], delimiter)) {
       cellEnd = quoteIndex + 1;
       cells.push(text.slice(offset + 1, quoteIndex).replaceAll('""', '"'));
