@@ -12,8 +12,8 @@ export const HEADER_WORDS = {
     'ultimo rinvaso|último replantio|último transplante|前回の植え替え|最終植え替え|最後の植え替え|' +
     '마지막 분갈이|최근 분갈이|上次换盆|最近换盆|上次換盆|最近換盆',
   lastFertilizingDate:
-    'last fertilized|last fertilised|last fertilizing|last fertilising|last fed|last feeding|' +
-    'date fertilized|date fertilised|zuletzt gedüngt|gedüngt am|letzte Düngung|último abonado|' +
+    'last fertilized|last fertilised|last fertilizing|last fertilising|last fed|last feed|last feeding|' +
+    'date fertilized|date fertilised|zuletzt gedüngt|gedüngt am|letzte Düngung|último abonado|último abono|' +
     'última fertilización|dernier engrais|dernière fertilisation|ultima concimazione|última adubação|' +
     '前回の施肥|最終施肥|前回の肥料|마지막 비료|최근 비료|上次施肥|最近施肥',
   // Subjects without a field, so that "Winter temperature" and "Sale price" match nothing below.
@@ -156,7 +156,7 @@ export const WHOLE_HEADER_WORDS = {
     'vivaio|negozio|viveiro|loja|店|店名|店铺|店家',
   location:
     'where|place|spot|site|Ort|wo|lugar|lieu|pièce|luogo|dove|local|' +
-    'area|rack|greenhouse|Bereich|Gewächshaus|estante|étagère|ripiano|prateleira|エリア|棚|구역|선반|区域|區域',
+    'area|rack|tray|greenhouse|Bereich|Gewächshaus|estante|étagère|ripiano|prateleira|エリア|棚|구역|선반|区域|區域',
   interval: 'water|Wasser|agua|regar|eau|arroser|acqua|水|물',
   lastRepottingDate:
     'repotted|umgetopft|trasplantado|rempoté|rinvasato|植え替え日|분갈이 날짜|换盆日期|換盆日期',

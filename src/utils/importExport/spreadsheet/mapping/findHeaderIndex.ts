@@ -41,20 +41,34 @@ function isNameHeader(cell: string): boolean {
   return field !== undefined && (isNameField(field) || field === 'variety');
 }
 
-function hasHeaderWords(cells: string[]): boolean {
-  if (cells.some(isNameHeader)) return true;
+function namesSeveralFields(cells: string[]): boolean {
   return cells.some(matchWholeCell) && countNamedFields(cells) > 1 && !cells.some(isNumeric);
+}
+
+/** True for "Species" in a column of "Species" and "Hybrid". A repeated header does not count. */
+function isRepeatedValue(cells: string[], columnIndex: number, rows: string[][]): boolean {
+  return rows.some((row) => {
+    if (row[columnIndex] !== cells[columnIndex]) return false;
+    const equalCells = row.filter((cell, index) => cell !== '' && cell === cells[index]);
+    return equalCells.length <= countFilledCells(row) / 2;
+  });
 }
 
 function isPlausibleHeader(cells: string[], rowIndex: number, rows: string[][]): boolean {
   if (cells.some(startsWithGenus)) return false;
-  if (cells.some(isExactNameHeader)) return true;
   const cellCount = countFilledCells(cells);
-  if (cellCount === 1 || !hasHeaderWords(cells)) return false;
+  if (cellCount === 1) return cells.some(isExactNameHeader);
   if (cells.some(isNameHeader) && cells.filter(matchWholeCell).length === cellCount) return true;
-  // The row has a cell that can be a plant's name, so the rows above must be narrower, as titles are.
+
+  // The row has a cell that can be a plant's name. Narrower rows above it are titles, not plants.
   const isWidestSoFar = rows.slice(0, rowIndex).every((row) => countFilledCells(row) < cellCount);
-  return isWidestSoFar && hasHeaderWords(omitValueCells(cells, rows));
+  const nameHeaders = cells.filter(
+    (cell, columnIndex) => isNameHeader(cell) && !isRepeatedValue(cells, columnIndex, rows),
+  );
+  if (nameHeaders.some(isExactNameHeader)) return isWidestSoFar || namesSeveralFields(cells);
+  if (!isWidestSoFar) return false;
+  const titles = omitValueCells(cells, rows);
+  return titles.some((cell) => nameHeaders.includes(cell)) || namesSeveralFields(titles);
 }
 
 /** The first plausible row wins, unless it is a caption above a wider one that names more fields. */

@@ -36,6 +36,17 @@ describe('header row', () => {
       ['Jade,Gift,None', 'Panda,Shop,Summer', 'Lola,Swap,None'],
       null,
     ],
+    [
+      'nowhere when a column title is a value of one later row',
+      ['Jade,Hybrid,3', 'Panda,Species,4', 'Lola,Hybrid,5'],
+      null,
+    ],
+    [
+      'nowhere when a column title is a repeated value',
+      ['Jade,Species,Hall', 'Lola,Hybrid,Porch', 'Ghost,Hybrid,Hall', 'Panda,Species,Sill'],
+      null,
+    ],
+    ['above a repetition of itself', ['Name,Pot', 'Jade,clay', 'Name,Pot', 'Panda,tin'], 0],
     ['nowhere when a value is a plant category', ['Jade,Succulent', 'Pothos,Vine'], null],
   ])('is found %s', (_description, lines, expectedIndex) => {
     expect(proposeForLines(...lines).headerIndex).toBe(expectedIndex);

@@ -1,5 +1,6 @@
+import { NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { isGenus, startsWithEpithet, startsWithGenus } from '../botanicalWords';
-import { type ColumnField, countFilledCells } from '../spreadsheet';
+import { type ColumnField, countFilledCells, hasLetter, isOneOf } from '../spreadsheet';
 
 interface GenusCompletion {
   /** The row's genus or name cell, with any genus that it omits or abbreviates written out. */
@@ -70,8 +71,22 @@ export function createGenusCompleter(
     return isEpithet ? `${genus} ${cell}` : null;
   }
 
+  /** Distinguishes a genus that the app does not know from a plant such as "Lola". */
+  function hasHeadingStyle(cell: string, nextCells: string[]): boolean {
+    return cell === cell.toUpperCase() || cell.endsWith(':') || countFilledCells(nextCells) > 1;
+  }
+
+  /** A heading that is merged across the table is in its first column, whatever that holds. */
+  function findLeadingHeading(cells: string[]): string | undefined {
+    const columnIndex = cells.findIndex(Boolean);
+    if (columnIndex >= genusIndex || countFilledCells(cells) > 1) return undefined;
+    return isOneOf(fields[columnIndex] ?? '', NAME_FIELDS) ? undefined : cells.find((cell) => hasLetter(cell) && !/\d/.test(cell));
+  }
+
   function isGenusHeading(cells: string[], nextCells: string[], genus: string): boolean {
-    if (countFilledCells(cells) > 1 || cells[genusIndex]?.includes(' ')) return false;
+    const cell = cells[genusIndex] ?? '';
+    if (countFilledCells(cells) > 1 || cell.includes(' ')) return false;
+    if (!hasGenusColumn && !isGenus(genus) && !hasHeadingStyle(cell, nextCells)) return false;
     // "Aloe" above "jade plant" is a plant.
     const nextName = getCell(nextCells, 'name');
     if (/^[a-z]/.test(nextName) && !startsWithEpithet(nextName)) return false;
@@ -79,6 +94,13 @@ export function createGenusCompleter(
   }
 
   return (cells, nextCells) => {
+    const leadingHeading = findLeadingHeading(cells);
+    if (leadingHeading) {
+      const genus = isGenus(leadingHeading) ? normalizeCase(leadingHeading) : '';
+      inherited = { genus, isFromHeading: genus !== '' };
+      return { genusCell: leadingHeading, isHeading: true };
+    }
+
     const completedCell = inheritGenus(cells, inherited);
     const genusCell = completedCell ?? cells[genusIndex] ?? '';
     if (completedCell !== null || !genusCell) return { genusCell, isHeading: false };

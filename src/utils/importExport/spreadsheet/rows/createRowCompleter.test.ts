@@ -66,8 +66,23 @@ describe('a name column', () => {
   });
 
   it('does not continue a genus past one that it does not know', async () => {
-    const names = await importNames('Name', 'Rebutia', 'heliosa', 'Mediolobivia', 'pygmaea');
+    const names = await importNames('Name', 'Rebutia', 'heliosa', 'MEDIOLOBIVIA', 'pygmaea');
     expect(names).toEqual(['Rebutia heliosa', 'Mediolobivia pygmaea']);
+  });
+
+  it('keeps a one-word cultivar among epithets as a plant', async () => {
+    const names = await importNames('Name', 'ECHEVERIA', 'agavoides', 'Lola', 'elegans');
+    expect(names).toEqual(['Echeveria agavoides', 'Lola', 'elegans']);
+  });
+
+  it('takes the genus from a heading in the first column', async () => {
+    const names = await importNames('No.,Name', 'REBUTIA,', '1,heliosa', 'Aloe,', '2,vera');
+    expect(names).toEqual(['Rebutia heliosa', 'Aloe vera']);
+  });
+
+  it('does not continue a genus past another heading in the first column', async () => {
+    const names = await importNames('No.,Name', 'REBUTIA,', '1,heliosa', 'Others,', '2,lola');
+    expect(names).toEqual(['Rebutia heliosa', 'lola']);
   });
 
   it('adds no plant for a family heading', async () => {
