@@ -183,6 +183,17 @@ describe('preview', () => {
     expect(await screen.findByLabelText('1 plant added')).toBeOnTheScreen();
   });
 
+  it('shows only the plants that "Add only new" adds', async () => {
+    await openSpreadsheet('Name,Notes\nAloe vera,old pot\nAgave parryi,new pot', {
+      plants: [createPlantFixture({ name: 'Aloe vera' })],
+    });
+
+    await pressButton('Preview');
+
+    expect(await screen.findByText('new pot')).toBeOnTheScreen();
+    expect(screen.queryByText('old pot')).not.toBeOnTheScreen();
+  });
+
   it('lists a row without a name by its number', async () => {
     await openSpreadsheet('Name,Cost\nAloe vera,4\n,9');
 

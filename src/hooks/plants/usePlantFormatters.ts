@@ -6,7 +6,7 @@ import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
 interface PlantFormatters {
-  describeAccessionNumber: (plant: Plant) => string | null;
+  describeAccessionNumber: (plant: Pick<Plant, 'accessionNumber'>) => string | null;
   describePrice: (plant: Plant) => string | null;
   describeStatusOption: (option: StatusOption) => string;
   /** "3 days late", "Today", "Tomorrow" or "In 5 days". */

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
-import { foldText } from '../../../utils/common/text';
 import { getFullName, isActiveStatus } from '../../../utils/domain/plants/plant';
 import type { OwnedRow } from '../../../utils/importExport/spreadsheet/listOwnedRows';
 import { joinDetails } from '../../../utils/localization/joinDetails';
@@ -15,13 +14,12 @@ export function OwnedRowsNotice({ ownedRows }: { ownedRows: OwnedRow[] }): React
   const { t } = useTranslation();
   const { describeAccessionNumber } = usePlantFormatters();
 
-  function formatRow({ rowNumber, record, existingPlant }: OwnedRow): string {
+  function formatRow({ rowNumber, record, existingPlant, isRenamed }: OwnedRow): string {
     const name = getFullName(record);
     const existingName = getFullName(existingPlant);
-    const isRenamed = foldText(name) !== foldText(existingName);
     return joinDetails([
       t('spreadsheet.preview.ownedRow', { rowNumber, name }),
-      describeAccessionNumber({ ...existingPlant, lastWateringDate: null, coverFileName: null }),
+      describeAccessionNumber(existingPlant),
       isRenamed ? t('spreadsheet.preview.ownedName', { name: existingName }) : null,
       isActiveStatus(existingPlant.status) ? null : t(`status.${existingPlant.status}`),
     ]);

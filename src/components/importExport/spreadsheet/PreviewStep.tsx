@@ -58,7 +58,9 @@ export function PreviewStep({
   const { ownedRows } = preview;
   const { remainingCapacity } = capacityQuery.data;
   const hasOwnedRows = ownedRows.length > 0;
-  const newPlantCount = plants.length - ownedRows.length;
+  const ownedRecords = new Set(ownedRows.map(({ record }) => record));
+  const newPlants = plants.filter(({ record }) => !ownedRecords.has(record));
+  const newPlantCount = newPlants.length;
   const addedPlantCounts = {
     all: Math.min(plants.length, remainingCapacity),
     onlyNew: Math.min(newPlantCount, remainingCapacity),
@@ -96,7 +98,7 @@ export function PreviewStep({
             onChange={setDateOrder}
           />
         )}
-        <PreviewPlants plants={plants} />
+        <PreviewPlants plants={newPlants} />
         <SkippedRecordList
           title={t('archive.result.willBeSkipped')}
           skippedRecords={skippedRecords}

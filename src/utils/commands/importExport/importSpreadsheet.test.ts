@@ -11,6 +11,12 @@ import { countPlants } from '../../database/plantQueries';
 import type { PlantRecord } from '../../domain/plants/plant';
 import { importSheet } from './importSpreadsheet';
 
+const NUMBERED_PLANTS = [
+  { name: 'Rebutia', accessionNumber: '1' },
+  { name: 'Lobivia', accessionNumber: '2' },
+  { name: 'Parodia', accessionNumber: '3' },
+];
+
 async function previewLines(seed: CollectionSeed, lines: string[]) {
   const context = await createTestContext();
   await seedCollection(context.database, seed);
@@ -63,6 +69,23 @@ describe('owned rows', () => {
     ['the plant', null, '4,Aloe vera'],
   ])('match by name when %s has no accession number', async (_subject, accessionNumber, line) => {
     expect(await listOwnedLines([{ name: 'Aloe vera', accessionNumber }], [line])).toEqual([line]);
+  });
+
+  it('match an accession number that has lost its leading zeros', async () => {
+    const plants = [{ name: 'Lithops', accessionNumber: '007' }];
+    expect(await listOwnedLines(plants, ['7,Lithops', '70,Lithops'])).toEqual(['7,Lithops']);
+  });
+
+  it('exclude a second list that is also numbered from 1', async () => {
+    expect(await listOwnedLines(NUMBERED_PLANTS, ['1,Aloe', '2,Agave', '3,Sedum'])).toEqual([]);
+  });
+
+  it('start with the rows whose plant has another name', async () => {
+    expect(await listOwnedLines(NUMBERED_PLANTS, ['1,Rebutia', '2,Lobivia', '3,Sedum'])).toEqual([
+      '3,Sedum',
+      '1,Rebutia',
+      '2,Lobivia',
+    ]);
   });
 
   it('include a plant that has since been marked dead', async () => {

@@ -11,7 +11,7 @@ const NUMBER_LABEL_PATTERN = /^(?:n\.?[or°]?\.?|#|编号|編號)\s*/;
 const DIGIT_GROUP_PATTERN = /[\s./-]{0,3}0*(\d+)/g;
 
 /** Makes "2027-004" and "2027/4" equal. */
-function getNumberKey(normalizedText: string): string {
+export function getNumberKey(normalizedText: string): string {
   return normalizedText.replace(DIGIT_GROUP_PATTERN, ' $1').trim();
 }
 

@@ -3,6 +3,7 @@ import { appendValue, type Multimap } from '../../common/multimap';
 import type { TaskControl } from '../../common/taskControl';
 import { foldText } from '../../common/text';
 import { getFullName, isActiveStatus, type PlantRecord } from '../../domain/plants/plant';
+import { getNumberKey } from '../../domain/search/numberIndex';
 import type { PlannedRecord } from '../importPlan';
 import { createSynonymLookup, type PlantLookup } from './createSynonymLookup';
 
@@ -10,6 +11,8 @@ type PlantRow = PlannedRecord<PlantRecord>;
 
 export interface OwnedRow extends PlantRow {
   existingPlant: PlantRecord;
+  /** The row's name differs from that of `existingPlant`. */
+  isRenamed: boolean;
 }
 
 /** One pass over the rows and the plants that earlier passes left unmatched. */
@@ -19,8 +22,12 @@ interface MatchRule {
   createLookup: (plants: PlantRecord[]) => PlantLookup;
 }
 
-function getNumberKey({ accessionNumber }: PlantRecord): string {
-  return foldText(accessionNumber ?? '');
+/** Fewer conflicts between equal numbers are taken as plants that have been renamed. */
+const MIN_NUMBER_CONFLICT_COUNT = 3;
+
+/** Makes "007" and "7" equal, because a spreadsheet app drops the zeros when it saves a CSV file. */
+function getAccessionKey({ accessionNumber }: PlantRecord): string {
+  return accessionNumber === null ? '' : getNumberKey(foldText(accessionNumber));
 }
 
 function getLabelKey(plant: PlantRecord): string {
@@ -48,15 +55,53 @@ function createKeyLookup(
   return (query) => [plantsByKey.get(getKey(query)) ?? []];
 }
 
+const NUMBER_RULE: MatchRule = {
+  appliesToRow: isNumbered,
+  createLookup: (plants) => createKeyLookup(plants, getAccessionKey),
+};
+
 // Two different accession numbers are two plants, so a name matches only where one is missing.
 const MATCH_RULES: MatchRule[] = [
   { createLookup: (plants) => createKeyLookup(plants, getLabelAndStatusKey) },
   { appliesToRow: isNumbered, createLookup: (plants) => createKeyLookup(plants, getLabelKey) },
-  { appliesToRow: isNumbered, createLookup: (plants) => createKeyLookup(plants, getNumberKey) },
+  NUMBER_RULE,
   { appliesToRow: isUnnumbered, createLookup: (plants) => createKeyLookup(plants, getLabelKey) },
   { appliesToRow: isNumbered, appliesToPlant: isUnnumbered, createLookup: createSynonymLookup },
   { appliesToRow: isUnnumbered, createLookup: createSynonymLookup },
 ];
+
+/** Returns one key for each word of the name, joined to the accession number. */
+function listNumberedWords(plant: PlantRecord): string[] {
+  const accessionKey = getAccessionKey(plant);
+  const words = foldText(getFullName(plant)).match(/\p{L}+/gu) ?? [];
+  return words.map((word) => `${accessionKey}\n${word}`);
+}
+
+/**
+ * True when the sheet numbers its plants independently of the collection, as a second list that
+ * starts at 1 does: most of the numbers in both have names without a word in common.
+ */
+async function hasIndependentNumbers(
+  rows: PlantRow[],
+  existingPlants: PlantRecord[],
+  control: TaskControl,
+): Promise<boolean> {
+  const existingNumbers = new Set<string>();
+  const existingWords = new Set<string>();
+  await forEachInBatches(existingPlants.filter(isNumbered), control, (plant) => {
+    existingNumbers.add(getAccessionKey(plant));
+    listNumberedWords(plant).forEach((word) => existingWords.add(word));
+  });
+
+  let agreementCount = 0;
+  let conflictCount = 0;
+  await forEachInBatches(rows, control, ({ record }) => {
+    if (!existingNumbers.has(getAccessionKey(record))) return;
+    if (listNumberedWords(record).some((word) => existingWords.has(word))) agreementCount += 1;
+    else conflictCount += 1;
+  });
+  return conflictCount >= MIN_NUMBER_CONFLICT_COUNT && conflictCount > agreementCount;
+}
 
 /** Removes each visited plant from its group, which keeps the total time linear. */
 function popUnmatchedPlant(
@@ -80,11 +125,15 @@ export async function listOwnedRows(
   existingPlants: PlantRecord[],
   control: TaskControl,
 ): Promise<OwnedRow[]> {
+  if (existingPlants.length === 0) return [];
+  const rules = (await hasIndependentNumbers(rows, existingPlants, control))
+    ? MATCH_RULES.filter((rule) => rule !== NUMBER_RULE)
+    : MATCH_RULES;
   const unmatchedRows = new Set(rows);
   const unmatchedPlants = new Set(existingPlants);
   const ownedRows: OwnedRow[] = [];
 
-  for (const { appliesToRow = Boolean, appliesToPlant = Boolean, createLookup } of MATCH_RULES) {
+  for (const { appliesToRow = Boolean, appliesToPlant = Boolean, createLookup } of rules) {
     const candidatePlants = [...unmatchedPlants].filter(appliesToPlant);
     if (candidatePlants.length === 0) continue;
     const candidateRows = [...unmatchedRows].filter(({ record }) => appliesToRow(record));
@@ -95,8 +144,13 @@ export async function listOwnedRows(
       const existingPlant = popUnmatchedPlant(findPlants(row.record), unmatchedPlants);
       if (!existingPlant) return;
       unmatchedRows.delete(row);
-      ownedRows.push({ ...row, existingPlant });
+      const isRenamed = foldText(getFullName(row.record)) !== foldText(getFullName(existingPlant));
+      ownedRows.push({ ...row, existingPlant, isRenamed });
     });
   }
-  return ownedRows.sort((first, second) => first.rowNumber - second.rowNumber);
+  // The user sees only the first rows, so those that need a check come first.
+  return ownedRows.sort(
+    (first, second) =>
+      Number(second.isRenamed) - Number(first.isRenamed) || first.rowNumber - second.rowNumber,
+  );
 }

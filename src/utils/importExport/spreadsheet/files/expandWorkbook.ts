@@ -2,7 +2,10 @@ import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import { zipSync } from 'fflate';
 
 import { BYTES_PER_MEBIBYTE } from '../../../../constants/archive';
-import { MAX_EXPANDED_WORKBOOK_MEBIBYTES, MAX_SPREADSHEET_CELL_COUNT } from '../../../../constants/spreadsheet/spreadsheetLimits';
+import {
+  MAX_EXPANDED_WORKBOOK_MEBIBYTES,
+  MAX_SPREADSHEET_CELL_COUNT,
+} from '../../../../constants/spreadsheet/spreadsheetLimits';
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { ReadHandle } from '../../../services/FileStore';
 import { isWorkbookEntry } from '../../importFileType';
@@ -68,5 +71,8 @@ export async function expandWorkbook(
     }
     bytesByName[entry.name] = bytes;
   }
-  return { zipBytes: zipSync(bytesByName, { level: 0 }), isSparse: denseCellCount > MAX_SPREADSHEET_CELL_COUNT };
+  return {
+    zipBytes: zipSync(bytesByName, { level: 0 }),
+    isSparse: denseCellCount > MAX_SPREADSHEET_CELL_COUNT,
+  };
 }

@@ -80,7 +80,9 @@ export function createGenusCompleter(
   function findLeadingHeading(cells: string[]): string | undefined {
     const columnIndex = cells.findIndex(Boolean);
     if (columnIndex >= genusIndex || countFilledCells(cells) > 1) return undefined;
-    return isOneOf(fields[columnIndex] ?? '', NAME_FIELDS) ? undefined : cells.find((cell) => hasLetter(cell) && !/\d/.test(cell));
+    return isOneOf(fields[columnIndex] ?? '', NAME_FIELDS)
+      ? undefined
+      : cells.find((cell) => hasLetter(cell) && !/\d/.test(cell));
   }
 
   function isGenusHeading(cells: string[], nextCells: string[], genus: string): boolean {
