@@ -156,7 +156,7 @@ export const WHOLE_HEADER_WORDS = {
     'vivaio|negozio|viveiro|loja|店|店名|店铺|店家',
   location:
     'where|place|spot|site|Ort|wo|lugar|lieu|pièce|luogo|dove|local|' +
-    'area|rack|tray|greenhouse|Bereich|Gewächshaus|estante|étagère|ripiano|prateleira|エリア|棚|구역|선반|区域|區域',
+    'area|rack|greenhouse|Bereich|Gewächshaus|estante|étagère|ripiano|prateleira|エリア|棚|구역|선반|区域|區域',
   interval: 'water|Wasser|agua|regar|eau|arroser|acqua|水|물',
   lastRepottingDate:
     'repotted|umgetopft|trasplantado|rempoté|rinvasato|植え替え日|분갈이 날짜|换盆日期|換盆日期',
