@@ -184,6 +184,25 @@ it('keeps the settings of a collection that has plants', async () => {
   });
 });
 
+it.each([
+  ['an empty collection', []],
+  ['a collection that has plants', [createPlantFixture()]],
+])('adds the deleted accession numbers to those of %s', async (_description, plants) => {
+  const archive = await exportSeed({
+    plants: [createPlantFixture()],
+    settings: { deletedAccessionNumbers: ['2', '3'] },
+  });
+  const target = await createTestContext();
+  await seedCollection(target.database, {
+    plants,
+    settings: { deletedAccessionNumbers: ['1', '2'] },
+  });
+
+  await importFromBytes(target, archive);
+
+  expect((await readSnapshot(target)).settings.deletedAccessionNumbers).toEqual(['1', '2', '3']);
+});
+
 it('keeps the default currency when the manifest has none', async () => {
   const target = await createTestContext();
   await seedCollection(target.database, { settings: { currency: 'CHF' } });

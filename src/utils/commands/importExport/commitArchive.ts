@@ -18,6 +18,7 @@ import { readRecordBatches } from '../../importExport/archive/reading/readRecord
 import type { ImportPlan, ImportResult, SkippedRecord } from '../../importExport/importPlan';
 import type { ReadHandle } from '../../services/FileStore';
 import type { CommandContext } from '../CommandContext';
+import { recordDeletedAccessionNumbers } from '../plants/recordDeletedAccessionNumbers';
 import { insertImportPlan, runImportTransaction } from './commitImportPlan';
 
 /** An import whose photo files are stored. */
@@ -72,10 +73,11 @@ export function commitArchive(
   stagedImport: StagedImport,
   control: TaskControl,
 ): Promise<ImportResult> {
-  const { plan, parentPatches, unlinkedPlantCount } = stagedImport;
+  const { plan, source, parentPatches, unlinkedPlantCount } = stagedImport;
   return runImportTransaction(context, control, async (session) => {
     const result = await insertImportPlan(session, plan, { signal: control.signal });
     await updatePlants(session, parentPatches);
+    await recordDeletedAccessionNumbers(session, source.manifest.deletedAccessionNumbers);
 
     const skippedRecords = [...plan.skippedRecords];
     const countsByTable = new Map<ArchiveTable, number>();

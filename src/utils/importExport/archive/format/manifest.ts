@@ -24,6 +24,8 @@ const manifestSchema = z.object({
   includesPhotos: z.boolean().catch(true),
   /** Logs up to this date are valid even when the importing phone's date is earlier. */
   latestLogDate: calendarDateSchema.nullable().catch(null),
+  /** Unlike `settings`, these are added to every collection that imports the archive. */
+  deletedAccessionNumbers: z.array(z.string()).catch([]),
   settings: archivedSettingsSchema.optional().catch(undefined),
 });
 

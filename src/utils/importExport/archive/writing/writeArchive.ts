@@ -78,10 +78,15 @@ async function writeManifest(
 ): Promise<void> {
   const latestLogDate = await selectLatestLogDate(session);
   const settings = await selectSettings(session);
+  const manifestText = serializeManifest({
+    exportedAt,
+    includesPhotos,
+    latestLogDate,
+    deletedAccessionNumbers: settings.deletedAccessionNumbers,
+    settings,
+  });
   const entry = zipWriter.openEntry(MANIFEST_FILE_NAME);
-  await entry.writeBytes(
-    strToU8(serializeManifest({ exportedAt, includesPhotos, latestLogDate, settings })),
-  );
+  await entry.writeBytes(strToU8(manifestText));
   await entry.close();
 }
 
