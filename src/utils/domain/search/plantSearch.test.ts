@@ -46,6 +46,12 @@ describe('searchPlants', () => {
     expect(findEntryIndexes(plants, 'sedum balc')).toEqual([1]);
   });
 
+  it('omits matches of the separate words when a detail contains the whole query', () => {
+    const plants = [{ location: 'Shelf 1', accessionNumber: '5' }, { location: 'Shelf 5' }];
+
+    expect(findEntryIndexes(plants, 'Shelf 5')).toEqual([1]);
+  });
+
   it.each(["Echeveria 'Lola'", 'E. ‘Lola’', 'Echeveria cv. Lola'])(
     'keeps a plant listed while "%s" is completed',
     (query) => {

@@ -74,8 +74,8 @@ export function searchPlants(
   addResults('partialName', textMatches.name);
   addResults('detail', textMatches.detailPhrase);
   addResults('note', textMatches.notePhrase);
-  // The separate words of a number, such as "no" and "5", occur in many unrelated entries.
-  if (numberEntries.length === 0) {
+  // The separate words of "No. 5" or "Shelf 5" occur in many unrelated entries.
+  if (numberEntries.length === 0 && textMatches.detailPhrase.length === 0) {
     addResults('detail', textMatches.detailWords);
     addResults('note', textMatches.noteWords);
   }
