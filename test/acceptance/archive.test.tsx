@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { readFileBytes } from '../fixtures/archiveFixtures';
 import { createPlantFixtures } from '../fixtures/recordFixtures';
 import { createArchive, readArchiveFixture } from '../fixtures/zipFixtures';
@@ -225,7 +225,7 @@ describe('a running import', () => {
     await pickArchive(app, readArchiveFixture('format-1.zip'));
     await pressButton('Import');
     await screen.findByText('Importing your plants');
-    return { systemUi: app.services.systemUi, resumeImport };
+    return { ...app.services, resumeImport };
   }
 
   it.each(['Cancel', 'Back'])(
@@ -240,6 +240,15 @@ describe('a running import', () => {
       expect(screen.getByText('Import cancelled. Nothing was added.')).toBeOnTheScreen();
     },
   );
+
+  it('continues when the user taps a daily summary', async () => {
+    const { reminders, resumeImport } = await startPausedImport();
+
+    await act(async () => reminders.emitTap({ deliveryId: 'first', plantId: null }));
+    resumeImport();
+
+    expect(await screen.findByLabelText('4 plants added')).toBeOnTheScreen();
+  });
 
   it('continues when the user presses Back and then declines', async () => {
     const { systemUi, resumeImport } = await startPausedImport();

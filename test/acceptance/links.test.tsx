@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { createPlantFixture } from '../fixtures/recordFixtures';
 import { waitForRowNames, waitForTextRemoval } from '../helpers/appAssertions';
+import { createBackup } from '../helpers/archiveActions';
 import { renderApp } from '../helpers/renderApp';
 import { enterText, openLink, openPlant, pressButton } from '../helpers/userActions';
 
@@ -72,4 +73,14 @@ it('a summary closes a sheet that covers the list', async () => {
   await emitTap(app, null);
 
   await waitForTextRemoval('Date added');
+});
+
+it('a summary leaves an unconfirmed export open', async () => {
+  const app = await renderApp({ plants });
+  await createBackup();
+  await screen.findByText('Did you save the file?');
+
+  await emitTap(app, null);
+
+  expect(screen.getByText('Did you save the file?')).toBeOnTheScreen();
 });

@@ -7,21 +7,34 @@ import { setSearchText } from '../../hooks/stores/useSearchStore';
 import { createOpenPlantAction } from '../navigation/createOpenPlantAction';
 import { PLANT_LIST_PARAMS, type RootStackParams } from '../navigation/routes';
 
+/** Closing one of these screens would cancel its task or discard its result. */
+const TASK_ROUTE_NAMES: string[] = [
+  'Export',
+  'ImportArchive',
+  'ImportSpreadsheet',
+] satisfies (keyof RootStackParams)[];
+
 export function ReminderHost(): null {
   // Outside a screen, the navigation object is the container.
   const navigation = useNavigation<NavigationContainerRef<RootStackParams>>();
   const updateSettings = useUpdateSettings();
+
+  function showDuePlants(): void {
+    // Either could hide the plants that the summary names.
+    setSearchText(null);
+    updateSettings.mutate({ locationFilter: null });
+    navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });
+  }
+
   usePlantRefetchOnDateChange();
   useReminderSync();
   useReminderTaps((plantId) => {
-    if (plantId === null) {
-      // Either could hide the plants that the summary names.
-      setSearchText(null);
-      updateSettings.mutate({ locationFilter: null });
-      navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });
-    } else {
-      const rootState = navigation.getRootState();
-      if (rootState) navigation.dispatch(createOpenPlantAction(rootState, plantId));
+    const rootState = navigation.getRootState();
+    if (!rootState) return;
+    if (plantId !== null) {
+      navigation.dispatch(createOpenPlantAction(rootState, plantId));
+    } else if (!rootState.routes.some(({ name }) => TASK_ROUTE_NAMES.includes(name))) {
+      showDuePlants();
     }
   });
   return null;
