@@ -36,6 +36,20 @@ async function saveAndSelect(app, columns) {
   return (await app.executeSql(`SELECT ${columns} FROM plants ORDER BY rowid`)).at(-1);
 }
 
+it('withdraws "Not saved yet" once the form is saved', async () => {
+  await openNewPlantForm();
+  await enterText('Name', 'Agave');
+  await enterText('Price', '-1');
+  await pressButton('Save');
+  await screen.findByText(/^Not saved yet/);
+  await enterText('Price', '1');
+
+  await pressButton('Save');
+
+  await screen.findByRole('button', { name: 'Edit plant' });
+  expect(screen.queryByText(/^Not saved yet/)).toBeNull();
+});
+
 describe('the name', () => {
   it('selects the drawing', async () => {
     await openNewPlantForm();

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from './useDiscardGuard';
-import { useToast } from './useToast';
+import { hideToast, useToast } from './useToast';
 
 interface FormSubmission<Output> {
   isSaving: boolean;
@@ -43,6 +43,8 @@ export function useFormSubmission<Values extends FieldValues, Output>(
       async function saveOnce(output: Output): Promise<void> {
         if (isSubmittedRef.current) return;
         isSubmittedRef.current = true;
+        // The warning of an earlier attempt would outlast the form.
+        hideToast();
         await save(output).then(
           (result) => {
             disableGuard();

@@ -10,6 +10,7 @@ export interface ToastProps {
   onUndo?: () => void;
 }
 
+/** In a `message` of several lines, the first is the title and the others are details. */
 interface ToastActions {
   showMessage: (message: string, props?: ToastProps) => void;
   showWarning: (message: string, props?: ToastProps) => void;
@@ -29,9 +30,13 @@ function showToast(type: 'success' | 'error', message: string, props: ToastProps
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function hideUndoToast(): void {
-  if (isUndoOffered) Toast.hide();
+export function hideToast(): void {
   isUndoOffered = false;
+  Toast.hide();
+}
+
+export function hideUndoToast(): void {
+  if (isUndoOffered) hideToast();
 }
 
 export function useToast(): ToastActions {

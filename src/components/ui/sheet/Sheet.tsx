@@ -9,12 +9,12 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
 import { MOTION_DURATION_MS, RADII } from '../../../constants/theme';
 import { useSheetRegistration } from '../../../hooks/stores/useOpenSheets';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { useRouteChange } from '../../../hooks/ui/useRouteChange';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
+import { hideToast } from '../../../hooks/ui/useToast';
 import { Touchable } from '../Touchable';
 import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
@@ -80,7 +80,7 @@ export function Sheet({
   useEffect(() => {
     // Either would cover the sheet.
     Keyboard.dismiss();
-    Toast.hide();
+    hideToast();
   }, []);
 
   return (
