@@ -67,7 +67,7 @@ export function useChangeFeedback(
       details.unshift(t('followUps.next', { date: formatDate(followUpDate, 'dayMonth') }));
     }
     if (result.changedPlants.length === 0) {
-      showWarning(details.join('\n') || t('errors.recordNotFound'));
+      showWarning([t('bulk.nothingChanged'), ...details].join('\n'));
     } else {
       const action = describeChange(kind, result.changedPlants, t);
       offerUndo(action, result, { details, isWarning: warning !== undefined });

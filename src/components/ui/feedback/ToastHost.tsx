@@ -21,7 +21,7 @@ const ROW_BUTTON_CLEARANCE = 80;
 
 function ToastMessage({
   type,
-  text1,
+  text1 = '',
   isVisible,
   props,
 }: ToastConfigParams<ToastProps>): ReactElement | null {
@@ -30,6 +30,7 @@ function ToastMessage({
   const isCompactLayout = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
   const isError = type === 'error';
+  const [title, ...details] = text1.split('\n');
   // The library keeps a hidden toast mounted, where a screen reader could still reach it.
   if (!isVisible) return null;
   return (
@@ -42,8 +43,18 @@ function ToastMessage({
               color={isError ? 'danger' : 'primary'}
             />
           )}
-          <Text variant="callout" color={isError && isStacked ? 'danger' : 'text'}>
-            {text1}
+          <Text variant="callout">
+            <Text
+              variant={details.length > 0 ? 'calloutStrong' : 'callout'}
+              color={isError && isStacked ? 'danger' : 'text'}
+            >
+              {title}
+            </Text>
+            {details.map((detail) => (
+              <Text key={detail} variant="caption" color="textSecondary">
+                {`\n${detail}`}
+              </Text>
+            ))}
           </Text>
         </View>
         {props.onUndo && (
