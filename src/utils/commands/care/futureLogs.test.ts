@@ -4,8 +4,8 @@ import { deleteCareLog, editCareLog } from './editCareLog';
 import { logCare, logWatering } from './logCare';
 
 /** Waters the plant while the clock is one year ahead, then corrects the clock. */
-async function createPlantWithFutureLog() {
-  const fixture = await createWateredPlant();
+async function createPlantWithFutureLog(wateringDates = undefined) {
+  const fixture = await createWateredPlant({}, wateringDates);
   const { clock } = fixture.context;
   const correctTime = clock.now;
   clock.now = new Date('2028-07-10T10:00:00Z');
@@ -28,6 +28,14 @@ it('logs only one of two waterings today', async () => {
   await logWatering(context, plantIds);
 
   expect((await logWatering(context, plantIds)).createdLogIds).toEqual([]);
+});
+
+it('corrects the next watering date of a plant that was also watered today', async () => {
+  const { context, plantIds, readPlant } = await createPlantWithFutureLog(['2027-07-10']);
+
+  await logWatering(context, plantIds);
+
+  expect((await readPlant()).nextWateringDate).toBe('2027-07-17');
 });
 
 it('saves a note on the log without changing the dates', async () => {

@@ -3,6 +3,8 @@ import { selectPlantsByIds } from '../../database/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import { getDryPeriodEndDate } from '../../domain/care/keepDry';
+import { isAutoDateStale } from '../../domain/care/recalculateAutoDate';
+import type { SeasonConfig } from '../../domain/care/seasons';
 import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import type { FollowUpRequest } from '../../domain/followUps/followUp';
@@ -110,9 +112,15 @@ export function logCare(context: CommandContext, input: LogCareInput): Promise<C
   });
 }
 
-function getWateringSkipReason(plant: Plant, today: CalendarDate): SkipReason | null {
+function getWateringSkipReason(
+  plant: Plant,
+  today: CalendarDate,
+  seasonConfig: SeasonConfig,
+): SkipReason | null {
   if (!isActiveStatus(plant.status)) return 'inactive';
-  return plant.lastWateringDate === today && !isPlantDue(plant, today) ? 'alreadyWatered' : null;
+  if (plant.lastWateringDate !== today) return null;
+  const needsNewDate = isPlantDue(plant, today) || isAutoDateStale(plant, seasonConfig);
+  return needsNewDate ? null : 'alreadyWatered';
 }
 
 /** The body of `logWatering`, for a command that has further steps in its transaction. */
@@ -121,9 +129,9 @@ export async function saveWaterings(
   transaction: CollectionTransaction,
   plantIds: string[],
 ): Promise<ChangeResult> {
-  const { session, today } = transaction;
+  const { session, settings, today } = transaction;
   const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
-    getWateringSkipReason(plant, today),
+    getWateringSkipReason(plant, today, settings),
   );
   const plants = partition.changedPlants;
   const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);

@@ -28,6 +28,16 @@ export function hasSkippedRest(plant: Plant, seasonConfig: SeasonConfig): boolea
   );
 }
 
+/** True for an `auto` date that does not follow from `lastWateringDate`, as after a wrong clock. */
+export function isAutoDateStale(plant: Plant, seasonConfig: SeasonConfig): boolean {
+  const { nextWateringDate, nextWateringSource, lastWateringDate } = plant;
+  return (
+    nextWateringSource === 'auto' &&
+    nextWateringDate !== calculateNextWateringDate(lastWateringDate, plant, seasonConfig) &&
+    !hasSkippedRest(plant, seasonConfig)
+  );
+}
+
 /** Returns the first day from `today` on that has no interval. */
 function findFirstRestDate(
   plant: Plant,
