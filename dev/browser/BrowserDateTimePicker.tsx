@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MonthGrid } from '../../src/components/calendar/MonthGrid';
+import { DayCell } from '../../src/components/calendar/month/DayCell';
+import { MonthGrid } from '../../src/components/calendar/month/MonthGrid';
+import { MonthHeader } from '../../src/components/calendar/month/MonthHeader';
 import { Button } from '../../src/components/ui/Button';
 import { Chip } from '../../src/components/ui/Chip';
 import {
@@ -45,12 +47,20 @@ function DateSheet({
   return (
     <Sheet title={title} onClose={onCancel}>
       <RowCard style={styles.calendar}>
+        <MonthHeader
+          month={month}
+          onStep={(monthOffset) => setMonth(addCalendarMonths(month, monthOffset))}
+        />
         <MonthGrid
           month={month}
-          selectedDate={fromPickerValue(value)}
-          isDateDisabled={isOutOfRange}
-          onMonthChange={setMonth}
-          onSelect={(date) => onConfirm(toPickerValue(date))}
+          renderDay={(date) => (
+            <DayCell
+              date={date}
+              isSelected={date === fromPickerValue(value)}
+              isDisabled={isOutOfRange(date)}
+              onSelect={() => onConfirm(toPickerValue(date))}
+            />
+          )}
         />
       </RowCard>
       <View style={styles.years}>

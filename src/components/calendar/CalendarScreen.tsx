@@ -1,130 +1,105 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
-import {
-  useCalendarPlant,
-  useCareLogsOnDate,
-  useDuePlantsByDate,
-} from '../../hooks/calendar/useCalendar';
-import { usePlantsById } from '../../hooks/plants/usePlants';
-import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
+import { useCalendarFilter } from '../../hooks/calendar/useCalendarFilter';
+import { useDayRows } from '../../hooks/calendar/useDayRows';
+import { usePlannedCare } from '../../hooks/calendar/usePlannedCare';
+import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import { type CalendarDate, compareDates } from '../../utils/domain/calendar/calendarDate';
-import { getFullName } from '../../utils/domain/plants/plant';
-import { Chip } from '../ui/Chip';
+import { isCalendarFilterActive } from '../../utils/domain/calendar/calendarFilter';
+import type { DayRow } from '../../utils/domain/calendar/dayEntries';
+import { FollowUpRow } from '../followUps/FollowUpRow';
 import { Notice } from '../ui/feedback/Notice';
 import { QueryFallback } from '../ui/feedback/QueryStates';
-import { getSegmentPosition } from '../ui/layout/Card';
+import { CardSegment, getSegmentPosition } from '../ui/layout/Card';
 import { List } from '../ui/layout/List';
 import { Screen } from '../ui/layout/Screen';
 import { TabHeader } from '../ui/layout/ScreenHeader';
 import { SectionHeader } from '../ui/layout/Section';
-import { type DayEntry, DayEntryRow } from './DayEntryRow';
-import { MonthCard } from './MonthCard';
-
-function PlantFilterChip(): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const plant = useCalendarPlant();
-  const isStacked = useIsStackedLayout();
-  return (
-    <View style={!isStacked && styles.filter}>
-      <Chip
-        hasMenu
-        label={plant ? getFullName(plant) : t('plants.sections.all')}
-        isSelected={plant !== null}
-        onPress={() =>
-          navigation.navigate('Tabs', {
-            screen: 'CalendarTab',
-            params: { screen: 'CalendarFilter' },
-          })
-        }
-      />
-    </View>
-  );
-}
+import { CalendarFilterBar, CalendarFilterChip } from './CalendarFilterControls';
+import { GroupRow } from './day/GroupRow';
+import { PlantEntryRow } from './day/PlantEntryRow';
+import { SingleEntryRow } from './day/SingleEntryRow';
+import { MonthCard } from './month/MonthCard';
 
 export function CalendarScreen(): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const today = useToday();
-  // `null` follows today across midnight.
-  const [pickedDate, setPickedDate] = useState<CalendarDate | null>(null);
-  const date = pickedDate ?? today;
-  const plantsById = usePlantsById();
-  const duePlantsByDate = useDuePlantsByDate();
-  const logsQuery = useCareLogsOnDate(date);
+  const selection = useSelectedDate();
+  const filter = useCalendarFilter();
+  const plannedCare = usePlannedCare(filter);
+  const day = useDayRows(selection.selectedDate, filter, plannedCare);
+  const isFiltered = isCalendarFilterActive(filter);
+  const listRef = useRef<FlashListRef<DayRow>>(null);
+  useScrollToTop(listRef);
 
-  const entries = useMemo((): DayEntry[] => {
-    if (!logsQuery.data) return [];
-    const dueEntries = (duePlantsByDate.get(date) ?? [])
-      .map((plant) => ({ plant }))
-      .sort((first, second) =>
-        compareDates(first.plant.nextWateringDate ?? date, second.plant.nextWateringDate ?? date),
-      );
-    const logEntries = logsQuery.data.flatMap((careLog) => {
-      const plant = plantsById.get(careLog.plantId);
-      return plant ? { plant, careLog } : [];
-    });
-    return [...dueEntries, ...logEntries];
-  }, [date, duePlantsByDate, logsQuery.data, plantsById]);
+  function renderRow(row: DayRow): ReactElement {
+    switch (row.rowType) {
+      case 'followUp':
+        // The key keeps a recycled cell from inheriting the state of another follow-up.
+        return <FollowUpRow key={row.key} group={row.followUpGroup} />;
+      case 'plant':
+        return <PlantEntryRow entry={row} />;
+      case 'single':
+        return <SingleEntryRow entry={row} />;
+      case 'group':
+        return (
+          <GroupRow
+            group={row}
+            isExpanded={day.expandedKinds.includes(row.kind)}
+            onToggle={() => day.toggleGroup(row.kind)}
+          />
+        );
+    }
+  }
 
   return (
     <Screen>
       <TabHeader title={t('calendar.title')}>
-        <PlantFilterChip />
+        <CalendarFilterChip filter={filter} />
       </TabHeader>
       <List
-        data={entries}
-        keyExtractor={({ plant, careLog }) => careLog?.id ?? plant.id}
+        ref={listRef}
+        data={day.rows}
+        keyExtractor={({ key }) => key}
+        getItemType={({ rowType }) => rowType}
         renderItem={({ item, index }) => (
-          <DayEntryRow {...item} {...getSegmentPosition(index, entries.length)} />
+          <CardSegment {...getSegmentPosition(index, day.rows.length)}>
+            {renderRow(item)}
+          </CardSegment>
         )}
         ListHeaderComponent={
           <View style={styles.margins}>
-            <MonthCard
-              selectedDate={date}
-              duePlantsByDate={duePlantsByDate}
-              onSelect={(newDate) => setPickedDate(newDate === today ? null : newDate)}
-            />
+            <MonthCard selection={selection} filter={filter} plannedCare={plannedCare} />
             <SectionHeader
-              title={formatDate(date, 'weekdayDayMonth')}
+              title={formatDate(selection.selectedDate, 'weekdayDayMonth')}
               detail={
-                entries.length > 0 ? t('calendar.entries', { count: entries.length }) : undefined
+                day.entryCount > 0 ? t('calendar.entries', { count: day.entryCount }) : undefined
               }
             />
           </View>
         }
         ListEmptyComponent={
-          logsQuery.data ? (
+          day.incompleteQuery ? (
+            <QueryFallback query={day.incompleteQuery} />
+          ) : (
             <View style={styles.margins}>
               <Notice
                 icon="calendar-blank-outline"
                 tone="neutral"
                 title={t('calendar.emptyTitle')}
-                message={t('calendar.emptyMessage')}
+                message={isFiltered ? t('calendar.noMatchesMessage') : t('calendar.emptyMessage')}
               />
             </View>
-          ) : (
-            <QueryFallback query={logsQuery} />
           )
         }
       />
+      {isFiltered && <CalendarFilterBar filter={filter} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  // A long plant name is truncated before the title is.
-  filter: {
-    flexGrow: 1000,
-    flexBasis: 72,
-    minWidth: 0,
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
-  },
-  margins: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
-});
+const styles = StyleSheet.create({ margins: { gap: 6, paddingHorizontal: SCREEN_MARGIN } });

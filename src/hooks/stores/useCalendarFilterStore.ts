@@ -1,7 +1,14 @@
 import { create } from 'zustand';
+import { ALL_PLANTS_SCOPE, type CalendarFilter } from '../../utils/domain/calendar/calendarFilter';
 
-export const useCalendarFilterStore = create<{ plantId: string | null }>(() => ({ plantId: null }));
+const EMPTY_FILTER: CalendarFilter = { scope: ALL_PLANTS_SCOPE, careType: null };
 
-export function setCalendarPlantId(plantId: string | null): void {
-  useCalendarFilterStore.setState({ plantId });
+export const useCalendarFilterStore = create<CalendarFilter>(() => EMPTY_FILTER);
+
+export function updateCalendarFilter(changes: Partial<CalendarFilter>): void {
+  useCalendarFilterStore.setState(changes);
+}
+
+export function clearCalendarFilter(): void {
+  updateCalendarFilter(EMPTY_FILTER);
 }

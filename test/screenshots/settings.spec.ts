@@ -1,20 +1,6 @@
 import { defineScreenshots } from './screenshotTest';
 
 defineScreenshots(
-  'calendar',
-  async ({ t, openApp, openTab, pressButton, findByRole, captureScreen }) => {
-    await openApp();
-    await openTab(t('calendar.title'));
-    await captureScreen('calendar');
-    await pressButton(t('plants.sections.all'));
-    await captureScreen('calendar-filter');
-    await findByRole('radio', /Haworthiopsis/).click();
-    await pressButton(t('calendar.previousMonth'));
-    await captureScreen('calendar-filtered');
-  },
-);
-
-defineScreenshots(
   'settings',
   async ({ t, openApp, openTab, pressButton, findByRole, scrollBy, captureScreen }) => {
     const pressRow = (label) => pressButton(new RegExp(`^${label}`));

@@ -1,0 +1,32 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverdueText } from '../../../hooks/calendar/useOverdueText';
+import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
+import type { PlantEntry } from '../../../utils/domain/calendar/dayEntries';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { PlantLinkRow } from '../../shared/PlantLinkRow';
+import { Text } from '../../ui/Text';
+import { getKindAppearance, getKindLabel } from '../entryKinds';
+
+export const PlantEntryRow = memo(function PlantEntryRow({
+  entry,
+}: {
+  entry: PlantEntry;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { describeAccessionNumber } = usePlantFormatters();
+  const overdueText = useOverdueText(entry);
+  const { kind, plant, note } = entry;
+  return (
+    <PlantLinkRow
+      isCompact
+      plant={plant}
+      detailsPrefix={
+        <Text variant="label" color={overdueText ? 'danger' : getKindAppearance(kind).tone}>
+          {overdueText ?? getKindLabel(kind, t)}
+        </Text>
+      }
+      details={note ?? joinDetails([describeAccessionNumber(plant), plant.location])}
+    />
+  );
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOverdueText } from '../../../hooks/calendar/useOverdueText';
+import type { SingleEntry } from '../../../utils/domain/calendar/dayEntries';
+import { PlantName } from '../../shared/PlantName';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { getKindLabel } from '../entryKinds';
+import { KindSummary } from './KindSummary';
+
+/** Looks like the groups around it, and opens its plant where they expand. */
+export function SingleEntryRow({ entry }: { entry: SingleEntry }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const overdueText = useOverdueText(entry);
+  const { kind, plant, note } = entry;
+  return (
+    <Touchable onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}>
+      <KindSummary
+        kind={kind}
+        title={getKindLabel(kind, t)}
+        plants={[plant]}
+        trailingIcon="chevron-right"
+      >
+        <PlantName plant={plant} variant="plantCaption" color="textSecondary" />
+        {overdueText !== null && (
+          <Text variant="label" color="danger">
+            {overdueText}
+          </Text>
+        )}
+        {note !== null && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {note}
+          </Text>
+        )}
+      </KindSummary>
+    </Touchable>
+  );
+}

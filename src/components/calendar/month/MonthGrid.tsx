@@ -1,0 +1,53 @@
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
+import {
+  type CalendarMonth,
+  getMonthOfDate,
+  listWeeksOfMonth,
+} from '../../../utils/domain/calendar/calendarMonth';
+import { Text } from '../../ui/Text';
+
+interface MonthGridProps {
+  month: CalendarMonth;
+  renderDay: (date: CalendarDate) => ReactNode;
+}
+
+export function MonthGrid({ month, renderDay }: MonthGridProps): ReactElement {
+  const { formatDate, firstWeekday } = useFormatters();
+  const weeks = useMemo(() => listWeeksOfMonth(month, firstWeekday), [month, firstWeekday]);
+  return (
+    <View style={styles.grid}>
+      <View aria-hidden style={[styles.week, styles.weekdays]}>
+        {weeks[0]?.map((date) => (
+          <Text
+            key={date}
+            variant="badge"
+            color="textSecondary"
+            align="center"
+            style={styles.column}
+          >
+            {formatDate(date, 'narrowWeekday')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} style={styles.week}>
+          {week.map((date) => (
+            <View key={date} style={styles.column}>
+              {getMonthOfDate(date) === month && renderDay(date)}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: 6 },
+  week: { flexDirection: 'row' },
+  weekdays: { paddingBottom: 4 },
+  column: { flex: 1 },
+});

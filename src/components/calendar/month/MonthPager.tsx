@@ -1,0 +1,79 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import { MOTION_DURATION_MS } from '../../../constants/theme';
+import { useMonthSwipe } from '../../../hooks/calendar/useMonthSwipe';
+import {
+  addCalendarMonths,
+  type CalendarMonth,
+  getMonthIndex,
+} from '../../../utils/domain/calendar/calendarMonth';
+
+interface PageProps {
+  monthIndex: number;
+  position: SharedValue<number>;
+  pageWidth: number;
+  isCurrent: boolean;
+  children: ReactNode;
+}
+
+function Page({ monthIndex, position, pageWidth, isCurrent, children }: PageProps): ReactElement {
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (monthIndex - position.get()) * pageWidth }],
+  }));
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[!isCurrent && styles.adjacentPage, slideStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
+/** Adds the adjacent months after the slide, so they delay neither opening the screen nor a tap. */
+function usePageMonths(month: CalendarMonth): CalendarMonth[] {
+  const [preloadedMonths, setPreloadedMonths] = useState([month]);
+
+  useEffect(() => {
+    const months = [-1, 0, 1].map((monthOffset) => addCalendarMonths(month, monthOffset));
+    const timeoutId = setTimeout(() => setPreloadedMonths(months), MOTION_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [month]);
+
+  return [...new Set([month, ...preloadedMonths])].sort();
+}
+
+interface MonthPagerProps {
+  month: CalendarMonth;
+  renderMonth: (month: CalendarMonth) => ReactNode;
+  onMonthChange: (month: CalendarMonth) => void;
+}
+
+/** Shows `month`, with the adjacent months ready on either side for a swipe. */
+export function MonthPager({ month, renderMonth, onMonthChange }: MonthPagerProps): ReactElement {
+  const pageWidth = useWindowDimensions().width;
+  const { position, gesture } = useMonthSwipe(month, pageWidth, onMonthChange);
+  const pageMonths = usePageMonths(month);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.pager}>
+        {pageMonths.map((pageMonth) => (
+          <Page
+            key={pageMonth}
+            monthIndex={getMonthIndex(pageMonth)}
+            position={position}
+            pageWidth={pageWidth}
+            isCurrent={pageMonth === month}
+          >
+            {renderMonth(pageMonth)}
+          </Page>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { overflow: 'hidden' },
+  adjacentPage: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+});
