@@ -21,6 +21,8 @@ export interface CommandOptions<Input, Result> {
   writes: 'collection' | 'settings' | 'entitlement' | 'none';
   /** When the command changes known plants only, the plant list rereads just those. */
   getChangedPlantIds?: (result: Result, input: Input) => string[];
+  /** Runs before the queries refetch, for a screen that needs only the result. */
+  onResult?: (result: Result, input: Input) => void;
   /** Runs after the queries have refetched, even if the component has unmounted. */
   onSuccess?: (result: Result, input: Input) => void;
   /** Replaces the default, which shows the error's translated message in a toast. */
@@ -61,7 +63,7 @@ export function useCommand<Input, Result>(
   const context = useCommandContext();
   const queryClient = useQueryClient();
   const { showError } = useToast();
-  const { writes, getChangedPlantIds, onSuccess, onError = showError } = options;
+  const { writes, getChangedPlantIds, onResult, onSuccess, onError = showError } = options;
 
   async function invalidateQueries(): Promise<void> {
     if (writes !== 'none') {
@@ -76,6 +78,7 @@ export function useCommand<Input, Result>(
       if (writes === 'collection') hideUndoToast();
     },
     onSuccess: async (result, input) => {
+      onResult?.(result, input);
       if (getChangedPlantIds) {
         const plantIds = getChangedPlantIds(result, input);
         await refreshChangedPlants(queryClient, context, plantIds).catch((error: unknown) => {

@@ -60,6 +60,7 @@ export function LocationScreen({ route }: RootScreenProps<'Location'>): ReactEle
             plannedDate={getPlannedWateringDate(plant, today, settings)}
             sectionKey="all"
             extraField={null}
+            isLocationHidden
             onWater={waterPlants}
             {...getSegmentPosition(index, plants.length)}
           />

@@ -21,18 +21,22 @@ interface RoundState {
   dryIds: ReadonlySet<string>;
   /** `dryIds` of the last step. `null` when that step cannot be undone. */
   previousDryIds: ReadonlySet<string> | null;
+  isSaving: boolean;
 }
 
 export interface WateringRound extends Omit<RoundState, 'previousDryIds'> {
   canUndo: boolean;
-  isSaving: boolean;
   toggleDry: (plantId: string) => void;
   completeStep: (action: RoundStepInput['action']) => void;
   undoStep: () => void;
 }
 
-const NO_IDS: ReadonlySet<string> = new Set();
-const INITIAL_STATE: RoundState = { results: [], dryIds: NO_IDS, previousDryIds: null };
+const INITIAL_STATE: RoundState = {
+  results: [],
+  dryIds: new Set(),
+  previousDryIds: null,
+  isSaving: false,
+};
 
 /** When the screen closes in the middle of a step, snoozes the plants that were left dry. */
 function useSnoozeOnExit(dryIds: ReadonlySet<string>): void {
@@ -55,26 +59,25 @@ function useSnoozeOnExit(dryIds: ReadonlySet<string>): void {
 /** Each step is saved as it completes, so the round itself needs no stored state. */
 export function useWateringRound(steps: LocationGroup[]): WateringRound {
   const navigation = useNavigation();
-  const [{ results, dryIds, previousDryIds }, setState] = useState(INITIAL_STATE);
+  const [{ results, dryIds, previousDryIds, isSaving }, setState] = useState(INITIAL_STATE);
   useSnoozeOnExit(dryIds);
 
   const completion = useCommand(completeRoundStep, {
     writes: 'collection',
     getChangedPlantIds,
-    onSuccess: (result, input) =>
-      setState({ results: [...results, result], dryIds: NO_IDS, previousDryIds: input.dryIds }),
+    onResult: (result, input) =>
+      setState({ ...INITIAL_STATE, results: [...results, result], previousDryIds: input.dryIds }),
   });
   const undo = useCommand(undoChange, {
     writes: 'collection',
     getChangedPlantIds: (_, record) => getChangedPlantIds(record),
-    onSuccess: () =>
+    onResult: () =>
       setState({
+        ...INITIAL_STATE,
         results: results.slice(0, -1),
-        dryIds: previousDryIds ?? NO_IDS,
-        previousDryIds: null,
+        dryIds: new Set(previousDryIds),
       }),
   });
-  const isSaving = completion.isPending || undo.isPending;
 
   // A label or a reminder can open a plant above the round, where a write outdates the undo record.
   useEffect(
@@ -90,16 +93,24 @@ export function useWateringRound(steps: LocationGroup[]): WateringRound {
     setState((state) => ({ ...state, dryIds: toggleSetValue(state.dryIds, plantId) }));
   }, []);
 
+  function setIsSaving(value: boolean): void {
+    setState((state) => ({ ...state, isSaving: value }));
+  }
+
   function completeStep(action: RoundStepInput['action']): void {
     const step = steps[results.length];
     if (!step || isSaving) return;
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-    completion.mutate({ plantIds: step.plants.map(({ id }) => id), dryIds, action });
+    const plantIds = step.plants.map(({ id }) => id);
+    setIsSaving(true);
+    completion.mutate({ plantIds, dryIds, action }, { onError: () => setIsSaving(false) });
   }
 
   function undoStep(): void {
     const lastResult = results.at(-1);
-    if (lastResult && !isSaving) undo.mutate(lastResult);
+    if (!lastResult || isSaving) return;
+    setIsSaving(true);
+    undo.mutate(lastResult, { onError: () => setIsSaving(false) });
   }
 
   const canUndo = previousDryIds !== null;

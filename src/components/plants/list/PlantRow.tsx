@@ -150,6 +150,8 @@ interface PlantRowProps extends SegmentPosition {
   plannedDate: CalendarDate | null;
   sectionKey: PlantSectionKey;
   extraField: PlantSortKey | null;
+  /** For a list of one location. */
+  isLocationHidden?: boolean;
   onWater: (plantIds: string[]) => void;
 }
 
@@ -158,11 +160,15 @@ export const PlantRow = memo(function PlantRow({
   plannedDate,
   sectionKey,
   extraField,
+  isLocationHidden = false,
   onWater,
   ...position
 }: PlantRowProps): ReactElement {
   const { t } = useTranslation();
-  const details = useRowDetails(plant, extraField);
+  const details = useRowDetails(
+    isLocationHidden ? { ...plant, location: null } : plant,
+    extraField,
+  );
   const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
   const isDueRow = isWateringSection(sectionKey);
