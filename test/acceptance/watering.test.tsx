@@ -79,7 +79,7 @@ describe('the suggested next date', () => {
 
     await pressButton(/^Rest until/);
 
-    await waitForRows(app, SCHEDULE_SQL, [['2027-12-01', 'auto']]);
+    await waitForRows(app, SCHEDULE_SQL, [['2027-12-01', 'restEnd']]);
   });
 
   it('keeps the offer to rest while the date is stepped', async () => {

@@ -60,7 +60,7 @@ function WateringSuggestionSheet({
   }
 
   function skipRest(restEndDate: CalendarDate): void {
-    saveAndClose({ nextWateringDate: restEndDate, nextWateringSource: 'auto' });
+    saveAndClose({ nextWateringDate: restEndDate, nextWateringSource: 'restEnd' });
   }
 
   function undoWatering(): void {

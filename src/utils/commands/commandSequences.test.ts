@@ -187,10 +187,7 @@ const STEPS = [
   createPlantStep(
     'snoozePlants',
     fc.constantFrom({ dayCount: 1 }, { dayCount: 7 }, 'restEnd'),
-    async ({ context, plantId, expected }, target) => {
-      await snoozePlants(context, { plantIds: [plantId], target });
-      expected.hasSkippedRest ||= target === 'restEnd';
-    },
+    ({ context, plantId }, target) => snoozePlants(context, { plantIds: [plantId], target }),
   ),
   createPlantStep('updateSeasons', seasonConfigArbitrary, ({ context }, config) =>
     updateSeasons(context, config),
@@ -231,9 +228,8 @@ const STEPS = [
   }),
 ];
 
-/** An `auto` date is the last watering plus its interval, or the end of a skipped season. */
-function checkAutoDate(plant, settings, hasSkippedRest) {
-  if (hasSkippedRest && plant.nextWateringDate?.endsWith('-01')) return;
+/** An `auto` date is the last watering plus its interval. */
+function checkAutoDate(plant, settings) {
   const interval = getInterval(plant, plant.lastWateringDate, settings);
   expect(plant.nextWateringDate).toBe(interval && addDays(plant.lastWateringDate, interval));
 }
@@ -241,13 +237,13 @@ function checkAutoDate(plant, settings, hasSkippedRest) {
 async function checkPlant(model, { database }, plant, settings) {
   const photos = await database.runRead((session) => selectPhotos(session, plant.id));
   const logs = await database.runRead((session) => selectCareLogs(session, plant.id));
-  const { hasSkippedRest, logCount, photoCount } = model.get(plant.id);
+  const { logCount, photoCount } = model.get(plant.id);
   expect({ logCount: logs.length, photoCount: photos.length }).toEqual({ logCount, photoCount });
   expect(photos.length > 0 ? photos.map(({ id }) => id) : [null]).toContain(plant.coverPhotoId);
   if (!isActiveStatus(plant.status)) {
     expect(plant.nextWateringDate).toBeNull();
   } else if (plant.nextWateringSource === 'auto' && plant.lastWateringDate !== null) {
-    checkAutoDate(plant, settings, hasSkippedRest);
+    checkAutoDate(plant, settings);
   }
   return photos.map(({ fileName }) => fileName);
 }

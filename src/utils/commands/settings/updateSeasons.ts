@@ -9,15 +9,15 @@ import type { CommandContext } from '../CommandContext';
 import { savePlantEdits } from '../plants/savePlantEdits';
 
 /** A plant with neither a date nor a watering has nothing to recalculate from. */
-function hasAutoSchedule(plant: Plant): boolean {
+function hasCalculatedSchedule(plant: Plant): boolean {
   return (
-    plant.nextWateringSource === 'auto' &&
+    plant.nextWateringSource !== 'manual' &&
     isActiveStatus(plant.status) &&
     (plant.nextWateringDate !== null || plant.lastWateringDate !== null)
   );
 }
 
-/** Saves the season settings and recalculates the `auto` next watering dates. */
+/** Saves the season settings and recalculates each next watering date that is not `manual`. */
 export function updateSeasons(context: CommandContext, seasonConfig: SeasonConfig): Promise<void> {
   const { seasonMode, customSeasonStartMonths } = seasonConfig;
   return changeCollection(context, async (transaction) => {
@@ -36,7 +36,7 @@ export function updateSeasons(context: CommandContext, seasonConfig: SeasonConfi
     await savePlantEdits(
       transaction,
       plants.filter(
-        (plant) => hasAutoSchedule(plant) && plant.nextWateringDate !== calculateDate(plant),
+        (plant) => hasCalculatedSchedule(plant) && plant.nextWateringDate !== calculateDate(plant),
       ),
       (plant) => ({ nextWateringDate: calculateDate(plant) }),
     );

@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
+import type { CalendarDate } from '../calendar/calendarDate';
 import type { Plant, WateringIntervals } from '../plants/plant';
 import { listNextSeasonStarts, type SeasonConfig } from './seasons';
 import {
@@ -14,27 +14,12 @@ interface ScheduleChange {
   intervals: WateringIntervals;
 }
 
-/**
- * "Skip the resting season" stores the end of the rest as an `auto` date, which therefore differs
- * from the last watering plus its interval.
- */
-export function hasSkippedRest(plant: Plant, seasonConfig: SeasonConfig): boolean {
-  const { nextWateringDate: date, nextWateringSource, lastWateringDate } = plant;
-  // A season starts on the first day of a month.
-  if (nextWateringSource !== 'auto' || !date?.endsWith('-01')) return false;
-  return (
-    date === findRestEndAfter(addCalendarDays(date, -1), plant, seasonConfig) &&
-    date !== calculateNextWateringDate(lastWateringDate, plant, seasonConfig)
-  );
-}
-
 /** True for an `auto` date that does not follow from `lastWateringDate`, as after a wrong clock. */
 export function isAutoDateStale(plant: Plant, seasonConfig: SeasonConfig): boolean {
   const { nextWateringDate, nextWateringSource, lastWateringDate } = plant;
   return (
     nextWateringSource === 'auto' &&
-    nextWateringDate !== calculateNextWateringDate(lastWateringDate, plant, seasonConfig) &&
-    !hasSkippedRest(plant, seasonConfig)
+    nextWateringDate !== calculateNextWateringDate(lastWateringDate, plant, seasonConfig)
   );
 }
 
@@ -48,7 +33,7 @@ function findFirstRestDate(
   return dates.find((date) => getIntervalOnDate(date, plant, seasonConfig) === null) ?? today;
 }
 
-/** Returns the `auto` date that `plant` has after a change to its intervals or to the seasons. */
+/** Returns the calculated date of `plant` after a change to its intervals or to the seasons. */
 export function recalculateAutoDate(
   plant: Plant,
   { previousSeasonConfig, seasonConfig, intervals }: ScheduleChange,
@@ -56,10 +41,9 @@ export function recalculateAutoDate(
 ): CalendarDate | null {
   const { nextWateringDate: storedDate, lastWateringDate } = plant;
   const date = calculateNextWateringDate(lastWateringDate ?? today, intervals, seasonConfig);
-  if (storedDate === null) return date;
 
-  if (hasSkippedRest(plant, previousSeasonConfig)) {
-    const isRestOver = storedDate <= today;
+  if (plant.nextWateringSource === 'restEnd') {
+    const isRestOver = storedDate !== null && storedDate <= today;
     if (isRestOver && getIntervalOnDate(today, intervals, seasonConfig) !== null) return storedDate;
     const restDate = isRestOver ? today : findFirstRestDate(plant, today, previousSeasonConfig);
     return (
@@ -71,6 +55,7 @@ export function recalculateAutoDate(
 
   // Counting from `today` again would postpone the first watering with every unrelated change.
   const isFirstDateValid =
+    storedDate !== null &&
     lastWateringDate === null &&
     hasIntervals(intervals) &&
     getIntervalOnDate(today, plant, previousSeasonConfig) ===

@@ -1,7 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '../calendar/calendarDate';
 import type { SkipReason } from '../changeResult';
 import { isActiveStatus, type Plant } from '../plants/plant';
-import { hasSkippedRest } from './recalculateAutoDate';
 import type { SeasonConfig } from './seasons';
 import {
   findRestEndDate,
@@ -20,9 +19,16 @@ export function isPlantResting(
   today: CalendarDate,
   seasonConfig: SeasonConfig,
 ): boolean {
-  return plant.nextWateringDate === null
-    ? hasIntervals(plant) && getIntervalOnDate(today, plant, seasonConfig) === null
-    : plant.nextWateringDate > today && hasSkippedRest(plant, seasonConfig);
+  const { nextWateringDate, nextWateringSource } = plant;
+  if (nextWateringDate === null) {
+    return hasIntervals(plant) && getIntervalOnDate(today, plant, seasonConfig) === null;
+  }
+  // A change to the seasons can have removed the rest that was skipped.
+  return (
+    nextWateringSource === 'restEnd' &&
+    nextWateringDate > today &&
+    getIntervalOnDate(addCalendarDays(nextWateringDate, -1), plant, seasonConfig) === null
+  );
 }
 
 /** A snooze never moves a date earlier and never ends a rest. */
@@ -61,10 +67,9 @@ export function calculateSnoozedSchedule(
   seasonConfig: SeasonConfig,
 ): WateringSchedule {
   if (target === 'restEnd') {
-    // `auto` makes the date follow later changes to the seasons.
     return {
       nextWateringDate: findRestEndDate(plant, today, seasonConfig),
-      nextWateringSource: 'auto',
+      nextWateringSource: 'restEnd',
     };
   }
   const nextWateringDate =

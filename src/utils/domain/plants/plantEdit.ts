@@ -10,11 +10,11 @@ export type PlantEdit = Partial<PlantFields>;
 
 /**
  * Returns only the fields that differ from `plant`, so that saving a form does not overwrite a
- * change made while it was open. An `auto` date is left for `applyPlantEdit` to calculate.
+ * change made while it was open. A calculated date is left to `applyPlantEdit`.
  */
 export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
   const { nextWateringDate, ...otherFields } = fields;
-  const entries = Object.entries(fields.nextWateringSource === 'auto' ? otherFields : fields);
+  const entries = Object.entries(fields.nextWateringSource === 'manual' ? fields : otherFields);
   const changedFields = Object.fromEntries(
     entries.filter(([key, value]) => value !== plant[key as keyof PlantFields]),
   );

@@ -22,7 +22,11 @@ export function previewNextWateringDate(
     return calculateInitialSchedule(lastWateringDate, intervals, today, seasonConfig)
       .nextWateringDate;
   }
-  const edit: PlantEdit = { ...intervals, status: values.status, nextWateringSource: 'auto' };
+  const edit: PlantEdit = {
+    ...intervals,
+    status: values.status,
+    nextWateringSource: values.nextWateringSource,
+  };
   return applyPlantEdit(plant, edit, today, seasonConfig).nextWateringDate;
 }
 
