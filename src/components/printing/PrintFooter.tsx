@@ -4,7 +4,7 @@ import type { PrintOutput } from '../../utils/services/Printer';
 import { KeepAwake } from '../importExport/KeepAwake';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
-import { ScreenFooter } from '../ui/layout/Screen';
+import { ActionBar } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 
 interface PrintFooterProps {
@@ -26,16 +26,16 @@ export function PrintFooter({
 }: PrintFooterProps): ReactElement {
   const { t } = useTranslation();
   return printing.isRunning ? (
-    <ScreenFooter>
+    <ActionBar>
       <KeepAwake />
       <Text color="textSecondary" align="center">
         {progressLabel}
       </Text>
       <ProgressBar label={progressLabel} progressFraction={printing.progressFraction} />
       <Button variant="text" label={t('common.cancel')} onPress={printing.cancelCommand} />
-    </ScreenFooter>
+    </ActionBar>
   ) : (
-    <ScreenFooter>
+    <ActionBar>
       <Button
         icon="printer-outline"
         label={printLabel ?? t('labels.print')}
@@ -48,6 +48,6 @@ export function PrintFooter({
         isDisabled={isDisabled}
         onPress={() => onStart('share')}
       />
-    </ScreenFooter>
+    </ActionBar>
   );
 }

@@ -5,7 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { countWaterings, type UnloggedWaterings } from '../../utils/domain/trip/trip';
 import { Button } from '../ui/Button';
-import { ScreenFooter } from '../ui/layout/Screen';
+import { ActionBar } from '../ui/layout/Screen';
 import { ReturnNotice } from './ReturnNotice';
 import { TripList } from './TripList';
 import { createReturnSection } from './tripSections';
@@ -28,7 +28,7 @@ export function TripReturnView({ waterings, onTripEnd }: TripReturnViewProps): R
   return (
     <>
       <TripList sections={sections} header={<ReturnNotice trip={waterings} />} />
-      <ScreenFooter>
+      <ActionBar>
         <Button
           tone="water"
           icon="water"
@@ -43,7 +43,7 @@ export function TripReturnView({ waterings, onTripEnd }: TripReturnViewProps): R
           isDisabled={logging.isPending}
           onPress={() => void deleteTrip()}
         />
-      </ScreenFooter>
+      </ActionBar>
     </>
   );
 }

@@ -5,8 +5,8 @@ import type { JpegOptions } from '../../services/ImageProcessor';
 
 export const PAGE_MARGIN = 32;
 export const FOOTER_HEIGHT = 18;
-export const TITLE_HEIGHT = 64;
-export const STEPS_HEIGHT = 96;
+export const TITLE_HEIGHT = 70;
+export const STEPS_HEIGHT = 88;
 export const WEEKDAY_ROW_HEIGHT = 14;
 export const WEEK_HEIGHT = 31;
 export const SECTION_GAP = 12;
@@ -48,9 +48,9 @@ export const CELL_FORMATS = {
   textOnly: {
     name: 'text-only',
     columnCount: 3,
-    rowHeight: 27,
-    nameFontSize: 9,
-    detailsFontSize: 7.5,
+    rowHeight: 31,
+    nameFontSize: 8.5,
+    detailsFontSize: 7,
     photo: null,
   },
 } satisfies Record<string, CellFormat>;
