@@ -24,6 +24,7 @@ export function TripDateFields({ draft, isDisabled }: TripDateFieldsProps): Reac
       <DateInput
         label={t('trip.returnDate')}
         date={fields.returnDate}
+        minimumDate={fields.departureDate}
         error={
           dateError ? t(`trip.dateErrors.${dateError}`, { max: MAX_TRIP_DAY_COUNT }) : undefined
         }

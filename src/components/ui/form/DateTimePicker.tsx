@@ -50,12 +50,13 @@ export function DatePicker({
   onChange,
   onClose,
 }: DatePickerProps): ReactElement {
-  // A date stored under a wrong clock can exceed `maximumDate`, which a picker cannot show.
+  // A picker cannot show a date outside its range, such as one stored under a wrong clock.
+  const cappedValue = value > maximumDate ? maximumDate : value;
   return (
     <DateTimePicker
       mode="date"
       title={title}
-      value={toPickerValue(value > maximumDate ? maximumDate : value)}
+      value={toPickerValue(cappedValue < minimumDate ? minimumDate : cappedValue)}
       minimumDate={toPickerValue(minimumDate)}
       maximumDate={toPickerValue(maximumDate)}
       onConfirm={(pickedValue) => {
