@@ -23,7 +23,11 @@ function createPlants(plantCount) {
       location: LOCATIONS[index % LOCATIONS.length],
       intervalSummer: index % 5 === 0 ? 30 : null,
     };
-    return { ...createPlantRecord(`plant-${index}`, fields, ''), lastWateringDate: null, coverFileName: null };
+    return {
+      ...createPlantRecord(`plant-${index}`, fields, ''),
+      lastWateringDate: null,
+      coverFileName: null,
+    };
   });
 }
 
@@ -35,12 +39,16 @@ async function openSheet(page, plantCount, options) {
 }
 
 function listOverflowingTexts(page) {
-  return page.locator('main, header, li, .heading, .location, .texts, .week div').evaluateAll((elements) =>
-    elements
-      // Descenders extend up to 2 px past the last line.
-      .filter((box) => box.scrollHeight > box.clientHeight + 2 || box.scrollWidth > box.clientWidth + 2)
-      .map((box) => box.textContent.slice(0, 120)),
-  );
+  return page
+    .locator('main, header, li, .heading, .location, .texts, .week div')
+    .evaluateAll((elements) =>
+      elements
+        // Descenders extend up to 2 px past the last line.
+        .filter(
+          (box) => box.scrollHeight > box.clientHeight + 2 || box.scrollWidth > box.clientWidth + 2,
+        )
+        .map((box) => box.textContent.slice(0, 120)),
+    );
 }
 
 for (const paperSize of ['a4', 'letter']) {

@@ -40,7 +40,9 @@ export function TripGroupRow({
       >
         {!isStacked && <IconBadge {...BADGES[group.kind]} />}
         <View style={styles.texts}>
-          <Text variant="button" color={BADGES[group.kind].tone}>{group.title}</Text>
+          <Text variant="button" color={BADGES[group.kind].tone}>
+            {group.title}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {countText}
           </Text>

@@ -39,6 +39,8 @@ export function TripPlanView({ status, onTripEnd }: TripPlanViewProps): ReactEle
   return (
     <>
       <TripList
+        // The plan starts at the top, however far the introduction was scrolled.
+        key={plan ? 'plan' : 'intro'}
         sections={sections}
         header={
           <>
