@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,14 +8,13 @@ import { useServices } from '../../hooks/useServices';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-interface PhotoImageProps {
+interface PhotoImageProps extends Pick<ImageProps, 'blurRadius' | 'onLoad'> {
   fileName: string;
   /** Shows the stored photo, with its thumbnail while it loads. */
   isFullSize?: boolean;
   contentFit?: 'cover' | 'contain';
   /** Keeps every pixel in memory, instead of those that the view can show. */
   isZoomable?: boolean;
-  blurRadius?: number;
 }
 
 /** Fills its parent with a stored photo, or marks a photo whose file is missing. */
@@ -24,7 +23,7 @@ export function PhotoImage({
   isFullSize = false,
   contentFit = 'cover',
   isZoomable = false,
-  blurRadius,
+  ...imageProps
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -46,6 +45,7 @@ export function PhotoImage({
   }
   return (
     <Image
+      {...imageProps}
       source={uri}
       placeholder={isFullSize ? thumbnailUri : null}
       placeholderContentFit={contentFit}
@@ -53,7 +53,6 @@ export function PhotoImage({
       recyclingKey={fileName}
       cachePolicy="memory"
       allowDownscaling={!isZoomable}
-      blurRadius={blurRadius}
       accessible={false}
       onError={() => setFailedFileName(fileName)}
       style={[styles.image, contentFit === 'cover' && styles.background]}

@@ -9,6 +9,7 @@ const VARIANTS = {
   plain: { foreground: 'text', background: null },
   subtle: { foreground: 'textSecondary', background: null },
   muted: { foreground: 'text', background: 'surfaceMuted' },
+  surface: { foreground: 'text', background: 'surface' },
   filled: { foreground: 'onPrimary', background: 'primary' },
   water: { foreground: 'water', background: 'waterTint' },
   overlay: { foreground: 'onScrim', background: 'scrim' },

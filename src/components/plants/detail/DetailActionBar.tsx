@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useWaterPlants } from '../../../hooks/care/useWaterPlants';
 import { useAddPhotos } from '../../../hooks/photos/useAddPhotos';
 import { setWateringSuggestion } from '../../../hooks/stores/useWateringSuggestionStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
-import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { PickedPhoto } from '../../../utils/domain/photos/photo';
 import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
-import { ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar } from '../../ui/layout/Screen';
 import type { DetailTab } from './DetailTabs';
 
 /** Excludes the home indicator. */
@@ -28,7 +27,6 @@ interface DetailActionBarProps {
 function SecondaryAction(
   props: Required<Pick<ButtonProps, 'icon' | 'label' | 'accessibilityLabel' | 'onPress'>>,
 ): ReactElement {
-  const styles = useStyles();
   return useIsCompactLayout() ? (
     <IconButton icon={props.icon} label={props.accessibilityLabel} onPress={props.onPress} />
   ) : (
@@ -37,7 +35,6 @@ function SecondaryAction(
 }
 
 export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plantId = plant.id;
@@ -58,8 +55,8 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
   }
 
   return (
-    <View style={styles.bar}>
-      <ScreenFooter>
+    <>
+      <ActionBar>
         <View style={styles.buttons}>
           {isActiveStatus(plant.status) && (
             <Button
@@ -83,7 +80,7 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
             onPress={openLogForm}
           />
         </View>
-      </ScreenFooter>
+      </ActionBar>
       {isSourceSheetOpen && (
         <PhotoSourceSheet
           target={{ plantId }}
@@ -91,13 +88,12 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
           onClose={() => setIsSourceSheetOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
   button: { flexGrow: 1, gap: 6, paddingHorizontal: 12 },
   waterButton: { flexShrink: 1 },
-}));
+});

@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PINNED_FONT_SCALE, SCREEN_MARGIN } from '../../../constants/theme';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { SCREEN_MARGIN } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { SnoozeSheet } from '../../care/SnoozeSheet';
@@ -14,6 +15,25 @@ import { PlantActionSheet } from './PlantActionSheet';
 
 /** Excludes the status bar and `children`. */
 export const TOP_BAR_HEIGHT = 60;
+
+/** Keeps the light status bar legible on a bright photo. */
+function StatusBarGradient(): ReactElement {
+  const styles = useStyles();
+  const gradientId = useId();
+  return (
+    <View style={styles.gradient}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor="black" stopOpacity={0.55} />
+            <Stop offset="1" stopColor="black" stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
 
 interface DetailTopBarProps {
   plant: Plant;
@@ -31,12 +51,13 @@ export function DetailTopBar({ plant, isOverCover, children }: DetailTopBarProps
   const isFocused = useIsFocused();
   const [openSheet, setOpenSheet] = useState<'actions' | 'snooze' | null>(null);
   const isOverPhoto = isOverCover && plant.coverPhotoId !== null;
-  const variant = isOverCover ? 'overlay' : 'muted';
+  const coverVariant = isOverPhoto ? 'overlay' : 'surface';
+  const variant = isOverCover ? coverVariant : 'muted';
 
   return (
     <View style={[styles.bar, !isOverCover && styles.opaqueBar, { paddingTop: insets.top }]}>
       {isOverPhoto && isFocused && <StatusBar style="light" />}
-      {isOverPhoto && <View style={[styles.statusBarShade, { height: insets.top }]} />}
+      {isOverPhoto && <StatusBarGradient />}
       <View style={styles.buttons}>
         <IconButton
           variant={variant}
@@ -45,13 +66,8 @@ export function DetailTopBar({ plant, isOverCover, children }: DetailTopBarProps
           onPress={() => navigation.goBack()}
         />
         <View style={styles.title}>
-          {!isOverCover && (
-            <PlantName
-              plant={plant}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-            />
-          )}
+          {/* Between three buttons, larger text would be cut within the genus. */}
+          {!isOverCover && <PlantName plant={plant} numberOfLines={2} maxFontSizeMultiplier={1} />}
         </View>
         <IconButton
           variant={variant}
@@ -102,14 +118,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.background,
     pointerEvents: 'auto',
   },
-  // Keeps the light status bar legible on a bright photo.
-  statusBarShade: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    opacity: 0.5,
-    backgroundColor: colors.scrim,
-  },
+  gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   title: { flex: 1, paddingLeft: 4 },
 }));
