@@ -81,6 +81,17 @@ describe('possible duplicates', () => {
     );
   });
 
+  it('are each named above Save', async () => {
+    await openNewPlantForm(
+      ['4', '9'].map((id) => createPlantFixture({ id, name: 'Aloe vera', accessionNumber: id })),
+    );
+
+    await enterText('Name', 'Aloe vera');
+
+    expect(await screen.findByText('Aloe vera · No. 4')).toBeOnTheScreen();
+    expect(screen.getByText('Aloe vera · No. 9')).toBeOnTheScreen();
+  });
+
   it('exclude the parent and the offspring of the edited plant', async () => {
     const plants = [
       { id: 'edited', parentPlantId: 'parent' },

@@ -91,6 +91,23 @@ test('name suggestions and possible duplicates move no control', async ({ page }
   expect(await listControlBounds(page)).toEqual(expectedBounds);
 });
 
+test('a new plant is not its own possible duplicate while it is saved', async ({ page }) => {
+  await page.goto('/?scenario=empty');
+  await findControl(page, 'button', 'Add plant').click();
+  await findControl(page, 'textbox', 'Name').fill('Lithops lesliei');
+  const shownTexts = await page.evaluateHandle(() => {
+    const texts = [];
+    const observer = new MutationObserver(() => texts.push(document.body.textContent));
+    observer.observe(document.body, { childList: true, subtree: true });
+    return texts;
+  });
+
+  await findControl(page, 'button', 'Save').click();
+  await findControl(page, 'button', 'Edit plant').waitFor();
+
+  expect((await shownTexts.jsonValue()).join()).not.toContain('Possible duplicates');
+});
+
 test('a rejected Save scrolls to the invalid field', async ({ page }) => {
   await page.goto('/?scenario=empty');
   await findControl(page, 'button', 'Add plant').click();

@@ -25,12 +25,24 @@ interface PlantForm {
   /** The edited plant as it was when the form opened; `undefined` for a new plant. */
   plant: Plant | undefined;
   parent: Plant | undefined;
+  /** The plants with which the input is compared. */
+  otherPlants: Plant[];
   /** Resolves to the id of the saved plant. The photos are added in the background. */
   savePlant: (output: PlantFormOutput, photos: PickedPhoto[]) => Promise<string>;
 }
 
+/** Excludes the edited plant, and a new one, which is stored while its form is still visible. */
+function useOtherPlants(plants: Plant[], editedPlantId: string | undefined): Plant[] {
+  const [initialIds] = useState(() => new Set(plants.map(({ id }) => id)));
+  return useMemo(
+    () => plants.filter(({ id }) => initialIds.has(id) && id !== editedPlantId),
+    [plants, initialIds, editedPlantId],
+  );
+}
+
 export function usePlantForm(draft: PlantDraft): PlantForm {
   const plants = usePlants();
+  const otherPlants = useOtherPlants(plants, draft.plantId);
   const defaultCurrency = useDefaultCurrency();
   const { deletedAccessionNumbers } = useSettings();
   const { decimalSeparator, formatPrice } = useFormatters();
@@ -78,5 +90,5 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
     return plantId;
   }
 
-  return { form, plant, parent, savePlant };
+  return { form, plant, parent, otherPlants, savePlant };
 }

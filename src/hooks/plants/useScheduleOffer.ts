@@ -8,7 +8,6 @@ import { getGenusName } from '../../utils/domain/names/getGenusName';
 import { isActiveStatus, type Plant } from '../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../utils/domain/plants/plantForm';
 import { INTERVAL_FIELD_NAMES } from './useIntervalFields';
-import { usePlants } from './usePlants';
 
 /**
  * Suggests a schedule for the name in the surrounding plant form, if the form opened with a living
@@ -16,8 +15,8 @@ import { usePlants } from './usePlants';
  */
 export function useScheduleOffer(
   plant: Plant | undefined,
+  otherPlants: Plant[],
 ): { genus: string; suggestion: ScheduleSuggestion } | null {
-  const plants = usePlants();
   const { control, formState } = useFormContext<PlantFormValues>();
   const genus = useWatch({ control, name: 'name', compute: getGenusName });
   const needsSchedule =
@@ -26,8 +25,7 @@ export function useScheduleOffer(
 
   return useMemo(() => {
     if (!needsSchedule || genus === null) return null;
-    const otherPlants = plants.filter(({ id }) => id !== plant?.id);
     const suggestion = suggestWateringSchedule(genus, otherPlants);
     return suggestion && { genus, suggestion };
-  }, [needsSchedule, genus, plants, plant]);
+  }, [needsSchedule, genus, otherPlants]);
 }

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePlants } from '../../../hooks/plants/usePlants';
 import { findPlantByAccessionNumber } from '../../../utils/domain/plants/accessionNumber';
-import { getFullName } from '../../../utils/domain/plants/plant';
+import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { CollapsibleFields } from '../../ui/form/CollapsibleFields';
@@ -25,15 +24,14 @@ const FIELD_NAMES = [
 
 interface RepeatedNumberWarningProps {
   accessionNumber: string;
-  plantId: string | undefined;
+  otherPlants: Plant[];
 }
 
 function RepeatedNumberWarning({
   accessionNumber,
-  plantId,
+  otherPlants,
 }: RepeatedNumberWarningProps): ReactElement | null {
   const { t } = useTranslation();
-  const otherPlants = usePlants().filter(({ id }) => id !== plantId);
   const otherPlant = findPlantByAccessionNumber(otherPlants, accessionNumber);
   if (!otherPlant) return null;
   return (
@@ -43,7 +41,7 @@ function RepeatedNumberWarning({
   );
 }
 
-export function MoreDetailsFields({ plantId }: { plantId: string | undefined }): ReactElement {
+export function MoreDetailsFields({ otherPlants }: { otherPlants: Plant[] }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<PlantFormValues>();
   const [status, accessionNumber, fieldNumber, locality, notes] = useWatch({
@@ -79,7 +77,10 @@ export function MoreDetailsFields({ plantId }: { plantId: string | undefined }):
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <RepeatedNumberWarning accessionNumber={accessionNumber ?? ''} plantId={plantId} />
+          <RepeatedNumberWarning
+            accessionNumber={accessionNumber ?? ''}
+            otherPlants={otherPlants}
+          />
         </View>
         <TextField
           name="fieldNumber"

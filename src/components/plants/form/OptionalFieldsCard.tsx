@@ -6,14 +6,19 @@ import { MoreDetailsFields } from './MoreDetailsFields';
 import { ScheduleOffer } from './ScheduleOffer';
 import { WateringFields } from './WateringFields';
 
-/** `plant` is `undefined` for a new plant. */
-export function OptionalFieldsCard({ plant }: { plant: Plant | undefined }): ReactElement {
-  const offer = useScheduleOffer(plant);
+interface OptionalFieldsCardProps {
+  /** `undefined` for a new plant. */
+  plant: Plant | undefined;
+  otherPlants: Plant[];
+}
+
+export function OptionalFieldsCard({ plant, otherPlants }: OptionalFieldsCardProps): ReactElement {
+  const offer = useScheduleOffer(plant, otherPlants);
   return (
     <RowCard>
       {offer && <ScheduleOffer {...offer} />}
       <WateringFields plant={plant} />
-      <MoreDetailsFields plantId={plant?.id} />
+      <MoreDetailsFields otherPlants={otherPlants} />
     </RowCard>
   );
 }

@@ -40,7 +40,7 @@ function PlantForm({
   route: { params: draft },
 }: RootScreenProps<'PlantForm'>): ReactElement {
   const { t } = useTranslation();
-  const { form, plant, parent, savePlant } = usePlantForm(draft);
+  const { form, plant, parent, otherPlants, savePlant } = usePlantForm(draft);
   const { photos, appendPhotos, discardPhotos } = usePickedPhotos(draft.photos);
   // Only a draft that was recovered after a restart has `photos`, and its input is unsaved.
   const hasChanges = photos.length > 0 || draft.photos !== undefined;
@@ -86,7 +86,10 @@ function PlantForm({
         onSaveAndAddAnother={canAddAnother ? () => saveAndContinue(showNextForm) : undefined}
         accessory={
           <>
-            <PossibleDuplicates lineagePlantId={plant?.id ?? parent?.id} />
+            <PossibleDuplicates
+              otherPlants={otherPlants}
+              lineagePlantId={plant?.id ?? parent?.id}
+            />
             <ActiveFieldSuggestions />
           </>
         }
@@ -114,7 +117,7 @@ function PlantForm({
           />
           <TextField name="location" label={t('fields.location')} />
         </FieldRow>
-        <OptionalFieldsCard plant={plant} />
+        <OptionalFieldsCard plant={plant} otherPlants={otherPlants} />
         {plant && (
           <Button
             variant="tinted"

@@ -26,21 +26,32 @@ import { Touchable } from '../../ui/Touchable';
 const MAX_LISTED_PLANT_COUNT = 20;
 /** The notice shares the space above the keyboard with the focused field. The sheet scales fully. */
 const MAX_NOTICE_TEXT_SCALE = 1.4;
+const MAX_NOTICE_PLANT_COUNTS = { regular: 3, stacked: 2 };
 
-function useDuplicatePlants(lineagePlantId: string | undefined): Plant[] {
+interface PossibleDuplicatesProps {
+  otherPlants: Plant[];
+  /** The edited plant, or the parent of a new one. Its lineage is not reported. */
+  lineagePlantId: string | undefined;
+}
+
+function useDuplicatePlants({ otherPlants, lineagePlantId }: PossibleDuplicatesProps): Plant[] {
   const plants = usePlants();
   const { control } = useFormContext<PlantFormValues>();
   const [name, variety, fieldNumber] = useWatch({
     control,
     name: ['name', 'variety', 'fieldNumber'],
   });
-  const lineageIds = useMemo(
-    () => (lineagePlantId ? collectLineageIds(plants, lineagePlantId) : new Set()),
-    [plants, lineagePlantId],
-  );
-  return useNameMatches({ name, variety, fieldNumber })
+  const candidateIds = useMemo(() => {
+    const lineageIds = lineagePlantId ? collectLineageIds(plants, lineagePlantId) : new Set();
+    return new Set(otherPlants.map(({ id }) => id).filter((id) => !lineageIds.has(id)));
+  }, [plants, otherPlants, lineagePlantId]);
+  const duplicates = useNameMatches({ name, variety, fieldNumber })
     .map(({ plant }) => plant)
-    .filter(({ id }) => !lineageIds.has(id));
+    .filter(({ id }) => candidateIds.has(id));
+  return [
+    ...duplicates.filter(({ status }) => isActiveStatus(status)),
+    ...duplicates.filter(({ status }) => !isActiveStatus(status)),
+  ];
 }
 
 function DuplicatesSheet({
@@ -84,23 +95,18 @@ function DuplicatesSheet({
   );
 }
 
-interface PossibleDuplicatesProps {
-  /** The edited plant, or the parent of a new one. Its lineage is not reported. */
-  lineagePlantId: string | undefined;
-}
-
-/** Names the closest match, and opens a sheet with all of them. */
-export function PossibleDuplicates({
-  lineagePlantId,
-}: PossibleDuplicatesProps): ReactElement | null {
+/** Lists the closest matches, living plants first, and opens a sheet with all of them. */
+export function PossibleDuplicates(props: PossibleDuplicatesProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { describeAccessionNumber } = usePlantFormatters();
   const isStacked = useIsStackedLayout();
-  const plants = useDuplicatePlants(lineagePlantId);
+  const plants = useDuplicatePlants(props);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const closestPlant = plants.find(({ status }) => isActiveStatus(status)) ?? plants[0];
+  const [closestPlant] = plants;
+  const listedPlants = plants.slice(0, MAX_NOTICE_PLANT_COUNTS[isStacked ? 'stacked' : 'regular']);
+  const unlistedCount = plants.length - listedPlants.length;
 
   if (!closestPlant) return null;
   return (
@@ -111,20 +117,24 @@ export function PossibleDuplicates({
           <LiveText variant="label" color="warning" maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
             {t('plantForm.possibleDuplicates')}
           </LiveText>
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}>
-            {joinDetails([
-              isActiveStatus(closestPlant.status) ? null : t(`status.${closestPlant.status}`),
-              getFullName(closestPlant),
-              describeAccessionNumber(closestPlant),
-              closestPlant.location,
-            ])}
-          </Text>
+          {listedPlants.map((plant) => (
+            <Text
+              key={plant.id}
+              variant="caption"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_NOTICE_TEXT_SCALE}
+            >
+              {joinDetails([
+                isActiveStatus(plant.status) ? null : t(`status.${plant.status}`),
+                getFullName(plant),
+                describeAccessionNumber(plant),
+                plant.location,
+              ])}
+            </Text>
+          ))}
         </View>
-        {plants.length > 1 && (
-          <Text
-            variant="calloutStrong"
-            color="warning"
-          >{`+${formatNumber(plants.length - 1)}`}</Text>
+        {unlistedCount > 0 && (
+          <Text variant="calloutStrong" color="warning">{`+${formatNumber(unlistedCount)}`}</Text>
         )}
         <Icon name="chevron-right" size={20} color="warning" />
       </Touchable>

@@ -85,7 +85,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.waterTint,
   },
   columns: { flexDirection: 'row', alignItems: 'center' },
-  textColumn: { flex: 1 },
+  textColumn: { flex: 1, paddingVertical: 3 },
   touchTarget: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   button: {
     alignItems: 'center',
