@@ -39,6 +39,7 @@ export function LocationField(): ReactElement {
   return (
     <View style={styles.field}>
       <TextField
+        autoFocus
         name="location"
         label={t('fields.location')}
         placeholder={t('plantForm.locationPlaceholder')}
