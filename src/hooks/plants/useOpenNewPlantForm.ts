@@ -6,10 +6,14 @@ import { useUpgradeSheetStore } from '../stores/useUpgradeSheetStore';
 /** Returns a function that opens the form for a new plant, or the Upgrade sheet at the limit. */
 export function useOpenNewPlantForm(): (draft?: PlantDraft) => void {
   const navigation = useNavigation();
-  const capacity = usePlantCapacity().data;
+  const { data: loadedCapacity, refetch: loadCapacity } = usePlantCapacity();
   const openUpgradeSheet = useUpgradeSheetStore((state) => state.openUpgradeSheet);
-  return (draft = {}) => {
+
+  async function openForm(draft: PlantDraft): Promise<void> {
+    const capacity = loadedCapacity ?? (await loadCapacity()).data;
     if (capacity?.remainingCapacity === 0) openUpgradeSheet();
     else navigation.navigate('PlantForm', draft);
-  };
+  }
+
+  return (draft = {}) => void openForm(draft);
 }
