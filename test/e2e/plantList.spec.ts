@@ -18,6 +18,45 @@ test('a letter jump puts the first genus of the letter directly below the search
   expect((await heading.boundingBox()).y).toBeLessThan(100);
 });
 
+test('scrolling up after a letter jump moves the rows by the scrolled distance', async ({
+  page,
+}) => {
+  const scrollDistance = 200;
+  const rows = page.getByRole('button', { name: /No\. \d+/ });
+  const getRowTops = () =>
+    rows.evaluateAll((elements) =>
+      Object.fromEntries(elements.map((row) => [row.ariaLabel, row.getBoundingClientRect().top])),
+    );
+  await page.goto('/?scenario=largeCollection');
+  await jumpToLetter(page, 'M');
+  await page.getByRole('heading', { name: 'Mammillaria' }).hover();
+  // FlashList suspends its offset correction for a moment after a jump.
+  await page.waitForTimeout(1000);
+
+  for (let stepIndex = 0; stepIndex < 8; stepIndex += 1) {
+    const [label, top] = Object.entries(await getRowTops()).find(([, y]) => y > 100 && y < 400);
+    await page.mouse.wheel(0, -scrollDistance);
+
+    await expect
+      .poll(async () => (await getRowTops())[label] - top)
+      .toBeCloseTo(scrollDistance, -1);
+  }
+});
+
+test('a visible toast moves above a filter bar that appears', async ({ page }) => {
+  await page.goto('/?scenario=demo');
+  await page.getByRole('button', { name: 'Water all' }).click();
+  const undoButton = page.getByRole('button', { name: 'Undo' });
+  await undoButton.waitFor();
+
+  await page.getByRole('checkbox', { name: 'Living' }).click();
+
+  const bar = await page.getByRole('button', { name: 'Show all plants' }).boundingBox();
+  await expect
+    .poll(() => undoButton.evaluate((button) => button.getBoundingClientRect().bottom))
+    .toBeLessThan(bar.y);
+});
+
 test('scrolling hides the title and keeps the search in view', async ({ page }) => {
   await page.goto('/?scenario=demo');
   await page.getByRole('heading', { name: 'Time to Water' }).hover();

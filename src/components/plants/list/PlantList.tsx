@@ -66,7 +66,12 @@ export const PlantList = memo(function PlantList({
     listRef.current?.scrollToTop({ animated: false });
   }, [listRef, query, locationFilter]);
 
+  // A jump skips rows, whose heights stay estimates until scrolling up measures them. The list
+  // compensates for that only until `items` changes, so that it never follows a row that has moved.
+  const [itemsAtLastJump, setItemsAtLastJump] = useState<PlantListItem[] | null>(null);
+
   function scrollToItem(index: number): void {
+    setItemsAtLastJump(items);
     void listRef.current?.scrollToIndex({
       index,
       animated: false,
@@ -104,6 +109,7 @@ export const PlantList = memo(function PlantList({
       <List
         ref={listRef}
         data={items}
+        maintainVisibleContentPosition={{ disabled: items !== itemsAtLastJump }}
         renderItem={({ item }) => (
           <PlantListCell item={item} onWater={waterPlants} onExpandedChange={setSectionExpanded} />
         )}

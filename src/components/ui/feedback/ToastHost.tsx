@@ -76,6 +76,7 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard on iOS only.
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -85,18 +86,17 @@ export function ToastHost(): ReactElement {
   return (
     <ColorSchemeContext value="dark">
       <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
-        <Toast
-          config={TOAST_CONFIG}
-          position="bottom"
-          avoidKeyboard={false}
-          bottomOffset={bottomOffset}
-        />
+        {/* The library reads its `bottomOffset` only when a toast opens, and a bar can appear later. */}
+        <View style={[styles.host, { bottom: bottomOffset }]}>
+          <Toast config={TOAST_CONFIG} position="bottom" avoidKeyboard={false} bottomOffset={0} />
+        </View>
       </MaxFontScaleContext>
     </ColorSchemeContext>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  host: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   area: {
     alignSelf: 'stretch',
     alignItems: 'flex-start',
