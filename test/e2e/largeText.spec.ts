@@ -40,3 +40,13 @@ for (const { name, path, role, labelKey, headingKey } of SCREENS) {
     expect(await listBrokenWords(page)).toEqual([]);
   });
 }
+
+test('"Select all" stays on the screen at 320 pt and a text scale of 2', async ({ page }) => {
+  await page.goto('/?scenario=demo&textScale=2');
+  await page
+    .getByRole('button', { name: /^Haworthiopsis fasciata ·/ })
+    .first()
+    .click({ delay: 900 });
+
+  await expect(page.getByRole('button', { name: t('selection.selectAll') })).toBeInViewport({ ratio: 1 });
+});

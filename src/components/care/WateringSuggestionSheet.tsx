@@ -86,9 +86,7 @@ function WateringSuggestionSheet({
           ? t('suggestion.wateredToday')
           : t('suggestion.wateredOn', { date: formatDate(wateringDate, 'dayMonth') })
       }
-      subtitle={
-        <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={1} />
-      }
+      subtitle={<PlantName plant={plant} variant="plantCaption" color="textSecondary" />}
       onClose={acceptDate}
     >
       {nextDate !== null && (

@@ -15,6 +15,7 @@ export interface ButtonProps {
   variant?: 'filled' | 'tinted' | 'text';
   tone?: Tone;
   size?: 'large' | 'small';
+  /** Omitted in the stacked layout, where the label needs the whole width. */
   icon?: IconName;
   isDisabled?: boolean;
   /** Shows a spinner in place of `icon` and ignores presses. */
@@ -54,7 +55,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[contentColor]} />}
-      {!isBusy && icon && <Icon name={icon} size={20} color={contentColor} />}
+      {!isBusy && !isStacked && icon && <Icon name={icon} size={20} color={contentColor} />}
       <Text variant="button" color={contentColor} align="center">
         {label}
       </Text>
