@@ -48,5 +48,7 @@ test('"Select all" stays on the screen at 320 pt and a text scale of 2', async (
     .first()
     .click({ delay: 900 });
 
-  await expect(page.getByRole('button', { name: t('selection.selectAll') })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: t('selection.selectAll') })).toBeInViewport({
+    ratio: 1,
+  });
 });

@@ -39,6 +39,21 @@ test('added JPEG files survive a reload', async ({ page }) => {
     .toEqual([480, 480, 480]);
 });
 
+test('the cover takes the shape of a portrait photo', async ({ page }) => {
+  await page.goto('/plant/demo-9?scenario=atPlantLimit');
+  await page.getByRole('button', { name: 'Add photo' }).click();
+  const buffer = await page.screenshot({
+    type: 'jpeg',
+    clip: { x: 0, y: 0, width: 300, height: 400 },
+  });
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Library' }).click();
+
+  await (await fileChooser).setFiles({ name: 'portrait.jpg', mimeType: 'image/jpeg', buffer });
+
+  await expect(page.getByRole('button', { name: 'Cover photo' })).toHaveCSS('height', '520px');
+});
+
 test('the reveal follows the dragged handle', async ({ page }) => {
   await openComparison(page);
 

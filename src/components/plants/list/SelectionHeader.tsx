@@ -42,7 +42,18 @@ export function SelectionHeader({ sections }: { sections: PlantSection[] }): Rea
         >
           {t('selection.count', { count: selectedIds?.size ?? 0 })}
         </LiveText>
-{isStacked ? (<IconButton icon={areAllSelected ? 'checkbox-multiple-blank-circle-outline' : 'checkbox-multiple-marked-circle-outline'} {...selectAllProps} />) : (<Button variant="text" style={styles.action} {...selectAllProps} />)}
+        {isStacked ? (
+          <IconButton
+            icon={
+              areAllSelected
+                ? 'checkbox-multiple-blank-circle-outline'
+                : 'checkbox-multiple-marked-circle-outline'
+            }
+            {...selectAllProps}
+          />
+        ) : (
+          <Button variant="text" style={styles.action} {...selectAllProps} />
+        )}
       </View>
     </MaxFontScaleContext>
   );
