@@ -47,21 +47,23 @@ function DateSheet({
   return (
     <Sheet title={title} onClose={onCancel}>
       <RowCard style={styles.calendar}>
-        <MonthHeader
-          month={month}
-          onStep={(monthOffset) => setMonth(addCalendarMonths(month, monthOffset))}
-        />
-        <MonthGrid
-          month={month}
-          renderDay={(date) => (
-            <DayCell
-              date={date}
-              isSelected={date === fromPickerValue(value)}
-              isDisabled={isOutOfRange(date)}
-              onSelect={() => onConfirm(toPickerValue(date))}
-            />
-          )}
-        />
+        <View>
+          <MonthHeader
+            month={month}
+            onStep={(monthOffset) => setMonth(addCalendarMonths(month, monthOffset))}
+          />
+          <MonthGrid
+            month={month}
+            renderDay={(date) => (
+              <DayCell
+                date={date}
+                isSelected={date === fromPickerValue(value)}
+                isDisabled={isOutOfRange(date)}
+                onSelect={() => onConfirm(toPickerValue(date))}
+              />
+            )}
+          />
+        </View>
       </RowCard>
       <View style={styles.years}>
         {[-1, 1].map((yearOffset) => (
