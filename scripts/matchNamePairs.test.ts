@@ -32,7 +32,7 @@ describe('matchNamePairs', () => {
     expect(matchNamePairs(Buffer.from(text))).toEqual(['exact']);
   });
 
-  it('keeps rows apart after an unbalanced quote', () => {
+  it('does not merge rows after an unbalanced quote', () => {
     const text = 'owned\tquery\n"Lola\tLola\nAloe vera\tSedum acre\n';
 
     expect(matchNamePairs(Buffer.from(text))).toEqual(['exact', 'none']);

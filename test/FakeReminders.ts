@@ -7,8 +7,8 @@ const PENDING_REQUEST_LIMIT = 64;
 
 export class FakeReminders implements Reminders {
   permissionState: ReminderPermission = 'granted';
-  /** The user's answer to the system prompt. */
-  promptAnswer: ReminderPermission = 'granted';
+  /** The result of the system permission prompt. */
+  promptResult: ReminderPermission = 'granted';
   channelName: string | null = null;
   /** Reported to each new subscriber, like the tap that launched the app. */
   launchTap: ReminderTap | null = null;
@@ -40,7 +40,7 @@ export class FakeReminders implements Reminders {
 
   async requestPermission(): Promise<ReminderPermission> {
     if (this.permissionState === 'undetermined') {
-      this.permissionState = this.promptAnswer;
+      this.permissionState = this.promptResult;
     }
     return this.permissionState;
   }

@@ -69,7 +69,7 @@ function generateCollection(
   generateId: () => string,
 ): { plants: PlantRecord[]; careLogs: CareLog[] } {
   const getRandomInteger = createRandomInteger(20270109);
-  const pickItem = <Item>(items: readonly Item[]): Item =>
+  const getRandomItem = <Item>(items: readonly Item[]): Item =>
     items[getRandomInteger(items.length)] as Item;
   const datesByAge: CalendarDate[] = [];
   const getPastDate = (ageDays: number): CalendarDate =>
@@ -84,20 +84,20 @@ function generateCollection(
       careLogs.push({
         id: generateId(),
         plantId,
-        type: logIndex === 0 ? 'watering' : pickItem(LOG_TYPES),
+        type: logIndex === 0 ? 'watering' : getRandomItem(LOG_TYPES),
         date: getPastDate(lastWateringAge + logIndex * interval),
         note: null,
         createdAt: now,
       });
     }
     const fields: PlantFields = {
-      ...createPlantFields(pickItem(NAMES), 'EUR'),
-      variety: pickItem(VARIETIES),
-      source: pickItem(PLANT_SOURCES),
-      status: pickItem(STATUSES),
+      ...createPlantFields(getRandomItem(NAMES), 'EUR'),
+      variety: getRandomItem(VARIETIES),
+      source: getRandomItem(PLANT_SOURCES),
+      status: getRandomItem(STATUSES),
       priceAmount: 200 + 50 * getRandomInteger(60),
       purchaseDate: getPastDate(getRandomInteger(3650)),
-      location: pickItem(locations),
+      location: getRandomItem(locations),
       accessionNumber: String(firstAccessionNumber + plantIndex),
       fieldNumber: getRandomInteger(3) === 0 ? `SB ${getRandomInteger(2000)}` : null,
       intervalSpring: interval,

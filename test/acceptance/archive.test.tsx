@@ -123,7 +123,7 @@ describe('importing', () => {
     expect(screen.getByText('care_logs.csv, row 2: “31/02/2026”')).toBeOnTheScreen();
   });
 
-  it('reveals the last of many skipped rows on request', async () => {
+  it('shows the remaining skipped rows after "Show 5 more"', async () => {
     await pickArchive(
       await renderApp(),
       createArchive({ 'plants.csv': `id,name${'\na,'.repeat(8)}` }),
@@ -252,7 +252,7 @@ describe('a running import', () => {
 
   it('continues when the user presses Back and then declines', async () => {
     const { systemUi, resumeImport } = await startPausedImport();
-    systemUi.confirmationAnswer = false;
+    systemUi.confirmationResult = false;
 
     await pressButton('Back');
     resumeImport();

@@ -60,7 +60,7 @@ describe('exporting', () => {
     expect(await screen.findByText('This is not a full backup')).toBeOnTheScreen();
   });
 
-  it('offers an export without photos when the disk fills up', async () => {
+  it('offers an export without photos after a storageFull error', async () => {
     const { fileStore } = (await renderAppWithPhotos()).services;
     await openExportScreen();
     await screen.findByText('Create backup');

@@ -21,7 +21,7 @@ const plants = [
 const BULK_ACTIONS = [
   {
     action: 'Move to a location',
-    async complete() {
+    async completeAction() {
       await enterText('Location', 'Cellar');
       await pressButton('Save');
     },
@@ -30,7 +30,7 @@ const BULK_ACTIONS = [
   },
   {
     action: 'Set status',
-    async complete() {
+    async completeAction() {
       await chooseOption('Dead');
       await enterText('Reason', 'Frost');
       await pressButton('Save');
@@ -40,7 +40,7 @@ const BULK_ACTIONS = [
   },
   {
     action: 'Set intervals',
-    async complete() {
+    async completeAction() {
       await chooseOption('Winter');
       await pressButton('Save');
     },
@@ -49,7 +49,7 @@ const BULK_ACTIONS = [
   },
   {
     action: 'Log care',
-    async complete() {
+    async completeAction() {
       await chooseOption('Repotting');
       await pressButton('Save');
     },
@@ -58,24 +58,24 @@ const BULK_ACTIONS = [
   },
   {
     action: 'Snooze watering',
-    complete: () => pressButton('3 days'),
+    completeAction: () => pressButton('3 days'),
     sql: 'SELECT next_watering_date FROM plants',
     expectedRows: [['2027-07-13'], ['2027-07-23'], ['2027-07-08']],
   },
   {
     action: 'Turn reminders on',
-    complete: () => screen.findByText('2 plants updated'),
+    completeAction: () => screen.findByText('2 plants updated'),
     sql: 'SELECT reminder_enabled FROM plants',
     expectedRows: [[1], [1], [0]],
   },
 ];
 
-describe.each(BULK_ACTIONS)('$action', ({ action, complete, sql, expectedRows }) => {
+describe.each(BULK_ACTIONS)('$action', ({ action, completeAction, sql, expectedRows }) => {
   async function applyAction() {
     await selectPlantRows('Agave', 'Bulbine');
     await pressButton('More actions');
     await pressButton(action);
-    await complete();
+    await completeAction();
   }
 
   it('changes only the selected plants', async () => {
@@ -137,7 +137,7 @@ it('skips the resting season only for plants that are due in one', async () => {
   await waitForRows(app, 'SELECT next_watering_date FROM plants', [['2027-12-01'], ['2027-07-08']]);
 });
 
-describe('plants that an action leaves out', () => {
+describe('plants that an action skips', () => {
   const deadPlants = createPlantFixtures(2, { status: 'dead' });
 
   it('are counted with their reason', async () => {

@@ -24,7 +24,7 @@ it.each([
   });
   await addPhotos(context, { plantId: agave.id, photos: createPickedPhotos(context, [null]) });
   await context.database.close();
-  context.systemUi.confirmationAnswer = false;
+  context.systemUi.confirmationResult = false;
   const app = await launchApp(context);
   await openPlant('Agave');
   await openTab('Care log');

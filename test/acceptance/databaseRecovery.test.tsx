@@ -21,7 +21,7 @@ async function launchCopiedCollection(damageDatabase?) {
   return launchApp(services);
 }
 
-it('restores the copy after the list query hit a damaged page', async () => {
+it('restores the copy after the list query read a damaged page', async () => {
   await launchCopiedCollection((services) => zeroRootPage(services, 'plants'));
 
   await pressButton(/^Restore the copy of (9 July|July 9,) 2027$/);
@@ -29,7 +29,7 @@ it('restores the copy after the list query hit a damaged page', async () => {
   await waitForRowNames(['Agave']);
 });
 
-it('shows the recovery screen when an export hits a damaged page', async () => {
+it('shows the recovery screen when an export reads a damaged page', async () => {
   await launchCopiedCollection((services) => zeroRootPage(services, 'care_logs'));
 
   await createBackup();
@@ -43,7 +43,7 @@ it('says that a file of 0 bytes is empty', async () => {
   expect(screen.getByText('Your collection’s file is empty')).toBeOnTheScreen();
 });
 
-it('says why a restore failed', async () => {
+it('shows the error of a failed restore', async () => {
   const { services } = await launchCopiedCollection((services) => zeroPage(services, 1));
   jest
     .spyOn(services.databaseFiles, 'moveFile')

@@ -15,7 +15,7 @@ const plants = ['Agave', 'Bulbine'].map((name) => createPlantFixture({ name }));
 
 const findButton = (name) => screen.findByRole('button', { name });
 
-it('ignores a second tap that lands on the next screen', async () => {
+it('ignores the second tap of a double tap on the next screen', async () => {
   await renderApp({ plants });
   await openPlant('Agave');
 

@@ -57,7 +57,7 @@ describe('the log form', () => {
     await waitForRows(app, FOLLOW_UPS_SQL, [['fertilizing', '2027-08-09', null, 30]]);
   });
 
-  it('explains a follow-up date that is too far ahead', async () => {
+  it('rejects a follow-up date more than 10 years after the log', async () => {
     await renderApp({ plants });
     await openLogForm('Pesticide');
 
@@ -187,9 +187,9 @@ describe('the plant screen', () => {
 });
 
 describe('notifications', () => {
-  async function chooseFollowUp(promptAnswer) {
+  async function chooseFollowUp(promptResult) {
     const services = createTestServices();
-    Object.assign(services.reminders, { permissionState: 'undetermined', promptAnswer });
+    Object.assign(services.reminders, { permissionState: 'undetermined', promptResult });
     await renderApp({ plants }, services);
     await openLogForm('Pesticide');
     await chooseOption('7 days');
@@ -208,7 +208,7 @@ describe('notifications', () => {
     );
   });
 
-  it('says so when permission is refused', async () => {
+  it('shows a notice when permission is denied', async () => {
     await chooseFollowUp('denied');
 
     expect(await screen.findByText('Notifications off in system settings')).toBeOnTheScreen();

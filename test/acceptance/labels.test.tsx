@@ -16,7 +16,7 @@ const lithops = createPlantFixture({
 });
 
 const deadAloe = createPlantFixture({ name: 'Aloe vera', status: 'dead' });
-const givenAgave = createPlantFixture({ name: 'Agave parryi', status: 'given_away' });
+const givenAwayAgave = createPlantFixture({ name: 'Agave parryi', status: 'given_away' });
 
 afterEach(() => {
   Platform.OS = 'ios';
@@ -57,15 +57,15 @@ it('prints a QR code of the link to originalPlantId', async () => {
   expect(decodeFirstCode(await printLabels())).toBe(`areole://plant/${lithops.originalPlantId}`);
 });
 
-it('omits former plants from a mixed selection, and says so', async () => {
-  const html = await printLabels([lithops, deadAloe, givenAgave]);
+it('omits former plants from a mixed selection, and shows their count', async () => {
+  const html = await printLabels([lithops, deadAloe, givenAwayAgave]);
 
   expect(html.match(/Lithops|Aloe|Agave/g)).toEqual(['Lithops']);
   expect(screen.getByText(/^2 plants get no label/)).toBeOnTheScreen();
 });
 
 it('prints a selection of only former plants', async () => {
-  const html = await printLabels([deadAloe, givenAgave]);
+  const html = await printLabels([deadAloe, givenAwayAgave]);
 
   expect(html.match(/Aloe|Agave/g).sort()).toEqual(['Agave', 'Aloe']);
 });

@@ -145,7 +145,7 @@ describe('renaming', () => {
 
   it('changes nothing when the merge is declined', async () => {
     const app = await renderApp({ plants });
-    app.services.systemUi.confirmationAnswer = false;
+    app.services.systemUi.confirmationResult = false;
 
     await renameLocation('Balcony', 'Patio');
 

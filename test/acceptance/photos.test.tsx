@@ -49,13 +49,13 @@ describe('adding photos', () => {
     await waitForRows(app, COVER_DATE_SQL, [['2026-05-02']]);
   });
 
-  it('stamps the grid with dates, newest first (check 3)', async () => {
+  it('shows the grid with dates, newest first (check 3)', async () => {
     await openAgaveWithPhotos(['2025-05-02', '2027-02-01', '2026-01-01']);
 
     expect(listGridYears()).toEqual([2027, 2026, 2025]);
   });
 
-  it('works from the plant form', async () => {
+  it('adds a photo picked in the plant form', async () => {
     const app = await renderApp();
     await pressButton('Add plant');
     await enterText('Name', 'Agave');
@@ -193,7 +193,7 @@ describe('a restart while the camera is open', () => {
     await waitFor(() => expect(listGridYears()).toEqual([2027]));
   });
 
-  it('says so when the camera wrote no photo', async () => {
+  it('shows a warning when the camera wrote no photo', async () => {
     const app = await openAgave();
     await openCamera(app);
     createCameraFile(app.services, { isEmpty: true });
@@ -234,7 +234,7 @@ describe('the viewer', () => {
     await waitForRows(app, COVER_DATE_SQL, [['2025-03-01']]);
   });
 
-  it('stays on a photo whose new date moves it', async () => {
+  it('keeps showing a photo whose new date changes its index', async () => {
     await openAgaveWithPhotos();
     await pressButton('Cover photo');
 
@@ -261,7 +261,7 @@ describe('comparing (check 4)', () => {
     );
   }
 
-  it('needs two photos', async () => {
+  it('is disabled with one photo', async () => {
     await openAgaveWithPhotos([null]);
 
     expect(screen.getByRole('button', { name: 'Compare' })).toBeDisabled();
@@ -282,7 +282,7 @@ describe('comparing (check 4)', () => {
     expect(await screen.findByText('1 year, 2 months apart')).toBeOnTheScreen();
   });
 
-  it('moves the reveal with the finger', async () => {
+  it('moves the reveal with a pan gesture', async () => {
     await openComparison();
 
     await act(async () =>

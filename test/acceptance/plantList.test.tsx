@@ -90,7 +90,7 @@ it('shows the price in a row when sorted by price', async () => {
   expect(await screen.findByText('€9.00')).toBeOnTheScreen();
 });
 
-it('shows the year of a far watering date', async () => {
+it('shows the year of a watering date that is a year away', async () => {
   await renderApp({ plants: [createPlantFixture({ nextWateringDate: '2028-07-14' })] });
 
   expect(await screen.findByText(/Jul.* 2028/)).toBeOnTheScreen();

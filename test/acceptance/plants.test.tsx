@@ -90,7 +90,7 @@ describe('the plant form', () => {
     expect(screen.getByLabelText('Location')).toHaveDisplayValue('Südfenster');
   });
 
-  it('carries the location into the next form after "Save and add another"', async () => {
+  it('copies the location to the next form after "Save and add another"', async () => {
     await renderApp();
     await pressButton('Add plant');
     await enterText('Name', 'Agave');
@@ -124,7 +124,7 @@ describe('the plant form', () => {
 
   it('keeps its input when the user declines to discard it', async () => {
     const { services } = await renderApp();
-    services.systemUi.confirmationAnswer = false;
+    services.systemUi.confirmationResult = false;
     await pressButton('Add plant');
     await enterText('Name', 'Agave');
 

@@ -83,7 +83,7 @@ describe('the schedule', () => {
     await waitForSchedule(app, [['Water Agave', TOMORROW_MORNING]]);
   });
 
-  it('loses the notification of a deleted plant (check 12)', async () => {
+  it('cancels the notification of a deleted plant (check 12)', async () => {
     const app = await renderScheduledApp();
     await openPlant('Agave');
 
@@ -180,7 +180,7 @@ describe('permission', () => {
 
   it('is reported as denied when reminders are turned on for a selection', async () => {
     const { services } = await renderWithPermission('undetermined', false);
-    services.reminders.promptAnswer = 'denied';
+    services.reminders.promptResult = 'denied';
     await selectPlantRows('Agave');
     await pressButton('More actions');
 

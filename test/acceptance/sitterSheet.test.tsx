@@ -55,7 +55,7 @@ describe('planning', () => {
     expect(await screen.findAllByText(/^Wednesday.*(14|21)/)).toHaveLength(2);
   });
 
-  it('says why a plant is not watered', async () => {
+  it('shows the reason that a plant is not watered', async () => {
     await renderTripScreen();
 
     expect(await screen.findByText(/^Rests until .*Sep/)).toBeVisible();
@@ -162,7 +162,7 @@ describe('on return', () => {
     expect(await countRows(app, 'care_logs')).toBe(0);
   });
 
-  it('says which plants it left out', async () => {
+  it('reports the skipped plants by reason', async () => {
     const [deadPlant, deletedPlant] = createPlantFixtures(2, { nextWateringDate: '2027-07-15' });
     const plants = [aloe, { ...deadPlant, status: 'dead', nextWateringDate: null }];
     await renderAfterPrinting('2027-07-24', plants, [aloe, deadPlant, deletedPlant]);

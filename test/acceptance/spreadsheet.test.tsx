@@ -172,7 +172,7 @@ describe('preview', () => {
     expect(await screen.findByLabelText('1 plant added')).toBeOnTheScreen();
   });
 
-  it('leaves out owned plants on "Add only new"', async () => {
+  it('skips owned plants on "Add only new"', async () => {
     await openSpreadsheet('Aloe vera\nAgave parryi', {
       plants: [createPlantFixture({ name: 'Aloe vera' })],
     });

@@ -170,16 +170,16 @@ describe('"Time to Water"', () => {
   it.each([
     ['Pacific/Auckland', '2027-07-10T11:59:00Z'],
     ['America/Los_Angeles', '2027-07-11T06:59:00Z'],
-  ])('appears on foreground after midnight in %s', async (timeZone, lastMinute) => {
+  ])('appears on foreground after midnight in %s', async (timeZone, timeBeforeMidnight) => {
     const services = createTestServices();
-    Object.assign(services.clock, { timeZone, now: new Date(lastMinute) });
+    Object.assign(services.clock, { timeZone, now: new Date(timeBeforeMidnight) });
     await renderApp(
       { plants: [createPlantFixture({ name: 'Agave', nextWateringDate: '2027-07-11' })] },
       services,
     );
     await waitForRowNames(['Agave']);
 
-    services.clock.now = new Date(Date.parse(lastMinute) + 60_000);
+    services.clock.now = new Date(Date.parse(timeBeforeMidnight) + 60_000);
     await returnToForeground();
 
     expect(await screen.findByText('Time to Water')).toBeOnTheScreen();

@@ -25,13 +25,13 @@ it.each([
     { nextWateringDate: '2027-07-01', reminderEnabled: false },
     { dailySummaryEnabled: true },
   ],
-])('says "%s" while folded', async (expectedText, overrides, settings) => {
+])('shows "%s" while collapsed', async (expectedText, overrides, settings) => {
   await openAgave(overrides, settings);
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-it('promises no reminder when permission is denied', async () => {
+it('shows no reminder date when permission is denied', async () => {
   const services = createTestServices();
   services.reminders.permissionState = 'denied';
 
@@ -41,7 +41,7 @@ it('promises no reminder when permission is denied', async () => {
   expect(screen.queryByText(/^Reminder on/)).toBeNull();
 });
 
-it('unfolds to the reminder switch', async () => {
+it('enables the reminder from the expanded card', async () => {
   await openAgave({ reminderEnabled: false });
   await pressButton(/Every 7 days in summer/);
 
@@ -50,7 +50,7 @@ it('unfolds to the reminder switch', async () => {
   expect(await screen.findByText('Reminder on 12 Jul, around 08:00')).toBeOnTheScreen();
 });
 
-it('unfolds to snooze', async () => {
+it('snoozes from the expanded card', async () => {
   await openAgave({});
   await pressButton(/Every 7 days in summer/);
 

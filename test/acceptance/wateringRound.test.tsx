@@ -40,7 +40,7 @@ async function completeFirstStep(wateredCount = 2) {
   await findHeading('Shelf 10');
 }
 
-it('starts with the due plants of the first location, all ticked', async () => {
+it('starts with the due plants of the first location, all checked', async () => {
   await startRound({ plants: [...plants, createPlantFixture({ location: 'Shelf 2' })] });
 
   const tiles = await screen.findAllByRole('checkbox', { checked: true });
@@ -82,7 +82,7 @@ it('logs fertilizer for the watered plants', async () => {
   ]);
 });
 
-it('ignores a tap that lands on the next location as it appears', async () => {
+it('ignores a tap immediately after the next location renders', async () => {
   const app = await startRound();
   await completeFirstStep();
 
@@ -148,7 +148,7 @@ it('withdraws Undo after a plant has opened above the round', async () => {
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
 
-it('stays on the location with its ticks when the save fails', async () => {
+it('keeps the location and its checkbox states when the save fails', async () => {
   const app = await startRound();
   await toggleCheckbox('Bulbine');
   await app.executeSql('PRAGMA query_only = ON');
@@ -179,7 +179,7 @@ it('does not sort the covered plant list after a step', async () => {
   expect(sortPlants).not.toHaveBeenCalled();
 });
 
-it('says so when nothing is due', async () => {
+it('shows the empty state when no plant is due', async () => {
   await renderApp({ plants: [createPlantFixture({ location: 'Patio' })] });
   await pressButton('Locations');
 

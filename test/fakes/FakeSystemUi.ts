@@ -2,8 +2,8 @@ import type { Appearance } from '../../src/utils/domain/settings/settings';
 import type { ConfirmationRequest, SystemUi } from '../../src/utils/services/SystemUi';
 
 export class FakeSystemUi implements SystemUi {
-  /** The user's answer to every confirmation dialog. */
-  confirmationAnswer = true;
+  /** The result of every confirmation dialog. */
+  confirmationResult = true;
   readonly confirmationRequests: ConfirmationRequest[] = [];
   readonly openedUrls: string[] = [];
   appSettingsOpenCount = 0;
@@ -11,7 +11,7 @@ export class FakeSystemUi implements SystemUi {
 
   async requestConfirmation(request: ConfirmationRequest): Promise<boolean> {
     this.confirmationRequests.push(request);
-    return this.confirmationAnswer;
+    return this.confirmationResult;
   }
 
   async openAppSettings(): Promise<void> {

@@ -1,5 +1,5 @@
 /**
- * Runs in the page. Dates clicks as a person would make them, whatever the speed of the machine:
+ * Runs in the page. Sets click timestamps independently of the speed of the machine:
  * two `click` calls are separate taps, and a `dblclick` is a double tap.
  */
 export function emulateClickTiming(): void {

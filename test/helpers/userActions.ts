@@ -33,7 +33,7 @@ export async function enterText(label: Name, text: string) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Answers the open picker with `YYYY-MM-DD` or `HH:mm`. */
+/** Confirms the open picker with `YYYY-MM-DD` or `HH:mm`. */
 export function confirmPicker(value: string) {
   return enterText('Picker value', value);
 }

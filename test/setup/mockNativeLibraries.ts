@@ -34,7 +34,7 @@ performance.now = Date.now;
 // React captures a stack trace per element, and Jest sets this limit to 100.
 Error.stackTraceLimit = 10;
 
-// Generous, because a slow machine must not fail a query that is only waiting for a render.
+// A long timeout, so that a slow machine does not fail a query that awaits a render.
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => {

@@ -110,7 +110,7 @@ export function BulkIntervalFields({
   }
 
   function changeRest(season: Season, isResting: boolean): void {
-    const otherSeasons = restingSeasons.filter((other) => other !== season);
+    const otherSeasons = restingSeasons.filter((otherSeason) => otherSeason !== season);
     onRestingSeasonsChange(isResting ? [...otherSeasons, season] : otherSeasons);
   }
 

@@ -18,7 +18,7 @@ const TEXT_HEIGHT = 52;
 interface NextDateStepperProps {
   date: CalendarDate;
   minimumDate: CalendarDate;
-  /** Says where `date` comes from. Left out when the text is too large for one line. */
+  /** Describes the source of `date`. Omitted when the text is too large for one line. */
   note: string | null;
   onChange: (date: CalendarDate) => void;
 }

@@ -20,7 +20,7 @@ export function ReminderHost(): null {
   const updateSettings = useUpdateSettings();
 
   function showDuePlants(): void {
-    // Either could hide the plants that the summary names.
+    // A search or a location filter could hide the plants that the summary names.
     setSearchText(null);
     updateSettings.mutate({ locationFilter: null });
     navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });

@@ -59,7 +59,7 @@ function LastWatering({ plant: { lastWateringDate } }: { plant: Plant }): ReactE
   );
 }
 
-/** One row that unfolds to the seasons, snooze and reminder. */
+/** One row that expands to show the seasons, snooze and reminder. */
 export function WateringCard({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ interface DateOrderChoiceProps {
   onChange: (dateOrder: DateOrder) => void;
 }
 
-/** Asks how to read one date of the file. The answer applies to all of them. */
+/** Asks how to read one date of the file. The choice applies to every date. */
 export function DateOrderChoice({
   ambiguity,
   value,

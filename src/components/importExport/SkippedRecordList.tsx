@@ -24,7 +24,7 @@ export function SkippedRecordList({
   const { formatNumber } = useFormatters();
   const groups = useMemo(() => [...groupSkippedRecords(skippedRecords)], [skippedRecords]);
 
-  function formatLocation({ fileName, rowNumber, value }: SkippedRecord): string {
+  function formatRowLocation({ fileName, rowNumber, value }: SkippedRecord): string {
     if (rowNumber === null) return fileName;
     return value
       ? t('archive.result.rowWithValue', { fileName, rowNumber, value })
@@ -41,7 +41,7 @@ export function SkippedRecordList({
             key={reason}
             title={t(`archive.skipReasons.${reason}`, { count: records.length })}
           >
-            <PagedLines items={records} formatItem={formatLocation} />
+            <PagedLines items={records} formatItem={formatRowLocation} />
           </WarningRow>
         ))}
       </RowCard>

@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
+import { useLabelSheetFormat } from '../../hooks/labels/useLabelSheetFormat';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { usePrintLabels } from '../../hooks/printing/usePrinting';
 import { filterPlantsToLabel, getSheetLayout } from '../../utils/documents/labelLayout';
@@ -24,8 +24,8 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
   const selectedPlants = usePlantsWithIds(route.params.plantIds);
   const plants = useMemo(() => filterPlantsToLabel(selectedPlants), [selectedPlants]);
   const excludedPlantCount = selectedPlants.length - plants.length;
-  const sheetFormat = useSheetFormat();
-  const printing = usePrintLabels();
+  const sheetFormat = useLabelSheetFormat();
+  const printCommand = usePrintLabels();
   const pageCount = Math.ceil(plants.length / getSheetLayout(sheetFormat).labelsPerPage);
   return (
     <Screen>
@@ -62,9 +62,9 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
         </Section>
       </ScreenContent>
       <PrintFooter
-        printing={printing}
+        printCommand={printCommand}
         progressLabel={t('labels.preparing')}
-        onStart={(output) => printing.startCommand({ t, plants, sheetFormat, output })}
+        onStart={(output) => printCommand.startCommand({ t, plants, sheetFormat, output })}
       />
     </Screen>
   );

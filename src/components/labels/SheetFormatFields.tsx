@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LABEL_FORMATS, LABEL_SIZES } from '../../constants/labels';
-import { useSheetFormat } from '../../hooks/labels/useSheetFormat';
+import { useLabelSheetFormat } from '../../hooks/labels/useLabelSheetFormat';
 import { useUpdateSettings } from '../../hooks/settings/useSettings';
 import { convertToMillimeters } from '../../utils/documents/labelLayout';
 import { PaperSizeField } from '../printing/PaperSizeField';
@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 
 export function SheetFormatFields(): ReactElement {
   const { t } = useTranslation();
-  const sheetFormat = useSheetFormat();
+  const sheetFormat = useLabelSheetFormat();
   const { mutate: updateSettings } = useUpdateSettings();
   const { width, height } = LABEL_FORMATS[sheetFormat.labelSize];
   return (

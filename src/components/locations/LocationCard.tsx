@@ -8,7 +8,7 @@ import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { filterDuePlants } from '../../utils/domain/care/watering';
-import { type LocationGroup, pickCoverPlants } from '../../utils/domain/locations/location';
+import { type LocationGroup, listCoverPlants } from '../../utils/domain/locations/location';
 import { PlantCover } from '../shared/PlantCover';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
@@ -25,7 +25,7 @@ export const LocationCard = memo(function LocationCard({
   const navigation = useNavigation();
   const isStacked = useIsStackedLayout();
   const formatLocation = useLocationFormatter();
-  const [mainPlant, ...sidePlants] = pickCoverPlants(plants, COVER_COUNT);
+  const [mainPlant, ...sidePlants] = listCoverPlants(plants, COVER_COUNT);
   const dueCount = filterDuePlants(plants, useToday()).length;
   const countText = t('plants.count', { count: plants.length });
   const dueText = dueCount > 0 ? t('locations.dueCount', { count: dueCount }) : null;

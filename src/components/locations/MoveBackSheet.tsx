@@ -35,7 +35,7 @@ export function MoveBackSheet({ plantIds, onClose }: MoveBackSheetProps): ReactE
 
   function confirmMove(): void {
     onClose();
-    // The command skips these, and its message gives the reason.
+    // `movePlantsBack` skips `unmovablePlants`, and its toast gives the reason.
     const unmovablePlants = plants.filter((plant) => !canMoveBack(plant));
     movePlantsBack.mutate([...movingPlants, ...unmovablePlants].map(({ id }) => id));
   }

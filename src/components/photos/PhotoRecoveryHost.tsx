@@ -11,8 +11,8 @@ export function PhotoRecoveryHost(): null {
   const { showWarning } = useToast();
   const addPhotos = useAddPhotos();
 
-  usePhotoRecovery(({ target, photos, isShotMissing }) => {
-    if (isShotMissing) showWarning(t('photos.cameraInterrupted'));
+  usePhotoRecovery(({ target, photos, isCaptureMissing }) => {
+    if (isCaptureMissing) showWarning(t('photos.cameraInterrupted'));
     if ('plantId' in target) {
       navigation.navigate('PlantDetail', target);
       if (photos.length > 0) addPhotos(target.plantId, photos);

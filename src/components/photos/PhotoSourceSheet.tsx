@@ -29,13 +29,14 @@ export function PhotoSourceSheet({
   children,
 }: PhotoSourceSheetProps): ReactElement {
   const { t } = useTranslation();
-  const pick = usePickPhotos((result) => {
+  const pickPhotos = usePickPhotos((result) => {
     if (result.status === 'picked') {
       onClose();
       onPick(result.photos);
     }
   });
-  const deniedSource = pick.data?.status === 'denied' ? pick.variables?.source : undefined;
+  const deniedSource =
+    pickPhotos.data?.status === 'denied' ? pickPhotos.variables?.source : undefined;
 
   return (
     <Sheet title={t('photos.add')} onClose={onClose}>
@@ -55,9 +56,9 @@ export function PhotoSourceSheet({
           variant={deniedSource && source !== deniedSource ? 'filled' : 'tinted'}
           icon={icon}
           label={t(`photos.sources.${source}`)}
-          isDisabled={pick.isPending}
-          isBusy={pick.isPending && pick.variables.source === source}
-          onPress={() => pick.mutate({ source, target })}
+          isDisabled={pickPhotos.isPending}
+          isBusy={pickPhotos.isPending && pickPhotos.variables.source === source}
+          onPress={() => pickPhotos.mutate({ source, target })}
         />
       ))}
       {children}

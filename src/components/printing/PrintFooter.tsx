@@ -8,7 +8,7 @@ import { ActionBar } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 
 interface PrintFooterProps {
-  printing: { isRunning: boolean; progressFraction: number; cancelCommand: () => void };
+  printCommand: { isRunning: boolean; progressFraction: number; cancelCommand: () => void };
   /** Replaces "Print". */
   printLabel?: string;
   progressLabel: string;
@@ -18,21 +18,21 @@ interface PrintFooterProps {
 
 /** The Print and Share buttons, or the progress of the document that one of them started. */
 export function PrintFooter({
-  printing,
+  printCommand,
   printLabel,
   progressLabel,
   isDisabled,
   onStart,
 }: PrintFooterProps): ReactElement {
   const { t } = useTranslation();
-  return printing.isRunning ? (
+  return printCommand.isRunning ? (
     <ActionBar>
       <KeepAwake />
       <Text color="textSecondary" align="center">
         {progressLabel}
       </Text>
-      <ProgressBar label={progressLabel} progressFraction={printing.progressFraction} />
-      <Button variant="text" label={t('common.cancel')} onPress={printing.cancelCommand} />
+      <ProgressBar label={progressLabel} progressFraction={printCommand.progressFraction} />
+      <Button variant="text" label={t('common.cancel')} onPress={printCommand.cancelCommand} />
     </ActionBar>
   ) : (
     <ActionBar>

@@ -23,7 +23,7 @@ export function WateringSettingsSection(): ReactElement {
   const reminderTime = { hour: reminderHour, minute: reminderMinute };
 
   function changeDailySummary(isEnabled: boolean): void {
-    updateSettings.mutate((stored) => ({ dailySummaryEnabled: !stored.dailySummaryEnabled }));
+    updateSettings.mutate((settings) => ({ dailySummaryEnabled: !settings.dailySummaryEnabled }));
     if (isEnabled) requestPermission();
   }
 

@@ -12,7 +12,7 @@ interface PlantNameProps extends TextProps {
   plant: Pick<PlantFields, 'name' | 'variety'>;
 }
 
-/** Sets a name botanically. Latin text keeps the serif font in every language. */
+/** Renders a name with botanical typography. Latin text keeps the serif font in every language. */
 export function PlantName({
   plant,
   variant = 'plantName',

@@ -19,7 +19,7 @@ interface CollectionGateProps {
 
 /** Keeps the splash screen up until the fonts and the database are ready or have failed. */
 export function CollectionGate({ services, remountApp }: CollectionGateProps): ReactElement | null {
-  const { context, settings, error, retry, closeDatabase } = useCollection(services);
+  const { context, settings, error, retryLoad, closeDatabase } = useCollection(services);
   const today = useCurrentDate(services.clock);
   const isReady = useAppFonts() && (settings !== undefined || error !== null);
 
@@ -41,7 +41,7 @@ export function CollectionGate({ services, remountApp }: CollectionGateProps): R
               <DatabaseErrorScreen
                 error={error}
                 recoveryContext={{ services, closeDatabase, remountApp }}
-                onRetry={retry}
+                onRetry={retryLoad}
               />
             )}
           </ErrorBoundary>

@@ -64,7 +64,7 @@ interface EarlyReturnNoticeProps {
 
 export function EarlyReturnNotice({ waterings, onLogged }: EarlyReturnNoticeProps): ReactElement {
   const { t } = useTranslation();
-  const logging = useLogSitterSheet(onLogged);
+  const logSitterSheet = useLogSitterSheet(onLogged);
   return (
     <Notice
       icon="home-outline"
@@ -76,8 +76,8 @@ export function EarlyReturnNotice({ waterings, onLogged }: EarlyReturnNoticeProp
         variant="text"
         tone="water"
         label={t('trip.log', { count: countWaterings(waterings.days) })}
-        isBusy={logging.isPending}
-        onPress={logging.mutate}
+        isBusy={logSitterSheet.isPending}
+        onPress={logSitterSheet.mutate}
       />
     </Notice>
   );

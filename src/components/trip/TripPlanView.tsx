@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePaperSize } from '../../hooks/printing/usePaperSize';
 import { usePrintSitterSheet } from '../../hooks/printing/usePrinting';
-import type { SheetStatus } from '../../hooks/trip/useSitterSheet';
+import type { SitterSheetStatus } from '../../hooks/trip/useSitterSheet';
 import { useTripDraft } from '../../hooks/trip/useTripDraft';
 import { useTripPlan } from '../../hooks/trip/useTripPlan';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -18,7 +18,7 @@ import { TripList } from './TripList';
 import { createPlanSections } from './tripSections';
 
 interface TripPlanViewProps {
-  status: SheetStatus;
+  status: SitterSheetStatus;
   onTripEnd: () => void;
 }
 
@@ -27,7 +27,7 @@ export function TripPlanView({ status, onTripEnd }: TripPlanViewProps): ReactEle
   const formatters = useFormatters();
   const today = useToday();
   const paperSize = usePaperSize();
-  const printing = usePrintSitterSheet();
+  const printCommand = usePrintSitterSheet();
   const draft = useTripDraft();
   const sheet = status.hasReturned ? null : status.sheet;
   const plan = useTripPlan(draft.trip, sheet);
@@ -44,13 +44,13 @@ export function TripPlanView({ status, onTripEnd }: TripPlanViewProps): ReactEle
         sections={sections}
         header={
           <>
-            <TripDateFields draft={draft} isDisabled={printing.isRunning} />
+            <TripDateFields draft={draft} isDisabled={printCommand.isRunning} />
             {status.unloggedWaterings && (
               <EarlyReturnNotice waterings={status.unloggedWaterings} onLogged={onTripEnd} />
             )}
             {!draft.trip && <TripIntro draft={draft} />}
             {plan && (
-              <RestingSeasonSwitch plan={plan} draft={draft} isDisabled={printing.isRunning} />
+              <RestingSeasonSwitch plan={plan} draft={draft} isDisabled={printCommand.isRunning} />
             )}
             {plan && <SheetLimitNotice plan={plan} />}
             {plan && sheet && <OutdatedSheetNotice plan={plan} sheet={sheet} />}
@@ -60,11 +60,13 @@ export function TripPlanView({ status, onTripEnd }: TripPlanViewProps): ReactEle
       />
       {plan && (
         <PrintFooter
-          printing={printing}
+          printCommand={printCommand}
           printLabel={t('trip.print')}
           progressLabel={t('trip.preparing')}
           isDisabled={isSheetTooLarge(plan)}
-          onStart={(output) => printing.startCommand({ plan, output, paperSize, t, formatters })}
+          onStart={(output) =>
+            printCommand.startCommand({ plan, output, paperSize, t, formatters })
+          }
         />
       )}
     </>

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { useDeleteTrip, useLogSitterSheet, useSheetStatus } from '../../hooks/trip/useSitterSheet';
+import {
+  useDeleteTrip,
+  useLogSitterSheet,
+  useSitterSheetStatus,
+} from '../../hooks/trip/useSitterSheet';
 import { useTripPlan } from '../../hooks/trip/useTripPlan';
 import { useToday } from '../../hooks/useToday';
 import { countWaterings, type Trip, type UnloggedWaterings } from '../../utils/domain/trip/trip';
@@ -35,15 +39,19 @@ function DeparturePrompt({ trip }: { trip: Trip }): ReactElement | null {
 function ReturnPrompt({ waterings }: { waterings: UnloggedWaterings }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const logging = useLogSitterSheet();
+  const logSitterSheet = useLogSitterSheet();
   const deleteTrip = useDeleteTrip();
-  const buttonProps = { variant: 'text', tone: 'water', isDisabled: logging.isPending } as const;
+  const buttonProps = {
+    variant: 'text',
+    tone: 'water',
+    isDisabled: logSitterSheet.isPending,
+  } as const;
   return (
     <ReturnNotice trip={waterings}>
       <Button
         {...buttonProps}
         label={t('trip.log', { count: countWaterings(waterings.days) })}
-        onPress={logging.mutate}
+        onPress={logSitterSheet.mutate}
       />
       <Button
         {...buttonProps}
@@ -64,7 +72,7 @@ function ReturnPrompt({ waterings }: { waterings: UnloggedWaterings }): ReactEle
 export function TripPrompt(): ReactElement | null {
   const { trip } = useSettings();
   const today = useToday();
-  const status = useSheetStatus().data;
+  const status = useSitterSheetStatus().data;
   if (status?.hasReturned && status.unloggedWaterings) {
     return <ReturnPrompt waterings={status.unloggedWaterings} />;
   }

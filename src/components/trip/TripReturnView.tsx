@@ -19,7 +19,7 @@ export function TripReturnView({ waterings, onTripEnd }: TripReturnViewProps): R
   const { t } = useTranslation();
   const formatters = useFormatters();
   const today = useToday();
-  const logging = useLogSitterSheet(onTripEnd);
+  const logSitterSheet = useLogSitterSheet(onTripEnd);
   const deleteTrip = useDeleteTrip(onTripEnd);
   const sections = useMemo(
     () => [createReturnSection(waterings, { t, formatters, today })],
@@ -33,14 +33,14 @@ export function TripReturnView({ waterings, onTripEnd }: TripReturnViewProps): R
           tone="water"
           icon="water"
           label={t('trip.log', { count: countWaterings(waterings.days) })}
-          isBusy={logging.isPending}
-          onPress={logging.mutate}
+          isBusy={logSitterSheet.isPending}
+          onPress={logSitterSheet.mutate}
         />
         <Button
           variant="text"
           tone="neutral"
           label={t('trip.decline')}
-          isDisabled={logging.isPending}
+          isDisabled={logSitterSheet.isPending}
           onPress={() => void deleteTrip()}
         />
       </ActionBar>

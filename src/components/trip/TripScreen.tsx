@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePlants } from '../../hooks/plants/usePlants';
 import { useSettings } from '../../hooks/settings/useSettings';
-import { type SheetStatus, useDeleteTrip, useSheetStatus } from '../../hooks/trip/useSitterSheet';
+import {
+  type SitterSheetStatus,
+  useDeleteTrip,
+  useSitterSheetStatus,
+} from '../../hooks/trip/useSitterSheet';
 import { useToday } from '../../hooks/useToday';
 import { isActiveStatus } from '../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../navigation/routes';
@@ -15,7 +19,7 @@ import { TripPlanView } from './TripPlanView';
 import { TripReturnView } from './TripReturnView';
 
 interface TripContentProps {
-  status: SheetStatus;
+  status: SitterSheetStatus;
   onTripEnd: () => void;
 }
 
@@ -38,7 +42,7 @@ export function TripScreen({ navigation }: RootScreenProps<'Trip'>): ReactElemen
   const { t } = useTranslation();
   const { trip } = useSettings();
   const today = useToday();
-  const query = useSheetStatus();
+  const query = useSitterSheetStatus();
 
   function closeScreen(): void {
     // The user can leave the screen while the write is pending.

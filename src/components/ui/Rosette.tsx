@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
-/** The app's mark. */
+/** The app's logo. */
 export function Rosette({ size }: { size: number }): ReactElement {
   return (
     <Image

@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/ui/useTheme';
 
 const THUMB_TRAVEL = 20;
 
-/** The picture of a switch. The row that contains it is the control. */
+/** The visual part of a switch. The row that contains it is the control. */
 export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({

@@ -1,4 +1,4 @@
-const MOST_GROWN = `
+const MOST_COMMON_GENERA = `
   Echeveria Haworthia Mammillaria Crassula Aloe Agave Sedum Euphorbia Lithops Gymnocalycium
   Astrophytum Aeonium Kalanchoe Sempervivum Opuntia Echinopsis Haworthiopsis Gasteria Conophytum
   Copiapoa Rebutia Parodia Echinocereus Ferocactus Graptopetalum Graptoveria Pachyphytum
@@ -71,7 +71,7 @@ const OTHER_SUCCULENTS = `
  * that appear only in `GENUS_MOVES` are recognised too.
  */
 export const GENERA: readonly string[] = [
-  MOST_GROWN,
+  MOST_COMMON_GENERA,
   CACTI,
   STONECROPS,
   MESEMBS,

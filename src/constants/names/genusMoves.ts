@@ -214,7 +214,7 @@ const HYBRID_MOVES: GenusMove[] = [
   { genera: 'Ferocactus Ferobergia' },
 ];
 
-/** Each move stands alone: two genera that share no move are unrelated. */
+/** Moves are not transitive: two genera that share no move are unrelated. */
 export const GENUS_MOVES: readonly GenusMove[] = [
   ...CACTUS_MOVES,
   ...SUCCULENT_MOVES,

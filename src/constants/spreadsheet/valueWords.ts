@@ -21,7 +21,7 @@ export const STATUS_WORDS = {
     '枯死|枯れた|枯れ|죽음|고사|死亡|已死亡|已枯死',
 };
 
-/** These say more than the status does, so the cell also goes into the notes. */
+/** These words are more specific than the status, so the cell also goes into the notes. */
 export const APPROXIMATE_STATUS_WORDS = {
   propagating:
     'cutting|leaf cutting|rooting|Steckling|esqueje|bouture|talea|estaca|葉挿し|挿し木|発根管理中|잎꽂이|삽목|叶插|葉插|扦插',
@@ -54,7 +54,7 @@ export const SOURCE_WORDS = {
   other: 'other|Sonstige|Sonstiges|andere|otro|otra|autre|altro|outro|outra|その他|기타|其他',
 };
 
-/** These say more than the source does, so the cell also goes into the notes. */
+/** These words are more specific than the source, so the cell also goes into the notes. */
 export const APPROXIMATE_SOURCE_WORDS = {
   market: 'show|plant show|plant sale|farmers market|flea market|Flohmarkt|Kakteenbörse',
   shop:
@@ -65,7 +65,7 @@ export const APPROXIMATE_SOURCE_WORDS = {
     'scambio|presente|troca|もらい物|交換|実生|선물|교환|赠送|贈送|交换',
 };
 
-/** People type a dash to say that a cell is empty. Compared exactly. */
+/** Placeholders for an empty cell. Compared exactly. */
 export const EMPTY_CELL_MARKS = '-|--|---|–|—|―|ー|－';
 
 /** These repeat the cell above. Only letter case is ignored. */

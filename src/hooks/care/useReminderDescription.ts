@@ -16,7 +16,7 @@ export interface ReminderDescription {
   text: string | undefined;
 }
 
-/** Says when the next notification for `plant` comes, or why none will. */
+/** Describes the next notification for `plant`, or the reason that there is none. */
 export function useReminderDescription(plant: Plant): ReminderDescription {
   const { t } = useTranslation();
   const { clock } = useServices();

@@ -9,7 +9,7 @@ interface ReminderPermissionState {
   permission: ReminderPermission | undefined;
   /** Shows the system prompt if the system still allows it. */
   requestPermission: () => void;
-  /** Like `requestPermission`, and resolves to the answer. Never rejects. */
+  /** Like `requestPermission`, and resolves to the resulting permission. Never rejects. */
   resolvePermission: () => Promise<ReminderPermission>;
   refreshPermission: () => void;
 }

@@ -25,13 +25,13 @@ export function useReminderSync(): void {
   const today = useToday();
   const [{ timeZone }] = useCalendars();
   const { permission, refreshPermission } = useReminderPermission();
-  const [foregroundCount, countForeground] = useReducer((count: number) => count + 1, 0);
+  const [foregroundCount, incrementForegroundCount] = useReducer((count: number) => count + 1, 0);
   const [enqueueTask] = useState(createTaskQueue);
   const isColdStartRef = useRef(true);
 
   useForegroundEffect(() => {
     refreshPermission();
-    countForeground();
+    incrementForegroundCount();
   });
 
   useEffect(() => {

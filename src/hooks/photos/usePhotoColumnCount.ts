@@ -8,6 +8,6 @@ const MIN_COLUMN_WIDTH = 104;
 export function usePhotoColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
   const stampScale = Math.min(fontScale, TEXT_VARIANTS.badge.maxScale);
-  const hasRoom = width >= PHOTO_COLUMN_COUNT * MIN_COLUMN_WIDTH * stampScale;
-  return hasRoom ? PHOTO_COLUMN_COUNT : PHOTO_COLUMN_COUNT - 1;
+  const hasSufficientWidth = width >= PHOTO_COLUMN_COUNT * MIN_COLUMN_WIDTH * stampScale;
+  return hasSufficientWidth ? PHOTO_COLUMN_COUNT : PHOTO_COLUMN_COUNT - 1;
 }

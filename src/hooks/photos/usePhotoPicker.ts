@@ -24,7 +24,7 @@ export function usePickPhotos(
  * Loads the photos that an earlier process left queued, and checks at launch and on foreground for
  * a pick that a restart of the app interrupted.
  */
-export function usePhotoRecovery(onRecovered: (pick: RecoveredPick) => void): void {
+export function usePhotoRecovery(onRecovered: (recoveredPick: RecoveredPick) => void): void {
   const arePlantsLoaded = usePlantsQuery().data !== undefined;
   const { mutate: recoverPick } = useCommand(recoverPickedPhotos, {
     writes: 'settings',

@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 interface RevealSlider {
   /** The revealed share of the older photo, 0 to 1. It changes on the UI thread during a drag. */
-  fraction: SharedValue<number>;
+  revealFraction: SharedValue<number>;
   /** The value for screen readers. It changes only when a drag ends. */
   percentage: number;
   gesture: PanGesture;
@@ -18,7 +18,7 @@ function playHaptic(): void {
 }
 
 export function useRevealSlider(stageWidth: number): RevealSlider {
-  const fraction = useSharedValue(0.5);
+  const revealFraction = useSharedValue(0.5);
   const [percentage, setReportedPercentage] = useState(50);
 
   const gesture = useMemo(
@@ -30,18 +30,18 @@ export function useRevealSlider(stageWidth: number): RevealSlider {
         .onUpdate(({ x }) => {
           const newFraction = clamp(x / stageWidth, 0, 1);
           const isAtEdge = newFraction === 0 || newFraction === 1;
-          if (isAtEdge && newFraction !== fraction.get()) scheduleOnRN(playHaptic);
-          fraction.set(newFraction);
+          if (isAtEdge && newFraction !== revealFraction.get()) scheduleOnRN(playHaptic);
+          revealFraction.set(newFraction);
         })
-        .onEnd(() => scheduleOnRN(setReportedPercentage, Math.round(fraction.get() * 100))),
-    [fraction, stageWidth],
+        .onEnd(() => scheduleOnRN(setReportedPercentage, Math.round(revealFraction.get() * 100))),
+    [revealFraction, stageWidth],
   );
 
   function setPercentage(value: number): void {
     const newPercentage = clamp(value, 0, 100);
-    fraction.set(newPercentage / 100);
+    revealFraction.set(newPercentage / 100);
     setReportedPercentage(newPercentage);
   }
 
-  return { fraction, percentage, gesture, setPercentage };
+  return { revealFraction, percentage, gesture, setPercentage };
 }

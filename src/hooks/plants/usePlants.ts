@@ -27,11 +27,12 @@ export function usePlants(): Plant[] {
 
 /**
  * Returns `project(plants)`. The result keeps its identity while its contents are equal, so work
- * memoized on it survives unrelated changes such as a watering. `project` must be stable.
+ * memoized on it survives unrelated changes such as a watering. `projectPlants` must be stable.
  */
-export function usePlantProjection<Item>(project: (plants: Plant[]) => Item[]): Item[] {
+export function usePlantProjection<Item>(projectPlants: (plants: Plant[]) => Item[]): Item[] {
   return (
-    useDatabaseQuery(QUERY_KEYS.plantList, selectPlants, { select: project }).data ?? EMPTY_LIST
+    useDatabaseQuery(QUERY_KEYS.plantList, selectPlants, { select: projectPlants }).data ??
+    EMPTY_LIST
   );
 }
 

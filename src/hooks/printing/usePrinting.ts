@@ -15,13 +15,13 @@ function useErrorToast(error: Error | null): void {
 }
 
 export function usePrintLabels(): CancellableCommand<PrintLabelsInput, void> {
-  const printing = useCancellableCommand(printLabels, { writes: 'none' });
-  useErrorToast(printing.error);
-  return printing;
+  const printCommand = useCancellableCommand(printLabels, { writes: 'none' });
+  useErrorToast(printCommand.error);
+  return printCommand;
 }
 
 export function usePrintSitterSheet(): CancellableCommand<PrintSitterSheetInput, void> {
-  const printing = useCancellableCommand(printSitterSheet, { writes: 'settings' });
-  useErrorToast(printing.error);
-  return printing;
+  const printCommand = useCancellableCommand(printSitterSheet, { writes: 'settings' });
+  useErrorToast(printCommand.error);
+  return printCommand;
 }

@@ -19,7 +19,7 @@ interface CollectionState {
   settings: Settings | undefined;
   /** `null` without a failure. */
   error: unknown;
-  retry: () => void;
+  retryLoad: () => void;
   closeDatabase: () => Promise<void>;
 }
 
@@ -48,7 +48,7 @@ export function useCollection(services: Services): CollectionState {
     context: damageError ? undefined : contextQuery.data,
     settings: settingsQuery.data,
     error: damageError ?? currentQuery.error,
-    retry: () => void currentQuery.refetch(),
+    retryLoad: () => void currentQuery.refetch(),
     closeDatabase: async () => database?.close().catch(reportError),
   };
 }

@@ -18,14 +18,14 @@ import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useToday } from '../useToday';
 import { useUndoOffer } from '../useUndo';
 
-export interface SheetStatus {
+export interface SitterSheetStatus {
   sheet: SitterSheet | null;
   /** `null` when there is nothing to log. */
   unloggedWaterings: UnloggedWaterings | null;
   hasReturned: boolean;
 }
 
-export function useSheetStatus(): UseQueryResult<SheetStatus> {
+export function useSitterSheetStatus(): UseQueryResult<SitterSheetStatus> {
   const today = useToday();
   return useDatabaseQuery([...QUERY_KEYS.sitterSheet, today], async (session) => {
     const sheet = await selectSitterSheet(session);
@@ -57,7 +57,7 @@ export function useLogSitterSheet(onLogged?: () => void): Mutation<void, SheetLo
 export function useDeleteTrip(onDeleted?: () => void): () => Promise<void> {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
-  const hasSheet = Boolean(useSheetStatus().data?.sheet);
+  const hasSheet = Boolean(useSitterSheetStatus().data?.sheet);
   const { mutate } = useCommand<void, void>(deleteTrip, {
     writes: 'settings',
     onSuccess: onDeleted,

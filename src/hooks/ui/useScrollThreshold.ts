@@ -4,7 +4,7 @@ import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 
 interface ScrollThreshold {
   /** The scroll offset at which the view is entirely behind the bar. */
   offset: number;
-  isPassed: boolean;
+  isExceeded: boolean;
   handleLayout: (event: LayoutChangeEvent) => void;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
@@ -12,10 +12,10 @@ interface ScrollThreshold {
 /** Tracks whether a view at the start of a list has scrolled behind a bar of `barHeight`. */
 export function useScrollThreshold(barHeight: number): ScrollThreshold {
   const [offset, setOffset] = useState(0);
-  const [isPassed, setIsPassed] = useState(false);
+  const [isExceeded, setIsPassed] = useState(false);
   return {
     offset,
-    isPassed,
+    isExceeded,
     handleLayout: ({ nativeEvent }) => setOffset(nativeEvent.layout.height - barHeight),
     handleScroll: ({ nativeEvent }) => setIsPassed(nativeEvent.contentOffset.y > offset),
   };

@@ -9,7 +9,7 @@ describe('isWithinEditDistance', () => {
     ['asterias', 'asteriaz', 1],
     ['asterias', 'satheria', 3],
     ['', 'ab', 2],
-  ])('puts "%s" and "%s" at distance %i', (first, second, distance) => {
+  ])('for "%s" and "%s" requires a maxDistance of %i', (first, second, distance) => {
     expect(isWithinEditDistance(first, second, distance)).toBe(true);
     expect(isWithinEditDistance(first, second, distance - 1)).toBe(false);
   });

@@ -6,15 +6,15 @@ export function isWithinEditDistance(first: string, second: string, maxDistance:
   // Try each kind of edit at the first character that differs.
   let offset = 0;
   while (first[offset] === second[offset]) offset += 1;
-  const firstRest = first.slice(offset + 1);
-  const secondRest = second.slice(offset + 1);
-  const restDistance = maxDistance - 1;
+  const firstSuffix = first.slice(offset + 1);
+  const secondSuffix = second.slice(offset + 1);
+  const remainingDistance = maxDistance - 1;
   const isSwap = first[offset] === second[offset + 1] && first[offset + 1] === second[offset];
   return (
-    isWithinEditDistance(firstRest, secondRest, restDistance) ||
-    isWithinEditDistance(firstRest, second.slice(offset), restDistance) ||
-    isWithinEditDistance(first.slice(offset), secondRest, restDistance) ||
-    (isSwap && isWithinEditDistance(firstRest.slice(1), secondRest.slice(1), restDistance))
+    isWithinEditDistance(firstSuffix, secondSuffix, remainingDistance) ||
+    isWithinEditDistance(firstSuffix, second.slice(offset), remainingDistance) ||
+    isWithinEditDistance(first.slice(offset), secondSuffix, remainingDistance) ||
+    (isSwap && isWithinEditDistance(firstSuffix.slice(1), secondSuffix.slice(1), remainingDistance))
   );
 }
 
@@ -29,6 +29,7 @@ export function getLetterMask(word: string): number {
 
 export function countBits(mask: number): number {
   let bitCount = 0;
-  for (let rest = mask; rest !== 0; rest &= rest - 1) bitCount += 1;
+  for (let remainingMask = mask; remainingMask !== 0; remainingMask &= remainingMask - 1)
+    bitCount += 1;
   return bitCount;
 }

@@ -1,6 +1,6 @@
-/** Caches the results of `compute`. The cache is cleared when it holds `maxEntryCount` entries. */
+/** Caches the results of `computeResult`. The cache is cleared at `maxEntryCount` entries. */
 export function memoizeByText<Result extends NonNullable<unknown> | null>(
-  compute: (text: string) => Result,
+  computeResult: (text: string) => Result,
   maxEntryCount: number,
 ): (text: string) => Result {
   const resultsByText = new Map<string, Result>();
@@ -8,7 +8,7 @@ export function memoizeByText<Result extends NonNullable<unknown> | null>(
     let result = resultsByText.get(text);
     if (result === undefined) {
       if (resultsByText.size >= maxEntryCount) resultsByText.clear();
-      result = compute(text);
+      result = computeResult(text);
       resultsByText.set(text, result);
     }
     return result;

@@ -18,7 +18,10 @@ describe('foldNameText', () => {
     expect(foldNameText('あがべ')).toBe('アガベ');
   });
 
-  it.each(['‘Lola’', '„Lola“', '«Lola»', '「Lola」', '´Lola`'])('straightens %s', (text) => {
-    expect(foldNameText(text)).toBe("'lola'");
-  });
+  it.each(['‘Lola’', '„Lola“', '«Lola»', '「Lola」', '´Lola`'])(
+    'normalizes the quotes of %s',
+    (text) => {
+      expect(foldNameText(text)).toBe("'lola'");
+    },
+  );
 });

@@ -1,7 +1,7 @@
 import type { Plant } from './plants/plant';
 import type { UndoRecord } from './undo';
 
-/** Why a command left a plant out. Each has a text under `skippedPlants` in the locale files. */
+/** Each reason has a text under `skippedPlants` in the locale files. */
 export type SkipReason =
   | 'alreadyWatered'
   | 'inactive'

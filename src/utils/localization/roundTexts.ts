@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { LocationGroup } from '../domain/locations/location';
 import type { RoundStepResult } from '../domain/locations/wateringRound';
 
-/** Says what the main button of a step does. The last step has no `nextStep`. */
+/** Returns the label of a step's main button. The last step has no `nextStep`. */
 export function describeStepAction(
   wateredCount: number,
   nextStep: LocationGroup | undefined,

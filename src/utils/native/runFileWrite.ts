@@ -13,7 +13,11 @@ export async function runFileWrite<Result>(write: () => Result | Promise<Result>
     return await write();
   } catch (error) {
     if (DISK_FULL_PATTERN.test(String(error)) || Paths.availableDiskSpace < LOW_SPACE_BYTE_COUNT) {
-      throw new AppError('storageFull', 'File write failed on a full disk', { cause: error });
+      throw new AppError(
+        'storageFull',
+        `File write failed with availableDiskSpace ${Paths.availableDiskSpace}`,
+        { cause: error },
+      );
     }
     throw error;
   }

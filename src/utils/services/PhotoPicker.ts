@@ -17,7 +17,7 @@ export interface PhotoPicker {
   takePendingPhotos(): Promise<PickedPhoto[]>;
   /**
    * Lists the picker's cache directory. Android creates an empty file there when the camera opens,
-   * and the camera writes its shot to that file even after the app's process has been killed.
+   * and the camera writes its photo to that file even after the app's process has been killed.
    */
   listCachedFiles(): Promise<PickerFile[]>;
 }

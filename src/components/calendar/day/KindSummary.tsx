@@ -5,7 +5,7 @@ import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { EntryKind } from '../../../utils/domain/calendar/dayEntries';
-import { pickCoverPlants } from '../../../utils/domain/locations/location';
+import { listCoverPlants } from '../../../utils/domain/locations/location';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { PlantCover } from '../../shared/PlantCover';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -16,7 +16,7 @@ import { getKindAppearance } from '../entryKinds';
 interface KindSummaryProps {
   kind: EntryKind;
   title: string;
-  /** Up to three of them show their covers. */
+  /** The row shows the covers of up to three of these plants. */
   plants: Plant[];
   trailingIcon: IconName;
   /** The lines below the title. */
@@ -43,7 +43,7 @@ export function KindSummary({
       </View>
       {!isStacked && (
         <View style={styles.covers}>
-          {pickCoverPlants(plants, isCompact ? 1 : 3).map((plant) => (
+          {listCoverPlants(plants, isCompact ? 1 : 3).map((plant) => (
             <View key={plant.id} style={styles.cover}>
               <PlantCover plant={plant} />
             </View>

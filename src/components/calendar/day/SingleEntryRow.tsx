@@ -9,7 +9,7 @@ import { Touchable } from '../../ui/Touchable';
 import { getKindLabel } from '../entryKinds';
 import { KindSummary } from './KindSummary';
 
-/** Looks like the groups around it, and opens its plant where they expand. */
+/** Has the layout of a `GroupRow`, but a press opens the plant. */
 export function SingleEntryRow({ entry }: { entry: SingleEntry }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();

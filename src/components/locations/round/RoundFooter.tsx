@@ -53,7 +53,7 @@ function UndoRow({ steps, round }: RoundFooterProps): ReactElement | null {
 export function RoundFooter({ steps, round }: RoundFooterProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  // One can of solution serves several locations, so the switch keeps its state between steps.
+  // One batch of fertilizer serves several locations, so `hasFertilizer` persists across steps.
   const [hasFertilizer, setHasFertilizer] = useState(false);
   const stepIndex = round.results.length;
   const step = steps[stepIndex];

@@ -31,9 +31,9 @@ export function RoundHeader({ stepIndex, stepCount, onSkip }: RoundHeaderProps):
         trailing={<Button variant="text" label={t('round.skip')} onPress={onSkip} />}
       />
       <View style={styles.segments}>
-        {fillFractions.map((fraction, index) => (
+        {fillFractions.map((fillFraction, index) => (
           <View key={index} style={styles.segment}>
-            <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+            <View style={[styles.fill, { width: `${fillFraction * 100}%` }]} />
           </View>
         ))}
       </View>

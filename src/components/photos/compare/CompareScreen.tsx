@@ -17,20 +17,25 @@ import { AlignControls } from './AlignControls';
 import { CompareStage } from './CompareStage';
 import { PhotoStrip } from './PhotoStrip';
 
+const STRIPS = [
+  { indexKey: 'olderIndex', labelKey: 'compare.older' },
+  { indexKey: 'newerIndex', labelKey: 'compare.newer' },
+] as const;
+
 /** `photos` is ordered newest first and has at least two entries. */
 function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): ReactElement {
   const { t } = useTranslation();
   const timeline = useMemo(() => photos.toReversed(), [photos]);
-  const [pair, setPair] = useState<PhotoPair>({ older: 0, newer: timeline.length - 1 });
+  const [pair, setPair] = useState<PhotoPair>({ olderIndex: 0, newerIndex: timeline.length - 1 });
   const [isAligning, setIsAligning] = useState(false);
   const alignment = usePhotoAlignment();
-  const olderPhoto = timeline[pair.older] as Photo;
-  const newerPhoto = timeline[pair.newer] as Photo;
+  const olderPhoto = timeline[pair.olderIndex] as Photo;
+  const newerPhoto = timeline[pair.newerIndex] as Photo;
 
-  function selectPhoto(side: keyof PhotoPair, index: number): void {
-    if (index === pair[side]) return;
+  function selectPhoto(indexKey: keyof PhotoPair, index: number): void {
+    if (index === pair[indexKey]) return;
     alignment.resetAlignment();
-    setPair(replacePairIndex(pair, side, index, timeline.length));
+    setPair(replacePairIndex(pair, indexKey, index, timeline.length));
   }
 
   return (
@@ -63,13 +68,13 @@ function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): 
             <LiveText variant="title" align="center">
               {describeTimeSpan(olderPhoto.takenAt, newerPhoto.takenAt, t)}
             </LiveText>
-            {(['older', 'newer'] as const).map((side) => (
+            {STRIPS.map(({ indexKey, labelKey }) => (
               <PhotoStrip
-                key={side}
-                label={t(`compare.${side}`)}
+                key={indexKey}
+                label={t(labelKey)}
                 photos={timeline}
-                selectedIndex={pair[side]}
-                onSelect={(index) => selectPhoto(side, index)}
+                selectedIndex={pair[indexKey]}
+                onSelect={(index) => selectPhoto(indexKey, index)}
               />
             ))}
           </View>

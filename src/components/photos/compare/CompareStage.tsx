@@ -34,14 +34,14 @@ export function CompareStage({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [width, setWidth] = useState(0);
-  const { fraction, percentage, gesture, setPercentage } = useRevealSlider(width);
+  const { revealFraction, percentage, gesture, setPercentage } = useRevealSlider(width);
   const { transform } = alignment;
 
   const revealStyle = useAnimatedStyle(() => ({
-    width: isAligning ? width : fraction.get() * width,
+    width: isAligning ? width : revealFraction.get() * width,
   }));
   const handleStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: fraction.get() * width }],
+    transform: [{ translateX: revealFraction.get() * width }],
   }));
   const alignmentStyle = useAnimatedStyle(() => {
     const { x, y, scale, rotation } = transform.get();

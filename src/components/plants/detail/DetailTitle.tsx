@@ -16,7 +16,7 @@ export function DetailTitle({ plant }: { plant: Plant }): ReactElement {
   const { formatDate } = useFormatters();
   const { describeAccessionNumber, describePrice } = usePlantFormatters();
   const { source, purchaseDate, status, statusChangedDate, statusReason } = plant;
-  const facts = joinDetails([
+  const summaryText = joinDetails([
     describeAccessionNumber(plant),
     purchaseDate && t('plantDetail.boughtOn', { date: formatDate(purchaseDate) }),
     source && t(`source.${source}`),
@@ -25,9 +25,9 @@ export function DetailTitle({ plant }: { plant: Plant }): ReactElement {
   return (
     <View style={styles.title}>
       <PlantName selectable plant={plant} variant="headline" role="heading" numberOfLines={0} />
-      {facts !== '' && (
+      {summaryText !== '' && (
         <Text variant="callout" color="textSecondary">
-          {facts}
+          {summaryText}
         </Text>
       )}
       <View style={styles.chips}>

@@ -28,15 +28,15 @@ function PlantDetail({ plant }: { plant: Plant }): ReactElement {
   const header = useScrollThreshold(topBarHeight);
 
   function showTab(newTab: DetailTab): void {
-    if (header.isPassed)
+    if (header.isExceeded)
       listRef.current?.scrollToOffset({ offset: header.offset, animated: false });
     setTab(newTab);
   }
 
   return (
     <View style={styles.screen}>
-      <DetailTopBar plant={plant} isOverCover={!cover.isPassed}>
-        {header.isPassed && <DetailTabs tab={tab} onChange={showTab} />}
+      <DetailTopBar plant={plant} isOverCover={!cover.isExceeded}>
+        {header.isExceeded && <DetailTabs tab={tab} onChange={showTab} />}
       </DetailTopBar>
       <DetailList
         ref={listRef}
@@ -61,7 +61,7 @@ function PlantDetail({ plant }: { plant: Plant }): ReactElement {
                 <PlantDueFollowUps plantId={plant.id} />
               </View>
             </View>
-            <View aria-hidden={header.isPassed}>
+            <View aria-hidden={header.isExceeded}>
               <DetailTabs tab={tab} onChange={showTab} />
             </View>
           </>

@@ -78,7 +78,7 @@ export function Sheet({
   useBackButton(true, onClose);
   useRouteChange(onClose);
   useEffect(() => {
-    // Either would cover the sheet.
+    // The keyboard or a toast would cover the sheet.
     Keyboard.dismiss();
     hideToast();
   }, []);

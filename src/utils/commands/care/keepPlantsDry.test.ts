@@ -15,7 +15,7 @@ it.each([
   ['rests until autumn', { ...NO_DATE, intervalSummer: null, intervalAutumn: 7 }, null],
   ['has no schedule', { ...NO_DATE, intervalSummer: null }, null],
   ['is dead', { ...NO_DATE, status: 'dead' }, null],
-])('never brings forward the watering of a plant that %s', async (_, overrides, expectedDate) => {
+])('sets no earlier watering date for a plant that %s', async (_, overrides, expectedDate) => {
   const { context, plantIds, readPlant } = await createWateredPlant(overrides);
 
   await logCare(context, { plantIds, fields: REPOTTING, keepsDry: true });

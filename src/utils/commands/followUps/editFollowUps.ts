@@ -23,7 +23,10 @@ async function requireFollowUps(session: Session, group: FollowUpGroup): Promise
   const storedFollowUps = await selectFollowUpsByIds(session, followUpIds);
   const followUps = storedFollowUps.filter(({ dueDate }) => dueDate === group.dueDate);
   if (followUps.length === 0) {
-    throw new AppError('recordNotFound', `No follow-up of the group has dueDate ${group.dueDate}`);
+    throw new AppError(
+      'recordNotFound',
+      `No follow-up in [${followUpIds.join(', ')}] has dueDate ${group.dueDate}`,
+    );
   }
   return followUps;
 }

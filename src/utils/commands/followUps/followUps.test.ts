@@ -43,7 +43,7 @@ describe('logging care', () => {
     expect(await readFollowUps()).toHaveLength(expectedCount);
   });
 
-  it("moves a repeating follow-up on from the log's date", async () => {
+  it("reschedules a repeating follow-up from the log's date", async () => {
     const { context, readFollowUps } = await createCollection({
       dueDate: '2027-07-01',
       repeatDayCount: 14,
@@ -113,7 +113,7 @@ describe('editing a log', () => {
 });
 
 describe('completeFollowUps', () => {
-  it('moves a repeating follow-up on from today before it is due', async () => {
+  it('reschedules a repeating follow-up from today before it is due', async () => {
     const { context, group, readFollowUps } = await createCollection({
       dueDate: '2027-07-12',
       repeatDayCount: 7,

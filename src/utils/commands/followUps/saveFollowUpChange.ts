@@ -18,7 +18,7 @@ export async function saveFollowUpChange(
   return { createdLogIds: [], previousPlants: [], followUpChanges: [change] };
 }
 
-/** Ends each follow-up or, if it repeats, moves it on from `completionDate`. */
+/** Ends each follow-up or, if it repeats, reschedules it from `completionDate`. */
 export function saveCompletions(
   session: Session,
   followUps: FollowUp[],

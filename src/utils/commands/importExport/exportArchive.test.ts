@@ -38,7 +38,7 @@ describe('exportArchive', () => {
     });
   });
 
-  it('writes the manifest, the three tables and each photo under its id', async () => {
+  it('writes the manifest, each table and each photo under its id', async () => {
     const { context, photo } = await createCollection();
 
     const entryNames = Object.keys(unzipSync(await exportToBytes(context)));

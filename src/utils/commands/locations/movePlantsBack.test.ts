@@ -28,10 +28,10 @@ it.each([
   expect(await readLocation()).toBe(location);
 });
 
-const MOVED = { location: 'Attic', previousLocation: 'Balcony' };
+const MOVED_PLANT_FIELDS = { location: 'Attic', previousLocation: 'Balcony' };
 
 it('repeats the move on a second call', async () => {
-  const { moveBack, readLocation } = await seedPlant(MOVED);
+  const { moveBack, readLocation } = await seedPlant(MOVED_PLANT_FIELDS);
   await moveBack();
 
   await moveBack();
@@ -42,7 +42,7 @@ it('repeats the move on a second call', async () => {
 it.each([{ location: 'ATTIC' }, { notes: 'Repotted' }])(
   'keeps the previous location through the edit %j',
   async (edit) => {
-    const { editPlant, moveBack, readLocation } = await seedPlant(MOVED);
+    const { editPlant, moveBack, readLocation } = await seedPlant(MOVED_PLANT_FIELDS);
     await editPlant(edit);
 
     await moveBack();
@@ -52,7 +52,7 @@ it.each([{ location: 'ATTIC' }, { notes: 'Repotted' }])(
 );
 
 it('keeps the previous location through an undone move', async () => {
-  const { context, editPlant, moveBack, readLocation } = await seedPlant(MOVED);
+  const { context, editPlant, moveBack, readLocation } = await seedPlant(MOVED_PLANT_FIELDS);
   await undoChange(context, await editPlant({ location: 'Patio' }));
 
   await moveBack();
@@ -62,8 +62,8 @@ it('keeps the previous location through an undone move', async () => {
 
 it.each([
   ['noPreviousLocation', { location: 'Attic' }],
-  ['inactive', { ...MOVED, status: 'dead' }],
-])('skips a plant as %s', async (expectedReason, overrides) => {
+  ['inactive', { ...MOVED_PLANT_FIELDS, status: 'dead' }],
+])('skips a plant with the reason %s', async (expectedReason, overrides) => {
   const { moveBack } = await seedPlant(overrides);
 
   const { skippedCounts } = await moveBack();

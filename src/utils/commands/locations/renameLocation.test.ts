@@ -58,7 +58,7 @@ it.each([
   ['balcony', 'Terrace'],
   ['Patio', 'Patio'],
   [null, null],
-])('turns the location filter %p into %p', async (locationFilter, expectedFilter) => {
+])('updates the location filter %p to %p', async (locationFilter, expectedFilter) => {
   const { readFilter } = await renameBalcony('Terrace', locationFilter);
 
   expect(await readFilter()).toBe(expectedFilter);

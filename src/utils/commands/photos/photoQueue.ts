@@ -3,7 +3,7 @@ import { reportError } from '../../common/reportError';
 import type { PhotoBatch, PickedPhoto } from '../../domain/photos/photo';
 import type { CommandContext } from '../CommandContext';
 
-// A picked photo can be the only copy of a camera shot, and the system purges the picker's cache
+// A picked photo can be the only copy of a capture, and the system purges the picker's cache
 // when the disk is full. The photo therefore stays in `queuedPhotos` until it is added or discarded.
 // Its metadata is in the file name, because a rename needs no free space and a database write does.
 

@@ -13,7 +13,7 @@ async function createInterruptedContext(source) {
   return context;
 }
 
-it('returns the shot when the disk fills while the camera is open', async () => {
+it('returns the captured photo when the disk fills while the camera is open', async () => {
   const context = await createTestContext();
   const expectedResult = { status: 'picked', photos: createPickedPhotos(context, [null]) };
   jest.spyOn(context.photoPicker, 'pickPhotos').mockImplementation(async () => {
@@ -27,7 +27,7 @@ it('returns the shot when the disk fills while the camera is open', async () => 
 });
 
 describe('after the process was killed', () => {
-  it('returns the camera file with the local date of the shot', async () => {
+  it('returns the camera file with the local date of the capture', async () => {
     const context = await createInterruptedContext('camera');
     const uri = createCameraFile(context, { modificationTime: new Date('2027-07-10T22:30:00Z') });
     context.clock.now = new Date('2027-07-20T10:00:00Z');
@@ -35,18 +35,18 @@ describe('after the process was killed', () => {
     expect(await recoverPickedPhotos(context, { isLaunch: true })).toEqual({
       target,
       photos: [{ uri, takenAt: '2027-07-11' }],
-      isShotMissing: false,
+      isCaptureMissing: false,
     });
   });
 
-  it('reports an empty camera file as a missing shot', async () => {
+  it('reports an empty camera file as a missing capture', async () => {
     const context = await createInterruptedContext('camera');
     createCameraFile(context, { isEmpty: true });
 
     expect(await recoverPickedPhotos(context, { isLaunch: true })).toEqual({
       target,
       photos: [],
-      isShotMissing: true,
+      isCaptureMissing: true,
     });
   });
 
@@ -77,7 +77,7 @@ it('replaces the camera file with the pending result, which is a copy of it', as
   expect(await context.fileStore.getByteSize(cameraFileUri)).toBeNull();
 });
 
-it('leaves the camera file of a running pick alone on foreground', async () => {
+it('keeps the camera file of a running pick on foreground', async () => {
   const context = await createInterruptedContext('camera');
   createCameraFile(context);
 

@@ -19,7 +19,7 @@ export interface RecoveredPick {
   target: PhotoTarget;
   photos: PickedPhoto[];
   /** The camera opened, and delivered no photo. */
-  isShotMissing: boolean;
+  isCaptureMissing: boolean;
 }
 
 /** Never rejects: on a full disk, the failure would lose the photos that were just picked. */
@@ -66,22 +66,22 @@ export async function recoverPickedPhotos(
   if (target === null) return null;
 
   // The picker has a pending result only when the process survived. Otherwise the camera's file is
-  // the only copy of the shot. After launch, that file belongs to a pick that is still running.
+  // the only copy of the photo. After launch, that file belongs to a pick that is still running.
   const cameraFiles = isLaunch ? await listCameraFiles(context, cameraLaunchedAt) : [];
-  const cameraShots = cameraFiles
+  const capturedPhotos = cameraFiles
     .filter(({ byteSize }) => byteSize > 0)
     .map(({ uri, modificationTime }) => ({
       uri,
       takenAt: getDateInTimeZone(modificationTime, clock.getTimeZone()),
     }));
   const pendingPhotos = await photoPicker.takePendingPhotos();
-  const photos = pendingPhotos.length > 0 ? pendingPhotos : cameraShots;
-  const isShotMissing = photos.length === 0 && cameraFiles.length > 0;
+  const photos = pendingPhotos.length > 0 ? pendingPhotos : capturedPhotos;
+  const isCaptureMissing = photos.length === 0 && cameraFiles.length > 0;
   const hasFormInput = isLaunch && 'draft' in target;
-  if (photos.length === 0 && !isShotMissing && !hasFormInput) return null;
+  if (photos.length === 0 && !isCaptureMissing && !hasFormInput) return null;
 
   const unusedFiles = cameraFiles.filter((file) => photos.every(({ uri }) => uri !== file.uri));
   await discardPickedPhotos(context, unusedFiles);
   await clearPickerTarget(context);
-  return { target, photos, isShotMissing };
+  return { target, photos, isCaptureMissing };
 }

@@ -12,7 +12,7 @@ import { savePlantEdits } from './savePlantEdits';
 export interface EditPlantsInput {
   plantIds: string[];
   edit: PlantEdit;
-  /** Leaves out dead and given-away plants. */
+  /** Skips dead and given-away plants. */
   skipsInactive?: boolean;
 }
 

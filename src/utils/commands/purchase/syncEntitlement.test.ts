@@ -37,7 +37,7 @@ describe('unlocking', () => {
     expect(await readProUnlocked(context)).toBe(false);
   });
 
-  it('unlocks for a valid purchase, whatever else the store lists', async () => {
+  it('unlocks for a valid purchase, regardless of the other listed purchases', async () => {
     const context = await createTestContext();
     const otherPurchases = fc.array(
       fc

@@ -36,14 +36,14 @@ export async function createSitterDocument(
   const context = { ...options, plan, photoClasses };
   const intro = renderIntro(plan, options);
   const partsByPage = paginateSections(sections, getContentSize(paperSize).height, intro.height);
-  const reminder = escapeHtml(t('sitterSheet.footer'));
+  const footerText = escapeHtml(t('sitterSheet.footer'));
   const pages: string[] = [];
   await forEachInBatches(partsByPage, control, (parts) => {
     const pageNumber = pages.length + 1;
     const content = parts.map((part) => renderSectionPart(part, context)).join('');
     const pageLabel = joinDetails(['Areole', `${pageNumber} / ${partsByPage.length}`]);
     pages.push(`<main>${pageNumber === 1 ? intro.html : ''}${content}</main>
-<footer><span>${reminder}</span><span>${pageLabel}</span></footer>`);
+<footer><span>${footerText}</span><span>${pageLabel}</span></footer>`);
   });
 
   return createPrintDocument({

@@ -15,7 +15,7 @@ export const ENTRY_KINDS: EntryKind[] = ['followUp', 'due', ...CARE_TYPES];
 
 export type DayCareLog = Pick<CareLog, 'id' | 'plantId' | 'type' | 'note'>;
 
-/** The care that is still to do. What is overdue belongs to today. */
+/** Pending waterings and follow-ups by date. Overdue ones are keyed by today. */
 export interface PlannedCare {
   duePlantsByDate: ReadonlyMap<CalendarDate, Plant[]>;
   followUpsByDate: ReadonlyMap<CalendarDate, FollowUpGroup[]>;

@@ -3,7 +3,7 @@ import type { CalendarDate } from './calendarDate';
 import { type CalendarMonth, listDatesOfMonth } from './calendarMonth';
 import { ENTRY_KINDS, type EntryKind, type PlannedCare } from './dayEntries';
 
-/** Keeps a small collection free of peaks. */
+/** A day with fewer due plants is never a peak, so a small collection has none. */
 const MIN_PEAK_DUE_COUNT = 6;
 const NO_CARE_TYPES: CareType[] = [];
 

@@ -24,7 +24,7 @@ export function isWateringRun(entry: CareLogEntry): entry is WateringRun {
   return 'careLogs' in entry;
 }
 
-function foldWaterings(careLogs: CareLog[]): CareLogEntry[] {
+function collapseWaterings(careLogs: CareLog[]): CareLogEntry[] {
   const latestLog = careLogs.at(0);
   const earliestLog = careLogs.at(-1);
   if (!latestLog || !earliestLog || careLogs.length < MIN_RUN_LENGTH) return careLogs;
@@ -40,11 +40,11 @@ function createEntries(careLogs: CareLog[], newestLog: CareLog | undefined): Car
     if (careLog.type === 'watering' && careLog.note === null && careLog !== newestLog) {
       waterings.push(careLog);
     } else {
-      entryGroups.push(foldWaterings(waterings), [careLog]);
+      entryGroups.push(collapseWaterings(waterings), [careLog]);
       waterings = [];
     }
   }
-  return [...entryGroups, foldWaterings(waterings)].flat();
+  return [...entryGroups, collapseWaterings(waterings)].flat();
 }
 
 /** Groups `careLogs`, ordered latest first, by year. The newest log is never part of a run. */

@@ -1,5 +1,5 @@
 import { createPlantFixture, createPlantFixtures } from '../../../../test/fixtures/recordFixtures';
-import { groupPlantsByLocation, pickCoverPlants } from './location';
+import { groupPlantsByLocation, listCoverPlants } from './location';
 
 function listGroupNames(locations) {
   const plants = locations.map((location) => createPlantFixture({ location }));
@@ -24,5 +24,5 @@ it('prefers plants with a photo as covers', () => {
   const plants = createPlantFixtures(4);
   plants[3].coverFileName = 'cover.jpg';
 
-  expect(pickCoverPlants(plants, 2)).toEqual([plants[3], plants[0]]);
+  expect(listCoverPlants(plants, 2)).toEqual([plants[3], plants[0]]);
 });

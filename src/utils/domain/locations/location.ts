@@ -40,7 +40,7 @@ export function groupPlantsByLocation(plants: Plant[], collator: Intl.Collator):
 }
 
 /** Returns the first `coverCount` plants, preferring those that have a photo. */
-export function pickCoverPlants(plants: Plant[], coverCount: number): Plant[] {
+export function listCoverPlants(plants: Plant[], coverCount: number): Plant[] {
   const photographedPlants = plants.filter(({ coverFileName }) => coverFileName !== null);
   const otherPlants = plants.filter(({ coverFileName }) => coverFileName === null);
   return photographedPlants.concat(otherPlants).slice(0, coverCount);

@@ -34,7 +34,7 @@ describe('formatBotanicalName', () => {
     '*Agave titanota* 白鯨',
     'Mamillaria plumosa',
     'アガベ チタノタ',
-  ])('sets %s', (markup) => {
+  ])('formats %s', (markup) => {
     expect(formatMarkup(markup.replaceAll('*', ''))).toBe(markup);
   });
 
@@ -43,7 +43,7 @@ describe('formatBotanicalName', () => {
     ['Echeveria "lola"', '*Echeveria* ‘lola’'],
     ["Echeveria 'A' x 'B'", '*Echeveria* ‘A’ x ‘B’'],
     ["Grandma's cactus", "Grandma's cactus"],
-  ])('curls only the cultivar quotes of %s', (name, expectedMarkup) => {
+  ])('converts only the cultivar quotes of %s to typographic quotes', (name, expectedMarkup) => {
     expect(formatMarkup(name)).toBe(expectedMarkup);
   });
 
@@ -58,7 +58,7 @@ describe('formatBotanicalName', () => {
     ['minor', '*Agave titanota minor*'],
     ['FO 076', '*Agave titanota* FO 076'],
     ['白鯨', '*Agave titanota* 白鯨'],
-  ])('sets the variety %s', (variety, expectedMarkup) => {
+  ])('formats the variety %s', (variety, expectedMarkup) => {
     expect(formatMarkup('Agave titanota', variety)).toBe(expectedMarkup);
   });
 

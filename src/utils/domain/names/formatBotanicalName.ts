@@ -23,18 +23,18 @@ const GENUS_PATTERN = new RegExp(String.raw`^\s*(?:${HYBRID_OR_CHIMERA_SIGN})?($
 const STRAIGHT_QUOTES_PATTERN = /(^|[\s(])(['"])(\S.{0,160}?)\2(?=$|[\s),.;])/g;
 
 const QUOTED_PHRASE = `['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)`;
-const PARENTHESISED_PHRASE = String.raw`\([^)]*\)?`;
+const PARENTHESIZED_PHRASE = String.raw`\([^)]*\)?`;
 const PLAIN_WORD = String.raw`[^\s(×,‘“.]+\.?`;
-const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${PARENTHESISED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
+const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${PARENTHESIZED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
 
 const FIXED_ENDING = 'ii|eri|oides|ensis|escens|formis';
 const GENDERED_ENDING = '(?:at|[a-z]os|foli|flor|[a-z]ian)(?:a|us|um)';
 /** Shops capitalise epithets. Cultivar names rarely have these endings. */
-const CAPITALISED_EPITHET_PATTERN = new RegExp(
+const CAPITALIZED_EPITHET_PATTERN = new RegExp(
   `^[A-Z][a-z]+(?:${FIXED_ENDING}|${GENDERED_ENDING})$`,
 );
-const CAPITALISED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
+const CAPITALIZED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
 function getTerm(word: string): string {
   return foldText(word.endsWith('.') ? word.slice(0, -1) : word);
@@ -62,7 +62,7 @@ function quoteCultivar(name: string, variety: string): string {
   const words = variety.split(' ');
   const endIndex = words.findIndex((word, index) => !isCultivarWord(word, words[index + 1]));
   const cultivar = (endIndex === -1 ? words : words.slice(0, endIndex)).join(' ').trimEnd();
-  return CAPITALISED_LATIN_PATTERN.test(cultivar)
+  return CAPITALIZED_LATIN_PATTERN.test(cultivar)
     ? `‘${cultivar}’${variety.slice(cultivar.length)}`
     : variety;
 }
@@ -71,7 +71,7 @@ function getWordRole(word: string, previousRole: WordRole, nextWord = ''): WordR
   const term = getTerm(word);
   if (isConnector(term)) return 'connector';
   if (previousRole === 'other') return 'other';
-  if (CAPITALISED_EPITHET_PATTERN.test(word)) return 'epithet';
+  if (CAPITALIZED_EPITHET_PATTERN.test(word)) return 'epithet';
   if (!LOWER_CASE_WORD_PATTERN.test(word)) {
     return previousRole === 'connector' && (isKnownGenus(term) || /^[A-Z]\.$/.test(word))
       ? 'genus'

@@ -30,7 +30,7 @@ const PHONETIC_REPLACEMENTS: Record<string, string> = {
 };
 const PHONETIC_PATTERN = new RegExp(Object.keys(PHONETIC_REPLACEMENTS).join('|'), 'g');
 
-/** Word parts that are spelled almost alike and tell species apart. */
+/** Roots with similar spellings that distinguish species. */
 const CONTRASTING_ROOTS = [
   ['flor', 'foli'],
   ['macr', 'micr'],
@@ -92,8 +92,8 @@ export function areComparable(first: Spelling, second: Spelling): boolean {
 
 function isTypingError(first: Spelling, second: Spelling): boolean {
   if (Math.max(first.text.length, second.text.length) < MIN_LENGTH_FOR_ONE_EDIT) return false;
-  const isLong = Math.min(first.rootLength, second.rootLength) >= MIN_LENGTH_FOR_TWO_EDITS;
-  return isWithinEditDistance(first.text, second.text, isLong ? 2 : 1);
+  const hasLongRoots = Math.min(first.rootLength, second.rootLength) >= MIN_LENGTH_FOR_TWO_EDITS;
+  return isWithinEditDistance(first.text, second.text, hasLongRoots ? 2 : 1);
 }
 
 function isPhoneticError(first: Spelling, second: Spelling): boolean {

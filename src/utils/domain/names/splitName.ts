@@ -34,9 +34,9 @@ function normalizeNumber(token: string): string {
 
 function removeLeadingHybridSign(foldedName: string): string {
   if (!foldedName.startsWith('x')) return foldedName;
-  const rest = foldedName.slice(1);
-  const [word = ''] = rest.split(' ', 1);
-  return rest.startsWith(' ') || isKnownGenus(word) ? rest : foldedName;
+  const remainingText = foldedName.slice(1);
+  const [word = ''] = remainingText.split(' ', 1);
+  return remainingText.startsWith(' ') || isKnownGenus(word) ? remainingText : foldedName;
 }
 
 type TokenKind = 'separator' | 'cultivarStart' | 'cultivarWord' | 'number' | 'qualifier' | 'part';

@@ -2,15 +2,15 @@ import fc from 'fast-check';
 import { replacePairIndex } from './photoPair';
 
 it('keeps the older index below the newer index', () => {
-  const selections = fc.array(fc.tuple(fc.constantFrom('older', 'newer'), fc.nat(4)));
+  const selections = fc.array(fc.tuple(fc.constantFrom('olderIndex', 'newerIndex'), fc.nat(4)));
   fc.assert(
     fc.property(selections, (steps) => {
-      const { older, newer } = steps.reduce(
-        (pair, [side, index]) => replacePairIndex(pair, side, index, 5),
-        { older: 0, newer: 4 },
+      const { olderIndex, newerIndex } = steps.reduce(
+        (pair, [indexKey, index]) => replacePairIndex(pair, indexKey, index, 5),
+        { olderIndex: 0, newerIndex: 4 },
       );
 
-      expect(older).toBeLessThan(newer);
+      expect(olderIndex).toBeLessThan(newerIndex);
     }),
   );
 });

@@ -55,7 +55,7 @@ function formatNumber(template: ParsedNumber, year: number, serial: number): str
 }
 
 /** Compares two numbers of one pattern by year, then by segment. */
-function isHigher(first: ParsedNumber, second: ParsedNumber): boolean {
+function isHigherNumber(first: ParsedNumber, second: ParsedNumber): boolean {
   const differences = first.segments.map(
     (digits, index) => Number(digits) - Number(second.segments[index]),
   );
@@ -100,7 +100,7 @@ function findContinuation(
   }
   const yearNumbers = series.filter((number) => getYear(number) === year);
   const template = (yearNumbers.length > 0 ? yearNumbers : series).reduce((highest, number) =>
-    isHigher(number, highest) ? number : highest,
+    isHigherNumber(number, highest) ? number : highest,
   );
   const shouldRestart = yearNumbers.length === 0 && isRestartedYearly(series, getYear(template));
   return { template, firstSerial: shouldRestart ? 1 : getSerial(template) + 1 };

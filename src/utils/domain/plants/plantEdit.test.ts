@@ -52,19 +52,19 @@ it('omits unchanged fields from an edit', () => {
 });
 
 describe('a dead plant that is marked as given away', () => {
-  const death = { status: 'dead', statusChangedDate: '2026-02-03', statusReason: 'Rot' };
+  const deathFields = { status: 'dead', statusChangedDate: '2026-02-03', statusReason: 'Rot' };
 
   it('loses the date and the cause of its death', () => {
-    expect(editPlant(death, { status: 'given_away' })).toMatchObject({
+    expect(editPlant(deathFields, { status: 'given_away' })).toMatchObject({
       statusChangedDate: '2027-07-10',
       statusReason: null,
     });
   });
 
   it('keeps a status date that the form still shows', () => {
-    const fields = { ...createPlantFields('Agave', 'EUR'), ...death };
+    const fields = { ...createPlantFields('Agave', 'EUR'), ...deathFields };
     const edit = createPlantEdit(createPlantFixture(fields), { ...fields, status: 'given_away' });
 
-    expect(editPlant(death, edit).statusChangedDate).toBe('2026-02-03');
+    expect(editPlant(deathFields, edit).statusChangedDate).toBe('2026-02-03');
   });
 });

@@ -18,14 +18,14 @@ export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
   const changedFields = Object.fromEntries(
     entries.filter(([key, value]) => value !== plant[key as keyof PlantFields]),
   );
-  // `applyPlantEdit` discards these two with the previous status unless the edit has them.
+  // `applyPlantEdit` clears a status date and reason that the edit omits.
   const { status, statusChangedDate, statusReason } = fields;
   return status === plant.status
     ? changedFields
     : { ...changedFields, statusChangedDate, statusReason };
 }
 
-/** Leaves out each season that has no interval in `intervals` and is not in `restingSeasons`. */
+/** Omits each season that has no interval in `intervals` and is not in `restingSeasons`. */
 export function createIntervalEdit(intervals: PlantEdit, restingSeasons: Season[]): PlantEdit {
   const edit: PlantEdit = {};
   for (const season of SEASONS) {

@@ -60,8 +60,8 @@ export function toggleStatusOption(
   if (option === 'living')
     return selectedOptions.includes(option) ? formerStatuses : LIVING_STATUSES;
   if (selectedOptions.includes(option)) return statusFilter.filter((status) => status !== option);
-  const narrowsLiving = selectedOptions.includes('living') && isActiveStatus(option);
-  return [...(narrowsLiving ? formerStatuses : statusFilter), option];
+  const replacesLivingOption = selectedOptions.includes('living') && isActiveStatus(option);
+  return [...(replacesLivingOption ? formerStatuses : statusFilter), option];
 }
 
 export function filterPlants(plants: Plant[], filter: PlantFilter): Plant[] {

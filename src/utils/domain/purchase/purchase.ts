@@ -13,7 +13,7 @@ export interface StorePurchase {
 /** `unknown` is no evidence of a refund: an offline or signed-out store also lists nothing. */
 export type ProductOwnership = StorePurchase['state'] | 'unknown';
 
-/** A refunded purchase stays listed beside a later one, so the strongest state decides. */
+/** A refunded purchase stays listed beside a later one, so the states have a precedence. */
 const STATES_BY_PRECEDENCE = ['purchased', 'pending', 'revoked'] as const;
 
 export function filterVerifiedPurchases(

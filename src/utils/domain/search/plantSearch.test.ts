@@ -78,7 +78,7 @@ describe('searchPlants', () => {
     expect(findEntryIndexes(plants, 'op')).toEqual([2, 1, 0]);
   });
 
-  it('lists a whole phrase in the notes before scattered words', () => {
+  it('lists a whole phrase in the notes before non-adjacent words', () => {
     const plants = [{ location: 'Shelf 1', accessionNumber: '2' }, { notes: 'From shelf 2' }];
 
     expect(findEntryIndexes(plants, 'shelf 2')).toEqual([1, 0]);

@@ -81,10 +81,10 @@ export function projectWaterings(
 
   let plannedDate = getPlannedWateringDate(plant, currentDate, seasonConfig);
   while (plannedDate !== null && plannedDate < returnDate) {
-    const passesDeparture = currentDate <= departureDate && plannedDate > departureDate;
+    const crossesDepartureDate = currentDate <= departureDate && plannedDate > departureDate;
     if (plannedDate <= currentDate) {
       handleDuePlant();
-    } else if (passesDeparture && canWaterEarly(plant, context)) {
+    } else if (crossesDepartureDate && canWaterEarly(plant, context)) {
       earlyDueDate = plannedDate;
       waterPlant(departureDate);
     } else {

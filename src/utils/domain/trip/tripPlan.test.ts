@@ -20,7 +20,7 @@ function planPlant(fields, options) {
 }
 
 describe('before the departure', () => {
-  it('waters an overdue plant today, and counts on from today', () => {
+  it('waters an overdue plant today, and schedules the next watering from today', () => {
     expect(planPlant({ nextWateringDate: '2027-06-20' }, { today: '2027-07-01' })).toMatchObject({
       collector: ['07-01', '07-08'],
       sitter: ['07-15', '07-22'],
@@ -51,7 +51,7 @@ describe('before the departure', () => {
 });
 
 describe('during the trip', () => {
-  it('leaves a watering on the return date to the collector', () => {
+  it('omits a watering on the return date from the sitter days', () => {
     expect(planPlant({ nextWateringDate: '2027-07-24' })).toEqual({
       collector: [],
       sitter: [],

@@ -93,14 +93,14 @@ async function hasIndependentNumbers(
     listNumberedWords(plant).forEach((word) => existingWords.add(word));
   });
 
-  let agreementCount = 0;
+  let matchCount = 0;
   let conflictCount = 0;
   await forEachInBatches(rows, control, ({ record }) => {
     if (!existingNumbers.has(getAccessionKey(record))) return;
-    if (listNumberedWords(record).some((word) => existingWords.has(word))) agreementCount += 1;
+    if (listNumberedWords(record).some((word) => existingWords.has(word))) matchCount += 1;
     else conflictCount += 1;
   });
-  return conflictCount >= MIN_NUMBER_CONFLICT_COUNT && conflictCount > agreementCount;
+  return conflictCount >= MIN_NUMBER_CONFLICT_COUNT && conflictCount > matchCount;
 }
 
 /** Removes each visited plant from its group, which keeps the total time linear. */

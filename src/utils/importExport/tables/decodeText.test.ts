@@ -4,7 +4,7 @@ it.each(['utf8', 'utf16le'] as const)('decodes %s and removes its byte-order mar
   expect(decodeText(Buffer.from('\ufeffNürnberg', encoding), 'shift_jis')).toBe('Nürnberg');
 });
 
-it('decodes UTF-8 without a byte-order mark, whatever the legacy encoding', () => {
+it('decodes UTF-8 without a byte-order mark, regardless of the legacy encoding', () => {
   expect(decodeText(Buffer.from('the café'), 'windows-1252')).toBe('the café');
 });
 

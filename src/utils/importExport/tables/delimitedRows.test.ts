@@ -18,7 +18,7 @@ it.each([',', ';', '\t', '|'])('detects the delimiter %j', (delimiter) => {
   ]);
 });
 
-it('does not take decimal commas for the delimiter', () => {
+it('does not detect a decimal comma as the delimiter', () => {
   expect(readCells('Name;Preis\nAloe;3,50\nAgave;12,00')[1]).toEqual(['Aloe', '3,50']);
 });
 

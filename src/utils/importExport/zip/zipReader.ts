@@ -62,7 +62,11 @@ export async function listZipEntries(
     }
   } catch (cause) {
     if (cause instanceof ImportRefusalError || cause instanceof TaskCancelledError) throw cause;
-    throw new ImportRefusalError('notAnExport', 'Cannot read the central directory', { cause });
+    throw new ImportRefusalError(
+      'notAnExport',
+      `Cannot read the central directory of a file of ${handle.byteSize} bytes`,
+      { cause },
+    );
   }
   return entries;
 }

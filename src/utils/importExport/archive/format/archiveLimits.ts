@@ -7,7 +7,11 @@ import type { ArchiveTable } from './archiveTable';
 export function assertRowCount(table: ArchiveTable, rowCount: number): void {
   const { fileName, maxRowCount: limit, rowLimitCode } = table;
   if (rowCount > limit) {
-    throw new ImportRefusalError(rowLimitCode, `"${fileName}" exceeds ${limit} rows`, { limit });
+    throw new ImportRefusalError(
+      rowLimitCode,
+      `rowCount ${rowCount} of "${fileName}" exceeds ${limit}`,
+      { limit },
+    );
   }
 }
 

@@ -27,7 +27,7 @@ function deriveIdentity(plant: PlantRecord): string {
 }
 
 /** Returns what distinguishes an exported row from a copy of it, the most reliable test first. */
-function listOriginalRowTests(
+function listOriginalRowPredicates(
   { plantsByOriginalId }: ImportTarget,
   ownerIds: ReadonlySet<string>,
 ): PlantPredicate[] {
@@ -53,17 +53,17 @@ export async function assignPlantIdentities(
   ownerIds: ReadonlySet<string>,
   { signal }: TaskControl,
 ): Promise<void> {
-  const originalRowTests = listOriginalRowTests(target, ownerIds);
+  const originalRowPredicates = listOriginalRowPredicates(target, ownerIds);
   const plantsByIdentity = new Map<string, PlantRecord>();
 
-  function isLikelierOriginal(plant: PlantRecord, otherPlant: PlantRecord): boolean {
-    return originalRowTests.find((test) => test(plant) !== test(otherPlant))?.(plant) ?? false;
+  function hasHigherPrecedence(plant: PlantRecord, otherPlant: PlantRecord): boolean {
+    return originalRowPredicates.find((test) => test(plant) !== test(otherPlant))?.(plant) ?? false;
   }
 
   await forEachInBatches(plants, { signal }, (plant) => {
     if (plant.originalPlantId === '') return;
     const earlierPlant = plantsByIdentity.get(plant.originalPlantId);
-    if (!earlierPlant || isLikelierOriginal(plant, earlierPlant)) {
+    if (!earlierPlant || hasHigherPrecedence(plant, earlierPlant)) {
       plantsByIdentity.set(plant.originalPlantId, plant);
     }
   });

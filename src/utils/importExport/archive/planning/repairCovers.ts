@@ -1,7 +1,7 @@
 import type { Photo } from '../../../domain/photos/photo';
 import type { ImportPlan } from '../../importPlan';
 
-function isEarlier(photo: Photo, otherPhoto: Photo): boolean {
+function isEarlierPhoto(photo: Photo, otherPhoto: Photo): boolean {
   return photo.takenAt === otherPhoto.takenAt
     ? photo.addedAt < otherPhoto.addedAt
     : photo.takenAt < otherPhoto.takenAt;
@@ -14,7 +14,7 @@ export function repairCovers(plan: ImportPlan): ImportPlan {
   for (const { record: photo } of plan.photos) {
     plantIdsByPhotoId.set(photo.id, photo.plantId);
     const earliestPhoto = earliestPhotosByPlantId.get(photo.plantId);
-    if (!earliestPhoto || isEarlier(photo, earliestPhoto)) {
+    if (!earliestPhoto || isEarlierPhoto(photo, earliestPhoto)) {
       earliestPhotosByPlantId.set(photo.plantId, photo);
     }
   }

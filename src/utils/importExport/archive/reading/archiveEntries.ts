@@ -17,7 +17,7 @@ export function normalizeEntryPath(entryName: string): string {
 }
 
 export function createMissingEntryError(fileName: string): ImportRefusalError {
-  return new ImportRefusalError('tableUnreadable', `No entry is "${fileName}"`, { fileName });
+  return new ImportRefusalError('tableUnreadable', `Missing entry "${fileName}"`, { fileName });
 }
 
 function getPathDepth(path: string): number {
@@ -32,7 +32,10 @@ function findRootPrefix(paths: string[]): string {
     .sort((first, second) => getPathDepth(first) - getPathDepth(second));
   if (outermostPath === undefined) throw createMissingEntryError(fileName);
   if (nextPath !== undefined && getPathDepth(nextPath) === getPathDepth(outermostPath)) {
-    throw new ImportRefusalError('notAnExport', `Found "${outermostPath}" and "${nextPath}"`);
+    throw new ImportRefusalError(
+      'notAnExport',
+      `Entries "${outermostPath}" and "${nextPath}" have equal depth`,
+    );
   }
   return outermostPath.slice(0, -fileName.length);
 }

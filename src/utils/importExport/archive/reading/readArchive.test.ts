@@ -139,7 +139,7 @@ describe('the manifest', () => {
   it.each([
     ['is not JSON', '{'],
     ['has invalid settings', '{"formatVersion":1,"settings":{"reminderHour":99}}'],
-  ])('loses only the settings when it %s', async (_description, text) => {
+  ])('skips only the settings when it %s', async (_description, text) => {
     const result = await importBytes(createArchive({ 'manifest.json': text }));
 
     expect(result).toMatchObject({ plants: [{ name: 'Aloe' }], areSettingsRestored: false });

@@ -29,10 +29,17 @@ const STYLES_ENTRY_PATTERN = /^xl[/\\]styles\.xml$/i;
 
 async function listXmlEntries(handle: ReadHandle): Promise<ZipEntry[]> {
   const entries = await listZipEntries(handle).catch((cause: unknown) => {
-    throw new ImportRefusalError('spreadsheetUnreadable', 'Cannot list the ZIP entries', { cause });
+    throw new ImportRefusalError(
+      'spreadsheetUnreadable',
+      `Cannot list the entries of a ZIP file of ${handle.byteSize} bytes`,
+      { cause },
+    );
   });
   if (!entries.some(isWorkbookEntry)) {
-    throw new ImportRefusalError('spreadsheetUnreadable', 'The ZIP has no xl/workbook.xml');
+    throw new ImportRefusalError(
+      'spreadsheetUnreadable',
+      `None of the ${entries.length} ZIP entries is "xl/workbook.xml"`,
+    );
   }
   return entries.filter(({ name }) => XML_ENTRY_PATTERN.test(name));
 }

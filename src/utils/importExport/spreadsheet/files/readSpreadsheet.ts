@@ -50,7 +50,7 @@ async function readContents(
     if (cause instanceof ImportRefusalError) throw cause;
     throw new ImportRefusalError(
       'spreadsheetUnreadable',
-      `Cannot read the file: ${String(cause)}`,
+      `Cannot parse a file of ${handle.byteSize} bytes: ${String(cause)}`,
       { cause },
     );
   }

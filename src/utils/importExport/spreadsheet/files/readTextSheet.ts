@@ -19,7 +19,10 @@ function isDelimitedText(text: string): boolean {
 /** Reads the decoded text of a CSV or TSV file. */
 export function readTextSheet(text: string): Sheet {
   if (!isDelimitedText(text)) {
-    throw new ImportRefusalError('spreadsheetUnreadable', 'The file is not delimited text');
+    throw new ImportRefusalError(
+      'spreadsheetUnreadable',
+      `The first ${FORMAT_SAMPLE_LENGTH} characters are not delimited text`,
+    );
   }
   const rows: SheetRow[] = [];
   let columnCount = 0;

@@ -31,11 +31,11 @@ function createSparseGrid(worksheet: WorkSheet): SparseGrid {
 
 /** A cell merged down several rows, such as a genus beside its species, applies to each. */
 function fillMergedCells(worksheet: WorkSheet, grid: SparseGrid): void {
-  for (const { s: start, e: end } of worksheet['!merges'] ?? []) {
-    const cell = grid.get(start.r)?.get(start.c);
+  for (const { s: startAddress, e: endAddress } of worksheet['!merges'] ?? []) {
+    const cell = grid.get(startAddress.r)?.get(startAddress.c);
     if (!cell) continue;
-    for (let rowIndex = start.r + 1; rowIndex <= end.r; rowIndex += 1) {
-      grid.get(rowIndex)?.set(start.c, cell);
+    for (let rowIndex = startAddress.r + 1; rowIndex <= endAddress.r; rowIndex += 1) {
+      grid.get(rowIndex)?.set(startAddress.c, cell);
     }
   }
 }

@@ -24,7 +24,7 @@ function isExactNameHeader(cell: string): boolean {
   return match?.score === MATCH_SCORES.exact && isNameField(match.field);
 }
 
-function countNamedFields(cells: string[]): number {
+function countMatchedFields(cells: string[]): number {
   return new Set(cells.flatMap((cell) => matchHeader(cell)[0]?.field ?? [])).size;
 }
 
@@ -41,8 +41,8 @@ function isNameHeader(cell: string): boolean {
   return field !== undefined && (isNameField(field) || field === 'variety');
 }
 
-function namesSeveralFields(cells: string[]): boolean {
-  return cells.some(matchWholeCell) && countNamedFields(cells) > 1 && !cells.some(isNumeric);
+function matchesMultipleFields(cells: string[]): boolean {
+  return cells.some(matchWholeCell) && countMatchedFields(cells) > 1 && !cells.some(isNumeric);
 }
 
 /** True for "Species" in a column of "Species" and "Hybrid". A repeated header does not count. */
@@ -61,17 +61,20 @@ function isPlausibleHeader(cells: string[], rowIndex: number, rows: string[][]):
   if (cells.some(isNameHeader) && cells.filter(matchWholeCell).length === cellCount) return true;
 
   // The row has a cell that can be a plant's name. Narrower rows above it are titles, not plants.
-  const isWidestSoFar = rows.slice(0, rowIndex).every((row) => countFilledCells(row) < cellCount);
+  const isWiderThanPreviousRows = rows
+    .slice(0, rowIndex)
+    .every((row) => countFilledCells(row) < cellCount);
   const nameHeaders = cells.filter(
     (cell, columnIndex) => isNameHeader(cell) && !isRepeatedValue(cells, columnIndex, rows),
   );
-  if (nameHeaders.some(isExactNameHeader)) return isWidestSoFar || namesSeveralFields(cells);
-  if (!isWidestSoFar) return false;
+  if (nameHeaders.some(isExactNameHeader))
+    return isWiderThanPreviousRows || matchesMultipleFields(cells);
+  if (!isWiderThanPreviousRows) return false;
   const titles = omitValueCells(cells, rows);
-  return titles.some((cell) => nameHeaders.includes(cell)) || namesSeveralFields(titles);
+  return titles.some((cell) => nameHeaders.includes(cell)) || matchesMultipleFields(titles);
 }
 
-/** The first plausible row wins, unless it is a caption above a wider one that names more fields. */
+/** Returns the first plausible row, or a wider one below it that matches more fields. */
 function findHeaderByWords(rows: string[][]): string[] | undefined {
   const firstRow = rows.find(isPlausibleHeader);
   if (!firstRow) return undefined;
@@ -79,7 +82,7 @@ function findHeaderByWords(rows: string[][]): string[] | undefined {
     (cells, rowIndex) =>
       countFilledCells(cells) > countFilledCells(firstRow) &&
       cells.some(isExactNameHeader) &&
-      countNamedFields(cells) > countNamedFields(firstRow) &&
+      countMatchedFields(cells) > countMatchedFields(firstRow) &&
       isPlausibleHeader(cells, rowIndex, rows),
   );
   return widerRow ?? firstRow;

@@ -14,7 +14,7 @@ import {
 
 const CURRENCY_HEADER_PATTERN = /^(?:\p{Sc}|[A-Z]{3})$/u;
 
-function canHoldValue(field: HeaderField, text: string): boolean {
+function isPlausibleValue(field: HeaderField, text: string): boolean {
   if (isOneOf(field, DATE_FIELDS)) return /\d\d/.test(text);
   if (field.startsWith('interval')) return parseIntervalCell(text) !== null;
   if (field === 'priceAmount') return parsePriceCell(text) !== null;
@@ -30,11 +30,11 @@ function matchColumn(column: Column): HeaderMatch | undefined {
     ? [{ field: 'priceAmount', score: MATCH_SCORES.ambiguous }]
     : matchHeader(header);
   // "Origin" names both a locality and a source.
-  const holdsSources =
+  const containsSources =
     samples.length > 0 && matchesMostSamples(column, (text) => parseSource(text) !== null);
   return (
-    matches.find(({ field }) => field === 'source' && holdsSources) ??
-    matches.find(({ field }) => samples.some((sample) => canHoldValue(field, sample))) ??
+    matches.find(({ field }) => field === 'source' && containsSources) ??
+    matches.find(({ field }) => samples.some((sample) => isPlausibleValue(field, sample))) ??
     matches.find(({ field, score }) => score === MATCH_SCORES.exact && !isNameField(field))
   );
 }

@@ -32,12 +32,12 @@ function findNameColumnByValues(columns: Column[]): Column | undefined {
   const variedColumns = filledColumns.filter((column) => !isCategoryColumn(column));
   const candidates = variedColumns.length > 0 ? variedColumns : filledColumns;
   // A specialist's list repeats one species, or one genus beside its epithets.
-  const holdsSpecies = (column: Column, index: number): boolean =>
+  const containsSpecies = (column: Column, index: number): boolean =>
     matchesMostSamples(column, (text) => startsWithGenus(text) && BINOMIAL_PATTERN.test(text)) ||
     isSplitName(filledColumns, index);
   return (
     candidates.find((column) => matchesMostSamples(column, startsWithGenus)) ??
-    filledColumns.find(holdsSpecies) ??
+    filledColumns.find(containsSpecies) ??
     candidates.find((column) => matchesMostSamples(column, (text) => !/\d/.test(text))) ??
     candidates[0]
   );
@@ -64,14 +64,14 @@ function findNameColumn(columns: Column[], fields: HeaderField[]): Column | unde
   const unmappedColumn = findNameColumnByValues(
     columns.filter(({ index }) => fields[index] === 'unmapped'),
   );
-  const holdsGenera = unmappedColumn && matchesMostSamples(unmappedColumn, startsWithGenus);
+  const containsGenera = unmappedColumn && matchesMostSamples(unmappedColumn, startsWithGenus);
   return (
     // Beside a nickname, "Species" often holds the whole botanical name.
     findColumn('species', (text) => BINOMIAL_PATTERN.test(text)) ??
     findColumn('genericName') ??
     findColumn('species', startsWithGenus) ??
     findColumn('variety', startsWithGenus) ??
-    (holdsGenera ? unmappedColumn : undefined) ??
+    (containsGenera ? unmappedColumn : undefined) ??
     findColumn('species') ??
     findColumn('commonName') ??
     findColumn('variety') ??

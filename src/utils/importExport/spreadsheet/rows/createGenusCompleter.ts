@@ -35,7 +35,7 @@ export function createGenusCompleter(
   genusIndex: number,
 ): (cells: string[], nextCells: string[]) => GenusCompletion {
   const hasGenusColumn = fields[genusIndex] === 'genus';
-  let inherited: InheritedGenus = { genus: '', isFromHeading: false };
+  let inheritedGenus: InheritedGenus = { genus: '', isFromHeading: false };
 
   function getCell(cells: string[], field: ColumnField): string {
     return cells[fields.indexOf(field)] ?? '';
@@ -45,7 +45,7 @@ export function createGenusCompleter(
     if (hasGenusColumn) return genusCell;
     const [firstWord = ''] = CAPITALIZED_WORD_PATTERN.exec(genusCell) ?? [];
     // In a list with headings, the next heading can be a genus that the app does not know.
-    return inherited.isFromHeading || isGenus(firstWord) ? normalizeCase(firstWord) : '';
+    return inheritedGenus.isFromHeading || isGenus(firstWord) ? normalizeCase(firstWord) : '';
   }
 
   /** For a row with an empty cell in the genus column. */
@@ -99,18 +99,18 @@ export function createGenusCompleter(
     const leadingHeading = findLeadingHeading(cells);
     if (leadingHeading) {
       const genus = isGenus(leadingHeading) ? normalizeCase(leadingHeading) : '';
-      inherited = { genus, isFromHeading: genus !== '' };
+      inheritedGenus = { genus, isFromHeading: genus !== '' };
       return { genusCell: leadingHeading, isHeading: true };
     }
 
-    const completedCell = inheritGenus(cells, inherited);
+    const completedCell = inheritGenus(cells, inheritedGenus);
     const genusCell = completedCell ?? cells[genusIndex] ?? '';
     if (completedCell !== null || !genusCell) return { genusCell, isHeading: false };
 
     const genus = findOwnGenus(genusCell);
     const isHeading = isGenusHeading(cells, nextCells, genus);
-    if (isHeading) inherited = { genus: normalizeCase(genus), isFromHeading: true };
-    else if (genus !== inherited.genus) inherited = { genus, isFromHeading: false };
+    if (isHeading) inheritedGenus = { genus: normalizeCase(genus), isFromHeading: true };
+    else if (genus !== inheritedGenus.genus) inheritedGenus = { genus, isFromHeading: false };
     return { genusCell, isHeading };
   };
 }

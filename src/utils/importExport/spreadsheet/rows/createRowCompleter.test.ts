@@ -65,7 +65,7 @@ describe('a name column', () => {
     expect(await importNames('Name', 'aloe vera', 'pothos')).toEqual(['aloe vera', 'pothos']);
   });
 
-  it('does not continue a genus past one that it does not know', async () => {
+  it('does not continue a genus past an unknown genus', async () => {
     const names = await importNames('Name', 'Rebutia', 'heliosa', 'MEDIOLOBIVIA', 'pygmaea');
     expect(names).toEqual(['Rebutia heliosa', 'Mediolobivia pygmaea']);
   });

@@ -127,7 +127,7 @@ describe('notes', () => {
     expect((await importPlant('Price', '4,sunburnt')).notes).toBe('sunburnt');
   });
 
-  it('keep a word that says more than its status', async () => {
+  it('keep a word that is more specific than its status', async () => {
     expect(await importPlant('Status', 'Sold')).toMatchObject({
       status: 'given_away',
       notes: 'Status: Sold',
@@ -145,7 +145,7 @@ describe('notes', () => {
     expect(plants[0]).toMatchObject({ priceAmount: null, notes: 'Price: 3.333' });
   });
 
-  it('keep whatever no field holds, under any mapping', () => {
+  it('keep every unconsumed cell, under any mapping', () => {
     const fields = Object.values(COLUMN_FIELD_GROUPS)
       .flat()
       .filter((field) => field !== 'ignored');

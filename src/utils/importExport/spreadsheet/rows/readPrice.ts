@@ -11,7 +11,7 @@ import {
 } from '../../tables/parsePriceCell';
 import type { RowReader } from './RowReader';
 
-/** What a price column as a whole says about its cells. */
+/** The format inferred from all cells of a price column. */
 export interface PriceFormat {
   /** The currency of an amount without a symbol. */
   currency: string;

@@ -3,6 +3,6 @@ import { usePaperSize } from '../printing/usePaperSize';
 import { useSettings } from '../settings/useSettings';
 
 /** Returns the paper size and the label size that the user chose last. */
-export function useSheetFormat(): SheetFormat {
+export function useLabelSheetFormat(): SheetFormat {
   return { paperSize: usePaperSize(), labelSize: useSettings().labelSize };
 }
