@@ -9,7 +9,8 @@ import { exportArchive } from '../src/utils/commands/importExport/exportArchive'
 import { importArchive, previewArchive } from '../src/utils/commands/importExport/importArchive';
 import { serializePriceAmount } from '../src/utils/domain/plants/price';
 import { detectImportFileType } from '../src/utils/importExport/importFileType';
-import { ImportRefusalError, type ImportResult } from '../src/utils/importExport/importPlan';
+import type { ImportResult } from '../src/utils/importExport/importPlan';
+import { ImportRefusalError } from '../src/utils/importExport/ImportRefusalError';
 import { getRefusalText } from '../src/utils/importExport/refusalText';
 import { getLocaleDateOrder } from '../src/utils/importExport/tables/dateOrder';
 import { getLegacyEncoding } from '../src/utils/importExport/tables/decodeText';
@@ -66,7 +67,7 @@ async function importFile(
   const uri = toFileUri(path.resolve(filePath));
   const document = { uri, fileName: path.basename(filePath) };
   const currency = getLocaleCurrency(locale);
-  if ((await detectImportFileType(context.fileStore, document)) === 'spreadsheet') {
+  if ((await detectImportFileType(context.fileStore, document, 'spreadsheet')) === 'spreadsheet') {
     return importSpreadsheet(context, document, { locale, currency });
   }
   const readingOptions = { defaultCurrency: currency, localeDateOrder: getLocaleDateOrder(locale) };

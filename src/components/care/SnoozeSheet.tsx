@@ -12,7 +12,7 @@ import {
   getSnoozeStartDate,
   type SnoozeTarget,
 } from '../../utils/domain/care/snooze';
-import { isActiveStatus } from '../../utils/domain/plants/plant';
+import { filterActivePlants } from '../../utils/domain/plants/plant';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/form/DateTimePicker';
 import { Sheet } from '../ui/sheet/Sheet';
@@ -27,7 +27,7 @@ export function SnoozeSheet({ plantIds, onClose }: SnoozeSheetProps): ReactEleme
   const { t } = useTranslation();
   const today = useToday();
   const settings = useSettings();
-  const plants = usePlantsWithIds(plantIds).filter(({ status }) => isActiveStatus(status));
+  const plants = filterActivePlants(usePlantsWithIds(plantIds));
   const snoozePlants = useSnoozePlants();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 

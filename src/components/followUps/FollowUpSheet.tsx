@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteFollowUps, useMoveFollowUps } from '../../hooks/followUps/useFollowUpCommands';
 import { useFollowUpTexts } from '../../hooks/followUps/useFollowUpTexts';
+import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
@@ -19,6 +20,7 @@ import { PagedRowCard } from './PagedRowCard';
 
 function FollowUpPlants({ plantIds }: { plantIds: string[] }): ReactElement {
   const { t } = useTranslation();
+  const { describeAccessionNumber } = usePlantFormatters();
   const plants = usePlantsWithIds(plantIds);
   return (
     <Section label={t('plants.count', { count: plants.length })}>
@@ -29,11 +31,7 @@ function FollowUpPlants({ plantIds }: { plantIds: string[] }): ReactElement {
             key={plant.id}
             isCompact
             plant={plant}
-            details={joinDetails([
-              plant.accessionNumber &&
-                t('plants.accessionNumber', { number: plant.accessionNumber }),
-              plant.location,
-            ])}
+            details={joinDetails([describeAccessionNumber(plant), plant.location])}
           />
         )}
       />

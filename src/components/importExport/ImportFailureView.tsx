@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useImportFilePicker } from '../../hooks/importExport/useImportFilePicker';
-import { ImportRefusalError } from '../../utils/importExport/importPlan';
+import { ImportRefusalError } from '../../utils/importExport/ImportRefusalError';
 import type { RootScreenProps } from '../navigation/routes';
 import { Button } from '../ui/Button';
 import { IMPORT_ROUTES } from './importRoutes';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ImportRefusalError } from '../../utils/importExport/ImportRefusalError';
 
-import { ImportRefusalError } from '../../utils/importExport/importPlan';
 import { getRefusalText } from '../../utils/importExport/refusalText';
 import { getErrorMessage } from '../../utils/localization/errorMessages';
 import { EmptyState } from '../ui/feedback/EmptyState';

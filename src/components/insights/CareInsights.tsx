@@ -4,12 +4,12 @@ import { CARE_TYPES } from '../../constants/careTypes';
 import type { CareHistory } from '../../hooks/insights/useCareHistory';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
+import { sumByKey } from '../../utils/common/sumByKey';
 import { getFirstDate } from '../../utils/domain/calendar/calendarMonth';
 import {
   type Activity,
   type LastActivityDates,
   rankByInactivity,
-  sumByKey,
 } from '../../utils/domain/insights/insights';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { formatDuration } from '../../utils/localization/timeSpan';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useImageUri, useThumbnailUri } from '../../hooks/photos/useImageUri';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useServices } from '../../hooks/useServices';
+import { reportError } from '../../utils/common/reportError';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -54,7 +55,10 @@ export function PhotoImage({
       cachePolicy="memory"
       allowDownscaling={!isZoomable}
       accessible={false}
-      onError={() => setFailedFileName(fileName)}
+      onError={({ error: message }) => {
+        reportError(new Error(message));
+        setFailedFileName(fileName);
+      }}
       style={[styles.image, contentFit === 'cover' && styles.background]}
     />
   );

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useWaterPlantsWithUndo } from '../../hooks/care/useWaterPlants';
+import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { joinDetails } from '../../utils/localization/joinDetails';
@@ -29,12 +29,8 @@ function Heading({ section }: { section: TripSection }): ReactElement {
 }
 
 function PlantRow({ plant, group }: { plant: Plant; group: TripGroup }): ReactElement {
-  const { t } = useTranslation();
-  const number = plant.accessionNumber;
-  const details = joinDetails([
-    number && t('plants.accessionNumber', { number }),
-    group.describePlant(plant),
-  ]);
+  const { describeAccessionNumber } = usePlantFormatters();
+  const details = joinDetails([describeAccessionNumber(plant), group.describePlant(plant)]);
   return <PlantLinkRow isCompact plant={plant} details={details} />;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type ImportFile, pickImportFile } from '../../utils/commands/importExport/pickImportFile';
 import type { ImportFileType } from '../../utils/importExport/importFileType';
-import { ImportRefusalError } from '../../utils/importExport/importPlan';
+import { ImportRefusalError } from '../../utils/importExport/ImportRefusalError';
 import { getRefusalText } from '../../utils/importExport/refusalText';
 import { useToast } from '../ui/useToast';
 import type { Mutation } from '../useCommand';

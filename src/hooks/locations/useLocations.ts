@@ -5,7 +5,7 @@ import {
   listPlantsInLocation,
   type LocationGroup,
 } from '../../utils/domain/locations/location';
-import { isActiveStatus, type Plant } from '../../utils/domain/plants/plant';
+import { filterActivePlants, type Plant } from '../../utils/domain/plants/plant';
 import { sortPlantsByName } from '../../utils/domain/plants/plantSort';
 import { usePlants } from '../plants/usePlants';
 import { useFormatters } from '../useFormatters';
@@ -15,7 +15,7 @@ export function useLocations(): { plants: Plant[]; groups: LocationGroup[] } {
   const allPlants = usePlants();
   const { collator } = useFormatters();
   return useMemo(() => {
-    const plants = allPlants.filter(({ status }) => isActiveStatus(status));
+    const plants = filterActivePlants(allPlants);
     return { plants, groups: groupPlantsByLocation(plants, collator) };
   }, [allPlants, collator]);
 }

@@ -4,7 +4,7 @@ import { QUERY_KEYS } from '../../constants/queryKeys';
 import { selectChildPlants, selectPlant, selectPlants } from '../../utils/database/plantQueries';
 import { getFullName, type Plant } from '../../utils/domain/plants/plant';
 import { type PlantSort, rankNames, sortPlants } from '../../utils/domain/plants/plantSort';
-import { useSettings } from '../settings/useSettings';
+import { useSeasonConfig } from '../settings/useSettings';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
@@ -44,13 +44,13 @@ export function useSortedPlants({ sortKey, sortAsc }: PlantSort): Plant[] {
   const plants = usePlants();
   const fullNames = usePlantProjection(listFullNames);
   const { collator } = useFormatters();
-  const { seasonMode, customSeasonStartMonths } = useSettings();
+  const seasonConfig = useSeasonConfig();
   const today = useToday();
   const nameRanks = useMemo(() => rankNames(fullNames, collator), [fullNames, collator]);
-  return useMemo(() => {
-    const seasonConfig = { seasonMode, customSeasonStartMonths };
-    return sortPlants(plants, { sortKey, sortAsc }, { nameRanks, today, seasonConfig });
-  }, [plants, sortKey, sortAsc, nameRanks, today, seasonMode, customSeasonStartMonths]);
+  return useMemo(
+    () => sortPlants(plants, { sortKey, sortAsc }, { nameRanks, today, seasonConfig }),
+    [plants, sortKey, sortAsc, nameRanks, today, seasonConfig],
+  );
 }
 
 export function usePlantsById(): ReadonlyMap<string, Plant> {

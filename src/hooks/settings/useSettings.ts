@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { createContext } from 'react';
+import { createContext, useMemo } from 'react';
 import { DEFAULT_CURRENCY } from '../../constants/languages';
 import { updateSeasons } from '../../utils/commands/settings/updateSeasons';
 import { type SettingsUpdate, updateSettings } from '../../utils/commands/settings/updateSettings';
@@ -12,6 +12,15 @@ export const SettingsContext = createContext<Settings | null>(null);
 
 export function useSettings(): Settings {
   return useRequiredContext(SettingsContext, 'SettingsContext');
+}
+
+/** The result keeps its identity when another setting changes. */
+export function useSeasonConfig(): SeasonConfig {
+  const { seasonMode, customSeasonStartMonths } = useSettings();
+  return useMemo(
+    () => ({ seasonMode, customSeasonStartMonths }),
+    [seasonMode, customSeasonStartMonths],
+  );
 }
 
 export function useUpdateSettings(): Mutation<SettingsUpdate> {

@@ -4,7 +4,9 @@ import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
 import { Newsreader_500Medium_Italic } from '@expo-google-fonts/newsreader/500Medium_Italic';
 import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
 import { FONT_FAMILIES } from '../../constants/theme';
+import { reportError } from '../../utils/common/reportError';
 
 const FONT_SOURCES = {
   [FONT_FAMILIES.regular]: Figtree_400Regular,
@@ -17,5 +19,8 @@ const FONT_SOURCES = {
 /** Returns true once loading has ended. After a failure, text uses the system font. */
 export function useAppFonts(): boolean {
   const [isLoaded, error] = useFonts(FONT_SOURCES);
+  useEffect(() => {
+    if (error) reportError(error);
+  }, [error]);
   return isLoaded || error !== null;
 }

@@ -1,7 +1,7 @@
 /** Caches the results of `computeResult`. The cache is cleared at `maxEntryCount` entries. */
 export function memoizeByText<Result extends NonNullable<unknown> | null>(
   computeResult: (text: string) => Result,
-  maxEntryCount: number,
+  maxEntryCount = Infinity,
 ): (text: string) => Result {
   const resultsByText = new Map<string, Result>();
   return (text) => {

@@ -1,5 +1,7 @@
 const NON_ASCII_PATTERN = /[^\t-~]/;
-const DIACRITIC_OR_INVISIBLE_PATTERN = /[\u0300-\u036f\u00ad\u200b-\u200f\u2060\ufe0f\ufeff]/g;
+const DIACRITICS = String.raw`\u0300-\u036f`;
+const INVISIBLE_CHARACTERS = String.raw`\u00ad\u200b-\u200f\u2060\ufe0f\ufeff`;
+const DIACRITIC_OR_INVISIBLE_PATTERN = new RegExp(`[${DIACRITICS}${INVISIBLE_CHARACTERS}]`, 'g');
 const QUOTE_PATTERN = /["`´ʼ‘-‟′″‹›«»「-』〈-》＂＇｀｢｣]/g;
 const HIRAGANA_PATTERN = /[ぁ-ゖゝゞ]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
@@ -51,4 +53,19 @@ export function hasVisibleCharacter(text: string): boolean {
 /** UTF-8 cannot encode a lone surrogate, so SQLite would return other text than it was given. */
 export function replaceLoneSurrogates(text: string): string {
   return text.replace(SURROGATE_PATTERN, (match) => (match.length === 2 ? match : '\ufffd'));
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
+export function hasLetter(text: string): boolean {
+  return /\p{L}/u.test(text);
+}
+
+/** `maxLength` is in code points, and includes the ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const codePoints = [...text];
+  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }

@@ -1,5 +1,6 @@
 import { Column, getTableColumns, is, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { splitIntoChunks } from '../common/splitIntoChunks';
 
 import type { Session } from './Database';
 
@@ -15,8 +16,7 @@ type ColumnEntry = [key: string, column: SQLiteColumn];
 /** Yields JSON arrays of at most `ROWS_PER_STATEMENT` rows, each an array of column values. */
 function* serializeBatches(rows: readonly object[], columns: ColumnEntry[]): Generator<string> {
   const keys = columns.map(([key]) => key);
-  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(startIndex, startIndex + ROWS_PER_STATEMENT) as Row[];
+  for (const batch of splitIntoChunks(rows as Row[], ROWS_PER_STATEMENT)) {
     yield JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
   }
 }

@@ -1,19 +1,18 @@
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import type { CareLog, CareLogFields } from '../domain/care/careLog';
 import { AppError } from '../domain/errors';
-import { insertRows, isInList, mapValuesToRows } from './bulkSql';
+import { insertRows, isInList } from './bulkSql';
 import type { Session } from './Database';
 import { careLogs } from './schema';
 
 /** Returns the plant's logs, the latest first. */
-export async function selectCareLogs(session: Session, plantId: string): Promise<CareLog[]> {
-  const query = session
+export function selectCareLogs(session: Session, plantId: string): Promise<CareLog[]> {
+  return session
     .select()
     .from(careLogs)
     .where(eq(careLogs.plantId, plantId))
     .orderBy(desc(careLogs.date), desc(careLogs.createdAt), desc(sql`rowid`));
-  return mapValuesToRows<CareLog>(getTableColumns(careLogs), await query.values());
 }
 
 export async function requireCareLog(session: Session, careLogId: string): Promise<CareLog> {

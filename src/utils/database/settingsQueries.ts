@@ -16,8 +16,10 @@ const UNOBSERVED_KEYS: (keyof UnobservedSettings)[] = ['lastChangeAt', 'sitterSh
 function parseSettingValue({ key, value }: typeof settings.$inferSelect): unknown {
   try {
     return JSON.parse(value);
-  } catch {
-    throw new AppError('databaseDamaged', `The value of setting "${key}" is not valid JSON`);
+  } catch (cause) {
+    throw new AppError('databaseDamaged', `The value of setting "${key}" is not valid JSON`, {
+      cause,
+    });
   }
 }
 

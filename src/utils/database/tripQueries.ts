@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { CalendarDate } from '../domain/calendar/calendarDate';
-import { isActiveStatus } from '../domain/plants/plant';
+import { filterActivePlants } from '../domain/plants/plant';
 import {
   listElapsedSheetDays,
   type SitterSheet,
@@ -28,7 +28,7 @@ export async function selectUnloggedWaterings(
   const sheetPlantIds = [...new Set(elapsedDays.flatMap(({ plantIds }) => plantIds))];
   const storedPlants = await selectPlantsByIds(session, sheetPlantIds, today);
   const activePlantsById = new Map(
-    storedPlants.filter(({ status }) => isActiveStatus(status)).map((plant) => [plant.id, plant]),
+    filterActivePlants(storedPlants).map((plant) => [plant.id, plant]),
   );
 
   const days: WateringDay[] = [];

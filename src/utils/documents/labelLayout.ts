@@ -4,7 +4,7 @@ import { LABEL_FORMATS, type LabelSize } from '../../constants/labels';
 import { LINK_PREFIX, PLANT_LINK_PATH } from '../../constants/links';
 import { MIN_PAGE_MARGIN, PAPER_SIZES, type PaperSize } from '../../constants/paper';
 import { formatBotanicalName, type NameSegment } from '../domain/names/formatBotanicalName';
-import { isActiveStatus, type Plant } from '../domain/plants/plant';
+import { filterActivePlants, type Plant } from '../domain/plants/plant';
 import { joinDetails } from '../localization/joinDetails';
 import { fitFontSize } from './fitFontSize';
 
@@ -43,7 +43,7 @@ export function convertToMillimeters(pointCount: number): number {
 
 /** Omits the plants that have left the collection, unless `selectedPlants` has no others. */
 export function filterPlantsToLabel(selectedPlants: Plant[]): Plant[] {
-  const activePlants = selectedPlants.filter(({ status }) => isActiveStatus(status));
+  const activePlants = filterActivePlants(selectedPlants);
   return activePlants.length > 0 ? activePlants : selectedPlants;
 }
 

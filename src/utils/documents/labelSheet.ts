@@ -1,5 +1,6 @@
 import { LABEL_COLORS, LABEL_FORMATS } from '../../constants/labels';
 import { MIN_PAGE_MARGIN } from '../../constants/paper';
+import { splitIntoChunks } from '../common/splitIntoChunks';
 import type { PrintDocument } from '../services/Printer';
 import { PRINT_LINE_HEIGHT } from './fitFontSize';
 import {
@@ -49,10 +50,7 @@ svg { width: ${label.qrCodeSize}pt; height: ${label.qrCodeSize}pt; margin: 0 aut
 /** Lays out the results of `renderLabel` on as many pages as they need. */
 export function createLabelDocument(labels: string[], sheetFormat: SheetFormat): PrintDocument {
   const { labelsPerPage } = getSheetLayout(sheetFormat);
-  const pages: string[] = [];
-  for (let startIndex = 0; startIndex < labels.length; startIndex += labelsPerPage) {
-    pages.push(labels.slice(startIndex, startIndex + labelsPerPage).join(''));
-  }
+  const pages = splitIntoChunks(labels, labelsPerPage).map((pageLabels) => pageLabels.join(''));
   return createPrintDocument({
     fileName: 'areole-labels.pdf',
     paperSize: sheetFormat.paperSize,

@@ -4,7 +4,7 @@ import { reportError } from '../common/reportError';
 import type { PickedDocument } from '../services/DocumentPicker';
 import { withReadHandle } from '../services/fileHandles';
 import type { FileStore, ReadHandle } from '../services/FileStore';
-import { ImportRefusalError } from './importPlan';
+import { ImportRefusalError } from './ImportRefusalError';
 import type { ZipEntry } from './zip/zipEntry';
 import { listZipEntries } from './zip/zipReader';
 
@@ -58,7 +58,7 @@ async function detectZipType(handle: ReadHandle): Promise<ImportFileType | null>
 export async function detectImportFileType(
   fileStore: FileStore,
   { uri, fileName }: PickedDocument,
-  expectedFileType: ImportFileType = 'spreadsheet',
+  expectedFileType: ImportFileType,
 ): Promise<ImportFileType> {
   return withReadHandle(fileStore, uri, async (handle) => {
     const isZip = await hasZipSignature(handle);

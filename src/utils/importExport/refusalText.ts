@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
-
-import type { ImportRefusalError } from './importPlan';
+import type { ImportRefusalError } from './ImportRefusalError';
 
 export interface RefusalText {
   title: string;

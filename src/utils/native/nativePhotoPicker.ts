@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { reportError } from '../common/reportError';
 import { type PickedPhoto, readExifDate } from '../domain/photos/photo';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../services/PhotoPicker';
 import { getNativeErrorCode } from './getNativeErrorCode';
@@ -48,7 +49,10 @@ export const nativePhotoPicker: PhotoPicker = {
 
   async takePendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? toPickedPhotos(result) : [];
+    if (!result) return [];
+    if ('assets' in result) return toPickedPhotos(result);
+    reportError(Object.assign(new Error(result.message), { code: result.code }));
+    return [];
   },
 
   async listCachedFiles() {

@@ -10,7 +10,12 @@ import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { collectLineageIds } from '../../../utils/domain/plants/lineage';
-import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import {
+  filterActivePlants,
+  getFullName,
+  isActiveStatus,
+  type Plant,
+} from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantThumbnail } from '../../shared/PlantCover';
@@ -49,7 +54,7 @@ function useDuplicatePlants({ otherPlants, lineagePlantId }: PossibleDuplicatesP
     .map(({ plant }) => plant)
     .filter(({ id }) => candidateIds.has(id));
   return [
-    ...duplicates.filter(({ status }) => isActiveStatus(status)),
+    ...filterActivePlants(duplicates),
     ...duplicates.filter(({ status }) => !isActiveStatus(status)),
   ];
 }

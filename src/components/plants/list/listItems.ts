@@ -1,4 +1,5 @@
 import type { PlantSection, PlantSectionKey } from '../../../hooks/plants/usePlantSections';
+import { splitIntoChunks } from '../../../utils/common/splitIntoChunks';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import type { PlantGroup } from '../../../utils/domain/plants/plantGroups';
 import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/Card';
@@ -58,8 +59,7 @@ function createGalleryRows(
   plants: Plant[],
   columnCount: number,
 ): PlantListItem[] {
-  return Array.from({ length: Math.ceil(plants.length / columnCount) }, (_, rowIndex) => {
-    const rowPlants = plants.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount);
+  return splitIntoChunks(plants, columnCount).map((rowPlants) => {
     const key = `${section.key}Gallery${rowPlants[0]?.id}`;
     return { type: 'galleryRow', key, section, plants: rowPlants, columnCount };
   });

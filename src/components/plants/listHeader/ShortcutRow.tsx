@@ -6,7 +6,7 @@ import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useTheme } from '../../../hooks/ui/useTheme';
-import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
+import { filterActivePlants, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { countPlantsByGenus } from '../../../utils/domain/plants/plantFilter';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -46,7 +46,7 @@ function Shortcut({ icon, tone, label, summary, onPress }: ShortcutProps): React
 }
 
 function countLivingGenera(plants: Plant[]): number {
-  return countPlantsByGenus(plants.filter(({ status }) => isActiveStatus(status))).length;
+  return countPlantsByGenus(filterActivePlants(plants)).length;
 }
 
 /** Links to the screens beside the three tabs. The shortcuts share the width, and wrap. */

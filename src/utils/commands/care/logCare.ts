@@ -8,7 +8,7 @@ import type { SeasonConfig } from '../../domain/care/seasons';
 import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import type { FollowUpRequest } from '../../domain/followUps/followUp';
-import { isActiveStatus, type Plant } from '../../domain/plants/plant';
+import { filterActivePlants, isActiveStatus, type Plant } from '../../domain/plants/plant';
 import { mergeUndoRecords, type PlantPatch, type UndoRecord } from '../../domain/undo';
 import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
@@ -95,7 +95,7 @@ export function logCare(context: CommandContext, input: LogCareInput): Promise<C
     const { session, today } = transaction;
     const fields = createCareLogFieldsSchema(today).parse(input.fields);
     const result = await saveCareLogs(context, transaction, input);
-    const plants = result.changedPlants.filter(({ status }) => isActiveStatus(status));
+    const plants = filterActivePlants(result.changedPlants);
     const undoRecords: UndoRecord[] = [result];
 
     if (input.followUp) {

@@ -2,7 +2,7 @@ import { getTableName, isTable } from 'drizzle-orm';
 import { LOGGED_ERROR_PHRASES } from '../../../constants/errorLog';
 import * as schema from '../../database/schema';
 import { AppError } from '../../domain/errors';
-import { ImportRefusalError } from '../../importExport/importPlan';
+import { ImportRefusalError } from '../../importExport/ImportRefusalError';
 
 const MAX_CAUSE_COUNT = 4;
 const MAX_FRAME_COUNT = 12;

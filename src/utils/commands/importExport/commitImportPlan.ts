@@ -1,4 +1,5 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
+import { splitIntoChunks } from '../../common/splitIntoChunks';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
 import { insertCareLogs } from '../../database/careLogQueries';
 import type { DatabaseTask, Session } from '../../database/Database';
@@ -38,11 +39,9 @@ function listInsertions<Row>(
   records: Row[],
   insertRecords: (session: Session, records: Row[]) => Promise<void>,
 ): DatabaseTask<void>[] {
-  return Array.from({ length: Math.ceil(records.length / RECORDS_PER_INSERTION) }, (_, index) => {
-    const startIndex = index * RECORDS_PER_INSERTION;
-    return (session) =>
-      insertRecords(session, records.slice(startIndex, startIndex + RECORDS_PER_INSERTION));
-  });
+  return splitIntoChunks(records, RECORDS_PER_INSERTION).map(
+    (chunk) => (session) => insertRecords(session, chunk),
+  );
 }
 
 /** The files of `plan.photos` must be stored and listed in the deletion journal. */

@@ -15,7 +15,7 @@ import {
 } from '../../../../test/fixtures/spreadsheetFixtures';
 import { createZip, readArchiveFixture } from '../../../../test/fixtures/zipFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { ImportRefusalError } from '../../importExport/importPlan';
+import { ImportRefusalError } from '../../importExport/ImportRefusalError';
 
 const RUN_COUNT = 20;
 

@@ -64,7 +64,7 @@ export async function stageArchivedPhoto(
   const isJpeg = await writeChunks(fileStore, uri, chunks);
   const actualMd5 = md5 && (await fileStore.calculateMd5(uri));
   if (actualMd5 !== md5) {
-    throw new DamagedEntryError(entry, `expected MD5 ${md5}, actual ${actualMd5}`);
+    throw new DamagedEntryError(entry, `MD5 mismatch: expected ${md5}, actual ${actualMd5}`);
   }
   return md5 !== '' && isJpeg
     ? { ...fields, byteSize: entry.byteSize, crc32: entry.crc32, md5 }

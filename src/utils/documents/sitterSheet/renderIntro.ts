@@ -1,31 +1,10 @@
-import {
-  addCalendarDays,
-  type CalendarDate,
-  toLocalDate,
-} from '../../domain/calendar/calendarDate';
-import type { TripDates } from '../../domain/trip/trip';
+import { addCalendarDays, type CalendarDate, listWeeks } from '../../domain/calendar/calendarDate';
 import type { TripPlan } from '../../domain/trip/tripPlan';
 import { escapeHtml } from '../html';
 import { STEPS_HEIGHT, TITLE_HEIGHT, WEEK_HEIGHT, WEEKDAY_ROW_HEIGHT } from './sheetMetrics';
 import type { SheetOptions } from './sheetSections';
 
 const STEPS = ['find', 'water', 'tick'] as const;
-
-/** Returns the dates of each week that has a day between the departure and the return. */
-function listWeeks(
-  { departureDate, returnDate }: TripDates,
-  firstWeekday: number,
-): CalendarDate[][] {
-  const firstDate = addCalendarDays(departureDate, 1);
-  const weekdayIndex = (toLocalDate(firstDate).getDay() - firstWeekday + 7) % 7;
-  const weeks: CalendarDate[][] = [];
-  let startDate = addCalendarDays(firstDate, -weekdayIndex);
-  while (startDate < returnDate) {
-    weeks.push(Array.from({ length: 7 }, (_, dayIndex) => addCalendarDays(startDate, dayIndex)));
-    startDate = addCalendarDays(startDate, 7);
-  }
-  return weeks;
-}
 
 function renderCalendar(
   weeks: CalendarDate[][],
@@ -67,7 +46,11 @@ export function renderIntro(
     const title = escapeHtml(t(`sitterSheet.steps.${step}.title`));
     return `<li><b>${index + 1}. ${title}</b>${escapeHtml(t(`sitterSheet.steps.${step}.text`))}</li>`;
   });
-  const weeks = listWeeks(plan.trip, formatters.firstWeekday);
+  const weeks = listWeeks(
+    addCalendarDays(plan.trip.departureDate, 1),
+    plan.trip.returnDate,
+    formatters.firstWeekday,
+  );
   return {
     html: `${header}<ol>${steps.join('')}</ol>${renderCalendar(weeks, plan, options)}`,
     height: TITLE_HEIGHT + STEPS_HEIGHT + WEEKDAY_ROW_HEIGHT + weeks.length * WEEK_HEIGHT,

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { PaperSize } from '../../../constants/paper';
+import { splitIntoChunks } from '../../common/splitIntoChunks';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { getLocationKey, groupPlantsByLocation } from '../../domain/locations/location';
 import type { Plant } from '../../domain/plants/plant';
@@ -42,10 +43,7 @@ export function getSectionKind({ date }: SheetSection): 'dry' | 'watering' {
 
 function wrapRow(row: SheetRow, { columnCount }: CellFormat): SheetRow[] {
   if (row.isSummary) return [row];
-  return Array.from({ length: Math.ceil(row.plants.length / columnCount) }, (_, rowIndex) => ({
-    ...row,
-    plants: row.plants.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  }));
+  return splitIntoChunks(row.plants, columnCount).map((plants) => ({ ...row, plants }));
 }
 
 function listNamedPlants(rows: SheetRow[]): Plant[] {

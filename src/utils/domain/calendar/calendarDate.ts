@@ -4,6 +4,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 
 import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from '../../../constants/limits';
+import { splitIntoChunks } from '../../common/splitIntoChunks';
 
 /** `YYYY-MM-DD`, with no time zone. String order equals chronological order. */
 export type CalendarDate = string;
@@ -63,4 +64,18 @@ export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate)
 export function compareDates(first: CalendarDate, second: CalendarDate): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
+}
+
+/** Returns the whole weeks from `firstDate` to before `endDate`. `firstWeekday` 0 is Sunday. */
+export function listWeeks(
+  firstDate: CalendarDate,
+  endDate: CalendarDate,
+  firstWeekday: number,
+): CalendarDate[][] {
+  const weekdayIndex = (toLocalDate(firstDate).getDay() - firstWeekday + 7) % 7;
+  const weekCount = Math.ceil((weekdayIndex + countDaysBetween(firstDate, endDate)) / 7);
+  const dates = Array.from({ length: weekCount * 7 }, (_, dayIndex) =>
+    addCalendarDays(firstDate, dayIndex - weekdayIndex),
+  );
+  return splitIntoChunks(dates, 7);
 }

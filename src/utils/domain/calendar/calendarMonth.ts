@@ -1,14 +1,11 @@
-import type { Day } from 'date-fns';
 import { addMonths } from 'date-fns/addMonths';
-import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
-import { endOfMonth } from 'date-fns/endOfMonth';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import {
-  addCalendarDays,
   type CalendarDate,
   createCalendarDate,
   fromLocalDate,
   getDateParts,
+  listWeeks,
   toLocalDate,
 } from './calendarDate';
 
@@ -42,12 +39,5 @@ export function listDatesOfMonth(month: CalendarMonth): CalendarDate[] {
 
 /** Returns whole weeks, which include days of adjacent months. `firstWeekday` 0 is Sunday. */
 export function listWeeksOfMonth(month: CalendarMonth, firstWeekday: number): CalendarDate[][] {
-  const start = toLocalDate(getFirstDate(month));
-  const weekStarts = eachWeekOfInterval(
-    { start, end: endOfMonth(start) },
-    { weekStartsOn: firstWeekday as Day },
-  );
-  return weekStarts.map((weekStart) =>
-    Array.from({ length: 7 }, (_, dayIndex) => addCalendarDays(fromLocalDate(weekStart), dayIndex)),
-  );
+  return listWeeks(getFirstDate(month), getFirstDate(addCalendarMonths(month, 1)), firstWeekday);
 }

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../common/memoizeByText';
 import { type CalendarDate, createCalendarDate, getDateParts } from './calendarDate';
 
 // Hermes caches the time zone of `Date` for the life of the process, so conversions between
@@ -15,23 +16,19 @@ interface WallClockTime extends TimeOfDay {
 
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
 
-const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hour12: false,
-    });
-  formatsByTimeZone.set(timeZone, format);
-  return format;
+function createWallClockFormat(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
 }
+
+const getWallClockFormat = memoizeByText(createWallClockFormat);
 
 function getWallClockTime(epochMilliseconds: number, timeZone: string): WallClockTime {
   // The output is "MM/DD/YYYY, HH:mm". Some engines print the hour after midnight as 24.

@@ -1,7 +1,8 @@
+import { sumByKey } from '../../common/sumByKey';
 import { type CalendarDate, compareDates, fromLocalDate } from '../calendar/calendarDate';
 import { addCalendarMonths, type CalendarMonth, getMonthOfDate } from '../calendar/calendarMonth';
 import type { CareType } from '../care/careLog';
-import { isActiveStatus, type Plant } from '../plants/plant';
+import { filterActivePlants, isActiveStatus, type Plant } from '../plants/plant';
 import { countPlantsByGenus, type GenusCount } from '../plants/plantFilter';
 
 export interface MonthlyCareCount {
@@ -19,14 +20,6 @@ export interface Inactivity {
   /** The date of the last activity, or the acquisition date when `hasOccurred` is false. */
   sinceDate: CalendarDate;
   hasOccurred: boolean;
-}
-
-export function sumByKey<Key>(entries: [key: Key, amount: number][]): Map<Key, number> {
-  const totals = new Map<Key, number>();
-  for (const [key, amount] of entries) {
-    totals.set(key, (totals.get(key) ?? 0) + amount);
-  }
-  return totals;
 }
 
 function getAcquisitionDate({ purchaseDate, createdAt }: Plant): CalendarDate {
@@ -76,7 +69,7 @@ export function calculateGenusDistribution(
   plants: Plant[],
   maxGenusCount: number,
 ): GenusDistribution {
-  const ownedPlants = plants.filter(({ status }) => isActiveStatus(status));
+  const ownedPlants = filterActivePlants(plants);
   const genusCounts = countPlantsByGenus(ownedPlants).slice(0, maxGenusCount);
   const listedPlantCount = genusCounts.reduce((sum, { plantCount }) => sum + plantCount, 0);
   return { genusCounts, otherPlantCount: ownedPlants.length - listedPlantCount };
@@ -111,8 +104,7 @@ export function rankByInactivity(
   activity: Activity,
 ): Inactivity[] {
   const datesByPlantId = new Map(lastDates.map((dates) => [dates.plantId, dates[activity]]));
-  return plants
-    .filter(({ status }) => isActiveStatus(status))
+  return filterActivePlants(plants)
     .map((plant) => {
       const lastDate = datesByPlantId.get(plant.id) ?? null;
       return {

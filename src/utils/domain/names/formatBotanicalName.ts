@@ -7,7 +7,7 @@ import {
 import { foldNameText, foldText } from '../../common/text';
 import { getFullName, type PlantFields } from '../plants/plant';
 import { isKnownGenus } from './genus';
-import { hasLatinEnding } from './spelling';
+import { hasLatinEnding, isCapitalizedEpithet } from './latinEndings';
 
 export interface NameSegment {
   text: string;
@@ -27,13 +27,6 @@ const PARENTHESIZED_PHRASE = String.raw`\([^)]*\)?`;
 const PLAIN_WORD = String.raw`[^\s(×,‘“.]+\.?`;
 const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${PARENTHESIZED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
-
-const FIXED_ENDING = 'ii|eri|oides|ensis|escens|formis';
-const GENDERED_ENDING = '(?:at|[a-z]os|foli|flor|[a-z]ian)(?:a|us|um)';
-/** Shops capitalise epithets. Cultivar names rarely have these endings. */
-const CAPITALIZED_EPITHET_PATTERN = new RegExp(
-  `^[A-Z][a-z]+(?:${FIXED_ENDING}|${GENDERED_ENDING})$`,
-);
 const CAPITALIZED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
 function getTerm(word: string): string {
@@ -71,7 +64,7 @@ function getWordRole(word: string, previousRole: WordRole, nextWord = ''): WordR
   const term = getTerm(word);
   if (isConnector(term)) return 'connector';
   if (previousRole === 'other') return 'other';
-  if (CAPITALIZED_EPITHET_PATTERN.test(word)) return 'epithet';
+  if (isCapitalizedEpithet(word)) return 'epithet';
   if (!LOWER_CASE_WORD_PATTERN.test(word)) {
     return previousRole === 'connector' && (isKnownGenus(term) || /^[A-Z]\.$/.test(word))
       ? 'genus'

@@ -2,8 +2,9 @@ import { NAME_QUALIFIERS } from '../../../constants/names/nameTerms';
 import { isWithinEditDistance } from '../../common/editDistance';
 import type { PlantFields } from '../plants/plant';
 import { hasSharedMove, isKnownGenus, resolveGenus } from './genus';
+import { getLatinStem } from './latinEndings';
 import type { ParsedName } from './parseName';
-import { getLatinStem, isSimilarSpelling, isSimilarWord } from './spelling';
+import { isSimilarSpelling, isSimilarWord } from './spelling';
 
 export type MatchType = 'exact' | 'synonym' | 'fuzzy' | 'none';
 export type PlantNameFields = Pick<PlantFields, 'name' | 'variety' | 'fieldNumber'>;
@@ -41,7 +42,7 @@ function measureGenusDistance(first: ParsedName, second: ParsedName): number {
   return isSimilar ? DISTANCE.misspelling : DISTANCE.none;
 }
 
-function getSuffixStems({ parts }: ParsedName): string {
+export function getSuffixStems({ parts }: ParsedName): string {
   return parts.slice(1).map(getLatinStem).join('');
 }
 

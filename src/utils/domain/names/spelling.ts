@@ -1,15 +1,5 @@
 import { countBits, getLetterMask, isWithinEditDistance } from '../../common/editDistance';
-
-const REGULAR_ENDING = '[aiu]s|um|a|i|ae|[ae]ns|[bfg]er';
-const NEUTER_ENDING = 'ense|[ai]le|are|forme|gne';
-const GREEK_OR_IRREGULAR_ENDING = '[do]es|ides|o[nrs]|[aeioy]x|ys|ps';
-const LATIN_ENDING_PATTERN = new RegExp(
-  `(?:${REGULAR_ENDING}|${NEUTER_ENDING}|${GREEK_OR_IRREGULAR_ENDING})$`,
-);
-const GENDER_ENDING_PATTERN = /(?:us|um|a|is|e|ii?|on|os)$/;
-/** Endings that so many epithets share that they do not count towards a word's length. */
-const COMMON_SUFFIX_PATTERN = /(?:ens(?:is|e)|escens|i(?:foli|flor)(?:a|us|um)|iform(?:is|e))$/;
-const MIN_EPITHET_LENGTH = 4;
+import { getLatinStem, removeCommonSuffix } from './latinEndings';
 const MIN_LENGTH_FOR_ONE_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 const MIN_LENGTH_FOR_PHONETIC_EDIT = 6;
@@ -35,17 +25,6 @@ const CONTRASTING_ROOTS = [
   ['flor', 'foli'],
   ['macr', 'micr'],
 ] as const;
-
-/** True if the folded `word` ends like a Latin epithet. */
-export function hasLatinEnding(word: string): boolean {
-  return word.length >= MIN_EPITHET_LENGTH && LATIN_ENDING_PATTERN.test(word);
-}
-
-/** Removes the ending that changes with the genus: magnificus and magnifica, ruber and rubra. */
-export function getLatinStem(word: string): string {
-  const stem = word.replace(GENDER_ENDING_PATTERN, '');
-  return stem.endsWith('er') ? `${stem.slice(0, -2)}r` : stem;
-}
 
 /** Returns a key shared by spellings that sound alike: Gymnocalycium and Gimnokalicium. */
 function getPhoneticKey(word: string): string {
@@ -78,7 +57,7 @@ export function createSpelling(text: string): Spelling {
   return {
     text,
     phoneticStem,
-    rootLength: text.replace(COMMON_SUFFIX_PATTERN, '').length,
+    rootLength: removeCommonSuffix(text).length,
     hasDigit: /\d/.test(text),
     letterMask: getLetterMask(phoneticStem),
   };

@@ -6,22 +6,22 @@ import {
 } from '../../../constants/names/nameTerms';
 import { foldNameText } from '../../common/text';
 import { isKnownGenus } from './genus';
-import { hasLatinEnding } from './spelling';
+import { hasLatinEnding } from './latinEndings';
 
+const LONG_WORD = '[a-z]{4,}';
+/** A number, with the collector's code if it is a field number. */
+const NUMBER = String.raw`(?:[a-z]{1,3}[\s.-]{0,3})?\d+`;
+const SHORT_WORD = '[a-z]+';
+/** Opening and closing quotes, but not the apostrophe in "Fred's". */
+const QUOTE = " '|'(?![a-z])";
+const SEPARATOR = '[(),/×✕✖]';
+const IDEOGRAPH_RANGES = String.raw`\u3005\u3400-\u9fff`;
+const PUNCTUATION_RANGES = String.raw`×✕✖\u2000-\u206f\u3000-\u303f・`;
+/** A token of its own, because Japanese writes ideographs directly after kana. */
+const IDEOGRAPH_WORD = `[${IDEOGRAPH_RANGES}]+`;
+const OTHER_SCRIPT_WORD = String.raw`[^\0-\xbf${PUNCTUATION_RANGES}${IDEOGRAPH_RANGES}]+`;
 const TOKEN_PATTERN = new RegExp(
-  [
-    '[a-z]{4,}',
-    // A number, with the collector's code if it is a field number.
-    String.raw`(?:[a-z]{1,3}[\s.-]{0,3})?\d+`,
-    '[a-z]+',
-    // Opening and closing quotes, but not the apostrophe in "Fred's".
-    " '|'(?![a-z])",
-    '[(),/×✕✖]',
-    // Ideographs, which Japanese writes directly after kana.
-    String.raw`[\u3005\u3400-\u9fff]+`,
-    // Any other script: everything but ASCII, punctuation and ideographs.
-    String.raw`[^\0-\xbf×✕✖\u2000-\u206f\u3000-\u303f・\u3400-\u9fff]+`,
-  ].join('|'),
+  [LONG_WORD, NUMBER, SHORT_WORD, QUOTE, SEPARATOR, IDEOGRAPH_WORD, OTHER_SCRIPT_WORD].join('|'),
   'g',
 );
 const OPENING_QUOTE = " '";

@@ -66,6 +66,10 @@ export function isActiveStatus(status: PlantStatus): boolean {
   return status !== 'dead' && status !== 'given_away';
 }
 
+export function filterActivePlants<Fields extends PlantFields>(plants: Fields[]): Fields[] {
+  return plants.filter(({ status }) => isActiveStatus(status));
+}
+
 export function getFullName({ name, variety }: Pick<PlantFields, 'name' | 'variety'>): string {
   return variety ? `${name} ${variety}` : name;
 }

@@ -1,7 +1,7 @@
 import { MAX_SHEET_ENTRY_COUNT, MAX_SHEET_WATERED_PLANT_COUNT } from '../../../constants/trip';
 import { appendValue } from '../../common/multimap';
 import { type CalendarDate, compareDates } from '../calendar/calendarDate';
-import { isActiveStatus, type Plant } from '../plants/plant';
+import { filterActivePlants, type Plant } from '../plants/plant';
 import {
   applyWatering,
   type ProjectionContext,
@@ -67,7 +67,7 @@ export function planTrip(
   const projectionsByPlantId = new Map<string, WateringProjection>();
   const plantsByDate = new Map<CalendarDate, Plant[]>();
   const dryPlants: Plant[] = [];
-  for (const plant of plants.filter(({ status }) => isActiveStatus(status))) {
+  for (const plant of filterActivePlants(plants)) {
     const projection = getProjection(plant);
     projectionsByPlantId.set(plant.id, projection);
     for (const date of projection.dates) appendValue(plantsByDate, date, plant);

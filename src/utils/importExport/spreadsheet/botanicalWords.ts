@@ -5,7 +5,7 @@ import {
 } from '../../../constants/names/nameTerms';
 import { foldText } from '../../common/text';
 import { isKnownGenus } from '../../domain/names/genus';
-import { hasLatinEnding } from '../../domain/names/spelling';
+import { hasLatinEnding } from '../../domain/names/latinEndings';
 
 // The first word after any hybrid sign.
 const FIRST_WORD_PATTERN = /^(?:× ?|x )?(\S*)/;

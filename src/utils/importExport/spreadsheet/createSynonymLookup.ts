@@ -1,16 +1,15 @@
 import { appendValue, type Multimap } from '../../common/multimap';
-import { DISTANCE, measureNameDistance } from '../../domain/names/matchNames';
+import { DISTANCE, getSuffixStems, measureNameDistance } from '../../domain/names/matchNames';
 import { listEntryVariants, listQueryVariants } from '../../domain/names/nameVariants';
 import type { ParsedName } from '../../domain/names/parseName';
-import { getLatinStem } from '../../domain/names/spelling';
 import type { PlantRecord } from '../../domain/plants/plant';
 
 /** Returns groups of equivalent plants, the closest first. A group is the same array on each call. */
 export type PlantLookup = (query: PlantRecord) => PlantRecord[][];
 
 /** What a name keeps when its genus is abbreviated or revised. */
-function getStemKey({ parts, key }: ParsedName): string {
-  return parts.length > 1 ? parts.slice(1).map(getLatinStem).join('') : key;
+function getStemKey(name: ParsedName): string {
+  return name.parts.length > 1 ? getSuffixStems(name) : name.key;
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
+import { collapseWhitespace, truncateText } from '../../common/text';
 import type { EncodingAmbiguity } from '../tables/encodingAmbiguity';
 
 export interface SheetRow {
@@ -56,22 +57,7 @@ export function countFilledCells(cells: string[]): number {
   return cells.filter(Boolean).length;
 }
 
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
-export function hasLetter(text: string): boolean {
-  return /\p{L}/u.test(text);
-}
-
 /** Returns the start of `cells` as one short line. */
 export function summarizeCells(cells: string[]): string {
   return truncateText(collapseWhitespace(cells.filter(Boolean).join(' · ')), MAX_SUMMARY_LENGTH);
-}
-
-/** `maxLength` is in code points, and includes the ellipsis. */
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  const codePoints = [...text];
-  return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }

@@ -1,17 +1,13 @@
+import { memoizeByText } from '../../common/memoizeByText';
 import { normalizeHeader } from './normalizeHeader';
 
 export type CellParser<Value> = (text: string) => Value | null;
 
 /** A column repeats its dates and prices, and parsing one is slow on an interpreter. */
-export function memoizeCellParser<Value>(parseCell: CellParser<Value>): CellParser<Value> {
-  const valuesByText = new Map<string, Value | null>();
-  return (text) => {
-    const cachedValue = valuesByText.get(text);
-    if (cachedValue !== undefined) return cachedValue;
-    const value = parseCell(text);
-    valuesByText.set(text, value);
-    return value;
-  };
+export function memoizeCellParser<Value extends NonNullable<unknown>>(
+  parseCell: CellParser<Value>,
+): CellParser<Value> {
+  return memoizeByText(parseCell);
 }
 
 /** The parser reads `Given away` and `GIVEN_AWAY` as `given_away`. */

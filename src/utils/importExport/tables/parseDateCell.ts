@@ -1,5 +1,5 @@
 import { MONTH_NAMES, WEEKDAY_NAMES } from '../../../constants/tables/dateWords';
-import { foldText } from '../../common/text';
+import { collapseWhitespace, foldText } from '../../common/text';
 import {
   addCalendarDays,
   type CalendarDate,
@@ -59,7 +59,7 @@ function removeWeekdaySuffix(text: string): string {
 }
 
 function foldDateText(text: string): string {
-  return foldText(text).replace(/\s+/g, ' ').trim();
+  return collapseWhitespace(foldText(text));
 }
 
 /** Returns 1 to 12, or `null` when `word` abbreviates no month or several. */

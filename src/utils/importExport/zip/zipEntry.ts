@@ -98,10 +98,13 @@ export async function* readEntryChunks(
     yield chunk;
   }
   if (byteSize !== entry.byteSize) {
-    throw new DamagedEntryError(entry, `expected ${entry.byteSize} bytes, actual ${byteSize}`);
+    throw new DamagedEntryError(
+      entry,
+      `byteSize mismatch: expected ${entry.byteSize}, actual ${byteSize}`,
+    );
   }
   if (shouldVerifyCrc32 && crc32 !== entry.crc32) {
-    throw new DamagedEntryError(entry, `expected CRC-32 ${entry.crc32}, actual ${crc32}`);
+    throw new DamagedEntryError(entry, `CRC-32 mismatch: expected ${entry.crc32}, actual ${crc32}`);
   }
 }
 

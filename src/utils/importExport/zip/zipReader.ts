@@ -2,9 +2,10 @@ import { Reader, ZipReader } from '@zip.js/zip.js';
 
 import { MAX_ENTRY_COUNT } from '../../../constants/archive';
 import { TaskCancelledError, type TaskControl, yieldIfDue } from '../../common/taskControl';
-import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../services/FileStore';
+import { readBytesInChunks } from '../../services/fileHandles';
+import type { ReadHandle } from '../../services/FileStore';
 import { assertEntryCount } from '../archive/format/archiveLimits';
-import { ImportRefusalError } from '../importPlan';
+import { ImportRefusalError } from '../ImportRefusalError';
 import type { ZipEntry } from './zipEntry';
 
 /** The central directory is the largest single read. This allows 512 bytes for each entry. */
@@ -22,15 +23,7 @@ class HandleReader extends Reader<ReadHandle> {
     if (byteOffset < 0 || length < 0 || length > MAX_READ_BYTE_COUNT) {
       throw new RangeError(`Cannot read ${byteCount} bytes at byteOffset ${byteOffset}`);
     }
-    if (length <= FILE_CHUNK_BYTE_SIZE) {
-      return this.handle.readBytes(byteOffset, length);
-    }
-    const bytes = new Uint8Array(length);
-    for (let index = 0; index < length; index += FILE_CHUNK_BYTE_SIZE) {
-      const chunkLength = Math.min(FILE_CHUNK_BYTE_SIZE, length - index);
-      bytes.set(await this.handle.readBytes(byteOffset + index, chunkLength), index);
-    }
-    return bytes;
+    return readBytesInChunks(this.handle, byteOffset, length);
   }
 }
 

@@ -1,5 +1,5 @@
 import { BYTES_PER_MEBIBYTE, MAX_ENTRY_COUNT, MAX_ROW_LENGTH } from '../../../../constants/archive';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import type { ArchiveTable } from './archiveTable';
 
 // Export and import share these assertions, so export never writes what import would refuse.

@@ -1,7 +1,8 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { CalendarDate, Timestamp } from '../../../domain/calendar/calendarDate';
-import type { RefusalCode, SkippedRecord, SkipReason } from '../../importPlan';
+import type { SkippedRecord, SkipReason } from '../../importPlan';
+import type { RefusalCode } from '../../ImportRefusalError';
 import type { CellParser } from '../../tables/cellParsers';
 import type { DateOrder } from '../../tables/parseDateCell';
 

@@ -4,7 +4,7 @@ import { ARCHIVE_FORMAT_VERSION } from '../../../../constants/archive';
 import { SEASON_MODES, SEASONS } from '../../../../constants/watering';
 import { areSeasonStartMonthsValid } from '../../../domain/care/seasons';
 import { calendarDateSchema, plantFieldsSchema } from '../../../domain/validation';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 
 /** Parsing drops every other key, in both directions. */
 const archivedSettingsSchema = z.object({

@@ -1,7 +1,7 @@
 import { forEachInBatches } from '../../../common/forEachInBatches';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ReadHandle } from '../../../services/FileStore';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import type { ZipEntry } from '../../zip/zipEntry';
 import { listZipEntries } from '../../zip/zipReader';
 import { PLANTS_TABLE } from '../format/plantsTable';

@@ -1,6 +1,6 @@
 import type { TaskControl } from '../../../common/taskControl';
 import type { ReadHandle } from '../../../services/FileStore';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import {
   createRowParser,
   hasText,

@@ -1,7 +1,7 @@
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ReadHandle } from '../../../services/FileStore';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import { canDependOnDateOrder } from '../../tables/dateOrder';
 import { DamagedEntryError, type ZipEntry } from '../../zip/zipEntry';
 import { assertEntrySize, assertRowCount } from '../format/archiveLimits';

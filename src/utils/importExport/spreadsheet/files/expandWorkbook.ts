@@ -9,7 +9,7 @@ import {
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { ReadHandle } from '../../../services/FileStore';
 import { isWorkbookEntry } from '../../importFileType';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import { readEntryBytes, type ZipEntry } from '../../zip/zipEntry';
 import { listZipEntries } from '../../zip/zipReader';
 import { defineEastAsianFormats } from './defineEastAsianFormats';

@@ -1,7 +1,8 @@
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
-import { FILE_CHUNK_BYTE_SIZE, type ReadHandle } from '../../../services/FileStore';
+import { readBytesInChunks } from '../../../services/fileHandles';
+import type { ReadHandle } from '../../../services/FileStore';
 import { assertSpreadsheetSize, hasZipSignature } from '../../importFileType';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import { decodeText } from '../../tables/decodeText';
 import { findEncodingAmbiguity } from '../../tables/encodingAmbiguity';
 import { findHeaderIndex } from '../mapping/findHeaderIndex';
@@ -29,10 +30,7 @@ async function readTextFile(
   handle: ReadHandle,
   legacyEncoding: TextEncoding,
 ): Promise<FileContents> {
-  const bytes = new Uint8Array(handle.byteSize);
-  for (let byteOffset = 0; byteOffset < bytes.length; byteOffset += FILE_CHUNK_BYTE_SIZE) {
-    bytes.set(await handle.readBytes(byteOffset, FILE_CHUNK_BYTE_SIZE), byteOffset);
-  }
+  const bytes = await readBytesInChunks(handle, 0, handle.byteSize);
   return {
     sheets: [readTextSheet(decodeText(bytes, legacyEncoding))],
     encodingAmbiguity: findEncodingAmbiguity(bytes, legacyEncoding),

@@ -1,4 +1,4 @@
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 import { parseRows } from '../../tables/delimitedRows';
 import type { Sheet, SheetRow } from '../spreadsheet';
 import { cleanCell } from './cleanCell';

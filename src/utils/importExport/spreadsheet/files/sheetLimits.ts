@@ -3,7 +3,7 @@ import {
   MAX_SPREADSHEET_CELL_COUNT,
   MAX_SPREADSHEET_ROW_COUNT,
 } from '../../../../constants/spreadsheet/spreadsheetLimits';
-import { ImportRefusalError } from '../../importPlan';
+import { ImportRefusalError } from '../../ImportRefusalError';
 
 export function assertDataRowCount(dataRowCount: number): void {
   const limit = MAX_SPREADSHEET_ROW_COUNT;

@@ -1,6 +1,7 @@
 import { HEADER_SEARCH_ROW_COUNT } from '../../../../constants/spreadsheet/spreadsheetLimits';
+import { hasLetter } from '../../../common/text';
 import { startsWithGenus } from '../botanicalWords';
-import { countFilledCells, hasLetter, type Sheet } from '../spreadsheet';
+import { countFilledCells, type Sheet } from '../spreadsheet';
 import { type HeaderMatch, isNameField, MATCH_SCORES, matchHeader } from './matchHeader';
 
 const MAX_SCORED_CELL_COUNT = 100;

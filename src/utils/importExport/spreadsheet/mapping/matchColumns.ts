@@ -1,8 +1,9 @@
 import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { hasLetter } from '../../../common/text';
 import { parseIntervalCell } from '../../tables/parseIntervalCell';
 import { parseCurrencyCell, parsePriceCell } from '../../tables/parsePriceCell';
 import { parseSource } from '../rows/readEnumFields';
-import { hasLetter, isOneOf } from '../spreadsheet';
+import { isOneOf } from '../spreadsheet';
 import { type Column, matchesMostSamples } from './listColumns';
 import {
   type HeaderField,

@@ -1,12 +1,7 @@
 import { REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { hasLetter } from '../../../common/text';
 import { startsWithGenus } from '../botanicalWords';
-import {
-  type ColumnField,
-  type ColumnMapping,
-  hasLetter,
-  isOneOf,
-  type Sheet,
-} from '../spreadsheet';
+import { type ColumnField, type ColumnMapping, isOneOf, type Sheet } from '../spreadsheet';
 import { findHeaderIndex } from './findHeaderIndex';
 import { type Column, listColumns, matchesMostSamples } from './listColumns';
 import { matchColumns } from './matchColumns';

@@ -1,6 +1,7 @@
 import { NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { hasLetter } from '../../../common/text';
 import { isGenus, startsWithEpithet, startsWithGenus } from '../botanicalWords';
-import { type ColumnField, countFilledCells, hasLetter, isOneOf } from '../spreadsheet';
+import { type ColumnField, countFilledCells, isOneOf } from '../spreadsheet';
 
 interface GenusCompletion {
   /** The row's genus or name cell, with any genus that it omits or abbreviates written out. */

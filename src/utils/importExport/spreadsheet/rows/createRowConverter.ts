@@ -1,4 +1,5 @@
 import { DATE_FIELDS, NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { hasLetter } from '../../../common/text';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { SkipReason } from '../../importPlan';
 import { type DateOrderInference, inferDateOrder } from '../../tables/dateOrder';
@@ -9,7 +10,6 @@ import {
   countFilledCells,
   getDataRows,
   getHeaders,
-  hasLetter,
   type Sheet,
 } from '../spreadsheet';
 import type { CompletedRow } from './createRowCompleter';

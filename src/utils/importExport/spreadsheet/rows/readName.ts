@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../../../constants/limits';
+import { collapseWhitespace, hasLetter, truncateText } from '../../../common/text';
 import { startsWithEpithet, startsWithGenus } from '../botanicalWords';
-import { collapseWhitespace, type ColumnField, hasLetter, truncateText } from '../spreadsheet';
+import type { ColumnField } from '../spreadsheet';
 import type { RowReader } from './RowReader';
 
 const FORMULA_ERROR_PATTERN = /^#(?:N\/?[ADV]|[A-Z/0]+[!?])$/;

@@ -1,11 +1,11 @@
 import { CARE_LOG_FIELDS } from '../../../../constants/spreadsheet/columnFields';
+import { collapseWhitespace } from '../../../common/text';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { CareLog } from '../../../domain/care/careLog';
 import { isActiveStatus, type PlantFields } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
 import { memoizeCellParser } from '../../tables/cellParsers';
 import { type DateOrder, parseDateCell } from '../../tables/parseDateCell';
-import { collapseWhitespace } from '../spreadsheet';
 import { createStatusReader, readSource } from './readEnumFields';
 import { createIntervalParsers, readIntervals } from './readIntervals';
 import { createPriceReader, type PriceFormat } from './readPrice';

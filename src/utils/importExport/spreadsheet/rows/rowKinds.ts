@@ -3,9 +3,8 @@ import {
   TOTALS_WORDS,
   WISHLIST_WORDS,
 } from '../../../../constants/spreadsheet/valueWords';
-import { foldText } from '../../../common/text';
+import { collapseWhitespace, foldText } from '../../../common/text';
 import { normalizeHeader } from '../../tables/normalizeHeader';
-import { collapseWhitespace } from '../spreadsheet';
 
 const TOTALS_PATTERN = new RegExp(`^(?:${foldText(TOTALS_WORDS)})(?: ?:.*|\\P{L}*)$`, 'u');
 const PLANT_COUNT_PATTERN = new RegExp(`^\\d+ ?(?:${foldText(PLANT_COUNT_WORDS)})$`);
