@@ -4,6 +4,7 @@ import {
   openSpreadsheet,
   previewSheet,
 } from '../src/utils/commands/importExport/importSpreadsheet';
+import { getLocaleDateOrder } from '../src/utils/importExport/cells/dateOrder';
 import type { ImportResult } from '../src/utils/importExport/importPlan';
 import { startsWithGenus } from '../src/utils/importExport/spreadsheet/botanicalWords';
 import { findHeaderIndex } from '../src/utils/importExport/spreadsheet/mapping/findHeaderIndex';
@@ -15,7 +16,6 @@ import {
   type SheetImport,
 } from '../src/utils/importExport/spreadsheet/rows/createRowConverter';
 import type { Sheet, Spreadsheet } from '../src/utils/importExport/spreadsheet/spreadsheet';
-import { getLocaleDateOrder } from '../src/utils/importExport/tables/dateOrder';
 import { getLegacyEncoding } from '../src/utils/importExport/tables/decodeText';
 import type { PickedDocument } from '../src/utils/services/DocumentPicker';
 

@@ -15,7 +15,7 @@ export const DEV_OPTION_VALUES = {
 } as const;
 
 export type DevOptionKey = keyof typeof DEV_OPTION_VALUES;
-export type DevOptions = { [Key in DevOptionKey]: (typeof DEV_OPTION_VALUES)[Key][number] };
+type DevOptions = { [Key in DevOptionKey]: (typeof DEV_OPTION_VALUES)[Key][number] };
 
 export interface ConfigurableFakes {
   billing: FakeBilling;

@@ -2,9 +2,9 @@ import { CARE_TYPES } from '../../src/constants/careTypes';
 import { PLANT_SOURCES, PLANT_STATUSES } from '../../src/constants/plants';
 import { PRO_PRODUCT_ID } from '../../src/constants/products';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
-import { insertCareLogs } from '../../src/utils/database/careLogQueries';
-import { replaceEntitlement } from '../../src/utils/database/entitlementQueries';
-import { insertPlants } from '../../src/utils/database/plantQueries';
+import { insertCareLogs } from '../../src/utils/database/queries/careLogQueries';
+import { replaceEntitlement } from '../../src/utils/database/queries/entitlementQueries';
+import { insertPlants } from '../../src/utils/database/queries/plantQueries';
 import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
 import type { CareLog, CareType } from '../../src/utils/domain/care/careLog';
 import {
@@ -16,7 +16,7 @@ import {
 } from '../../src/utils/domain/plants/plant';
 import { type ClockReading, readClock } from '../../src/utils/services/Clock';
 
-export interface GenerationOptions {
+interface GenerationOptions {
   plantCount: number;
   logsPerPlant: number;
   locations?: string[];

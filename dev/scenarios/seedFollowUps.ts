@@ -1,5 +1,5 @@
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
-import { insertFollowUps } from '../../src/utils/database/followUpQueries';
+import { insertFollowUps } from '../../src/utils/database/queries/followUpQueries';
 import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
 import type { FollowUp } from '../../src/utils/domain/followUps/followUp';
 import { isActiveStatus, type PlantRecord } from '../../src/utils/domain/plants/plant';

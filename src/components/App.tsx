@@ -8,7 +8,7 @@ import { CollectionGate } from './startup/CollectionGate';
 import { QueryProvider } from './startup/QueryProvider';
 import { DateTimePickerContext, type DateTimePickerProps } from './ui/form/DateTimePicker';
 
-export interface AppProps {
+interface AppProps {
   services: Services;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -7,7 +7,7 @@ import {
 import { QUERY_KEYS } from '../constants/queryKeys';
 import type { CommandContext } from '../utils/commands/CommandContext';
 import { reportError } from '../utils/common/reportError';
-import { selectPlantsByIds } from '../utils/database/plantQueries';
+import { selectPlantsByIds } from '../utils/database/queries/plantQueries';
 import type { Plant } from '../utils/domain/plants/plant';
 import { readClock } from '../utils/services/Clock';
 import { hideUndoToast, useToast } from './ui/useToast';

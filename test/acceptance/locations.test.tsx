@@ -149,6 +149,7 @@ describe('renaming', () => {
 
     await renameLocation('Balcony', 'Patio');
 
+    expect(app.services.systemUi.confirmationRequests).toHaveLength(1);
     expect(await findButton('Save')).toBeEnabled();
     await waitForLocations(app, ['Balcony', 'balcony', 'Patio', null, 'Balcony']);
   });

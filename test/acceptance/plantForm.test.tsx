@@ -218,7 +218,7 @@ describe('the purchase', () => {
 describe('the status of a dead plant', () => {
   const deathFields = { status: 'dead', statusChangedDate: '2027-05-01', statusReason: 'Rot' };
 
-  it('loses the date and cause of death with "Given away"', async () => {
+  it('clears the date and cause of death with "Given away"', async () => {
     const app = await openEditForm(deathFields);
     await pressButton('More details');
 
@@ -230,7 +230,7 @@ describe('the status of a dead plant', () => {
     ]);
   });
 
-  it('regains the cause of death when "Dead" is chosen again', async () => {
+  it('restores the cause of death when "Dead" is chosen again', async () => {
     await openEditForm(deathFields);
     await pressButton('More details');
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPlantFixture, createPlantFixtures } from '../fixtures/recordFixtures';
 import { waitForRowNames, waitForRows } from '../helpers/appAssertions';
 import { createTestServices } from '../helpers/createTestContext';
+import { interceptSql } from '../helpers/interceptSql';
 import { renderApp, restartApp } from '../helpers/renderApp';
 import {
   chooseOption,
@@ -98,19 +99,14 @@ it('shows the year of a watering date that is a year away', async () => {
 
 /** `pauseDatabase` delays every SQL statement until the function that it returns is called. */
 function createPausableServices() {
-  const services = createTestServices();
   let pause = Promise.resolve();
-  async function openSqlConnection() {
-    const connection = await services.openSqlConnection();
-    const executeSql = (sql, params) => pause.then(() => connection.executeSql(sql, params));
-    return { ...connection, executeSql };
-  }
+  const services = interceptSql(createTestServices(), () => pause);
   function pauseDatabase() {
     let resumeDatabase;
     pause = new Promise((resolve) => (resumeDatabase = resolve));
     return resumeDatabase;
   }
-  return { services: { ...services, openSqlConnection }, pauseDatabase };
+  return { services, pauseDatabase };
 }
 
 describe('filters', () => {

@@ -8,6 +8,7 @@ import {
 import { readSpreadsheetFixture } from '../fixtures/spreadsheetFixtures';
 import { readArchiveFixture } from '../fixtures/zipFixtures';
 import { createTestServices } from '../helpers/createTestContext';
+import { interceptSql } from '../helpers/interceptSql';
 import { renderApp } from '../helpers/renderApp';
 import { chooseOption, createRowPattern, openTab, pressButton } from '../helpers/userActions';
 
@@ -247,17 +248,10 @@ describe('a running import', () => {
   async function startPausedImport() {
     let resumeImport;
     const resumption = new Promise((resolve) => (resumeImport = resolve));
-    const services = createTestServices();
-    const openSqlConnection = async (fileName) => {
-      const connection = await services.openSqlConnection(fileName);
-      const executeSql = async (sql, params) => {
-        if (sql.includes('insert into "plants"') && String(params).includes('Aloe'))
-          await resumption;
-        return connection.executeSql(sql, params);
-      };
-      return { ...connection, executeSql };
-    };
-    await openSpreadsheet('Aloe vera', {}, { ...services, openSqlConnection });
+    const services = interceptSql(createTestServices(), async (sql, params) => {
+      if (sql.includes('insert into "plants"') && String(params).includes('Aloe')) await resumption;
+    });
+    await openSpreadsheet('Aloe vera', {}, services);
     await pressButton('Preview');
     await pressButton('Import 1 plant');
     await screen.findByText('Importing your plants');

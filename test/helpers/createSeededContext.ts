@@ -1,4 +1,4 @@
-import { selectPlants } from '../../src/utils/database/plantQueries';
+import { selectPlants } from '../../src/utils/database/queries/plantQueries';
 import { type CollectionSeed, seedCollection } from '../fixtures/recordFixtures';
 import { createTestContext } from './createTestContext';
 

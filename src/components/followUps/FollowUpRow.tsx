@@ -15,7 +15,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { FollowUpSheet } from './FollowUpSheet';
 
-export interface FollowUpRowProps {
+interface FollowUpRowProps {
   group: FollowUpGroup;
   /** On a plant's own screen, the row shows the date in place of the plant. */
   isOnPlantScreen?: boolean;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import type { DateAmbiguity } from '../../utils/importExport/tables/dateOrder';
-import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
+import type { DateAmbiguity } from '../../utils/importExport/cells/dateOrder';
+import type { DateOrder } from '../../utils/importExport/cells/parseDateCell';
 import { RowCard } from '../ui/layout/Card';
 import { RadioRow } from '../ui/layout/ListRow';
 import { Section } from '../ui/layout/Section';

@@ -5,9 +5,9 @@ import { useTheme } from '../../hooks/ui/useTheme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
+import { KeepAwake } from '../ui/KeepAwake';
 import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
-import { KeepAwake } from './KeepAwake';
 
 interface TaskProgressViewProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PrintOutput } from '../../utils/services/Printer';
-import { KeepAwake } from '../importExport/KeepAwake';
 import { Button } from '../ui/Button';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
+import { KeepAwake } from '../ui/KeepAwake';
 import { ActionBar } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 

@@ -9,7 +9,7 @@ import {
 import { PRESSED_OPACITY } from '../../constants/theme';
 import { useDoubleTapGuard } from '../../hooks/ui/useDoubleTapGuard';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** Counts both taps of a double tap. The default for a checkbox or a switch. */
   isRepeatable?: boolean;

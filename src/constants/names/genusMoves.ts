@@ -1,5 +1,5 @@
 /** Genera under which the same species is sold. Both lists are separated by whitespace. */
-export interface GenusMove {
+interface GenusMove {
   genera: string;
   /** The species that moved, in any gender. If omitted, the move applies to every epithet. */
   epithets?: string;

@@ -5,7 +5,7 @@ import {
   type CareLogCriteria,
   selectCareLogsOnDate,
   selectCareTypesByDate,
-} from '../../utils/database/calendarQueries';
+} from '../../utils/database/queries/calendarQueries';
 import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import type { ResolvedCalendarFilter } from '../../utils/domain/calendar/calendarFilter';
 import type { CalendarMonth } from '../../utils/domain/calendar/calendarMonth';

@@ -6,7 +6,7 @@ import {
   type EditCareLogInput,
 } from '../../utils/commands/care/editCareLog';
 import { logCare, type LogCareInput, logWatering } from '../../utils/commands/care/logCare';
-import { selectCareLogs } from '../../utils/database/careLogQueries';
+import { selectCareLogs } from '../../utils/database/queries/careLogQueries';
 import type { CareLog } from '../../utils/domain/care/careLog';
 import type { ChangeResult } from '../../utils/domain/changeResult';
 import { getChangedPlantIds } from '../../utils/domain/undo';

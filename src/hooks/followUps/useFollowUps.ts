@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { QUERY_KEYS } from '../../constants/queryKeys';
-import { selectFollowUps } from '../../utils/database/followUpQueries';
+import { selectFollowUps } from '../../utils/database/queries/followUpQueries';
 import type { FollowUp } from '../../utils/domain/followUps/followUp';
 import { type FollowUpGroup, groupFollowUps } from '../../utils/domain/followUps/followUpGroups';
 import { EMPTY_FILTER, filterPlants } from '../../utils/domain/plants/plantFilter';

@@ -10,10 +10,10 @@ import {
 } from '../../utils/commands/importExport/importArchive';
 import type { ImportTarget } from '../../utils/importExport/archive/planning/filterImportPlan';
 import type { ArchivePreview } from '../../utils/importExport/archive/planning/planArchive';
+import { getLocaleDateOrder } from '../../utils/importExport/cells/dateOrder';
+import type { DateOrder } from '../../utils/importExport/cells/parseDateCell';
 import type { ImportResult } from '../../utils/importExport/importPlan';
-import { getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
 import { getLegacyEncoding } from '../../utils/importExport/tables/decodeText';
-import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
 import { useDefaultCurrency } from '../settings/useSettings';
 import type { CancellableCommand } from '../useCancellableCommand';
 import { useCommandContext } from '../useCommandContext';

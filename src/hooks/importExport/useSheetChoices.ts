@@ -1,14 +1,14 @@
 import { useLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 
+import { type DateAmbiguity, getLocaleDateOrder } from '../../utils/importExport/cells/dateOrder';
+import type { DateOrder } from '../../utils/importExport/cells/parseDateCell';
 import { proposeMapping } from '../../utils/importExport/spreadsheet/mapping/proposeMapping';
 import {
   inferSheetDateOrder,
   type SheetImport,
 } from '../../utils/importExport/spreadsheet/rows/createRowConverter';
 import type { ColumnMapping, Spreadsheet } from '../../utils/importExport/spreadsheet/spreadsheet';
-import { type DateAmbiguity, getLocaleDateOrder } from '../../utils/importExport/tables/dateOrder';
-import type { DateOrder } from '../../utils/importExport/tables/parseDateCell';
 import { useDefaultCurrency } from '../settings/useSettings';
 
 export interface SheetChoices {

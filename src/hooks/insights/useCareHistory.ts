@@ -3,7 +3,7 @@ import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
   selectLastActivityDates,
   selectMonthlyCareCounts,
-} from '../../utils/database/insightQueries';
+} from '../../utils/database/queries/insightQueries';
 import {
   addCalendarMonths,
   type CalendarMonth,

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-export interface PhotoTransform {
+interface PhotoTransform {
   x: number;
   y: number;
   scale: number;

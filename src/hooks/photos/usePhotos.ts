@@ -6,7 +6,7 @@ import {
   setPhotoDate,
   type SetPhotoDateInput,
 } from '../../utils/commands/photos/editPhoto';
-import { selectPhotos } from '../../utils/database/photoQueries';
+import { selectPhotos } from '../../utils/database/queries/photoQueries';
 import type { Photo } from '../../utils/domain/photos/photo';
 import { type Command, type Mutation, useCommand } from '../useCommand';
 import { useDatabaseQuery } from '../useDatabaseQuery';

@@ -1,7 +1,11 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
-import { selectChildPlants, selectPlant, selectPlants } from '../../utils/database/plantQueries';
+import {
+  selectChildPlants,
+  selectPlant,
+  selectPlants,
+} from '../../utils/database/queries/plantQueries';
 import { getFullName, type Plant } from '../../utils/domain/plants/plant';
 import { type PlantSort, rankNames, sortPlants } from '../../utils/domain/plants/plantSort';
 import { useSeasonConfig } from '../settings/useSettings';

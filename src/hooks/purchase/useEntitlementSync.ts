@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { CommandContext } from '../../utils/commands/CommandContext';
 import { syncEntitlement } from '../../utils/commands/purchase/syncEntitlement';
-import { selectEntitlement } from '../../utils/database/entitlementQueries';
+import { selectEntitlement } from '../../utils/database/queries/entitlementQueries';
 import { hasErrorCode } from '../../utils/domain/errors';
 import type { ProductOwnership } from '../../utils/domain/purchase/purchase';
 import { usePurchaseStore } from '../stores/usePurchaseStore';

@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../../constants/queryKeys';
-import { selectEntitlement } from '../../utils/database/entitlementQueries';
-import { countPlants } from '../../utils/database/plantQueries';
+import { selectEntitlement } from '../../utils/database/queries/entitlementQueries';
+import { countPlants } from '../../utils/database/queries/plantQueries';
 import { calculateRemainingCapacity } from '../../utils/domain/purchase/entitlement';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
-export interface PlantCapacity {
+interface PlantCapacity {
   plantCount: number;
   proUnlocked: boolean;
   /** `Infinity` when `proUnlocked`. */

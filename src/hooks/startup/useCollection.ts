@@ -6,7 +6,7 @@ import type { CommandContext } from '../../utils/commands/CommandContext';
 import { initializeSeasons } from '../../utils/commands/settings/initializeSeasons';
 import { openCollection } from '../../utils/commands/startup/openCollection';
 import { reportError } from '../../utils/common/reportError';
-import { selectSettings } from '../../utils/database/settingsQueries';
+import { selectSettings } from '../../utils/database/queries/settingsQueries';
 import type { Settings } from '../../utils/domain/settings/settings';
 import type { Services } from '../../utils/services/Services';
 import { CollectionContext } from '../useCommandContext';

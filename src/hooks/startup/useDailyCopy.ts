@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import { writeDailyCopy } from '../../utils/commands/startup/writeDailyCopy';
 import { reportError } from '../../utils/common/reportError';
-import { selectLastChangeTime } from '../../utils/database/settingsQueries';
+import { selectLastChangeTime } from '../../utils/database/queries/settingsQueries';
 import { useCommandContext } from '../useCommandContext';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 

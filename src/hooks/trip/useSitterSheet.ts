@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import { deleteTrip } from '../../utils/commands/trip/deleteTrip';
 import { logSitterSheet, type SheetLogResult } from '../../utils/commands/trip/logSitterSheet';
-import { selectSitterSheet } from '../../utils/database/settingsQueries';
-import { selectUnloggedWaterings } from '../../utils/database/tripQueries';
+import { selectSitterSheet } from '../../utils/database/queries/settingsQueries';
+import { selectUnloggedWaterings } from '../../utils/database/queries/tripQueries';
 import {
   countWaterings,
   type SitterSheet,

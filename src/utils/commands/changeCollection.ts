@@ -1,5 +1,5 @@
 import type { Session } from '../database/Database';
-import { selectSettings, upsertSettings } from '../database/settingsQueries';
+import { selectSettings, upsertSettings } from '../database/queries/settingsQueries';
 import type { Timestamp } from '../domain/calendar/calendarDate';
 import type { Settings } from '../domain/settings/settings';
 import { type ClockReading, readClock } from '../services/Clock';

@@ -1,6 +1,6 @@
-import { deleteCareLogRows } from '../database/careLogQueries';
-import { updatePlants } from '../database/plantQueries';
-import { upsertSettings } from '../database/settingsQueries';
+import { deleteCareLogRows } from '../database/queries/careLogQueries';
+import { updatePlants } from '../database/queries/plantQueries';
+import { upsertSettings } from '../database/queries/settingsQueries';
 import type { UndoRecord } from '../domain/undo';
 import { changeCollection } from './changeCollection';
 import type { CommandContext } from './CommandContext';

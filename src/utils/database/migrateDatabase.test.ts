@@ -1,9 +1,9 @@
 import { copyFileSync } from 'node:fs';
 import { createTestContext, createTestServices } from '../../../test/helpers/createTestContext';
-import { selectFollowUps } from './followUpQueries';
 import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
 import { openDatabase } from './openDatabase';
-import { selectPlants } from './plantQueries';
+import { selectFollowUps } from './queries/followUpQueries';
+import { selectPlants } from './queries/plantQueries';
 
 const SCHEMA_SQL = 'SELECT sql FROM sqlite_schema ORDER BY name';
 

@@ -5,7 +5,7 @@ import {
   seedCollection,
 } from '../../../test/fixtures/recordFixtures';
 import { createTestContext } from '../../../test/helpers/createTestContext';
-import { insertPlants, selectPlants } from './plantQueries';
+import { insertPlants, selectPlants } from './queries/plantQueries';
 
 it('commits a transaction that overlaps a failing one', async () => {
   const { database } = await createTestContext();

@@ -8,17 +8,17 @@ import { filterActivePlants, type Plant } from '../domain/plants/plant';
 import { joinDetails } from '../localization/joinDetails';
 import { fitFontSize } from './fitFontSize';
 
-export interface SheetFormat {
+export interface LabelSheetFormat {
   paperSize: PaperSize;
   labelSize: LabelSize;
 }
 
-export interface SheetLayout {
+interface LabelSheetLayout {
   columnCount: number;
   labelsPerPage: number;
 }
 
-export interface QrCodePath {
+interface QrCodePath {
   /** The edge length in modules, including the quiet zone. */
   size: number;
   path: string;
@@ -29,7 +29,7 @@ export const LABEL_TEXT_GAP = 2;
 
 const MILLIMETERS_PER_POINT = 25.4 / 72;
 
-export function getSheetLayout({ paperSize, labelSize }: SheetFormat): SheetLayout {
+export function getSheetLayout({ paperSize, labelSize }: LabelSheetFormat): LabelSheetLayout {
   const { width, height } = PAPER_SIZES[paperSize];
   const columnCount = Math.floor((width - 2 * MIN_PAGE_MARGIN) / LABEL_FORMATS[labelSize].width);
   const rowCount = Math.floor((height - 2 * MIN_PAGE_MARGIN) / LABEL_FORMATS[labelSize].height);

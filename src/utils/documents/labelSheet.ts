@@ -10,7 +10,12 @@ import {
   SANS_FONT_FAMILY,
   SERIF_FONT_FAMILY,
 } from './html';
-import { getSheetLayout, LABEL_TEXT_GAP, type LabelContent, type SheetFormat } from './labelLayout';
+import {
+  getSheetLayout,
+  LABEL_TEXT_GAP,
+  type LabelContent,
+  type LabelSheetFormat,
+} from './labelLayout';
 
 /** Android's WebView enlarges fonts below 6 pt, so text is laid out larger and scaled down. */
 const TEXT_LAYOUT_SCALE = 2;
@@ -35,7 +40,7 @@ export function renderLabel({
 </div>`;
 }
 
-function renderStyles(sheetFormat: SheetFormat): string {
+function renderStyles(sheetFormat: LabelSheetFormat): string {
   const label = LABEL_FORMATS[sheetFormat.labelSize];
   const gridWidth = getSheetLayout(sheetFormat).columnCount * label.width;
   return `body { line-height: ${PRINT_LINE_HEIGHT}; color: ${LABEL_COLORS.ink}; }
@@ -48,7 +53,10 @@ svg { width: ${label.qrCodeSize}pt; height: ${label.qrCodeSize}pt; margin: 0 aut
 }
 
 /** Lays out the results of `renderLabel` on as many pages as they need. */
-export function createLabelDocument(labels: string[], sheetFormat: SheetFormat): PrintDocument {
+export function createLabelDocument(
+  labels: string[],
+  sheetFormat: LabelSheetFormat,
+): PrintDocument {
   const { labelsPerPage } = getSheetLayout(sheetFormat);
   const pages = splitIntoChunks(labels, labelsPerPage).map((pageLabels) => pageLabels.join(''));
   return createPrintDocument({

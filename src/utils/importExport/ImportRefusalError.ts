@@ -17,7 +17,7 @@ export type RefusalCode =
   | 'tooManyCells'
   | 'noRows';
 
-export interface RefusalValues {
+interface RefusalValues {
   /** The exceeded limit: a count, or a size in MiB. */
   limit?: number;
   fileName?: string;

@@ -3,7 +3,7 @@ import {
   type ImportPlan,
   indexPlantNames,
   type PlannedRecord,
-  type SkipReason,
+  type ImportSkipReason,
 } from './importPlan';
 
 interface PlantChild {
@@ -14,7 +14,7 @@ interface PlantChild {
 export function excludePlants<PhotoRecord extends PlantChild>(
   plan: ImportPlan<PhotoRecord>,
   excludedPlants: PlannedRecord<PlantRecord>[],
-  plantReason: SkipReason,
+  plantReason: ImportSkipReason,
 ): ImportPlan<PhotoRecord> {
   if (excludedPlants.length === 0) return plan;
   const namesById = indexPlantNames(excludedPlants);
@@ -23,7 +23,7 @@ export function excludePlants<PhotoRecord extends PlantChild>(
   function filterRecords<Value>(
     plannedRecords: PlannedRecord<Value>[],
     getPlantId: (record: Value) => string,
-    reason: SkipReason,
+    reason: ImportSkipReason,
   ): PlannedRecord<Value>[] {
     return plannedRecords.filter(({ record, fileName, rowNumber }) => {
       const plantName = namesById.get(getPlantId(record));

@@ -7,7 +7,7 @@ import type { RecordCounts } from './archive/format/archiveTables';
 /** `all` adds a second copy of each plant that is already present; `onlyNew` skips it. */
 export type ImportMode = 'all' | 'onlyNew';
 
-export interface RowLocation {
+interface RowLocation {
   fileName: string;
   /** One-based, as a spreadsheet app shows it. */
   rowNumber: number;
@@ -19,7 +19,7 @@ export interface PlannedRecord<Value> extends RowLocation {
 }
 
 /** Each reason has a message for users under `archive.skipReasons` in the locale files. */
-export type SkipReason =
+export type ImportSkipReason =
   | 'plantNameMissing'
   | 'plantNameTooLong'
   | 'plantIdInvalid'
@@ -50,7 +50,7 @@ export type SkipReason =
   | 'photoPlantSkipped';
 
 export interface SkippedRecord {
-  reason: SkipReason;
+  reason: ImportSkipReason;
   fileName: string;
   /** `null` for an archive entry that no row lists. */
   rowNumber: number | null;

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ImportRefusalError } from './ImportRefusalError';
 
-export interface RefusalText {
+interface RefusalText {
   title: string;
   message: string;
 }

@@ -26,14 +26,14 @@ const DATE_STYLES = {
 /** "28 Sept 2027" fits a cell of the photo grid; "28 de set. de 2027" and CJK dates do not. */
 const FITTING_STAMP_PATTERN = /^[ -~]{1,12}$/;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 const OPTIONAL_YEAR_STYLES: DateStyle[] = ['dayMonth', 'shortWeekdayDayMonth', 'weekdayDayMonth'];
 
 /** Within half a year of today, a day and a month identify one date. */
 const MAX_DAY_COUNT_WITHOUT_YEAR = 182;
 
-export interface LocalePreferences {
+interface LocalePreferences {
   locale: string;
   decimalSeparator: string;
   /** 0 (Sunday) to 6. */

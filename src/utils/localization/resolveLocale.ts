@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from '../../constants/languages';
 
-export interface ResolvedLocale {
+interface ResolvedLocale {
   language: Language;
   /** The BCP 47 tag for dates, numbers and sorting. */
   locale: string;

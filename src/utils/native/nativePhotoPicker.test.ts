@@ -8,9 +8,11 @@ import {
   toDeviceUri,
   writeDeviceFile,
 } from '../../../test/fakes/nativeModules/fakeDevice';
+import { subscribeToErrors } from '../common/reportError';
 import { nativePhotoPicker } from './nativePhotoPicker';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -54,6 +56,17 @@ it('rejects with storageFull when the picker cannot copy a photo', async () => {
   await expect(nativePhotoPicker.pickPhotos('library')).rejects.toMatchObject({
     code: 'storageFull',
   });
+});
+
+it('reports the error of a pending result', async () => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue({ code: 'ERR_FAILED', message: 'Failed' });
+  const reportedErrors = [];
+  const unsubscribe = subscribeToErrors((error) => reportedErrors.push(error));
+
+  await nativePhotoPicker.takePendingPhotos();
+  unsubscribe();
+
+  expect(reportedErrors.map(({ code }) => code)).toEqual(['ERR_FAILED']);
 });
 
 it('lists the files in the cache directory of the picker', async () => {

@@ -11,10 +11,10 @@ import { useByteSizeFormatter } from '../../../hooks/importExport/useByteSizeFor
 import type { ExportedArchive } from '../../../utils/importExport/archive/writing/exportedArchive';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
+import { KeepAwake } from '../../ui/KeepAwake';
 import { RowCard } from '../../ui/layout/Card';
 import { ListRow } from '../../ui/layout/ListRow';
 import { ScreenContent, ScreenFooter } from '../../ui/layout/Screen';
-import { KeepAwake } from '../KeepAwake';
 import { StepHeading } from '../StepHeading';
 import { ExportWarnings } from './ExportWarnings';
 

@@ -8,7 +8,7 @@ import {
   useImportTarget,
 } from '../../../hooks/importExport/useArchiveImport';
 import { useDocumentCleanup } from '../../../hooks/importExport/useDocumentCleanup';
-import type { DateOrder } from '../../../utils/importExport/tables/parseDateCell';
+import type { DateOrder } from '../../../utils/importExport/cells/parseDateCell';
 import type { RootScreenProps } from '../../navigation/routes';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { Screen } from '../../ui/layout/Screen';

@@ -1,5 +1,9 @@
-import { deleteCareLogRows, requireCareLog, updateCareLog } from '../../database/careLogQueries';
-import { requirePlant } from '../../database/plantQueries';
+import {
+  deleteCareLogRows,
+  requireCareLog,
+  updateCareLog,
+} from '../../database/queries/careLogQueries';
+import { requirePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLog, CareLogFields } from '../../domain/care/careLog';
 import { calculateAutoSchedule } from '../../domain/care/watering';

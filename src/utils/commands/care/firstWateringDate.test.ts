@@ -1,6 +1,6 @@
 import { createWateredPlant } from '../../../../test/fixtures/createWateredPlant';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectPlants } from '../../database/plantQueries';
+import { selectPlants } from '../../database/queries/plantQueries';
 import { createPlantFields } from '../../domain/plants/plant';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
 import { addPlant } from '../plants/addPlant';

@@ -1,6 +1,6 @@
 import { createWateredPlant } from '../../../../test/fixtures/createWateredPlant';
 import { createFollowUpFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
-import { selectFollowUps } from '../../database/followUpQueries';
+import { selectFollowUps } from '../../database/queries/followUpQueries';
 import { undoChange } from '../undoChange';
 import { logCare } from './logCare';
 

@@ -1,4 +1,4 @@
-import { selectFollowUpsOfType } from '../../database/followUpQueries';
+import { selectFollowUpsOfType } from '../../database/queries/followUpQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { getPlannedWateringDate } from '../../domain/care/watering';
 import type { Plant } from '../../domain/plants/plant';

@@ -1,5 +1,5 @@
-import { insertCareLogs } from '../../database/careLogQueries';
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { insertCareLogs } from '../../database/queries/careLogQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import { getDryPeriodEndDate } from '../../domain/care/keepDry';

@@ -7,7 +7,7 @@ import type { Settings } from '../../domain/settings/settings';
 import { createReminderTexts } from '../../localization/reminderTexts';
 import type { CommandContext } from '../CommandContext';
 
-export interface ReconcileRemindersInput {
+interface ReconcileRemindersInput {
   plants: Plant[];
   followUps: FollowUp[];
   settings: Settings;

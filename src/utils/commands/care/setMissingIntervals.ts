@@ -1,4 +1,4 @@
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import { hasIntervals } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { isActiveStatus, type WateringIntervals } from '../../domain/plants/plant';

@@ -1,4 +1,4 @@
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import {
   calculateSnoozedSchedule,
   getSnoozeSkipReason,

@@ -1,5 +1,5 @@
 import type { Session } from '../../database/Database';
-import { selectFollowUpsOfType } from '../../database/followUpQueries';
+import { selectFollowUpsOfType } from '../../database/queries/followUpQueries';
 import { countDaysBetween } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import {

@@ -1,5 +1,5 @@
 import type { Session } from '../../database/Database';
-import { selectFollowUpsByIds } from '../../database/followUpQueries';
+import { selectFollowUpsByIds } from '../../database/queries/followUpQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { ChangeResult } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';

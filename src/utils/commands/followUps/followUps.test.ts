@@ -6,7 +6,7 @@ import {
   seedCollection,
 } from '../../../../test/fixtures/recordFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectFollowUps } from '../../database/followUpQueries';
+import { selectFollowUps } from '../../database/queries/followUpQueries';
 import { groupFollowUps } from '../../domain/followUps/followUpGroups';
 import { editCareLog } from '../care/editCareLog';
 import { logCare, logWatering } from '../care/logCare';

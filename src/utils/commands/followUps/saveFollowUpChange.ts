@@ -3,7 +3,7 @@ import {
   deleteFollowUpRows,
   insertFollowUps,
   selectFollowUpsOfType,
-} from '../../database/followUpQueries';
+} from '../../database/queries/followUpQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import { type FollowUp, listNextRepetitions } from '../../domain/followUps/followUp';

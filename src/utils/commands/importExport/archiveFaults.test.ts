@@ -13,6 +13,7 @@ import {
   readArchiveFixture,
 } from '../../../../test/fixtures/zipFixtures';
 import { createTestContext, createTestServices } from '../../../../test/helpers/createTestContext';
+import { interceptSql } from '../../../../test/helpers/interceptSql';
 import { TaskCancelledError } from '../../common/taskControl';
 import { importArchive, previewArchive } from './importArchive';
 
@@ -25,18 +26,12 @@ const SQL_WRITE_PATTERN = /^\s*(insert|update|delete|commit)/i;
 
 /** Returns a collection with data. `failSqlWrite(n)` fails the statement after `n` more writes. */
 async function createCollection() {
-  const services = createTestServices();
-  const connection = await services.openSqlConnection();
   let remainingWriteCount = Infinity;
   let failureCount = 1;
-  services.openSqlConnection = async () => ({
-    ...connection,
-    executeSql(sql, params) {
-      if (SQL_WRITE_PATTERN.test(sql) && remainingWriteCount-- <= 0 && failureCount-- > 0) {
-        return Promise.reject(new Error('database or disk is full'));
-      }
-      return connection.executeSql(sql, params);
-    },
+  const services = interceptSql(createTestServices(), (sql) => {
+    if (SQL_WRITE_PATTERN.test(sql) && remainingWriteCount-- <= 0 && failureCount-- > 0) {
+      throw new Error('database or disk is full');
+    }
   });
   const context = await createTestContext(services);
   await importFromBytes(context, OWN_ARCHIVE);

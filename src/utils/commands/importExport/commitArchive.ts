@@ -1,8 +1,8 @@
 import type { ProgressCounter, TaskControl } from '../../common/taskControl';
 import { insertRows } from '../../database/bulkSql';
 import type { Session } from '../../database/Database';
-import { deleteEndedFollowUps } from '../../database/followUpQueries';
-import { updatePlants } from '../../database/plantQueries';
+import { deleteEndedFollowUps } from '../../database/queries/followUpQueries';
+import { updatePlants } from '../../database/queries/plantQueries';
 import {
   type ArchiveRecord,
   type ArchiveTable,
@@ -22,7 +22,7 @@ import { recordDeletedAccessionNumbers } from '../plants/recordDeletedAccessionN
 import { insertImportPlan, runImportTransaction } from './commitImportPlan';
 
 /** An import whose photo files are stored. */
-export interface StagedImport extends Omit<ResolvedImport, 'plan'> {
+interface StagedImport extends Omit<ResolvedImport, 'plan'> {
   plan: ImportPlan;
   archiveHandle: ReadHandle;
   /** Receives the number of valid rows in each batch of a streamed table. */

@@ -1,11 +1,15 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
 import { splitIntoChunks } from '../../common/splitIntoChunks';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
-import { insertCareLogs } from '../../database/careLogQueries';
 import type { DatabaseTask, Session } from '../../database/Database';
-import { insertPhotos } from '../../database/photoQueries';
-import { countPlants, insertPlants, selectRemainingCapacity } from '../../database/plantQueries';
-import { selectSettings, upsertSettings } from '../../database/settingsQueries';
+import { insertCareLogs } from '../../database/queries/careLogQueries';
+import { insertPhotos } from '../../database/queries/photoQueries';
+import {
+  countPlants,
+  insertPlants,
+  selectRemainingCapacity,
+} from '../../database/queries/plantQueries';
+import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
 import { createRecordCounts } from '../../importExport/archive/format/archiveTables';
 import { applyPlantLimit } from '../../importExport/excludePlants';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';

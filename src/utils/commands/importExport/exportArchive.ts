@@ -1,7 +1,7 @@
 import { reportError } from '../../common/reportError';
 import type { TaskControl } from '../../common/taskControl';
 import type { Database } from '../../database/Database';
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { Photo } from '../../domain/photos/photo';
 import { getFullName } from '../../domain/plants/plant';
 import {

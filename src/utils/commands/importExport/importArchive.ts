@@ -1,8 +1,8 @@
 import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
-import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
-import { selectPlantsByOriginalId } from '../../database/importExportQueries';
-import { selectRemainingCapacity } from '../../database/plantQueries';
+import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
+import { selectPlantsByOriginalId } from '../../database/queries/importExportQueries';
+import { selectRemainingCapacity } from '../../database/queries/plantQueries';
 import type { ImportTarget } from '../../importExport/archive/planning/filterImportPlan';
 import {
   type ArchivePreview,
@@ -18,7 +18,7 @@ import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
 import { commitArchive } from './commitArchive';
 import { stageArchivePlan } from './stageArchivePlan';
 
-export interface PreviewArchiveInput extends ArchiveReadingOptions {
+interface PreviewArchiveInput extends ArchiveReadingOptions {
   uri: string;
 }
 

@@ -7,7 +7,7 @@ import {
 import { previewContent } from '../../../../test/fixtures/spreadsheetFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { TaskCancelledError } from '../../common/taskControl';
-import { countPlants } from '../../database/plantQueries';
+import { countPlants } from '../../database/queries/plantQueries';
 import type { PlantRecord } from '../../domain/plants/plant';
 import { importSheet } from './importSpreadsheet';
 

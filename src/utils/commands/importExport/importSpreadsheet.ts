@@ -1,7 +1,7 @@
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
-import { selectPlants } from '../../database/plantQueries';
-import { selectSettings } from '../../database/settingsQueries';
+import { selectPlants } from '../../database/queries/plantQueries';
+import { selectSettings } from '../../database/queries/settingsQueries';
 import { excludePlants } from '../../importExport/excludePlants';
 import type { ImportMode, ImportPlan, ImportResult } from '../../importExport/importPlan';
 import { readSpreadsheet } from '../../importExport/spreadsheet/files/readSpreadsheet';

@@ -1,4 +1,4 @@
-import { selectLastChangeTime, upsertSettings } from '../../database/settingsQueries';
+import { selectLastChangeTime, upsertSettings } from '../../database/queries/settingsQueries';
 import type { ExportedArchive } from '../../importExport/archive/writing/exportedArchive';
 import type { CommandContext } from '../CommandContext';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { forEachInBatches } from '../../common/forEachInBatches';
 import type { TaskControl } from '../../common/taskControl';
-import { createLabelContent, type SheetFormat } from '../../documents/labelLayout';
+import { createLabelContent, type LabelSheetFormat } from '../../documents/labelLayout';
 import { createLabelDocument, renderLabel } from '../../documents/labelSheet';
 import type { Plant } from '../../domain/plants/plant';
 import { outputDocument, type PrintOutput } from '../../services/Printer';
@@ -9,7 +9,7 @@ import type { CommandContext } from '../CommandContext';
 
 export interface PrintLabelsInput {
   plants: Plant[];
-  sheetFormat: SheetFormat;
+  sheetFormat: LabelSheetFormat;
   output: PrintOutput;
   t: TFunction;
 }

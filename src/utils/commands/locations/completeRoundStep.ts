@@ -1,5 +1,5 @@
 import { LEAVE_DRY_DAY_COUNT } from '../../../constants/watering';
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import { addCalendarDays } from '../../domain/calendar/calendarDate';
 import { filterDuePlants } from '../../domain/care/watering';
 import type { RoundStepResult } from '../../domain/locations/wateringRound';

@@ -1,4 +1,4 @@
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { createMoveBackEdit, getMoveBackSkipReason } from '../../domain/locations/locationChange';
 import { changeCollection } from '../changeCollection';

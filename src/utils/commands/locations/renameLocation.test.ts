@@ -1,6 +1,6 @@
 import { createPlantFixture } from '../../../../test/fixtures/recordFixtures';
 import { createSeededContext } from '../../../../test/helpers/createSeededContext';
-import { selectSettings } from '../../database/settingsQueries';
+import { selectSettings } from '../../database/queries/settingsQueries';
 import { undoChange } from '../undoChange';
 import { renameLocation } from './renameLocation';
 

@@ -1,5 +1,5 @@
-import { selectPlants, updatePlants } from '../../database/plantQueries';
-import { upsertSettings } from '../../database/settingsQueries';
+import { selectPlants, updatePlants } from '../../database/queries/plantQueries';
+import { upsertSettings } from '../../database/queries/settingsQueries';
 import { isSameLocation } from '../../domain/locations/location';
 import { findMergeTarget, renameLocationColumns } from '../../domain/locations/locationChange';
 import type { UndoRecord } from '../../domain/undo';

@@ -5,7 +5,8 @@ import { toFilePath } from '../../../../test/fakes/NodeFileStore';
 import { createPickedPhotos, JPEG_PATHS } from '../../../../test/fixtures/photoFixtures';
 import { createPlantFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
 import { createTestContext, createTestServices } from '../../../../test/helpers/createTestContext';
-import { selectPhotos } from '../../database/photoQueries';
+import { interceptSql } from '../../../../test/helpers/interceptSql';
+import { selectPhotos } from '../../database/queries/photoQueries';
 import { deletePlant } from '../plants/deletePlant';
 import { addPhotos } from './addPhotos';
 import { listQueuedPhotos } from './photoQueue';
@@ -19,17 +20,13 @@ const plant = createPlantFixture();
 
 /** `faults.failingStatementIndex` fails one SQL statement, counted from the end of the setup. */
 async function createPhotoContext() {
-  const services = createTestServices();
-  const connection = await services.openSqlConnection();
   const faults = { statementCount: 0, failingStatementIndex: null };
-  const executeSql = (sql, params) =>
-    faults.statementCount++ === faults.failingStatementIndex
-      ? Promise.reject(new Error('database or disk is full'))
-      : connection.executeSql(sql, params);
-  const context = await createTestContext({
-    ...services,
-    openSqlConnection: async () => ({ ...connection, executeSql }),
+  const services = interceptSql(createTestServices(), () => {
+    if (faults.statementCount++ === faults.failingStatementIndex) {
+      throw new Error('database or disk is full');
+    }
   });
+  const context = await createTestContext(services);
   await seedCollection(context.database, { plants: [plant] });
   faults.statementCount = 0;
   return { ...context, faults };
@@ -72,6 +69,7 @@ it('stores the size and checksums of the file', async () => {
 it('keeps only the queued photo when statement N fails, for every N', async () => {
   const referenceContext = await createPhotoContext();
   await addOnePhoto(referenceContext);
+  expect(referenceContext.faults.statementCount).toBeGreaterThan(0);
 
   for (let index = 0; index < referenceContext.faults.statementCount; index += 1) {
     const context = await createPhotoContext();

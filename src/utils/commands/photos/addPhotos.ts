@@ -1,7 +1,7 @@
 import { reportError } from '../../common/reportError';
-import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
-import { insertPhotos } from '../../database/photoQueries';
-import { requirePlant, updatePlant } from '../../database/plantQueries';
+import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
+import { insertPhotos } from '../../database/queries/photoQueries';
+import { requirePlant, updatePlant } from '../../database/queries/plantQueries';
 import { getPhotoFileName, type PhotoBatch, type PickedPhoto } from '../../domain/photos/photo';
 import { ImageDecodingError } from '../../services/ImageProcessor';
 import { changeCollection } from '../changeCollection';

@@ -1,5 +1,5 @@
 import { reportError } from '../../common/reportError';
-import { deletePendingFileDeletions } from '../../database/fileJournalQueries';
+import { deletePendingFileDeletions } from '../../database/queries/fileJournalQueries';
 import type { CommandContext } from '../CommandContext';
 
 /**

@@ -3,8 +3,8 @@ import {
   requirePhoto,
   selectPhotos,
   updatePhotoDate,
-} from '../../database/photoQueries';
-import { requirePlant, updatePlant } from '../../database/plantQueries';
+} from '../../database/queries/photoQueries';
+import { requirePlant, updatePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { calendarDateSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';

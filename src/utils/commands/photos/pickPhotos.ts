@@ -1,5 +1,5 @@
 import { reportError } from '../../common/reportError';
-import { selectSettings } from '../../database/settingsQueries';
+import { selectSettings } from '../../database/queries/settingsQueries';
 import type { Timestamp } from '../../domain/calendar/calendarDate';
 import { getDateInTimeZone } from '../../domain/calendar/timeZone';
 import type { PickedPhoto } from '../../domain/photos/photo';

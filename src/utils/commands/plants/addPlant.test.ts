@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectPlants } from '../../database/plantQueries';
+import { selectPlants } from '../../database/queries/plantQueries';
 import { createPlantFields } from '../../domain/plants/plant';
 import { addPlant } from './addPlant';
 

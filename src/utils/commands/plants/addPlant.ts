@@ -1,5 +1,5 @@
-import { insertCareLogs } from '../../database/careLogQueries';
-import { insertPlants, requirePlant } from '../../database/plantQueries';
+import { insertCareLogs } from '../../database/queries/careLogQueries';
+import { insertPlants, requirePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLog, CareType } from '../../domain/care/careLog';
 import { calculateInitialSchedule } from '../../domain/care/watering';

@@ -1,6 +1,6 @@
 import { reportError } from '../../common/reportError';
-import { journalPlantFiles } from '../../database/fileJournalQueries';
-import { deletePlantRow, selectPlant } from '../../database/plantQueries';
+import { journalPlantFiles } from '../../database/queries/fileJournalQueries';
+import { deletePlantRow, selectPlant } from '../../database/queries/plantQueries';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';

@@ -1,6 +1,6 @@
 import { createPlantFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectPlants } from '../../database/plantQueries';
+import { selectPlants } from '../../database/queries/plantQueries';
 import { editPlants } from './editPlants';
 
 const deadPlant = createPlantFixture({

@@ -1,5 +1,5 @@
-import { deleteEndedFollowUps } from '../../database/followUpQueries';
-import { selectPlantsByIds } from '../../database/plantQueries';
+import { deleteEndedFollowUps } from '../../database/queries/followUpQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';

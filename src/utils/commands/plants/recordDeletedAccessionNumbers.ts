@@ -1,5 +1,5 @@
 import type { Session } from '../../database/Database';
-import { selectSettings, upsertSettings } from '../../database/settingsQueries';
+import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
 
 /** Adds `accessionNumbers` to those that are not proposed again. */
 export async function recordDeletedAccessionNumbers(

@@ -1,4 +1,4 @@
-import { updatePlants } from '../../database/plantQueries';
+import { updatePlants } from '../../database/queries/plantQueries';
 import type { Plant, PlantRecord } from '../../domain/plants/plant';
 import { applyPlantEdit, type PlantEdit } from '../../domain/plants/plantEdit';
 import type { PlantPatch } from '../../domain/undo';

@@ -1,6 +1,6 @@
 import { createPurchaseFixture } from '../../../../test/fixtures/purchaseFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectEntitlement } from '../../database/entitlementQueries';
+import { selectEntitlement } from '../../database/queries/entitlementQueries';
 import { FREE_ENTITLEMENT } from '../../domain/purchase/entitlement';
 import { buyUpgrade } from './buyUpgrade';
 

@@ -9,7 +9,7 @@ import { applyPurchases, syncEntitlement } from './syncEntitlement';
  * Google Play lists a purchase while it is `pending`. The App Store lists nothing until an approval
  * and never reports a refusal, so there the app knows only `approvalRequested`.
  */
-export type BuyOutcome = 'purchased' | 'pending' | 'approvalRequested' | 'cancelled';
+type BuyOutcome = 'purchased' | 'pending' | 'approvalRequested' | 'cancelled';
 
 async function resolveDeferredOutcome(context: CommandContext): Promise<BuyOutcome> {
   const ownership = await syncEntitlement(context).catch(reportError);

@@ -1,5 +1,5 @@
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectEntitlement } from '../../database/entitlementQueries';
+import { selectEntitlement } from '../../database/queries/entitlementQueries';
 import { AppError } from '../../domain/errors';
 import { restoreUpgrade } from './restoreUpgrade';
 

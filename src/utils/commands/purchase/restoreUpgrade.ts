@@ -3,7 +3,7 @@ import type { CommandContext } from '../CommandContext';
 import { syncEntitlement } from './syncEntitlement';
 import { withStoreTimeout } from './withStoreTimeout';
 
-export type RestoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'notFound';
+type RestoreOutcome = 'purchased' | 'pending' | 'cancelled' | 'notFound';
 
 export async function restoreUpgrade(context: CommandContext): Promise<RestoreOutcome> {
   const ownedProductIds = await withStoreTimeout('restore', context.billing.restore());

@@ -4,7 +4,7 @@ import { createPurchaseFixture } from '../../../../test/fixtures/purchaseFixture
 import { seedCollection } from '../../../../test/fixtures/recordFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { PRO_PRODUCT_ID } from '../../../constants/products';
-import { selectEntitlement } from '../../database/entitlementQueries';
+import { selectEntitlement } from '../../database/queries/entitlementQueries';
 import { entitlements } from '../../database/schema';
 import type { StorePurchase } from '../../domain/purchase/purchase';
 import type { CommandContext } from '../CommandContext';

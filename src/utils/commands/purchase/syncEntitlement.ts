@@ -1,6 +1,6 @@
 import { PRO_PRODUCT_ID } from '../../../constants/products';
 import { reportError } from '../../common/reportError';
-import { replaceEntitlement, selectEntitlement } from '../../database/entitlementQueries';
+import { replaceEntitlement, selectEntitlement } from '../../database/queries/entitlementQueries';
 import type { Timestamp } from '../../domain/calendar/calendarDate';
 import {
   filterVerifiedPurchases,

@@ -1,6 +1,6 @@
 import { createWateredPlant } from '../../../../test/fixtures/createWateredPlant';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectSettings } from '../../database/settingsQueries';
+import { selectSettings } from '../../database/queries/settingsQueries';
 import { deletePlant } from '../plants/deletePlant';
 import { initializeSeasons } from './initializeSeasons';
 

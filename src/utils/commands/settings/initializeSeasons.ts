@@ -1,11 +1,11 @@
 import { SOUTHERN_REGION_CODES } from '../../../constants/watering';
 import type { Session } from '../../database/Database';
-import { countPlants } from '../../database/plantQueries';
+import { countPlants } from '../../database/queries/plantQueries';
 import {
   hasStoredSetting,
   selectLastChangeTime,
   upsertSettings,
-} from '../../database/settingsQueries';
+} from '../../database/queries/settingsQueries';
 import type { CommandContext } from '../CommandContext';
 
 /** A used collection without a stored `seasonMode` has dates that follow the northern default. */

@@ -1,5 +1,5 @@
-import { selectPlants } from '../../database/plantQueries';
-import { upsertSettings } from '../../database/settingsQueries';
+import { selectPlants } from '../../database/queries/plantQueries';
+import { upsertSettings } from '../../database/queries/settingsQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { recalculateAutoDate } from '../../domain/care/recalculateAutoDate';
 import { areSeasonStartMonthsValid, type SeasonConfig } from '../../domain/care/seasons';

@@ -1,10 +1,10 @@
-import { selectSettings, upsertSettings } from '../../database/settingsQueries';
+import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
 import type { SeasonConfig } from '../../domain/care/seasons';
 import type { Settings } from '../../domain/settings/settings';
 import type { CommandContext } from '../CommandContext';
 
 /** Season settings affect plants, so they go through `updateSeasons`. */
-export type SettingsChanges = Partial<Omit<Settings, keyof SeasonConfig>>;
+type SettingsChanges = Partial<Omit<Settings, keyof SeasonConfig>>;
 
 /**
  * A change that depends on the current value, such as a toggle, must be a function. It receives the

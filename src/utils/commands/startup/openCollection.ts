@@ -1,6 +1,6 @@
 import { reportError } from '../../common/reportError';
-import { selectPendingFileDeletions } from '../../database/fileJournalQueries';
 import { type DatabaseOptions, openDatabase } from '../../database/openDatabase';
+import { selectPendingFileDeletions } from '../../database/queries/fileJournalQueries';
 import { listDatabaseCopies, writeDatabaseCopy } from '../../database/recovery/databaseCopies';
 import { AppError } from '../../domain/errors';
 import { DATABASE_FILE_NAME, type DatabaseFiles } from '../../services/DatabaseFiles';

@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { zeroRootPage } from '../../../../test/fixtures/databaseDamage';
 import { createCopiedCollection } from '../../../../test/helpers/copiedCollection';
-import { insertPendingFileDeletions } from '../../database/fileJournalQueries';
+import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
 import { plants } from '../../database/schema';
 import { recoverPickedPhotos } from '../photos/pickPhotos';
 import { updateSettings } from '../settings/updateSettings';

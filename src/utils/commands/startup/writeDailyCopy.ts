@@ -1,9 +1,9 @@
+import { selectLastChangeTime } from '../../database/queries/settingsQueries';
 import {
   type DatabaseCopy,
   listDatabaseCopies,
   writeDatabaseCopy,
 } from '../../database/recovery/databaseCopies';
-import { selectLastChangeTime } from '../../database/settingsQueries';
 import { getDateInTimeZone } from '../../domain/calendar/timeZone';
 import { type Clock, readClock } from '../../services/Clock';
 import type { CommandContext } from '../CommandContext';

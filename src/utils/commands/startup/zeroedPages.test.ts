@@ -7,7 +7,7 @@ import {
 } from '../../../../test/fixtures/recordFixtures';
 import { addPlantOnDate } from '../../../../test/helpers/copiedCollection';
 import { createTestContext, createTestServices } from '../../../../test/helpers/createTestContext';
-import { selectSettings } from '../../database/settingsQueries';
+import { selectSettings } from '../../database/queries/settingsQueries';
 import { exportArchive } from '../importExport/exportArchive';
 import { deletePlant } from '../plants/deletePlant';
 import { openCollection } from './openCollection';

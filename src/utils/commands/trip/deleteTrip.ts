@@ -1,4 +1,4 @@
-import { upsertSettings } from '../../database/settingsQueries';
+import { upsertSettings } from '../../database/queries/settingsQueries';
 import type { CommandContext } from '../CommandContext';
 
 /** Deletes the trip and its sheet without logging a watering. */

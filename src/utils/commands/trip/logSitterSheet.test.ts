@@ -1,9 +1,9 @@
 import { createPlantFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
 import { createTripPlan, TRIP, WEEKLY_INTERVALS } from '../../../../test/fixtures/tripFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { selectCareLogs } from '../../database/careLogQueries';
-import { selectPlant, selectPlants } from '../../database/plantQueries';
-import { selectSettings, selectSitterSheet } from '../../database/settingsQueries';
+import { selectCareLogs } from '../../database/queries/careLogQueries';
+import { selectPlant, selectPlants } from '../../database/queries/plantQueries';
+import { selectSettings, selectSitterSheet } from '../../database/queries/settingsQueries';
 import { createSitterSheet } from '../../domain/trip/tripPlan';
 import { logCare, logWatering } from '../care/logCare';
 import { deletePlant } from '../plants/deletePlant';

@@ -1,5 +1,5 @@
-import { selectSitterSheet, upsertSettings } from '../../database/settingsQueries';
-import { selectUnloggedWaterings } from '../../database/tripQueries';
+import { selectSitterSheet, upsertSettings } from '../../database/queries/settingsQueries';
+import { selectUnloggedWaterings } from '../../database/queries/tripQueries';
 import { AppError } from '../../domain/errors';
 import type { UnloggedWaterings } from '../../domain/trip/trip';
 import { mergeUndoRecords, type UndoRecord } from '../../domain/undo';

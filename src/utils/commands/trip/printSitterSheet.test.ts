@@ -9,7 +9,7 @@ import {
 } from '../../../../test/fixtures/tripFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { TaskCancelledError } from '../../common/taskControl';
-import { selectSettings, selectSitterSheet } from '../../database/settingsQueries';
+import { selectSettings, selectSitterSheet } from '../../database/queries/settingsQueries';
 import { printSitterSheet } from './printSitterSheet';
 
 const DUE_FIELDS = { ...WEEKLY_INTERVALS, nextWateringDate: '2027-07-14' };

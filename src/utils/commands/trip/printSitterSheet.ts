@@ -1,6 +1,6 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
-import { selectSitterSheet, upsertSettings } from '../../database/settingsQueries';
+import { selectSitterSheet, upsertSettings } from '../../database/queries/settingsQueries';
 import {
   createSections,
   listSheetPhotos,

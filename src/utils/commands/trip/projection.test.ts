@@ -11,7 +11,7 @@ import {
 import { createSheetOptions } from '../../../../test/fixtures/tripFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { addDays } from '../../../../test/helpers/reminderOracle';
-import { selectPlants } from '../../database/plantQueries';
+import { selectPlants } from '../../database/queries/plantQueries';
 import { isPlantDue, isReadyToResume } from '../../domain/care/watering';
 import { applyStatusRules } from '../../domain/plants/plant';
 import { planTrip } from '../../domain/trip/tripPlan';

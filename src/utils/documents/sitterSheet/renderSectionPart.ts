@@ -24,7 +24,7 @@ const LOCATION_FONT_SIZE = 9.5;
 /** The height of a row that its text leaves free. */
 const ROW_PADDING = 3;
 
-export interface RenderContext extends SheetOptions {
+interface RenderContext extends SheetOptions {
   plan: TripPlan;
   /** The CSS class that shows each photo, by file name. */
   photoClasses: ReadonlyMap<string | null, string>;

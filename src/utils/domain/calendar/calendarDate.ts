@@ -12,7 +12,7 @@ export type CalendarDate = string;
 /** An instant in ISO 8601 UTC form, as returned by `Date.prototype.toISOString`. */
 export type Timestamp = string;
 
-export interface DateParts {
+interface DateParts {
   year: number;
   /** 1 (January) to 12. */
   month: number;

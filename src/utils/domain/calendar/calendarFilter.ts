@@ -3,7 +3,7 @@ import type { FollowUp } from '../followUps/followUp';
 import { isSameLocation } from '../locations/location';
 import { isActiveStatus, type Plant } from '../plants/plant';
 
-export type PlantScope =
+type PlantScope =
   | { kind: 'all' }
   | { kind: 'plant'; plantId: string }
   /** A `null` `location` selects the plants that have none. */

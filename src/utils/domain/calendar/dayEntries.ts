@@ -36,7 +36,7 @@ export interface PlantEntry {
   note: string | null;
 }
 
-export type DayEntry = FollowUpEntry | PlantEntry;
+type DayEntry = FollowUpEntry | PlantEntry;
 
 export interface EntryGroup {
   rowType: 'group';

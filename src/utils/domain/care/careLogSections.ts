@@ -15,7 +15,7 @@ export interface WateringRun {
 
 export type CareLogEntry = CareLog | WateringRun;
 
-export interface CareLogSection {
+interface CareLogSection {
   year: number;
   entries: CareLogEntry[];
 }

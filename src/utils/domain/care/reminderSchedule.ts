@@ -20,20 +20,20 @@ export interface ReminderTexts {
   ) => Pick<Reminder, 'title' | 'body'>;
 }
 
-export interface ReminderContext {
+interface ReminderContext {
   settings: Settings;
   now: Date;
   timeZone: string;
 }
 
-export interface ScheduleInput extends ReminderContext {
+interface ScheduleInput extends ReminderContext {
   plants: Plant[];
   followUps: FollowUp[];
   texts: ReminderTexts;
 }
 
 /** Each kind has a text under `reminders.status` in the locale files. */
-export type ReminderStatus =
+type ReminderStatus =
   | { kind: 'disabled' | 'noDate' | 'timePassed' }
   | { kind: 'scheduled' | 'inSummary'; date: CalendarDate };
 

@@ -15,7 +15,7 @@ export type Activity = 'repotting' | 'photo';
 
 export type LastActivityDates = { plantId: string } & Record<Activity, CalendarDate | null>;
 
-export interface Inactivity {
+interface Inactivity {
   plant: Plant;
   /** The date of the last activity, or the acquisition date when `hasOccurred` is false. */
   sinceDate: CalendarDate;
@@ -75,7 +75,7 @@ export function calculateGenusDistribution(
   return { genusCounts, otherPlantCount: ownedPlants.length - listedPlantCount };
 }
 
-export interface CurrencySpending {
+interface CurrencySpending {
   currency: string;
   /** The latest year first. The empty year holds the plants without a purchase date. */
   amountsByYear: [year: string, priceAmount: number][];

@@ -18,7 +18,7 @@ interface Move {
 }
 
 /** The folded first word of a name, resolved against the known genera. */
-export interface Genus {
+interface Genus {
   spelling: Spelling;
   isKnown: boolean;
   /** The known genus that the word equals, or the current genera that it abbreviates. */

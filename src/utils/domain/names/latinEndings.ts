@@ -36,7 +36,7 @@ export function removeCommonSuffix(word: string): string {
   return word.replace(COMMON_SUFFIX_PATTERN, '');
 }
 
-/** Shops capitalise epithets. Stricter than `hasLatinEnding`, which also accepts "Lola". */
+/** Shops capitalize epithets. Stricter than `hasLatinEnding`, which also accepts "Lola". */
 export function isCapitalizedEpithet(word: string): boolean {
   return CAPITALIZED_EPITHET_PATTERN.test(word);
 }

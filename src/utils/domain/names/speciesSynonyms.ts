@@ -16,7 +16,7 @@ interface SynonymTables {
   epithets: SpellingIndex;
 }
 
-export interface SpeciesSynonym {
+interface SpeciesSynonym {
   parts: string[];
   distance: number;
 }

@@ -7,7 +7,7 @@ import type { CalendarDate, Timestamp } from '../calendar/calendarDate';
 
 export type PlantStatus = (typeof PLANT_STATUSES)[number];
 export type PlantSource = (typeof PLANT_SOURCES)[number];
-export type NextWateringSource = (typeof NEXT_WATERING_SOURCES)[number];
+type NextWateringSource = (typeof NEXT_WATERING_SOURCES)[number];
 
 /** Days between waterings. `null` means no watering in that season. */
 export interface WateringIntervals {

@@ -29,7 +29,7 @@ export interface GenusCount {
   plantCount: number;
 }
 
-export interface LocationCount {
+interface LocationCount {
   location: string;
   plantCount: number;
 }

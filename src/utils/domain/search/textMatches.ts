@@ -13,7 +13,7 @@ export interface SearchDocument {
 }
 
 /** Entry indexes by the kind of match. An entry is in at most one list. */
-export interface TextMatches {
+interface TextMatches {
   /** The name starts with the query. */
   namePrefix: number[];
   name: number[];

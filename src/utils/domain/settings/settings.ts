@@ -10,7 +10,7 @@ import type { PlantSort } from '../plants/plantSort';
 import type { SitterSheet, Trip } from '../trip/trip';
 
 export type Appearance = 'system' | 'light' | 'dark';
-export type PlantLayout = 'list' | 'gallery';
+type PlantLayout = 'list' | 'gallery';
 
 /** Where picked photos go: to a saved plant, or into an open plant form. */
 export type PhotoTarget = { plantId: string } | { draft: PlantDraft };

@@ -4,7 +4,7 @@ import type { SeasonConfig } from '../../domain/care/seasons';
 import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord } from '../../domain/plants/plant';
 import type { ClockReading } from '../../services/Clock';
-import type { ImportPlan, SkipReason } from '../importPlan';
+import type { ImportPlan, ImportSkipReason } from '../importPlan';
 import { createRowCompleter } from './rows/createRowCompleter';
 import { createRowConverter, type SheetImport } from './rows/createRowConverter';
 import type { SheetPlant } from './rows/readPlant';
@@ -26,7 +26,7 @@ export async function planSheetImport(
   const convertRow = createRowConverter(sheetImport, today);
   const plan: ImportPlan = { plants: [], careLogs: [], photos: [], skippedRecords: [] };
 
-  function skipRow({ rowNumber, cells }: SheetRow, reason: SkipReason): void {
+  function skipRow({ rowNumber, cells }: SheetRow, reason: ImportSkipReason): void {
     plan.skippedRecords.push({ fileName, rowNumber, reason, value: summarizeCells(cells) });
   }
 

@@ -10,7 +10,7 @@ export interface TableRow {
   hasQuoteError: boolean;
 }
 
-export interface RowParserOptions {
+interface RowParserOptions {
   /** When absent, it is detected from the first chunk. The text's own `sep=` line overrides it. */
   delimiter?: string;
   /** The text may be typed by hand, with an unescaped `"` as a ditto or inch mark. */

@@ -8,7 +8,7 @@ export interface ScannedRow {
   isComplete: boolean;
 }
 
-export interface ScanOptions {
+interface ScanOptions {
   /** `null` when the text has a single column. */
   delimiter: string | null;
   /** Reads a quote that stands alone between two cell boundaries as text. */

@@ -4,7 +4,7 @@ import { Zip, type ZipInputFile } from 'fflate';
 import { STORED_COMPRESSION_METHOD } from '../../../constants/archive';
 import { FILE_CHUNK_BYTE_SIZE, type WriteHandle } from '../../services/FileStore';
 
-export interface ZipEntryWriter {
+interface ZipEntryWriter {
   writeBytes(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,10 +1,10 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { CalendarDate, Timestamp } from '../../../domain/calendar/calendarDate';
-import type { SkippedRecord, SkipReason } from '../../importPlan';
+import type { CellParser } from '../../cells/cellParsers';
+import type { DateOrder } from '../../cells/parseDateCell';
+import type { SkippedRecord, ImportSkipReason } from '../../importPlan';
 import type { RefusalCode } from '../../ImportRefusalError';
-import type { CellParser } from '../../tables/cellParsers';
-import type { DateOrder } from '../../tables/parseDateCell';
 
 /** Fixed by the preview, so that the commit reads each row as the preview did. */
 export interface ParsingContext {
@@ -52,7 +52,7 @@ export interface ArchiveTable<Row extends ArchiveRecord = ArchiveRecord> {
     ArchiveColumn<unknown> | null
   >;
   /** For records that belong to the plant in `plantId`, and are skipped without it. */
-  ownerSkipReasons?: { unknown: SkipReason; skipped: SkipReason };
+  ownerSkipReasons?: { unknown: ImportSkipReason; skipped: ImportSkipReason };
   /** Explains an invalid cell, an empty required cell or a repeated id. */
   rejectCell(columnName: string, readCell: CellReader): RowRejection;
   /** Applies the rules that concern the whole record. */
@@ -71,7 +71,7 @@ export function copyCell(text: string): string {
   return text.split('').join('');
 }
 
-export function rejectRow(reason: SkipReason, value = ''): RowRejection {
+export function rejectRow(reason: ImportSkipReason, value = ''): RowRejection {
   return { reason, value: copyCell(value.slice(0, MAX_REPORTED_VALUE_LENGTH)) || null };
 }
 

@@ -2,12 +2,12 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { CalendarDate, Timestamp } from '../../../domain/calendar/calendarDate';
 import { serializePriceAmount } from '../../../domain/plants/price';
-import { createEnumParser, memoizeCellParser } from '../../tables/cellParsers';
-import { parseBooleanCell } from '../../tables/parseBooleanCell';
-import { parseDateCell } from '../../tables/parseDateCell';
-import { parseIntervalCell } from '../../tables/parseIntervalCell';
-import { parseCurrencyColumnCell, parsePriceCell } from '../../tables/parsePriceCell';
-import { parseTimestampCell } from '../../tables/parseTimestampCell';
+import { createEnumParser, memoizeCellParser } from '../../cells/cellParsers';
+import { parseBooleanCell } from '../../cells/parseBooleanCell';
+import { parseDateCell } from '../../cells/parseDateCell';
+import { parseIntervalCell } from '../../cells/parseIntervalCell';
+import { parseCurrencyColumnCell, parsePriceCell } from '../../cells/parsePriceCell';
+import { parseTimestampCell } from '../../cells/parseTimestampCell';
 import type { ArchiveColumn, CellReader, ParsingContext } from './archiveTable';
 import { escapeFormula } from './formulaEscape';
 

@@ -3,7 +3,7 @@ import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../../.
 import { photos, plants } from '../../../database/schema';
 import { applyStatusRules, type PlantRecord } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
-import { parsePriceCell } from '../../tables/parsePriceCell';
+import { parsePriceCell } from '../../cells/parsePriceCell';
 import { type ArchiveTable, type CellReader, rejectRow, type RowRejection } from './archiveTable';
 import {
   allowNull,

@@ -1,4 +1,4 @@
-import type { ExistingPlant } from '../../../database/importExportQueries';
+import type { ExistingPlant } from '../../../database/queries/importExportQueries';
 import { applyPlantLimit, excludePlants } from '../../excludePlants';
 import type { ImportMode } from '../../importPlan';
 import type { ArchivePlan } from './planArchive';

@@ -2,7 +2,7 @@ import type { ImportTarget } from './filterImportPlan';
 import type { ArchivePlan } from './planArchive';
 
 /** Joins a plant in the collection to a parent that the import adds. */
-export interface ParentLink {
+interface ParentLink {
   existingPlantId: string;
   parentArchiveId: string;
 }

@@ -2,10 +2,10 @@ import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ClockReading } from '../../../services/Clock';
 import type { ReadHandle } from '../../../services/FileStore';
+import { type DateAmbiguity, inferDateOrder } from '../../cells/dateOrder';
+import type { DateOrder } from '../../cells/parseDateCell';
 import type { ImportPlan } from '../../importPlan';
-import { type DateAmbiguity, inferDateOrder } from '../../tables/dateOrder';
 import type { EncodingAmbiguity } from '../../tables/encodingAmbiguity';
-import type { DateOrder } from '../../tables/parseDateCell';
 import { type ArchiveTable, isRowRejection, type ParsingContext } from '../format/archiveTable';
 import { createRecordCounts, type RecordCounts, STREAMED_TABLES } from '../format/archiveTables';
 import type { Manifest } from '../format/manifest';
@@ -33,7 +33,7 @@ export interface ArchiveReadingOptions {
   dateOrder?: DateOrder;
 }
 
-export interface ArchivePlanningOptions extends ArchiveReadingOptions, ClockReading {
+interface ArchivePlanningOptions extends ArchiveReadingOptions, ClockReading {
   timeZone: string;
   target: ImportTarget;
 }

@@ -8,7 +8,7 @@ import { listParentLinks } from './parentLinks';
 import type { ArchivePlan, ArchivePreview } from './planArchive';
 import { createIdMapping, getNewId, type IdMapping, remapPlan } from './remapIds';
 
-export interface ImportRequest {
+interface ImportRequest {
   preview: ArchivePreview;
   target: ImportTarget;
   mode: ImportMode;

@@ -2,7 +2,7 @@ import { filterImportPlan, type ImportTarget, listPresentPlants } from './filter
 import { listParentLinks } from './parentLinks';
 import type { ArchivePlan } from './planArchive';
 
-export interface PlanSummary {
+interface PlanSummary {
   presentPlantCount: number;
   /** The present plants that mode `onlyNew` links to a new parent. */
   relinkedPlantCount: number;

@@ -20,7 +20,7 @@ import { unescapeFormula } from '../format/formulaEscape';
 import { PLANTS_TABLE } from '../format/plantsTable';
 import { readTextChunks, type TextEntry } from './entryText';
 
-export interface ArchiveRow {
+interface ArchiveRow {
   rowNumber: number;
   readCell: CellReader;
   /** Set when the cells have shifted, so that none of them can be trusted. */

@@ -1,8 +1,8 @@
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ReadHandle } from '../../../services/FileStore';
+import { canDependOnDateOrder } from '../../cells/dateOrder';
 import { ImportRefusalError } from '../../ImportRefusalError';
-import { canDependOnDateOrder } from '../../tables/dateOrder';
 import { DamagedEntryError, type ZipEntry } from '../../zip/zipEntry';
 import { assertEntrySize, assertRowCount } from '../format/archiveLimits';
 import { type ArchiveTable, listColumns } from '../format/archiveTable';

@@ -1,5 +1,5 @@
 import type { Session } from '../../../database/Database';
-import { selectPhotoByteSize } from '../../../database/importExportQueries';
+import { selectPhotoByteSize } from '../../../database/queries/importExportQueries';
 import type { ArchiveTable } from '../format/archiveTable';
 import { ARCHIVE_TABLES, createRecordCounts, type RecordCounts } from '../format/archiveTables';
 

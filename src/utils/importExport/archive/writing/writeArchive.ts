@@ -7,8 +7,8 @@ import {
   selectLatestLogDate,
   selectPhotoByteSize,
   selectRowPages,
-} from '../../../database/importExportQueries';
-import { selectSettings } from '../../../database/settingsQueries';
+} from '../../../database/queries/importExportQueries';
+import { selectSettings } from '../../../database/queries/settingsQueries';
 import type { Timestamp } from '../../../domain/calendar/calendarDate';
 import type { Photo } from '../../../domain/photos/photo';
 import type { FileStore, WriteHandle } from '../../../services/FileStore';
@@ -21,7 +21,7 @@ import { countTableRows } from './exportSummary';
 import { writePhoto } from './writePhoto';
 import { writeTable } from './writeTable';
 
-export interface ArchiveSource {
+interface ArchiveSource {
   database: Database;
   fileStore: FileStore;
   exportedAt: Timestamp;

@@ -1,6 +1,6 @@
 import { parseColumnLetters } from '../columnLetters';
 
-export interface WorksheetSize {
+interface WorksheetSize {
   /** The rows that have a value. */
   rowCount: number;
   /** The cells of those rows from column A to their last cell, empty ones included. */

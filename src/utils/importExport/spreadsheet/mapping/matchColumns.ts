@@ -1,7 +1,7 @@
 import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { hasLetter } from '../../../common/text';
-import { parseIntervalCell } from '../../tables/parseIntervalCell';
-import { parseCurrencyCell, parsePriceCell } from '../../tables/parsePriceCell';
+import { parseIntervalCell } from '../../cells/parseIntervalCell';
+import { parseCurrencyCell, parsePriceCell } from '../../cells/parsePriceCell';
 import { parseSource } from '../rows/readEnumFields';
 import { isOneOf } from '../spreadsheet';
 import { type Column, matchesMostSamples } from './listColumns';

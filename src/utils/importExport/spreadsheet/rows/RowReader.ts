@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
-import type { CellParser } from '../../tables/cellParsers';
-import { hasTimeOfDay } from '../../tables/parseDateCell';
+import type { CellParser } from '../../cells/cellParsers';
+import { hasTimeOfDay } from '../../cells/parseDateCell';
 import type { ColumnField, SheetRow } from '../spreadsheet';
 
 /** The columns of a sheet, by index. */

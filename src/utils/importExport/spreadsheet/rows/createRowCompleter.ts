@@ -1,5 +1,5 @@
 import { DITTO_MARKS, EMPTY_CELL_MARKS } from '../../../../constants/spreadsheet/valueWords';
-import type { SkipReason } from '../../importPlan';
+import type { ImportSkipReason } from '../../importPlan';
 import {
   type ColumnMapping,
   getDataRows,
@@ -12,7 +12,7 @@ import { isRepeatedHeader, isTotalsLabel } from './rowKinds';
 
 export interface CompletedRow extends SheetRow {
   /** Set for a row that structures the list and is not a plant. */
-  skipReason?: SkipReason;
+  skipReason?: ImportSkipReason;
 }
 
 const dittoMarks = new Set(DITTO_MARKS.split('|'));

@@ -1,9 +1,9 @@
 import { DATE_FIELDS, NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { hasLetter } from '../../../common/text';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
-import type { SkipReason } from '../../importPlan';
-import { type DateOrderInference, inferDateOrder } from '../../tables/dateOrder';
-import type { DateOrder } from '../../tables/parseDateCell';
+import { type DateOrderInference, inferDateOrder } from '../../cells/dateOrder';
+import type { DateOrder } from '../../cells/parseDateCell';
+import type { ImportSkipReason } from '../../importPlan';
 import {
   type ColumnField,
   type ColumnMapping,
@@ -57,7 +57,7 @@ function createLayout(sheet: Sheet, { headerIndex, fields }: ColumnMapping): She
   return { headers: getHeaders(sheet, headerIndex), units: isUnitRow ? firstCells : [], fields };
 }
 
-function findSkipReason(cells: string[], name: string, headers: string[]): SkipReason | null {
+function findSkipReason(cells: string[], name: string, headers: string[]): ImportSkipReason | null {
   if (name === '')
     return isTotalsLabel(cells.find(hasLetter) ?? '') ? 'totalsRow' : 'plantNameMissing';
   if (isTotalsLabel(name)) return 'totalsRow';
@@ -71,7 +71,7 @@ function findSkipReason(cells: string[], name: string, headers: string[]): SkipR
 export function createRowConverter(
   { sheet, mapping, dateOrder, defaultCurrency }: SheetImport,
   today: CalendarDate,
-): (row: CompletedRow) => SheetPlant | SkipReason {
+): (row: CompletedRow) => SheetPlant | ImportSkipReason {
   const layout = createLayout(sheet, mapping);
   const priceFormat = inferPriceFormat(
     getHeaderWithUnit(layout, 'priceAmount'),

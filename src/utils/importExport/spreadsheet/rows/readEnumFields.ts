@@ -11,10 +11,10 @@ import {
   type PlantSource,
   type PlantStatus,
 } from '../../../domain/plants/plant';
-import { type CellParser, memoizeCellParser } from '../../tables/cellParsers';
-import { createWordIndex } from '../../tables/createWordIndex';
+import { type CellParser, memoizeCellParser } from '../../cells/cellParsers';
+import { createWordIndex } from '../../cells/createWordIndex';
+import { parseBooleanCell } from '../../cells/parseBooleanCell';
 import { normalizeHeader } from '../../tables/normalizeHeader';
-import { parseBooleanCell } from '../../tables/parseBooleanCell';
 import { isStatusDateHeader } from '../mapping/matchHeader';
 import { getHeader, type RowReader, type SheetLayout } from './RowReader';
 

@@ -1,10 +1,10 @@
 import type { WateringIntervals } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
-import { type CellParser, memoizeCellParser } from '../../tables/cellParsers';
-import { findIntervalUnit, parseIntervalCell } from '../../tables/parseIntervalCell';
+import { type CellParser, memoizeCellParser } from '../../cells/cellParsers';
+import { findIntervalUnit, parseIntervalCell } from '../../cells/parseIntervalCell';
 import { getHeaderWithUnit, type RowReader, type SheetLayout } from './RowReader';
 
-export type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;
+type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;
 
 /** A header such as "Interval (weeks)" gives the unit of its column. */
 export function createIntervalParsers(layout: SheetLayout): IntervalParsers {

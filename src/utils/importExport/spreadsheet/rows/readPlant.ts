@@ -4,14 +4,14 @@ import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { CareLog } from '../../../domain/care/careLog';
 import { isActiveStatus, type PlantFields } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
-import { memoizeCellParser } from '../../tables/cellParsers';
-import { type DateOrder, parseDateCell } from '../../tables/parseDateCell';
+import { memoizeCellParser } from '../../cells/cellParsers';
+import { type DateOrder, parseDateCell } from '../../cells/parseDateCell';
 import { createStatusReader, readSource } from './readEnumFields';
 import { createIntervalParsers, readIntervals } from './readIntervals';
 import { createPriceReader, type PriceFormat } from './readPrice';
 import type { RowReader, SheetLayout } from './RowReader';
 
-export interface CellFormats {
+interface CellFormats {
   dateOrder: DateOrder;
   priceFormat: PriceFormat;
   today: CalendarDate;

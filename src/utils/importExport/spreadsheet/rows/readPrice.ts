@@ -1,14 +1,14 @@
 import { FREE_PRICE_WORDS } from '../../../../constants/spreadsheet/valueWords';
 import type { PlantFields } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
-import { memoizeCellParser } from '../../tables/cellParsers';
-import { normalizeHeader } from '../../tables/normalizeHeader';
+import { memoizeCellParser } from '../../cells/cellParsers';
 import {
   parseCurrencyCell,
   parseCurrencyColumnCell,
   parsePriceCell,
   type PriceCell,
-} from '../../tables/parsePriceCell';
+} from '../../cells/parsePriceCell';
+import { normalizeHeader } from '../../tables/normalizeHeader';
 import type { RowReader } from './RowReader';
 
 /** The format inferred from all cells of a price column. */

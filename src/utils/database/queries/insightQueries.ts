@@ -1,9 +1,9 @@
 import { count, gte, sql } from 'drizzle-orm';
-import { type CalendarMonth, getFirstDate } from '../domain/calendar/calendarMonth';
-import type { LastActivityDates, MonthlyCareCount } from '../domain/insights/insights';
-import { mapValuesToRows } from './bulkSql';
-import type { Session } from './Database';
-import { careLogs, plants } from './schema';
+import { type CalendarMonth, getFirstDate } from '../../domain/calendar/calendarMonth';
+import type { LastActivityDates, MonthlyCareCount } from '../../domain/insights/insights';
+import { mapValuesToRows } from '../bulkSql';
+import type { Session } from '../Database';
+import { careLogs, plants } from '../schema';
 
 export async function selectMonthlyCareCounts(
   session: Session,

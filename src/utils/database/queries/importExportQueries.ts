@@ -1,11 +1,11 @@
 import { getTableColumns, max, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { CalendarDate } from '../domain/calendar/calendarDate';
-import type { PlantRecord } from '../domain/plants/plant';
-import { mapValuesToRows } from './bulkSql';
-import type { Session } from './Database';
-import { careLogs, photos, plants } from './schema';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { PlantRecord } from '../../domain/plants/plant';
+import { mapValuesToRows } from '../bulkSql';
+import type { Session } from '../Database';
+import { careLogs, photos, plants } from '../schema';
 
 /** What an import needs to know of a plant in the collection. */
 export type ExistingPlant = Pick<

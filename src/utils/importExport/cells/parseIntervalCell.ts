@@ -8,7 +8,7 @@ import {
 import { foldText } from '../../common/text';
 import { createWordIndex } from './createWordIndex';
 
-export type IntervalUnit = keyof typeof INTERVAL_UNIT_DAY_COUNTS;
+type IntervalUnit = keyof typeof INTERVAL_UNIT_DAY_COUNTS;
 
 const UNIT_COUNT = String.raw`(?:(\d+)(?:[.,]0+)?)?`;
 const UNIT_WORD = String.raw`(\p{L}*?)\.?`;

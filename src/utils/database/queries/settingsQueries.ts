@@ -1,14 +1,14 @@
 import { eq, notInArray, sql } from 'drizzle-orm';
-import type { Timestamp } from '../domain/calendar/calendarDate';
-import { AppError } from '../domain/errors';
+import type { Timestamp } from '../../domain/calendar/calendarDate';
+import { AppError } from '../../domain/errors';
 import {
   DEFAULT_SETTINGS,
   type Settings,
   type UnobservedSettings,
-} from '../domain/settings/settings';
-import type { SitterSheet } from '../domain/trip/trip';
-import type { Session } from './Database';
-import { settings } from './schema';
+} from '../../domain/settings/settings';
+import type { SitterSheet } from '../../domain/trip/trip';
+import type { Session } from '../Database';
+import { settings } from '../schema';
 
 const UNOBSERVED_KEYS: (keyof UnobservedSettings)[] = ['lastChangeAt', 'sitterSheet'];
 

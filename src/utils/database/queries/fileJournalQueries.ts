@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { isInList } from './bulkSql';
-import type { Session } from './Database';
-import { pendingFileDeletions, photos } from './schema';
+import { isInList } from '../bulkSql';
+import type { Session } from '../Database';
+import { pendingFileDeletions, photos } from '../schema';
 
 export async function selectPendingFileDeletions(session: Session): Promise<string[]> {
   const rows = await session.select().from(pendingFileDeletions);

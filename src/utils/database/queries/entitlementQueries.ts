@@ -1,6 +1,6 @@
-import { type Entitlement, FREE_ENTITLEMENT } from '../domain/purchase/entitlement';
-import type { Session } from './Database';
-import { entitlements } from './schema';
+import { type Entitlement, FREE_ENTITLEMENT } from '../../domain/purchase/entitlement';
+import type { Session } from '../Database';
+import { entitlements } from '../schema';
 
 export async function selectEntitlement(session: Session): Promise<Entitlement> {
   const [entitlement] = await session.select().from(entitlements);

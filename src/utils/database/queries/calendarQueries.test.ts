@@ -2,8 +2,8 @@ import {
   createCareLogFixture,
   createPlantFixture,
   seedCollection,
-} from '../../../test/fixtures/recordFixtures';
-import { createTestContext } from '../../../test/helpers/createTestContext';
+} from '../../../../test/fixtures/recordFixtures';
+import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { selectCareLogsOnDate } from './calendarQueries';
 
 const DATE = '2027-07-01';

@@ -1,12 +1,12 @@
 import { and, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
-import { PLANT_STATUSES } from '../../constants/plants';
-import type { CareType } from '../domain/care/careLog';
-import type { FollowUp } from '../domain/followUps/followUp';
-import { isActiveStatus } from '../domain/plants/plant';
-import { insertRows, isInList, mapValuesToRows } from './bulkSql';
-import type { Session } from './Database';
-import { followUps, plants } from './schema';
+import { PLANT_STATUSES } from '../../../constants/plants';
+import type { CareType } from '../../domain/care/careLog';
+import type { FollowUp } from '../../domain/followUps/followUp';
+import { isActiveStatus } from '../../domain/plants/plant';
+import { insertRows, isInList, mapValuesToRows } from '../bulkSql';
+import type { Session } from '../Database';
+import { followUps, plants } from '../schema';
 
 const INACTIVE_STATUSES = PLANT_STATUSES.filter((status) => !isActiveStatus(status));
 

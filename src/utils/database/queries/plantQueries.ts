@@ -1,16 +1,16 @@
 import { count, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import { MAX_CALENDAR_DATE } from '../../constants/limits';
-import { appendValue } from '../common/multimap';
-import type { CalendarDate } from '../domain/calendar/calendarDate';
+import { MAX_CALENDAR_DATE } from '../../../constants/limits';
+import { appendValue } from '../../common/multimap';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 
-import { AppError } from '../domain/errors';
-import type { Plant, PlantRecord } from '../domain/plants/plant';
-import { calculateRemainingCapacity } from '../domain/purchase/entitlement';
-import type { PlantPatch } from '../domain/undo';
-import { insertRows, isInList, mapValuesToRows, updateRows } from './bulkSql';
-import type { Session } from './Database';
+import { AppError } from '../../domain/errors';
+import type { Plant, PlantRecord } from '../../domain/plants/plant';
+import { calculateRemainingCapacity } from '../../domain/purchase/entitlement';
+import type { PlantPatch } from '../../domain/undo';
+import { insertRows, isInList, mapValuesToRows, updateRows } from '../bulkSql';
+import type { Session } from '../Database';
+import { plants } from '../schema';
 import { selectEntitlement } from './entitlementQueries';
-import { plants } from './schema';
 
 // A clock that was set wrongly leaves logs dated after today. A query that takes `today` leaves
 // them out of `lastWateringDate`, so every caller that schedules or shows a watering passes it.

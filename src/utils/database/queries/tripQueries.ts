@@ -1,15 +1,15 @@
 import { and, eq } from 'drizzle-orm';
-import type { CalendarDate } from '../domain/calendar/calendarDate';
-import { filterActivePlants } from '../domain/plants/plant';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { filterActivePlants } from '../../domain/plants/plant';
 import {
   listElapsedSheetDays,
   type SitterSheet,
   type UnloggedWaterings,
   type WateringDay,
-} from '../domain/trip/trip';
-import type { Session } from './Database';
+} from '../../domain/trip/trip';
+import type { Session } from '../Database';
+import { careLogs } from '../schema';
 import { selectPlantsByIds } from './plantQueries';
-import { careLogs } from './schema';
 
 async function selectWateredPlantIds(session: Session, date: CalendarDate): Promise<Set<string>> {
   const rows = await session

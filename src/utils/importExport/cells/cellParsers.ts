@@ -1,5 +1,5 @@
 import { memoizeByText } from '../../common/memoizeByText';
-import { normalizeHeader } from './normalizeHeader';
+import { normalizeHeader } from '../tables/normalizeHeader';
 
 export type CellParser<Value> = (text: string) => Value | null;
 

@@ -1,12 +1,12 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { CalendarDate } from '../domain/calendar/calendarDate';
-import { AppError } from '../domain/errors';
-import type { Photo } from '../domain/photos/photo';
-import { insertRows } from './bulkSql';
-import type { Session } from './Database';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { AppError } from '../../domain/errors';
+import type { Photo } from '../../domain/photos/photo';
+import { insertRows } from '../bulkSql';
+import type { Session } from '../Database';
+import { photos } from '../schema';
 import { deletePendingFileDeletions, insertPendingFileDeletions } from './fileJournalQueries';
-import { photos } from './schema';
 
 /** Returns the plant's photos, the newest first. */
 export function selectPhotos(session: Session, plantId: string): Promise<Photo[]> {

@@ -1,10 +1,10 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { CareLog, CareLogFields } from '../domain/care/careLog';
-import { AppError } from '../domain/errors';
-import { insertRows, isInList } from './bulkSql';
-import type { Session } from './Database';
-import { careLogs } from './schema';
+import type { CareLog, CareLogFields } from '../../domain/care/careLog';
+import { AppError } from '../../domain/errors';
+import { insertRows, isInList } from '../bulkSql';
+import type { Session } from '../Database';
+import { careLogs } from '../schema';
 
 /** Returns the plant's logs, the latest first. */
 export function selectCareLogs(session: Session, plantId: string): Promise<CareLog[]> {

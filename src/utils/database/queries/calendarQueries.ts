@@ -1,12 +1,12 @@
 import { and, between, eq, inArray, isNull, or, type SQL, sql } from 'drizzle-orm';
-import type { CalendarDate } from '../domain/calendar/calendarDate';
-import type { CalendarMonth } from '../domain/calendar/calendarMonth';
-import type { DayCareLog } from '../domain/calendar/dayEntries';
-import type { CareTypesByDate } from '../domain/calendar/daySummary';
-import type { CareType } from '../domain/care/careLog';
-import { isInList, mapValuesToRows } from './bulkSql';
-import type { Session } from './Database';
-import { careLogs, plants } from './schema';
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { CalendarMonth } from '../../domain/calendar/calendarMonth';
+import type { DayCareLog } from '../../domain/calendar/dayEntries';
+import type { CareTypesByDate } from '../../domain/calendar/daySummary';
+import type { CareType } from '../../domain/care/careLog';
+import { isInList, mapValuesToRows } from '../bulkSql';
+import type { Session } from '../Database';
+import { careLogs, plants } from '../schema';
 
 /** An omitted field matches every log. */
 export interface CareLogCriteria {
