@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createPlantFixtures } from '../fixtures/recordFixtures';
 import { waitForRows } from '../helpers/appAssertions';
 import { renderApp } from '../helpers/renderApp';
-import { chooseOption, openTab, pressButton, setSwitch } from '../helpers/userActions';
+import { openPlant, openTab, pressButton, setSwitch } from '../helpers/userActions';
 
 async function waterFirstPlant() {
   const plants = createPlantFixtures(2, { intervalSummer: 7, nextWateringDate: '2027-07-09' });
@@ -32,15 +32,15 @@ it('confirms an undo', async () => {
   expect(await screen.findByText('Undone: Plant 1 watered')).toBeOnTheScreen();
 });
 
+// A form, a sheet or a new toast also removes Undo, so the write must involve none of them.
 it('withdraws Undo at the next write to the collection', async () => {
   const app = await waterFirstPlant();
-  await openTab('Settings');
-  await pressButton(/^Seasons/);
-  await chooseOption('Southern hemisphere');
+  await openPlant('Plant 1');
+  await pressButton(/Every 7 days in summer/);
   const undoButton = screen.getByRole('button', { name: 'Undo' });
 
-  await pressButton('Save');
-  await waitForSetting(app, 'seasonMode', 'south');
+  await setSwitch('Remind me', true);
+  await waitForRows(app, 'SELECT reminder_enabled FROM plants', [[1], [0]]);
 
   expect(undoButton).not.toBeOnTheScreen();
 });

@@ -33,7 +33,7 @@ test('the month follows a drag', async ({ page }) => {
   await expect.poll(async () => (await findDay(page).boundingBox()).x).toBeLessThan(startX - 100);
 });
 
-test('a swipe shows the next month without pressing the day under it', async ({ page }) => {
+test('a swipe that ends over a day shows the next month', async ({ page }) => {
   await dragMonthLeft(page);
 
   await page.mouse.up();

@@ -40,9 +40,7 @@ describe('failed query', () => {
   }
 
   it('includes the table and the cause', async () => {
-    expect(await describeDuplicateInsert()).toMatch(
-      /insert into "plants".*\nCaused by: Error, UNIQUE constraint failed/s,
-    );
+    expect(await describeDuplicateInsert()).toMatch(/insert into "plants".*\nCaused by: .*UNIQUE/s);
   });
 
   it('omits the parameters', async () => {

@@ -67,7 +67,7 @@ describe('the content', () => {
     ]);
   });
 
-  it('has one box per watering, and none for a dry plant', async () => {
+  it('has one checkbox per watering, and none for a dry plant', async () => {
     const html = await printPlants([...createPlantFixtures(200, DUE_FIELDS), createPlantFixture()]);
 
     expect(html.match(/class="checkbox"/g)).toHaveLength(400);
@@ -132,13 +132,13 @@ describe('photos', () => {
     expect(await context.fileStore.listFileNames('temporary')).toEqual([]);
   });
 
-  it('prints a blank for a missing file', async () => {
+  it('prints a placeholder for a missing file', async () => {
     expect(await printPlants([createDuePlant({ coverFileName: 'missing.jpg' })])).toContain(
       'class="photo "',
     );
   });
 
-  it('prints a blank for a damaged file', async () => {
+  it('prints a placeholder for a damaged file', async () => {
     expect(await printPlants([createPlantWithPhoto('not a JPEG')])).toContain('class="photo "');
   });
 });

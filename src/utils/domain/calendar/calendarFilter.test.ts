@@ -39,13 +39,13 @@ describe('filterFollowUps', () => {
   const treatment = createFollowUpFixture(agave, { type: 'pesticide' });
   const fertilizing = createFollowUpFixture(lithops, { type: 'fertilizing' });
 
-  it('keeps those of the care type', () => {
+  it('keeps the follow-ups of the care type', () => {
     const filter = resolveFilter(ALL_PLANTS_SCOPE, 'fertilizing');
 
     expect(filterFollowUps([treatment, fertilizing], filter)).toEqual([fertilizing]);
   });
 
-  it('keeps those of the location', () => {
+  it('keeps the follow-ups of the location', () => {
     const filter = resolveFilter({ kind: 'location', location: 'Étagère' });
 
     expect(filterFollowUps([treatment, fertilizing], filter)).toEqual([treatment]);

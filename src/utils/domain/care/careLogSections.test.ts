@@ -26,9 +26,9 @@ function listEntrySizes(careLogs) {
 }
 
 it.each([
-  ['folds three waterings', [REPOTTING, WATERING, WATERING, WATERING], [1, 3]],
-  ['does not fold two waterings', [REPOTTING, WATERING, WATERING], [1, 1, 1]],
-  ['does not fold the newest log', [WATERING, WATERING, WATERING, WATERING], [1, 3]],
+  ['collapses three waterings', [REPOTTING, WATERING, WATERING, WATERING], [1, 3]],
+  ['does not collapse two waterings', [REPOTTING, WATERING, WATERING], [1, 1, 1]],
+  ['does not collapse the newest log', [WATERING, WATERING, WATERING, WATERING], [1, 3]],
   ['ends a run at a note', [REPOTTING, WATERING, WATERING_WITH_NOTE, WATERING], [1, 1, 1, 1]],
 ])('%s', (_, fieldsList, expectedSizes) => {
   expect(listEntrySizes(createLogs(fieldsList))).toEqual([expectedSizes]);

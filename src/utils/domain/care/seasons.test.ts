@@ -36,7 +36,10 @@ it.each([
 it('lists season starts that are the first day of their season', () => {
   fc.assert(
     fc.property(calendarDateArbitrary, seasonConfigArbitrary, (today, config) => {
-      for (const { season, date } of listNextSeasonStarts(today, config)) {
+      const seasonStarts = listNextSeasonStarts(today, config);
+
+      expect(seasonStarts).toHaveLength(4);
+      for (const { season, date } of seasonStarts) {
         expect(getSeasonOfDate(date, config)).toBe(season);
         expect(getSeasonOfDate(addCalendarDays(date, -1), config)).not.toBe(season);
       }

@@ -75,8 +75,8 @@ describe('formatBotanicalName', () => {
     const removeQuotes = (text: string): string => text.replace(/['"‘’]/g, '');
 
     fc.assert(
-      fc.property(phrase, phrase, (rest, variety) => {
-        const name = `Aloe ${rest}`;
+      fc.property(phrase, phrase, (suffix, variety) => {
+        const name = `Aloe ${suffix}`;
         const text = formatBotanicalName({ name, variety })
           .map((segment) => segment.text)
           .join('');

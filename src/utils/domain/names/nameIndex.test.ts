@@ -9,14 +9,17 @@ function createFields(input: NameInput): PlantNameFields {
   return { name: '', variety: null, fieldNumber: null, ...overrides };
 }
 
-function getMatchType(owned: NameInput, query: NameInput): MatchType {
-  const [match] = findNameMatches(createNameIndex([createFields(owned)]), createFields(query));
+function getMatchType(ownedFields: NameInput, query: NameInput): MatchType {
+  const [match] = findNameMatches(
+    createNameIndex([createFields(ownedFields)]),
+    createFields(query),
+  );
   return match?.matchType ?? 'none';
 }
 
 const PAIRS_BY_MATCH_TYPE: Record<MatchType, [string, string, string][]> = {
   exact: [
-    ['a genus cut to a few letters', 'Gymnocalycium baldianum', 'gymno baldianum'],
+    ['an abbreviated genus', 'Gymnocalycium baldianum', 'gymno baldianum'],
     ['the initial of an unlisted genus', 'Begonia venosa', 'B. venosa'],
     ['an initial that is also a rank', 'Ferocactus glaucescens', 'F. glaucescens'],
     ['an initial that is also a hybrid sign', 'Xerosicyos danguyi', 'X. danguyi'],
@@ -90,22 +93,24 @@ describe.each(Object.entries(PAIRS_BY_MATCH_TYPE))('match type %s', (matchType, 
 });
 
 describe('the fieldNumber field', () => {
-  const owned = { name: 'Lithops aucampiae', fieldNumber: 'C046' };
+  const ownedFields = { name: 'Lithops aucampiae', fieldNumber: 'C046' };
 
   it('equals the same number in the name', () => {
-    expect(getMatchType(owned, 'Lithops aucampiae C 46')).toBe('exact');
+    expect(getMatchType(ownedFields, 'Lithops aucampiae C 46')).toBe('exact');
   });
 
   it('makes the match fuzzy if the numbers differ', () => {
-    expect(getMatchType(owned, { ...owned, fieldNumber: 'C173' })).toBe('fuzzy');
+    expect(getMatchType(ownedFields, { ...ownedFields, fieldNumber: 'C173' })).toBe('fuzzy');
   });
 
   it('is ignored if the query states no number', () => {
-    expect(getMatchType(owned, 'Lithops aucampiae')).toBe('exact');
+    expect(getMatchType(ownedFields, 'Lithops aucampiae')).toBe('exact');
   });
 
   it('counts once if the name repeats it', () => {
-    expect(getMatchType(owned, { ...owned, name: 'Lithops aucampiae C46' })).toBe('exact');
+    expect(getMatchType(ownedFields, { ...ownedFields, name: 'Lithops aucampiae C46' })).toBe(
+      'exact',
+    );
   });
 });
 
@@ -144,8 +149,8 @@ describe('findNameMatches', () => {
   it('matches any text exactly, however it is split between name and variety', () => {
     const text = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }));
     fc.assert(
-      fc.property(text, text, (rest, variety) => {
-        const name = `a${rest}`;
+      fc.property(text, text, (suffix, variety) => {
+        const name = `a${suffix}`;
         expect(getMatchType({ name, variety }, `${name} ${variety}`)).toBe('exact');
       }),
     );

@@ -54,7 +54,7 @@ it('omits unchanged fields from an edit', () => {
 describe('a dead plant that is marked as given away', () => {
   const deathFields = { status: 'dead', statusChangedDate: '2026-02-03', statusReason: 'Rot' };
 
-  it('loses the date and the cause of its death', () => {
+  it('has no date or cause of death', () => {
     expect(editPlant(deathFields, { status: 'given_away' })).toMatchObject({
       statusChangedDate: '2027-07-10',
       statusReason: null,

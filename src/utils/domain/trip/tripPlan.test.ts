@@ -41,7 +41,7 @@ describe('before the departure', () => {
       { nextWateringDate: '2027-07-11', nextWateringSource: 'manual' },
     ],
     [
-      'would lose over a third of its interval',
+      'would be early by over a third of its interval',
       { nextWateringDate: '2027-07-12', intervalSummer: 5 },
     ],
     ['rests on the departure date', { nextWateringDate: '2027-07-11', intervalSummer: null }],

@@ -152,7 +152,7 @@ describe('refusals', () => {
     ['a file that is not a ZIP', createJpegBytes(), 'notAnExport', {}],
     ['a truncated export', readArchiveFixture('format-1.zip').subarray(0, 3000), 'notAnExport', {}],
     [
-      'two exports side by side',
+      'two exports in sibling directories',
       createZip({
         ...renameEntries((name) => `a/${name}`),
         ...renameEntries((name) => `b/${name}`),

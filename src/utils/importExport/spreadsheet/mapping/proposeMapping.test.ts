@@ -11,9 +11,13 @@ describe('header row', () => {
     ['below a title that starts with a genus', ['Haworthia list,', 'Name,Pot', 'Haworthia,7'], 1],
     ['below the title of a single column', ['My plants', 'Name', 'Aloe vera'], 1],
     ['in an unsupported language', ['Naam,Prijs', 'Aloe vera,3', 'Agave parryi,9'], 0],
-    ['nowhere in a column of names', ['Haworthia species', 'Jade plant', 'No name'], null],
-    ['nowhere when the first plant has a common name', ['Jade,Sill', 'Aloe vera,Patio'], null],
-    ['nowhere when values are header words', ['Aeonium,Nursery,Winter', 'Aloe,Shop,Summer'], null],
+    ['in no row of a column of names', ['Haworthia species', 'Jade plant', 'No name'], null],
+    ['in no row when the first plant has a common name', ['Jade,Sill', 'Aloe vera,Patio'], null],
+    [
+      'in no row when values are header words',
+      ['Aeonium,Nursery,Winter', 'Aloe,Shop,Summer'],
+      null,
+    ],
     [
       'above rows that name more fields',
       ['Plant,Type,Rest', 'Jade,Succulent,Summer', 'Lola,Cultivar,Winter'],
@@ -27,27 +31,27 @@ describe('header row', () => {
     ['below a title as wide as it', ['Kept by,me', 'Plant,Price', 'Jade,3'], 1],
     ['above numbered names', ['Plant,Light', 'Plant 1,Full', 'Plant 2,Low'], 0],
     [
-      'nowhere when common names have header words beside them',
+      'in no row when common names have header words beside them',
       ['Jade,Shop,Summer', 'Panda,Nursery,Winter'],
       null,
     ],
     [
-      'nowhere when one later row has header words',
+      'in no row when one later row has header words',
       ['Jade,Gift,None', 'Panda,Shop,Summer', 'Lola,Swap,None'],
       null,
     ],
     [
-      'nowhere when a column title is a value of one later row',
+      'in no row when a column title is a value of one later row',
       ['Jade,Hybrid,3', 'Panda,Species,4', 'Lola,Hybrid,5'],
       null,
     ],
     [
-      'nowhere when a column title is a repeated value',
+      'in no row when a column title is a repeated value',
       ['Jade,Species,Hall', 'Lola,Hybrid,Porch', 'Ghost,Hybrid,Hall', 'Panda,Species,Sill'],
       null,
     ],
     ['above a repetition of itself', ['Name,Pot', 'Jade,clay', 'Name,Pot', 'Panda,tin'], 0],
-    ['nowhere when a value is a plant category', ['Jade,Succulent', 'Pothos,Vine'], null],
+    ['in no row when a value is a plant category', ['Jade,Succulent', 'Pothos,Vine'], null],
   ])('is found %s', (_description, lines, expectedIndex) => {
     expect(proposeForLines(...lines).headerIndex).toBe(expectedIndex);
   });
