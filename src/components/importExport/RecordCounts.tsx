@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
-
 import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 
-const RECORD_TYPES = ['plants', 'careLogs', 'photos'] as const;
+const RECORD_TYPES = ['plants', 'careLogs', 'photos', 'followUps'] as const;
 
 /** The largest count that fits a tile in the display font on a 320 pt screen. */
 const MAX_DISPLAY_COUNT = 9999;
@@ -23,9 +22,13 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
   const { formatNumber } = useFormatters();
   const countVariant = Math.max(...Object.values(counts)) > MAX_DISPLAY_COUNT ? 'title' : 'display';
   const isStacked = useIsStackedLayout();
+  // Follow-ups are optional, so a collection without any gets no tile for them.
+  const hasFollowUps = counts.followUps > 0;
+  const recordTypes = RECORD_TYPES.filter((type) => type !== 'followUps' || hasFollowUps);
+  const columnStyle = hasFollowUps ? styles.halfWidth : styles.thirdWidth;
   return (
     <View style={[styles.tiles, !isStacked && styles.row]}>
-      {RECORD_TYPES.map((recordType) => {
+      {recordTypes.map((recordType) => {
         const count = counts[recordType];
         const label = t(`archive.counts.${variant}.${recordType}`, { count });
         return (
@@ -33,7 +36,7 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
             key={recordType}
             accessible
             aria-label={`${formatNumber(count)} ${label}`}
-            style={[styles.tile, !isStacked && styles.column]}
+            style={[styles.tile, !isStacked && columnStyle]}
           >
             <Text variant={countVariant} align="center" numberOfLines={1} adjustsFontSizeToFit>
               {formatNumber(count)}
@@ -50,7 +53,8 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
 
 const styles = StyleSheet.create({
   tiles: { gap: 8 },
-  row: { flexDirection: 'row' },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  halfWidth: { flexGrow: 1, flexBasis: '45%' },
+  thirdWidth: { flexGrow: 1, flexBasis: '30%' },
   tile: { gap: 0, paddingHorizontal: 4, paddingVertical: 12 },
 });

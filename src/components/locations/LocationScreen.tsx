@@ -7,6 +7,7 @@ import { useSettings } from '../../hooks/settings/useSettings';
 import { endSelection, useIsSelecting } from '../../hooks/stores/useSelectionStore';
 import { useBackButton } from '../../hooks/ui/useBackButton';
 import { useToday } from '../../hooks/useToday';
+import { isPlantResting } from '../../utils/domain/care/snooze';
 import { filterDuePlants, getPlannedWateringDate } from '../../utils/domain/care/watering';
 import type { RootScreenProps } from '../navigation/routes';
 import { BulkActionsButton } from '../plants/list/BulkActionsButton';
@@ -58,6 +59,7 @@ export function LocationScreen({ route }: RootScreenProps<'Location'>): ReactEle
           <PlantRow
             plant={plant}
             plannedDate={getPlannedWateringDate(plant, today, settings)}
+            isResting={isPlantResting(plant, today, settings)}
             sectionKey="all"
             extraField={null}
             isLocationHidden

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { groupByMoveBackDestination } from '../../utils/domain/locations/locationChange';
+import {
+  canMoveBack,
+  groupByMoveBackDestination,
+} from '../../utils/domain/locations/locationChange';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { RowCard } from '../ui/layout/Card';
 import { ListRow } from '../ui/layout/ListRow';
@@ -41,7 +44,7 @@ export function MoveBackRow({ plants, isDisabled }: MoveBackRowProps): ReactElem
       </RowCard>
       {isSheetOpen && (
         <MoveBackSheet
-          plantIds={plants.map(({ id }) => id)}
+          plantIds={plants.filter(canMoveBack).map(({ id }) => id)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

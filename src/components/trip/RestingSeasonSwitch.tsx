@@ -23,7 +23,7 @@ export function RestingSeasonSwitch({
   return (
     <RowCard>
       <SwitchRow
-        icon="sleep"
+        icon="weather-night"
         tone="dormant"
         label={t('trip.skipRest')}
         description={t('trip.dueWhileResting', { count: plantCount })}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { countDaysBetween } from '../../utils/domain/calendar/calendarDate';
 import {
   type FollowUpGroup,
   listRepeatDayCounts,
 } from '../../utils/domain/followUps/followUpGroups';
 import { getFullName } from '../../utils/domain/plants/plant';
 import { joinDetails } from '../../utils/localization/joinDetails';
+import { usePlantFormatters } from '../plants/usePlantFormatters';
 import { usePlants } from '../plants/usePlants';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
@@ -24,15 +24,15 @@ interface FollowUpTexts {
 export function useFollowUpTexts(group: FollowUpGroup): FollowUpTexts {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const { describeDueDate } = usePlantFormatters();
   const today = useToday();
   const plants = usePlants();
   const { type, dueDate, plantIds } = group;
-  const overdueDayCount = countDaysBetween(dueDate, today);
   const singlePlant = plantIds.length === 1 && plants.find(({ id }) => id === plantIds[0]);
   return {
     title: t(`followUps.action.${type}`),
     dateText: dueDate === today ? t('common.today') : formatDate(dueDate, 'dayMonth'),
-    overdueText: overdueDayCount > 0 ? t('watering.daysLate', { count: overdueDayCount }) : null,
+    overdueText: dueDate < today ? describeDueDate(dueDate) : null,
     intervalText: joinDetails(
       listRepeatDayCounts(group).map((count) => t('followUps.interval', { count })),
     ),

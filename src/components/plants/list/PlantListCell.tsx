@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useSettings } from '../../../hooks/settings/useSettings';
 import { useToday } from '../../../hooks/useToday';
+import { isPlantResting } from '../../../utils/domain/care/snooze';
 import { getPlannedWateringDate } from '../../../utils/domain/care/watering';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { DueFollowUpSection } from '../../followUps/DueFollowUpSection';
@@ -55,6 +56,7 @@ export function PlantListCell({
         <PlantRow
           plant={item.plant}
           plannedDate={getPlannedWateringDate(item.plant, today, settings)}
+          isResting={isPlantResting(item.plant, today, settings)}
           sectionKey={section.key}
           extraField={extraField}
           onWater={onWater}

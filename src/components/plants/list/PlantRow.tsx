@@ -30,6 +30,7 @@ import { SelectablePlant, SelectionMark } from './SelectablePlant';
 interface RowContentProps {
   plant: Plant;
   plannedDate: CalendarDate | null;
+  isResting: boolean;
   details: string;
   /** The selection mark, or space for the watering button. */
   accessory: ReactElement | null;
@@ -62,6 +63,7 @@ function DueRowContent({ plant, details, accessory }: RowContentProps): ReactEle
 function StatusRowContent({
   plant,
   plannedDate,
+  isResting,
   details,
   accessory,
 }: RowContentProps): ReactElement {
@@ -74,15 +76,11 @@ function StatusRowContent({
     getFullName(plant),
     t(`status.${plant.status}`),
     details,
-    date && t('watering.nextOn', { date }),
+    date && t(isResting ? 'watering.restingUntil' : 'watering.nextOn', { date }),
   ]);
   const dateLabel = date !== null && (
     <View style={styles.date}>
-      <Icon
-        name={plant.nextWateringDate ? 'water-outline' : 'weather-night'}
-        size={14}
-        color={color}
-      />
+      <Icon name={isResting ? 'weather-night' : 'water-outline'} size={14} color={color} />
       <Text variant="caption" color={color}>
         {date}
       </Text>
@@ -148,6 +146,7 @@ interface PlantRowProps extends SegmentPosition {
   plant: Plant;
   /** The next watering date, or the end of the plant's rest. */
   plannedDate: CalendarDate | null;
+  isResting: boolean;
   sectionKey: PlantSectionKey;
   extraField: PlantSortKey | null;
   /** For a list of one location. */
@@ -158,6 +157,7 @@ interface PlantRowProps extends SegmentPosition {
 export const PlantRow = memo(function PlantRow({
   plant,
   plannedDate,
+  isResting,
   sectionKey,
   extraField,
   isLocationHidden = false,
@@ -181,6 +181,7 @@ export const PlantRow = memo(function PlantRow({
       <View style={styles.row}>
         <RowContent
           plannedDate={plannedDate}
+          isResting={isResting}
           plant={plant}
           details={details}
           accessory={isSelecting ? <SelectionMark isSelected={isSelected} /> : buttonSpacer}
