@@ -1,5 +1,9 @@
 import { insertCareLogs } from '../../database/queries/careLogQueries';
-import { insertPlants, requirePlant } from '../../database/queries/plantQueries';
+import {
+  insertPlants,
+  requirePlant,
+  selectLocationSpelling,
+} from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLog, CareType } from '../../domain/care/careLog';
 import { calculateInitialSchedule } from '../../domain/care/watering';
@@ -20,6 +24,7 @@ export function addPlant(context: CommandContext, input: AddPlantInput): Promise
   const { lastWateringDate, parent } = input;
   return changeCollection(context, async ({ session, settings, now, today }) => {
     const fields = plantFieldsSchema.parse(input.fields);
+    fields.location &&= await selectLocationSpelling(session, fields.location);
     const plantId = context.generateId();
     const careLogs: CareLog[] = [];
 

@@ -1,5 +1,5 @@
 import { deleteEndedFollowUps } from '../../database/queries/followUpQueries';
-import { selectPlantsByIds } from '../../database/queries/plantQueries';
+import { selectLocationSpelling, selectPlantsByIds } from '../../database/queries/plantQueries';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
@@ -27,8 +27,10 @@ function isEditApplied(plant: Plant, edit: PlantEdit): boolean {
 /** Applies the same `edit` to one plant or many. */
 export function editPlants(context: CommandContext, input: EditPlantsInput): Promise<ChangeResult> {
   return changeCollection(context, async (transaction) => {
+    const { session, today } = transaction;
     const edit = plantEditSchema.parse(input.edit);
-    const plants = await selectPlantsByIds(transaction.session, input.plantIds, transaction.today);
+    edit.location &&= await selectLocationSpelling(session, edit.location, input.plantIds);
+    const plants = await selectPlantsByIds(session, input.plantIds, today);
     if (plants.length === 0) {
       throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);
     }
@@ -41,7 +43,7 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
       return isEditApplied(plant, edit) ? 'unchanged' : null;
     });
     const previousPlants = await savePlantEdits(transaction, partition.changedPlants, () => edit);
-    const removed = edit.status ? await deleteEndedFollowUps(transaction.session) : [];
+    const removed = edit.status ? await deleteEndedFollowUps(session) : [];
     const followUpChanges = [{ removed, added: [] }];
     return { ...partition, createdLogIds: [], previousPlants, followUpChanges };
   });

@@ -1,10 +1,11 @@
-import { count, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
 import { MAX_CALENDAR_DATE } from '../../../constants/limits';
 import { appendValue } from '../../common/multimap';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 
 import { AppError } from '../../domain/errors';
-import type { Plant, PlantRecord } from '../../domain/plants/plant';
+import { isSameLocation } from '../../domain/locations/location';
+import { isActiveStatus, type Plant, type PlantRecord } from '../../domain/plants/plant';
 import { calculateRemainingCapacity } from '../../domain/purchase/entitlement';
 import type { PlantPatch } from '../../domain/undo';
 import { insertRows, isInList, mapValuesToRows, updateRows } from '../bulkSql';
@@ -68,6 +69,23 @@ export async function requirePlant(
     throw new AppError('recordNotFound', `No plant has id "${plantId}"`);
   }
   return plant;
+}
+
+/** Returns `location` as the living plants other than `excludedIds` spell it, if any is there. */
+export async function selectLocationSpelling(
+  session: Session,
+  location: string,
+  excludedIds: string[] = [],
+): Promise<string> {
+  const rows = await session
+    .selectDistinct({ location: plants.location, status: plants.status })
+    .from(plants)
+    .where(not(isInList(plants.id, excludedIds)));
+  // SQLite ignores the case of ASCII letters only.
+  const match = rows.find(
+    (row) => isActiveStatus(row.status) && isSameLocation(row.location, location),
+  );
+  return match?.location ?? location;
 }
 
 export function selectChildPlants(session: Session, parentPlantId: string): Promise<Plant[]> {
