@@ -36,15 +36,19 @@ export const MarkedDay = memo(function MarkedDay({
       onSelect={onSelect}
     >
       <View style={styles.markers}>
-        <View style={styles.row}>
-          {dueCount > 0 && <DueCountMarker dueCount={dueCount} />}
-          {hasFollowUp && <Marker kind="followUp" />}
-        </View>
-        <View style={[styles.row, styles.dots]}>
-          {CARE_TYPES.filter((type) => loggedTypes.includes(type)).map((type) => (
-            <Marker key={type} kind={type} />
-          ))}
-        </View>
+        {(dueCount > 0 || hasFollowUp) && (
+          <View style={styles.row}>
+            {dueCount > 0 && <DueCountMarker dueCount={dueCount} />}
+            {hasFollowUp && <Marker kind="followUp" />}
+          </View>
+        )}
+        {loggedTypes.length > 0 && (
+          <View style={[styles.row, styles.dots]}>
+            {CARE_TYPES.filter((type) => loggedTypes.includes(type)).map((type) => (
+              <Marker key={type} kind={type} />
+            ))}
+          </View>
+        )}
       </View>
     </DayCell>
   );
