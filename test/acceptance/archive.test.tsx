@@ -52,6 +52,12 @@ describe('export and import round trip (check 10)', () => {
   });
 });
 
+it('counts the follow-ups of an archive in the preview', async () => {
+  await pickArchive(await renderApp(), readArchiveFixture('format-2.zip'));
+
+  expect(await screen.findByLabelText('2 follow-ups')).toBeOnTheScreen();
+});
+
 describe('import over the limit (check 11)', () => {
   beforeEach(async () => {
     await pickArchive(await renderApp({ plants: createPlantFixtures(9) }), THREE_PLANT_ARCHIVE);

@@ -60,13 +60,15 @@ it('snoozes from the expanded card', async () => {
   expect(await screen.findByText('Water on 15 Jul')).toBeOnTheScreen();
 });
 
-it('shows a skipped season as a rest', async () => {
+it('shows a skipped season as a rest, on the plant and in the list', async () => {
   await openAgave({ intervalSummer: null, intervalWinter: 10 });
   await pressButton(/Summer has no watering interval/);
 
   await pressButton('Rest until 1 Dec');
 
   expect(await screen.findByText('Rests until 1 Dec')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByLabelText(/^Agave.*Rests until 1 Dec$/)).toBeOnTheScreen();
 });
 
 it('stops counting a watering once the clock is corrected to before it', async () => {

@@ -52,7 +52,7 @@ function changeCareLog(
     const plant = await requirePlant(session, careLog.plantId, today);
     const isNoteEdit = newFields?.type === careLog.type && newFields.date === careLog.date;
     if (newFields !== null && !isNoteEdit) {
-      await completeDueFollowUps(session, [plant.id], newFields);
+      await completeDueFollowUps(session, [plant], newFields);
     }
     const isDateStale =
       plant.lastWateringDate !== previousPlant.lastWateringDate ||

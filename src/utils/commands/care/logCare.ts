@@ -56,17 +56,18 @@ function rescheduleWateredPlants(
   );
 }
 
-/** Moves the next watering dates and completes the follow-ups that the care satisfies. */
-async function applyCareEffects(
+/** Adds a log to each plant and moves its next watering date. Completes no follow-up. */
+export async function saveLogsAndSchedules(
+  context: CommandContext,
   transaction: CollectionTransaction,
   plants: Plant[],
   fields: CareLogFields,
-): Promise<Omit<UndoRecord, 'createdLogIds'>> {
-  const plantIds = plants.map(({ id }) => id);
-  const { followUpChanges } = await completeDueFollowUps(transaction.session, plantIds, fields);
+): Promise<UndoRecord> {
   const wateredPlants = fields.type === 'watering' ? plants : [];
-  const previousPlants = await rescheduleWateredPlants(transaction, wateredPlants, fields.date);
-  return { previousPlants, followUpChanges };
+  return {
+    previousPlants: await rescheduleWateredPlants(transaction, wateredPlants, fields.date),
+    createdLogIds: await createCareLogs(context, transaction, plants, fields),
+  };
 }
 
 /** Adds the same log to each plant. With several plants, skips dead and given-away ones. */
@@ -82,11 +83,11 @@ export async function saveCareLogs(
     plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive',
   );
   const plants = partition.changedPlants;
-  return {
-    ...partition,
-    ...(await applyCareEffects(transaction, plants, fields)),
-    createdLogIds: await createCareLogs(context, transaction, plants, fields),
-  };
+  const undoRecord = mergeUndoRecords([
+    await completeDueFollowUps(session, plants, fields),
+    await saveLogsAndSchedules(context, transaction, plants, fields),
+  ]);
+  return { ...partition, ...undoRecord };
 }
 
 /** Saves the log form: the logs, their follow-ups and the dry period after a repotting. */
@@ -136,9 +137,11 @@ export async function saveWaterings(
   const plants = partition.changedPlants;
   const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);
   const fields: CareLogFields = { type: 'watering', date: today, note: null };
+  const { followUpChanges } = await completeDueFollowUps(session, plants, fields);
   return {
     ...partition,
-    ...(await applyCareEffects(transaction, plants, fields)),
+    followUpChanges,
+    previousPlants: await rescheduleWateredPlants(transaction, plants, today),
     createdLogIds: await createCareLogs(context, transaction, unwateredPlants, fields),
   };
 }

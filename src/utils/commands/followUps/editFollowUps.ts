@@ -1,5 +1,9 @@
 import type { Session } from '../../database/Database';
-import { selectFollowUpsByIds } from '../../database/queries/followUpQueries';
+import {
+  selectFollowUpsByIds,
+  selectFollowUpsOfType,
+} from '../../database/queries/followUpQueries';
+import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { ChangeResult } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
@@ -7,7 +11,7 @@ import type { FollowUp } from '../../domain/followUps/followUp';
 import { type FollowUpGroup, listPlantIds } from '../../domain/followUps/followUpGroups';
 import { mergeUndoRecords, type UndoRecord } from '../../domain/undo';
 import { calendarDateSchema } from '../../domain/validation';
-import { saveCareLogs } from '../care/logCare';
+import { saveLogsAndSchedules } from '../care/logCare';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { saveCompletions, saveFollowUpChange } from './saveFollowUpChange';
@@ -31,20 +35,27 @@ async function requireFollowUps(session: Session, group: FollowUpGroup): Promise
   return followUps;
 }
 
-/** Logs the group's care today, with its note, and completes it even if it is not due yet. */
+/**
+ * Logs the group's care today, with its note. Completes the group, even if it is not due yet, and
+ * the due follow-ups of equal type and note. One with another note is another task, and remains.
+ */
 export function completeFollowUps(
   context: CommandContext,
   group: FollowUpGroup,
 ): Promise<ChangeResult> {
   return changeCollection(context, async (transaction) => {
     const { session, today } = transaction;
-    const followUps = await requireFollowUps(session, group);
-    const completionRecord = await saveCompletions(session, followUps, today);
-    const logResult = await saveCareLogs(context, transaction, {
-      plantIds: listPlantIds(followUps),
-      fields: { type: group.type, date: today, note: group.note },
-    });
-    return { ...logResult, ...mergeUndoRecords([completionRecord, logResult]) };
+    const { type, note } = group;
+    const plantIds = listPlantIds(await requireFollowUps(session, group));
+    const plants = await selectPlantsByIds(session, plantIds, today);
+    const followUps = (await selectFollowUpsOfType(session, plantIds, type))
+      .filter((followUp) => followUp.note === note)
+      .filter(({ dueDate }) => dueDate === group.dueDate || dueDate <= today);
+    const undoRecord = mergeUndoRecords([
+      await saveCompletions(session, followUps, today),
+      await saveLogsAndSchedules(context, transaction, plants, { type, date: today, note }),
+    ]);
+    return { ...undoRecord, changedPlants: plants, skippedCounts: new Map() };
   });
 }
 

@@ -124,6 +124,29 @@ describe('completeFollowUps', () => {
     expect(await readFollowUps()).toMatchObject([{ dueDate: '2027-07-17' }]);
   });
 
+  it('keeps a due follow-up that has another note', async () => {
+    const { context, group, readFollowUps } = await createCollection(
+      { note: 'Mealybugs' },
+      { note: 'Fungicide' },
+    );
+
+    await completeFollowUps(context, group);
+
+    expect(await readFollowUps()).toMatchObject([{ note: 'Fungicide' }]);
+  });
+
+  it('also completes a due follow-up of equal note, but no later one', async () => {
+    const { context, group, readFollowUps } = await createCollection(
+      { dueDate: '2027-07-06' },
+      { dueDate: '2027-07-10' },
+      { dueDate: '2027-07-11' },
+    );
+
+    await completeFollowUps(context, group);
+
+    expect(await readFollowUps()).toMatchObject([{ dueDate: '2027-07-11' }]);
+  });
+
   it('writes one log for a plant that is in the group twice', async () => {
     const { context, group } = await createCollection({}, { repeatDayCount: 7 });
 

@@ -7,6 +7,7 @@ import {
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLogFields } from '../../domain/care/careLog';
 import { type FollowUp, listNextRepetitions } from '../../domain/followUps/followUp';
+import type { Plant } from '../../domain/plants/plant';
 import type { FollowUpChange, UndoRecord } from '../../domain/undo';
 
 export async function saveFollowUpChange(
@@ -31,9 +32,10 @@ export function saveCompletions(
 /** Completes the plants' follow-ups of the log's type that are due on or before its date. */
 export async function completeDueFollowUps(
   session: Session,
-  plantIds: string[],
+  plants: Plant[],
   { type, date }: CareLogFields,
 ): Promise<UndoRecord> {
+  const plantIds = plants.map(({ id }) => id);
   const followUps = await selectFollowUpsOfType(session, plantIds, type);
   const dueFollowUps = followUps.filter(({ dueDate }) => dueDate <= date);
   return saveCompletions(session, dueFollowUps, date);
