@@ -8,7 +8,7 @@ import {
 
 const { Colors, Styles } = AndroidConfig;
 
-const name = 'colorAccent';
+const COLOR_NAME = 'colorAccent';
 
 /** Sets the color of Android's native dialog buttons, date picker and text selection handles. */
 export function withAndroidAccentColor(
@@ -16,19 +16,25 @@ export function withAndroidAccentColor(
   { light, dark }: { light: string; dark: string },
 ): ExpoConfig {
   config = withAndroidColors(config, (modConfig) => {
-    modConfig.modResults = Colors.assignColorValue(modConfig.modResults, { name, value: light });
+    modConfig.modResults = Colors.assignColorValue(modConfig.modResults, {
+      name: COLOR_NAME,
+      value: light,
+    });
     return modConfig;
   });
   config = withAndroidColorsNight(config, (modConfig) => {
-    modConfig.modResults = Colors.assignColorValue(modConfig.modResults, { name, value: dark });
+    modConfig.modResults = Colors.assignColorValue(modConfig.modResults, {
+      name: COLOR_NAME,
+      value: dark,
+    });
     return modConfig;
   });
   return withAndroidStyles(config, (modConfig) => {
     modConfig.modResults = Styles.assignStylesValue(modConfig.modResults, {
       add: true,
       parent: Styles.getAppThemeGroup(),
-      name,
-      value: `@color/${name}`,
+      name: COLOR_NAME,
+      value: `@color/${COLOR_NAME}`,
     });
     return modConfig;
   });

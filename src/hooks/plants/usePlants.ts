@@ -30,7 +30,7 @@ export function usePlants(): Plant[] {
 }
 
 /**
- * Returns `project(plants)`. The result keeps its identity while its contents are equal, so work
+ * Returns `projectPlants(plants)`, which keeps its identity while its contents are equal, so work
  * memoized on it survives unrelated changes such as a watering. `projectPlants` must be stable.
  */
 export function usePlantProjection<Item>(projectPlants: (plants: Plant[]) => Item[]): Item[] {

@@ -4,7 +4,7 @@ export interface PhotoPair {
   newerIndex: number;
 }
 
-/** Selects `index` for `indexKey`, and keeps the pair distinct and in chronological order. */
+/** Sets `indexKey` to `index`, and keeps the pair distinct and in chronological order. */
 export function replacePairIndex(
   pair: PhotoPair,
   indexKey: keyof PhotoPair,
