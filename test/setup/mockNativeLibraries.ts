@@ -31,6 +31,11 @@ jest.mock('zustand', () => jest.requireActual('../fakes/resettableZustand'));
 
 // The preset's `jest.fn` would record each of the millions of calls that React makes.
 performance.now = Date.now;
+// Each read of these exports would resolve its module through Jest again.
+const reactNative = jest.requireActual('react-native');
+for (const name of ['Animated', 'Platform', 'Pressable', 'StyleSheet', 'Text', 'View']) {
+  Object.defineProperty(reactNative, name, { value: reactNative[name] });
+}
 // React captures a stack trace per element, and Jest sets this limit to 100.
 Error.stackTraceLimit = 10;
 
