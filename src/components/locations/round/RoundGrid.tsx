@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocationFormatter } from '../../../hooks/locations/useLocations';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { LocationGroup } from '../../../utils/domain/locations/location';
+import type { Plant } from '../../../utils/domain/plants/plant';
 import { Grid } from '../../ui/layout/Grid';
 import { LiveText } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
@@ -19,14 +21,26 @@ interface RoundGridProps {
   onToggle: (plantId: string) => void;
 }
 
-export function RoundGrid({ step, dryIds, onToggle }: RoundGridProps): ReactElement {
+/** Stays mounted for the whole round, so that a step recycles the tiles of the previous one. */
+export const RoundGrid = memo(function RoundGrid({
+  step,
+  dryIds,
+  onToggle,
+}: RoundGridProps): ReactElement {
   const { t } = useTranslation();
   const formatLocation = useLocationFormatter();
   const unstackedColumnCount =
     useIsCompactLayout() || step.plants.length <= MAX_LARGE_TILE_COUNT ? 2 : 3;
   const columnCount = useIsStackedLayout() ? 1 : unstackedColumnCount;
+
+  const gridRef = useRef<FlashListRef<Plant>>(null);
+  useLayoutEffect(() => {
+    gridRef.current?.scrollToTop({ animated: false });
+  }, [step]);
+
   return (
     <Grid
+      ref={gridRef}
       data={step.plants}
       columnCount={columnCount}
       columnGap={8}
@@ -46,7 +60,7 @@ export function RoundGrid({ step, dryIds, onToggle }: RoundGridProps): ReactElem
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: {

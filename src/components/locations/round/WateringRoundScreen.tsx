@@ -37,7 +37,7 @@ function Round({ steps }: { steps: LocationGroup[] }): ReactElement {
             stepCount={steps.length}
             onSkip={() => round.completeStep('skip')}
           />
-          <RoundGrid key={stepIndex} step={step} dryIds={round.dryIds} onToggle={round.toggleDry} />
+          <RoundGrid step={step} dryIds={round.dryIds} onToggle={round.toggleDry} />
         </>
       ) : (
         <>

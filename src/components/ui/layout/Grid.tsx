@@ -1,10 +1,9 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { List } from './List';
+import { List, type ListProps } from './List';
 
-interface GridProps<Item> extends Pick<FlashListProps<Item>, 'data' | 'keyExtractor'> {
+interface GridProps<Item> extends Pick<ListProps<Item>, 'data' | 'keyExtractor' | 'ref'> {
   columnCount: number;
   columnGap: number;
   header?: ReactElement | null;
