@@ -24,5 +24,8 @@ export function createI18n(language: Language): i18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  // The built-in formatter constructs an `Intl.NumberFormat` per distinct value, slow on Hermes.
+  const numberFormat = new Intl.NumberFormat(language);
+  instance.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return instance;
 }
