@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocations } from '../../hooks/locations/useLocations';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
@@ -21,6 +21,7 @@ export function LocationsScreen(): ReactElement {
   const navigation = useNavigation();
   const { plants, groups } = useLocations();
   const today = useToday();
+  const duePlants = useMemo(() => filterDuePlants(plants, today), [plants, today]);
   const columnCount = useIsStackedLayout() ? 1 : 2;
   if (plants.length === 0) return <EmptyLocationScreen title={t('locations.title')} />;
 
@@ -48,7 +49,7 @@ export function LocationsScreen(): ReactElement {
         }
       />
       <LocationFooter>
-        <StartRoundButton duePlants={filterDuePlants(plants, today)} style={FOOTER_BUTTON_STYLE} />
+        <StartRoundButton duePlants={duePlants} style={FOOTER_BUTTON_STYLE} />
         <Button
           variant="tinted"
           icon="bag-suitcase-outline"

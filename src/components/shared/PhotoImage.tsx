@@ -18,6 +18,17 @@ interface PhotoImageProps extends Pick<ImageProps, 'blurRadius' | 'onLoad'> {
   isZoomable?: boolean;
 }
 
+function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.image, styles.background, styles.missing]}>
+      <Icon name="image-broken-variant" size={isFullSize ? 48 : 24} color="textSecondary" />
+      {isFullSize && <Text color="textSecondary">{t('photos.missing')}</Text>}
+    </View>
+  );
+}
+
 /** Fills its parent with a stored photo, or marks a photo whose file is missing. */
 export function PhotoImage({
   fileName,
@@ -27,7 +38,6 @@ export function PhotoImage({
   ...imageProps
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { fileStore } = useServices();
   const thumbnailUri = useThumbnailUri(fileName).data;
   // A thumbnail that fails to load is replaced by the photo itself.
@@ -36,14 +46,7 @@ export function PhotoImage({
   const photoUri = useImageUri(usesPhoto ? fileStore.getFileUri('photos', fileName) : null).data;
   const uri = usesPhoto ? photoUri : thumbnailUri;
 
-  if (uri === null) {
-    return (
-      <View style={[styles.image, styles.background, styles.missing]}>
-        <Icon name="image-broken-variant" size={isFullSize ? 48 : 24} color="textSecondary" />
-        {isFullSize && <Text color="textSecondary">{t('photos.missing')}</Text>}
-      </View>
-    );
-  }
+  if (uri === null) return <MissingPhoto isFullSize={isFullSize} />;
   return (
     <Image
       {...imageProps}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { getGrowthForm } from '../../utils/domain/plants/growthForm';
@@ -17,10 +17,16 @@ export function PlantCover({ plant }: { plant: Plant }): ReactElement {
   );
 }
 
-export function PlantThumbnail({ plant, size }: { plant: Plant; size: number }): ReactElement {
+interface PlantThumbnailProps {
+  plant: Plant;
+  size: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PlantThumbnail({ plant, size, style }: PlantThumbnailProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.thumbnail, { width: size, height: size }]}>
+    <View style={[styles.thumbnail, { width: size, height: size }, style]}>
       <PlantCover plant={plant} />
     </View>
   );

@@ -34,9 +34,11 @@ export function PlantSummary({
     <View style={[styles.summary, isCompact && styles.compactSummary]}>
       {isStacked && name}
       <View style={styles.row}>
-        <View style={isMuted && styles.mutedThumbnail}>
-          <PlantThumbnail plant={plant} size={isCompact || isCompactLayout ? 44 : 60} />
-        </View>
+        <PlantThumbnail
+          plant={plant}
+          size={isCompact || isCompactLayout ? 44 : 60}
+          style={isMuted && styles.mutedThumbnail}
+        />
         <View style={styles.texts}>
           {!isStacked && name}
           <View style={styles.detailLine}>

@@ -3,7 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import type { ColorName, TextVariant } from '../../constants/theme';
 import { useMaxFontScale } from '../../hooks/ui/useMaxFontScale';
 import { useTextStyle } from '../../hooks/ui/useTextStyle';
-import { useTheme } from '../../hooks/ui/useTheme';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
+import { mapValues } from '../../utils/common/mapValues';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -18,19 +19,25 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  const { lineHeight, ...fontStyle } = useTextStyle(variant);
+  const stylesByColor = useStylesByColor();
+  const variantStyle = useTextStyle(variant);
   const maxFontScale = useMaxFontScale(
     variant,
     typeof props.children === 'string' ? props.children : '',
   );
   // With a fixed line height, iOS can shrink fitted text to its minimum of 4 pt.
-  const textStyle = props.adjustsFontSizeToFit ? fontStyle : { ...fontStyle, lineHeight };
+  const textStyle = props.adjustsFontSizeToFit
+    ? { ...variantStyle, lineHeight: undefined }
+    : variantStyle;
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale}
-      style={[textStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[textStyle, stylesByColor[color], align && { textAlign: align }, style]}
       {...props}
     />
   );
 }
+
+const useStylesByColor = createThemedStyles((colors) =>
+  mapValues(colors, (color) => ({ color, flexShrink: 1 })),
+);

@@ -154,6 +154,18 @@ interface PlantRowProps extends SegmentPosition {
   onWater: (plantIds: string[]) => void;
 }
 
+function WaterButton({ plant, onWater }: Pick<PlantRowProps, 'plant' | 'onWater'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <IconButton
+      variant="water"
+      icon="water"
+      label={t('watering.waterPlant', { name: getFullName(plant) })}
+      onPress={() => onWater([plant.id])}
+    />
+  );
+}
+
 export const PlantRow = memo(function PlantRow({
   plant,
   plannedDate,
@@ -164,7 +176,6 @@ export const PlantRow = memo(function PlantRow({
   onWater,
   ...position
 }: PlantRowProps): ReactElement {
-  const { t } = useTranslation();
   const details = useRowDetails(
     isLocationHidden ? { ...plant, location: null } : plant,
     extraField,
@@ -188,12 +199,7 @@ export const PlantRow = memo(function PlantRow({
         />
         {isDueRow && !isSelecting && (
           <View style={isButtonOverlaid ? styles.overlaidButton : styles.button}>
-            <IconButton
-              variant="water"
-              icon="water"
-              label={t('watering.waterPlant', { name: getFullName(plant) })}
-              onPress={() => onWater([plant.id])}
-            />
+            <WaterButton plant={plant} onWater={onWater} />
           </View>
         )}
       </View>

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../../common/memoizeByText';
 import { isActiveStatus, type Plant } from '../plants/plant';
 
 export interface LocationGroup {
@@ -6,9 +7,13 @@ export interface LocationGroup {
   plants: Plant[];
 }
 
+const MAX_CACHE_SIZE = 1000;
+/** Thousands of plants share a few locations. */
+const convertToLowerCase = memoizeByText((text) => text.toLowerCase(), MAX_CACHE_SIZE);
+
 /** Locations that differ only in letter case are the same location. */
 export function getLocationKey(location: string | null): string {
-  return location?.toLowerCase() ?? '';
+  return convertToLowerCase(location ?? '');
 }
 
 export function isSameLocation(first: string | null, second: string | null): boolean {
