@@ -5,7 +5,6 @@ import { useLocations } from '../../hooks/locations/useLocations';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useToday } from '../../hooks/useToday';
 import { filterDuePlants } from '../../utils/domain/care/watering';
-import { getLocationKey } from '../../utils/domain/locations/location';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
 import { Grid } from '../ui/layout/Grid';
@@ -36,7 +35,6 @@ export function LocationsScreen(): ReactElement {
         data={groups}
         columnCount={columnCount}
         columnGap={12}
-        keyExtractor={({ location }) => getLocationKey(location)}
         renderCell={(group) => <LocationCard {...group} />}
         header={
           hasNamedLocation ? null : (

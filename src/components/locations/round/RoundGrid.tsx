@@ -33,7 +33,7 @@ export const RoundGrid = memo(function RoundGrid({
     useIsCompactLayout() || step.plants.length <= MAX_LARGE_TILE_COUNT ? 2 : 3;
   const columnCount = useIsStackedLayout() ? 1 : unstackedColumnCount;
 
-  const gridRef = useRef<FlashListRef<Plant>>(null);
+  const gridRef = useRef<FlashListRef<Plant[]>>(null);
   useLayoutEffect(() => {
     gridRef.current?.scrollToTop({ animated: false });
   }, [step]);
@@ -44,7 +44,6 @@ export const RoundGrid = memo(function RoundGrid({
       data={step.plants}
       columnCount={columnCount}
       columnGap={8}
-      keyExtractor={({ id }) => id}
       renderCell={(plant) => (
         <RoundTile plant={plant} isDry={dryIds.has(plant.id)} onToggle={onToggle} />
       )}

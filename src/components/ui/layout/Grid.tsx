@@ -1,39 +1,54 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
+import { splitIntoChunks } from '../../../utils/common/splitIntoChunks';
 import { List, type ListProps } from './List';
 
-interface GridProps<Item> extends Pick<ListProps<Item>, 'data' | 'keyExtractor' | 'ref'> {
+interface GridProps<Item> extends Pick<ListProps<Item[]>, 'ref'> {
+  data: Item[];
   columnCount: number;
   columnGap: number;
   header?: ReactElement | null;
+  /** Cells are recycled by index, so they must hold no state of their item. */
   renderCell: (item: Item) => ReactElement;
 }
 
 const ROW_GAP = 12;
 
 /** A virtualized grid within the screen margins, for a screen that has a footer. */
-export function Grid<Item>({
+export function Grid<Item extends object>({
+  ref,
+  data,
   columnCount,
   columnGap,
   header,
   renderCell,
-  ...listProps
 }: GridProps<Item>): ReactElement {
-  // FlashList has no column gap, so each cell has half of it as padding on both sides.
-  const paddingHorizontal = columnGap / 2;
+  // With FlashList's `numColumns`, rows overlap after the tallest cell of a row has shrunk.
+  const rows = useMemo(() => splitIntoChunks(data, columnCount), [data, columnCount]);
   return (
     <List
-      {...listProps}
-      numColumns={columnCount}
-      renderItem={({ item }) => (
-        <View style={{ flexGrow: 1, paddingHorizontal, paddingBottom: ROW_GAP }}>
-          {renderCell(item)}
+      ref={ref}
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View style={[styles.row, { columnGap }]}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <View key={columnIndex} style={styles.cell}>
+              {row[columnIndex] && renderCell(row[columnIndex])}
+            </View>
+          ))}
         </View>
       )}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ paddingHorizontal, paddingBottom: ROW_GAP }}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN - paddingHorizontal }}
+      ListHeaderComponentStyle={styles.header}
+      contentContainerStyle={styles.content}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN },
+  header: { paddingBottom: ROW_GAP },
+  row: { flexDirection: 'row', paddingBottom: ROW_GAP },
+  cell: { flex: 1 },
+});

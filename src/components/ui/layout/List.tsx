@@ -45,8 +45,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
-      // Rows of a grid are tall, so a large batch would overfill the screen.
-      overrideProps={props.numColumns ? undefined : INITIAL_BATCH}
+      overrideProps={INITIAL_BATCH}
       // Rows outside the viewport must not delay the first frame.
       drawDistance={isLoaded ? DRAW_DISTANCE : 0}
       onLoad={() => setIsLoaded(true)}
