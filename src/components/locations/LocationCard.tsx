@@ -41,9 +41,7 @@ export const LocationCard = memo(function LocationCard({
           <View style={styles.sideCovers}>
             {/* Index keys let FlashList recycle the covers with the card. */}
             {sidePlants.map((plant, index) => (
-              <View key={index} style={styles.sideCover}>
-                <PlantCover plant={plant} />
-              </View>
+              <PlantCover key={index} plant={plant} />
             ))}
           </View>
         )}
@@ -76,7 +74,6 @@ const useStyles = createThemedStyles((colors) => ({
   wideCovers: { aspectRatio: 2 },
   mainCover: { flex: 2 },
   sideCovers: { flex: 1, gap: 2 },
-  sideCover: { flex: 1 },
   texts: { flexGrow: 1, justifyContent: 'space-between', gap: 4, padding: 12, paddingTop: 10 },
   counts: {
     flexDirection: 'row',

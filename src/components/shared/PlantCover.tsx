@@ -33,6 +33,6 @@ export function PlantThumbnail({ plant, size, style }: PlantThumbnailProps): Rea
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  drawing: { backgroundColor: colors.surfaceMuted },
+  drawing: { flex: 1, backgroundColor: colors.surfaceMuted },
   thumbnail: { borderRadius: RADII.field, overflow: 'hidden' },
 }));

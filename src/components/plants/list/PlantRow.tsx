@@ -188,21 +188,19 @@ export const PlantRow = memo(function PlantRow({
   const buttonSpacer = isButtonOverlaid ? <View style={styles.buttonSpacer} /> : null;
   const RowContent = ROW_CONTENTS[sectionKey];
   return (
-    <CardSegment {...position} isHighlighted={isSelected}>
-      <View style={styles.row}>
-        <RowContent
-          plannedDate={plannedDate}
-          isResting={isResting}
-          plant={plant}
-          details={details}
-          accessory={isSelecting ? <SelectionMark isSelected={isSelected} /> : buttonSpacer}
-        />
-        {isDueRow && !isSelecting && (
-          <View style={isButtonOverlaid ? styles.overlaidButton : styles.button}>
-            <WaterButton plant={plant} onWater={onWater} />
-          </View>
-        )}
-      </View>
+    <CardSegment {...position} isHighlighted={isSelected} style={styles.row}>
+      <RowContent
+        plannedDate={plannedDate}
+        isResting={isResting}
+        plant={plant}
+        details={details}
+        accessory={isSelecting ? <SelectionMark isSelected={isSelected} /> : buttonSpacer}
+      />
+      {isDueRow && !isSelecting && (
+        <View style={isButtonOverlaid ? styles.overlaidButton : styles.button}>
+          <WaterButton plant={plant} onWater={onWater} />
+        </View>
+      )}
     </CardSegment>
   );
 });

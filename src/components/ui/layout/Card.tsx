@@ -34,7 +34,7 @@ export function getSegmentPosition(index: number, rowCount: number): SegmentPosi
   return { isFirst: index === 0, isLast: index === rowCount - 1 };
 }
 
-interface CardSegmentProps extends SegmentPosition {
+interface CardSegmentProps extends SegmentPosition, Pick<ViewProps, 'style'> {
   isHighlighted?: boolean;
   children: ReactNode;
 }
@@ -44,6 +44,7 @@ export function CardSegment({
   isFirst,
   isLast,
   isHighlighted,
+  style,
   children,
 }: CardSegmentProps): ReactElement {
   const styles = useStyles();
@@ -54,6 +55,7 @@ export function CardSegment({
         isFirst && styles.firstSegment,
         isLast && styles.lastSegment,
         isHighlighted && styles.highlighted,
+        style,
       ]}
     >
       {children}
