@@ -27,15 +27,20 @@ export interface SitterSheetStatus {
 
 export function useSitterSheetStatus(): UseQueryResult<SitterSheetStatus> {
   const today = useToday();
-  return useDatabaseQuery([...QUERY_KEYS.sitterSheet, today], async (session) => {
-    const sheet = await selectSitterSheet(session);
-    const waterings = sheet && (await selectUnloggedWaterings(session, sheet, today));
-    return {
-      sheet,
-      unloggedWaterings: waterings?.days.length ? waterings : null,
-      hasReturned: sheet !== null && sheet.returnDate <= today,
-    };
-  });
+  return useDatabaseQuery(
+    [...QUERY_KEYS.sitterSheet, today],
+    async (session) => {
+      const sheet = await selectSitterSheet(session);
+      const waterings = sheet && (await selectUnloggedWaterings(session, sheet, today));
+      return {
+        sheet,
+        unloggedWaterings: waterings?.days.length ? waterings : null,
+        hasReturned: sheet !== null && sheet.returnDate <= today,
+      };
+    },
+    // The key changes at midnight, which must not return the plant list to its loading state.
+    { placeholderData: (previousStatus) => previousStatus },
+  );
 }
 
 export function useLogSitterSheet(onLogged?: () => void): Mutation<void, SheetLogResult> {

@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
+import { useFollowUps } from '../../../hooks/followUps/useFollowUps';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
 import { usePlantSections } from '../../../hooks/plants/usePlantSections';
 import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { endSelection, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
+import { useSitterSheetStatus } from '../../../hooks/trip/useSitterSheet';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { Screen } from '../../ui/layout/Screen';
@@ -42,10 +44,13 @@ function Collection(): ReactElement {
 
 export function PlantListScreen(): ReactElement {
   const query = usePlantsQuery();
+  // Their sections are above the plants, so a late result would move the rows under a finger.
+  const sectionQueries = [useFollowUps(), useSitterSheetStatus()];
+  const plants = sectionQueries.some(({ isPending }) => isPending) ? undefined : query.data;
   return (
     <Screen>
-      {!query.data && <QueryFallback query={query} />}
-      {query.data && (query.data.length === 0 ? <EmptyCollection /> : <Collection />)}
+      {!plants && <QueryFallback query={query} />}
+      {plants && (plants.length === 0 ? <EmptyCollection /> : <Collection />)}
     </Screen>
   );
 }
