@@ -46,7 +46,9 @@ export function PlantListScreen(): ReactElement {
   const query = usePlantsQuery();
   // Their sections are above the plants, so a late result would move the rows under a finger.
   const sectionQueries = [useFollowUps(), useSitterSheetStatus()];
-  const plants = sectionQueries.some(({ isPending }) => isPending) ? undefined : query.data;
+  // Mounting `Collection` retries a failed query, and that retry must not unmount it.
+  const isFirstLoad = sectionQueries.some(({ isPending, isFetched }) => isPending && !isFetched);
+  const plants = isFirstLoad ? undefined : query.data;
   return (
     <Screen>
       {!plants && <QueryFallback query={query} />}
