@@ -1,4 +1,4 @@
-import { type ComponentProps, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
@@ -7,6 +7,7 @@ import { usePlantFollowUpGroups } from '../../../hooks/followUps/useFollowUps';
 import { usePhotoColumnCount } from '../../../hooks/photos/usePhotoColumnCount';
 import { usePhotos } from '../../../hooks/photos/usePhotos';
 import { useToday } from '../../../hooks/useToday';
+import { toggleSetValue } from '../../../utils/common/toggleSetValue';
 import { type CareLogEntry, isWateringRun } from '../../../utils/domain/care/careLogSections';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { CareLogRow, WateringRunRow } from '../../care/CareLogRow';
@@ -15,7 +16,7 @@ import { PhotoCell } from '../../photos/PhotoCell';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { CardSegment } from '../../ui/layout/Card';
-import { List } from '../../ui/layout/List';
+import { List, type ListProps } from '../../ui/layout/List';
 import { Text } from '../../ui/Text';
 import {
   createCareLogItems,
@@ -37,10 +38,7 @@ function EmptyTab({ tab }: { tab: 'photos' | 'careLog' }): ReactElement {
   );
 }
 
-interface DetailListProps extends Omit<
-  ComponentProps<typeof List<DetailItem>>,
-  'data' | 'renderItem'
-> {
+interface DetailListProps extends Omit<ListProps<DetailItem>, 'data' | 'renderItem'> {
   plant: Plant;
   tab: DetailTab;
 }
@@ -53,7 +51,7 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
   const columnCount = usePhotoColumnCount();
   const photosQuery = usePhotos(plant.id);
   const careLogsQuery = useCareLogs(plant.id);
-  const [expandedRunIds, setExpandedRunIds] = useState<string[]>([]);
+  const [expandedRunIds, setExpandedRunIds] = useState(new Set<string>());
   const items = useMemo(() => {
     if (tab === 'photos') return createPhotoItems(photosQuery.data ?? []);
     if (tab !== 'careLog' || !careLogsQuery.data) return [];
@@ -66,13 +64,12 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
 
   function renderEntry(entry: CareLogEntry): ReactElement {
     if (!isWateringRun(entry)) return <CareLogRow careLog={entry} />;
-    const isExpanded = expandedRunIds.includes(entry.id);
-    const otherRunIds = expandedRunIds.filter((id) => id !== entry.id);
+    const isExpanded = expandedRunIds.has(entry.id);
     return (
       <WateringRunRow
         run={entry}
         isExpanded={isExpanded}
-        onToggle={() => setExpandedRunIds(isExpanded ? otherRunIds : [...otherRunIds, entry.id])}
+        onToggle={() => setExpandedRunIds(toggleSetValue(expandedRunIds, entry.id))}
       />
     );
   }

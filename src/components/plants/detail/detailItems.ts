@@ -31,12 +31,13 @@ export function createFollowUpItems(groups: FollowUpGroup[], headingText: string
 }
 
 /** An expanded run keeps its row, and its logs follow it. */
-export function createCareLogItems(careLogs: CareLog[], expandedRunIds: string[]): DetailItem[] {
+export function createCareLogItems(
+  careLogs: CareLog[],
+  expandedRunIds: ReadonlySet<string>,
+): DetailItem[] {
   return createCareLogSections(careLogs).flatMap(({ year, entries }) => {
     const visibleEntries = entries.flatMap((entry): CareLogEntry[] =>
-      isWateringRun(entry) && expandedRunIds.includes(entry.id)
-        ? [entry, ...entry.careLogs]
-        : [entry],
+      isWateringRun(entry) && expandedRunIds.has(entry.id) ? [entry, ...entry.careLogs] : [entry],
     );
     const entryItems = visibleEntries.map((entry, index): DetailItem => ({
       type: 'careLogEntry',
