@@ -1,7 +1,7 @@
 import { COLORS } from './theme';
 
 const MIN_TEXT_CONTRAST = 4.5;
-const TONES = ['primary', 'water', 'danger', 'warning', 'dormant', 'neutral'];
+const TONES = ['primary', 'water', 'danger', 'warning', 'dormant', 'flower', 'neutral'];
 
 const TEXT_PAIRS = [
   ...['background', 'surface', 'surfaceMuted'].flatMap((background) =>

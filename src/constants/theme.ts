@@ -16,6 +16,8 @@ const LIGHT_COLORS = {
   warningTint: '#F6EBC9',
   dormant: '#67508F',
   dormantTint: '#EAE4F3',
+  flower: '#A03A63',
+  flowerTint: '#F9E1EA',
   neutral: '#59645C',
   neutralTint: '#ECE8DD',
   /** Behind text and icons that lie on a photo. */
@@ -29,6 +31,10 @@ const LIGHT_COLORS = {
   pesticide: '#9265CF',
   leaf_propagation: '#2F9256',
   other: '#7A837C',
+  flowering: '#D0568A',
+  pollination: '#D0568A',
+  measurement: '#7A837C',
+  propagation: '#2F9256',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -36,7 +42,7 @@ export type Colors = Record<ColorName, string>;
 export type ColorScheme = 'light' | 'dark';
 
 /** Each tone names a foreground colour, and with the suffix `Tint` its background. */
-export type Tone = 'primary' | 'water' | 'danger' | 'warning' | 'dormant' | 'neutral';
+export type Tone = 'primary' | 'water' | 'danger' | 'warning' | 'dormant' | 'flower' | 'neutral';
 
 const DARK_COLORS: Colors = {
   ...LIGHT_COLORS,
@@ -57,6 +63,8 @@ const DARK_COLORS: Colors = {
   warningTint: '#382F14',
   dormant: '#C3B0E6',
   dormantTint: '#2E2740',
+  flower: '#F2A7C3',
+  flowerTint: '#3F2230',
   neutral: '#A3AFA6',
   neutralTint: '#252F29',
 };
