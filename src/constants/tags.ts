@@ -1,0 +1,2 @@
+/** In Unicode code points. */
+export const MAX_TAG_LENGTH = 40;
