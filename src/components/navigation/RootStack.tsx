@@ -18,6 +18,7 @@ import { BulkEditScreen } from '../plants/form/BulkEditScreen';
 import { PlantFormScreen } from '../plants/form/PlantFormScreen';
 import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SeasonsScreen } from '../settings/SeasonsScreen';
+import { PlantPickerScreen } from '../shared/plantPicker/PlantPickerScreen';
 import { TripScreen } from '../trip/TripScreen';
 import type { RootStackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -31,6 +32,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="PlantDetail" component={PlantDetailScreen} />
       <Stack.Screen name="PlantLink" component={PlantLinkScreen} />
+      <Stack.Screen name="PlantPicker" component={PlantPickerScreen} />
       <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />

@@ -35,6 +35,8 @@ export type RootStackParams = {
   PlantDetail: { plantId: string };
   PlantLink: { originalPlantId: string };
   PlantForm: PlantDraft;
+  /** Opened through `useOpenPlantPicker`. */
+  PlantPicker: undefined;
   /** `status` is the initial choice of the `status` kind. */
   BulkEdit: { plantIds: string[]; kind: BulkEditKind; status?: PlantStatus };
   /** With `careLog`, edits that log; otherwise adds one to each plant. */
