@@ -1,5 +1,6 @@
 import type { CollectionTransaction } from '../../src/utils/commands/changeCollection';
 import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
+import { EMPTY_CARE_LOG_DETAILS } from '../../src/utils/domain/care/careLog';
 import type { CareLog, CareLogFields } from '../../src/utils/domain/care/careLog';
 import { calculateNextWateringDate, getIntervalOnDate } from '../../src/utils/domain/care/watering';
 import {
@@ -68,6 +69,7 @@ export function createDemoRecords(
   return {
     plant: createPlantRecord(plantId, { ...fields, nextWateringDate, nextWateringSource }, now),
     careLogs: logs.map((log, index) => ({
+      ...EMPTY_CARE_LOG_DETAILS,
       ...log,
       id: `${plantId}-${index}`,
       plantId,

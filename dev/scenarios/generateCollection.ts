@@ -1,4 +1,4 @@
-import { CARE_TYPES } from '../../src/constants/careTypes';
+import { BASIC_CARE_TYPES } from '../../src/constants/careTypes';
 import { PLANT_SOURCES, PLANT_STATUSES } from '../../src/constants/plants';
 import { PRO_PRODUCT_ID } from '../../src/constants/products';
 import type { CommandContext } from '../../src/utils/commands/CommandContext';
@@ -6,6 +6,7 @@ import { insertCareLogs } from '../../src/utils/database/queries/careLogQueries'
 import { replaceEntitlement } from '../../src/utils/database/queries/entitlementQueries';
 import { insertPlants } from '../../src/utils/database/queries/plantQueries';
 import { addCalendarDays, type CalendarDate } from '../../src/utils/domain/calendar/calendarDate';
+import { EMPTY_CARE_LOG_DETAILS } from '../../src/utils/domain/care/careLog';
 import type { CareLog, CareType } from '../../src/utils/domain/care/careLog';
 import {
   createPlantFields,
@@ -41,8 +42,11 @@ const NAMES = Object.entries(SPECIES_BY_GENUS).flatMap(([genus, epithets]) =>
   epithets.split(' ').map((epithet) => `${genus} ${epithet}`),
 );
 const VARIETIES = [null, null, null, null, 'f. cristata', 'f. variegata', "'Compacta'"];
-const STATUSES: PlantStatus[] = [...Array<PlantStatus>(15).fill('growing'), ...PLANT_STATUSES];
-const LOG_TYPES: CareType[] = [...Array<CareType>(20).fill('watering'), ...CARE_TYPES];
+const STATUSES: PlantStatus[] = [
+  ...Array<PlantStatus>(15).fill('growing'),
+  ...PLANT_STATUSES.filter((status) => status !== 'sold'),
+];
+const LOG_TYPES: CareType[] = [...Array<CareType>(20).fill('watering'), ...BASIC_CARE_TYPES];
 
 export function listShelfNames(shelfCount: number): string[] {
   return Array.from({ length: shelfCount }, (_, index) => `Shelf ${index + 1}`);
@@ -82,6 +86,7 @@ function generateCollection(
     const lastWateringAge = 1 + getRandomInteger(interval + 1);
     for (let logIndex = 0; logIndex < logsPerPlant; logIndex += 1) {
       careLogs.push({
+        ...EMPTY_CARE_LOG_DETAILS,
         id: generateId(),
         plantId,
         type: logIndex === 0 ? 'watering' : getRandomItem(LOG_TYPES),

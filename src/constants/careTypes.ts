@@ -1,10 +1,18 @@
-export const CARE_TYPES = [
+export const BASIC_CARE_TYPES = [
   'watering',
   'repotting',
   'fertilizing',
   'pesticide',
   'leaf_propagation',
   'other',
+] as const;
+
+export const CARE_TYPES = [
+  ...BASIC_CARE_TYPES,
+  'flowering',
+  'measurement',
+  'pollination',
+  'propagation',
 ] as const;
 
 export const CARE_TYPE_ICONS = {
@@ -14,6 +22,10 @@ export const CARE_TYPE_ICONS = {
   pesticide: 'bug-outline',
   leaf_propagation: 'leaf',
   other: 'note-text-outline',
+  flowering: 'flower-outline',
+  measurement: 'ruler',
+  pollination: 'bee-flower',
+  propagation: 'sprout-outline',
 } as const;
 
 /** The theme tone for text and backgrounds that name a care type. */
@@ -24,4 +36,8 @@ export const CARE_TYPE_TONES = {
   pesticide: 'dormant',
   leaf_propagation: 'primary',
   other: 'neutral',
+  flowering: 'flower',
+  measurement: 'primary',
+  pollination: 'flower',
+  propagation: 'primary',
 } as const;

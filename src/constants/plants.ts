@@ -1,4 +1,11 @@
-export const PLANT_STATUSES = ['growing', 'dormant', 'propagating', 'given_away', 'dead'] as const;
+export const PLANT_STATUSES = [
+  'growing',
+  'dormant',
+  'propagating',
+  'given_away',
+  'sold',
+  'dead',
+] as const;
 
 export const PLANT_SOURCES = ['market', 'shop', 'online', 'nursery', 'other'] as const;
 

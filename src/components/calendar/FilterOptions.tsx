@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CARE_TYPE_ICONS, CARE_TYPES } from '../../constants/careTypes';
+import { CARE_TYPE_ICONS, BASIC_CARE_TYPES } from '../../constants/careTypes';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useLocationFormatter, useLocations } from '../../hooks/locations/useLocations';
 import { ALL_PLANTS_SCOPE, type CalendarFilter } from '../../utils/domain/calendar/calendarFilter';
@@ -34,7 +34,7 @@ export function FilterOptions({ filter, onChange }: FilterOptionsProps): ReactEl
         label={t('calendar.careType')}
         options={[
           { value: null, label: t('calendar.allCare') },
-          ...CARE_TYPES.map((type) => ({
+          ...BASIC_CARE_TYPES.map((type) => ({
             value: type,
             label: t(`careType.${type}`),
             icon: CARE_TYPE_ICONS[type],

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CARE_TYPE_ICONS, CARE_TYPES } from '../../constants/careTypes';
+import { CARE_TYPE_ICONS, BASIC_CARE_TYPES } from '../../constants/careTypes';
 import { useDeleteCareLog, useEditCareLog, useLogCare } from '../../hooks/care/useCareLogs';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { endSelection } from '../../hooks/stores/useSelectionStore';
@@ -37,7 +37,7 @@ function CareLogInputs(): ReactElement {
     <>
       <ChipGroup
         label={t('careLog.type')}
-        options={CARE_TYPES.map((value) => ({
+        options={BASIC_CARE_TYPES.map((value) => ({
           value,
           label: t(`careType.${value}`),
           icon: CARE_TYPE_ICONS[value],

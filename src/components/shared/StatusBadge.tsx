@@ -9,6 +9,7 @@ export const STATUS_TONES: Record<PlantStatus, Tone> = {
   dormant: 'dormant',
   propagating: 'warning',
   given_away: 'neutral',
+  sold: 'neutral',
   dead: 'neutral',
 };
 

@@ -81,7 +81,7 @@ export async function updateRows<Table extends SQLiteTable & { id: SQLiteColumn 
   }
 }
 
-/** True for a type that SQLite lacks, such as boolean. */
+/** True for a type that SQLite lacks, such as boolean or JSON. */
 function isEncodedColumn(entry: [string, unknown]): entry is ColumnEntry {
   const [, field] = entry;
   return is(field, Column) && field.dataType !== 'string' && field.dataType !== 'number';

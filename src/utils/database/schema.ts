@@ -1,7 +1,16 @@
-import { type AnySQLiteColumn, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import {
+  type AnySQLiteColumn,
+  index,
+  integer,
+  real,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 import { CARE_TYPES } from '../../constants/careTypes';
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../constants/plants';
+import type { PhotoAlignment } from '../domain/photos/photo';
 
 export const plants = sqliteTable(
   'plants',
@@ -37,13 +46,22 @@ export const plants = sqliteTable(
     }),
     statusChangedDate: text('status_changed_date'),
     statusReason: text('status_reason'),
+    salePriceAmount: integer('sale_price_amount'),
+    saleCurrency: text('sale_currency'),
+    tags: text('tags', { mode: 'json' }).$type<string[]>().notNull().default([]),
+    seedBatchId: text('seed_batch_id').references((): AnySQLiteColumn => seedBatches.id, {
+      onDelete: 'set null',
+    }),
     createdAt: text('created_at').notNull(),
     updatedAt: text('updated_at').notNull(),
   },
-  // Without these indexes, each deleted photo or plant scans the table for references to it.
+  // Without these indexes, each deleted record scans the table for references to it.
   (table) => [
     index('plants_by_cover_photo').on(table.coverPhotoId),
     index('plants_by_parent').on(table.parentPlantId),
+    index('plants_by_seed_batch')
+      .on(table.seedBatchId)
+      .where(sql`seed_batch_id is not null`),
   ],
 );
 
@@ -60,6 +78,8 @@ export const photos = sqliteTable(
     byteSize: integer('byte_size').notNull(),
     crc32: integer('crc32').notNull(),
     md5: text('md5').notNull(),
+    caption: text('caption'),
+    alignment: text('alignment', { mode: 'json' }).$type<PhotoAlignment>(),
   },
   (table) => [index('photos_by_plant').on(table.plantId, table.takenAt, table.addedAt)],
 );
@@ -74,11 +94,17 @@ export const careLogs = sqliteTable(
     type: text('type', { enum: CARE_TYPES }).notNull(),
     date: text('date').notNull(),
     note: text('note'),
+    pollenPlantId: text('pollen_plant_id').references(() => plants.id, { onDelete: 'set null' }),
+    widthMillimeters: real('width_millimeters'),
+    heightMillimeters: real('height_millimeters'),
     createdAt: text('created_at').notNull(),
   },
   (table) => [
     index('care_logs_by_plant').on(table.plantId, table.type, table.date),
     index('care_logs_by_date').on(table.date, table.type),
+    index('care_logs_by_pollen_plant')
+      .on(table.pollenPlantId)
+      .where(sql`pollen_plant_id is not null`),
   ],
 );
 
@@ -96,6 +122,40 @@ export const followUps = sqliteTable(
   },
   (table) => [index('follow_ups_by_plant').on(table.plantId, table.type)],
 );
+
+export const seedBatches = sqliteTable(
+  'seed_batches',
+  {
+    id: text('id').primaryKey(),
+    originalSeedBatchId: text('original_seed_batch_id').notNull().unique(),
+    name: text('name').notNull(),
+    seedParentId: text('seed_parent_id').references(() => plants.id, { onDelete: 'set null' }),
+    pollenParentId: text('pollen_parent_id').references(() => plants.id, { onDelete: 'set null' }),
+    seller: text('seller'),
+    fieldNumber: text('field_number'),
+    location: text('location'),
+    notes: text('notes'),
+    harvestDate: text('harvest_date'),
+    sowingDate: text('sowing_date'),
+    seedCount: integer('seed_count'),
+    firstGerminationDate: text('first_germination_date'),
+    germinatedCount: integer('germinated_count'),
+    finishedDate: text('finished_date'),
+    createdAt: text('created_at').notNull(),
+  },
+  (table) => [
+    index('seed_batches_by_seed_parent').on(table.seedParentId),
+    index('seed_batches_by_pollen_parent').on(table.pollenParentId),
+  ],
+);
+
+export const wishlistItems = sqliteTable('wishlist_items', {
+  id: text('id').primaryKey(),
+  name: text('name').notNull(),
+  variety: text('variety'),
+  note: text('note'),
+  createdAt: text('created_at').notNull(),
+});
 
 /** One row per setting that has been written. `value` is JSON. */
 export const settings = sqliteTable('settings', {

@@ -1,7 +1,7 @@
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { CareLogFields } from '../../domain/care/careLog';
+import { type CareLogFields, EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import { getDryPeriodEndDate } from '../../domain/care/keepDry';
 import { isAutoDateStale } from '../../domain/care/recalculateAutoDate';
 import type { SeasonConfig } from '../../domain/care/seasons';
@@ -36,7 +36,15 @@ async function createCareLogs(
   { type, date, note }: CareLogFields,
 ): Promise<string[]> {
   const careLogs = plants.map(({ id: plantId }) => {
-    return { id: generateId(), plantId, type, date, note, createdAt: now };
+    return {
+      ...EMPTY_CARE_LOG_DETAILS,
+      id: generateId(),
+      plantId,
+      type,
+      date,
+      note,
+      createdAt: now,
+    };
   });
   await insertCareLogs(session, careLogs);
   return careLogs.map(({ id }) => id);

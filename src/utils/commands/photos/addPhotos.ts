@@ -42,7 +42,18 @@ async function addPhoto(
     await changeCollection(context, async ({ session, now, today }) => {
       const { coverPhotoId } = await requirePlant(session, plantId);
       const takenAt = photo.takenAt ?? today;
-      await insertPhotos(session, [{ id, plantId, fileName, takenAt, addedAt: now, ...checksums }]);
+      await insertPhotos(session, [
+        {
+          id,
+          plantId,
+          fileName,
+          takenAt,
+          addedAt: now,
+          caption: null,
+          alignment: null,
+          ...checksums,
+        },
+      ]);
       if (coverPhotoId === null) {
         await updatePlant(session, { id: plantId, coverPhotoId: id, updatedAt: now });
       }

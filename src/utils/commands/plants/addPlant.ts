@@ -5,7 +5,7 @@ import {
   selectLocationSpelling,
 } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { CareLog, CareType } from '../../domain/care/careLog';
+import { type CareLog, type CareType, EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord, type PlantFields } from '../../domain/plants/plant';
 import { createLogDateSchema, plantFieldsSchema } from '../../domain/validation';
@@ -30,7 +30,15 @@ export function addPlant(context: CommandContext, input: AddPlantInput): Promise
 
     function appendCareLog(ownerId: string, type: CareType, date: CalendarDate): void {
       const id = context.generateId();
-      careLogs.push({ id, plantId: ownerId, type, date, note: null, createdAt: now });
+      careLogs.push({
+        ...EMPTY_CARE_LOG_DETAILS,
+        id,
+        plantId: ownerId,
+        type,
+        date,
+        note: null,
+        createdAt: now,
+      });
     }
 
     if (lastWateringDate !== null) {

@@ -13,6 +13,8 @@ const DERIVED_COLUMNS: PlantColumn[] = [
   'previousLocation',
   'statusChangedDate',
   'statusReason',
+  'salePriceAmount',
+  'saleCurrency',
 ];
 
 function createPatch(plant: Plant, columns: PlantColumn[]): PlantPatch {

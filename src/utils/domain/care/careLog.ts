@@ -10,7 +10,20 @@ export interface CareLogFields {
   note: string | null;
 }
 
-export interface CareLog extends CareLogFields {
+/** The fields that only a pollination or a measurement has. */
+export interface CareLogDetails {
+  pollenPlantId: string | null;
+  widthMillimeters: number | null;
+  heightMillimeters: number | null;
+}
+
+export const EMPTY_CARE_LOG_DETAILS: CareLogDetails = {
+  pollenPlantId: null,
+  widthMillimeters: null,
+  heightMillimeters: null,
+};
+
+export interface CareLog extends CareLogFields, CareLogDetails {
   id: string;
   plantId: string;
   createdAt: Timestamp;

@@ -1,5 +1,16 @@
 import { type CalendarDate, isCalendarDate, type Timestamp } from '../calendar/calendarDate';
 
+/** The position of a photo in the frame that its plant's photos share. */
+export interface PhotoAlignment {
+  /** A fraction of the frame's width. */
+  offsetX: number;
+  /** A fraction of the frame's height. */
+  offsetY: number;
+  scale: number;
+  /** In radians. */
+  rotation: number;
+}
+
 export interface Photo {
   id: string;
   plantId: string;
@@ -12,6 +23,8 @@ export interface Photo {
   crc32: number;
   /** Lowercase hexadecimal MD5 of the file. */
   md5: string;
+  caption: string | null;
+  alignment: PhotoAlignment | null;
 }
 
 export function getPhotoFileName(photoId: string): string {

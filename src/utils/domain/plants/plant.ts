@@ -37,9 +37,15 @@ export interface PlantFields extends WateringIntervals {
   fieldNumber: string | null;
   locality: string | null;
   seller: string | null;
-  /** The date on which the plant died or was given away. */
+  /** The date on which the plant died, was given away or was sold. */
   statusChangedDate: CalendarDate | null;
+  /** For a sold plant, its buyer. */
   statusReason: string | null;
+  /** An integer count of hundredths of `saleCurrency`. */
+  salePriceAmount: number | null;
+  /** ISO 4217 code. `null` exactly when `salePriceAmount` is. */
+  saleCurrency: string | null;
+  tags: string[];
 }
 
 /** A row of the `plants` table. */
@@ -48,6 +54,7 @@ export interface PlantRecord extends PlantFields {
   /** The first id that the plant had. Unlike `id`, it survives export and import. */
   originalPlantId: string;
   parentPlantId: string | null;
+  seedBatchId: string | null;
   coverPhotoId: string | null;
   /** `location` before the last move: empty if there was none, `null` if the plant never moved. */
   previousLocation: string | null;
@@ -61,9 +68,9 @@ export interface Plant extends PlantRecord {
   coverFileName: string | null;
 }
 
-/** False for a plant that died or was given away. */
+/** False for a plant that died, was given away or was sold. */
 export function isActiveStatus(status: PlantStatus): boolean {
-  return status !== 'dead' && status !== 'given_away';
+  return status !== 'dead' && status !== 'given_away' && status !== 'sold';
 }
 
 export function filterActivePlants<Fields extends PlantFields>(plants: Fields[]): Fields[] {
@@ -104,6 +111,9 @@ export function createPlantFields(name: string, currency: string): PlantFields {
     seller: null,
     statusChangedDate: null,
     statusReason: null,
+    salePriceAmount: null,
+    saleCurrency: null,
+    tags: [],
   };
 }
 
@@ -113,6 +123,7 @@ export function createPlantRecord(id: string, fields: PlantFields, now: Timestam
     id,
     originalPlantId: id,
     parentPlantId: null,
+    seedBatchId: null,
     coverPhotoId: null,
     previousLocation: null,
     createdAt: now,
@@ -122,7 +133,15 @@ export function createPlantRecord(id: string, fields: PlantFields, now: Timestam
 
 /** Clears the fields that do not apply to the plant's status. */
 export function applyStatusRules<Fields extends PlantFields>(plant: Fields): Fields {
+  const salePriceAmount = plant.status === 'sold' ? plant.salePriceAmount : null;
+  const saleCurrency = salePriceAmount === null ? null : (plant.saleCurrency ?? plant.currency);
   return isActiveStatus(plant.status)
-    ? { ...plant, statusChangedDate: null, statusReason: null }
-    : { ...plant, nextWateringDate: null, nextWateringSource: 'auto' };
+    ? { ...plant, salePriceAmount, saleCurrency, statusChangedDate: null, statusReason: null }
+    : {
+        ...plant,
+        salePriceAmount,
+        saleCurrency,
+        nextWateringDate: null,
+        nextWateringSource: 'auto',
+      };
 }

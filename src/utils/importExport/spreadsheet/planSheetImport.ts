@@ -1,5 +1,6 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
 import type { TaskControl } from '../../common/taskControl';
+import { EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import type { SeasonConfig } from '../../domain/care/seasons';
 import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord } from '../../domain/plants/plant';
@@ -38,7 +39,15 @@ export async function planSheetImport(
     }
     plan.plants.push({ fileName, rowNumber, record: createPlantRecord(plantId, fields, now) });
     for (const { type, date } of careLogs) {
-      const record = { id: generateId(), plantId, type, date, note: null, createdAt: now };
+      const record = {
+        ...EMPTY_CARE_LOG_DETAILS,
+        id: generateId(),
+        plantId,
+        type,
+        date,
+        note: null,
+        createdAt: now,
+      };
       plan.careLogs.push({ fileName, rowNumber, record });
     }
   }

@@ -7,6 +7,7 @@ import {
   createEnumColumn,
   createReferenceColumn,
   DATE,
+  DECIMAL,
   TEXT,
   TIMESTAMP,
 } from './columnTypes';
@@ -22,6 +23,9 @@ export const CARE_LOGS_TABLE: ArchiveTable<CareLog> = {
     date: DATE,
     note: allowNull(TEXT),
     createdAt: TIMESTAMP,
+    pollenPlantId: allowNull(createReferenceColumn(plants)),
+    widthMillimeters: allowNull(DECIMAL),
+    heightMillimeters: allowNull(DECIMAL),
   },
   ownerSkipReasons: { unknown: 'logPlantUnknown', skipped: 'logPlantSkipped' },
   rejectCell(columnName, readCell) {

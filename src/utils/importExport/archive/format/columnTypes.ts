@@ -14,6 +14,7 @@ import { escapeFormula } from './formulaEscape';
 /** `1.234` has either a third decimal or a grouping separator. */
 const AMBIGUOUS_PRICE_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const INTEGER_PATTERN = /^\d{1,15}$/;
+const DECIMAL_PATTERN = /^\d+([.,]\d+)?(e[+-]?\d+)?$/i;
 const EMPTY_TEXT_MARKER = '(none)';
 
 function hasOnlyMarkers(text: string): boolean {
@@ -38,6 +39,11 @@ export const POSSIBLY_EMPTY_TEXT: ArchiveColumn<string> = {
 
 export const INTEGER: ArchiveColumn<number> = {
   createParser: () => (text) => (INTEGER_PATTERN.test(text) ? Number(text) : null),
+};
+
+export const DECIMAL: ArchiveColumn<number> = {
+  createParser: () => (text) =>
+    DECIMAL_PATTERN.test(text) ? Number(text.replace(',', '.')) : null,
 };
 
 export const BOOLEAN: ArchiveColumn<boolean> = { createParser: () => parseBooleanCell };

@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH } from '../../../../constants/limits';
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../../../constants/plants';
-import { photos, plants } from '../../../database/schema';
+import { photos, plants, seedBatches } from '../../../database/schema';
 import { applyStatusRules, type PlantRecord } from '../../../domain/plants/plant';
+import { joinTags, splitTags } from '../../../domain/tags/tag';
 import { plantFieldsSchema } from '../../../domain/validation';
 import { parsePriceCell } from '../../cells/parsePriceCell';
 import { type ArchiveTable, type CellReader, rejectRow, type RowRejection } from './archiveTable';
@@ -20,6 +21,7 @@ import {
   TIMESTAMP,
   withDefault,
 } from './columnTypes';
+import { escapeFormula } from './formulaEscape';
 
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
@@ -94,6 +96,14 @@ export const PLANTS_TABLE: ArchiveTable<PlantRecord> = {
     statusChangedDate: allowNull(DATE),
     statusReason: allowNull(TEXT),
     previousLocation: allowNull(POSSIBLY_EMPTY_TEXT),
+    tags: {
+      createParser: () => splitTags,
+      getDefault: () => [],
+      serializeValue: (tags: string[]) => escapeFormula(joinTags(tags)),
+    },
+    seedBatchId: allowNull(createReferenceColumn(seedBatches)),
+    salePriceAmount: allowNull(PRICE),
+    saleCurrency: allowNull(CURRENCY),
   },
   rejectCell,
   validateRecord,
