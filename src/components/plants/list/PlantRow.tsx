@@ -149,6 +149,8 @@ interface PlantRowProps extends SegmentPosition {
   isResting: boolean;
   sectionKey: PlantSectionKey;
   extraField: PlantSortKey | null;
+  /** Starts the details: the value for which the plant is listed. */
+  leadingDetail?: string | null;
   /** For a list of one location. */
   isLocationHidden?: boolean;
   onWater: (plantIds: string[]) => void;
@@ -172,6 +174,7 @@ export const PlantRow = memo(function PlantRow({
   isResting,
   sectionKey,
   extraField,
+  leadingDetail,
   isLocationHidden = false,
   onWater,
   ...position
@@ -193,7 +196,7 @@ export const PlantRow = memo(function PlantRow({
         plannedDate={plannedDate}
         isResting={isResting}
         plant={plant}
-        details={details}
+        details={joinDetails([leadingDetail, details])}
         accessory={isSelecting ? <SelectionMark isSelected={isSelected} /> : buttonSpacer}
       />
       {isDueRow && !isSelecting && (
