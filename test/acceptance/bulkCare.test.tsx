@@ -147,7 +147,7 @@ describe('plants that an action skips', () => {
     await pressButton('Water selected');
 
     expect(
-      await screen.findByText('2 plants watered 1 plant left out: dead or given away'),
+      await screen.findByText('2 plants watered 1 plant left out: dead, sold or given away'),
     ).toBeOnTheScreen();
   });
 
@@ -159,7 +159,9 @@ describe('plants that an action skips', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText('2 plants left out: dead or given away')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('2 plants left out: dead, sold or given away'),
+    ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 });

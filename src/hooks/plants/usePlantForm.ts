@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import type { PickedPhoto } from '../../utils/domain/photos/photo';
 import { proposeAccessionNumber } from '../../utils/domain/plants/accessionNumber';
-import { createPlantFields, type Plant } from '../../utils/domain/plants/plant';
+import { createPlantFields, isActiveStatus, type Plant } from '../../utils/domain/plants/plant';
 import { createPlantEdit } from '../../utils/domain/plants/plantEdit';
 import {
   createChildFields,
@@ -17,6 +17,7 @@ import { useAddPhotos } from '../photos/useAddPhotos';
 import { useDefaultCurrency, useSettings } from '../settings/useSettings';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
+import { useChangeFeedback } from '../useUndo';
 import { useAddPlant, useEditPlants } from './usePlantCommands';
 import { usePlants } from './usePlants';
 
@@ -50,6 +51,7 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
   const addPlant = useAddPlant();
   const editPlants = useEditPlants();
   const addPhotos = useAddPhotos();
+  const showFeedback = useChangeFeedback('edit');
 
   const [plant] = useState(() => plants.find(({ id }) => id === draft.plantId));
   const [parent] = useState(() => plants.find(({ id }) => id === draft.parentPlantId));
@@ -59,7 +61,13 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
       ...(parent ? createChildFields(parent, currency) : createPlantFields('', currency)),
       accessionNumber: proposeAccessionNumber(plants, deletedAccessionNumbers, today),
     };
-    return { ...toPlantFormValues(fields, decimalSeparator), currency, ...draft.values };
+    const saleCurrency = fields.saleCurrency ?? defaultCurrency;
+    return {
+      ...toPlantFormValues(fields, decimalSeparator),
+      currency,
+      saleCurrency,
+      ...draft.values,
+    };
   });
   const resolver = useMemo(
     () =>
@@ -74,7 +82,10 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
     ...fields
   }: PlantFormOutput): Promise<string> {
     if (plant) {
-      await editPlants.mutateAsync({ plantIds: [plant.id], edit: createPlantEdit(plant, fields) });
+      const edit = createPlantEdit(plant, fields);
+      const result = await editPlants.mutateAsync({ plantIds: [plant.id], edit });
+      // A new status discards the date, the reason and the sale of a former plant.
+      if (edit.status && !isActiveStatus(plant.status)) showFeedback(result);
       return plant.id;
     }
     return addPlant.mutateAsync({

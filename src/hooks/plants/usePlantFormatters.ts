@@ -8,6 +8,7 @@ import { useToday } from '../useToday';
 interface PlantFormatters {
   describeAccessionNumber: (plant: Pick<Plant, 'accessionNumber'>) => string | null;
   describePrice: (plant: Plant) => string | null;
+  describeSalePrice: (plant: Plant) => string | null;
   describeStatusOption: (option: StatusOption) => string;
   /** "3 days late", "Today", "Tomorrow" or "In 5 days". */
   describeDueDate: (date: CalendarDate) => string;
@@ -22,6 +23,10 @@ export function usePlantFormatters(): PlantFormatters {
       accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
     describePrice: ({ priceAmount, currency }) =>
       priceAmount === null ? null : formatPrice(priceAmount, currency),
+    describeSalePrice: ({ salePriceAmount, saleCurrency }) =>
+      salePriceAmount === null || saleCurrency === null
+        ? null
+        : formatPrice(salePriceAmount, saleCurrency),
     describeStatusOption: (option) =>
       option === 'living' ? t('plants.living') : t(`status.${option}`),
     describeDueDate: (date) => {

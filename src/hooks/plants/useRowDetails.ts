@@ -8,7 +8,7 @@ import { usePlantFormatters } from './usePlantFormatters';
 /** Returns the secondary text of a plant in the list. It includes the value of `extraField`. */
 export function useRowDetails(plant: Plant, extraField: PlantSortKey | null): string {
   const { formatDate } = useFormatters();
-  const { describeAccessionNumber, describePrice } = usePlantFormatters();
+  const { describeAccessionNumber, describePrice, describeSalePrice } = usePlantFormatters();
   const { status, statusChangedDate, statusReason, fieldNumber, location } = plant;
 
   /** A row shows the name and the next watering outside its details. */
@@ -21,7 +21,11 @@ export function useRowDetails(plant: Plant, extraField: PlantSortKey | null): st
 
   const statusDetails = isActiveStatus(status)
     ? [fieldNumber, location]
-    : [statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'), statusReason];
+    : [
+        statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'),
+        describeSalePrice(plant),
+        statusReason,
+      ];
   // Long details are truncated at the end, so the extra field is first.
   return joinDetails([describeExtraField(), describeAccessionNumber(plant), ...statusDetails]);
 }

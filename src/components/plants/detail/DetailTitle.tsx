@@ -14,7 +14,7 @@ import { LocationChip, StatusChip } from './DetailChips';
 export function DetailTitle({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { describeAccessionNumber, describePrice } = usePlantFormatters();
+  const { describeAccessionNumber, describePrice, describeSalePrice } = usePlantFormatters();
   const { source, purchaseDate, status, statusChangedDate, statusReason } = plant;
   const summaryText = joinDetails([
     describeAccessionNumber(plant),
@@ -42,7 +42,7 @@ export function DetailTitle({ plant }: { plant: Plant }): ReactElement {
             t(`status.${status}`),
             statusChangedDate && formatDate(statusChangedDate),
           ])}
-          message={statusReason ?? undefined}
+          message={joinDetails([describeSalePrice(plant), statusReason]) || undefined}
         />
       )}
     </View>

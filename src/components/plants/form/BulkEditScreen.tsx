@@ -4,7 +4,9 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useEditPlants } from '../../../hooks/plants/usePlantCommands';
 import { usePlantsWithIds } from '../../../hooks/plants/usePlants';
+import { useDefaultCurrency } from '../../../hooks/settings/useSettings';
 import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
+import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import { useChangeFeedback } from '../../../hooks/useUndo';
 import type { Season } from '../../../utils/domain/care/seasons';
@@ -26,17 +28,25 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
   const { plantIds, kind, status = 'growing' } = route.params;
   const { t } = useTranslation();
   const today = useToday();
+  const initialCurrency = useDefaultCurrency();
+  const { formatPrice } = useFormatters();
   const plants = usePlantsWithIds(plantIds);
   const showFeedback = useChangeFeedback('edit');
   const editPlants = useEditPlants();
   const defaultValuesByKind: Record<BulkEditKind, Partial<PlantFormValues>> = {
     location: { location: '' },
-    status: { status, statusChangedDate: isActiveStatus(status) ? null : today, statusReason: '' },
+    status: {
+      status,
+      statusChangedDate: isActiveStatus(status) ? null : today,
+      statusReason: '',
+      salePriceAmount: '',
+      saleCurrency: initialCurrency,
+    },
     intervals: { intervalSpring: '', intervalSummer: '', intervalAutumn: '', intervalWinter: '' },
   };
   const form = useForm({
     defaultValues: defaultValuesByKind[kind],
-    resolver: zodResolver(createBulkEditSchema(plants, today)),
+    resolver: zodResolver(createBulkEditSchema(plants, { today, initialCurrency, formatPrice })),
     mode: 'onChange',
   });
   const [restingSeasons, setRestingSeasons] = useState<Season[]>([]);
@@ -79,7 +89,7 @@ export function BulkEditScreen({ navigation, route }: RootScreenProps<'BulkEdit'
         onSave={saveEdit}
       >
         {kind === 'location' && <LocationField />}
-        {kind === 'status' && <StatusFields />}
+        {kind === 'status' && <StatusFields plantCount={plants.length} />}
         {kind === 'intervals' && (
           <BulkIntervalFields
             hasStoredIntervals={hasStoredIntervals}

@@ -16,6 +16,8 @@ const FIELD_NAMES = [
   'status',
   'statusChangedDate',
   'statusReason',
+  'salePriceAmount',
+  'saleCurrency',
   'notes',
   'accessionNumber',
   'fieldNumber',

@@ -3,7 +3,7 @@ import type { PickedPhoto } from '../photos/photo';
 import { createPlantFields, getIntervals, type PlantFields, type WateringIntervals } from './plant';
 import { serializePriceAmount } from './price';
 
-type NumericField = keyof WateringIntervals | 'priceAmount';
+type NumericField = keyof WateringIntervals | 'priceAmount' | 'salePriceAmount';
 
 /** Inputs that apply only when a plant is added. */
 interface NewPlantOptions {
@@ -29,14 +29,16 @@ export interface PlantDraft {
   photos?: PickedPhoto[];
 }
 
+function formatPriceText(priceAmount: number | null, decimalSeparator: string): string {
+  if (priceAmount === null) return '';
+  return serializePriceAmount(priceAmount, decimalSeparator).replace(/\D00$/, '');
+}
+
 export function toPlantFormValues(fields: PlantFields, decimalSeparator: string): PlantFormValues {
-  const { priceAmount } = fields;
   return {
     ...fields,
-    priceAmount:
-      priceAmount === null
-        ? ''
-        : serializePriceAmount(priceAmount, decimalSeparator).replace(/\D00$/, ''),
+    priceAmount: formatPriceText(fields.priceAmount, decimalSeparator),
+    salePriceAmount: formatPriceText(fields.salePriceAmount, decimalSeparator),
     intervalSpring: String(fields.intervalSpring ?? ''),
     intervalSummer: String(fields.intervalSummer ?? ''),
     intervalAutumn: String(fields.intervalAutumn ?? ''),

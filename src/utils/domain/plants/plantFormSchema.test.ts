@@ -131,10 +131,9 @@ it.each([
   ['2027-05-01', 'beforePurchase'],
   ['2027-05-02', undefined],
 ])('checks a bulk death on %s against each purchase date', (statusChangedDate, expectedMessage) => {
-  const schema = createBulkEditSchema(
-    [fields, { ...fields, purchaseDate: '2027-05-02' }],
-    '2027-07-10',
-  );
+  const schema = createBulkEditSchema([fields, { ...fields, purchaseDate: '2027-05-02' }], {
+    today: '2027-07-10',
+  });
 
   const { error } = schema.safeParse({ status: 'dead', statusChangedDate });
 

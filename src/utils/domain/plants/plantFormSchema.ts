@@ -36,9 +36,15 @@ const intervalTextsSchema = z.object({
   intervalWinter: intervalTextSchema,
 });
 
+const priceTextSchema = z
+  .string()
+  .transform(parsePriceText)
+  .pipe(plantFieldsSchema.shape.priceAmount);
+
 const plantTextsSchema = plantFieldsSchema.extend({
   ...intervalTextsSchema.shape,
-  priceAmount: z.string().transform(parsePriceText).pipe(plantFieldsSchema.shape.priceAmount),
+  priceAmount: priceTextSchema,
+  salePriceAmount: priceTextSchema,
 });
 
 const BEFORE_PURCHASE_ISSUE = { path: ['statusChangedDate'], error: 'beforePurchase' };
@@ -52,27 +58,40 @@ function isStatusDateBeforePurchase(
   return statusChangedDate < purchaseDate && purchaseDate <= today;
 }
 
-interface PlantFormContext {
-  /** The edited plant, whose values remain valid while they are unchanged. */
-  plant: PlantFields | undefined;
+interface FormContext {
   today: CalendarDate;
   initialCurrency: string;
   formatPrice: PriceFormatter;
 }
 
-export function createPlantFormSchema({
-  plant,
-  today,
-  initialCurrency,
-  formatPrice,
-}: PlantFormContext): z.ZodType<PlantFormOutput, PlantFormValues> {
-  function normalizePrice(values: PlantFormValues): PlantFormValues {
-    const currency = typedCurrencySchema.safeParse(values.currency).data ?? initialCurrency;
-    return {
-      ...values,
-      priceAmount: removePriceFormatting(values.priceAmount, currency, formatPrice),
-    };
+interface PlantFormContext extends FormContext {
+  /** The edited plant, whose values remain valid while they are unchanged. */
+  plant: PlantFields | undefined;
+}
+
+/** Removes the formatting of each price in `values`, and the currency of an empty sale price. */
+function normalizePrices<Values extends Partial<PlantFormValues>>(
+  values: Values,
+  { initialCurrency, formatPrice }: FormContext,
+): Values {
+  function normalizePriceText(text: string, typedCurrency: unknown): string {
+    const currency = typedCurrencySchema.safeParse(typedCurrency).data ?? initialCurrency;
+    return removePriceFormatting(text, currency, formatPrice);
   }
+
+  const { priceAmount, currency, salePriceAmount, saleCurrency } = values;
+  return {
+    ...values,
+    ...(priceAmount && { priceAmount: normalizePriceText(priceAmount, currency) }),
+    ...(salePriceAmount && { salePriceAmount: normalizePriceText(salePriceAmount, saleCurrency) }),
+    ...(salePriceAmount === '' && { saleCurrency: null }),
+  };
+}
+
+export function createPlantFormSchema(
+  context: PlantFormContext,
+): z.ZodType<PlantFormOutput, PlantFormValues> {
+  const { plant, today, initialCurrency } = context;
 
   function hasValidStatusDate(fields: PlantFields): boolean {
     const isUnchanged =
@@ -85,6 +104,10 @@ export function createPlantFormSchema({
     .extend({
       name: allowInitialValue(typedNameSchema, plant?.name),
       currency: allowInitialValue(typedCurrencySchema, initialCurrency),
+      saleCurrency: allowInitialValue(
+        typedCurrencySchema,
+        plant?.saleCurrency ?? initialCurrency,
+      ).nullable(),
       purchaseDate: createLogDateSchema(today, plant?.purchaseDate ?? undefined).nullable(),
       statusChangedDate: createLogDateSchema(
         today,
@@ -94,21 +117,31 @@ export function createPlantFormSchema({
       shouldLogPropagation: z.boolean(),
     })
     .refine(hasValidStatusDate, BEFORE_PURCHASE_ISSUE);
-  return z.transform(normalizePrice).pipe(fieldsSchema);
+  return z
+    .transform((values: PlantFormValues) => normalizePrices(values, context))
+    .pipe(fieldsSchema);
 }
 
 /** For a form that sets some of the fields on all of `plants`. */
 export function createBulkEditSchema(
   plants: PlantFields[],
-  today: CalendarDate,
+  context: FormContext,
 ): z.ZodType<PlantEdit, Partial<PlantFormValues>> {
   function hasValidStatusDate(edit: PlantEdit): boolean {
     return plants
       .filter(({ status }) => edit.status !== undefined && edit.status !== status)
-      .every((plant) => !isStatusDateBeforePurchase({ ...plant, ...edit }, today));
+      .every((plant) => !isStatusDateBeforePurchase({ ...plant, ...edit }, context.today));
   }
 
-  return plantTextsSchema.partial().refine(hasValidStatusDate, BEFORE_PURCHASE_ISSUE);
+  const editSchema = plantTextsSchema
+    .extend({
+      saleCurrency: allowInitialValue(typedCurrencySchema, context.initialCurrency).nullable(),
+    })
+    .partial()
+    .refine(hasValidStatusDate, BEFORE_PURCHASE_ISSUE);
+  return z
+    .transform((values: Partial<PlantFormValues>) => normalizePrices(values, context))
+    .pipe(editSchema);
 }
 
 /** Returns `null` while any interval is invalid. */
