@@ -4,7 +4,8 @@ import { Platform, StyleSheet } from 'react-native';
 import { useLabelSheetFormat } from '../../hooks/labels/useLabelSheetFormat';
 import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import { usePrintLabels } from '../../hooks/printing/usePrinting';
-import { filterPlantsToLabel, getSheetLayout } from '../../utils/documents/labelLayout';
+import { getSheetLayout } from '../../utils/documents/labelLayout';
+import { filterPlantsToPrint } from '../../utils/documents/printedPlants';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
 import { PrintFooter } from '../printing/PrintFooter';
@@ -22,7 +23,7 @@ const PREVIEW_LABEL_COUNT = 4;
 export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement {
   const { t } = useTranslation();
   const selectedPlants = usePlantsWithIds(route.params.plantIds);
-  const plants = useMemo(() => filterPlantsToLabel(selectedPlants), [selectedPlants]);
+  const plants = useMemo(() => filterPlantsToPrint(selectedPlants), [selectedPlants]);
   const excludedPlantCount = selectedPlants.length - plants.length;
   const sheetFormat = useLabelSheetFormat();
   const printCommand = usePrintLabels();

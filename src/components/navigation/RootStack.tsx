@@ -19,6 +19,7 @@ import { PlantFormScreen } from '../plants/form/PlantFormScreen';
 import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SeasonsScreen } from '../settings/SeasonsScreen';
 import { PlantPickerScreen } from '../shared/plantPicker/PlantPickerScreen';
+import { ShareListScreen } from '../shareList/ShareListScreen';
 import { TripScreen } from '../trip/TripScreen';
 import type { RootStackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -36,6 +37,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="Location" component={LocationScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />
+      <Stack.Screen name="ShareList" component={ShareListScreen} />
       <Stack.Screen name="Trip" component={TripScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />

@@ -44,6 +44,7 @@ export type RootStackParams = {
   PhotoViewer: { plantId: string; photoId: string };
   Compare: { plantId: string };
   Labels: { plantIds: string[] };
+  ShareList: { plantIds: string[] };
   GenusWatering: { plantIds: string[] };
   Locations: undefined;
   /** `null` shows the plants without a location. */

@@ -7,10 +7,14 @@ import { KeepAwake } from '../ui/KeepAwake';
 import { ActionBar } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 
+const OUTPUT_ICONS = { print: 'printer-outline', share: 'export-variant' } as const;
+
 interface PrintFooterProps {
   printCommand: { isRunning: boolean; progressFraction: number; cancelCommand: () => void };
   /** Replaces "Print". */
   printLabel?: string;
+  /** The output of the filled button. */
+  mainOutput?: PrintOutput;
   progressLabel: string;
   isDisabled?: boolean;
   onStart: (output: PrintOutput) => void;
@@ -20,11 +24,14 @@ interface PrintFooterProps {
 export function PrintFooter({
   printCommand,
   printLabel,
+  mainOutput = 'print',
   progressLabel,
   isDisabled,
   onStart,
 }: PrintFooterProps): ReactElement {
   const { t } = useTranslation();
+  const otherOutput = mainOutput === 'print' ? 'share' : 'print';
+  const labels = { print: printLabel ?? t('labels.print'), share: t('labels.share') };
   return printCommand.isRunning ? (
     <ActionBar>
       <KeepAwake />
@@ -37,16 +44,16 @@ export function PrintFooter({
   ) : (
     <ActionBar>
       <Button
-        icon="printer-outline"
-        label={printLabel ?? t('labels.print')}
+        icon={OUTPUT_ICONS[mainOutput]}
+        label={labels[mainOutput]}
         isDisabled={isDisabled}
-        onPress={() => onStart('print')}
+        onPress={() => onStart(mainOutput)}
       />
       <Button
         variant="text"
-        label={t('labels.share')}
+        label={labels[otherOutput]}
         isDisabled={isDisabled}
-        onPress={() => onStart('share')}
+        onPress={() => onStart(otherOutput)}
       />
     </ActionBar>
   );

@@ -1,6 +1,10 @@
 import { useEffect } from 'react';
 import { printLabels, type PrintLabelsInput } from '../../utils/commands/labels/printLabels';
 import {
+  printPlantList,
+  type PrintPlantListInput,
+} from '../../utils/commands/shareList/printPlantList';
+import {
   printSitterSheet,
   type PrintSitterSheetInput,
 } from '../../utils/commands/trip/printSitterSheet';
@@ -16,6 +20,12 @@ function useErrorToast(error: Error | null): void {
 
 export function usePrintLabels(): CancellableCommand<PrintLabelsInput, void> {
   const printCommand = useCancellableCommand(printLabels, { writes: 'none' });
+  useErrorToast(printCommand.error);
+  return printCommand;
+}
+
+export function usePrintPlantList(): CancellableCommand<PrintPlantListInput, void> {
+  const printCommand = useCancellableCommand(printPlantList, { writes: 'none' });
   useErrorToast(printCommand.error);
   return printCommand;
 }

@@ -4,9 +4,9 @@ import { LABEL_FORMATS, type LabelSize } from '../../constants/labels';
 import { LINK_PREFIX, PLANT_LINK_PATH } from '../../constants/links';
 import { MIN_PAGE_MARGIN, PAPER_SIZES, type PaperSize } from '../../constants/paper';
 import { formatBotanicalName, type NameSegment } from '../domain/names/formatBotanicalName';
-import { filterActivePlants, type Plant } from '../domain/plants/plant';
-import { joinDetails } from '../localization/joinDetails';
+import type { Plant } from '../domain/plants/plant';
 import { fitFontSize } from './fitFontSize';
+import { describePlantNumbers } from './printedPlants';
 
 export interface LabelSheetFormat {
   paperSize: PaperSize;
@@ -41,12 +41,6 @@ export function convertToMillimeters(pointCount: number): number {
   return Math.round(pointCount * MILLIMETERS_PER_POINT * 10) / 10;
 }
 
-/** Omits the plants that have left the collection, unless `selectedPlants` has no others. */
-export function filterPlantsToLabel(selectedPlants: Plant[]): Plant[] {
-  const activePlants = filterActivePlants(selectedPlants);
-  return activePlants.length > 0 ? activePlants : selectedPlants;
-}
-
 /** Returns one rectangle per horizontal run of dark modules, as SVG path data. */
 function createQrCodePath(text: string, errorCorrectionLevel: 'L' | 'M'): QrCodePath {
   // Scoring all eight masks dominates the encoding time, and a random id suits any of them.
@@ -70,19 +64,15 @@ export interface LabelContent {
 /** Serves both the printed label and its preview. Font sizes are in points. */
 export function createLabelContent(plant: Plant, labelSize: LabelSize, t: TFunction): LabelContent {
   const { textWidth, nameBox, detailsBox, errorCorrectionLevel } = LABEL_FORMATS[labelSize];
-  const { accessionNumber, fieldNumber, originalPlantId } = plant;
   const nameSegments = formatBotanicalName(plant);
-  const details = joinDetails([
-    accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
-    fieldNumber,
-  ]);
+  const details = describePlantNumbers(plant, t);
   return {
     nameSegments,
     nameFontSize: fitFontSize(nameSegments.map(({ text }) => text).join(''), textWidth, nameBox),
     details,
     detailsFontSize: fitFontSize(details, textWidth, detailsBox),
     qrCode: createQrCodePath(
-      `${LINK_PREFIX}${PLANT_LINK_PATH}/${encodeURIComponent(originalPlantId)}`,
+      `${LINK_PREFIX}${PLANT_LINK_PATH}/${encodeURIComponent(plant.originalPlantId)}`,
       errorCorrectionLevel,
     ),
   };

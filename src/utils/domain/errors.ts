@@ -3,6 +3,7 @@ export type ErrorCode =
   | 'databaseDamaged'
   | 'databaseEmpty'
   | 'databaseTooNew'
+  | 'listTooLong'
   | 'plantLimit'
   | 'recordNotFound'
   | 'sheetTooLarge'

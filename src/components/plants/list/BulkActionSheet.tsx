@@ -71,6 +71,11 @@ export function BulkActionSheet({
           label: t('labels.title'),
           onPress: () => navigation.navigate('Labels', { plantIds }),
         },
+        {
+          icon: 'export-variant',
+          label: t('shareList.title'),
+          onPress: () => navigation.navigate('ShareList', { plantIds }),
+        },
       ]}
       onClose={onClose}
     />

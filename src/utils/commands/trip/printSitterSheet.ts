@@ -1,4 +1,3 @@
-import { forEachInBatches } from '../../common/forEachInBatches';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
 import { selectSitterSheet, upsertSettings } from '../../database/queries/settingsQueries';
 import {
@@ -16,32 +15,13 @@ import {
   isSheetTooLarge,
   type TripPlan,
 } from '../../domain/trip/tripPlan';
-import type { JpegOptions } from '../../services/ImageProcessor';
 import { outputDocument, type PrintOutput } from '../../services/Printer';
 import type { CommandContext } from '../CommandContext';
-import { encodePhotoDataUri } from '../photos/encodePhotoDataUri';
+import { encodePhotoDataUris } from '../photos/encodePhotoDataUris';
 
 export interface PrintSitterSheetInput extends SheetOptions {
   plan: TripPlan;
   output: PrintOutput;
-}
-
-/** Returns data URIs by file name. */
-async function encodePhotos(
-  context: CommandContext,
-  optionsByFileName: Map<string, JpegOptions>,
-  control: TaskControl,
-): Promise<Map<string, string>> {
-  const photoUris = new Map<string, string>();
-  try {
-    await forEachInBatches([...optionsByFileName], control, async ([fileName, options]) => {
-      const dataUri = await encodePhotoDataUri(context, fileName, options);
-      if (dataUri !== null) photoUris.set(fileName, dataUri);
-    });
-  } finally {
-    await context.imageProcessor.clearCache();
-  }
-  return photoUris;
 }
 
 /** Returns the previous sheet. */
@@ -69,7 +49,7 @@ export async function printSitterSheet(
     );
   }
   const sections = createSections(plan, options);
-  const photoUris = await encodePhotos(context, listSheetPhotos(sections), control);
+  const photoUris = await encodePhotoDataUris(context, listSheetPhotos(sections), control);
   const document = await createSitterDocument({ plan, sections, photoUris }, options, {
     signal: control.signal,
   });

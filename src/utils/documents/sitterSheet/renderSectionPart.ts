@@ -1,3 +1,4 @@
+import { MIN_PRINT_FONT_SIZE } from '../../../constants/paper';
 import { formatBotanicalName } from '../../domain/names/formatBotanicalName';
 import { getFullName, type Plant } from '../../domain/plants/plant';
 import { isLastWateringBeforeRest, type TripPlan } from '../../domain/trip/tripPlan';
@@ -6,13 +7,7 @@ import { fitFontSize, PRINT_LINE_HEIGHT } from '../fitFontSize';
 import { escapeHtml, renderNameSegments } from '../html';
 import type { SectionPart } from './paginateSections';
 import { CROSSED_DROP_ICON, DROP_ICON } from './sheetDrawings';
-import {
-  CELL_GAP,
-  CHECKBOX_SIZE,
-  getCellWidth,
-  LOCATION_WIDTH,
-  MIN_FONT_SIZE,
-} from './sheetMetrics';
+import { CELL_GAP, CHECKBOX_SIZE, getCellWidth, LOCATION_WIDTH } from './sheetMetrics';
 import {
   getSectionKind,
   type SheetOptions,
@@ -43,7 +38,7 @@ function renderText(
   box: TextBox,
   html = escapeHtml(text),
 ): string {
-  const fontSize = fitFontSize(text, box.width, { ...box, minFontSize: MIN_FONT_SIZE });
+  const fontSize = fitFontSize(text, box.width, { ...box, minFontSize: MIN_PRINT_FONT_SIZE });
   return `<div class="${className}" style="font-size:${fontSize}pt">${html}</div>`;
 }
 

@@ -16,9 +16,6 @@ export const LOCATION_WIDTH = 84;
 export const CELL_GAP = 6;
 export const CHECKBOX_SIZE = 13;
 
-/** Android's WebView enlarges smaller fonts. */
-export const MIN_FONT_SIZE = 6;
-
 export interface CellFormat {
   name: string;
   columnCount: number;

@@ -1,8 +1,8 @@
 import type { PaperSize } from '../../../constants/paper';
 import { COLORS } from '../../../constants/theme';
+import { BLANK_PHOTO_URI } from '../blankPhoto';
 import { PRINT_LINE_HEIGHT } from '../fitFontSize';
 import { SANS_FONT_FAMILY, SERIF_FONT_FAMILY } from '../html';
-import { BLANK_PHOTO_URI } from './sheetDrawings';
 import {
   CELL_FORMATS,
   CELL_GAP,

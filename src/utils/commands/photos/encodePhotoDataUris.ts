@@ -1,15 +1,14 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { forEachInBatches } from '../../common/forEachInBatches';
 import { reportError } from '../../common/reportError';
+import type { TaskControl } from '../../common/taskControl';
 import { withReadHandle } from '../../services/fileHandles';
 import { ImageDecodingError, type JpegOptions } from '../../services/ImageProcessor';
 import type { CommandContext } from '../CommandContext';
 import { encodeJpegFile } from './storePhotoFile';
 
-/**
- * Returns a reduced copy of a photo for printed HTML, which cannot load local files on iOS.
- * Returns `null` when the photo's file is missing or damaged.
- */
-export async function encodePhotoDataUri(
+/** Returns `null` when the photo's file is missing or damaged. */
+async function encodePhotoDataUri(
   context: CommandContext,
   fileName: string,
   options: JpegOptions,
@@ -34,4 +33,25 @@ export async function encodePhotoDataUri(
   } finally {
     await fileStore.deleteFile(targetUri);
   }
+}
+
+/**
+ * Returns reduced copies of photos by file name, for printed HTML, which cannot load local files
+ * on iOS. Omits a photo whose file is missing or damaged.
+ */
+export async function encodePhotoDataUris(
+  context: CommandContext,
+  optionsByFileName: Map<string, JpegOptions>,
+  control: TaskControl,
+): Promise<Map<string, string>> {
+  const photoUris = new Map<string, string>();
+  try {
+    await forEachInBatches([...optionsByFileName], control, async ([fileName, options]) => {
+      const dataUri = await encodePhotoDataUri(context, fileName, options);
+      if (dataUri !== null) photoUris.set(fileName, dataUri);
+    });
+  } finally {
+    await context.imageProcessor.clearCache();
+  }
+  return photoUris;
 }
