@@ -44,6 +44,8 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       CFBundleAllowMixedLocalizations: true,
+      NSPhotoLibraryAddUsageDescription:
+        PERMISSION_TEXTS[DEFAULT_LANGUAGE].NSPhotoLibraryAddUsageDescription,
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: isDevelopment,

@@ -19,6 +19,7 @@ import { browserImageProcessor } from './browserImageProcessor';
 import { BrowserPhotoPicker } from './BrowserPhotoPicker';
 import { browserPrinter } from './browserPrinter';
 import { createBrowserSystemUi } from './browserSystemUi';
+import { browserViewCapture } from './browserViewCapture';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { createBrowserDocumentPicker } from './createBrowserDocumentPicker';
 import { createBrowserSharing } from './createBrowserSharing';
@@ -62,6 +63,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
     printer: browserPrinter,
     sharing: createBrowserSharing(fakes.fileStore),
     systemUi,
+    viewCapture: browserViewCapture,
   };
 
   const options = loadDevOptions();

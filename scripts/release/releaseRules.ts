@@ -41,6 +41,7 @@ export const EXPECTED_ANDROID_PERMISSIONS = [
 
 export const EXPECTED_IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 

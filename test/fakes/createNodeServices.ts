@@ -13,6 +13,7 @@ import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakePrinter } from './FakePrinter';
 import { FakeSharing } from './FakeSharing';
 import { FakeSystemUi } from './FakeSystemUi';
+import { FakeViewCapture } from './FakeViewCapture';
 import { NodeDatabaseFiles } from './NodeDatabaseFiles';
 import { NodeErrorLogFile } from './NodeErrorLogFile';
 import { NodeFileStore } from './NodeFileStore';
@@ -58,6 +59,7 @@ export function createNodeServices(): NodeServices {
     reminders: new FakeReminders(clock),
     sharing: new FakeSharing(),
     systemUi: new FakeSystemUi(),
+    viewCapture: new FakeViewCapture(),
     cacheDirectory,
     deleteAllFiles: () => rmSync(rootDirectory, { recursive: true, force: true }),
   };

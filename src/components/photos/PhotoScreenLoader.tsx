@@ -1,14 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotos } from '../../hooks/photos/usePhotos';
-import { ColorSchemeContext } from '../../hooks/ui/useTheme';
 import type { Photo } from '../../utils/domain/photos/photo';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { PlantLoader } from '../shared/PlantLoader';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { QueryFallback } from '../ui/feedback/QueryStates';
+import { DarkScheme } from '../ui/layout/DarkScheme';
 import { Screen } from '../ui/layout/Screen';
 import { BackButton, ScreenHeader } from '../ui/layout/ScreenHeader';
 
@@ -26,7 +24,6 @@ export function PhotoScreenLoader({
   children,
 }: PhotoScreenLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const query = usePhotos(plantId);
 
   function renderContent(plant: Plant): ReactElement {
@@ -48,11 +45,10 @@ export function PhotoScreenLoader({
   }
 
   return (
-    <ColorSchemeContext value="dark">
-      {isFocused && <StatusBar style="light" />}
+    <DarkScheme>
       <PlantLoader plantId={plantId}>
         {(plant) => <Screen>{renderContent(plant)}</Screen>}
       </PlantLoader>
-    </ColorSchemeContext>
+    </DarkScheme>
   );
 }

@@ -12,6 +12,7 @@ import { nativeImageProcessor } from './nativeImageProcessor';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeReminders } from './nativeReminders';
 import { nativeSystemUi } from './nativeSystemUi';
+import { nativeViewCapture } from './nativeViewCapture';
 
 export const nativeServices: Services = {
   openSqlConnection: openNativeSqlConnection,
@@ -28,4 +29,5 @@ export const nativeServices: Services = {
   reminders: nativeReminders,
   sharing: nativeSharing,
   systemUi: nativeSystemUi,
+  viewCapture: nativeViewCapture,
 };

@@ -11,6 +11,7 @@ import type { Reminders } from './Reminders';
 import type { Sharing } from './Sharing';
 import type { SqlConnection } from './SqlConnection';
 import type { SystemUi } from './SystemUi';
+import type { ViewCapture } from './ViewCapture';
 
 /** The platform functions that an entry point passes to the app. */
 export interface Services {
@@ -30,4 +31,5 @@ export interface Services {
   reminders: Reminders;
   sharing: Sharing;
   systemUi: SystemUi;
+  viewCapture: ViewCapture;
 }

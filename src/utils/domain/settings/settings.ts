@@ -1,6 +1,7 @@
 import type { LabelSize } from '../../../constants/labels';
 import type { Language } from '../../../constants/languages';
 import type { PaperSize } from '../../../constants/paper';
+import type { ShareFormat } from '../../../constants/shareImage';
 import { HEMISPHERE_START_MONTHS } from '../../../constants/watering';
 import type { Timestamp } from '../calendar/calendarDate';
 import type { SeasonConfig } from '../care/seasons';
@@ -31,6 +32,9 @@ export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   /** The paper of printed documents. `null` follows the device's region. */
   paperSize: PaperSize | null;
   labelSize: LabelSize;
+  shareFormat: ShareFormat;
+  /** Puts the app's mark on shared images. */
+  shareMarkEnabled: boolean;
   trip: Trip | null;
   lastBackupAt: Timestamp | null;
   /** The time of the oldest change that no backup contains. */
@@ -70,6 +74,8 @@ export const DEFAULT_SETTINGS: Settings = {
   plantLayout: 'list',
   paperSize: null,
   labelSize: 'standard',
+  shareFormat: 'portrait',
+  shareMarkEnabled: true,
   trip: null,
   lastBackupAt: null,
   firstUnexportedChangeAt: null,
