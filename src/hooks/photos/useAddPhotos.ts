@@ -1,36 +1,35 @@
 import { useTranslation } from 'react-i18next';
 import type { CommandContext } from '../../utils/commands/CommandContext';
 import {
-  addPhotos,
-  type AddPhotosInput,
-  type AddPhotosResult,
-} from '../../utils/commands/photos/addPhotos';
-import type { PickedPhoto } from '../../utils/domain/photos/photo';
+  type AddBatchesResult,
+  addPhotoBatches,
+} from '../../utils/commands/photos/addPhotoBatches';
+import type { PhotoBatch, PickedPhoto } from '../../utils/domain/photos/photo';
 import { usePhotoProgressStore } from '../stores/usePhotoProgressStore';
 import { usePhotoQueueStore } from '../stores/usePhotoQueueStore';
 import { useToast } from '../ui/useToast';
 import { useCommand } from '../useCommand';
 
-async function addPhotosWithProgress(
+function countPhotos(batches: PhotoBatch[]): number {
+  return batches.reduce((sum, { photos }) => sum + photos.length, 0);
+}
+
+async function addBatchesWithProgress(
   context: CommandContext,
-  input: AddPhotosInput,
-): Promise<AddPhotosResult> {
+  batches: PhotoBatch[],
+): Promise<AddBatchesResult> {
   const controller = new AbortController();
+  const totalCount = countPhotos(batches);
 
   function publishProgress(processedCount: number): void {
     usePhotoProgressStore.setState({
-      progress: {
-        processedCount,
-        totalCount: input.photos.length,
-        cancel: () => controller.abort(),
-      },
+      progress: { processedCount, totalCount, cancel: () => controller.abort() },
     });
   }
 
   publishProgress(0);
   try {
-    return await addPhotos(context, {
-      ...input,
+    return await addPhotoBatches(context, batches, {
       signal: controller.signal,
       onProgress: publishProgress,
     });
@@ -43,23 +42,19 @@ async function addPhotosWithProgress(
  * Returns a function that adds photos. It continues after the calling screen has closed, and puts
  * the photos that it could not add into `usePhotoQueueStore`.
  */
-export function useAddPhotos(
+export function useAddPhotoBatches(
   onAllAdded?: (addedCount: number) => void,
-): (plantId: string, photos: PickedPhoto[]) => void {
+): (batches: PhotoBatch[]) => void {
   const { t } = useTranslation();
   const { showWarning } = useToast();
   const addBatch = usePhotoQueueStore((state) => state.addBatch);
 
-  function reportResult(result: AddPhotosResult, { plantId, photos }: AddPhotosInput): void {
-    const { addedCount, unreadableCount, remainingPhotos, error } = result;
-    const totalCount = photos.length;
+  function reportResult(result: AddBatchesResult, batches: PhotoBatch[]): void {
+    const { addedCount, unreadableCount, remainingBatches, error } = result;
+    const totalCount = countPhotos(batches);
     if (addedCount === totalCount) onAllAdded?.(addedCount);
-    if (remainingPhotos.length > 0) {
-      addBatch({
-        plantId,
-        photos: remainingPhotos,
-        lastAttempt: { addedCount, totalCount, error },
-      });
+    for (const batch of remainingBatches) {
+      addBatch({ ...batch, lastAttempt: { addedCount, totalCount, error } });
     }
     if (unreadableCount > 0) {
       const summary = t('photos.queue.addedTitle', { count: addedCount, total: totalCount });
@@ -68,10 +63,15 @@ export function useAddPhotos(
     }
   }
 
-  const { mutate } = useCommand(addPhotosWithProgress, {
+  return useCommand(addBatchesWithProgress, {
     writes: 'collection',
-    getChangedPlantIds: (_, { plantId }) => [plantId],
+    getChangedPlantIds: (_, batches) => batches.map(({ plantId }) => plantId),
     onSuccess: reportResult,
-  });
-  return (plantId, photos) => mutate({ plantId, photos });
+  }).mutate;
+}
+
+/** `useAddPhotoBatches` for the photos of one plant. */
+export function useAddPhotos(): (plantId: string, photos: PickedPhoto[]) => void {
+  const addBatches = useAddPhotoBatches();
+  return (plantId, photos) => addBatches([{ plantId, photos }]);
 }

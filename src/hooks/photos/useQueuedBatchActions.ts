@@ -4,39 +4,40 @@ import { type QueuedBatch, usePhotoQueueStore } from '../stores/usePhotoQueueSto
 import { useConfirmation } from '../ui/useConfirmation';
 import { useToast } from '../ui/useToast';
 import { useCommandContext } from '../useCommandContext';
-import { useAddPhotos } from './useAddPhotos';
+import { useAddPhotoBatches } from './useAddPhotos';
 
 interface QueuedBatchActions {
-  retryBatch: () => void;
+  retryBatches: () => void;
   /** Asks for confirmation first. */
-  discardBatch: () => Promise<void>;
+  discardBatches: () => Promise<void>;
 }
 
-export function useQueuedBatchActions(batch: QueuedBatch): QueuedBatchActions {
+export function useQueuedBatchActions(batches: QueuedBatch[]): QueuedBatchActions {
   const context = useCommandContext();
   const { t } = useTranslation();
   const { showMessage } = useToast();
   const requestConfirmation = useConfirmation();
-  const removeBatch = usePhotoQueueStore((state) => state.removeBatch);
-  // The plant's photos are not necessarily on screen during a retry.
-  const addPhotos = useAddPhotos((count) => showMessage(t('photos.added', { count })));
+  const removeBatches = usePhotoQueueStore((state) => state.removeBatches);
+  // The photos are not necessarily on screen during a retry.
+  const addBatches = useAddPhotoBatches((count) => showMessage(t('photos.added', { count })));
 
-  function retryBatch(): void {
-    removeBatch(batch);
-    addPhotos(batch.plantId, batch.photos);
+  function retryBatches(): void {
+    removeBatches(batches);
+    addBatches(batches);
   }
 
-  async function discardBatch(): Promise<void> {
-    const count = batch.photos.length;
+  async function discardBatches(): Promise<void> {
+    const photos = batches.flatMap((batch) => batch.photos);
+    const count = photos.length;
     const isConfirmed = await requestConfirmation({
       title: t('photos.queue.discardTitle', { count }),
       message: t('common.cannotUndo'),
       confirmLabel: t('photos.queue.discard', { count }),
     });
     if (!isConfirmed) return;
-    removeBatch(batch);
-    await discardPickedPhotos(context, batch.photos);
+    removeBatches(batches);
+    await discardPickedPhotos(context, photos);
   }
 
-  return { retryBatch, discardBatch };
+  return { retryBatches, discardBatches };
 }

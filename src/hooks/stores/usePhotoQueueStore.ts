@@ -8,19 +8,20 @@ export interface QueuedBatch extends PhotoBatch {
 }
 
 interface PhotoQueueState {
+  /** The oldest first, so that a retry adds a retake after the photo that it replaces. */
   batches: QueuedBatch[];
   /** The user chose to decide later. */
   isPostponed: boolean;
   addBatch: (batch: QueuedBatch) => void;
-  removeBatch: (batch: QueuedBatch) => void;
+  removeBatches: (batches: QueuedBatch[]) => void;
   setPostponed: (isPostponed: boolean) => void;
 }
 
 export const usePhotoQueueStore = create<PhotoQueueState>((set) => ({
   batches: [],
   isPostponed: false,
-  addBatch: (batch) => set(({ batches }) => ({ batches: [batch, ...batches], isPostponed: false })),
-  removeBatch: (removedBatch) =>
-    set(({ batches }) => ({ batches: batches.filter((batch) => batch !== removedBatch) })),
+  addBatch: (batch) => set(({ batches }) => ({ batches: [...batches, batch], isPostponed: false })),
+  removeBatches: (removedBatches) =>
+    set(({ batches }) => ({ batches: batches.filter((batch) => !removedBatches.includes(batch)) })),
   setPostponed: (isPostponed) => set({ isPostponed }),
 }));

@@ -9,19 +9,19 @@ interface PhotoQueuePromptProps {
   onPostpone: () => void;
 }
 
-/** Asks about the first batch whose plant exists. A restored database can lack the plant. */
+/** Asks once about all batches whose plant exists. A restored database can lack a plant. */
 export function PhotoQueuePrompt({
   batches,
   onPostpone,
 }: PhotoQueuePromptProps): ReactElement | null {
   const plantsById = usePlantsById();
-  for (const batch of batches) {
-    const plant = plantsById.get(batch.plantId);
-    if (plant) {
-      return (
-        <QueuedBatchDialog batch={batch} plantName={getFullName(plant)} onPostpone={onPostpone} />
-      );
-    }
-  }
-  return null;
+  const plants = new Set(batches.flatMap(({ plantId }) => plantsById.get(plantId) ?? []));
+  if (plants.size === 0) return null;
+  return (
+    <QueuedBatchDialog
+      batches={batches.filter(({ plantId }) => plantsById.has(plantId))}
+      plantNames={Array.from(plants, getFullName)}
+      onPostpone={onPostpone}
+    />
+  );
 }

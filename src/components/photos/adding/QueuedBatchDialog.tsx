@@ -15,20 +15,23 @@ import { PhotoDialog } from './PhotoDialog';
 import { PickedPhotoRow } from './PickedPhotoRow';
 
 interface QueuedBatchDialogProps {
-  batch: QueuedBatch;
-  plantName: string;
+  batches: QueuedBatch[];
+  /** The name of each plant that has a batch. */
+  plantNames: string[];
   onPostpone: () => void;
 }
 
 export function QueuedBatchDialog({
-  batch,
-  plantName,
+  batches,
+  plantNames,
   onPostpone,
 }: QueuedBatchDialogProps): ReactElement {
   const { t } = useTranslation();
-  const { retryBatch, discardBatch } = useQueuedBatchActions(batch);
-  const { addedCount = 0, totalCount = 0, error } = batch.lastAttempt ?? {};
-  const count = batch.photos.length;
+  const { retryBatches, discardBatches } = useQueuedBatchActions(batches);
+  const lastAttempt = batches.at(-1)?.lastAttempt;
+  const { addedCount = 0, totalCount = 0, error } = lastAttempt ?? {};
+  const photos = batches.flatMap((batch) => batch.photos);
+  const count = photos.length;
 
   useSheetRegistration();
   useBackButton(true, onPostpone);
@@ -36,7 +39,7 @@ export function QueuedBatchDialog({
 
   return (
     <PhotoDialog>
-      <PickedPhotoRow photos={batch.photos} />
+      <PickedPhotoRow photos={photos} />
       <View style={styles.group}>
         <LiveText variant="title" role="heading" align="center">
           {addedCount > 0
@@ -44,9 +47,12 @@ export function QueuedBatchDialog({
             : t('photos.queue.notAddedTitle', { count })}
         </LiveText>
         <Text color="textSecondary" align="center">
-          {t('photos.queue.message', { name: plantName, count })}
+          {plantNames.length > 1
+            ? t('photos.queue.plantsMessage', { count: plantNames.length })
+            : t('photos.queue.message', { name: plantNames[0], count })}
         </Text>
       </View>
+      {!lastAttempt && <Notice icon="restart" tone="warning" title={t('photos.queue.appClosed')} />}
       {error !== undefined && (
         <Notice
           icon="alert-circle-outline"
@@ -56,13 +62,13 @@ export function QueuedBatchDialog({
         />
       )}
       <View style={styles.group}>
-        <Button label={t('common.retry')} onPress={retryBatch} />
+        <Button label={t('common.retry')} onPress={retryBatches} />
         <Button variant="tinted" label={t('photos.queue.later')} onPress={onPostpone} />
         <Button
           variant="text"
           tone="danger"
           label={t('photos.queue.discard', { count })}
-          onPress={discardBatch}
+          onPress={discardBatches}
         />
       </View>
     </PhotoDialog>

@@ -224,3 +224,38 @@ it('deletes the queued photos of a deleted plant', async () => {
 
   expect(await context.fileStore.listFileNames('queuedPhotos')).toEqual([]);
 });
+
+it('adds no duplicate when the queued file outlives the commit', async () => {
+  const context = await createPhotoContext();
+  const deleteFile = jest.spyOn(context.fileStore, 'deleteFile').mockResolvedValue();
+  await addOnePhoto(context);
+  deleteFile.mockRestore();
+
+  const [batch] = await listQueuedPhotos(context);
+  await addPhotos(context, batch);
+
+  expect(await readPhotos(context)).toHaveLength(1);
+  expect(await listQueuedPhotos(context)).toEqual([]);
+});
+
+it('adds a queued file whose name has no photo id', async () => {
+  const context = await createPhotoContext();
+  const [{ uri }] = createPickedPhotos(context, [null]);
+  const fileName = `1815213600000-${context.generateId()}-00000_2026-05-02_${plant.id}.jpg`;
+  await context.fileStore.moveFile(uri, context.fileStore.getFileUri('queuedPhotos', fileName));
+
+  const [batch] = await listQueuedPhotos(context);
+  await addPhotos(context, batch);
+
+  expect(await readPhotos(context)).toMatchObject([{ takenAt: '2026-05-02' }]);
+});
+
+it('encodes one photo at a time for concurrent batches', async () => {
+  const context = await createPhotoContext();
+  const encodeJpeg = jest.spyOn(context.imageProcessor, 'encodeJpeg');
+
+  await Promise.all([addOnePhoto(context), addOnePhoto(context)]);
+
+  const edgeLengths = encodeJpeg.mock.calls.map(([, options]) => options.maxEdgeLength);
+  expect(edgeLengths).toEqual([4096, 480, 4096, 480]);
+});

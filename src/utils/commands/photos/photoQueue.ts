@@ -1,25 +1,31 @@
 import { appendValue, type Multimap } from '../../common/multimap';
 import { reportError } from '../../common/reportError';
-import type { PhotoBatch, PickedPhoto } from '../../domain/photos/photo';
+import type { PhotoBatch, PickedPhoto, QueuedPhoto } from '../../domain/photos/photo';
 import type { CommandContext } from '../CommandContext';
 
 // A picked photo can be the only copy of a capture, and the system purges the picker's cache
 // when the disk is full. The photo therefore stays in `queuedPhotos` until it is added or discarded.
 // Its metadata is in the file name, because a rename needs no free space and a database write does.
 
-const FILE_NAME_PATTERN = /^[^_]+_([^_]*)_(.+)\.jpg$/;
+// sortKey.photoId.replacedPhotoId_takenAt_plantId.jpg; earlier versions wrote neither photo id.
+const FILE_NAME_PATTERN = /^([^_]+)_([^_]*)_(.+)\.jpg$/;
+
+function formatFileName(sortKey: string, plantId: string, photo: QueuedPhoto): string {
+  const prefix = [sortKey, photo.photoId, photo.replacedPhotoId].join('.');
+  return `${prefix}_${photo.takenAt ?? ''}_${plantId}.jpg`;
+}
 
 /** Returns the photos under their new URIs. A photo that cannot be moved keeps its URI. */
 export async function enqueuePhotos(
   { clock, fileStore, generateId }: CommandContext,
   { plantId, photos }: PhotoBatch,
-): Promise<PickedPhoto[]> {
+): Promise<QueuedPhoto[]> {
   const batchId = `${clock.getNow().getTime()}-${generateId()}`;
-  const queuedPhotos: PickedPhoto[] = [];
-  for (const [index, photo] of photos.entries()) {
+  const queuedPhotos: QueuedPhoto[] = [];
+  for (const [index, pickedPhoto] of photos.entries()) {
+    const photo = { ...pickedPhoto, photoId: pickedPhoto.photoId ?? generateId() };
     const sortKey = `${batchId}-${String(index).padStart(5, '0')}`;
-    const fileName = `${sortKey}_${photo.takenAt ?? ''}_${plantId}.jpg`;
-    const uri = fileStore.getFileUri('queuedPhotos', fileName);
+    const uri = fileStore.getFileUri('queuedPhotos', formatFileName(sortKey, plantId, photo));
     try {
       await fileStore.moveFile(photo.uri, uri);
       queuedPhotos.push({ ...photo, uri });
@@ -33,11 +39,17 @@ export async function enqueuePhotos(
 
 /** Returns one batch per plant, with its photos in the order in which they were picked. */
 export async function listQueuedPhotos({ fileStore }: CommandContext): Promise<PhotoBatch[]> {
-  const photosByPlantId: Multimap<PickedPhoto> = new Map();
+  const photosByPlantId: Multimap<PhotoBatch['photos'][number]> = new Map();
   for (const fileName of (await fileStore.listFileNames('queuedPhotos')).sort()) {
-    const [, takenAt, plantId] = FILE_NAME_PATTERN.exec(fileName) ?? [];
-    const uri = fileStore.getFileUri('queuedPhotos', fileName);
-    if (plantId) appendValue(photosByPlantId, plantId, { uri, takenAt: takenAt || null });
+    const [, prefix, takenAt, plantId] = FILE_NAME_PATTERN.exec(fileName) ?? [];
+    if (!prefix || !plantId) continue;
+    const [, photoId, replacedPhotoId] = prefix.split('.');
+    appendValue(photosByPlantId, plantId, {
+      uri: fileStore.getFileUri('queuedPhotos', fileName),
+      takenAt: takenAt || null,
+      photoId,
+      replacedPhotoId: replacedPhotoId || undefined,
+    });
   }
   return Array.from(photosByPlantId, ([plantId, photos]) => ({ plantId, photos }));
 }

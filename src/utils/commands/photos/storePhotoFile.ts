@@ -7,7 +7,7 @@ import { FILE_CHUNK_BYTE_SIZE, type FileStore, type ReadHandle } from '../../ser
 import type { JpegOptions } from '../../services/ImageProcessor';
 import type { CommandContext } from '../CommandContext';
 
-type PhotoChecksums = Pick<Photo, 'byteSize' | 'crc32' | 'md5'>;
+export type PhotoChecksums = Pick<Photo, 'byteSize' | 'crc32' | 'md5'>;
 
 async function hasJpegEndMarker(handle: ReadHandle): Promise<boolean> {
   const [firstByte, secondByte] = await handle.readBytes(Math.max(0, handle.byteSize - 2), 2);

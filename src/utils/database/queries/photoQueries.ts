@@ -3,7 +3,7 @@ import { desc, eq, sql } from 'drizzle-orm';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { AppError } from '../../domain/errors';
 import type { Photo } from '../../domain/photos/photo';
-import { insertRows } from '../bulkSql';
+import { insertRows, isInList } from '../bulkSql';
 import type { Session } from '../Database';
 import { photos } from '../schema';
 import { deletePendingFileDeletions, insertPendingFileDeletions } from './fileJournalQueries';
@@ -15,6 +15,10 @@ export function selectPhotos(session: Session, plantId: string): Promise<Photo[]
     .from(photos)
     .where(eq(photos.plantId, plantId))
     .orderBy(desc(photos.takenAt), desc(photos.addedAt), desc(sql`rowid`));
+}
+
+export function selectPhotosByIds(session: Session, photoIds: string[]): Promise<Photo[]> {
+  return session.select().from(photos).where(isInList(photos.id, photoIds));
 }
 
 export async function requirePhoto(session: Session, photoId: string): Promise<Photo> {

@@ -38,9 +38,17 @@ export interface PickedPhoto {
   takenAt: CalendarDate | null;
 }
 
+/** A picked photo that waits to be stored. */
+export interface QueuedPhoto extends PickedPhoto {
+  /** The id of its future row, so that a repeated attempt adds no duplicate. */
+  photoId: string;
+  /** The photo that is deleted in the transaction that adds this one. */
+  replacedPhotoId?: string;
+}
+
 export interface PhotoBatch {
   plantId: string;
-  photos: PickedPhoto[];
+  photos: (PickedPhoto & Partial<QueuedPhoto>)[];
 }
 
 const EXIF_DATE_TAGS = ['DateTimeOriginal', 'DateTimeDigitized', 'DateTime'];
