@@ -1,4 +1,4 @@
-export const ARCHIVE_FORMAT_VERSION = 2;
+export const ARCHIVE_FORMAT_VERSION = 3;
 
 export const MANIFEST_FILE_NAME = 'manifest.json';
 export const PHOTO_DIRECTORY_PREFIX = 'photos/';

@@ -1,3 +1,4 @@
+import { hasRecords } from '../../utils/importExport/archive/format/archiveTables';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +19,14 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
   const navigation = useNavigation();
   const { addedCounts, skippedRecords, areSettingsRestored } = result;
   const { unlinkedPlantCount, relinkedPlantCount } = result;
-  const hasAddedPlants = addedCounts.plants > 0;
+  const { missingBreedingLinkCount, restoredBreedingLinkCount } = result;
+  const hasAddedRecords = hasRecords(addedCounts);
 
   function getMessage(): string {
     if (areSettingsRestored) return t('archive.result.settingsRestored');
+    if (restoredBreedingLinkCount > 0) {
+      return t('archive.result.linksRestored', { count: restoredBreedingLinkCount + relinkedPlantCount });
+    }
     return relinkedPlantCount > 0
       ? t('archive.result.relinked', { count: relinkedPlantCount })
       : t('archive.result.message');
@@ -31,9 +36,9 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
     <>
       <ScreenContent>
         <StepHeading
-          icon={hasAddedPlants ? 'check' : 'alert-circle-outline'}
-          tone={hasAddedPlants ? 'primary' : 'warning'}
-          title={hasAddedPlants ? t('archive.result.title') : t('archive.result.emptyTitle')}
+          icon={hasAddedRecords ? 'check' : 'alert-circle-outline'}
+          tone={hasAddedRecords ? 'primary' : 'warning'}
+          title={hasAddedRecords ? t('archive.result.title') : t('archive.result.emptyTitle')}
           message={getMessage()}
         />
         <RecordCounts variant="added" counts={addedCounts} />
@@ -42,6 +47,14 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
             icon="link-variant-off"
             tone="warning"
             title={t('archive.result.unlinkedTitle', { count: unlinkedPlantCount })}
+            message={t('archive.result.unlinkedMessage')}
+          />
+        )}
+        {missingBreedingLinkCount > 0 && (
+          <Notice
+            icon="link-variant-off"
+            tone="warning"
+            title={t('archive.result.missingLinksTitle', { count: missingBreedingLinkCount })}
             message={t('archive.result.unlinkedMessage')}
           />
         )}

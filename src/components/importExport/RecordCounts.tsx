@@ -1,3 +1,4 @@
+import type { RecordCounts as Counts } from '../../utils/importExport/archive/format/archiveTables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,13 +7,16 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 
-const RECORD_TYPES = ['plants', 'careLogs', 'photos', 'followUps'] as const;
+const MAIN_RECORD_TYPES = ['plants', 'careLogs', 'photos'] as const;
+
+/** A collection without any of these gets no tile for them. */
+const OPTIONAL_RECORD_TYPES = ['followUps', 'seedBatches', 'wishlistItems'] as const;
 
 /** The largest count that fits a tile in the display font on a 320 pt screen. */
 const MAX_DISPLAY_COUNT = 9999;
 
 interface RecordCountsProps {
-  counts: Record<(typeof RECORD_TYPES)[number], number>;
+  counts: Counts;
   /** Selects "plants" or "plants added". */
   variant?: 'total' | 'added';
 }
@@ -22,10 +26,10 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
   const { formatNumber } = useFormatters();
   const countVariant = Math.max(...Object.values(counts)) > MAX_DISPLAY_COUNT ? 'title' : 'display';
   const isStacked = useIsStackedLayout();
-  // Follow-ups are optional, so a collection without any gets no tile for them.
-  const hasFollowUps = counts.followUps > 0;
-  const recordTypes = RECORD_TYPES.filter((type) => type !== 'followUps' || hasFollowUps);
-  const columnStyle = hasFollowUps ? styles.halfWidth : styles.thirdWidth;
+  const optionalTypes = OPTIONAL_RECORD_TYPES.filter((type) => counts[type] > 0);
+  const recordTypes = [...MAIN_RECORD_TYPES, ...optionalTypes];
+  // Four tiles make two rows of two, so that none is alone in its row.
+  const columnStyle = recordTypes.length === 4 ? styles.halfWidth : styles.thirdWidth;
   return (
     <View style={[styles.tiles, !isStacked && styles.row]}>
       {recordTypes.map((recordType) => {

@@ -45,6 +45,15 @@ export function DatabaseRecoveryScreen({
     if (isConfirmed) recovery.mutate({ type: 'reset' });
   }
 
+  function describeCopy({ seedBatchCount, wishCount }: NonNullable<typeof copy>): string {
+    const lines = [
+      seedBatchCount > 0 && t('recovery.copySeedBatches', { count: seedBatchCount }),
+      wishCount > 0 && t('recovery.copyWishes', { count: wishCount }),
+      t('recovery.copyMessage'),
+    ];
+    return lines.filter(Boolean).join('\n');
+  }
+
   if (isCheckingCopies) {
     return (
       <Screen>
@@ -69,7 +78,7 @@ export function DatabaseRecoveryScreen({
           <Notice
             icon="history"
             title={t('recovery.copyTitle', { count: copy.plantCount })}
-            message={t('recovery.copyMessage')}
+            message={describeCopy(copy)}
           />
         ) : (
           <Notice

@@ -1,3 +1,6 @@
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+import { isCollectionEmpty } from '../../utils/database/queries/importExportQueries';
 import { useTranslation } from 'react-i18next';
 import { BACKUP_PROMPT_DAY_COUNT } from '../../constants/archive';
 import { type CalendarDate, countDaysBetween } from '../../utils/domain/calendar/calendarDate';
@@ -37,4 +40,10 @@ export function useBackupPrompt(): BackupPromptState | null {
     firstChangeDate,
     dismissPrompt: () => updateSettings.mutate({ backupPromptDismissedAt: readClock(clock).now }),
   };
+}
+
+/** False while loading. Seed batches and wishes count, also without a plant. */
+export function useHasRecords(): boolean {
+  const { data: isEmpty } = useDatabaseQuery([...QUERY_KEYS.exportSummary, 'isEmpty'], isCollectionEmpty);
+  return isEmpty === false;
 }

@@ -7,6 +7,8 @@ export type RefusalCode =
   | 'tooManyPlants'
   | 'tooManyCareLogs'
   | 'tooManyFollowUps'
+  | 'tooManySeedBatches'
+  | 'tooManyWishes'
   | 'tooManyEntries'
   | 'entryTooLarge'
   | 'rowTooLarge'

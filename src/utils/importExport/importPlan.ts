@@ -1,10 +1,12 @@
+import type { WishlistItem } from '../domain/wishlist/wishlistItem';
+import type { SeedBatch } from '../domain/seeds/seedBatch';
 import type { CareLog } from '../domain/care/careLog';
 import type { Photo } from '../domain/photos/photo';
 import { getFullName, type PlantRecord } from '../domain/plants/plant';
 import type { Settings } from '../domain/settings/settings';
 import type { RecordCounts } from './archive/format/archiveTables';
 
-/** `all` adds a second copy of each plant that is already present; `onlyNew` skips it. */
+/** `all` adds a second copy of each present plant and seed batch; `onlyNew` skips it. */
 export type ImportMode = 'all' | 'onlyNew';
 
 interface RowLocation {
@@ -37,11 +39,16 @@ export type ImportSkipReason =
   | 'logTypeInvalid'
   | 'logDateInvalid'
   | 'logDateInFuture'
+  | 'logValueInvalid'
   | 'logPlantUnknown'
   | 'logPlantSkipped'
   | 'followUpValueInvalid'
   | 'followUpPlantUnknown'
   | 'followUpPlantSkipped'
+  | 'seedBatchValueInvalid'
+  | 'seedBatchAlreadyPresent'
+  | 'wishValueInvalid'
+  | 'wishAlreadyPresent'
   | 'photoIdInvalid'
   | 'photoDateInvalid'
   | 'photoMissing'
@@ -63,6 +70,8 @@ export interface ImportPlan<PhotoRecord = Photo> {
   plants: PlannedRecord<PlantRecord>[];
   careLogs: PlannedRecord<CareLog>[];
   photos: PlannedRecord<PhotoRecord>[];
+  seedBatches: PlannedRecord<SeedBatch>[];
+  wishlistItems: PlannedRecord<WishlistItem>[];
   skippedRecords: SkippedRecord[];
   /** Applied only to an empty collection. */
   settings?: Partial<Settings>;
@@ -78,6 +87,10 @@ export interface ImportResult {
   unlinkedPlantCount: number;
   /** The existing plants that were linked to an added parent. */
   relinkedPlantCount: number;
+  /** The breeding links from an added record to a skipped one. */
+  missingBreedingLinkCount: number;
+  /** The breeding links from an existing record to an added one. */
+  restoredBreedingLinkCount: number;
 }
 
 /** Returns the full name of each plant, keyed by its id. */

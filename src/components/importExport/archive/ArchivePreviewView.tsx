@@ -1,3 +1,4 @@
+import { hasRecords } from '../../../utils/importExport/archive/format/archiveTables';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
@@ -43,29 +44,31 @@ export function ArchivePreviewView({
   onEncodingChange,
   onImport,
 }: ArchivePreviewViewProps): ReactElement {
-  const { plan, recordCounts, dateAmbiguity, encodingAmbiguity } = preview;
+  const { recordCounts, dateAmbiguity, encodingAmbiguity } = preview;
   const { manifest } = preview.source;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const availableByteCount = useAvailableByteCount();
   const exportDate = useLocalDate(manifest.exportedAt);
-  const summary = useMemo(() => summarizePlan(plan, target), [plan, target]);
-  const { presentPlantCount, relinkedPlantCount } = summary;
-  const isDisabled = plan.plants.length === 0 || isRereading;
+  const summary = useMemo(() => summarizePlan(preview, target), [preview, target]);
+  const { presentPlantCount, presentSeedBatchCount, relinkedPlantCount } = summary;
+  const isEmpty = !hasRecords(recordCounts);
+  const isDisabled = isEmpty || isRereading;
+
+  function getMessage(): string {
+    if (summary.canRestoreBreedingLinks) return t('archive.import.restoreLinksMessage');
+    return relinkedPlantCount > 0
+      ? t('archive.import.relinkMessage', { count: relinkedPlantCount })
+      : t('archive.import.message');
+  }
 
   return (
     <>
       <ScreenContent>
         <StepHeading
           icon="tray-arrow-down"
-          title={
-            plan.plants.length > 0 ? t('archive.import.title') : t('archive.import.emptyTitle')
-          }
-          message={
-            relinkedPlantCount > 0
-              ? t('archive.import.relinkMessage', { count: relinkedPlantCount })
-              : t('archive.import.message')
-          }
+          title={isEmpty ? t('archive.import.emptyTitle') : t('archive.import.title')}
+          message={getMessage()}
         />
         <RecordCounts counts={recordCounts} />
         <PlantLimitNotice
@@ -102,6 +105,14 @@ export function ArchivePreviewView({
             message={t('archive.import.presentMessage')}
           />
         )}
+        {presentSeedBatchCount > 0 && (
+          <Notice
+            icon="content-copy"
+            tone="warning"
+            title={t('archive.skipReasons.seedBatchAlreadyPresent', { count: presentSeedBatchCount })}
+            message={t('archive.import.presentSeedBatchesMessage')}
+          />
+        )}
         <LowSpaceNotice
           requiredByteCount={summary.photoByteSize}
           availableByteCount={availableByteCount}
@@ -117,11 +128,11 @@ export function ArchivePreviewView({
         )}
         <SkippedRecordList
           title={t('archive.result.willBeSkipped')}
-          skippedRecords={plan.skippedRecords}
+          skippedRecords={summary.skippedRecords}
         />
       </ScreenContent>
       <ScreenFooter>
-        {presentPlantCount > 0 ? (
+        {presentPlantCount + presentSeedBatchCount > 0 ? (
           <>
             <Button
               label={t('archive.import.addOnlyNew')}

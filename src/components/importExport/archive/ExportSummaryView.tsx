@@ -1,3 +1,4 @@
+import { hasRecords } from '../../../utils/importExport/archive/format/archiveTables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +30,7 @@ export function ExportSummaryView({ onExport }: ExportSummaryViewProps): ReactEl
 
   if (!summaryQuery.data) return <QueryFallback query={summaryQuery} />;
   const { recordCounts, estimatedByteSize } = summaryQuery.data;
-  if (Object.values(recordCounts).every((recordCount) => recordCount === 0)) {
+  if (!hasRecords(recordCounts)) {
     return (
       <ScreenContent>
         <EmptyState

@@ -1,3 +1,5 @@
+import { BackupPrompt } from '../../importExport/BackupPrompt';
+import { useHasRecords } from '../../../hooks/importExport/useBackupStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -45,6 +47,7 @@ function FeatureRow({ id, form, icon, tone }: (typeof FEATURES)[number]): ReactE
 export function EmptyCollection(): ReactElement {
   const { t } = useTranslation();
   const openNewPlantForm = useOpenNewPlantForm();
+  const hasRecords = useHasRecords();
   return (
     <>
       <TabHeader title={t('plants.title')}>
@@ -56,6 +59,7 @@ export function EmptyCollection(): ReactElement {
         />
       </TabHeader>
       <ScreenContent>
+        {hasRecords && <BackupPrompt />}
         <View style={styles.introduction}>
           <Text variant="title" role="heading">
             {t('plants.emptyTitle')}

@@ -1,19 +1,17 @@
+import { FOLLOW_UPS_TABLE } from '../../importExport/archive/format/followUpsTable';
+import { CARE_LOGS_TABLE } from '../../importExport/archive/format/careLogsTable';
+import { restoreLinks, restorePollenLinks } from './restoreLinks';
 import type { ProgressCounter, TaskControl } from '../../common/taskControl';
 import { insertRows } from '../../database/bulkSql';
 import type { Session } from '../../database/Database';
 import { deleteEndedFollowUps } from '../../database/queries/followUpQueries';
-import { updatePlants } from '../../database/queries/plantQueries';
 import {
   type ArchiveRecord,
   type ArchiveTable,
   isRowRejection,
 } from '../../importExport/archive/format/archiveTable';
-import {
-  createRecordCounts,
-  STREAMED_TABLES,
-} from '../../importExport/archive/format/archiveTables';
 import { createRecordRemapper } from '../../importExport/archive/planning/remapIds';
-import type { ResolvedImport } from '../../importExport/archive/planning/resolveImport';
+import { isPlantMissing, type ResolvedImport } from '../../importExport/archive/planning/resolveImport';
 import { readRecordBatches } from '../../importExport/archive/reading/readRecords';
 import type { ImportPlan, ImportResult, SkippedRecord } from '../../importExport/importPlan';
 import type { ReadHandle } from '../../services/FileStore';
@@ -29,42 +27,66 @@ interface StagedImport extends Omit<ResolvedImport, 'plan'> {
   reportRowProgress: ProgressCounter;
 }
 
-/** Returns the number of inserted records. Appends those of excluded plants to `skippedRecords`. */
-async function insertStreamedTable(
+/** The valid records of one batch, with the archive's ids. */
+interface StreamedBatch<Row> {
+  addedRecords: Row[];
+  /** Those of the excluded plants. */
+  excludedRecords: Row[];
+}
+
+/** Yields each batch after inserting it. Appends its excluded records to `skippedRecords`. */
+async function* insertStreamedTable<Row extends ArchiveRecord>(
   session: Session,
   { archiveHandle, source, idMapping, excludedPlantNamesById, reportRowProgress }: StagedImport,
-  table: ArchiveTable,
+  table: ArchiveTable<Row>,
   skippedRecords: SkippedRecord[],
   control: TaskControl,
-): Promise<number> {
+): AsyncGenerator<StreamedBatch<Row>> {
   const { fileName, ownerSkipReasons } = table;
   const remapRecord = createRecordRemapper(table, idMapping);
-  let insertedCount = 0;
 
   for await (const rows of readRecordBatches(archiveHandle, source, table, control)) {
-    const records: ArchiveRecord[] = [];
-    let validRowCount = 0;
+    const addedRecords: Row[] = [];
+    const excludedRecords: Row[] = [];
     for (const { rowNumber, outcome } of rows) {
       // The preview has listed the rejected rows.
       if (isRowRejection(outcome)) continue;
-      validRowCount += 1;
-      const excludedPlantName = excludedPlantNamesById.get(outcome.plantId ?? '');
-      if (ownerSkipReasons && excludedPlantName !== undefined) {
-        skippedRecords.push({
-          reason: ownerSkipReasons.skipped,
-          fileName,
-          rowNumber,
-          value: excludedPlantName,
-        });
+      const value = excludedPlantNamesById.get(outcome.plantId ?? '');
+      if (ownerSkipReasons && value !== undefined) {
+        skippedRecords.push({ reason: ownerSkipReasons.skipped, fileName, rowNumber, value });
+        excludedRecords.push(outcome);
       } else {
-        records.push(remapRecord(outcome));
+        addedRecords.push(outcome);
       }
     }
-    await insertRows(session, table.databaseTable, records);
-    insertedCount += records.length;
-    reportRowProgress(validRowCount);
+    await insertRows(session, table.databaseTable, addedRecords.map(remapRecord));
+    reportRowProgress(addedRecords.length + excludedRecords.length);
+    yield { addedRecords, excludedRecords };
   }
-  return insertedCount;
+}
+
+/** Inserts the logs and follow-ups, and adds their outcome to `result`. */
+async function insertStreamedTables(
+  session: Session,
+  stagedImport: StagedImport,
+  result: ImportResult,
+  control: TaskControl,
+): Promise<void> {
+  const { addedCounts, skippedRecords } = result;
+  const insertTable = <Row extends ArchiveRecord>(table: ArchiveTable<Row>): AsyncGenerator<StreamedBatch<Row>> =>
+    insertStreamedTable(session, stagedImport, table, skippedRecords, control);
+
+  for await (const { addedRecords, excludedRecords } of insertTable(CARE_LOGS_TABLE)) {
+    const unlinkedLogs = addedRecords.filter((log) => isPlantMissing(stagedImport, log.pollenPlantId));
+    addedCounts.careLogs += addedRecords.length;
+    result.missingBreedingLinkCount += unlinkedLogs.length;
+    result.restoredBreedingLinkCount += await restorePollenLinks(session, stagedImport, excludedRecords);
+  }
+  for await (const { addedRecords } of insertTable(FOLLOW_UPS_TABLE)) {
+    addedCounts.followUps += addedRecords.length;
+  }
+  // An edited archive can have a follow-up for a plant that has left the collection.
+  addedCounts.followUps -= (await deleteEndedFollowUps(session)).length;
 }
 
 /** Inserts every table in one transaction, which a cancellation rolls back. */
@@ -73,32 +95,20 @@ export function commitArchive(
   stagedImport: StagedImport,
   control: TaskControl,
 ): Promise<ImportResult> {
-  const { plan, source, parentPatches, unlinkedPlantCount } = stagedImport;
+  const { plan, source, unlinkedPlantCount, missingBreedingLinkCount } = stagedImport;
+  const { parentPlantId: parentLinks, ...breedingLinks } = stagedImport.restoredLinks;
   return runImportTransaction(context, control, async (session) => {
-    const result = await insertImportPlan(session, plan, { signal: control.signal });
-    await updatePlants(session, parentPatches);
-    await recordDeletedAccessionNumbers(session, source.manifest.deletedAccessionNumbers);
-
-    const skippedRecords = [...plan.skippedRecords];
-    const countsByTable = new Map<ArchiveTable, number>();
-    for (const table of STREAMED_TABLES) {
-      countsByTable.set(
-        table,
-        await insertStreamedTable(session, stagedImport, table, skippedRecords, control),
-      );
-    }
-
-    const streamedCounts = createRecordCounts(countsByTable);
-    // An edited archive can have a follow-up for a plant that is dead or given away.
-    streamedCounts.followUps -= (await deleteEndedFollowUps(session)).length;
-
-    const { plants, photos } = result.addedCounts;
-    return {
-      ...result,
-      addedCounts: { ...streamedCounts, plants, photos },
-      skippedRecords,
+    const result: ImportResult = {
+      ...(await insertImportPlan(session, plan, { signal: control.signal })),
+      skippedRecords: [...plan.skippedRecords],
       unlinkedPlantCount,
-      relinkedPlantCount: parentPatches.length,
+      relinkedPlantCount: parentLinks.length,
+      missingBreedingLinkCount,
+      restoredBreedingLinkCount: Object.values(breedingLinks).flat().length,
     };
+    await restoreLinks(session, stagedImport);
+    await recordDeletedAccessionNumbers(session, source.manifest.deletedAccessionNumbers);
+    await insertStreamedTables(session, stagedImport, result, control);
+    return result;
   });
 }

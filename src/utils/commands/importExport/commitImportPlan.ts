@@ -1,17 +1,16 @@
+import * as schema from '../../database/schema';
+import { insertRows } from '../../database/bulkSql';
+import { isCollectionEmpty } from '../../database/queries/importExportQueries';
 import { forEachInBatches } from '../../common/forEachInBatches';
 import { splitIntoChunks } from '../../common/splitIntoChunks';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
 import type { DatabaseTask, Session } from '../../database/Database';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import { insertPhotos } from '../../database/queries/photoQueries';
-import {
-  countPlants,
-  insertPlants,
-  selectRemainingCapacity,
-} from '../../database/queries/plantQueries';
+import { insertPlants, selectRemainingCapacity } from '../../database/queries/plantQueries';
 import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
-import { createRecordCounts } from '../../importExport/archive/format/archiveTables';
-import { applyPlantLimit } from '../../importExport/excludePlants';
+import { createRecordCounts, hasRecords } from '../../importExport/archive/format/archiveTables';
+import { applyPlantLimit } from '../../importExport/excludeRecords';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';
 import { readClock } from '../../services/Clock';
 import { recordUnexportedChange } from '../changeCollection';
@@ -30,7 +29,7 @@ export function runImportTransaction(
 ): Promise<ImportResult> {
   return database.runTransaction(async (session) => {
     const result = await insertRecords(session);
-    if (Object.values(result.addedCounts).some((addedCount) => addedCount > 0)) {
+    if (hasRecords(result.addedCounts)) {
       await recordUnexportedChange(session, await selectSettings(session), readClock(clock).now);
     }
     control.onProgress?.(1);
@@ -57,12 +56,16 @@ export async function insertImportPlan(
   const plants = plan.plants.map(({ record }) => record);
   const careLogs = plan.careLogs.map(({ record }) => record);
   const photos = plan.photos.map(({ record }) => record);
-  const settings = (await countPlants(session)) === 0 ? plan.settings : undefined;
+  const seedBatches = plan.seedBatches.map(({ record }) => record);
+  const wishlistItems = plan.wishlistItems.map(({ record }) => record);
+  const settings = (await isCollectionEmpty(session)) ? plan.settings : undefined;
 
   const insertions = [
     ...listInsertions(plants, insertPlants),
     ...listInsertions(careLogs, insertCareLogs),
     ...listInsertions(photos, insertPhotos),
+    ...listInsertions(seedBatches, (_, rows) => insertRows(session, schema.seedBatches, rows)),
+    ...listInsertions(wishlistItems, (_, rows) => insertRows(session, schema.wishlistItems, rows)),
   ];
   await forEachInBatches(insertions, control, (runInsertion) => runInsertion(session));
   if (settings) await upsertSettings(session, settings);
@@ -73,11 +76,15 @@ export async function insertImportPlan(
       plants: plants.length,
       careLogs: careLogs.length,
       photos: photos.length,
+      seedBatches: seedBatches.length,
+      wishlistItems: wishlistItems.length,
     },
     skippedRecords: plan.skippedRecords,
     areSettingsRestored: Boolean(settings),
     unlinkedPlantCount: 0,
     relinkedPlantCount: 0,
+    missingBreedingLinkCount: 0,
+    restoredBreedingLinkCount: 0,
   };
 }
 

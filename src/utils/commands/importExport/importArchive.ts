@@ -1,7 +1,7 @@
 import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
-import { selectPlantsByOriginalId } from '../../database/queries/importExportQueries';
+import { selectPlantsByOriginalId, selectSeedBatchesByOriginalId, selectWishlistItems } from '../../database/queries/importExportQueries';
 import { selectRemainingCapacity } from '../../database/queries/plantQueries';
 import type { ImportTarget } from '../../importExport/archive/planning/filterImportPlan';
 import {
@@ -35,6 +35,8 @@ const ROWS_PER_PHOTO_EQUIVALENT = 200;
 export async function selectImportTarget(session: Session): Promise<ImportTarget> {
   return {
     plantsByOriginalId: await selectPlantsByOriginalId(session),
+    seedBatchesByOriginalId: await selectSeedBatchesByOriginalId(session),
+    wishlistItems: await selectWishlistItems(session),
     remainingCapacity: await selectRemainingCapacity(session),
   };
 }
@@ -51,8 +53,7 @@ export async function previewArchive(
 }
 
 function countStreamedRecords({ recordCounts }: ArchivePreview): number {
-  const { plants, photos, ...streamedCounts } = recordCounts;
-  return Object.values(streamedCounts).reduce((sum, recordCount) => sum + recordCount, 0);
+  return recordCounts.careLogs + recordCounts.followUps;
 }
 
 /** Stages the photos, then commits the rows. A failure or cancellation adds no row and no file. */

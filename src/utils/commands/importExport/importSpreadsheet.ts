@@ -2,7 +2,7 @@ import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
 import { selectPlants } from '../../database/queries/plantQueries';
 import { selectSettings } from '../../database/queries/settingsQueries';
-import { excludePlants } from '../../importExport/excludePlants';
+import { excludePlants } from '../../importExport/excludeRecords';
 import type { ImportMode, ImportPlan, ImportResult } from '../../importExport/importPlan';
 import { readSpreadsheet } from '../../importExport/spreadsheet/files/readSpreadsheet';
 import { listOwnedRows, type OwnedRow } from '../../importExport/spreadsheet/listOwnedRows';

@@ -11,10 +11,15 @@ import type { SqlConnection } from '../../services/SqlConnection';
 
 // A copy can have an older schema, so it is read with SQL that is valid since version 1.
 
-export interface RestorableCopy {
+interface CopyCounts {
+  plantCount: number;
+  seedBatchCount: number;
+  wishCount: number;
+}
+
+export interface RestorableCopy extends CopyCounts {
   fileName: string;
   creationDate: CalendarDate;
-  plantCount: number;
 }
 
 async function withConnection<Result>(
@@ -26,19 +31,32 @@ async function withConnection<Result>(
   return task(connection).finally(() => connection.close());
 }
 
-async function countPlantsInIntactCopy(connection: SqlConnection): Promise<number> {
-  await assertIntegrity(connection);
-  const [row] = await connection.executeSql('SELECT count(*) FROM plants');
+/** Returns 0 for a table that the copy's schema lacks. */
+async function countRows(connection: SqlConnection, tableName: string): Promise<number> {
+  const tables = await connection.executeSql('SELECT 1 FROM sqlite_schema WHERE name = ?', [tableName]);
+  if (tables.length === 0) return 0;
+  const [row] = await connection.executeSql(`SELECT count(*) FROM ${tableName}`);
   return Number(row?.[0]);
+}
+
+async function countRecordsInIntactCopy(connection: SqlConnection): Promise<CopyCounts> {
+  await assertIntegrity(connection);
+  // Throws for an empty file, which passes the integrity check.
+  const [plantRow] = await connection.executeSql('SELECT count(*) FROM plants');
+  return {
+    plantCount: Number(plantRow?.[0]),
+    seedBatchCount: await countRows(connection, 'seed_batches'),
+    wishCount: await countRows(connection, 'wishlist_items'),
+  };
 }
 
 /** Returns the newest copy that passes the integrity check. */
 export async function findRestorableCopy(services: Services): Promise<RestorableCopy | null> {
   for (const { fileName, creationTime } of await listDatabaseCopies(services.databaseFiles)) {
     try {
-      const plantCount = await withConnection(services, fileName, countPlantsInIntactCopy);
+      const counts = await withConnection(services, fileName, countRecordsInIntactCopy);
       const creationDate = getDateInTimeZone(creationTime, services.clock.getTimeZone());
-      return { fileName, creationDate, plantCount };
+      return { fileName, creationDate, ...counts };
     } catch (error) {
       reportError(error);
     }

@@ -1,3 +1,6 @@
+import type { CareLog } from '../../domain/care/careLog';
+import type { WishlistItem } from '../../domain/wishlist/wishlistItem';
+import type { SeedBatch } from '../../domain/seeds/seedBatch';
 import { getTableColumns, max, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
@@ -5,13 +8,15 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { PlantRecord } from '../../domain/plants/plant';
 import { mapValuesToRows } from '../bulkSql';
 import type { Session } from '../Database';
-import { careLogs, photos, plants } from '../schema';
+import { careLogs, photos, plants, seedBatches, wishlistItems } from '../schema';
 
 /** What an import needs to know of a plant in the collection. */
 export type ExistingPlant = Pick<
   PlantRecord,
-  'id' | 'originalPlantId' | 'parentPlantId' | 'name' | 'variety'
+  'id' | 'originalPlantId' | 'parentPlantId' | 'seedBatchId' | 'name' | 'variety'
 >;
+
+export type ExistingSeedBatch = Pick<SeedBatch, 'id' | 'originalSeedBatchId' | 'seedParentId' | 'pollenParentId' | 'name'>;
 
 const ROWS_PER_PAGE = 500;
 
@@ -51,11 +56,49 @@ export async function selectLatestLogDate(session: Session): Promise<CalendarDat
 export async function selectPlantsByOriginalId(
   session: Session,
 ): Promise<Map<string, ExistingPlant>> {
-  const { id, originalPlantId, parentPlantId, name, variety } = plants;
-  const fields = { id, originalPlantId, parentPlantId, name, variety };
+  const { id, originalPlantId, parentPlantId, seedBatchId, name, variety } = plants;
+  const fields = { id, originalPlantId, parentPlantId, seedBatchId, name, variety };
   const rows = mapValuesToRows<ExistingPlant>(
     fields,
     await session.select(fields).from(plants).values(),
   );
   return new Map(rows.map((plant) => [plant.originalPlantId, plant]));
+}
+
+export async function selectSeedBatchesByOriginalId(
+  session: Session,
+): Promise<Map<string, ExistingSeedBatch>> {
+  const { id, originalSeedBatchId, seedParentId, pollenParentId, name } = seedBatches;
+  const fields = { id, originalSeedBatchId, seedParentId, pollenParentId, name };
+  const rows = await session.select(fields).from(seedBatches);
+  return new Map(rows.map((batch) => [batch.originalSeedBatchId, batch]));
+}
+
+export function selectWishlistItems(session: Session): Promise<WishlistItem[]> {
+  return session.select().from(wishlistItems);
+}
+
+/** Every other record belongs to a plant. */
+export async function isCollectionEmpty(session: Session): Promise<boolean> {
+  for (const table of [plants, seedBatches, wishlistItems]) {
+    if ((await session.$count(table)) > 0) return false;
+  }
+  return true;
+}
+
+/**
+ * Sets `pollenPlantId` on one stored log that lacks it and otherwise equals `careLog`, since an
+ * import replaces a log's id. Returns false when there is none.
+ */
+export async function restorePollenPlant(session: Session, careLog: CareLog): Promise<boolean> {
+  const { plantId, type, date, note, createdAt, pollenPlantId } = careLog;
+  const updatedRows = await session
+    .update(careLogs)
+    .set({ pollenPlantId })
+    .where(sql`rowid = (
+      select min(rowid) from care_logs
+      where plant_id = ${plantId} and type = ${type} and date = ${date} and note is ${note}
+        and created_at = ${createdAt} and pollen_plant_id is null)`)
+    .returning({ id: careLogs.id });
+  return updatedRows.length > 0;
 }

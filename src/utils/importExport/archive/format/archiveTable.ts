@@ -75,6 +75,11 @@ export function rejectRow(reason: ImportSkipReason, value = ''): RowRejection {
   return { reason, value: copyCell(value.slice(0, MAX_REPORTED_VALUE_LENGTH)) || null };
 }
 
+/** Returns a `rejectCell` that reports the column's name and its cell under `reason`. */
+export function createCellRejecter(reason: ImportSkipReason): ArchiveTable['rejectCell'] {
+  return (columnName, readCell) => rejectRow(reason, `${columnName}: ${readCell(columnName)}`);
+}
+
 export function isRowRejection(outcome: ArchiveRecord | RowRejection): outcome is RowRejection {
   return !('id' in outcome);
 }

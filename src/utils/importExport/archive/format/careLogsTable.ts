@@ -1,7 +1,8 @@
+import { careLogDetailsSchema } from '../../../domain/validation';
 import { CARE_TYPES } from '../../../../constants/careTypes';
 import { careLogs, plants } from '../../../database/schema';
 import type { CareLog } from '../../../domain/care/careLog';
-import { type ArchiveTable, rejectRow } from './archiveTable';
+import { type ArchiveTable, createCellRejecter, rejectRow } from './archiveTable';
 import {
   allowNull,
   createEnumColumn,
@@ -10,7 +11,12 @@ import {
   DECIMAL,
   TEXT,
   TIMESTAMP,
+  withSchema,
 } from './columnTypes';
+
+const SIZE = allowNull(withSchema(DECIMAL, careLogDetailsSchema.shape.widthMillimeters));
+
+const rejectValue = createCellRejecter('logValueInvalid');
 
 export const CARE_LOGS_TABLE: ArchiveTable<CareLog> = {
   fileName: 'care_logs.csv',
@@ -24,20 +30,19 @@ export const CARE_LOGS_TABLE: ArchiveTable<CareLog> = {
     note: allowNull(TEXT),
     createdAt: TIMESTAMP,
     pollenPlantId: allowNull(createReferenceColumn(plants)),
-    widthMillimeters: allowNull(DECIMAL),
-    heightMillimeters: allowNull(DECIMAL),
+    widthMillimeters: SIZE,
+    heightMillimeters: SIZE,
   },
   ownerSkipReasons: { unknown: 'logPlantUnknown', skipped: 'logPlantSkipped' },
   rejectCell(columnName, readCell) {
     if (columnName === 'id') return rejectRow('logIdInvalid');
-    return rejectRow(
-      columnName === 'type' ? 'logTypeInvalid' : 'logDateInvalid',
-      readCell(columnName),
-    );
+    if (columnName === 'type') return rejectRow('logTypeInvalid', readCell('type'));
+    if (columnName === 'date') return rejectRow('logDateInvalid', readCell('date'));
+    return rejectValue(columnName, readCell);
   },
   validateRecord: (careLog, readCell, { maxLogDate }) =>
     careLog.date > maxLogDate ? rejectRow('logDateInFuture', readCell('date')) : careLog,
-  typicalRowByteSize: 140,
+  typicalRowByteSize: 150,
   maxRowCount: 1_000_000,
   rowLimitCode: 'tooManyCareLogs',
   maxMebibytes: 256,

@@ -1,4 +1,5 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { z } from 'zod';
 
 import type { CalendarDate, Timestamp } from '../../../domain/calendar/calendarDate';
 import { serializePriceAmount } from '../../../domain/plants/price';
@@ -88,6 +89,20 @@ export function createEnumColumn<Value extends string>(
 
 export function createReferenceColumn(referencedTable: SQLiteTable): ArchiveColumn<string> {
   return { ...TEXT, referencedTable };
+}
+
+/** Treats a cell whose value `schema` rejects as invalid. */
+export function withSchema<Value>(column: ArchiveColumn<Value>, schema: z.ZodType): ArchiveColumn<Value> {
+  return {
+    ...column,
+    createParser(context) {
+      const parseCell = column.createParser(context);
+      return (text) => {
+        const value = parseCell(text);
+        return schema.safeParse(value).success ? value : null;
+      };
+    },
+  };
 }
 
 export function withDefault<Value>(

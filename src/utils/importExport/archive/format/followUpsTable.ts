@@ -1,8 +1,10 @@
+import { z } from 'zod';
+
 import { CARE_TYPES } from '../../../../constants/careTypes';
 import { MAX_FOLLOW_UP_DAY_COUNT } from '../../../../constants/followUps';
 import { followUps, plants } from '../../../database/schema';
 import type { FollowUp } from '../../../domain/followUps/followUp';
-import { type ArchiveTable, type CellReader, rejectRow, type RowRejection } from './archiveTable';
+import { type ArchiveTable, createCellRejecter } from './archiveTable';
 import {
   allowNull,
   createEnumColumn,
@@ -10,18 +12,10 @@ import {
   DATE,
   INTEGER,
   TEXT,
+  withSchema,
 } from './columnTypes';
 
-function rejectCell(columnName: string, readCell: CellReader): RowRejection {
-  return rejectRow('followUpValueInvalid', `${columnName}: ${readCell(columnName)}`);
-}
-
-function validateRecord(followUp: FollowUp, readCell: CellReader): FollowUp | RowRejection {
-  const { repeatDayCount } = followUp;
-  const isValid =
-    repeatDayCount === null || (repeatDayCount >= 1 && repeatDayCount <= MAX_FOLLOW_UP_DAY_COUNT);
-  return isValid ? followUp : rejectCell('repeatDayCount', readCell);
-}
+const repeatDayCountSchema = z.int().min(1).max(MAX_FOLLOW_UP_DAY_COUNT);
 
 export const FOLLOW_UPS_TABLE: ArchiveTable<FollowUp> = {
   fileName: 'follow_ups.csv',
@@ -33,11 +27,10 @@ export const FOLLOW_UPS_TABLE: ArchiveTable<FollowUp> = {
     type: createEnumColumn(CARE_TYPES),
     dueDate: DATE,
     note: allowNull(TEXT),
-    repeatDayCount: allowNull(INTEGER),
+    repeatDayCount: allowNull(withSchema(INTEGER, repeatDayCountSchema)),
   },
   ownerSkipReasons: { unknown: 'followUpPlantUnknown', skipped: 'followUpPlantSkipped' },
-  rejectCell,
-  validateRecord,
+  rejectCell: createCellRejecter('followUpValueInvalid'),
   typicalRowByteSize: 130,
   maxRowCount: 200_000,
   rowLimitCode: 'tooManyFollowUps',

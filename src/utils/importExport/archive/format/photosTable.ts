@@ -63,7 +63,7 @@ export const PHOTOS_TABLE: ArchiveTable<Photo> = {
     columnName === 'id'
       ? rejectRow('photoIdInvalid')
       : rejectRow('photoDateInvalid', readCell(columnName)),
-  typicalRowByteSize: 410,
+  typicalRowByteSize: 420,
   maxRowCount: MAX_ENTRY_COUNT,
   rowLimitCode: 'tooManyEntries',
   maxMebibytes: 32,

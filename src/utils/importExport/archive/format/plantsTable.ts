@@ -107,7 +107,7 @@ export const PLANTS_TABLE: ArchiveTable<PlantRecord> = {
   },
   rejectCell,
   validateRecord,
-  typicalRowByteSize: 400,
+  typicalRowByteSize: 415,
   maxRowCount: 100_000,
   rowLimitCode: 'tooManyPlants',
   maxMebibytes: 64,

@@ -1,10 +1,10 @@
 import type { ImportTarget } from './filterImportPlan';
 import type { ArchivePlan } from './planArchive';
 
-/** Joins a plant in the collection to a parent that the import adds. */
-interface ParentLink {
-  existingPlantId: string;
-  parentArchiveId: string;
+/** Joins a record in the collection to one that the import adds. */
+export interface RestoredLink {
+  existingId: string;
+  archiveId: string;
 }
 
 function hasAncestor(
@@ -29,7 +29,7 @@ export function listParentLinks(
   plan: ArchivePlan,
   newPlants: ArchivePlan['plants'],
   target: ImportTarget,
-): ParentLink[] {
+): RestoredLink[] {
   // Ids of the archive and of the collection can coincide, so the lineage is keyed by identity.
   const existingPlants = [...target.plantsByOriginalId.values()];
   const identitiesByExistingId = new Map(
@@ -50,14 +50,14 @@ export function listParentLinks(
   }
 
   const newPlantsById = new Map(newPlants.map(({ record }) => [record.id, record]));
-  const parentLinks: ParentLink[] = [];
+  const parentLinks: RestoredLink[] = [];
   for (const { record } of plan.plants) {
     const child = target.plantsByOriginalId.get(record.originalPlantId);
     const parent = newPlantsById.get(record.parentPlantId ?? '');
     if (!child || !parent || child.parentPlantId !== null) continue;
     if (hasAncestor(parentIdentities, parent.originalPlantId, child.originalPlantId)) continue;
     parentIdentities.set(child.originalPlantId, parent.originalPlantId);
-    parentLinks.push({ existingPlantId: child.id, parentArchiveId: parent.id });
+    parentLinks.push({ existingId: child.id, archiveId: parent.id });
   }
   return parentLinks;
 }

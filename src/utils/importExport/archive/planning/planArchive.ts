@@ -1,20 +1,24 @@
+import { FOLLOW_UPS_TABLE } from '../format/followUpsTable';
+import { CARE_LOGS_TABLE } from '../format/careLogsTable';
+import { WISHLIST_TABLE } from '../format/wishlistTable';
+import { SEED_BATCHES_TABLE } from '../format/seedBatchesTable';
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ClockReading } from '../../../services/Clock';
 import type { ReadHandle } from '../../../services/FileStore';
 import { type DateAmbiguity, inferDateOrder } from '../../cells/dateOrder';
 import type { DateOrder } from '../../cells/parseDateCell';
-import type { ImportPlan } from '../../importPlan';
+import type { ImportPlan, PlannedRecord } from '../../importPlan';
 import type { EncodingAmbiguity } from '../../tables/encodingAmbiguity';
-import { type ArchiveTable, isRowRejection, type ParsingContext } from '../format/archiveTable';
-import { createRecordCounts, type RecordCounts, STREAMED_TABLES } from '../format/archiveTables';
+import { type ArchiveRecord, type ArchiveTable, copyCell, isRowRejection, type ParsingContext } from '../format/archiveTable';
+import { createRecordCounts, type RecordCounts } from '../format/archiveTables';
 import type { Manifest } from '../format/manifest';
 import { PLANTS_TABLE } from '../format/plantsTable';
 import { readArchiveEntries } from '../reading/archiveEntries';
 import { readArchive } from '../reading/readArchive';
 import type { RecordSource } from '../reading/readRecords';
 import { trackReadProgress } from '../reading/trackReadProgress';
-import { assignPlantIdentities } from './assignPlantIdentities';
+import { assignPlantIdentities, assignSeedBatchIdentities } from './assignIdentities';
 import { breakParentCycles } from './breakParentCycles';
 import type { ImportTarget } from './filterImportPlan';
 import { type ArchivedPhoto, planPhotos } from './planPhotos';
@@ -43,8 +47,8 @@ export interface ArchivePreview {
   plan: ArchivePlan;
   /** The commit reads the streamed tables from it again. */
   source: RecordSource;
-  /** The ids of the valid records, for each table that a column refers to. */
-  idsByTable: ReadonlyMap<ArchiveTable, string[]>;
+  /** The plants that a valid log names as its pollen parent. */
+  pollenPlantIds: ReadonlySet<string>;
   recordCounts: RecordCounts;
   dateAmbiguity: DateAmbiguity | null;
   encodingAmbiguity: EncodingAmbiguity | null;
@@ -79,7 +83,34 @@ async function planPlants(
   return plants;
 }
 
-/** Validates every row, and keeps only the plants and photos. Rejects with `ImportRefusalError`. */
+async function planRecords<Row extends ArchiveRecord>(
+  state: PlanningState,
+  table: ArchiveTable<Row>,
+): Promise<PlannedRecord<Row>[]> {
+  const records: PlannedRecord<Row>[] = [];
+  await planTable(state, table, ({ rowNumber, outcome }) => {
+    if (!isRowRejection(outcome)) {
+      records.push({ fileName: table.fileName, rowNumber, record: outcome });
+    }
+    return outcome;
+  });
+  return records;
+}
+
+/** Returns `ArchivePreview.pollenPlantIds`. */
+async function planCareLogs(state: PlanningState): Promise<Set<string>> {
+  const pollenPlantIds = new Set<string>();
+  await planTable(state, CARE_LOGS_TABLE, ({ outcome }) => {
+    const plantId = isRowRejection(outcome) ? null : outcome.pollenPlantId;
+    if (plantId && !pollenPlantIds.has(plantId) && state.source.plantValidityById.has(plantId)) {
+      pollenPlantIds.add(copyCell(plantId));
+    }
+    return outcome;
+  });
+  return pollenPlantIds;
+}
+
+/** Validates every row, and keeps none of the streamed tables. Rejects with `ImportRefusalError`. */
 export async function planArchive(
   archiveHandle: ReadHandle,
   options: ArchivePlanningOptions,
@@ -104,7 +135,10 @@ export async function planArchive(
 
   const state = createPlanningState(handle, source, control);
   const plants = await planPlants(state, plantValidityById);
-  for (const table of STREAMED_TABLES) await planTable(state, table);
+  const pollenPlantIds = await planCareLogs(state);
+  await planTable(state, FOLLOW_UPS_TABLE);
+  const seedBatches = await planRecords(state, SEED_BATCHES_TABLE);
+  const wishlistItems = await planRecords(state, WISHLIST_TABLE);
   const photos = await planPhotos(state, plants);
   await assignPlantIdentities(
     plants.map(({ record }) => record),
@@ -112,12 +146,13 @@ export async function planArchive(
     state.ownerIds,
     control,
   );
+  await assignSeedBatchIdentities(seedBatches.map(({ record }) => record), options.target, control);
 
-  const { skippedRecords, idsByTable, countsByTable } = state;
+  const { skippedRecords, countsByTable } = state;
   return {
-    plan: { plants, careLogs: [], photos, skippedRecords, settings: manifest.settings },
+    plan: { plants, careLogs: [], photos, seedBatches, wishlistItems, skippedRecords, settings: manifest.settings },
     source,
-    idsByTable,
+    pollenPlantIds,
     recordCounts: createRecordCounts(countsByTable),
     dateAmbiguity: inference.ambiguity,
     encodingAmbiguity: scannedTables.map((table) => table.encodingAmbiguity).find(Boolean) ?? null,

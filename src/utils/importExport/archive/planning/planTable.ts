@@ -1,4 +1,3 @@
-import { appendValue } from '../../../common/multimap';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ReadHandle } from '../../../services/FileStore';
 import type { SkippedRecord } from '../../importPlan';
@@ -9,7 +8,6 @@ import {
   isRowRejection,
   type RowRejection,
 } from '../format/archiveTable';
-import { isReferencedTable } from '../format/archiveTables';
 import { type ParsedRow, readRecordBatches, type RecordSource } from '../reading/readRecords';
 
 /** The input of a preview, and what `planTable` accumulates. */
@@ -18,7 +16,6 @@ export interface PlanningState {
   source: RecordSource;
   control: TaskControl;
   countsByTable: Map<ArchiveTable, number>;
-  idsByTable: Map<ArchiveTable, string[]>;
   /** The ids of the plants to which a valid record belongs. */
   ownerIds: Set<string>;
   skippedRecords: SkippedRecord[];
@@ -34,7 +31,6 @@ export function createPlanningState(
     source,
     control,
     countsByTable: new Map(),
-    idsByTable: new Map(),
     ownerIds: new Set(),
     skippedRecords: [],
   };
@@ -47,7 +43,6 @@ export async function planTable<Row extends ArchiveRecord>(
   planRow: (row: ParsedRow<Row>) => Row | RowRejection = ({ outcome }) => outcome,
 ): Promise<void> {
   const { fileName } = table;
-  const isReferenced = isReferencedTable(table);
   let recordCount = 0;
   for await (const rows of readRecordBatches(state.handle, state.source, table, state.control)) {
     for (const row of rows) {
@@ -57,9 +52,8 @@ export async function planTable<Row extends ArchiveRecord>(
         state.skippedRecords.push({ fileName, rowNumber: row.rowNumber, reason, value });
         continue;
       }
-      const { id, plantId } = outcome;
+      const { plantId } = outcome;
       recordCount += 1;
-      if (isReferenced) appendValue<ArchiveTable, string>(state.idsByTable, table, id);
       if (plantId && !state.ownerIds.has(plantId)) state.ownerIds.add(copyCell(plantId));
     }
   }

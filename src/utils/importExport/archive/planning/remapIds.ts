@@ -1,3 +1,5 @@
+import { WISHLIST_TABLE } from '../format/wishlistTable';
+import { SEED_BATCHES_TABLE } from '../format/seedBatchesTable';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { forEachInBatches } from '../../../common/forEachInBatches';
@@ -7,41 +9,36 @@ import type { PlannedRecord } from '../../importPlan';
 import { type ArchiveRecord, type ArchiveTable, listColumns } from '../format/archiveTable';
 import { PHOTOS_TABLE } from '../format/photosTable';
 import { PLANTS_TABLE } from '../format/plantsTable';
-import type { ArchivePlan, ArchivePreview } from './planArchive';
+import type { ArchivePlan } from './planArchive';
 
 /** For each referenced table, the id in the collection of each id in the archive. */
+export type IdsByTable = ReadonlyMap<SQLiteTable, ReadonlyMap<string, string>>;
+
 export interface IdMapping {
-  newIdsByTable: ReadonlyMap<SQLiteTable, ReadonlyMap<string, string>>;
+  newIdsByTable: IdsByTable;
   generateId: () => string;
 }
 
 /**
- * Maps the records that `filteredPlan` adds to new ids, and the plants in `existingPlantIds` to
- * those. Each attempt has its own mapping, so it never meets the files of a failed one.
+ * Extends `existingIdsByTable` with new ids for the records that `filteredPlan` adds. Each attempt
+ * has its own mapping, so it never meets the files of a failed one.
  */
 export async function createIdMapping(
-  { idsByTable }: ArchivePreview,
   filteredPlan: ArchivePlan,
-  existingPlantIds: ReadonlyMap<string, string>,
+  existingIdsByTable: IdsByTable,
   generateId: () => string,
   { signal }: TaskControl,
 ): Promise<IdMapping> {
-  const addedIdsByTable = new Map(idsByTable)
-    .set(
-      PLANTS_TABLE,
-      filteredPlan.plants.map(({ record }) => record.id),
-    )
-    .set(
-      PHOTOS_TABLE,
-      filteredPlan.photos.map(({ record }) => record.id),
-    );
+  const addedRecordsByTable: [ArchiveTable, PlannedRecord<ArchiveRecord>[]][] = [
+    [PLANTS_TABLE, filteredPlan.plants],
+    [PHOTOS_TABLE, filteredPlan.photos],
+    [SEED_BATCHES_TABLE, filteredPlan.seedBatches],
+  ];
   const newIdsByTable = new Map<SQLiteTable, Map<string, string>>();
-  for (const [table, archiveIds] of addedIdsByTable) {
-    const newIds = new Map(table === PLANTS_TABLE ? existingPlantIds : []);
-    await forEachInBatches(archiveIds, { signal }, (archiveId) =>
-      newIds.set(archiveId, generateId()),
-    );
-    newIdsByTable.set(table.databaseTable, newIds);
+  for (const [{ databaseTable }, addedRecords] of addedRecordsByTable) {
+    const newIds = new Map(existingIdsByTable.get(databaseTable));
+    await forEachInBatches(addedRecords, { signal }, ({ record }) => newIds.set(record.id, generateId()));
+    newIdsByTable.set(databaseTable, newIds);
   }
   return { newIdsByTable, generateId };
 }
@@ -99,5 +96,7 @@ export async function remapPlan(
   const plants = await remapRecords(PLANTS_TABLE, plan.plants);
   const photos = await remapRecords(PHOTOS_TABLE, plan.photos);
   for (const { record } of photos) record.fileName = getPhotoFileName(record.id);
-  return { ...plan, plants, photos };
+  const seedBatches = await remapRecords(SEED_BATCHES_TABLE, plan.seedBatches);
+  const wishlistItems = await remapRecords(WISHLIST_TABLE, plan.wishlistItems);
+  return { ...plan, plants, photos, seedBatches, wishlistItems };
 }

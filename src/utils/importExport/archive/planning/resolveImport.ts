@@ -1,12 +1,15 @@
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
 import type { TaskControl } from '../../../common/taskControl';
-import type { PlantRecord } from '../../../domain/plants/plant';
-import { type ImportMode, indexPlantNames } from '../../importPlan';
-import { PLANTS_TABLE } from '../format/plantsTable';
+import { plants, seedBatches } from '../../../database/schema';
+import { type ImportMode, indexPlantNames, type PlannedRecord } from '../../importPlan';
+import type { ArchiveRecord } from '../format/archiveTable';
 import type { RecordSource } from '../reading/readRecords';
+import { type BreedingLinks, collectIds, listBreedingLinks } from './breedingLinks';
 import { filterImportPlan, type ImportTarget } from './filterImportPlan';
-import { listParentLinks } from './parentLinks';
+import { listParentLinks, type RestoredLink } from './parentLinks';
 import type { ArchivePlan, ArchivePreview } from './planArchive';
-import { createIdMapping, getNewId, type IdMapping, remapPlan } from './remapIds';
+import { createIdMapping, getNewId, type IdMapping, type IdsByTable, remapPlan } from './remapIds';
 
 interface ImportRequest {
   preview: ArchivePreview;
@@ -21,71 +24,109 @@ export interface ResolvedImport {
   plan: ArchivePlan;
   source: RecordSource;
   idMapping: IdMapping;
+  /** Ids in the archive. */
+  addedPlantIds: ReadonlySet<string>;
   /** The valid plants that are left out, keyed by their ids in the archive. */
   excludedPlantNamesById: ReadonlyMap<string, string>;
-  /** For plants in the collection whose parent is added. */
-  parentPatches: Pick<PlantRecord, 'id' | 'parentPlantId'>[];
+  /** Keyed by the column of the existing record that each link fills. */
+  restoredLinks: BreedingLinks & { parentPlantId: RestoredLink[] };
   /** The added plants whose parent has a row that is skipped. */
   unlinkedPlantCount: number;
+  /** Without those of pollinations, which are streamed. */
+  missingBreedingLinkCount: number;
 }
 
-/** Returns the id in the collection of each present plant, keyed by its id in the archive. */
-function indexExistingPlantIds(
-  plan: ArchivePlan,
-  { plantsByOriginalId }: ImportTarget,
+const EMPTY_TARGET: ImportTarget = {
+  plantsByOriginalId: new Map(),
+  seedBatchesByOriginalId: new Map(),
+  wishlistItems: [],
+  remainingCapacity: Infinity,
+};
+
+function indexExistingIds<Row extends ArchiveRecord>(
+  plannedRecords: PlannedRecord<Row>[],
+  findExistingRecord: (record: Row) => ArchiveRecord | undefined,
 ): Map<string, string> {
   const existingIdsByArchiveId = new Map<string, string>();
-  for (const { record } of plan.plants) {
-    const existingPlant = plantsByOriginalId.get(record.originalPlantId);
-    if (existingPlant) existingIdsByArchiveId.set(record.id, existingPlant.id);
+  for (const { record } of plannedRecords) {
+    const existingRecord = findExistingRecord(record);
+    if (existingRecord) existingIdsByArchiveId.set(record.id, existingRecord.id);
   }
   return existingIdsByArchiveId;
 }
 
-/** In mode `onlyNew`, a plant that is already present takes the place of its row in references. */
+function indexExistingIdsByTable(plan: ArchivePlan, target: ImportTarget): IdsByTable {
+  const plantIds = indexExistingIds(plan.plants, (plant) => target.plantsByOriginalId.get(plant.originalPlantId));
+  const seedBatchIds = indexExistingIds(plan.seedBatches, (batch) => target.seedBatchesByOriginalId.get(batch.originalSeedBatchId));
+  return new Map<SQLiteTable, Map<string, string>>([
+    [plants, plantIds],
+    [seedBatches, seedBatchIds],
+  ]);
+}
+
+/** True when `archiveId` has a row in `plants.csv` whose plant will not be in the collection. */
+export function isPlantMissing(
+  { source, idMapping }: Pick<ResolvedImport, 'source' | 'idMapping'>,
+  archiveId: string | null,
+): boolean {
+  return archiveId !== null && source.plantValidityById.has(archiveId) && getNewId(idMapping, plants, archiveId) === null;
+}
+
+function countMissingLinks(
+  plan: ArchivePlan,
+  source: RecordSource,
+  idMapping: IdMapping,
+): Pick<ResolvedImport, 'unlinkedPlantCount' | 'missingBreedingLinkCount'> {
+  const isMissing = (archiveId: string | null): boolean => isPlantMissing({ source, idMapping }, archiveId);
+  const parentIds = plan.plants.map(({ record }) => record.parentPlantId);
+  const batchParentIds = plan.seedBatches.flatMap(({ record }) => [record.seedParentId, record.pollenParentId]);
+  const unlinkedSeedlings = plan.plants.filter(
+    ({ record: { seedBatchId } }) => seedBatchId && !getNewId(idMapping, seedBatches, seedBatchId),
+  );
+  return {
+    unlinkedPlantCount: parentIds.filter(isMissing).length,
+    missingBreedingLinkCount: batchParentIds.filter(isMissing).length + unlinkedSeedlings.length,
+  };
+}
+
+/** Gives each second copy of a record an identity of its own, in place. */
+function assignCopyIdentities(plan: ArchivePlan, target: ImportTarget): void {
+  for (const { record } of plan.plants) {
+    if (target.plantsByOriginalId.has(record.originalPlantId)) record.originalPlantId = record.id;
+  }
+  for (const { record } of plan.seedBatches) {
+    if (target.seedBatchesByOriginalId.has(record.originalSeedBatchId)) {
+      record.originalSeedBatchId = record.id;
+    }
+  }
+}
+
 export async function resolveImport(
   { preview, target, mode, generateId }: ImportRequest,
   control: TaskControl,
 ): Promise<ResolvedImport> {
   const { plan: fullPlan, source } = preview;
-  const isOnlyNew = mode === 'onlyNew';
   const filteredPlan = filterImportPlan(fullPlan, target, mode);
-  const existingPlantIds = isOnlyNew ? indexExistingPlantIds(fullPlan, target) : new Map();
-  const idMapping = await createIdMapping(
-    preview,
-    filteredPlan,
-    existingPlantIds,
-    generateId,
-    control,
-  );
-  const getNewPlantId = (archiveId: string): string | null =>
-    getNewId(idMapping, PLANTS_TABLE.databaseTable, archiveId);
-
+  // Only in mode `onlyNew` does a present record take the place of its row in references.
+  const linkedTarget = mode === 'onlyNew' ? target : EMPTY_TARGET;
+  const existingIdsByTable = indexExistingIdsByTable(fullPlan, linkedTarget);
+  const idMapping = await createIdMapping(filteredPlan, existingIdsByTable, generateId, control);
   const plan = await remapPlan(filteredPlan, idMapping, control);
-  for (const { record } of plan.plants) {
-    // A second copy of a plant has an identity of its own.
-    if (target.plantsByOriginalId.has(record.originalPlantId)) record.originalPlantId = record.id;
-  }
+  assignCopyIdentities(plan, target);
 
-  const addedPlants = new Set(filteredPlan.plants);
-  const parentLinks = isOnlyNew ? listParentLinks(fullPlan, filteredPlan.plants, target) : [];
-  const unlinkedPlants = filteredPlan.plants.filter(
-    ({ record: { parentPlantId } }) =>
-      parentPlantId !== null &&
-      source.plantValidityById.has(parentPlantId) &&
-      getNewPlantId(parentPlantId) === null,
-  );
+  const addedPlantIds = collectIds(filteredPlan.plants);
   return {
     plan,
     source,
     idMapping,
+    addedPlantIds,
     excludedPlantNamesById: indexPlantNames(
-      fullPlan.plants.filter((plant) => !addedPlants.has(plant)),
+      fullPlan.plants.filter(({ record }) => !addedPlantIds.has(record.id)),
     ),
-    parentPatches: parentLinks.map(({ existingPlantId, parentArchiveId }) => ({
-      id: existingPlantId,
-      parentPlantId: getNewPlantId(parentArchiveId),
-    })),
-    unlinkedPlantCount: unlinkedPlants.length,
+    restoredLinks: {
+      parentPlantId: listParentLinks(fullPlan, filteredPlan.plants, linkedTarget),
+      ...listBreedingLinks(fullPlan, filteredPlan, linkedTarget),
+    },
+    ...countMissingLinks(filteredPlan, source, idMapping),
   };
 }

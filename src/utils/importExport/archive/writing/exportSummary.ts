@@ -9,7 +9,7 @@ export interface ExportSummary {
 }
 
 /** The manifest, the CSV headers and their ZIP headers. */
-const FIXED_BYTE_SIZE = 1400;
+const FIXED_BYTE_SIZE = 2100;
 
 export async function countTableRows(
   session: Session,
