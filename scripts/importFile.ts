@@ -17,7 +17,7 @@ import { getLegacyEncoding } from '../src/utils/importExport/tables/decodeText';
 import { createI18n } from '../src/utils/localization/createI18n';
 import type { Clock } from '../src/utils/services/Clock';
 import { toFilePath, toFileUri } from '../test/fakes/NodeFileStore';
-import { readImportedRecords } from '../test/fixtures/archiveFixtures';
+import { readSnapshot } from '../test/fixtures/archiveFixtures';
 import { createJpegCopier } from './createJpegCopier';
 import { importSpreadsheet } from './importSpreadsheet';
 import { withEmptyCollection } from './withEmptyCollection';
@@ -25,7 +25,6 @@ import { withEmptyCollection } from './withEmptyCollection';
 const USAGE =
   'Usage: npm run -s import-file -- FILE [--locale de-DE] [--export OUT.zip] [--counts]';
 
-const ID_KEYS = ['id', 'plantId', 'originalPlantId', 'parentPlantId', 'coverPhotoId'];
 const TIMESTAMP_KEYS = ['createdAt', 'updatedAt', 'addedAt'];
 
 /** A phone reports its region's currency. Node's `Intl` has no such lookup. */
@@ -81,8 +80,12 @@ async function importFile(
 
 function omitGeneratedFields(record: object): object {
   const isGenerated = (key: string): boolean =>
-    ID_KEYS.includes(key) || TIMESTAMP_KEYS.includes(key);
+    key === 'id' || key.endsWith('Id') || TIMESTAMP_KEYS.includes(key);
   return Object.fromEntries(Object.entries(record).filter(([key]) => !isGenerated(key)));
+}
+
+function formatAmount(amount: number | null): string | null {
+  return amount === null ? null : serializePriceAmount(amount);
 }
 
 function countRecords({ addedCounts, skippedRecords }: ImportResult): object {
@@ -90,17 +93,18 @@ function countRecords({ addedCounts, skippedRecords }: ImportResult): object {
 }
 
 async function listRecords(context: CommandContext, result: ImportResult): Promise<object> {
-  const { plants, careLogs, followUps, photos, skippedRecords } = await readImportedRecords(
-    context,
-    result,
-  );
+  const { plants, skippedRecords } = result;
+  const { careLogs, followUps, photos, seedBatches, wishlistItems } = await readSnapshot(context);
   return {
     plants: plants.map((plant) => ({
       ...omitGeneratedFields(plant),
-      priceAmount: plant.priceAmount === null ? null : serializePriceAmount(plant.priceAmount),
+      priceAmount: formatAmount(plant.priceAmount),
+      salePriceAmount: formatAmount(plant.salePriceAmount),
     })),
     careLogs: careLogs.map(omitGeneratedFields),
     followUps: followUps.map(omitGeneratedFields),
+    seedBatches: seedBatches.map(omitGeneratedFields),
+    wishlistItems: wishlistItems.map(omitGeneratedFields),
     // A photo's file name is its new id.
     photos: photos.map(({ fileName, ...photo }) => omitGeneratedFields(photo)),
     skippedRecords,

@@ -1,9 +1,10 @@
 import { appendFileSync } from 'node:fs';
 import { screen, waitFor } from '@testing-library/react-native';
 import { toFilePath } from '../fakes/NodeFileStore';
+import { createWishlistItemFixture } from '../fixtures/recordFixtures';
 import { waitForTextRemoval } from '../helpers/appAssertions';
 import { createBackup, openExportScreen, renderAppWithPhotos } from '../helpers/archiveActions';
-import { restartApp } from '../helpers/renderApp';
+import { renderApp, restartApp } from '../helpers/renderApp';
 import { createRowPattern, pressButton, returnToForeground } from '../helpers/userActions';
 
 async function readLastBackupText() {
@@ -158,4 +159,15 @@ describe('the backup prompt', () => {
 
     expect(await queryPrompt()).toBeNull();
   });
+});
+
+it('prompts for a backup of a collection that has only a wish', async () => {
+  await renderApp({
+    wishlistItems: [createWishlistItemFixture()],
+    settings: { firstUnexportedChangeAt: '2027-05-01T10:00:00.000Z' },
+  });
+
+  await pressButton('Back up now');
+
+  expect(await screen.findByLabelText('1 wish')).toBeOnTheScreen();
 });

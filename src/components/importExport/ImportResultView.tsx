@@ -1,7 +1,7 @@
-import { hasRecords } from '../../utils/importExport/archive/format/archiveTables';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasRecords } from '../../utils/importExport/archive/format/archiveTables';
 
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import { GenusWateringOffer } from '../care/genusWatering/GenusWateringOffer';
@@ -25,7 +25,9 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
   function getMessage(): string {
     if (areSettingsRestored) return t('archive.result.settingsRestored');
     if (restoredBreedingLinkCount > 0) {
-      return t('archive.result.linksRestored', { count: restoredBreedingLinkCount + relinkedPlantCount });
+      return t('archive.result.linksRestored', {
+        count: restoredBreedingLinkCount + relinkedPlantCount,
+      });
     }
     return relinkedPlantCount > 0
       ? t('archive.result.relinked', { count: relinkedPlantCount })

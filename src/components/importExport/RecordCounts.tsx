@@ -1,9 +1,9 @@
-import type { RecordCounts as Counts } from '../../utils/importExport/archive/format/archiveTables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { RecordCounts as Counts } from '../../utils/importExport/archive/format/archiveTables';
 import { Card } from '../ui/layout/Card';
 import { Text } from '../ui/Text';
 

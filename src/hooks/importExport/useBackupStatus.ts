@@ -1,11 +1,11 @@
-import { QUERY_KEYS } from '../../constants/queryKeys';
-import { useDatabaseQuery } from '../useDatabaseQuery';
-import { isCollectionEmpty } from '../../utils/database/queries/importExportQueries';
 import { useTranslation } from 'react-i18next';
 import { BACKUP_PROMPT_DAY_COUNT } from '../../constants/archive';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import { isCollectionEmpty } from '../../utils/database/queries/importExportQueries';
 import { type CalendarDate, countDaysBetween } from '../../utils/domain/calendar/calendarDate';
 import { readClock } from '../../utils/services/Clock';
 import { useSettings, useUpdateSettings } from '../settings/useSettings';
+import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useLocalDate } from '../useLocalDate';
 import { useServices } from '../useServices';
 import { useToday } from '../useToday';
@@ -44,6 +44,9 @@ export function useBackupPrompt(): BackupPromptState | null {
 
 /** False while loading. Seed batches and wishes count, also without a plant. */
 export function useHasRecords(): boolean {
-  const { data: isEmpty } = useDatabaseQuery([...QUERY_KEYS.exportSummary, 'isEmpty'], isCollectionEmpty);
+  const { data: isEmpty } = useDatabaseQuery(
+    [...QUERY_KEYS.exportSummary, 'isEmpty'],
+    isCollectionEmpty,
+  );
   return isEmpty === false;
 }

@@ -102,7 +102,9 @@ export const careLogs = sqliteTable(
   (table) => [
     index('care_logs_by_plant').on(table.plantId, table.type, table.date),
     index('care_logs_by_date').on(table.date, table.type),
-    index('care_logs_with_note').on(table.plantId).where(sql`note is not null`),
+    index('care_logs_with_note')
+      .on(table.plantId)
+      .where(sql`note is not null`),
     index('care_logs_by_pollen_plant')
       .on(table.pollenPlantId)
       .where(sql`pollen_plant_id is not null`),

@@ -1,7 +1,7 @@
-import type { WishlistItem } from '../domain/wishlist/wishlistItem';
-import type { SeedBatch } from '../domain/seeds/seedBatch';
 import { foldNameText } from '../common/text';
 import { getFullName, type PlantRecord } from '../domain/plants/plant';
+import type { SeedBatch } from '../domain/seeds/seedBatch';
+import type { WishlistItem } from '../domain/wishlist/wishlistItem';
 import {
   type ImportPlan,
   indexPlantNames,
@@ -53,7 +53,12 @@ export function excludeSeedBatches<PhotoRecord>(
 ): ImportPlan<PhotoRecord> {
   const namesById = new Map(presentBatches.map(({ record }) => [record.id, record.name]));
   const skippedRecords = [...plan.skippedRecords];
-  const seedBatches = filterRecords(plan.seedBatches, skippedRecords, 'seedBatchAlreadyPresent', ({ id }) => namesById.get(id));
+  const seedBatches = filterRecords(
+    plan.seedBatches,
+    skippedRecords,
+    'seedBatchAlreadyPresent',
+    ({ id }) => namesById.get(id),
+  );
   return { ...plan, seedBatches, skippedRecords };
 }
 
@@ -69,8 +74,14 @@ export function excludePresentWishes<PhotoRecord>(
   const existingIds = new Set(existingItems.map(({ id }) => id));
   const existingKeys = new Set(existingItems.map(getWishKey));
   const skippedRecords = [...plan.skippedRecords];
-  const wishlistItems = filterRecords(plan.wishlistItems, skippedRecords, 'wishAlreadyPresent', (item) =>
-    existingIds.has(item.id) || existingKeys.has(getWishKey(item)) ? getFullName(item) : undefined,
+  const wishlistItems = filterRecords(
+    plan.wishlistItems,
+    skippedRecords,
+    'wishAlreadyPresent',
+    (item) =>
+      existingIds.has(item.id) || existingKeys.has(getWishKey(item))
+        ? getFullName(item)
+        : undefined,
   );
   return { ...plan, wishlistItems, skippedRecords };
 }

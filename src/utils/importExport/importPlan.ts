@@ -1,9 +1,9 @@
-import type { WishlistItem } from '../domain/wishlist/wishlistItem';
-import type { SeedBatch } from '../domain/seeds/seedBatch';
 import type { CareLog } from '../domain/care/careLog';
 import type { Photo } from '../domain/photos/photo';
 import { getFullName, type PlantRecord } from '../domain/plants/plant';
+import type { SeedBatch } from '../domain/seeds/seedBatch';
 import type { Settings } from '../domain/settings/settings';
+import type { WishlistItem } from '../domain/wishlist/wishlistItem';
 import type { RecordCounts } from './archive/format/archiveTables';
 
 /** `all` adds a second copy of each present plant and seed batch; `onlyNew` skips it. */

@@ -1,10 +1,10 @@
-import { hasRecords } from '../../../utils/importExport/archive/format/archiveTables';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import { useAvailableByteCount } from '../../../hooks/importExport/useAvailableByteCount';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useLocalDate } from '../../../hooks/useLocalDate';
+import { hasRecords } from '../../../utils/importExport/archive/format/archiveTables';
 import type { ImportTarget } from '../../../utils/importExport/archive/planning/filterImportPlan';
 import type { ArchivePreview } from '../../../utils/importExport/archive/planning/planArchive';
 import { summarizePlan } from '../../../utils/importExport/archive/planning/summarizePlan';
@@ -109,7 +109,9 @@ export function ArchivePreviewView({
           <Notice
             icon="content-copy"
             tone="warning"
-            title={t('archive.skipReasons.seedBatchAlreadyPresent', { count: presentSeedBatchCount })}
+            title={t('archive.skipReasons.seedBatchAlreadyPresent', {
+              count: presentSeedBatchCount,
+            })}
             message={t('archive.import.presentSeedBatchesMessage')}
           />
         )}

@@ -1,4 +1,3 @@
-import { hasRecords } from '../../../utils/importExport/archive/format/archiveTables';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { useExportSummary } from '../../../hooks/importExport/useArchiveExport';
 import { useAvailableByteCount } from '../../../hooks/importExport/useAvailableByteCount';
 import { useLastBackupText } from '../../../hooks/importExport/useBackupStatus';
 import { useByteSizeFormatter } from '../../../hooks/importExport/useByteSizeFormatter';
+import { hasRecords } from '../../../utils/importExport/archive/format/archiveTables';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { QueryFallback } from '../../ui/feedback/QueryStates';

@@ -1,11 +1,11 @@
-import { BackupPrompt } from '../../importExport/BackupPrompt';
-import { useHasRecords } from '../../../hooks/importExport/useBackupStatus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../../constants/theme';
+import { useHasRecords } from '../../../hooks/importExport/useBackupStatus';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { useTheme } from '../../../hooks/ui/useTheme';
+import { BackupPrompt } from '../../importExport/BackupPrompt';
 import { ImportButton } from '../../importExport/ImportButton';
 import { Button } from '../../ui/Button';
 import { GrowthFormImage } from '../../ui/GrowthFormImage';

@@ -13,6 +13,8 @@ import { arbitraryCollection } from '../../../../test/fixtures/collectionArbitra
 import {
   createCareLogFixture,
   createPlantFixture,
+  createSeedBatchFixture,
+  createWishlistItemFixture,
   seedCollection,
 } from '../../../../test/fixtures/recordFixtures';
 import { readArchiveFixture } from '../../../../test/fixtures/zipFixtures';
@@ -171,10 +173,14 @@ it('restores the season, reminder and currency settings into an empty collection
   expect((await readSnapshot(target)).settings).toMatchObject(SOUTHERN_SETTINGS);
 });
 
-it('keeps the settings of a collection that has plants', async () => {
+it.each([
+  ['plants', createPlantFixture()],
+  ['seedBatches', createSeedBatchFixture()],
+  ['wishlistItems', createWishlistItemFixture()],
+])('keeps the settings of a collection that has %s', async (tableName, record) => {
   const archive = await exportSeed({ plants: [createPlantFixture()], settings: SOUTHERN_SETTINGS });
   const target = await createTestContext();
-  await seedCollection(target.database, { plants: [createPlantFixture()] });
+  await seedCollection(target.database, { [tableName]: [record] });
 
   await importFromBytes(target, archive);
 

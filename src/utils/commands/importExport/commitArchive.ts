@@ -1,6 +1,3 @@
-import { FOLLOW_UPS_TABLE } from '../../importExport/archive/format/followUpsTable';
-import { CARE_LOGS_TABLE } from '../../importExport/archive/format/careLogsTable';
-import { restoreLinks, restorePollenLinks } from './restoreLinks';
 import type { ProgressCounter, TaskControl } from '../../common/taskControl';
 import { insertRows } from '../../database/bulkSql';
 import type { Session } from '../../database/Database';
@@ -10,14 +7,20 @@ import {
   type ArchiveTable,
   isRowRejection,
 } from '../../importExport/archive/format/archiveTable';
+import { CARE_LOGS_TABLE } from '../../importExport/archive/format/careLogsTable';
+import { FOLLOW_UPS_TABLE } from '../../importExport/archive/format/followUpsTable';
 import { createRecordRemapper } from '../../importExport/archive/planning/remapIds';
-import { isPlantMissing, type ResolvedImport } from '../../importExport/archive/planning/resolveImport';
+import {
+  isPlantMissing,
+  type ResolvedImport,
+} from '../../importExport/archive/planning/resolveImport';
 import { readRecordBatches } from '../../importExport/archive/reading/readRecords';
 import type { ImportPlan, ImportResult, SkippedRecord } from '../../importExport/importPlan';
 import type { ReadHandle } from '../../services/FileStore';
 import type { CommandContext } from '../CommandContext';
 import { recordDeletedAccessionNumbers } from '../plants/recordDeletedAccessionNumbers';
 import { insertImportPlan, runImportTransaction } from './commitImportPlan';
+import { restoreLinks, restorePollenLinks } from './restoreLinks';
 
 /** An import whose photo files are stored. */
 interface StagedImport extends Omit<ResolvedImport, 'plan'> {
@@ -73,14 +76,22 @@ async function insertStreamedTables(
   control: TaskControl,
 ): Promise<void> {
   const { addedCounts, skippedRecords } = result;
-  const insertTable = <Row extends ArchiveRecord>(table: ArchiveTable<Row>): AsyncGenerator<StreamedBatch<Row>> =>
+  const insertTable = <Row extends ArchiveRecord>(
+    table: ArchiveTable<Row>,
+  ): AsyncGenerator<StreamedBatch<Row>> =>
     insertStreamedTable(session, stagedImport, table, skippedRecords, control);
 
   for await (const { addedRecords, excludedRecords } of insertTable(CARE_LOGS_TABLE)) {
-    const unlinkedLogs = addedRecords.filter((log) => isPlantMissing(stagedImport, log.pollenPlantId));
+    const unlinkedLogs = addedRecords.filter((log) =>
+      isPlantMissing(stagedImport, log.pollenPlantId),
+    );
     addedCounts.careLogs += addedRecords.length;
     result.missingBreedingLinkCount += unlinkedLogs.length;
-    result.restoredBreedingLinkCount += await restorePollenLinks(session, stagedImport, excludedRecords);
+    result.restoredBreedingLinkCount += await restorePollenLinks(
+      session,
+      stagedImport,
+      excludedRecords,
+    );
   }
   for await (const { addedRecords } of insertTable(FOLLOW_UPS_TABLE)) {
     addedCounts.followUps += addedRecords.length;

@@ -1,14 +1,14 @@
-import * as schema from '../../database/schema';
-import { insertRows } from '../../database/bulkSql';
-import { isCollectionEmpty } from '../../database/queries/importExportQueries';
 import { forEachInBatches } from '../../common/forEachInBatches';
 import { splitIntoChunks } from '../../common/splitIntoChunks';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
+import { insertRows } from '../../database/bulkSql';
 import type { DatabaseTask, Session } from '../../database/Database';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
+import { isCollectionEmpty } from '../../database/queries/importExportQueries';
 import { insertPhotos } from '../../database/queries/photoQueries';
 import { insertPlants, selectRemainingCapacity } from '../../database/queries/plantQueries';
 import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
+import * as schema from '../../database/schema';
 import { createRecordCounts, hasRecords } from '../../importExport/archive/format/archiveTables';
 import { applyPlantLimit } from '../../importExport/excludeRecords';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';

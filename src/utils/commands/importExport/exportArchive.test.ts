@@ -48,6 +48,8 @@ describe('exportArchive', () => {
       'plants.csv',
       'care_logs.csv',
       'follow_ups.csv',
+      'seed_batches.csv',
+      'wishlist.csv',
       `photos/${photo.id}.jpg`,
       'photos.csv',
     ]);
@@ -57,7 +59,7 @@ describe('exportArchive', () => {
     const { context } = await createCollection();
 
     expect(readEntryText(await exportToBytes(context), 'care_logs.csv')).toBe(
-      '\uFEFF"id","plantId","type","date","note","createdAt"\r\n',
+      '\uFEFF"id","plantId","type","date","note","createdAt","pollenPlantId","widthMillimeters","heightMillimeters"\r\n',
     );
   });
 

@@ -1,7 +1,11 @@
 import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
-import { selectPlantsByOriginalId, selectSeedBatchesByOriginalId, selectWishlistItems } from '../../database/queries/importExportQueries';
+import {
+  selectPlantsByOriginalId,
+  selectSeedBatchesByOriginalId,
+  selectWishlistItems,
+} from '../../database/queries/importExportQueries';
 import { selectRemainingCapacity } from '../../database/queries/plantQueries';
 import type { ImportTarget } from '../../importExport/archive/planning/filterImportPlan';
 import {

@@ -1,7 +1,14 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { zeroRootPage } from '../../../../test/fixtures/databaseDamage';
+import {
+  createSeedBatchFixture,
+  createWishlistItemFixture,
+} from '../../../../test/fixtures/recordFixtures';
 import { createCopiedCollection } from '../../../../test/helpers/copiedCollection';
+import { createSeededContext } from '../../../../test/helpers/createSeededContext';
+import { createTestServices } from '../../../../test/helpers/createTestContext';
 import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
+import { writeDatabaseCopy } from '../../database/recovery/databaseCopies';
 import { plants } from '../../database/schema';
 import { recoverPickedPhotos } from '../photos/pickPhotos';
 import { updateSettings } from '../settings/updateSettings';
@@ -123,4 +130,26 @@ it('changes no file when a restore fails on a full disk', async () => {
   });
 
   expect(await readDatabaseFiles(services)).toEqual(expectedContents);
+});
+
+it('counts the seed batches and wishes of a copy without plants', async () => {
+  const context = await createSeededContext({
+    seedBatches: [createSeedBatchFixture(), createSeedBatchFixture()],
+    wishlistItems: [createWishlistItemFixture()],
+  });
+
+  await context.database.runOnConnection((connection) => writeDatabaseCopy(context, connection));
+
+  expect(await findRestorableCopy(context)).toMatchObject({ seedBatchCount: 2, wishCount: 1 });
+});
+
+it('offers a copy whose schema is version 1', async () => {
+  const services = createTestServices();
+
+  copyFileSync(
+    'test/fixtures/databases/version-1.db',
+    services.databaseFiles.getFilePath('copy-1-0.db'),
+  );
+
+  expect(await findRestorableCopy(services)).toMatchObject({ plantCount: 2, wishCount: 0 });
 });

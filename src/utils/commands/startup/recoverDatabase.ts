@@ -33,7 +33,9 @@ async function withConnection<Result>(
 
 /** Returns 0 for a table that the copy's schema lacks. */
 async function countRows(connection: SqlConnection, tableName: string): Promise<number> {
-  const tables = await connection.executeSql('SELECT 1 FROM sqlite_schema WHERE name = ?', [tableName]);
+  const tables = await connection.executeSql('SELECT 1 FROM sqlite_schema WHERE name = ?', [
+    tableName,
+  ]);
   if (tables.length === 0) return 0;
   const [row] = await connection.executeSql(`SELECT count(*) FROM ${tableName}`);
   return Number(row?.[0]);

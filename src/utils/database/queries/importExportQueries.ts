@@ -1,11 +1,11 @@
-import type { CareLog } from '../../domain/care/careLog';
-import type { WishlistItem } from '../../domain/wishlist/wishlistItem';
-import type { SeedBatch } from '../../domain/seeds/seedBatch';
 import { getTableColumns, max, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { CareLog } from '../../domain/care/careLog';
 import type { PlantRecord } from '../../domain/plants/plant';
+import type { SeedBatch } from '../../domain/seeds/seedBatch';
+import type { WishlistItem } from '../../domain/wishlist/wishlistItem';
 import { mapValuesToRows } from '../bulkSql';
 import type { Session } from '../Database';
 import { careLogs, photos, plants, seedBatches, wishlistItems } from '../schema';
@@ -16,7 +16,10 @@ export type ExistingPlant = Pick<
   'id' | 'originalPlantId' | 'parentPlantId' | 'seedBatchId' | 'name' | 'variety'
 >;
 
-export type ExistingSeedBatch = Pick<SeedBatch, 'id' | 'originalSeedBatchId' | 'seedParentId' | 'pollenParentId' | 'name'>;
+export type ExistingSeedBatch = Pick<
+  SeedBatch,
+  'id' | 'originalSeedBatchId' | 'seedParentId' | 'pollenParentId' | 'name'
+>;
 
 const ROWS_PER_PAGE = 500;
 
@@ -95,10 +98,12 @@ export async function restorePollenPlant(session: Session, careLog: CareLog): Pr
   const updatedRows = await session
     .update(careLogs)
     .set({ pollenPlantId })
-    .where(sql`rowid = (
+    .where(
+      sql`rowid = (
       select min(rowid) from care_logs
       where plant_id = ${plantId} and type = ${type} and date = ${date} and note is ${note}
-        and created_at = ${createdAt} and pollen_plant_id is null)`)
+        and created_at = ${createdAt} and pollen_plant_id is null)`,
+    )
     .returning({ id: careLogs.id });
   return updatedRows.length > 0;
 }

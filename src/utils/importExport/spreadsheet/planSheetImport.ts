@@ -25,7 +25,14 @@ export async function planSheetImport(
   const { fileName, sheet, mapping } = sheetImport;
   const completeRow = createRowCompleter(sheet, mapping);
   const convertRow = createRowConverter(sheetImport, today);
-  const plan: ImportPlan = { plants: [], careLogs: [], photos: [], seedBatches: [], wishlistItems: [], skippedRecords: [] };
+  const plan: ImportPlan = {
+    plants: [],
+    careLogs: [],
+    photos: [],
+    seedBatches: [],
+    wishlistItems: [],
+    skippedRecords: [],
+  };
 
   function skipRow({ rowNumber, cells }: SheetRow, reason: ImportSkipReason): void {
     plan.skippedRecords.push({ fileName, rowNumber, reason, value: summarizeCells(cells) });

@@ -16,7 +16,7 @@ import { PLANTS_TABLE } from './plantsTable';
 // The counts are scaled down. scripts/benchmark/archiveLimits.ts checks them at full size.
 jest.mock('../../../../constants/archive', () => ({
   ...jest.requireActual('../../../../constants/archive'),
-  MAX_ENTRY_COUNT: 5,
+  MAX_ENTRY_COUNT: 7,
   MAX_ROW_LENGTH: 1000,
 }));
 
@@ -40,7 +40,7 @@ describe.each([
   ],
   [
     'tooManyEntries',
-    5,
+    7,
     (entryCount) =>
       Object.fromEntries(
         Array.from({ length: entryCount - 2 }, (_, index) => [`${index}.txt`, '']),
@@ -69,10 +69,14 @@ describe.each([
 it.each([
   ['plants.csv', 64],
   ['care_logs.csv', 256],
-  ['photos.csv', 32],
+  ['seed_batches.csv', 32],
+  ['wishlist.csv', 64],
+  ['photos.csv', 64],
   ['photos/f1.jpg', 64],
 ])('refuses %s by its declared size when that exceeds %d MiB', async (fileName, limit) => {
   const archive = createArchive({
+    'seed_batches.csv': 'id,name',
+    'wishlist.csv': 'id,name',
     'photos.csv': 'id,plantId\nf1,p1',
     'photos/f1.jpg': createJpegBytes(),
   });

@@ -1,7 +1,7 @@
-import { careLogDetailsSchema } from '../../../domain/validation';
 import { CARE_TYPES } from '../../../../constants/careTypes';
 import { careLogs, plants } from '../../../database/schema';
 import type { CareLog } from '../../../domain/care/careLog';
+import { careLogDetailsSchema } from '../../../domain/validation';
 import { type ArchiveTable, createCellRejecter, rejectRow } from './archiveTable';
 import {
   allowNull,

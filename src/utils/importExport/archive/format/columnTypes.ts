@@ -92,7 +92,10 @@ export function createReferenceColumn(referencedTable: SQLiteTable): ArchiveColu
 }
 
 /** Treats a cell whose value `schema` rejects as invalid. */
-export function withSchema<Value>(column: ArchiveColumn<Value>, schema: z.ZodType): ArchiveColumn<Value> {
+export function withSchema<Value>(
+  column: ArchiveColumn<Value>,
+  schema: z.ZodType,
+): ArchiveColumn<Value> {
   return {
     ...column,
     createParser(context) {

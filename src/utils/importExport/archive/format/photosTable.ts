@@ -66,5 +66,5 @@ export const PHOTOS_TABLE: ArchiveTable<Photo> = {
   typicalRowByteSize: 420,
   maxRowCount: MAX_ENTRY_COUNT,
   rowLimitCode: 'tooManyEntries',
-  maxMebibytes: 32,
+  maxMebibytes: 64,
 };

@@ -2,7 +2,16 @@ import { plants, seedBatches } from '../../../database/schema';
 import type { SeedBatch } from '../../../domain/seeds/seedBatch';
 import { seedBatchFieldsSchema } from '../../../domain/validation';
 import { type ArchiveTable, createCellRejecter } from './archiveTable';
-import { allowNull, createReferenceColumn, DATE, INTEGER, TEXT, TIMESTAMP, withDefault, withSchema } from './columnTypes';
+import {
+  allowNull,
+  createReferenceColumn,
+  DATE,
+  INTEGER,
+  TEXT,
+  TIMESTAMP,
+  withDefault,
+  withSchema,
+} from './columnTypes';
 
 const { shape } = seedBatchFieldsSchema;
 

@@ -7,7 +7,10 @@ import type { ArchivePlan } from './planArchive';
 // A breeding link joins a seedling to its seed batch, a seed batch to a parent, or a pollination
 // to its pollen parent. Logs are streamed, so `commitArchive` restores the last kind.
 
-export type BreedingLinks = Record<'seedBatchId' | 'seedParentId' | 'pollenParentId', RestoredLink[]>;
+export type BreedingLinks = Record<
+  'seedBatchId' | 'seedParentId' | 'pollenParentId',
+  RestoredLink[]
+>;
 
 /** A row of the archive, and the record in the collection that has its identity. */
 type RecordPair<Key extends string> = [
@@ -37,11 +40,15 @@ export function listBreedingLinks(
   newPlan: ArchivePlan,
   { plantsByOriginalId, seedBatchesByOriginalId }: ImportTarget,
 ): BreedingLinks {
-  const plantPairs = plan.plants.map(
-    ({ record }): RecordPair<'seedBatchId'> => [record, plantsByOriginalId.get(record.originalPlantId)],
-  );
+  const plantPairs = plan.plants.map(({ record }): RecordPair<'seedBatchId'> => [
+    record,
+    plantsByOriginalId.get(record.originalPlantId),
+  ]);
   const batchPairs = plan.seedBatches.map(
-    ({ record }): RecordPair<'seedParentId' | 'pollenParentId'> => [record, seedBatchesByOriginalId.get(record.originalSeedBatchId)],
+    ({ record }): RecordPair<'seedParentId' | 'pollenParentId'> => [
+      record,
+      seedBatchesByOriginalId.get(record.originalSeedBatchId),
+    ],
   );
   const newPlantIds = collectIds(newPlan.plants);
   return {

@@ -1,6 +1,14 @@
-import type { ExistingPlant, ExistingSeedBatch } from '../../../database/queries/importExportQueries';
+import type {
+  ExistingPlant,
+  ExistingSeedBatch,
+} from '../../../database/queries/importExportQueries';
 import type { WishlistItem } from '../../../domain/wishlist/wishlistItem';
-import { applyPlantLimit, excludePlants, excludePresentWishes, excludeSeedBatches } from '../../excludeRecords';
+import {
+  applyPlantLimit,
+  excludePlants,
+  excludePresentWishes,
+  excludeSeedBatches,
+} from '../../excludeRecords';
 import type { ImportMode } from '../../importPlan';
 import type { ArchivePlan } from './planArchive';
 
@@ -24,7 +32,9 @@ export function listPresentSeedBatches(
   plan: ArchivePlan,
   { seedBatchesByOriginalId }: ImportTarget,
 ): ArchivePlan['seedBatches'] {
-  return plan.seedBatches.filter(({ record }) => seedBatchesByOriginalId.has(record.originalSeedBatchId));
+  return plan.seedBatches.filter(({ record }) =>
+    seedBatchesByOriginalId.has(record.originalSeedBatchId),
+  );
 }
 
 function excludePresentRecords(plan: ArchivePlan, target: ImportTarget): ArchivePlan {
@@ -41,5 +51,8 @@ export function filterImportPlan(
   mode: ImportMode,
 ): ArchivePlan {
   const selectedPlan = mode === 'onlyNew' ? excludePresentRecords(plan, target) : plan;
-  return excludePresentWishes(applyPlantLimit(selectedPlan, target.remainingCapacity), target.wishlistItems);
+  return excludePresentWishes(
+    applyPlantLimit(selectedPlan, target.remainingCapacity),
+    target.wishlistItems,
+  );
 }

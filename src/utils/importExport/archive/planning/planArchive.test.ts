@@ -67,7 +67,8 @@ describe('plant rows', () => {
     ['priceAmount', '6.505', 'plantValueInvalid'],
     ['intervalSummer', '366', 'plantValueInvalid'],
     ['intervalSummer', '7.5', 'plantValueInvalid'],
-    ['status', 'sold', 'plantValueInvalid'],
+    ['status', 'stolen', 'plantValueInvalid'],
+    ['tags', 'x'.repeat(41), 'plantValueInvalid'],
     ['currency', 'EU', 'plantValueInvalid'],
     ['reminderEnabled', 'maybe', 'plantValueInvalid'],
     ['purchaseDate', '2026-02-31', 'plantDateInvalid'],
@@ -150,4 +151,38 @@ describe('day and month order', () => {
 
     expect(plants[0].purchaseDate).toBe('2026-04-03');
   });
+});
+
+it.each([
+  [
+    'care_logs.csv',
+    'id,plantId,type,date,widthMillimeters\n1,p1,measurement,2027-07-01,0',
+    'logValueInvalid',
+    'widthMillimeters: 0',
+  ],
+  [
+    'seed_batches.csv',
+    'id,name,seedCount\n1,Aloe,100000',
+    'seedBatchValueInvalid',
+    'seedCount: 100000',
+  ],
+  [
+    'seed_batches.csv',
+    'id,name,sowingDate\n1,Aloe,spring',
+    'seedBatchValueInvalid',
+    'sowingDate: spring',
+  ],
+  ['wishlist.csv', `id,name\n1,${'x'.repeat(81)}`, 'wishValueInvalid', `name: ${'x'.repeat(81)}`],
+])('reports the invalid cell of a row in %s', async (fileName, text, reason, value) => {
+  const { skippedRecords } = await importContents({ [fileName]: text });
+
+  expect(skippedRecords).toEqual([{ reason, fileName, rowNumber: 2, value }]);
+});
+
+it('reads a size with a decimal comma', async () => {
+  const { careLogs } = await importContents({
+    'care_logs.csv': 'id;plantId;type;date;widthMillimeters\n1;p1;measurement;2027-07-01;63,5',
+  });
+
+  expect(careLogs).toMatchObject([{ widthMillimeters: 63.5 }]);
 });

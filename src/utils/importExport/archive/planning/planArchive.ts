@@ -1,7 +1,3 @@
-import { FOLLOW_UPS_TABLE } from '../format/followUpsTable';
-import { CARE_LOGS_TABLE } from '../format/careLogsTable';
-import { WISHLIST_TABLE } from '../format/wishlistTable';
-import { SEED_BATCHES_TABLE } from '../format/seedBatchesTable';
 import type { TextEncoding } from '../../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../../common/taskControl';
 import type { ClockReading } from '../../../services/Clock';
@@ -10,10 +6,20 @@ import { type DateAmbiguity, inferDateOrder } from '../../cells/dateOrder';
 import type { DateOrder } from '../../cells/parseDateCell';
 import type { ImportPlan, PlannedRecord } from '../../importPlan';
 import type { EncodingAmbiguity } from '../../tables/encodingAmbiguity';
-import { type ArchiveRecord, type ArchiveTable, copyCell, isRowRejection, type ParsingContext } from '../format/archiveTable';
+import {
+  type ArchiveRecord,
+  type ArchiveTable,
+  copyCell,
+  isRowRejection,
+  type ParsingContext,
+} from '../format/archiveTable';
 import { createRecordCounts, type RecordCounts } from '../format/archiveTables';
+import { CARE_LOGS_TABLE } from '../format/careLogsTable';
+import { FOLLOW_UPS_TABLE } from '../format/followUpsTable';
 import type { Manifest } from '../format/manifest';
 import { PLANTS_TABLE } from '../format/plantsTable';
+import { SEED_BATCHES_TABLE } from '../format/seedBatchesTable';
+import { WISHLIST_TABLE } from '../format/wishlistTable';
 import { readArchiveEntries } from '../reading/archiveEntries';
 import { readArchive } from '../reading/readArchive';
 import type { RecordSource } from '../reading/readRecords';
@@ -146,11 +152,23 @@ export async function planArchive(
     state.ownerIds,
     control,
   );
-  await assignSeedBatchIdentities(seedBatches.map(({ record }) => record), options.target, control);
+  await assignSeedBatchIdentities(
+    seedBatches.map(({ record }) => record),
+    options.target,
+    control,
+  );
 
   const { skippedRecords, countsByTable } = state;
   return {
-    plan: { plants, careLogs: [], photos, seedBatches, wishlistItems, skippedRecords, settings: manifest.settings },
+    plan: {
+      plants,
+      careLogs: [],
+      photos,
+      seedBatches,
+      wishlistItems,
+      skippedRecords,
+      settings: manifest.settings,
+    },
     source,
     pollenPlantIds,
     recordCounts: createRecordCounts(countsByTable),

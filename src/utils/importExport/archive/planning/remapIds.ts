@@ -1,5 +1,3 @@
-import { WISHLIST_TABLE } from '../format/wishlistTable';
-import { SEED_BATCHES_TABLE } from '../format/seedBatchesTable';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { forEachInBatches } from '../../../common/forEachInBatches';
@@ -9,6 +7,8 @@ import type { PlannedRecord } from '../../importPlan';
 import { type ArchiveRecord, type ArchiveTable, listColumns } from '../format/archiveTable';
 import { PHOTOS_TABLE } from '../format/photosTable';
 import { PLANTS_TABLE } from '../format/plantsTable';
+import { SEED_BATCHES_TABLE } from '../format/seedBatchesTable';
+import { WISHLIST_TABLE } from '../format/wishlistTable';
 import type { ArchivePlan } from './planArchive';
 
 /** For each referenced table, the id in the collection of each id in the archive. */
@@ -37,7 +37,9 @@ export async function createIdMapping(
   const newIdsByTable = new Map<SQLiteTable, Map<string, string>>();
   for (const [{ databaseTable }, addedRecords] of addedRecordsByTable) {
     const newIds = new Map(existingIdsByTable.get(databaseTable));
-    await forEachInBatches(addedRecords, { signal }, ({ record }) => newIds.set(record.id, generateId()));
+    await forEachInBatches(addedRecords, { signal }, ({ record }) =>
+      newIds.set(record.id, generateId()),
+    );
     newIdsByTable.set(databaseTable, newIds);
   }
   return { newIdsByTable, generateId };

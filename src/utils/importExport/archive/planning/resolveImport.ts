@@ -56,8 +56,12 @@ function indexExistingIds<Row extends ArchiveRecord>(
 }
 
 function indexExistingIdsByTable(plan: ArchivePlan, target: ImportTarget): IdsByTable {
-  const plantIds = indexExistingIds(plan.plants, (plant) => target.plantsByOriginalId.get(plant.originalPlantId));
-  const seedBatchIds = indexExistingIds(plan.seedBatches, (batch) => target.seedBatchesByOriginalId.get(batch.originalSeedBatchId));
+  const plantIds = indexExistingIds(plan.plants, (plant) =>
+    target.plantsByOriginalId.get(plant.originalPlantId),
+  );
+  const seedBatchIds = indexExistingIds(plan.seedBatches, (batch) =>
+    target.seedBatchesByOriginalId.get(batch.originalSeedBatchId),
+  );
   return new Map<SQLiteTable, Map<string, string>>([
     [plants, plantIds],
     [seedBatches, seedBatchIds],
@@ -69,7 +73,11 @@ export function isPlantMissing(
   { source, idMapping }: Pick<ResolvedImport, 'source' | 'idMapping'>,
   archiveId: string | null,
 ): boolean {
-  return archiveId !== null && source.plantValidityById.has(archiveId) && getNewId(idMapping, plants, archiveId) === null;
+  return (
+    archiveId !== null &&
+    source.plantValidityById.has(archiveId) &&
+    getNewId(idMapping, plants, archiveId) === null
+  );
 }
 
 function countMissingLinks(
@@ -77,9 +85,13 @@ function countMissingLinks(
   source: RecordSource,
   idMapping: IdMapping,
 ): Pick<ResolvedImport, 'unlinkedPlantCount' | 'missingBreedingLinkCount'> {
-  const isMissing = (archiveId: string | null): boolean => isPlantMissing({ source, idMapping }, archiveId);
+  const isMissing = (archiveId: string | null): boolean =>
+    isPlantMissing({ source, idMapping }, archiveId);
   const parentIds = plan.plants.map(({ record }) => record.parentPlantId);
-  const batchParentIds = plan.seedBatches.flatMap(({ record }) => [record.seedParentId, record.pollenParentId]);
+  const batchParentIds = plan.seedBatches.flatMap(({ record }) => [
+    record.seedParentId,
+    record.pollenParentId,
+  ]);
   const unlinkedSeedlings = plan.plants.filter(
     ({ record: { seedBatchId } }) => seedBatchId && !getNewId(idMapping, seedBatches, seedBatchId),
   );

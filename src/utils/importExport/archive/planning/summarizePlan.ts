@@ -1,7 +1,12 @@
-import type { SkippedRecord } from '../../importPlan';
 import { excludePresentWishes } from '../../excludeRecords';
+import type { SkippedRecord } from '../../importPlan';
 import { listBreedingLinks } from './breedingLinks';
-import { filterImportPlan, type ImportTarget, listPresentPlants, listPresentSeedBatches } from './filterImportPlan';
+import {
+  filterImportPlan,
+  type ImportTarget,
+  listPresentPlants,
+  listPresentSeedBatches,
+} from './filterImportPlan';
 import { listParentLinks } from './parentLinks';
 import type { ArchivePreview } from './planArchive';
 
@@ -21,7 +26,10 @@ interface PlanSummary {
   skippedRecords: SkippedRecord[];
 }
 
-export function summarizePlan({ plan, pollenPlantIds }: ArchivePreview, target: ImportTarget): PlanSummary {
+export function summarizePlan(
+  { plan, pollenPlantIds }: ArchivePreview,
+  target: ImportTarget,
+): PlanSummary {
   const presentPlantCount = listPresentPlants(plan, target).length;
   const newPlan = filterImportPlan(plan, target, 'onlyNew');
   const breedingLinks = Object.values(listBreedingLinks(plan, newPlan, target)).flat();

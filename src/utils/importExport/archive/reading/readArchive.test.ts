@@ -180,7 +180,7 @@ describe('refusals', () => {
     ],
     [
       'a newer format',
-      createArchive({ 'manifest.json': '{"formatVersion":3}' }),
+      createArchive({ 'manifest.json': '{"formatVersion":4}' }),
       'archiveTooNew',
       {},
     ],
