@@ -10,6 +10,7 @@ import { PRIVACY_MANIFEST } from './config/privacyManifest';
 import { withAndroidAccentColor } from './config/withAndroidAccentColor';
 import { withAndroidMainActivity } from './config/withAndroidMainActivity';
 import { withoutPushEntitlement } from './config/withoutPushEntitlement';
+import { withoutScannerDownload } from './config/withoutScannerDownload';
 import { version } from './package.json';
 import { DEFAULT_LANGUAGE, LANGUAGES } from './src/constants/languages';
 import { COLORS } from './src/constants/theme';
@@ -73,6 +74,16 @@ const config: ExpoConfig = {
     // An app built with Xcode 27 asserts at launch without it. SDK 58 makes it the default.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
+      'expo-camera',
+      {
+        cameraPermission: PERMISSION_TEXTS[DEFAULT_LANGUAGE].NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        // Leaves ML Kit out. On Android this also needs `buildFromSource` in package.json.
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
       'expo-image-picker',
       {
         cameraPermission: PERMISSION_TEXTS[DEFAULT_LANGUAGE].NSCameraUsageDescription,
@@ -94,7 +105,9 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withAndroidAccentColor(withAndroidMainActivity(withoutPushEntitlement(config)), {
+const reducedConfig = withoutScannerDownload(withoutPushEntitlement(config));
+
+export default withAndroidAccentColor(withAndroidMainActivity(reducedConfig), {
   light: COLORS.light.primary,
   dark: COLORS.dark.primary,
 });

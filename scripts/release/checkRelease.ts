@@ -1,3 +1,4 @@
+import { findCameraViolations } from './cameraRules';
 import { exportBundle, inspectNativeConfig } from './inspectRelease';
 import {
   type BundleReport,
@@ -20,7 +21,8 @@ function printBundleSizes(bundle: BundleReport): void {
 }
 
 async function checkRelease(): Promise<void> {
-  const violations = findNativeConfigViolations(await inspectNativeConfig());
+  const report = await inspectNativeConfig();
+  const violations = [...findNativeConfigViolations(report), ...findCameraViolations(report)];
   for (const platform of PLATFORMS) {
     const bundle = exportBundle(platform);
     printBundleSizes(bundle);
@@ -32,6 +34,7 @@ async function checkRelease(): Promise<void> {
     return;
   }
   console.log('The native configuration, dependencies, bundled files and fonts are as expected.');
+  console.log('Neither platform links ML Kit or declares the microphone.');
 }
 
 void checkRelease();

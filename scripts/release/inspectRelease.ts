@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 import { version as reanimatedVersion } from 'react-native-reanimated/package.json';
 
 import { UNUSED_MAVEN_PERMISSIONS } from '../../config/mavenPermissions';
+import type { CameraReport } from './cameraRules';
+import type { ManifestEntry } from './manifestEntries';
 import {
   type BundleReport,
   type NativeConfigReport,
@@ -19,20 +21,37 @@ interface Introspection {
   extra?: { privacyPolicyUrl?: string };
   _internal: {
     modResults: {
-      android: { manifest: AndroidManifest };
-      ios: { infoPlist: object; entitlements: object };
+      android: {
+        manifest: AndroidManifest;
+        gradleProperties: AndroidConfig.Properties.PropertiesItem[];
+      };
+      ios: { infoPlist: object; entitlements: object; podfileProperties: Record<string, string> };
     };
   };
 }
 
-interface ExpoModule {
-  packageName: string;
-  /** Present on Android only. */
-  projects?: { sourceDir: string }[];
+interface ExpoResolution {
+  configuration?: { buildFromSource: string[] };
+  modules: {
+    packageName: string;
+    /** Present on Android only. */
+    projects?: { sourceDir: string }[];
+    /** Present on iOS only. */
+    pods?: { podspecDir: string }[];
+  }[];
 }
 
 interface ReactNativeConfig {
-  dependencies: Record<string, { platforms: { android: { sourceDir: string } } }>;
+  dependencies: Record<
+    string,
+    { platforms: { android: { sourceDir: string }; ios: { podspecPath: string } } }
+  >;
+}
+
+interface NativeLibrary {
+  packageName: string;
+  /** Holds the build.gradle or the podspec. */
+  directory: string;
 }
 
 interface ExportMetadata {
@@ -40,6 +59,7 @@ interface ExportMetadata {
 }
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
+const BUILD_SCRIPT_PATTERN = /.\.(gradle|gradle\.kts|podspec)$/;
 
 /** Firebase Messaging declares the last two. */
 const MAVEN_PERMISSIONS = [
@@ -85,38 +105,58 @@ function readJsonFile<Content>(directory: string, fileName: string): Content {
   return JSON.parse(readFileSync(path.join(directory, fileName), 'utf8'));
 }
 
-function listExpoModules(platform: Platform): ExpoModule[] {
-  return runAutolinking<{ modules: ExpoModule[] }>('resolve', platform).modules;
+function listNativeLibraries(platform: Platform, { modules }: ExpoResolution): NativeLibrary[] {
+  const { dependencies } = runAutolinking<ReactNativeConfig>('react-native-config', platform);
+  return [
+    ...modules.flatMap(({ packageName, projects = [], pods = [] }) => [
+      ...projects.map(({ sourceDir }) => ({ packageName, directory: sourceDir })),
+      ...pods.map(({ podspecDir }) => ({ packageName, directory: podspecDir })),
+    ]),
+    ...Object.entries(dependencies).map(([packageName, { platforms }]) => ({
+      packageName,
+      directory:
+        platform === 'ios' ? path.dirname(platforms.ios.podspecPath) : platforms.android.sourceDir,
+    })),
+  ];
 }
 
 /** Gradle merges these manifests into the app's, but introspection does not read them. */
-function readLibraryManifests(expoModules: ExpoModule[]): Promise<AndroidManifest[]> {
-  const { dependencies } = runAutolinking<ReactNativeConfig>('react-native-config', 'android');
-  const projects = [
-    ...expoModules.flatMap((expoModule) => expoModule.projects ?? []),
-    ...Object.values(dependencies).map((dependency) => dependency.platforms.android),
-  ];
+function readLibraryManifests(libraries: NativeLibrary[]): Promise<AndroidManifest[]> {
   return Promise.all(
-    projects
-      .map((project) => path.join(project.sourceDir, 'src/main/AndroidManifest.xml'))
+    libraries
+      .map(({ directory }) => path.join(directory, 'src/main/AndroidManifest.xml'))
       .filter(existsSync)
       .map(AndroidConfig.Manifest.readAndroidManifestAsync),
   );
 }
 
-export async function inspectNativeConfig(): Promise<NativeConfigReport> {
+function readBuildScripts({ packageName, directory }: NativeLibrary): CameraReport['buildScripts'] {
+  return readdirSync(directory)
+    .filter((fileName) => BUILD_SCRIPT_PATTERN.test(fileName))
+    .map((fileName) => ({
+      packageName,
+      text: readFileSync(path.join(directory, fileName), 'utf8'),
+    }));
+}
+
+function toManifestEntry(element: {
+  $: { 'android:name': string; 'tools:node'?: string };
+}): ManifestEntry {
+  return { name: element.$['android:name'], isBlocked: element.$['tools:node'] === 'remove' };
+}
+
+export async function inspectNativeConfig(): Promise<NativeConfigReport & CameraReport> {
   const config = introspectProductionConfig(SAMPLE_PRIVACY_POLICY_URL);
   const { android, ios } = config._internal.modResults;
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.manifest);
   const mainActivity = AndroidConfig.Manifest.getMainActivityOrThrow(android.manifest);
-  const androidModules = listExpoModules('android');
-  const manifests = [android.manifest, ...(await readLibraryManifests(androidModules))];
+  const androidResolution = runAutolinking<ExpoResolution>('resolve', 'android');
+  const androidLibraries = listNativeLibraries('android', androidResolution);
+  const iosLibraries = listNativeLibraries('ios', runAutolinking('resolve', 'ios'));
+  const manifests = [android.manifest, ...(await readLibraryManifests(androidLibraries))];
   const manifestPermissions = manifests
     .flatMap(({ manifest }) => manifest['uses-permission'] ?? [])
-    .map(({ $: attributes }) => ({
-      name: attributes['android:name'],
-      isBlocked: attributes['tools:node'] === 'remove',
-    }));
+    .map(toManifestEntry);
   const mavenPermissions = MAVEN_PERMISSIONS.map((name) => ({ name, isBlocked: false }));
   return {
     androidPermissions: [...manifestPermissions, ...mavenPermissions],
@@ -126,9 +166,20 @@ export async function inspectNativeConfig(): Promise<NativeConfigReport> {
     infoPlistKeys: Object.keys(ios.infoPlist),
     entitlementKeys: Object.keys(ios.entitlements),
     linkedModuleNames: {
-      android: androidModules.map((expoModule) => expoModule.packageName),
-      ios: listExpoModules('ios').map((expoModule) => expoModule.packageName),
+      android: androidLibraries.map(({ packageName }) => packageName),
+      ios: iosLibraries.map(({ packageName }) => packageName),
     },
+    buildScripts: [...androidLibraries, ...iosLibraries].flatMap(readBuildScripts),
+    sourceBuiltPackageNames: androidResolution.configuration?.buildFromSource ?? [],
+    gradleProperties: Object.fromEntries(
+      android.gradleProperties.flatMap((item) =>
+        item.type === 'property' ? [[item.key, item.value]] : [],
+      ),
+    ),
+    podfileProperties: ios.podfileProperties,
+    androidMetadata: manifests
+      .flatMap(({ manifest }) => manifest.application?.[0]?.['meta-data'] ?? [])
+      .map(toManifestEntry),
     reanimatedVersion,
     privacyPolicyUrl: config.extra?.privacyPolicyUrl,
     isPrivacyPolicyUrlRequired: isPrivacyPolicyUrlRequired(),

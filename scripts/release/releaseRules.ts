@@ -1,10 +1,12 @@
+import { type ManifestEntry, mergeManifestEntries } from './manifestEntries';
+
 export const PLATFORMS = ['ios', 'android'] as const;
 
 export type Platform = (typeof PLATFORMS)[number];
 
 export interface NativeConfigReport {
   /** The entries of the app, of every autolinked library and of the known Maven dependencies. */
-  androidPermissions: { name: string; isBlocked: boolean }[];
+  androidPermissions: ManifestEntry[];
   isAndroidBackupAllowed: boolean;
   androidLaunchMode: string | undefined;
   androidConfigChanges: string[];
@@ -75,13 +77,8 @@ function describeDifferences(subject: string, actual: string[], expected: string
   ];
 }
 
-function mergeAndroidPermissions(entries: NativeConfigReport['androidPermissions']): string[] {
-  const blockedNames = entries.filter((entry) => entry.isBlocked).map((entry) => entry.name);
-  return entries.map((entry) => entry.name).filter((name) => !blockedNames.includes(name));
-}
-
 function findAndroidViolations(report: NativeConfigReport): string[] {
-  const permissions = mergeAndroidPermissions(report.androidPermissions);
+  const permissions = mergeManifestEntries(report.androidPermissions);
   const missingConfigChanges = REQUIRED_CONFIG_CHANGES.filter(
     (value) => !report.androidConfigChanges.includes(value),
   );
