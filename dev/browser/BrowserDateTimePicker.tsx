@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DayCell } from '../../src/components/calendar/month/DayCell';
-import { MonthGrid } from '../../src/components/calendar/month/MonthGrid';
+import { MONTH_CARD_STYLE, MonthGrid } from '../../src/components/calendar/month/MonthGrid';
 import { MonthHeader } from '../../src/components/calendar/month/MonthHeader';
 import { Button } from '../../src/components/ui/Button';
 import { Chip } from '../../src/components/ui/Chip';
@@ -46,7 +46,7 @@ function DateSheet({
 
   return (
     <Sheet title={title} onClose={onCancel}>
-      <RowCard style={styles.calendar}>
+      <RowCard style={[MONTH_CARD_STYLE, styles.calendar]}>
         <View>
           <MonthHeader
             month={month}

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createI18n } from '../../src/utils/localization/createI18n';
 import { test } from '../helpers/browserTest';
-import { listBrokenWords } from '../helpers/listBrokenWords';
+import { listLayoutFaults } from '../helpers/listLayoutFaults';
 
 const { t } = createI18n('de');
 
@@ -25,7 +25,7 @@ const SCREENS = [
 test.use({ locale: 'de', viewport: { width: 320, height: 640 } });
 
 for (const { name, path, role, labelKey, headingKey } of SCREENS) {
-  test(`no word breaks in ${name} at 320 pt and a text scale of 2`, async ({ page }) => {
+  test(`${name} has no layout fault at 320 pt and a text scale of 2`, async ({ page }) => {
     await page.goto(`${path}?scenario=demo&textScale=2`);
 
     await page
@@ -37,7 +37,7 @@ for (const { name, path, role, labelKey, headingKey } of SCREENS) {
       .first()
       .waitFor();
 
-    expect(await listBrokenWords(page)).toEqual([]);
+    await expect.poll(() => listLayoutFaults(page)).toEqual([]);
   });
 }
 

@@ -1,10 +1,10 @@
 import { defineScreenshots } from './screenshotTest';
 
 defineScreenshots('follow-ups in the list', async (driver) => {
-  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const { t, openApp, pressButton, scrollToButton, captureScreen } = driver;
   const rowPattern = new RegExp(`^${t('followUps.action.pesticide')}`);
   await openApp('scenario=largeCollection');
-  await findByRole('button', rowPattern).evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await scrollToButton(rowPattern);
   await captureScreen('follow-ups-list');
   await pressButton(rowPattern);
   await captureScreen('follow-ups-sheet');

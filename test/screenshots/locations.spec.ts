@@ -2,7 +2,8 @@ import { defineScreenshots } from './screenshotTest';
 
 const LONG_LOCATION = 'Unheated winter garden, upper shelf behind the door';
 
-defineScreenshots('locations', async ({ t, openApp, pressButton, findByRole, captureScreen }) => {
+defineScreenshots('locations', async (driver) => {
+  const { t, openApp, pressButton, findByRole, scrollToButton, captureScreen } = driver;
   await openApp();
   await captureScreen('locations-shortcut');
   await pressButton(t('locations.title'));
@@ -15,6 +16,7 @@ defineScreenshots('locations', async ({ t, openApp, pressButton, findByRole, cap
   await pressButton(t('common.save'));
   await captureScreen('location-empty');
   await pressButton(t('common.back'));
+  await scrollToButton(/^Unheated/);
   await captureScreen('locations-long-name');
   await pressButton(/^Unheated/);
   await pressButton(new RegExp(`^${t('locations.moveBack')},`));

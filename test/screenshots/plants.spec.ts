@@ -40,12 +40,12 @@ defineScreenshots(
       'Second shelf from the top in the unheated greenhouse behind the garage',
     );
     await pressButton(t('common.save'));
-    await captureScreen('long-detail');
+    await captureScreen('long-detail', { overlongText: /Second shelf/ });
     await pressButton(t('watering.waterNow'));
     await captureScreen('suggestion-no-interval');
     await pressButton(t('common.done'));
     await pressButton(t('common.back'));
-    await captureScreen('long-list');
+    await captureScreen('long-list', { overlongText: /Second shelf/ });
     await pressButton(t('insights.title'));
     await captureScreen('insights-empty');
   },

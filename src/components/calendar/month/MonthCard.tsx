@@ -14,7 +14,7 @@ import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { RowCard } from '../../ui/layout/Card';
 import { MarkedDay } from './MarkedDay';
 import { MarkerLegend } from './Markers';
-import { MonthGrid } from './MonthGrid';
+import { MONTH_CARD_STYLE, MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
 import { MonthPager } from './MonthPager';
 
@@ -66,7 +66,7 @@ export function MonthCard(props: MonthCardProps): ReactElement {
   );
 
   return (
-    <RowCard>
+    <RowCard style={MONTH_CARD_STYLE}>
       <View style={styles.month}>
         <MonthHeader
           month={month}

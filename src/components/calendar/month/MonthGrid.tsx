@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
 import {
@@ -8,6 +9,16 @@ import {
   listWeeksOfMonth,
 } from '../../../utils/domain/calendar/calendarMonth';
 import { Text } from '../../ui/Text';
+
+const GRID_PADDING = 2;
+const CARD_BORDER_WIDTH = 1;
+
+/** On a narrow phone, the card around the grid extends into the margins, to keep days tappable. */
+export const MONTH_CARD_STYLE: ViewStyle = {
+  alignSelf: 'center',
+  width: '100%',
+  minWidth: 7 * MIN_TOUCH_SIZE + 2 * (GRID_PADDING + CARD_BORDER_WIDTH),
+};
 
 interface MonthGridProps {
   month: CalendarMonth;
@@ -46,7 +57,7 @@ export function MonthGrid({ month, renderDay }: MonthGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  grid: { paddingHorizontal: 6 },
+  grid: { paddingHorizontal: GRID_PADDING },
   week: { flexDirection: 'row' },
   weekdays: { paddingBottom: 4 },
   column: { flex: 1 },

@@ -43,7 +43,7 @@ export function ColumnRow({ column, field, onPress }: ColumnRowProps): ReactElem
           <Text variant="button">{title}</Text>
           <Badge label={fieldLabel} tone={FIELD_TONES[field] ?? 'primary'} />
         </View>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary">
           {samples}
         </Text>
       </View>

@@ -29,7 +29,7 @@ export function FieldSheet({ column, field, onSelect, onClose }: FieldSheetProps
       title={t('spreadsheet.mapping.fieldQuestion', { column: getColumnTitle(column, t) })}
       onClose={onClose}
     >
-      <Text variant="callout" color="textSecondary" numberOfLines={2}>
+      <Text variant="callout" color="textSecondary">
         {summarizeCells(column.samples)}
       </Text>
       {GROUPS.map((group) => (

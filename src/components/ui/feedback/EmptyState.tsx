@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
 import type { GrowthForm } from '../../../utils/domain/plants/growthForm';
 import { GrowthFormGroup } from '../GrowthFormGroup';
@@ -31,7 +31,12 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const isLarge = !icon && !growthForm;
   return (
-    <View style={styles.container}>
+    // Large text can overflow a screen. Inside a list the content fits, and only the list scrolls.
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.illustration}>
         {icon && <IconBadge icon={icon} tone={tone} size={64} />}
         {growthForm && <GrowthFormImage form={growthForm} size={96} />}
@@ -44,7 +49,7 @@ export function EmptyState({
         {message}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -36,6 +36,10 @@ export function CollapsibleFields({
     if (hasError) setIsExpanded(true);
   }
 
+  // A summary that changed its line count during editing would move the fields.
+  const [collapsedSummary, setCollapsedSummary] = useState(summary);
+  if (!isExpanded && collapsedSummary !== summary) setCollapsedSummary(summary);
+
   return (
     <View>
       <Touchable
@@ -53,9 +57,12 @@ export function CollapsibleFields({
         )}
         <View style={styles.texts}>
           <Text color={hasError ? 'danger' : 'text'}>{title}</Text>
-          {/* A summary that wrapped during editing would move the fields. */}
-          <Text variant="caption" color="textSecondary" numberOfLines={isExpanded ? 1 : undefined}>
-            {summary}
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={collapsedSummary !== summary && styles.outdated}
+          >
+            {collapsedSummary}
           </Text>
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
@@ -74,5 +81,6 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   texts: { flex: 1 },
+  outdated: { opacity: 0 },
   fields: { gap: 12, padding: 14, paddingTop: 6 },
 });
