@@ -14,18 +14,20 @@ export interface NameSegment {
   isItalic: boolean;
 }
 
-/** A `connector` is a rank, qualifier or hybrid sign, after which an epithet is expected. */
+/** A `connector` is a rank, qualifier, hybrid sign or `FORMULA_START`. An epithet follows it. */
 type WordRole = 'genus' | 'epithet' | 'connector' | 'other';
 
 const HYBRID_OR_CHIMERA_SIGN = String.raw`[×+]\s*|[xX]\s+|x(?=[A-Z])`;
 const LATIN_WORD = '[A-Za-zÀ-ÖØ-öø-ž]+';
-const GENUS_PATTERN = new RegExp(String.raw`^\s*(?:${HYBRID_OR_CHIMERA_SIGN})?(${LATIN_WORD})`);
+const GENUS_PATTERN = new RegExp(String.raw`^[\s(]*(?:${HYBRID_OR_CHIMERA_SIGN})?(${LATIN_WORD})`);
 const STRAIGHT_QUOTES_PATTERN = /(^|[\s(])(['"])(\S.{0,160}?)\2(?=$|[\s),.;])/g;
 
 const QUOTED_PHRASE = `['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)`;
+/** The parenthesis before a hybrid parent, as in "Aloe (vera × ferox) × humilis". */
+const FORMULA_START = String.raw`\((?=[^)]*(?:×| x ))`;
 const PARENTHESIZED_PHRASE = String.raw`\([^)]*\)?`;
-const PLAIN_WORD = String.raw`[^\s(×,‘“.]+\.?`;
-const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${PARENTHESIZED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
+const PLAIN_WORD = String.raw`[^\s()×,‘“.]+\.?`;
+const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${FORMULA_START}|${PARENTHESIZED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
 const CAPITALIZED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 
@@ -62,7 +64,7 @@ function quoteCultivar(name: string, variety: string): string {
 
 function getWordRole(word: string, previousRole: WordRole, nextWord = ''): WordRole {
   const term = getTerm(word);
-  if (isConnector(term)) return 'connector';
+  if (word === '(' || isConnector(term)) return 'connector';
   if (previousRole === 'other') return 'other';
   if (isCapitalizedEpithet(word)) return 'epithet';
   if (!LOWER_CASE_WORD_PATTERN.test(word)) {

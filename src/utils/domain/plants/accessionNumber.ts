@@ -126,6 +126,14 @@ export function proposeAccessionNumber(
   return formatNumber(template, year, serial);
 }
 
+/** Adds `offset` to the serial of `accessionNumber`. Returns `null` if it has no digits. */
+export function incrementSerial(accessionNumber: string, offset: number): string | null {
+  const template = parseNumber(accessionNumber);
+  if (!template) return null;
+  const text = formatNumber(template, getYear(template) ?? 0, getSerial(template) + offset);
+  return text + template.separators.at(-1);
+}
+
 export function findPlantByAccessionNumber(
   plants: Plant[],
   accessionNumber: string,
