@@ -22,3 +22,6 @@ export const MAX_CALENDAR_DATE = '2999-12-31';
 
 /** iOS silently drops pending notifications past 64. */
 export const MAX_PENDING_REMINDERS = 60;
+
+/** The number of plants that Propagate or Pot up adds at once. */
+export const MAX_PLANT_QUANTITY = 500;

@@ -10,6 +10,7 @@ export const QUERY_KEYS = {
   plant: ['database', 'plant'],
   careLogs: ['database', 'careLogs'],
   followUps: ['database', 'followUps'],
+  seedBatches: ['database', 'seedBatches'],
   photos: ['database', 'photos'],
   exportSummary: ['database', 'exportSummary'],
 } as const;

@@ -45,8 +45,11 @@ async function refreshChangedPlants(
     selectPlantsByIds(session, plantIds, today),
   );
   const plantsById = new Map(changedPlants.map((plant) => [plant.id, plant]));
+  const deletedIds = new Set(plantIds.filter((id) => !plantsById.has(id)));
   queryClient.setQueryData<Plant[]>(QUERY_KEYS.plantList, (plants) =>
-    plants?.map((plant) => plantsById.get(plant.id) ?? plant),
+    plants
+      ?.filter(({ id }) => !deletedIds.has(id))
+      .map((plant) => plantsById.get(plant.id) ?? plant),
   );
   const plantListQuery = queryClient.getQueryCache().find({ queryKey: QUERY_KEYS.plantList });
   await queryClient.invalidateQueries({

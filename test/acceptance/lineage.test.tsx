@@ -27,10 +27,10 @@ it('creates a propagating child without the purchase of its parent', async () =>
   );
 });
 
-it('logs the leaf propagation on the parent on request', async () => {
+it('logs a leaf propagation on the parent when the user says it was a leaf', async () => {
   const app = await startPropagation();
 
-  await setSwitch('Log leaf propagation on the parent', true);
+  await setSwitch('From a leaf', true);
   await pressButton('Save');
 
   await waitForRows(app, 'SELECT plant_id, type FROM care_logs', [[parent.id, 'leaf_propagation']]);

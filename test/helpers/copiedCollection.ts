@@ -1,5 +1,5 @@
 import { addPhotos } from '../../src/utils/commands/photos/addPhotos';
-import { addPlant } from '../../src/utils/commands/plants/addPlant';
+import { addPlants } from '../../src/utils/commands/plants/addPlants';
 import { writeDailyCopy } from '../../src/utils/commands/startup/writeDailyCopy';
 import { createPlantFields } from '../../src/utils/domain/plants/plant';
 import { createPickedPhotos } from '../fixtures/photoFixtures';
@@ -9,7 +9,8 @@ import { createTestContext } from './createTestContext';
 export async function addPlantOnDate(context, name: string, date: string) {
   context.clock.now = new Date(`${date}T10:00:00Z`);
   const fields = createPlantFields(name, 'EUR');
-  const plantId = await addPlant(context, { fields, lastWateringDate: date });
+  const { createdPlantIds } = await addPlants(context, { fields, lastWateringDate: date });
+  const [plantId] = createdPlantIds;
   await addPhotos(context, { plantId, photos: createPickedPhotos(context, [null]) });
   return plantId;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ReminderHost } from '../care/ReminderHost';
 import { WateringSuggestionHost } from '../care/WateringSuggestionSheet';
+import { AddedPlantsHost } from '../offspring/AddedPlantsSheet';
 import { PhotoProgressHost } from '../photos/PhotoProgressHost';
 import { PhotoRecoveryHost } from '../photos/PhotoRecoveryHost';
 import { PurchaseHost } from '../purchase/PurchaseHost';
@@ -13,6 +14,7 @@ export function AppHosts(): ReactElement {
     <>
       <ReminderHost />
       <WateringSuggestionHost />
+      <AddedPlantsHost />
       <DailyCopyHost />
       <BackupImportHost />
       <PhotoRecoveryHost />

@@ -1,13 +1,13 @@
 import { snoozePlants, type SnoozePlantsInput } from '../../utils/commands/care/snoozePlants';
-import { addPlant, type AddPlantInput } from '../../utils/commands/plants/addPlant';
+import { addPlants, type AddPlantsInput } from '../../utils/commands/plants/addPlants';
 import { editPlants, type EditPlantsInput } from '../../utils/commands/plants/editPlants';
-import type { ChangeResult } from '../../utils/domain/changeResult';
+import type { AddPlantsResult, ChangeResult } from '../../utils/domain/changeResult';
 import { getChangedPlantIds } from '../../utils/domain/undo';
 import { type Mutation, useCommand } from '../useCommand';
 import { useChangeFeedback } from '../useUndo';
 
-export function useAddPlant(): Mutation<AddPlantInput, string> {
-  return useCommand(addPlant, { writes: 'collection' });
+export function useAddPlants(): Mutation<AddPlantsInput, AddPlantsResult> {
+  return useCommand(addPlants, { writes: 'collection' });
 }
 
 export function useEditPlants(): Mutation<EditPlantsInput, ChangeResult> {

@@ -1,35 +1,48 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import type { PlantOrigin } from '../../utils/commands/plants/addPlants';
+import type { AddPlantsResult } from '../../utils/domain/changeResult';
+import { createChildFields, createSeedlingFields } from '../../utils/domain/offspring/offspring';
+import { proposePottingQuantity } from '../../utils/domain/offspring/quantity';
 import type { PickedPhoto } from '../../utils/domain/photos/photo';
 import { proposeAccessionNumber } from '../../utils/domain/plants/accessionNumber';
-import { createPlantFields, isActiveStatus, type Plant } from '../../utils/domain/plants/plant';
+import {
+  createPlantFields,
+  isActiveStatus,
+  type Plant,
+  type PlantFields,
+} from '../../utils/domain/plants/plant';
 import { createPlantEdit } from '../../utils/domain/plants/plantEdit';
 import {
-  createChildFields,
   type PlantDraft,
   type PlantFormOutput,
   type PlantFormValues,
   toPlantFormValues,
 } from '../../utils/domain/plants/plantForm';
 import { createPlantFormSchema } from '../../utils/domain/plants/plantFormSchema';
+import type { SeedBatchSummary } from '../../utils/domain/seeds/seedBatch';
 import { useAddPhotos } from '../photos/useAddPhotos';
+import { useSeedBatches } from '../seeds/useSeedBatches';
 import { useDefaultCurrency, useSettings } from '../settings/useSettings';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 import { useChangeFeedback } from '../useUndo';
-import { useAddPlant, useEditPlants } from './usePlantCommands';
+import { useAddPlants, useEditPlants } from './usePlantCommands';
 import { usePlants } from './usePlants';
 
 interface PlantForm {
   form: UseFormReturn<PlantFormValues, unknown, PlantFormOutput>;
   /** The edited plant as it was when the form opened; `undefined` for a new plant. */
   plant: Plant | undefined;
+  /** The plant to propagate. */
   parent: Plant | undefined;
+  /** The batch to pot up. */
+  seedBatch: SeedBatchSummary | undefined;
   /** The plants with which the input is compared. */
   otherPlants: Plant[];
-  /** Resolves to the id of the saved plant. The photos are added in the background. */
-  savePlant: (output: PlantFormOutput, photos: PickedPhoto[]) => Promise<string>;
+  /** Resolves to `null` for an edit. The photos go to the first plant, in the background. */
+  savePlant: (output: PlantFormOutput, photos: PickedPhoto[]) => Promise<AddPlantsResult | null>;
 }
 
 /** Excludes the edited plant, and a new one, which is stored while its form is still visible. */
@@ -43,22 +56,30 @@ function useOtherPlants(plants: Plant[], editedPlantId: string | undefined): Pla
 
 export function usePlantForm(draft: PlantDraft): PlantForm {
   const plants = usePlants();
+  const seedBatches = useSeedBatches();
   const otherPlants = useOtherPlants(plants, draft.plantId);
   const defaultCurrency = useDefaultCurrency();
   const { deletedAccessionNumbers } = useSettings();
   const { decimalSeparator, formatPrice } = useFormatters();
   const today = useToday();
-  const addPlant = useAddPlant();
+  const addPlants = useAddPlants();
   const editPlants = useEditPlants();
   const addPhotos = useAddPhotos();
   const showFeedback = useChangeFeedback('edit');
 
   const [plant] = useState(() => plants.find(({ id }) => id === draft.plantId));
   const [parent] = useState(() => plants.find(({ id }) => id === draft.parentPlantId));
+  const [seedBatch] = useState(() => seedBatches.find(({ id }) => id === draft.seedBatchId));
   const currency = plant && plant.priceAmount !== null ? plant.currency : defaultCurrency;
+
+  function createNewFields(): PlantFields {
+    if (parent) return createChildFields(parent, currency);
+    return seedBatch ? createSeedlingFields(seedBatch, currency) : createPlantFields('', currency);
+  }
+
   const [defaultValues] = useState(() => {
     const fields = plant ?? {
-      ...(parent ? createChildFields(parent, currency) : createPlantFields('', currency)),
+      ...createNewFields(),
       accessionNumber: proposeAccessionNumber(plants, deletedAccessionNumbers, today),
     };
     const saleCurrency = fields.saleCurrency ?? defaultCurrency;
@@ -66,40 +87,49 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
       ...toPlantFormValues(fields, decimalSeparator),
       currency,
       saleCurrency,
+      quantity: String(seedBatch ? proposePottingQuantity(seedBatch) : 1),
       ...draft.values,
     };
   });
   const resolver = useMemo(
     () =>
-      zodResolver(createPlantFormSchema({ plant, today, initialCurrency: currency, formatPrice })),
-    [plant, today, currency, formatPrice],
+      zodResolver(
+        createPlantFormSchema({ plant, seedBatch, today, initialCurrency: currency, formatPrice }),
+      ),
+    [plant, seedBatch, today, currency, formatPrice],
   );
   const form = useForm({ defaultValues, resolver, mode: 'onChange' });
 
+  function getOrigin(isLeaf: boolean): PlantOrigin | undefined {
+    if (parent) return { type: 'propagation', parentPlantId: parent.id, isLeaf };
+    return seedBatch && { type: 'potting', seedBatchId: seedBatch.id };
+  }
+
   async function saveFields({
     lastWateringDate,
-    shouldLogPropagation,
+    quantity,
+    isLeaf,
     ...fields
-  }: PlantFormOutput): Promise<string> {
+  }: PlantFormOutput): Promise<AddPlantsResult | null> {
     if (plant) {
       const edit = createPlantEdit(plant, fields);
       const result = await editPlants.mutateAsync({ plantIds: [plant.id], edit });
       // A new status discards the date, the reason and the sale of a former plant.
       if (edit.status && !isActiveStatus(plant.status)) showFeedback(result);
-      return plant.id;
+      return null;
     }
-    return addPlant.mutateAsync({
-      fields,
-      lastWateringDate,
-      parent: parent && { plantId: parent.id, shouldLogPropagation },
-    });
+    return addPlants.mutateAsync({ fields, lastWateringDate, quantity, origin: getOrigin(isLeaf) });
   }
 
-  async function savePlant(output: PlantFormOutput, photos: PickedPhoto[]): Promise<string> {
-    const plantId = await saveFields(output);
-    if (photos.length > 0) addPhotos(plantId, photos);
-    return plantId;
+  async function savePlant(
+    output: PlantFormOutput,
+    photos: PickedPhoto[],
+  ): Promise<AddPlantsResult | null> {
+    const addition = await saveFields(output);
+    const plantId = plant?.id ?? addition?.createdPlantIds[0];
+    if (plantId && photos.length > 0) addPhotos(plantId, photos);
+    return addition;
   }
 
-  return { form, plant, parent, otherPlants, savePlant };
+  return { form, plant, parent, seedBatch, otherPlants, savePlant };
 }

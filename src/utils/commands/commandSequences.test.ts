@@ -27,7 +27,7 @@ import { snoozePlants } from './care/snoozePlants';
 import { completeFollowUps, deleteFollowUps, moveFollowUps } from './followUps/editFollowUps';
 import { addPhotos } from './photos/addPhotos';
 import { deletePhoto } from './photos/editPhoto';
-import { addPlant } from './plants/addPlant';
+import { addPlants } from './plants/addPlants';
 import { deletePlant } from './plants/deletePlant';
 import { editPlants } from './plants/editPlants';
 import { updateSeasons } from './settings/updateSeasons';
@@ -68,17 +68,21 @@ const addPlantStep = fc.tuple(intervalsArbitrary, ageArbitrary).map(([intervals,
   async run(model, context) {
     const fields = { ...createPlantFields('Agave', 'EUR'), ...intervals, reminderEnabled: true };
     const [parentId] = model.keys();
-    const addition = addPlant(context, {
+    const addition = addPlants(context, {
       fields,
       lastWateringDate: getPastDate(context, ageDays),
-      parent: parentId && { plantId: parentId, shouldLogPropagation: false },
+      origin: parentId && { type: 'propagation', parentPlantId: parentId, isLeaf: false },
     });
-    if (model.size < FREE_PLANT_LIMIT)
-      model.set(await addition, { logCount: 1, photoCount: 0, followUps: [] });
-    else await expect(addition).rejects.toMatchObject({ code: 'plantLimit' });
+    if (model.size < FREE_PLANT_LIMIT) {
+      const [plantId] = (await addition).createdPlantIds;
+      model.set(plantId, { logCount: 1, photoCount: 0, followUps: [] });
+      if (parentId) model.get(parentId).logCount += 1;
+    } else {
+      await expect(addition).rejects.toMatchObject({ code: 'plantLimit' });
+    }
     await checkInvariants(model, context);
   },
-  toString: () => `addPlant(${JSON.stringify(intervals)}, ${ageDays})`,
+  toString: () => `addPlants(${JSON.stringify(intervals)}, ${ageDays})`,
 }));
 
 const editArbitrary = fc.oneof(

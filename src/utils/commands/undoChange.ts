@@ -1,5 +1,6 @@
 import { deleteCareLogRows } from '../database/queries/careLogQueries';
-import { updatePlants } from '../database/queries/plantQueries';
+import { deletePlantRows, updatePlants } from '../database/queries/plantQueries';
+import { updateSeedBatches } from '../database/queries/seedBatchQueries';
 import { upsertSettings } from '../database/queries/settingsQueries';
 import type { UndoRecord } from '../domain/undo';
 import { changeCollection } from './changeCollection';
@@ -11,6 +12,8 @@ export function undoChange(context: CommandContext, record: UndoRecord): Promise
   return changeCollection(context, async ({ session }) => {
     await deleteCareLogRows(session, record.createdLogIds);
     await updatePlants(session, record.previousPlants);
+    if (record.createdPlantIds) await deletePlantRows(session, record.createdPlantIds);
+    if (record.previousSeedBatches) await updateSeedBatches(session, record.previousSeedBatches);
     if (record.previousSettings) await upsertSettings(session, record.previousSettings);
     for (const { removed, added } of [...(record.followUpChanges ?? [])].reverse()) {
       await saveFollowUpChange(session, { removed: added, added: removed });

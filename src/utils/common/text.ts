@@ -69,3 +69,10 @@ export function truncateText(text: string, maxLength: number): string {
   const codePoints = [...text];
   return codePoints.length <= maxLength ? text : `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }
+
+/** Accepts full-width digits. Returns `null` for blank text, and NaN for any other non-integer. */
+export function parseIntegerText(text: string): number | null {
+  const digits = text.normalize('NFKC').trim();
+  if (digits === '') return null;
+  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+}

@@ -20,6 +20,10 @@ interface PlantPartition {
 /** The outcome of an undoable command on one plant or many. */
 export type ChangeResult = UndoRecord & PlantPartition;
 
+export interface AddPlantsResult extends UndoRecord {
+  createdPlantIds: [string, ...string[]];
+}
+
 /** `getSkipReason` returns `null` for a plant that the command changes. */
 export function partitionPlants(
   plants: Plant[],

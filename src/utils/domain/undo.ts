@@ -1,6 +1,7 @@
 import type { CalendarDate } from './calendar/calendarDate';
 import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
+import type { SeedBatchPatch } from './seeds/seedBatch';
 import type { Settings, UnobservedSettings } from './settings/settings';
 
 /** New values for some columns of one plant. */
@@ -15,15 +16,18 @@ export interface FollowUpChange {
 /** The data needed to revert one write. */
 export interface UndoRecord {
   createdLogIds: string[];
+  createdPlantIds?: string[];
   /** The previous values of the columns that the write changed. */
   previousPlants: PlantPatch[];
+  /** Like `previousPlants`, with the same columns in each patch. */
+  previousSeedBatches?: SeedBatchPatch[];
   /** In order of execution. */
   followUpChanges?: FollowUpChange[];
   previousSettings?: Partial<Settings & UnobservedSettings>;
 }
 
 export function getChangedPlantIds(record: UndoRecord): string[] {
-  return record.previousPlants.map(({ id }) => id);
+  return record.previousPlants.map(({ id }) => id).concat(record.createdPlantIds ?? []);
 }
 
 /** Returns the earliest date for which the write created a follow-up or to which it moved one. */
@@ -47,7 +51,9 @@ export function mergeUndoRecords(records: UndoRecord[]): UndoRecord {
   }
   return {
     createdLogIds: records.flatMap(({ createdLogIds }) => createdLogIds),
+    createdPlantIds: records.flatMap(({ createdPlantIds = [] }) => createdPlantIds),
     previousPlants: [...patchesById.values()],
+    previousSeedBatches: records.flatMap(({ previousSeedBatches = [] }) => previousSeedBatches),
     followUpChanges: records.flatMap(({ followUpChanges = [] }) => followUpChanges),
     previousSettings,
   };

@@ -6,7 +6,13 @@ import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { TextField } from '../../ui/form/TextField';
 
-export function NameFields({ photoButton }: { photoButton: ReactNode }): ReactElement {
+interface NameFieldsProps {
+  photoButton: ReactNode;
+  /** The field that follows the variety. */
+  nextFieldName: keyof PlantFormValues;
+}
+
+export function NameFields({ photoButton, nextFieldName }: NameFieldsProps): ReactElement {
   const { t } = useTranslation();
   const hasColumns = !useIsStackedLayout();
   const { formState } = useFormContext<PlantFormValues>();
@@ -24,7 +30,7 @@ export function NameFields({ photoButton }: { photoButton: ReactNode }): ReactEl
         />
         <TextField
           name="variety"
-          nextFieldName="priceAmount"
+          nextFieldName={nextFieldName}
           label={t('fields.variety')}
           placeholder={t('plantForm.varietyPlaceholder')}
           autoCorrect={false}

@@ -6,22 +6,23 @@ import { usePlantDeletion } from '../../../hooks/plants/usePlantDeletion';
 import { usePlantForm } from '../../../hooks/plants/usePlantForm';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
 import { usePlantCapacity } from '../../../hooks/purchase/usePlantCapacity';
+import { useSeedBatchesQuery } from '../../../hooks/seeds/useSeedBatches';
+import { setAddedPlants } from '../../../hooks/stores/useAddedPlantsStore';
 import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
+import type { AddPlantsResult } from '../../../utils/domain/changeResult';
 import { getFullName } from '../../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../../navigation/routes';
+import { PottingFields, PropagationFields } from '../../offspring/OriginFields';
 import { Button } from '../../ui/Button';
-import { QueryFallback } from '../../ui/feedback/QueryStates';
+import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
-import { Screen } from '../../ui/layout/Screen';
-import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { LiveText } from '../../ui/LiveText';
 import { ActiveFieldSuggestions } from './ActiveFieldSuggestions';
 import { FormPhotoButton } from './FormPhotoButton';
 import { NameFields } from './NameFields';
 import { OptionalFieldsCard } from './OptionalFieldsCard';
-import { ParentFields } from './ParentFields';
 import { PossibleDuplicates } from './PossibleDuplicates';
 import { PurchaseFields } from './PurchaseFields';
 
@@ -40,7 +41,7 @@ function PlantForm({
   route: { params: draft },
 }: RootScreenProps<'PlantForm'>): ReactElement {
   const { t } = useTranslation();
-  const { form, plant, parent, otherPlants, savePlant } = usePlantForm(draft);
+  const { form, plant, parent, seedBatch, otherPlants, savePlant } = usePlantForm(draft);
   const { photos, appendPhotos, discardPhotos } = usePickedPhotos(draft.photos);
   // Only a draft that was recovered after a restart has `photos`, and its input is unsaved.
   const hasChanges = photos.length > 0 || draft.photos !== undefined;
@@ -50,15 +51,29 @@ function PlantForm({
   });
   const deletePlant = usePlantDeletion();
   const remainingCapacity = usePlantCapacity().data?.remainingCapacity ?? 0;
-  const canAddAnother = !plant && remainingCapacity > 1;
+  const isOffspring = parent !== undefined || seedBatch !== undefined;
+  const canAddAnother = !plant && !seedBatch && remainingCapacity > 1;
+  const quantityProps = { otherPlants, hasPhotos: photos.length > 0 };
+  const locationField = <TextField name="location" label={t('fields.location')} />;
 
-  function saveAndContinue(onSaved: (plantId: string) => void): void {
+  function getTitle(): string {
+    if (plant) return t('plantForm.editTitle');
+    if (parent) return t('lineage.propagate');
+    return seedBatch ? t('seeds.potUp') : t('plants.new');
+  }
+
+  function saveAndContinue(onSaved: (addition: AddPlantsResult | null) => void): void {
     submitForm((output) => savePlant(output, photos), onSaved);
   }
 
-  function showDetail(plantId: string): void {
-    if (plant) navigation.goBack();
-    else navigation.replace('PlantDetail', { plantId });
+  function showResult(addition: AddPlantsResult | null): void {
+    if (!addition) return navigation.goBack();
+    const plantIds = addition.createdPlantIds;
+    if (plantIds.length === 1 && !seedBatch) {
+      return navigation.replace('PlantDetail', { plantId: plantIds[0] });
+    }
+    navigation.goBack();
+    setAddedPlants({ plantIds, undoRecord: photos.length === 0 ? addition : null });
   }
 
   /** Consecutive new plants usually share their purchase and location. */
@@ -79,23 +94,25 @@ function PlantForm({
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={plant ? t('plantForm.editTitle') : t('plants.new')}
+        title={getTitle()}
         subtitle={draft.previousPlantName && <AddedPlantMessage name={draft.previousPlantName} />}
         isSaveDisabled={isSaving}
-        onSave={() => saveAndContinue(showDetail)}
+        onSave={() => saveAndContinue(showResult)}
         onSaveAndAddAnother={canAddAnother ? () => saveAndContinue(showNextForm) : undefined}
         accessory={
           <>
             <PossibleDuplicates
               otherPlants={otherPlants}
-              lineagePlantId={plant?.id ?? parent?.id}
+              lineageId={(plant ?? parent ?? seedBatch)?.id}
             />
             <ActiveFieldSuggestions />
           </>
         }
       >
-        {parent && <ParentFields parent={parent} />}
+        {parent && <PropagationFields parent={parent} {...quantityProps} />}
+        {seedBatch && <PottingFields seedBatch={seedBatch} {...quantityProps} />}
         <NameFields
+          nextFieldName={isOffspring ? 'location' : 'priceAmount'}
           photoButton={
             <FormPhotoButton
               coverFileName={plant?.coverFileName ?? null}
@@ -106,17 +123,23 @@ function PlantForm({
             />
           }
         />
-        <PurchaseFields />
-        <FieldRow>
-          <TextField
-            name="seller"
-            nextFieldName="location"
-            label={t('fields.seller')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <TextField name="location" label={t('fields.location')} />
-        </FieldRow>
+        {isOffspring ? (
+          locationField
+        ) : (
+          <>
+            <PurchaseFields />
+            <FieldRow>
+              <TextField
+                name="seller"
+                nextFieldName="location"
+                label={t('fields.seller')}
+                autoCapitalize="words"
+                autoCorrect={false}
+              />
+              {locationField}
+            </FieldRow>
+          </>
+        )}
         <OptionalFieldsCard plant={plant} otherPlants={otherPlants} />
         {plant && (
           <Button
@@ -132,14 +155,15 @@ function PlantForm({
   );
 }
 
-/** The form reads its initial values from the loaded plants. */
+/** The form reads its initial values from the loaded plants and seed batches. */
 export function PlantFormScreen(props: RootScreenProps<'PlantForm'>): ReactElement {
-  const query = usePlantsQuery();
-  if (query.data) return <PlantForm {...props} />;
+  const plantsQuery = usePlantsQuery();
+  const batchesQuery = useSeedBatchesQuery();
   return (
-    <Screen>
-      <ScreenHeader />
-      <QueryFallback query={query} />
-    </Screen>
+    <ScreenLoader
+      queries={props.route.params.seedBatchId ? [plantsQuery, batchesQuery] : [plantsQuery]}
+    >
+      <PlantForm {...props} />
+    </ScreenLoader>
   );
 }

@@ -6,6 +6,7 @@ import { RADII } from '../../../constants/theme';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useNameMatches } from '../../../hooks/plants/usePlantSearch';
+import { useSeedBatches } from '../../../hooks/seeds/useSeedBatches';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -35,21 +36,22 @@ const MAX_NOTICE_PLANT_COUNTS = { regular: 3, stacked: 2 };
 
 interface PossibleDuplicatesProps {
   otherPlants: Plant[];
-  /** The edited plant, or the parent of a new one. Its lineage is not reported. */
-  lineagePlantId: string | undefined;
+  /** The edited plant, or the parent or seed batch of a new one. Its lineage is not reported. */
+  lineageId: string | undefined;
 }
 
-function useDuplicatePlants({ otherPlants, lineagePlantId }: PossibleDuplicatesProps): Plant[] {
+function useDuplicatePlants({ otherPlants, lineageId }: PossibleDuplicatesProps): Plant[] {
   const plants = usePlants();
+  const seedBatches = useSeedBatches();
   const { control } = useFormContext<PlantFormValues>();
   const [name, variety, fieldNumber] = useWatch({
     control,
     name: ['name', 'variety', 'fieldNumber'],
   });
   const candidateIds = useMemo(() => {
-    const lineageIds = lineagePlantId ? collectLineageIds(plants, lineagePlantId) : new Set();
+    const lineageIds = lineageId ? collectLineageIds(plants, seedBatches, lineageId) : new Set();
     return new Set(otherPlants.map(({ id }) => id).filter((id) => !lineageIds.has(id)));
-  }, [plants, otherPlants, lineagePlantId]);
+  }, [plants, seedBatches, otherPlants, lineageId]);
   const duplicates = useNameMatches({ name, variety, fieldNumber })
     .map(({ plant }) => plant)
     .filter(({ id }) => candidateIds.has(id));

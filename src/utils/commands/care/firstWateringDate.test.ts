@@ -3,7 +3,7 @@ import { createTestContext } from '../../../../test/helpers/createTestContext';
 import { selectPlants } from '../../database/queries/plantQueries';
 import { createPlantFields } from '../../domain/plants/plant';
 import { DEFAULT_SETTINGS } from '../../domain/settings/settings';
-import { addPlant } from '../plants/addPlant';
+import { addPlants } from '../plants/addPlants';
 import { editPlants } from '../plants/editPlants';
 import { updateSeasons } from '../settings/updateSeasons';
 
@@ -15,7 +15,7 @@ it('gives a new plant with intervals a first date and no log', async () => {
   const context = await createTestContext();
   const fields = { ...createPlantFields('Agave', 'EUR'), intervalSummer: 7 };
 
-  await addPlant(context, { fields, lastWateringDate: null });
+  await addPlants(context, { fields, lastWateringDate: null });
 
   expect(await context.database.runRead(selectPlants)).toMatchObject([
     { nextWateringDate: '2027-07-17', lastWateringDate: null },

@@ -1,7 +1,7 @@
 import { createPlantFixture } from '../../../../test/fixtures/recordFixtures';
 import { createSeededContext } from '../../../../test/helpers/createSeededContext';
 import { createPlantFields } from '../../domain/plants/plant';
-import { addPlant } from '../plants/addPlant';
+import { addPlants } from '../plants/addPlants';
 import { editPlants } from '../plants/editPlants';
 
 it.each([
@@ -23,7 +23,7 @@ it('gives a new plant the existing spelling of its location', async () => {
   });
   const fields = { ...createPlantFields('Agave', 'EUR'), location: 'patio' };
 
-  await addPlant(context, { fields, lastWateringDate: null });
+  await addPlants(context, { fields, lastWateringDate: null });
 
   expect((await context.readPlants())[1].location).toBe('Patio');
 });

@@ -1,6 +1,6 @@
 import { reportError } from '../../common/reportError';
 import { journalPlantFiles } from '../../database/queries/fileJournalQueries';
-import { deletePlantRow, selectPlant } from '../../database/queries/plantQueries';
+import { deletePlantRows, selectPlant } from '../../database/queries/plantQueries';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from '../photos/deleteJournaledFiles';
@@ -15,7 +15,7 @@ export async function deletePlant(context: CommandContext, plantId: string): Pro
       await recordDeletedAccessionNumbers(session, [plant.accessionNumber]);
     }
     const journaledFileNames = await journalPlantFiles(session, plantId);
-    await deletePlantRow(session, plantId);
+    await deletePlantRows(session, [plantId]);
     return journaledFileNames;
   });
   await deleteJournaledFiles(context, fileNames);

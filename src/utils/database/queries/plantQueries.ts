@@ -92,6 +92,13 @@ export function selectChildPlants(session: Session, parentPlantId: string): Prom
   return selectPlantsWhere(session, eq(plants.parentPlantId, parentPlantId));
 }
 
+export async function selectAccessionNumbers(session: Session): Promise<string[]> {
+  const rows = await session.values<[string]>(
+    sql`select accession_number from plants where accession_number is not null`,
+  );
+  return rows.flat();
+}
+
 export async function countPlants(session: Session): Promise<number> {
   const [row] = await session.select({ plantCount: count() }).from(plants);
   return row?.plantCount ?? 0;
@@ -131,7 +138,7 @@ export async function updatePlants(session: Session, patches: PlantPatch[]): Pro
   }
 }
 
-/** Cascades to the plant's logs and photo rows, and detaches its children. */
-export async function deletePlantRow(session: Session, plantId: string): Promise<void> {
-  await session.delete(plants).where(eq(plants.id, plantId));
+/** Cascades to the plants' logs and photo rows, and detaches their children and seed batches. */
+export async function deletePlantRows(session: Session, plantIds: string[]): Promise<void> {
+  await session.delete(plants).where(isInList(plants.id, plantIds));
 }

@@ -27,7 +27,10 @@ const QUOTED_PHRASE = `['"‘“„‚].*?(?:['"’”“‘](?![A-Za-z])|$)`;
 const FORMULA_START = String.raw`\((?=[^)]*(?:×| x ))`;
 const PARENTHESIZED_PHRASE = String.raw`\([^)]*\)?`;
 const PLAIN_WORD = String.raw`[^\s()×,‘“.]+\.?`;
-const WORD_PATTERN = new RegExp(`${QUOTED_PHRASE}|${FORMULA_START}|${PARENTHESIZED_PHRASE}|[×,]|${PLAIN_WORD}`, 'g');
+const WORD_PATTERN = new RegExp(
+  `${QUOTED_PHRASE}|${FORMULA_START}|${PARENTHESIZED_PHRASE}|[×,]|${PLAIN_WORD}`,
+  'g',
+);
 const LOWER_CASE_WORD_PATTERN = /^[a-zß-öø-ÿ][a-zß-öø-ÿ-]{2,}$/;
 const CAPITALIZED_LATIN_PATTERN = /^[A-ZÀ-ÖØ-Þ][A-Za-zÀ-ÖØ-öø-ž\s'’&.!-]*$/;
 

@@ -106,6 +106,10 @@ function findContinuation(
   return { template, firstSerial: shouldRestart ? 1 : getSerial(template) + 1 };
 }
 
+export function collectAccessionNumbers(plants: Plant[]): string[] {
+  return plants.flatMap(({ accessionNumber }) => accessionNumber ?? []);
+}
+
 /**
  * Continues the most common pattern of `plants` from its highest number, skipping
  * `deletedNumbers`. A year becomes the year of `today`, whose serials start at 1 only if those of
@@ -117,7 +121,7 @@ export function proposeAccessionNumber(
   today: CalendarDate,
 ): string {
   const { year } = getDateParts(today);
-  const texts = plants.flatMap(({ accessionNumber }) => accessionNumber ?? []);
+  const texts = collectAccessionNumbers(plants);
   const usedNumbers = new Set([...texts, ...deletedNumbers].map(foldText));
   const numbers = texts.flatMap((text) => parseNumber(getBaseNumber(text, usedNumbers)) ?? []);
   const { template, firstSerial } = findContinuation(filterMostCommonPattern(numbers), year);

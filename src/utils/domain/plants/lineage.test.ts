@@ -1,4 +1,7 @@
-import { createPlantFixture } from '../../../../test/fixtures/recordFixtures';
+import {
+  createPlantFixture,
+  createSeedBatchFixture,
+} from '../../../../test/fixtures/recordFixtures';
 import { collectLineageIds } from './lineage';
 
 it('collects ancestors, siblings and descendants, and no unrelated plant', () => {
@@ -11,7 +14,18 @@ it('collects ancestors, siblings and descendants, and no unrelated plant', () =>
     ['unrelated', null],
   ].map(([id, parentPlantId]) => createPlantFixture({ id, parentPlantId }));
 
-  expect(collectLineageIds(plants, 'plant')).toEqual(
+  expect(collectLineageIds(plants, [], 'plant')).toEqual(
     new Set(['grandparent', 'parent', 'sibling', 'plant', 'child']),
+  );
+});
+
+it('connects a seedling to its batch, its siblings and both parents', () => {
+  const batch = createSeedBatchFixture({ id: 'batch', seedParentId: 'a', pollenParentId: 'b' });
+  const plants = ['seedling', 'sibling'].map((id) =>
+    createPlantFixture({ id, seedBatchId: 'batch' }),
+  );
+
+  expect(collectLineageIds(plants, [batch], 'seedling')).toEqual(
+    new Set(['seedling', 'sibling', 'batch', 'a', 'b']),
   );
 });

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { PickedPhoto } from '../photos/photo';
-import { createPlantFields, getIntervals, type PlantFields, type WateringIntervals } from './plant';
+import { type PlantFields, type WateringIntervals } from './plant';
 import { serializePriceAmount } from './price';
 
 type NumericField = keyof WateringIntervals | 'priceAmount' | 'salePriceAmount';
@@ -8,20 +8,24 @@ type NumericField = keyof WateringIntervals | 'priceAmount' | 'salePriceAmount';
 /** Inputs that apply only when a plant is added. */
 interface NewPlantOptions {
   lastWateringDate: CalendarDate | null;
-  shouldLogPropagation: boolean;
+  /** True if the plants are propagated from leaves. */
+  isLeaf: boolean;
 }
 
 /** The form's state. Numbers are held as typed text. */
 export type PlantFormValues = Omit<PlantFields, NumericField> &
-  Record<NumericField, string> &
+  Record<NumericField | 'quantity', string> &
   NewPlantOptions;
 
-export type PlantFormOutput = PlantFields & NewPlantOptions;
+export type PlantFormOutput = PlantFields & NewPlantOptions & { quantity: number };
 
 /** What the plant form opens with. Without `plantId`, it adds a plant. */
 export interface PlantDraft {
   plantId?: string;
+  /** The plant to propagate. */
   parentPlantId?: string;
+  /** The batch to pot up. */
+  seedBatchId?: string;
   /** The plant that "Save and add another" has just added. */
   previousPlantName?: string;
   /** Unsaved input, applied over the stored or default values. */
@@ -44,19 +48,7 @@ export function toPlantFormValues(fields: PlantFields, decimalSeparator: string)
     intervalAutumn: String(fields.intervalAutumn ?? ''),
     intervalWinter: String(fields.intervalWinter ?? ''),
     lastWateringDate: null,
-    shouldLogPropagation: false,
-  };
-}
-
-/** A child inherits its parent's identity and care, but not its purchase. */
-export function createChildFields(parent: PlantFields, currency: string): PlantFields {
-  return {
-    ...createPlantFields(parent.name, currency),
-    variety: parent.variety,
-    fieldNumber: parent.fieldNumber,
-    locality: parent.locality,
-    location: parent.location,
-    ...getIntervals(parent),
-    status: 'propagating',
+    quantity: '1',
+    isLeaf: false,
   };
 }

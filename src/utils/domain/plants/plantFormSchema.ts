@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { parseIntegerText } from '../../common/text';
 import type { CalendarDate } from '../calendar/calendarDate';
+import { createQuantitySchema } from '../offspring/quantity';
+import type { SeedBatchSummary } from '../seeds/seedBatch';
 import {
   allowInitialValue,
   createLogDateSchema,
@@ -18,15 +21,9 @@ function parsePriceText(text: string): number | null {
   return text.trim() === '' ? null : (parsePriceAmount(text) ?? NaN);
 }
 
-function parseIntervalText(text: string): number | null {
-  const digits = text.normalize('NFKC').trim();
-  if (digits === '') return null;
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
-}
-
 const intervalTextSchema = z
   .string()
-  .transform(parseIntervalText)
+  .transform(parseIntegerText)
   .pipe(plantFieldsSchema.shape.intervalSpring);
 
 const intervalTextsSchema = z.object({
@@ -67,6 +64,8 @@ interface FormContext {
 interface PlantFormContext extends FormContext {
   /** The edited plant, whose values remain valid while they are unchanged. */
   plant: PlantFields | undefined;
+  /** The batch whose seedlings are potted up. */
+  seedBatch?: SeedBatchSummary;
 }
 
 /** Removes the formatting of each price in `values`, and the currency of an empty sale price. */
@@ -91,7 +90,7 @@ function normalizePrices<Values extends Partial<PlantFormValues>>(
 export function createPlantFormSchema(
   context: PlantFormContext,
 ): z.ZodType<PlantFormOutput, PlantFormValues> {
-  const { plant, today, initialCurrency } = context;
+  const { plant, seedBatch, today, initialCurrency } = context;
 
   function hasValidStatusDate(fields: PlantFields): boolean {
     const isUnchanged =
@@ -114,7 +113,11 @@ export function createPlantFormSchema(
         plant?.statusChangedDate ?? undefined,
       ).nullable(),
       lastWateringDate: createLogDateSchema(today).nullable(),
-      shouldLogPropagation: z.boolean(),
+      quantity: z
+        .string()
+        .transform((text) => parseIntegerText(text) ?? NaN)
+        .pipe(createQuantitySchema(seedBatch)),
+      isLeaf: z.boolean(),
     })
     .refine(hasValidStatusDate, BEFORE_PURCHASE_ISSUE);
   return z

@@ -1,4 +1,5 @@
 import type { CalendarDate, Timestamp } from '../calendar/calendarDate';
+import type { Plant } from '../plants/plant';
 
 /** The fields that a user enters or imports. */
 export interface SeedBatchFields {
@@ -41,4 +42,30 @@ export function createSeedBatchFields(name: string): SeedBatchFields {
     germinatedCount: null,
     finishedDate: null,
   };
+}
+
+/** A batch as queries return it. */
+export interface SeedBatchSummary extends SeedBatch {
+  /** The plants potted up from the batch, whatever their status. */
+  plantCount: number;
+}
+
+export interface SeedBatchParents {
+  seedParent: Plant | null;
+  pollenParent: Plant | null;
+}
+
+/** New values for some columns of one batch. */
+export type SeedBatchPatch = Pick<SeedBatch, 'id'> & Partial<SeedBatchFields>;
+
+export function createSeedBatchRecord(
+  id: string,
+  fields: SeedBatchFields,
+  now: Timestamp,
+): SeedBatch {
+  return { ...fields, id, originalSeedBatchId: id, createdAt: now };
+}
+
+export function hasParent(batch: SeedBatchFields, plantId: string): boolean {
+  return batch.seedParentId === plantId || batch.pollenParentId === plantId;
 }

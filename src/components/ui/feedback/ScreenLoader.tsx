@@ -1,0 +1,22 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Screen } from '../layout/Screen';
+import { ScreenHeader } from '../layout/ScreenHeader';
+import { QueryFallback } from './QueryStates';
+
+interface ScreenLoaderProps {
+  queries: Pick<UseQueryResult, 'data' | 'isError' | 'refetch'>[];
+  children: ReactElement;
+}
+
+/** Renders a screen once all `queries` have data, and until then its loading or error state. */
+export function ScreenLoader({ queries, children }: ScreenLoaderProps): ReactElement {
+  const unloadedQuery = queries.find(({ data }) => data === undefined);
+  if (!unloadedQuery) return children;
+  return (
+    <Screen>
+      <ScreenHeader />
+      <QueryFallback query={unloadedQuery} />
+    </Screen>
+  );
+}

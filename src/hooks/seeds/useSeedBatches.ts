@@ -1,0 +1,16 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../../constants/queryKeys';
+import { selectSeedBatches } from '../../utils/database/queries/seedBatchQueries';
+import type { SeedBatchSummary } from '../../utils/domain/seeds/seedBatch';
+import { useDatabaseQuery } from '../useDatabaseQuery';
+
+const NO_BATCHES: SeedBatchSummary[] = [];
+
+export function useSeedBatchesQuery(): UseQueryResult<SeedBatchSummary[]> {
+  return useDatabaseQuery(QUERY_KEYS.seedBatches, selectSeedBatches);
+}
+
+/** Returns every batch, the newest first; an empty list until they have loaded. */
+export function useSeedBatches(): SeedBatchSummary[] {
+  return useSeedBatchesQuery().data ?? NO_BATCHES;
+}
