@@ -7,6 +7,7 @@ import {
   selectLocationSpelling,
 } from '../../database/queries/plantQueries';
 import { requireSeedBatch, updateSeedBatches } from '../../database/queries/seedBatchQueries';
+import { selectTagSpellings } from '../../database/queries/tagQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import { calculateInitialSchedule } from '../../domain/care/watering';
@@ -56,6 +57,7 @@ async function createPlantRecords(
 ): Promise<PlantRecord[]> {
   const fields = plantFieldsSchema.parse(input.fields);
   fields.location &&= await selectLocationSpelling(session, fields.location);
+  fields.tags = await selectTagSpellings(session, fields.tags);
   const schedule =
     fields.nextWateringSource === 'auto'
       ? calculateInitialSchedule(lastWateringDate, fields, today, settings)

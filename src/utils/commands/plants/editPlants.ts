@@ -1,9 +1,10 @@
 import { deleteEndedFollowUps } from '../../database/queries/followUpQueries';
 import { selectLocationSpelling, selectPlantsByIds } from '../../database/queries/plantQueries';
+import { selectTagSpellings } from '../../database/queries/tagQueries';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
-import type { PlantEdit } from '../../domain/plants/plantEdit';
+import { hasFieldValue, type PlantEdit } from '../../domain/plants/plantEdit';
 import { plantFieldsSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
@@ -21,7 +22,7 @@ const plantEditSchema = plantFieldsSchema.partial();
 function isEditApplied(plant: Plant, edit: PlantEdit): boolean {
   // Setting a plant's own status again would replace its status date and reason.
   if (edit.status === plant.status && !isActiveStatus(plant.status)) return true;
-  return Object.entries(edit).every(([key, value]) => plant[key as keyof PlantEdit] === value);
+  return Object.entries(edit).every((entry) => hasFieldValue(plant, entry));
 }
 
 /** Applies the same `edit` to one plant or many. */
@@ -30,6 +31,7 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
     const { session, today } = transaction;
     const edit = plantEditSchema.parse(input.edit);
     edit.location &&= await selectLocationSpelling(session, edit.location, input.plantIds);
+    edit.tags &&= await selectTagSpellings(session, edit.tags);
     const plants = await selectPlantsByIds(session, input.plantIds, today);
     if (plants.length === 0) {
       throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);

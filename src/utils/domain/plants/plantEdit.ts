@@ -8,6 +8,11 @@ import { applyStatusRules, isActiveStatus, type Plant, type PlantFields } from '
 
 export type PlantEdit = Partial<PlantFields>;
 
+/** Compares by value, because `tags` is an array. */
+export function hasFieldValue(plant: PlantFields, [field, value]: [string, unknown]): boolean {
+  return JSON.stringify(plant[field as keyof PlantFields]) === JSON.stringify(value);
+}
+
 /**
  * Returns only the fields that differ from `plant`, so that saving a form does not overwrite a
  * change made while it was open. A calculated date is left to `applyPlantEdit`.
@@ -15,9 +20,7 @@ export type PlantEdit = Partial<PlantFields>;
 export function createPlantEdit(plant: Plant, fields: PlantFields): PlantEdit {
   const { nextWateringDate, ...otherFields } = fields;
   const entries = Object.entries(fields.nextWateringSource === 'manual' ? fields : otherFields);
-  const changedFields = Object.fromEntries(
-    entries.filter(([key, value]) => value !== plant[key as keyof PlantFields]),
-  );
+  const changedFields = Object.fromEntries(entries.filter((entry) => !hasFieldValue(plant, entry)));
   // `applyPlantEdit` clears a status date and reason that the edit omits.
   const { status, statusChangedDate, statusReason } = fields;
   return status === plant.status
