@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { usePagedItems } from '../../hooks/ui/usePagedItems';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -15,24 +15,15 @@ interface PagedLinesProps<Item> {
 
 /** One caption per item. There can be thousands, so they appear a page at a time. */
 export function PagedLines<Item>({ items, formatItem }: PagedLinesProps<Item>): ReactElement {
-  const { t } = useTranslation();
-  const [lineCount, setLineCount] = useState(INITIAL_LINE_COUNT);
-  const nextLineCount = Math.min(PAGE_LINE_COUNT, items.length - lineCount);
+  const { visibleItems, nextPageProps } = usePagedItems(items, INITIAL_LINE_COUNT, PAGE_LINE_COUNT);
   return (
     <>
-      {items.slice(0, lineCount).map((item, index) => (
+      {visibleItems.map((item, index) => (
         <Text key={index} variant="caption" color="textSecondary" numberOfLines={3}>
           {formatItem(item)}
         </Text>
       ))}
-      {nextLineCount > 0 && (
-        <Button
-          variant="text"
-          label={t('archive.showMore', { count: nextLineCount })}
-          onPress={() => setLineCount(lineCount + nextLineCount)}
-          style={styles.button}
-        />
-      )}
+      {nextPageProps && <Button variant="text" style={styles.button} {...nextPageProps} />}
     </>
   );
 }

@@ -1,34 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePlantsQuery } from '../../hooks/plants/usePlants';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/feedback/EmptyState';
-import { QueryFallback } from '../ui/feedback/QueryStates';
-import { Screen, ScreenContent } from '../ui/layout/Screen';
-import { ScreenHeader } from '../ui/layout/ScreenHeader';
+import { EmptySubsetScreen } from '../shared/EmptySubsetScreen';
 
-/** Shown while the plants are loading or failed to load, and when there is none to list. */
 export function EmptyLocationScreen({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const query = usePlantsQuery();
   return (
-    <Screen>
-      <ScreenHeader title={title} />
-      <ScreenContent>
-        {query.data ? (
-          <EmptyState
-            growthForm="trailing"
-            title={t('locations.emptyTitle')}
-            message={t('locations.emptyMessage')}
-          >
-            <Button variant="tinted" label={t('common.done')} onPress={() => navigation.goBack()} />
-          </EmptyState>
-        ) : (
-          <QueryFallback query={query} />
-        )}
-      </ScreenContent>
-    </Screen>
+    <EmptySubsetScreen
+      title={title}
+      heading={t('locations.emptyTitle')}
+      message={t('locations.emptyMessage')}
+    />
   );
 }

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocationFormatter } from '../../hooks/locations/useLocations';
-import { setSelection } from '../../hooks/stores/useSelectionStore';
 import { joinDetails } from '../../utils/localization/joinDetails';
-import { IconButton } from '../ui/IconButton';
-import { ScreenHeader } from '../ui/layout/ScreenHeader';
-import { type MenuAction, MenuSheet } from '../ui/sheet/MenuSheet';
+import { PlantSubsetHeader } from '../plants/list/PlantSubsetHeader';
+import type { MenuAction } from '../ui/sheet/MenuSheet';
 
 interface LocationHeaderProps {
   location: string | null;
@@ -22,15 +20,8 @@ export function LocationHeader({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatLocation = useLocationFormatter();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
 
-  const actions: MenuAction[] = [
-    {
-      icon: 'checkbox-multiple-marked-circle-outline',
-      label: t('selection.start'),
-      onPress: () => setSelection([]),
-    },
-  ];
+  const actions: MenuAction[] = [];
   if (location !== null) {
     actions.push({
       icon: 'pencil-outline',
@@ -40,22 +31,13 @@ export function LocationHeader({
   }
 
   return (
-    <>
-      <ScreenHeader
-        title={formatLocation(location)}
-        subtitle={joinDetails([
-          t('plants.count', { count: plantCount }),
-          dueCount > 0 ? t('locations.dueCount', { count: dueCount }) : null,
-        ])}
-        trailing={
-          <IconButton
-            icon="dots-horizontal"
-            label={t('common.more')}
-            onPress={() => setIsMenuOpen(true)}
-          />
-        }
-      />
-      {isMenuOpen && <MenuSheet actions={actions} onClose={() => setIsMenuOpen(false)} />}
-    </>
+    <PlantSubsetHeader
+      title={formatLocation(location)}
+      subtitle={joinDetails([
+        t('plants.count', { count: plantCount }),
+        dueCount > 0 ? t('locations.dueCount', { count: dueCount }) : null,
+      ])}
+      actions={actions}
+    />
   );
 }

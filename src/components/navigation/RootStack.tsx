@@ -20,6 +20,10 @@ import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SeasonsScreen } from '../settings/SeasonsScreen';
 import { PlantPickerScreen } from '../shared/plantPicker/PlantPickerScreen';
 import { ShareListScreen } from '../shareList/ShareListScreen';
+import { EditTagsScreen } from '../tags/EditTagsScreen';
+import { RenameTagScreen } from '../tags/RenameTagScreen';
+import { TagScreen } from '../tags/TagScreen';
+import { TagsScreen } from '../tags/TagsScreen';
 import { TripScreen } from '../trip/TripScreen';
 import type { RootStackParams } from './routes';
 import { Tabs } from './Tabs';
@@ -36,6 +40,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PlantPicker" component={PlantPickerScreen} />
       <Stack.Screen name="Locations" component={LocationsScreen} />
       <Stack.Screen name="Location" component={LocationScreen} />
+      <Stack.Screen name="Tags" component={TagsScreen} />
+      <Stack.Screen name="Tag" component={TagScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="ShareList" component={ShareListScreen} />
       <Stack.Screen name="Trip" component={TripScreen} />
@@ -48,6 +54,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="BulkEdit" component={BulkEditScreen} />
         <Stack.Screen name="CareLogForm" component={CareLogFormScreen} />
         <Stack.Screen name="RenameLocation" component={RenameLocationScreen} />
+        <Stack.Screen name="RenameTag" component={RenameTagScreen} />
+        <Stack.Screen name="EditTags" component={EditTagsScreen} />
         <Stack.Screen name="WateringRound" component={WateringRoundScreen} />
         <Stack.Screen name="Seasons" component={SeasonsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />

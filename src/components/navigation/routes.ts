@@ -50,6 +50,10 @@ export type RootStackParams = {
   /** `null` shows the plants without a location. */
   Location: { location: string | null };
   RenameLocation: { location: string };
+  Tags: undefined;
+  Tag: { tag: string };
+  RenameTag: { tag: string };
+  EditTags: { plantIds: string[] };
   /** `plantIds` are the due plants that the round covers. */
   WateringRound: { plantIds: string[] };
   Trip: undefined;

@@ -13,7 +13,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   onPress: () => void;
   role?: 'button' | 'radio' | 'checkbox';
-  isSelected?: boolean;
+  /** `mixed` is for a checkbox that applies to only a part of the selection. */
+  isSelected?: boolean | 'mixed';
   tone?: Tone;
   icon?: IconName;
   /** Shows a chevron, for a chip that opens a list of options. */
@@ -26,14 +27,15 @@ export function Chip({
   onPress,
   role = 'button',
   isSelected = false,
-  tone,
+  tone = isSelected === 'mixed' ? 'primary' : undefined,
   icon,
   hasMenu,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const isStacked = useIsStackedLayout();
-  const color = isSelected ? 'onPrimary' : (tone ?? 'text');
+  const isFilled = isSelected === true;
+  const color = isFilled ? 'onPrimary' : (tone ?? 'text');
   const toneStyle = tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' };
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, toneStyle, isSelected && styles.selected]}>
+      <View style={[styles.chip, toneStyle, isFilled && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
           variant={isSelected || tone ? 'calloutStrong' : 'callout'}

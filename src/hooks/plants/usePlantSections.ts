@@ -36,7 +36,7 @@ function useBrowseSections(): PlantSection[] {
   const filter = usePlantFilter(sortedPlants);
   const today = useToday();
   return useMemo(() => {
-    // Filters persist, so a status or genus that applied here could hide a due plant for weeks.
+    // Filters persist, so a status, genus or tag applied here could hide a due plant for weeks.
     const { locationFilter } = filter;
     const locationPlants = filterPlants(sortedPlants, { ...EMPTY_FILTER, locationFilter });
     const filteredPlants = filterPlants(locationPlants, filter);

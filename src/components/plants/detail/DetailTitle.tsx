@@ -6,11 +6,12 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantName } from '../../shared/PlantName';
+import { TagChips } from '../../tags/TagChips';
 import { Notice } from '../../ui/feedback/Notice';
 import { Text } from '../../ui/Text';
 import { LocationChip, StatusChip } from './DetailChips';
 
-/** The name, the main facts, and the status and location as controls. */
+/** The name, the main facts, and the status, location and tags as controls. */
 export function DetailTitle({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -33,6 +34,7 @@ export function DetailTitle({ plant }: { plant: Plant }): ReactElement {
       <View style={styles.chips}>
         <StatusChip plant={plant} />
         <LocationChip plant={plant} />
+        <TagChips plant={plant} />
       </View>
       {!isActiveStatus(status) && (
         <Notice

@@ -36,6 +36,11 @@ export function PlantActionSheet({
           onPress: () => openNewPlantForm({ parentPlantId: plant.id }),
         },
         {
+          icon: 'tag-outline',
+          label: t('fields.tags'),
+          onPress: () => navigation.navigate('EditTags', { plantIds: [plant.id] }),
+        },
+        {
           icon: 'qrcode',
           label: t('labels.printOne'),
           onPress: () => navigation.navigate('Labels', { plantIds: [plant.id] }),

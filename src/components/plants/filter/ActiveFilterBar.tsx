@@ -21,11 +21,11 @@ export function ActiveFilterBar(): ReactElement | null {
   const updateSettings = useUpdateSettings();
   if (!isFilterActive(settings)) return null;
 
-  const { statusFilter, locationFilter, genusFilter } = settings;
+  const { statusFilter, locationFilter, genusFilter, tagFilter } = settings;
   const statusText = listSelectedOptions(statusFilter)
     .map(describeStatusOption)
     .join(t('common.listSeparator'));
-  const filters = joinDetails([locationFilter, genusFilter, statusText]);
+  const filters = joinDetails([locationFilter, tagFilter, genusFilter, statusText]);
   return (
     <FilterBar
       filterText={filters}

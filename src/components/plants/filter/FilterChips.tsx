@@ -5,6 +5,7 @@ import { usePlants } from '../../../hooks/plants/usePlants';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { getGenusName } from '../../../utils/domain/names/getGenusName';
 import {
+  hasValueFilter,
   listSelectedOptions,
   STATUS_OPTIONS,
   toggleStatusOption,
@@ -15,10 +16,12 @@ import { FilterSheet } from './FilterSheet';
 
 export function FilterChips(): ReactElement {
   const { t } = useTranslation();
-  const { statusFilter, locationFilter, genusFilter } = useSettings();
+  const filter = useSettings();
+  const { statusFilter } = filter;
   const updateSettings = useUpdateSettings();
   const hasFilterOptions = usePlants().some(
-    ({ location, name }) => location !== null || getGenusName(name) !== null,
+    ({ location, name, tags }) =>
+      location !== null || tags.length > 0 || getGenusName(name) !== null,
   );
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { describeStatusOption } = usePlantFormatters();
@@ -30,7 +33,7 @@ export function FilterChips(): ReactElement {
         <Chip
           icon="tune-variant"
           label={t('plants.filter')}
-          isSelected={locationFilter !== null || genusFilter !== null}
+          isSelected={hasValueFilter(filter)}
           onPress={() => setIsSheetOpen(true)}
         />
       )}

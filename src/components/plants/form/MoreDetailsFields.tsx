@@ -6,11 +6,14 @@ import { findPlantByAccessionNumber } from '../../../utils/domain/plants/accessi
 import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { TagField } from '../../tags/TagField';
 import { CollapsibleFields } from '../../ui/form/CollapsibleFields';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { TextField } from '../../ui/form/TextField';
 import { LiveText } from '../../ui/LiveText';
 import { StatusFields } from './StatusFields';
+
+const INITIAL_TAG_CHIP_COUNT = 8;
 
 const FIELD_NAMES = [
   'status',
@@ -19,6 +22,7 @@ const FIELD_NAMES = [
   'salePriceAmount',
   'saleCurrency',
   'notes',
+  'typedTags',
   'accessionNumber',
   'fieldNumber',
   'locality',
@@ -46,15 +50,19 @@ function RepeatedNumberWarning({
 export function MoreDetailsFields({ otherPlants }: { otherPlants: Plant[] }): ReactElement {
   const { t } = useTranslation();
   const { control } = useFormContext<PlantFormValues>();
-  const [status, accessionNumber, fieldNumber, locality, notes] = useWatch({
+  const [status, accessionNumber, fieldNumber, locality, notes, tags, typedTags] = useWatch({
     control,
-    name: ['status', 'accessionNumber', 'fieldNumber', 'locality', 'notes'],
+    name: ['status', 'accessionNumber', 'fieldNumber', 'locality', 'notes', 'tags', 'typedTags'],
   });
   const summary = joinDetails([
     t(`status.${status}`),
     accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
-    joinDetails([fieldNumber, locality, notes && t('fields.notes')]) ||
-      t('plantForm.moreDetailsHint'),
+    joinDetails([
+      fieldNumber,
+      locality,
+      notes && t('fields.notes'),
+      tags.length > 0 || typedTags ? t('fields.tags') : null,
+    ]) || t('plantForm.moreDetailsHint'),
   ]);
   return (
     <CollapsibleFields
@@ -70,6 +78,7 @@ export function MoreDetailsFields({ otherPlants }: { otherPlants: Plant[] }): Re
         label={t('fields.notes')}
         placeholder={t('plantForm.notesPlaceholder')}
       />
+      <TagField initialChipCount={INITIAL_TAG_CHIP_COUNT} />
       <FieldRow>
         <View style={styles.numberField}>
           <TextField

@@ -53,6 +53,11 @@ export function BulkActionSheet({
         { icon: 'alarm-snooze', label: t('snooze.title'), onPress: onSnooze },
         createEditAction('location', 'map-marker-outline'),
         ...(plants.some(canMoveBack) ? [moveBackAction] : []),
+        {
+          icon: 'tag-outline',
+          label: t('fields.tags'),
+          onPress: () => navigation.navigate('EditTags', { plantIds }),
+        },
         createEditAction('status', 'sprout-outline'),
         createEditAction('intervals', 'calendar-sync-outline'),
         {

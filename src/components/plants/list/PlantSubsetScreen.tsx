@@ -23,7 +23,7 @@ interface PlantSubsetScreenProps {
   /** Multi-select replaces it. */
   header: ReactElement;
   /** Scrolls with the rows. */
-  listHeader: ReactElement;
+  listHeader?: ReactElement;
   /** Buttons with `FOOTER_BUTTON_STYLE`, before "Actions for all". */
   footerButtons?: ReactNode;
   isLocationHidden?: boolean;

@@ -5,9 +5,10 @@ import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { setSelection } from '../../../hooks/stores/useSelectionStore';
+import { useHasTags } from '../../../hooks/tags/useTags';
 import { IconButton } from '../../ui/IconButton';
 import { TabHeader } from '../../ui/layout/ScreenHeader';
-import { MenuSheet } from '../../ui/sheet/MenuSheet';
+import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
 
 export function PlantListTitleBar(): ReactElement {
   const { t } = useTranslation();
@@ -16,6 +17,12 @@ export function PlantListTitleBar(): ReactElement {
   const openLocations = useOpenLocations();
   const openNewPlantForm = useOpenNewPlantForm();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const hasTags = useHasTags();
+  const tagsAction: MenuAction = {
+    icon: 'tag-outline',
+    label: t('fields.tags'),
+    onPress: () => navigation.navigate('Tags'),
+  };
   return (
     <TabHeader title={t('plants.title')}>
       <IconButton
@@ -33,6 +40,7 @@ export function PlantListTitleBar(): ReactElement {
               onPress: () => setSelection([]),
             },
             { icon: 'map-marker-outline', label: t('locations.title'), onPress: openLocations },
+            ...(hasTags ? [tagsAction] : []),
             {
               icon: 'bag-suitcase-outline',
               label: t('trip.title'),

@@ -4,6 +4,7 @@ import { Chip } from '../Chip';
 import { ChipScroller } from '../ChipScroller';
 import type { Option } from '../Option';
 import { Text } from '../Text';
+import { PagedChips } from './PagedChips';
 
 interface ChipGroupProps<Value> {
   label: string;
@@ -11,6 +12,8 @@ interface ChipGroupProps<Value> {
   value: Value | null;
   /** Scrolls sideways instead of wrapping, so that the height is equal in every language. */
   isSingleLine?: boolean;
+  /** Further options appear a page at a time. The selected one is always visible. */
+  initialChipCount?: number;
   onChange: (value: Value) => void;
 }
 
@@ -20,24 +23,30 @@ export function ChipGroup<Value>({
   options,
   value,
   isSingleLine,
+  initialChipCount = Infinity,
   onChange,
 }: ChipGroupProps<Value>): ReactElement {
+  const selectedIndex = options.findIndex((option) => option.value === value);
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.chips, !isSingleLine && styles.wrappingChips]}
     >
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          role="radio"
-          label={option.label}
-          icon={option.icon}
-          isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <PagedChips
+        items={options}
+        initialChipCount={Math.max(initialChipCount, selectedIndex + 1)}
+        renderChip={(option) => (
+          <Chip
+            key={option.label}
+            role="radio"
+            label={option.label}
+            icon={option.icon}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        )}
+      />
     </View>
   );
   return (

@@ -1,8 +1,7 @@
 import { deleteEndedFollowUps } from '../../database/queries/followUpQueries';
-import { selectLocationSpelling, selectPlantsByIds } from '../../database/queries/plantQueries';
+import { requirePlantsByIds, selectLocationSpelling } from '../../database/queries/plantQueries';
 import { selectTagSpellings } from '../../database/queries/tagQueries';
 import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
-import { AppError } from '../../domain/errors';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
 import { hasFieldValue, type PlantEdit } from '../../domain/plants/plantEdit';
 import { plantFieldsSchema } from '../../domain/validation';
@@ -32,10 +31,7 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
     const edit = plantEditSchema.parse(input.edit);
     edit.location &&= await selectLocationSpelling(session, edit.location, input.plantIds);
     edit.tags &&= await selectTagSpellings(session, edit.tags);
-    const plants = await selectPlantsByIds(session, input.plantIds, today);
-    if (plants.length === 0) {
-      throw new AppError('recordNotFound', `No plant has any id in [${input.plantIds.join(', ')}]`);
-    }
+    const plants = await requirePlantsByIds(session, input.plantIds, today);
     // "Select all" includes dead and given-away plants, which a new status must not reactivate.
     const skipsInactive =
       input.skipsInactive ??

@@ -50,6 +50,19 @@ export function selectPlantsByIds(
   return selectPlantsWhere(session, isInList(plants.id, plantIds), today);
 }
 
+/** Like `selectPlantsByIds`, but throws unless at least one of `plantIds` has a row. */
+export async function requirePlantsByIds(
+  session: Session,
+  plantIds: string[],
+  today: CalendarDate,
+): Promise<Plant[]> {
+  const rows = await selectPlantsByIds(session, plantIds, today);
+  if (rows.length === 0) {
+    throw new AppError('recordNotFound', `No plant has any id in [${plantIds.join(', ')}]`);
+  }
+  return rows;
+}
+
 export async function selectPlant(
   session: Session,
   plantId: string,

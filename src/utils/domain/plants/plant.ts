@@ -77,6 +77,11 @@ export function filterActivePlants<Fields extends PlantFields>(plants: Fields[])
   return plants.filter(({ status }) => isActiveStatus(status));
 }
 
+/** Otherwise keeps the order of `plants`. */
+export function listActivePlantsFirst(plants: Plant[]): Plant[] {
+  return filterActivePlants(plants).concat(plants.filter(({ status }) => !isActiveStatus(status)));
+}
+
 export function getFullName({ name, variety }: Pick<PlantFields, 'name' | 'variety'>): string {
   return variety ? `${name} ${variety}` : name;
 }

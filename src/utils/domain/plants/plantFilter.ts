@@ -1,6 +1,7 @@
 import { PLANT_STATUSES } from '../../../constants/plants';
 import { getLocationKey, isSameLocation } from '../locations/location';
 import { getGenusName } from '../names/getGenusName';
+import { hasTag } from '../tags/tag';
 import { isActiveStatus, type Plant, type PlantStatus } from './plant';
 
 export interface PlantFilter {
@@ -10,12 +11,15 @@ export interface PlantFilter {
   locationFilter: string | null;
   /** A result of `getGenusName`. `null` matches every plant. */
   genusFilter: string | null;
+  /** `null` matches every plant. */
+  tagFilter: string | null;
 }
 
 export const EMPTY_FILTER: PlantFilter = {
   statusFilter: [],
   locationFilter: null,
   genusFilter: null,
+  tagFilter: null,
 };
 
 const LIVING_STATUSES = PLANT_STATUSES.filter(isActiveStatus);
@@ -34,12 +38,13 @@ interface LocationCount {
   plantCount: number;
 }
 
-export function isFilterActive({
-  statusFilter,
-  locationFilter,
-  genusFilter,
-}: PlantFilter): boolean {
-  return statusFilter.length > 0 || locationFilter !== null || genusFilter !== null;
+/** True if the filter names a location, a genus or a tag. */
+export function hasValueFilter({ locationFilter, genusFilter, tagFilter }: PlantFilter): boolean {
+  return locationFilter !== null || genusFilter !== null || tagFilter !== null;
+}
+
+export function isFilterActive(filter: PlantFilter): boolean {
+  return filter.statusFilter.length > 0 || hasValueFilter(filter);
 }
 
 /** Returns the selected options. `living` replaces the three statuses that it stands for. */
@@ -65,27 +70,30 @@ export function toggleStatusOption(
 }
 
 export function filterPlants(plants: Plant[], filter: PlantFilter): Plant[] {
-  const { statusFilter, locationFilter, genusFilter } = filter;
+  const { statusFilter, locationFilter, genusFilter, tagFilter } = filter;
   return plants.filter(
-    ({ status, location, name }) =>
+    ({ status, location, name, tags }) =>
       (statusFilter.length === 0 || statusFilter.includes(status)) &&
       (locationFilter === null || isSameLocation(location, locationFilter)) &&
-      (genusFilter === null || getGenusName(name) === genusFilter),
+      (genusFilter === null || getGenusName(name) === genusFilter) &&
+      (tagFilter === null || hasTag(tags, tagFilter)),
   );
 }
 
-/** Clears the location and the genus of `filter` if none of `plants` has them. */
+/** Clears the location, the genus and the tag of `filter` if none of `plants` has them. */
 export function clearUnusedFilters(filter: PlantFilter, plants: Plant[]): PlantFilter {
-  const { statusFilter, locationFilter, genusFilter } = filter;
+  const { statusFilter, locationFilter, genusFilter, tagFilter } = filter;
   const isLocationUsed =
     locationFilter !== null &&
     plants.some(({ location }) => isSameLocation(location, locationFilter));
   const isGenusUsed =
     genusFilter !== null && plants.some(({ name }) => getGenusName(name) === genusFilter);
+  const isTagUsed = tagFilter !== null && plants.some(({ tags }) => hasTag(tags, tagFilter));
   return {
     statusFilter,
     locationFilter: isLocationUsed ? locationFilter : null,
     genusFilter: isGenusUsed ? genusFilter : null,
+    tagFilter: isTagUsed ? tagFilter : null,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../calendar/calendarDate';
 import type { PickedPhoto } from '../photos/photo';
+import type { TagFormValues } from '../tags/tagForm';
 import { type PlantFields, type WateringIntervals } from './plant';
 import { serializePriceAmount } from './price';
 
@@ -15,6 +16,7 @@ interface NewPlantOptions {
 /** The form's state. Numbers are held as typed text. */
 export type PlantFormValues = Omit<PlantFields, NumericField> &
   Record<NumericField | 'quantity', string> &
+  Pick<TagFormValues, 'typedTags'> &
   NewPlantOptions;
 
 export type PlantFormOutput = PlantFields & NewPlantOptions & { quantity: number };
@@ -41,6 +43,7 @@ function formatPriceText(priceAmount: number | null, decimalSeparator: string): 
 export function toPlantFormValues(fields: PlantFields, decimalSeparator: string): PlantFormValues {
   return {
     ...fields,
+    typedTags: '',
     priceAmount: formatPriceText(fields.priceAmount, decimalSeparator),
     salePriceAmount: formatPriceText(fields.salePriceAmount, decimalSeparator),
     intervalSpring: String(fields.intervalSpring ?? ''),

@@ -3,6 +3,7 @@ import { parseIntegerText } from '../../common/text';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { createQuantitySchema } from '../offspring/quantity';
 import type { SeedBatchSummary } from '../seeds/seedBatch';
+import { mergeTypedTags, typedTagsSchema } from '../tags/tagForm';
 import {
   allowInitialValue,
   createLogDateSchema,
@@ -102,6 +103,7 @@ export function createPlantFormSchema(
   const fieldsSchema = plantTextsSchema
     .extend({
       name: allowInitialValue(typedNameSchema, plant?.name),
+      typedTags: typedTagsSchema,
       currency: allowInitialValue(typedCurrencySchema, initialCurrency),
       saleCurrency: allowInitialValue(
         typedCurrencySchema,
@@ -119,7 +121,8 @@ export function createPlantFormSchema(
         .pipe(createQuantitySchema(seedBatch)),
       isLeaf: z.boolean(),
     })
-    .refine(hasValidStatusDate, BEFORE_PURCHASE_ISSUE);
+    .refine(hasValidStatusDate, BEFORE_PURCHASE_ISSUE)
+    .transform(mergeTypedTags);
   return z
     .transform((values: PlantFormValues) => normalizePrices(values, context))
     .pipe(fieldsSchema);

@@ -71,6 +71,7 @@ export const DEFAULT_SETTINGS: Settings = {
   statusFilter: [],
   locationFilter: null,
   genusFilter: null,
+  tagFilter: null,
   plantLayout: 'list',
   paperSize: null,
   labelSize: 'standard',
