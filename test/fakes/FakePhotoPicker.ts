@@ -32,6 +32,10 @@ export class FakePhotoPicker implements PhotoPicker {
     return photos.length > 0 ? { status: 'picked', photos } : { status: 'cancelled' };
   }
 
+  pickNamedPhotos(): Promise<PhotoPickResult> {
+    return this.pickPhotos('library');
+  }
+
   async takePendingPhotos(): Promise<PickedPhoto[]> {
     return this.pendingPhotos.splice(0);
   }

@@ -7,12 +7,15 @@ function getVerticalOffset(element) {
   return StyleSheet.flatten(element.props.style)?.top ?? getVerticalOffset(element.parent);
 }
 
+export function sortByScreenOrder(elements) {
+  return elements.sort((first, second) => getVerticalOffset(first) - getVerticalOffset(second));
+}
+
 /** Returns the names of the list's rows, top to bottom. A due plant has two rows. */
 export function listRowNames() {
-  return screen
-    .queryAllByLabelText(/ · /)
-    .sort((first, second) => getVerticalOffset(first) - getVerticalOffset(second))
-    .map((row) => row.props.accessibilityLabel.split(' · ')[0]);
+  return sortByScreenOrder(screen.queryAllByLabelText(/ · /)).map(
+    (row) => row.props.accessibilityLabel.split(' · ')[0],
+  );
 }
 
 export function waitForRowNames(expectedNames: string[]) {

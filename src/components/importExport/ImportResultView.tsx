@@ -6,6 +6,7 @@ import { hasRecords } from '../../utils/importExport/archive/format/archiveTable
 import type { ImportResult } from '../../utils/importExport/importPlan';
 import { GenusWateringOffer } from '../care/genusWatering/GenusWateringOffer';
 import { PLANT_LIST_PARAMS } from '../navigation/routes';
+import { PhotoSortingOffer } from '../photoSorting/PhotoSortingOffer';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
 import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
@@ -61,6 +62,7 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
           />
         )}
         <GenusWateringOffer importedPlantIds={result.plants.map(({ id }) => id)} />
+        <PhotoSortingOffer importedPlantIds={result.plants.map(({ id }) => id)} />
         <SkippedRecordList title={t('archive.result.skipped')} skippedRecords={skippedRecords} />
       </ScreenContent>
       <ScreenFooter>

@@ -13,6 +13,8 @@ import { RenameLocationScreen } from '../locations/RenameLocationScreen';
 import { WateringRoundScreen } from '../locations/round/WateringRoundScreen';
 import { CompareScreen } from '../photos/compare/CompareScreen';
 import { PhotoViewerScreen } from '../photos/PhotoViewerScreen';
+import { SortingPhotoScreen } from '../photoSorting/SortingPhotoScreen';
+import { SortPhotosScreen } from '../photoSorting/SortPhotosScreen';
 import { PlantDetailScreen } from '../plants/detail/PlantDetailScreen';
 import { BulkEditScreen } from '../plants/form/BulkEditScreen';
 import { PlantFormScreen } from '../plants/form/PlantFormScreen';
@@ -57,6 +59,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="RenameTag" component={RenameTagScreen} />
         <Stack.Screen name="EditTags" component={EditTagsScreen} />
         <Stack.Screen name="WateringRound" component={WateringRoundScreen} />
+        <Stack.Screen name="SortPhotos" component={SortPhotosScreen} />
         <Stack.Screen name="Seasons" component={SeasonsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
       </Stack.Group>
@@ -64,6 +67,7 @@ export function RootStack(): ReactElement {
       <Stack.Group
         screenOptions={{ animation: 'fade', animationDuration: 200, gestureEnabled: false }}
       >
+        <Stack.Screen name="SortingPhoto" component={SortingPhotoScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Group>

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLog } from '../../utils/domain/care/careLog';
+import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import type { PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
@@ -43,6 +44,9 @@ export type RootStackParams = {
   CareLogForm: { plantIds: string[]; careLog?: CareLog };
   PhotoViewer: { plantId: string; photoId: string };
   Compare: { plantId: string };
+  /** Without parameters, offers to choose the photos. */
+  SortPhotos: { photos: SortingPhoto[] } | undefined;
+  SortingPhoto: { photo: SortingPhoto };
   Labels: { plantIds: string[] };
   ShareList: { plantIds: string[] };
   GenusWatering: { plantIds: string[] };

@@ -18,7 +18,7 @@ interface PhotoImageProps extends Pick<ImageProps, 'blurRadius' | 'onLoad'> {
   isZoomable?: boolean;
 }
 
-function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElement {
+export function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (

@@ -1,5 +1,9 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { resolveThumbnail } from '../../utils/commands/photos/resolveThumbnail';
+import {
+  resolveThumbnail,
+  resolveThumbnailFile,
+} from '../../utils/commands/photos/resolveThumbnail';
+import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import { useCommandContext } from '../useCommandContext';
 
 /** The data is `null` for a missing file. A `null` `uri` disables the query. */
@@ -18,6 +22,19 @@ export function useThumbnailUri(fileName: string): UseQueryResult<string | null>
     queryKey: ['thumbnailUri', fileName],
     queryFn: ({ signal }) => resolveThumbnail(context, fileName, signal),
     // The system can purge a thumbnail at any time, so each mount checks for it again.
+    staleTime: 0,
+  });
+}
+
+/** Like `useThumbnailUri`, for a photo that is not stored yet. */
+export function useSortingThumbnailUri({
+  uri,
+  thumbnailUri,
+}: SortingPhoto): UseQueryResult<string | null> {
+  const context = useCommandContext();
+  return useQuery({
+    queryKey: ['sortingThumbnailUri', uri],
+    queryFn: ({ signal }) => resolveThumbnailFile(context, uri, thumbnailUri, signal),
     staleTime: 0,
   });
 }

@@ -16,7 +16,7 @@ import { usePlants } from './usePlants';
 let cache: { plants: Plant[]; entries: SearchFields[]; index: SearchIndex } | undefined;
 
 /** Every screen shares one index, which is rebuilt only after a searchable field has changed. */
-function getSearchIndex(plants: Plant[]): SearchIndex {
+export function getSearchIndex(plants: Plant[]): SearchIndex {
   if (cache?.plants !== plants) {
     const entries = replaceEqualDeep(cache?.entries, plants.map(getSearchFields));
     const index = cache?.entries === entries ? cache.index : createSearchIndex(entries);

@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { replaceEqualDeep, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
@@ -7,7 +7,12 @@ import {
   selectPlants,
 } from '../../utils/database/queries/plantQueries';
 import { getFullName, type Plant } from '../../utils/domain/plants/plant';
-import { type PlantSort, rankNames, sortPlants } from '../../utils/domain/plants/plantSort';
+import {
+  type NameRanks,
+  type PlantSort,
+  rankNames,
+  sortPlants,
+} from '../../utils/domain/plants/plantSort';
 import { useSeasonConfig } from '../settings/useSettings';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFormatters } from '../useFormatters';
@@ -44,13 +49,24 @@ function listFullNames(plants: Plant[]): string[] {
   return plants.map(getFullName);
 }
 
+let rankCache: { fullNames: string[]; collator: Intl.Collator; nameRanks: NameRanks } | undefined;
+
+/** Every screen shares one ranking, so opening another list of plants collates nothing. */
+function getNameRanks(fullNames: string[], collator: Intl.Collator): NameRanks {
+  const sharedNames = replaceEqualDeep(rankCache?.fullNames, fullNames);
+  if (rankCache?.fullNames !== sharedNames || rankCache.collator !== collator) {
+    rankCache = { fullNames, collator, nameRanks: rankNames(fullNames, collator) };
+  }
+  return rankCache.nameRanks;
+}
+
 export function useSortedPlants({ sortKey, sortAsc }: PlantSort): Plant[] {
   const plants = usePlants();
   const fullNames = usePlantProjection(listFullNames);
   const { collator } = useFormatters();
   const seasonConfig = useSeasonConfig();
   const today = useToday();
-  const nameRanks = useMemo(() => rankNames(fullNames, collator), [fullNames, collator]);
+  const nameRanks = useMemo(() => getNameRanks(fullNames, collator), [fullNames, collator]);
   return useMemo(
     () => sortPlants(plants, { sortKey, sortAsc }, { nameRanks, today, seasonConfig }),
     [plants, sortKey, sortAsc, nameRanks, today, seasonConfig],

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ConfirmationRequest } from '../../utils/services/SystemUi';
 import { useServices } from '../useServices';
 
-type Confirmation = Pick<ConfirmationRequest, 'title' | 'message' | 'confirmLabel'> &
+export type Confirmation = Pick<ConfirmationRequest, 'title' | 'message' | 'confirmLabel'> &
   Partial<ConfirmationRequest>;
 
 /** Returns a function that shows the native dialog. The action is destructive by default. */

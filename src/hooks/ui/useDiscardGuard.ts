@@ -1,28 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from './useConfirmation';
+import { type Confirmation, useConfirmation } from './useConfirmation';
 
 /**
- * Asks before leaving a screen while `hasChanges`. Returns the function that disables the guard,
- * to call before navigating away after a save.
+ * Shows `confirmation` before leaving a screen while `isEnabled`. Returns the function that
+ * disables the guard, to call before navigating away after a save.
  */
-export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
+export function useExitGuard(
+  isEnabled: boolean,
+  confirmation: Confirmation,
+  onConfirm?: () => void,
+): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const { t } = useTranslation();
   const isDisabledRef = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  usePreventRemove(isEnabled, async ({ data }) => {
     if (!isDisabledRef.current) {
-      const isConfirmed = await requestConfirmation({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-      });
-      if (!isConfirmed) return;
-      onDiscard?.();
+      if (!(await requestConfirmation(confirmation))) return;
+      onConfirm?.();
     }
     navigation.dispatch(data.action);
   });
@@ -30,4 +27,16 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): ()
   return () => {
     isDisabledRef.current = true;
   };
+}
+
+/** The exit guard of a form. */
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
+  const { t } = useTranslation();
+  const confirmation = {
+    title: t('discard.title'),
+    message: t('discard.message'),
+    confirmLabel: t('discard.confirm'),
+    cancelLabel: t('discard.cancel'),
+  };
+  return useExitGuard(hasChanges, confirmation, onDiscard);
 }

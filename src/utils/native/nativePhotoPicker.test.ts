@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import {
   DEVICE_DIRECTORIES,
   fakeDevice,
@@ -31,10 +32,23 @@ it('returns library photos with their EXIF dates', async () => {
   expect(await nativePhotoPicker.pickPhotos('library')).toEqual({
     status: 'picked',
     photos: [
-      { uri: 'a.heic', takenAt: '2026-07-10' },
+      { uri: 'a.heic', takenAt: '2026-07-10', takenTime: '18:30:00' },
       { uri: 'b.png', takenAt: null },
     ],
   });
+});
+
+async function pickFileName(fileName) {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'a.jpg', fileName }] });
+  return (await nativePhotoPicker.pickNamedPhotos(100)).photos[0].originalFileName;
+}
+
+it('returns the file name of a library photo', async () => {
+  expect(await pickFileName('Lola 17.jpg')).toBe('Lola 17.jpg');
+});
+
+it('omits a file name that is an Android media id', async () => {
+  expect(await pickFileName('17.jpg')).toBe(Platform.OS === 'android' ? undefined : '17.jpg');
 });
 
 it('reports a denied camera permission', async () => {

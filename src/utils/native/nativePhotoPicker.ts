@@ -1,7 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { reportError } from '../common/reportError';
-import { type PickedPhoto, readExifDate } from '../domain/photos/photo';
+import { readExifDate } from '../domain/photos/photo';
+import { type LibraryPhoto, readExifTime } from '../domain/photoSorting/libraryPhoto';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from '../services/PhotoPicker';
 import { getNativeErrorCode } from './getNativeErrorCode';
 import { runFileWrite } from './runFileWrite';
@@ -9,28 +11,32 @@ import { runFileWrite } from './runFileWrite';
 const CACHE_DIRECTORY_NAME = 'ImagePicker';
 const PERMISSION_ERROR_CODE_PATTERN = /PERMISSION/;
 
-function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
-  return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: readExifDate(exif ?? {}) }));
+const CAMERA_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], exif: true };
+const LIBRARY_OPTIONS = {
+  ...CAMERA_OPTIONS,
+  allowsMultipleSelection: true,
+  orderedSelection: true,
+};
+
+/** Android's photo picker reports a photo's media id, as in "18.jpg", in place of its name. */
+function isMediaId(fileName: string): boolean {
+  return Platform.OS === 'android' && /^[1-9]\d*\.\w+$/.test(fileName);
 }
 
-/** The system library picker runs outside the app and needs no permission. */
-function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePickerResult> {
-  const options: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], exif: true };
-  return source === 'camera'
-    ? ImagePicker.launchCameraAsync(options)
-    : ImagePicker.launchImageLibraryAsync({
-        ...options,
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-      });
+function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): LibraryPhoto[] {
+  return (assets ?? []).map(({ uri, exif, fileName }) => ({
+    uri,
+    takenAt: readExifDate(exif ?? {}),
+    takenTime: readExifTime(exif ?? {}),
+    originalFileName: fileName && !isMediaId(fileName) ? fileName : undefined,
+  }));
 }
 
-async function pickPhotos(source: PhotoSource): Promise<PhotoPickResult> {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { status: 'denied' };
-  }
+async function readPickResult(
+  launch: Promise<ImagePicker.ImagePickerResult>,
+): Promise<PhotoPickResult> {
   try {
-    const result = await launchPicker(source);
+    const result = await launch;
     return result.canceled
       ? { status: 'cancelled' }
       : { status: 'picked', photos: toPickedPhotos(result) };
@@ -43,9 +49,30 @@ async function pickPhotos(source: PhotoSource): Promise<PhotoPickResult> {
   }
 }
 
+/** The system library picker runs outside the app and needs no permission. */
+async function pickPhotos(source: PhotoSource): Promise<PhotoPickResult> {
+  if (source === 'library') {
+    return readPickResult(ImagePicker.launchImageLibraryAsync(LIBRARY_OPTIONS));
+  }
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  return granted
+    ? readPickResult(ImagePicker.launchCameraAsync(CAMERA_OPTIONS))
+    : { status: 'denied' };
+}
+
+function pickNamedPhotos(maxCount: number): Promise<PhotoPickResult> {
+  // On Android only the file browser, which `legacy` offers, reveals names. It enforces no limit
+  // and expo-image-picker drops the excess silently, so one more photo lets the caller notice.
+  const selectionLimit = Platform.OS === 'android' ? maxCount + 1 : maxCount;
+  return readPickResult(
+    ImagePicker.launchImageLibraryAsync({ ...LIBRARY_OPTIONS, legacy: true, selectionLimit }),
+  );
+}
+
 export const nativePhotoPicker: PhotoPicker = {
   // The picker copies each photo into the cache.
   pickPhotos: (source) => runFileWrite(() => pickPhotos(source)),
+  pickNamedPhotos: (maxCount) => runFileWrite(() => pickNamedPhotos(maxCount)),
 
   async takePendingPhotos() {
     const result = await ImagePicker.getPendingResultAsync();

@@ -42,6 +42,11 @@ export function PlantListTitleBar(): ReactElement {
             { icon: 'map-marker-outline', label: t('locations.title'), onPress: openLocations },
             ...(hasTags ? [tagsAction] : []),
             {
+              icon: 'image-multiple-outline',
+              label: t('photoSorting.title'),
+              onPress: () => navigation.navigate('SortPhotos'),
+            },
+            {
               icon: 'bag-suitcase-outline',
               label: t('trip.title'),
               onPress: () => navigation.navigate('Trip'),

@@ -8,6 +8,7 @@ interface GridProps<Item> extends Pick<ListProps<Item[]>, 'ref'> {
   data: Item[];
   columnCount: number;
   columnGap: number;
+  rowGap?: number;
   header?: ReactElement | null;
   /** Cells are recycled by index, so they must hold no state of their item. */
   renderCell: (item: Item) => ReactElement;
@@ -21,6 +22,7 @@ export function Grid<Item extends object>({
   data,
   columnCount,
   columnGap,
+  rowGap = ROW_GAP,
   header,
   renderCell,
 }: GridProps<Item>): ReactElement {
@@ -31,7 +33,7 @@ export function Grid<Item extends object>({
       ref={ref}
       data={rows}
       renderItem={({ item: row }) => (
-        <View style={[styles.row, { columnGap }]}>
+        <View style={[styles.row, { columnGap, paddingBottom: rowGap }]}>
           {Array.from({ length: columnCount }, (_, columnIndex) => (
             <View key={columnIndex} style={styles.cell}>
               {row[columnIndex] && renderCell(row[columnIndex])}
@@ -49,6 +51,6 @@ export function Grid<Item extends object>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN },
   header: { paddingBottom: ROW_GAP },
-  row: { flexDirection: 'row', paddingBottom: ROW_GAP },
+  row: { flexDirection: 'row' },
   cell: { flex: 1 },
 });

@@ -6,8 +6,9 @@ import {
 } from '../../database/queries/photoQueries';
 import { requirePlant, updatePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import type { Photo } from '../../domain/photos/photo';
 import { calendarDateSchema } from '../../domain/validation';
-import { changeCollection } from '../changeCollection';
+import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from './deleteJournaledFiles';
 
@@ -16,7 +17,7 @@ export interface SetPhotoDateInput {
   takenAt: CalendarDate;
 }
 
-// Each command resolves to the id of the photo's plant.
+// Each command resolves to the plant id of each photo that it changes.
 
 export function setCoverPhoto(context: CommandContext, photoId: string): Promise<string> {
   return changeCollection(context, async ({ session, now }) => {
@@ -35,21 +36,36 @@ export function setPhotoDate(context: CommandContext, input: SetPhotoDateInput):
 }
 
 /** When the photo is the cover, the earliest remaining photo replaces it. */
-export async function deletePhoto(context: CommandContext, photoId: string): Promise<string> {
-  const { plantId, fileName } = await changeCollection(context, async ({ session, now }) => {
-    const photo = await requirePhoto(session, photoId);
-    const plant = await requirePlant(session, photo.plantId);
-    await deletePhotoRow(session, photo);
-    if (plant.coverPhotoId === photoId) {
-      const earliestPhoto = (await selectPhotos(session, plant.id)).at(-1);
-      await updatePlant(session, {
-        id: plant.id,
-        coverPhotoId: earliestPhoto?.id ?? null,
-        updatedAt: now,
-      });
-    }
-    return photo;
+async function removePhoto(
+  { session, now }: CollectionTransaction,
+  photoId: string,
+): Promise<Photo> {
+  const photo = await requirePhoto(session, photoId);
+  const plant = await requirePlant(session, photo.plantId);
+  await deletePhotoRow(session, photo);
+  if (plant.coverPhotoId === photoId) {
+    const earliestPhoto = (await selectPhotos(session, plant.id)).at(-1);
+    await updatePlant(session, {
+      id: plant.id,
+      coverPhotoId: earliestPhoto?.id ?? null,
+      updatedAt: now,
+    });
+  }
+  return photo;
+}
+
+export async function deletePhotos(context: CommandContext, photoIds: string[]): Promise<string[]> {
+  if (photoIds.length === 0) return [];
+  const photos: Photo[] = [];
+  await changeCollection(context, async (transaction) => {
+    for (const photoId of photoIds) photos.push(await removePhoto(transaction, photoId));
   });
-  await deleteJournaledFiles(context, [fileName]);
-  return plantId;
+  const fileNames = photos.map(({ fileName }) => fileName);
+  await deleteJournaledFiles(context, fileNames);
+  return photos.map(({ plantId }) => plantId);
+}
+
+export async function deletePhoto(context: CommandContext, photoId: string): Promise<string> {
+  const [plantId] = await deletePhotos(context, [photoId]);
+  return plantId as string;
 }

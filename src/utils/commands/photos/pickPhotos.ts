@@ -1,3 +1,4 @@
+import { MAX_SORTING_PHOTO_COUNT } from '../../../constants/photos';
 import { reportError } from '../../common/reportError';
 import { selectSettings } from '../../database/queries/settingsQueries';
 import type { Timestamp } from '../../domain/calendar/calendarDate';
@@ -38,7 +39,9 @@ export async function pickPhotos(
     cameraLaunchedAt: source === 'camera' ? readClock(context.clock).now : null,
   });
   try {
-    return await context.photoPicker.pickPhotos(source);
+    return await ('isSorting' in target
+      ? context.photoPicker.pickNamedPhotos(MAX_SORTING_PHOTO_COUNT)
+      : context.photoPicker.pickPhotos(source));
   } finally {
     await clearPickerTarget(context);
   }

@@ -8,17 +8,16 @@ import { encodeJpegFile } from './storePhotoFile';
 const enqueueEncoding = createTaskQueue();
 
 /**
- * Returns the URI of the photo's thumbnail and creates a missing one. Returns the URI of the
- * photo itself when that fails, and `null` when the photo file is missing too.
+ * Resolves `thumbnailUri`, and creates that file from `photoUri` if it is missing. Returns the URI
+ * of the photo itself when that fails, and `null` when the photo file is missing too.
  */
-export async function resolveThumbnail(
+export async function resolveThumbnailFile(
   context: CommandContext,
-  fileName: string,
+  photoUri: string,
+  thumbnailUri: string,
   signal?: AbortSignal,
 ): Promise<string | null> {
   const { fileStore } = context;
-  const photoUri = fileStore.getFileUri('photos', fileName);
-  const thumbnailUri = fileStore.getFileUri('thumbnails', fileName);
 
   async function createThumbnail(): Promise<void> {
     if (signal?.aborted) return;
@@ -32,4 +31,15 @@ export async function resolveThumbnail(
   if (existingUri !== null) return existingUri;
   await enqueueEncoding(createThumbnail).catch(reportError);
   return (await fileStore.resolveImageUri(thumbnailUri)) ?? fileStore.resolveImageUri(photoUri);
+}
+
+/** Resolves the thumbnail of a stored photo. */
+export function resolveThumbnail(
+  context: CommandContext,
+  fileName: string,
+  signal?: AbortSignal,
+): Promise<string | null> {
+  const photoUri = context.fileStore.getFileUri('photos', fileName);
+  const thumbnailUri = context.fileStore.getFileUri('thumbnails', fileName);
+  return resolveThumbnailFile(context, photoUri, thumbnailUri, signal);
 }

@@ -13,8 +13,8 @@ import type { SitterSheet, Trip } from '../trip/trip';
 export type Appearance = 'system' | 'light' | 'dark';
 type PlantLayout = 'list' | 'gallery';
 
-/** Where picked photos go: to a saved plant, or into an open plant form. */
-export type PhotoTarget = { plantId: string } | { draft: PlantDraft };
+/** Where picked photos go: to a saved plant, into an open plant form, or to Sort photos. */
+export type PhotoTarget = { plantId: string } | { draft: PlantDraft } | { isSorting: true };
 
 export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   reminderHour: number;
