@@ -1,14 +1,50 @@
-import { screen } from '@testing-library/react-native';
-import { createPlantFixture } from '../fixtures/recordFixtures';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createFollowUpFixture, createPlantFixture } from '../fixtures/recordFixtures';
 import { renderApp, restartApp } from '../helpers/renderApp';
-import { enterText } from '../helpers/userActions';
+import { enterText, pressButton } from '../helpers/userActions';
 
-it('keeps the list usable when the follow-up query fails', async () => {
-  const app = await renderApp({ plants: [createPlantFixture({ name: 'Agave titanota' })] });
-  await app.executeSql('DROP TABLE follow_ups');
-  await restartApp(app);
+describe('when the follow-up query fails', () => {
+  const plant = createPlantFixture({
+    name: 'Agave titanota',
+    reminderEnabled: true,
+    nextWateringDate: '2027-07-12',
+  });
 
-  await enterText('Search', 'Agave titanota');
+  async function renderFailingApp(dueDate = '2027-07-10') {
+    const followUps = [createFollowUpFixture(plant, { dueDate })];
+    const app = await renderApp({ plants: [plant], followUps });
+    await waitFor(() => expect(app.services.reminders.scheduled).not.toEqual([]));
+    await app.executeSql('ALTER TABLE follow_ups RENAME TO renamed_follow_ups');
+    app.services.reminders.simulateForceStop();
+    return restartApp(app);
+  }
 
-  expect(await screen.findByText('You already own this')).toBeOnTheScreen();
+  it('keeps the list usable', async () => {
+    await renderFailingApp();
+
+    await enterText('Search', 'Agave titanota');
+
+    expect(await screen.findByText('You already own this')).toBeOnTheScreen();
+  });
+
+  it('offers a retry that loads the section', async () => {
+    const app = await renderFailingApp();
+    await screen.findByText('Could not load follow-ups');
+    await app.executeSql('ALTER TABLE renamed_follow_ups RENAME TO follow_ups');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Treat again')).toBeOnTheScreen();
+  });
+
+  it('reconciles the watering reminders and retains those of the follow-ups', async () => {
+    const { services } = await renderFailingApp('2027-07-15');
+
+    await waitFor(() =>
+      expect(services.reminders.scheduled).toMatchObject([
+        { title: 'Water Agave titanota' },
+        { title: 'Treat again' },
+      ]),
+    );
+  });
 });

@@ -1,12 +1,12 @@
+import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '../../constants/theme';
-import { useDueFollowUpGroups, useFollowUps } from '../../hooks/followUps/useFollowUps';
+import { useDueFollowUpGroups, useHasFollowUpError } from '../../hooks/followUps/useFollowUps';
 import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
 import { useFormatters } from '../../hooks/useFormatters';
-import { QueryFallback } from '../ui/feedback/QueryStates';
 import { SectionHeader } from '../ui/layout/Section';
 import { FollowUpRow } from './FollowUpRow';
 import { PagedRowCard } from './PagedRowCard';
@@ -16,9 +16,15 @@ export function DueFollowUpSection(): ReactElement | null {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const isSelecting = useIsSelecting();
-  const query = useFollowUps();
+  const hasError = useHasFollowUpError();
   const groups = useDueFollowUpGroups();
-  if (query.isError) return <QueryFallback query={query} />;
+  if (hasError) {
+    return (
+      <View style={styles.section}>
+        <FollowUpErrorNotice />
+      </View>
+    );
+  }
   if (groups.length === 0) return null;
   return (
     <View style={styles.section}>

@@ -1,6 +1,7 @@
+import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import type { ReactElement } from 'react';
 
-import { usePlantFollowUpGroups } from '../../hooks/followUps/useFollowUps';
+import { useHasFollowUpError, usePlantFollowUpGroups } from '../../hooks/followUps/useFollowUps';
 import { useToday } from '../../hooks/useToday';
 import { FollowUpRow } from './FollowUpRow';
 import { PagedRowCard } from './PagedRowCard';
@@ -9,6 +10,8 @@ import { PagedRowCard } from './PagedRowCard';
 export function PlantDueFollowUps({ plantId }: { plantId: string }): ReactElement | null {
   const today = useToday();
   const groups = usePlantFollowUpGroups(plantId).filter(({ dueDate }) => dueDate <= today);
+  const hasError = useHasFollowUpError();
+  if (hasError) return <FollowUpErrorNotice />;
   if (groups.length === 0) return null;
   return (
     <PagedRowCard

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reconcileReminders } from '../../utils/commands/care/reconcileReminders';
 import { reportError } from '../../utils/common/reportError';
 import { createTaskQueue } from '../../utils/common/taskQueue';
-import { useFollowUps } from '../followUps/useFollowUps';
+import { useFollowUps, useHasFollowUpError } from '../followUps/useFollowUps';
 import { usePlantsQuery } from '../plants/usePlants';
 import { useSettings } from '../settings/useSettings';
 import { useCommandContext } from '../useCommandContext';
@@ -20,7 +20,8 @@ export function useReminderSync(): void {
   const context = useCommandContext();
   const { t } = useTranslation();
   const plants = usePlantsQuery().data;
-  const followUps = useFollowUps().data;
+  const followUps = useFollowUps().data ?? null;
+  const hasFollowUpError = useHasFollowUpError();
   const settings = useSettings();
   const today = useToday();
   const [{ timeZone }] = useCalendars();
@@ -37,7 +38,7 @@ export function useReminderSync(): void {
   useEffect(() => {
     let isSuperseded = false;
     enqueueTask(async () => {
-      if (isSuperseded || !plants || !followUps) return;
+      if (isSuperseded || !plants || (!followUps && !hasFollowUpError)) return;
       await reconcileReminders(context, {
         plants,
         followUps,
@@ -55,6 +56,7 @@ export function useReminderSync(): void {
     enqueueTask,
     plants,
     followUps,
+    hasFollowUpError,
     settings,
     t,
     today,

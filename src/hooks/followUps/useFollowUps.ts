@@ -16,6 +16,12 @@ export function useFollowUps(): UseQueryResult<FollowUp[]> {
   return useDatabaseQuery(QUERY_KEYS.followUps, selectFollowUps);
 }
 
+/** Stays true during a retry, which resets the status of a query without data to `pending`. */
+export function useHasFollowUpError(): boolean {
+  const { isError, isPending, isFetched } = useFollowUps();
+  return isError || (isPending && isFetched);
+}
+
 export function usePlantFollowUpGroups(plantId: string): FollowUpGroup[] {
   const followUps = useFollowUps().data;
   return useMemo(

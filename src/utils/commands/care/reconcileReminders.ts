@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Reminder } from '../../domain/care/reminder';
-import { calculateReminderSchedule } from '../../domain/care/reminderSchedule';
+import { calculateReminderSchedule, isFollowUpReminder } from '../../domain/care/reminderSchedule';
 import type { FollowUp } from '../../domain/followUps/followUp';
 import type { Plant } from '../../domain/plants/plant';
 import type { Settings } from '../../domain/settings/settings';
@@ -9,7 +9,8 @@ import type { CommandContext } from '../CommandContext';
 
 interface ReconcileRemindersInput {
   plants: Plant[];
-  followUps: FollowUp[];
+  /** `null` when they cannot be read. Their pending notifications then remain. */
+  followUps: FollowUp[] | null;
   settings: Settings;
   t: TFunction;
   /** Schedules every reminder again: after a force-stop, Android lists requests with no alarm. */
@@ -26,15 +27,19 @@ export async function reconcileReminders(
   { plants, followUps, settings, t, isColdStart }: ReconcileRemindersInput,
 ): Promise<void> {
   const isGranted = (await reminders.permission()) === 'granted';
-  const expectedReminders = calculateReminderSchedule({
-    plants: isGranted ? plants : [],
-    followUps: isGranted ? followUps : [],
+  const pendingReminders = await reminders.listScheduled();
+  const scheduleInput = {
+    plants,
+    followUps: followUps ?? [],
     settings,
     now: clock.getNow(),
     timeZone: clock.getTimeZone(),
     texts: createReminderTexts(t),
-  });
-  const pendingReminders = await reminders.listScheduled();
+  };
+  const retainedReminders = followUps ? undefined : pendingReminders.filter(isFollowUpReminder);
+  const expectedReminders = isGranted
+    ? calculateReminderSchedule(scheduleInput, retainedReminders)
+    : [];
 
   // Cancelling first keeps the pending count below the limit of iOS.
   const expectedIds = new Set(expectedReminders.map(({ id }) => id));

@@ -10,6 +10,8 @@ import type { Settings } from '../settings/settings';
 import { createPlantReminder, type Reminder } from './reminder';
 import { getPlannedWateringDate, groupPlantsByWateringDate } from './watering';
 
+const FOLLOW_UP_ID_PREFIX = 'follow-ups-';
+
 export interface ReminderTexts {
   getPlantTitle: (name: string) => string;
   getSummaryTitle: (plantCount: number) => string;
@@ -147,7 +149,7 @@ function listFollowUpReminders(input: ScheduleInput): Reminder[] {
     const plantIds = new Set(groups.flatMap((group) => group.plantIds));
     const plants = [...plantIds].flatMap((plantId) => plantsById.get(plantId) ?? []);
     return {
-      id: `follow-ups-${date}`,
+      id: FOLLOW_UP_ID_PREFIX + date,
       plantId: null,
       ...input.texts.getFollowUpContent(groups, plants),
       fireAt: getFireTime(date, input),
@@ -155,9 +157,15 @@ function listFollowUpReminders(input: ScheduleInput): Reminder[] {
   });
 }
 
+export function isFollowUpReminder({ id }: Reminder): boolean {
+  return id.startsWith(FOLLOW_UP_ID_PREFIX);
+}
+
 /** Returns the notifications that should be pending, the soonest first. */
-export function calculateReminderSchedule(input: ScheduleInput): Reminder[] {
-  const followUpReminders = listFollowUpReminders(input);
+export function calculateReminderSchedule(
+  input: ScheduleInput,
+  followUpReminders = listFollowUpReminders(input),
+): Reminder[] {
   return listWateringReminders(input, MAX_PENDING_REMINDERS - followUpReminders.length)
     .concat(followUpReminders)
     .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
