@@ -8,7 +8,7 @@ import {
   describeSkippedPlants,
 } from '../utils/localization/changeTexts';
 import { endSelection } from './stores/useSelectionStore';
-import { useToast } from './ui/useToast';
+import { type ToastProps, useToast } from './ui/useToast';
 import { type Mutation, useCommand } from './useCommand';
 import { useFormatters } from './useFormatters';
 
@@ -18,7 +18,7 @@ interface UndoInput {
   record: UndoRecord;
 }
 
-interface UndoOfferOptions {
+interface UndoOfferOptions extends Pick<ToastProps, 'extraAction'> {
   /** Further lines of the message. */
   details?: string[];
   isWarning?: boolean;
@@ -42,10 +42,13 @@ export function useUndoOffer(): (
 ) => void {
   const { showMessage, showWarning } = useToast();
   const undo = useUndoChange();
-  return (action, record, { details = [], isWarning = false } = {}) => {
+  return (action, record, { details = [], isWarning = false, extraAction } = {}) => {
     endSelection();
     const showToast = isWarning ? showWarning : showMessage;
-    showToast([action, ...details].join('\n'), { onUndo: () => undo.mutate({ action, record }) });
+    showToast([action, ...details].join('\n'), {
+      extraAction,
+      onUndo: () => undo.mutate({ action, record }),
+    });
   };
 }
 
@@ -55,13 +58,13 @@ export function useUndoOffer(): (
  */
 export function useChangeFeedback(
   kind: ChangeKind,
-): (result: ChangeResult, warning?: string) => void {
+): (result: ChangeResult, options?: UndoOfferOptions) => void {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { showWarning } = useToast();
   const offerUndo = useUndoOffer();
-  return (result, warning) => {
-    const details = describeSkippedPlants(result, t).concat(warning ?? []);
+  return (result, options) => {
+    const details = describeSkippedPlants(result, t).concat(options?.details ?? []);
     const followUpDate = findNextFollowUpDate(result);
     if (followUpDate !== null) {
       details.unshift(t('followUps.next', { date: formatDate(followUpDate, 'dayMonth') }));
@@ -70,7 +73,7 @@ export function useChangeFeedback(
       showWarning([t('bulk.nothingChanged'), ...details].join('\n'));
     } else {
       const action = describeChange(kind, result.changedPlants, t);
-      offerUndo(action, result, { details, isWarning: warning !== undefined });
+      offerUndo(action, result, { ...options, details });
     }
   };
 }

@@ -128,6 +128,18 @@ describe('a due row', () => {
     expect(await countRows(app, 'care_logs')).toBe(0);
   });
 
+  it('offers Keep dry after Done on a repotting', async () => {
+    const plant = { ...agave, nextWateringDate: '2027-07-12' };
+    const followUp = createFollowUpFixture(plant, { type: 'repotting' });
+    const app = await renderApp({ plants: [plant], followUps: [followUp] });
+
+    await pressButton('Done: Repot again · Agave');
+    await pressButton('Keep dry for 10 days');
+
+    await screen.findByText(/No watering is due before 20 Jul/);
+    await waitForRows(app, 'SELECT next_watering_date FROM plants', [['2027-07-20']]);
+  });
+
   it('moves to another day', async () => {
     const app = await renderApp({ plants, followUps });
 

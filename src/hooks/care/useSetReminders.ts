@@ -15,7 +15,8 @@ export function useSetReminders(): (plantIds: string[], isEnabled: boolean) => P
   const { mutate } = useCommand((context, input: ReminderEdit) => editPlants(context, input), {
     writes: 'collection',
     getChangedPlantIds,
-    onSuccess: (result, { warning }) => showFeedback(result, warning),
+    onSuccess: (result, { warning }) =>
+      showFeedback(result, warning ? { details: [warning], isWarning: true } : undefined),
   });
   return async (plantIds, isEnabled) => {
     const permission = isEnabled ? await resolvePermission() : 'granted';

@@ -1,3 +1,6 @@
+import { useToday } from '../useToday';
+import { getDryPeriodEndDate, KEEP_DRY_DAY_COUNT } from '../../utils/domain/care/keepDry';
+import { addDryPeriod, type AddDryPeriodInput } from '../../utils/commands/care/keepPlantsDry';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -13,12 +16,42 @@ import { type Mutation, useCommand } from '../useCommand';
 import { useFormatters } from '../useFormatters';
 import { useChangeFeedback, useUndoOffer } from '../useUndo';
 
-export function useCompleteFollowUps(): Mutation<FollowUpGroup, ChangeResult> {
+function useAddDryPeriod(): Mutation<AddDryPeriodInput, ChangeResult> {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const showFeedback = useChangeFeedback('log');
+  return useCommand(addDryPeriod, {
+    writes: 'collection',
+    getChangedPlantIds,
+    onSuccess: (result, { untilDate }) =>
+      showFeedback(result, {
+        details: [t('careLog.keepDryUntil', { date: formatDate(untilDate, 'dayMonth') })],
+      }),
+  });
+}
+
+/** After a repotting, the feedback offers Keep dry, as the log form does. */
+export function useCompleteFollowUps(): Mutation<FollowUpGroup, ChangeResult> {
+  const { t } = useTranslation();
+  const today = useToday();
+  const showFeedback = useChangeFeedback('log');
+  const dryPeriod = useAddDryPeriod();
+
+  function reportCompletion(result: ChangeResult, { type }: FollowUpGroup): void {
+    const untilDate = getDryPeriodEndDate({ type, date: today }, today);
+    if (untilDate === null) return showFeedback(result);
+    showFeedback(result, {
+      extraAction: {
+        label: t('careLog.keepDry', { count: KEEP_DRY_DAY_COUNT }),
+        onPress: () => dryPeriod.mutate({ repotting: result, untilDate }),
+      },
+    });
+  }
+
   return useCommand(completeFollowUps, {
     writes: 'collection',
     getChangedPlantIds,
-    onSuccess: (result) => showFeedback(result),
+    onSuccess: reportCompletion,
   });
 }
 

@@ -8,6 +8,8 @@ import { useUpgradeSheetStore } from '../stores/useUpgradeSheetStore';
 
 export interface ToastProps {
   onUndo?: () => void;
+  /** An optional next step, offered beside Undo. */
+  extraAction?: { label: string; onPress: () => void };
 }
 
 /** In a `message` of several lines, the first is the title and the others are details. */

@@ -27,7 +27,8 @@ function ToastMessage({
 }: ToastConfigParams<ToastProps>): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isCompactLayout = useIsCompactLayout();
+  const { onUndo, extraAction } = props;
+  const hasActionRow = useIsCompactLayout() || extraAction !== undefined;
   const isStacked = useIsStackedLayout();
   const isError = type === 'error';
   const [title, ...details] = text1.split('\n');
@@ -35,7 +36,7 @@ function ToastMessage({
   if (!isVisible) return null;
   return (
     <View style={styles.area}>
-      <View style={[styles.toast, isCompactLayout && styles.compactToast]}>
+      <View style={[styles.toast, hasActionRow && styles.columnToast]}>
         <View style={styles.message}>
           {!isStacked && (
             <Icon
@@ -57,13 +58,11 @@ function ToastMessage({
             ))}
           </Text>
         </View>
-        {props.onUndo && (
-          <Button
-            variant="text"
-            label={t('common.undo')}
-            onPress={props.onUndo}
-            style={isCompactLayout && styles.compactAction}
-          />
+        {onUndo && (
+          <View style={hasActionRow && styles.actionRow}>
+            {extraAction && <Button variant="text" {...extraAction} />}
+            <Button variant="text" label={t('common.undo')} onPress={onUndo} />
+          </View>
         )}
       </View>
     </View>
@@ -116,7 +115,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
-  compactToast: { flexDirection: 'column', alignItems: 'stretch' },
+  columnToast: { flexDirection: 'column', alignItems: 'stretch' },
   message: {
     flexDirection: 'row',
     flexShrink: 1,
@@ -125,5 +124,11 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 50,
     paddingVertical: 10,
   },
-  compactAction: { alignSelf: 'flex-end', marginTop: -10 },
+  actionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 20,
+    marginTop: -10,
+  },
 }));

@@ -1,3 +1,5 @@
+import { selectCareLogs } from '../../database/queries/careLogQueries';
+import { addDryPeriod } from './keepPlantsDry';
 import { createWateredPlant } from '../../../../test/fixtures/createWateredPlant';
 import { createFollowUpFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
 import { selectFollowUps } from '../../database/queries/followUpQueries';
@@ -74,4 +76,19 @@ it('restores the watering date on undo', async () => {
   );
 
   expect(await readPlant()).toEqual(expectedPlant);
+});
+
+it('undoes the repotting together with a dry period that was added after it', async () => {
+  const { context, plantIds, readPlant } = await createWateredPlant({
+    nextWateringDate: '2027-07-12',
+  });
+  const repotting = await logCare(context, { plantIds, fields: REPOTTING });
+
+  await undoChange(context, await addDryPeriod(context, { repotting, untilDate: '2027-07-20' }));
+
+  const careLogs = await context.database.runRead((session) =>
+    selectCareLogs(session, plantIds[0]),
+  );
+  expect(careLogs.map(({ type }) => type)).toEqual(['watering']);
+  expect((await readPlant()).nextWateringDate).toBe('2027-07-12');
 });

@@ -1,11 +1,19 @@
+import type { ChangeResult } from '../../domain/changeResult';
 import { selectFollowUpsOfType } from '../../database/queries/followUpQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { getPlannedWateringDate } from '../../domain/care/watering';
 import type { Plant } from '../../domain/plants/plant';
 import { mergeUndoRecords, type UndoRecord } from '../../domain/undo';
-import type { CollectionTransaction } from '../changeCollection';
+import { changeCollection, type CollectionTransaction } from '../changeCollection';
+import type { CommandContext } from '../CommandContext';
 import { saveFollowUpChange } from '../followUps/saveFollowUpChange';
 import { saveSnoozes } from './snoozePlants';
+
+export interface AddDryPeriodInput {
+  /** The result of the write that logged the repotting. */
+  repotting: ChangeResult;
+  untilDate: CalendarDate;
+}
 
 /**
  * Postpones each planned watering and each watering follow-up that precedes `untilDate`. A plant
@@ -28,4 +36,15 @@ export async function keepPlantsDry(
     await saveSnoozes(transaction, { plantIds: scheduledPlantIds, target: { untilDate } }),
     await saveFollowUpChange(session, { removed, added }),
   ]);
+}
+
+/** Keeps the plants of the preceding write dry. The result undoes both writes. */
+export function addDryPeriod(
+  context: CommandContext,
+  { repotting, untilDate }: AddDryPeriodInput,
+): Promise<ChangeResult> {
+  return changeCollection(context, async (transaction) => {
+    const undoRecord = await keepPlantsDry(transaction, repotting.changedPlants, untilDate);
+    return { ...repotting, ...mergeUndoRecords([repotting, undoRecord]) };
+  });
 }
