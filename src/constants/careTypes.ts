@@ -15,6 +15,9 @@ export const CARE_TYPES = [
   'propagation',
 ] as const;
 
+/** The types of which one log can apply to several plants. A size belongs to one. */
+export const MULTI_PLANT_CARE_TYPES = CARE_TYPES.filter((type) => type !== 'measurement');
+
 export const CARE_TYPE_ICONS = {
   watering: 'water',
   repotting: 'shovel',
@@ -37,7 +40,7 @@ export const CARE_TYPE_TONES = {
   leaf_propagation: 'primary',
   other: 'neutral',
   flowering: 'flower',
-  measurement: 'primary',
+  measurement: 'neutral',
   pollination: 'flower',
   propagation: 'primary',
 } as const;

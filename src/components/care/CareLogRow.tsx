@@ -1,3 +1,7 @@
+import { useLogDescription } from '../../hooks/care/useLogDescription';
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
+import { PhotoImage } from '../shared/PhotoImage';
+import type { Photo } from '../../utils/domain/photos/photo';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +35,7 @@ function CareRowContent({ type, title, date, description }: CareRowContentProps)
         iconColor={type}
         size={isCompactLayout ? 32 : 44}
       />
-      <View style={styles.texts}>
+      <View style={styles.fill}>
         <View style={styles.titleLine}>
           <Text variant="button">{title}</Text>
           {date !== undefined && (
@@ -50,29 +54,74 @@ function CareRowContent({ type, title, date, description }: CareRowContentProps)
   );
 }
 
-export const CareLogRow = memo(function CareLogRow({
-  careLog,
-}: {
-  careLog: CareLog;
-}): ReactElement {
+function LogPhoto({ photo }: { photo: Photo }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
-  const { plantId, type, date, note } = careLog;
-  const title = t(`careDone.${type}`);
   return (
     <Touchable
-      aria-label={joinDetails([title, formatDate(date), note])}
-      onPress={() => navigation.navigate('CareLogForm', { plantIds: [plantId], careLog })}
-      style={styles.row}
+      aria-label={t('photos.takenOn', { date: formatDate(photo.takenAt) })}
+      onPress={() =>
+        navigation.navigate('PhotoViewer', { plantId: photo.plantId, photoId: photo.id })
+      }
+      style={styles.photo}
     >
-      <CareRowContent
-        type={type}
-        title={title}
-        date={formatDate(date, 'dayMonthOnly')}
-        description={note}
-      />
+      <PhotoImage fileName={photo.fileName} />
     </Touchable>
+  );
+}
+
+interface CareLogRowProps {
+  careLog: CareLog;
+  /** The plant's photo of the log's day. */
+  photo: Photo | undefined;
+}
+
+/** The photo stands before the date or, in a compact layout, below the text. */
+export const CareLogRow = memo(function CareLogRow({
+  careLog,
+  photo,
+}: CareLogRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const navigation = useNavigation();
+  const isCompactLayout = useIsCompactLayout();
+  const description = useLogDescription(careLog);
+  const { plantId, type, date } = careLog;
+  const title = t(`careDone.${type}`);
+  const dateText = formatDate(date, 'dayMonthOnly');
+  const hasInlinePhoto = photo !== undefined && !isCompactLayout;
+  const attachmentStyle = [styles.attachment, isCompactLayout && styles.compactAttachment];
+  return (
+    <>
+      <View style={styles.line}>
+        <Touchable
+          aria-label={joinDetails([title, formatDate(date), description])}
+          onPress={() => navigation.navigate('CareLogForm', { plantIds: [plantId], careLog })}
+          style={[styles.row, styles.fill]}
+        >
+          <CareRowContent
+            type={type}
+            title={title}
+            date={hasInlinePhoto ? undefined : dateText}
+            description={description}
+          />
+        </Touchable>
+        {hasInlinePhoto && (
+          <>
+            <LogPhoto photo={photo} />
+            <Text aria-hidden variant="callout" color="textSecondary" style={styles.trailingDate}>
+              {dateText}
+            </Text>
+          </>
+        )}
+      </View>
+      {photo && isCompactLayout && (
+        <View style={attachmentStyle}>
+          <LogPhoto photo={photo} />
+        </View>
+      )}
+    </>
   );
 });
 
@@ -108,7 +157,19 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  photo: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: 10, overflow: 'hidden' },
+  trailingDate: { marginHorizontal: 12 },
+  // The left padding aligns an attachment with the row's text.
+  attachment: {
+    flexDirection: 'row',
+    marginTop: -4,
+    paddingLeft: 68,
+    paddingRight: 12,
+    paddingBottom: 8,
+  },
+  compactAttachment: { paddingLeft: 56 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,3 +1,5 @@
+import { requiresLogForm } from '../../utils/domain/followUps/followUp';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +31,7 @@ export function FollowUpRow({
   isDisabled = false,
 }: FollowUpRowProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
   const completeFollowUps = useCompleteFollowUps();
@@ -39,6 +42,15 @@ export function FollowUpRow({
     ? joinDetails([overdueText ? null : dateText, intervalText, note])
     : joinDetails([plantsText, note]);
   const label = joinDetails([title, overdueText, details]);
+
+  /** Each plant has its own values, so the form covers the first and the row keeps the others. */
+  function openLogForm(): void {
+    navigation.navigate('CareLogForm', {
+      plantIds: group.plantIds.slice(0, 1),
+      followUpIds: group.followUps.map(({ id }) => id),
+      values: { type, note },
+    });
+  }
 
   return (
     <View style={!isStacked && styles.row}>
@@ -76,7 +88,7 @@ export function FollowUpRow({
         label={t('followUps.done')}
         accessibilityLabel={t('followUps.doneLabel', { task: label })}
         isDisabled={isDisabled || completeFollowUps.isPending}
-        onPress={() => completeFollowUps.mutate(group)}
+        onPress={requiresLogForm(type) ? openLogForm : () => completeFollowUps.mutate(group)}
         style={[styles.button, isStacked && styles.stackedButton]}
       />
       {isSheetOpen && (

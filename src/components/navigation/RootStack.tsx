@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { CareLogFormScreen } from '../care/CareLogFormScreen';
+import { CareLogFormScreen } from '../care/logForm/CareLogFormScreen';
 import { GenusWateringScreen } from '../care/genusWatering/GenusWateringScreen';
 import { ExportScreen } from '../importExport/archive/ExportScreen';
 import { ImportArchiveScreen } from '../importExport/archive/ImportArchiveScreen';

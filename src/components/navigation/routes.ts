@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { CareLog } from '../../utils/domain/care/careLog';
+import type { CareLogDraft } from '../../utils/domain/care/careLogForm';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import type { PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
@@ -40,8 +40,7 @@ export type RootStackParams = {
   PlantPicker: undefined;
   /** `status` is the initial choice of the `status` kind. */
   BulkEdit: { plantIds: string[]; kind: BulkEditKind; status?: PlantStatus };
-  /** With `careLog`, edits that log; otherwise adds one to each plant. */
-  CareLogForm: { plantIds: string[]; careLog?: CareLog };
+  CareLogForm: CareLogDraft;
   PhotoViewer: { plantId: string; photoId: string };
   Compare: { plantId: string };
   /** Without parameters, offers to choose the photos. */

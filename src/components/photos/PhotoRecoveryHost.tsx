@@ -24,6 +24,16 @@ export function PhotoRecoveryHost(): null {
       if (photos.length > 0) addPhotos(target.plantId, photos);
       return;
     }
+    if ('logDraft' in target) {
+      const { logDraft } = target;
+      const [plantId] = logDraft.plantIds;
+      if (plantId) navigation.navigate('PlantDetail', { plantId });
+      navigation.navigate('CareLogForm', {
+        ...logDraft,
+        photos: [...(logDraft.photos ?? []), ...photos],
+      });
+      return;
+    }
     const { draft } = target;
     if (draft.plantId) navigation.navigate('PlantDetail', { plantId: draft.plantId });
     navigation.navigate('PlantForm', { ...draft, photos: [...(draft.photos ?? []), ...photos] });

@@ -1,3 +1,4 @@
+import { getLengthUnit } from '../../utils/domain/growth/length';
 import { useCalendars, useLocales } from 'expo-localization';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -20,13 +21,18 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactElem
   const deviceTags = deviceLocales.map(({ languageTag }) => languageTag);
   const { language, locale } = resolveLocale(deviceTags, useSettings().language);
   const decimalSeparator = deviceLocales[0].decimalSeparator === ',' ? ',' : '.';
+  const lengthUnit = getLengthUnit(deviceLocales[0]);
   const firstWeekday = (calendar.firstWeekday ?? MONDAY) - 1;
   const uses24HourClock = calendar.uses24hourClock;
 
   const i18n = useMemo(() => createI18n(language), [language]);
   const formatters = useMemo(
-    () => createFormatters({ locale, decimalSeparator, firstWeekday, uses24HourClock }, today),
-    [locale, decimalSeparator, firstWeekday, uses24HourClock, today],
+    () =>
+      createFormatters(
+        { locale, decimalSeparator, lengthUnit, firstWeekday, uses24HourClock },
+        today,
+      ),
+    [locale, decimalSeparator, lengthUnit, firstWeekday, uses24HourClock, today],
   );
 
   return (

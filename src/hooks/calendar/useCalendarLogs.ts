@@ -1,3 +1,5 @@
+import type { CareType } from '../../utils/domain/care/careLog';
+import { BASIC_CARE_TYPES, CARE_TYPES } from '../../constants/careTypes';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
@@ -5,6 +7,7 @@ import {
   type CareLogCriteria,
   selectCareLogsOnDate,
   selectCareTypesByDate,
+  selectLoggedCareTypes,
 } from '../../utils/database/queries/calendarQueries';
 import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import type { ResolvedCalendarFilter } from '../../utils/domain/calendar/calendarFilter';
@@ -43,4 +46,14 @@ export function useCareLogsOnDate(
   return useDatabaseQuery([...QUERY_KEYS.careLogs, 'date', date, criteria], (session) =>
     selectCareLogsOnDate(session, date, criteria),
   );
+}
+
+/** Returns the basic care types, and each other type once it has a log. */
+export function useFilterableCareTypes(): CareType[] {
+  const { data: loggedTypes = [] } = useDatabaseQuery(
+    [...QUERY_KEYS.careLogs, 'types'],
+    selectLoggedCareTypes,
+  );
+  const types = new Set([...BASIC_CARE_TYPES, ...loggedTypes]);
+  return CARE_TYPES.filter((type) => types.has(type));
 }

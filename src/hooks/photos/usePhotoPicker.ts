@@ -47,7 +47,7 @@ export function usePhotoRecovery(onRecovered: (recoveredPick: RecoveredPick) => 
   }, [arePlantsLoaded, loadQueue]);
 }
 
-interface PickedPhotos {
+export interface PickedPhotos {
   photos: PickedPhoto[];
   appendPhotos: (photos: PickedPhoto[]) => void;
   discardPhotos: () => void;

@@ -1,3 +1,4 @@
+import type { LengthUnit } from '../domain/growth/length';
 import { type CalendarDate, countDaysBetween, getDateParts } from '../domain/calendar/calendarDate';
 import type { TimeOfDay } from '../domain/calendar/timeZone';
 
@@ -20,6 +21,7 @@ const DATE_STYLES = {
   shortMonthYear: { month: 'short', year: 'numeric' },
   month: { month: 'long' },
   shortMonth: { month: 'short' },
+  narrowMonth: { month: 'narrow' },
   narrowWeekday: { weekday: 'narrow' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -36,6 +38,7 @@ const MAX_DAY_COUNT_WITHOUT_YEAR = 182;
 interface LocalePreferences {
   locale: string;
   decimalSeparator: string;
+  lengthUnit: LengthUnit;
   /** 0 (Sunday) to 6. */
   firstWeekday: number;
   /** `null` leaves the choice to `locale`. */
@@ -49,7 +52,7 @@ export interface Formatters extends LocalePreferences {
   /** A whole date that is short enough for a thumbnail. */
   formatDateStamp: (date: CalendarDate) => string;
   /** `month` is 1 (January) to 12. */
-  formatMonthName: (month: number, style: 'month' | 'shortMonth') => string;
+  formatMonthName: (month: number, style: 'month' | 'shortMonth' | 'narrowMonth') => string;
   formatTime: (time: TimeOfDay) => string;
   formatNumber: (value: number) => string;
   /** `priceAmount` is in hundredths. */

@@ -1,3 +1,4 @@
+import { useLogDescription } from '../../../hooks/care/useLogDescription';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverdueText } from '../../../hooks/calendar/useOverdueText';
@@ -16,7 +17,8 @@ export const PlantEntryRow = memo(function PlantEntryRow({
   const { t } = useTranslation();
   const { describeAccessionNumber } = usePlantFormatters();
   const overdueText = useOverdueText(entry);
-  const { kind, plant, note } = entry;
+  const { kind, plant, careLog } = entry;
+  const description = useLogDescription(careLog);
   return (
     <PlantLinkRow
       isCompact
@@ -26,7 +28,7 @@ export const PlantEntryRow = memo(function PlantEntryRow({
           {overdueText ?? getKindLabel(kind, t)}
         </Text>
       }
-      details={note ?? joinDetails([describeAccessionNumber(plant), plant.location])}
+      details={description ?? joinDetails([describeAccessionNumber(plant), plant.location])}
     />
   );
 });

@@ -1,3 +1,4 @@
+import { useLogDescription } from '../../../hooks/care/useLogDescription';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,8 @@ export function SingleEntryRow({ entry }: { entry: SingleEntry }): ReactElement 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const overdueText = useOverdueText(entry);
-  const { kind, plant, note } = entry;
+  const { kind, plant, careLog } = entry;
+  const description = useLogDescription(careLog);
   return (
     <Touchable onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}>
       <KindSummary
@@ -29,9 +31,9 @@ export function SingleEntryRow({ entry }: { entry: SingleEntry }): ReactElement 
             {overdueText}
           </Text>
         )}
-        {note !== null && (
+        {description !== null && (
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {note}
+            {description}
           </Text>
         )}
       </KindSummary>

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageStyle } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { RADII } from '../../../constants/theme';
@@ -8,10 +8,23 @@ import type { PickedPhoto } from '../../../utils/domain/photos/photo';
 
 const MAX_PREVIEW_COUNT = 3;
 
-function PickedPhotoPreview({ uri }: { uri: string }): ReactElement {
+export function PickedPhotoPreview({
+  uri,
+  style,
+}: {
+  uri: string;
+  style?: ImageStyle;
+}): ReactElement {
   const styles = useStyles();
   const imageUri = useImageUri(uri).data;
-  return <Image source={imageUri} cachePolicy="none" enforceEarlyResizing style={styles.preview} />;
+  return (
+    <Image
+      source={imageUri}
+      cachePolicy="none"
+      enforceEarlyResizing
+      style={[styles.preview, style]}
+    />
+  );
 }
 
 /** Previews the first of `photos`. */

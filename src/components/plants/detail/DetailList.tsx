@@ -1,3 +1,5 @@
+import { usePhotosByDate } from '../../../hooks/photos/usePhotosByDate';
+import { GrowthCard } from '../../care/growth/GrowthCard';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +23,7 @@ import { Text } from '../../ui/Text';
 import {
   createCareLogItems,
   createFollowUpItems,
+  createGrowthItems,
   createPhotoItems,
   type DetailItem,
 } from './detailItems';
@@ -50,6 +53,7 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
   const followUpGroups = usePlantFollowUpGroups(plant.id);
   const columnCount = usePhotoColumnCount();
   const photosQuery = usePhotos(plant.id);
+  const photosByDate = usePhotosByDate(plant.id);
   const careLogsQuery = useCareLogs(plant.id);
   const [expandedRunIds, setExpandedRunIds] = useState(new Set<string>());
   const items = useMemo(() => {
@@ -57,13 +61,16 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
     if (tab !== 'careLog' || !careLogsQuery.data) return [];
     const upcomingGroups = followUpGroups.filter(({ dueDate }) => dueDate > today);
     return [
+      ...createGrowthItems(careLogsQuery.data),
       ...createFollowUpItems(upcomingGroups, t('followUps.upcoming')),
       ...createCareLogItems(careLogsQuery.data, expandedRunIds),
     ];
   }, [tab, photosQuery.data, careLogsQuery.data, expandedRunIds, followUpGroups, today, t]);
 
   function renderEntry(entry: CareLogEntry): ReactElement {
-    if (!isWateringRun(entry)) return <CareLogRow careLog={entry} />;
+    if (!isWateringRun(entry)) {
+      return <CareLogRow careLog={entry} photo={photosByDate.get(entry.date)} />;
+    }
     const isExpanded = expandedRunIds.has(entry.id);
     return (
       <WateringRunRow
@@ -84,6 +91,8 @@ export function DetailList({ plant, tab, ...listProps }: DetailListProps): React
             columnCount={columnCount}
           />
         );
+      case 'growth':
+        return <GrowthCard {...item.summary} />;
       case 'heading':
         return (
           <Text

@@ -1,3 +1,6 @@
+import { getFloweringMonths } from '../../../utils/domain/growth/flowering';
+import { createGrowthChartData } from '../../../utils/domain/growth/growthSeries';
+import type { GrowthCardProps } from '../../care/growth/GrowthCard';
 import type { CareLog } from '../../../utils/domain/care/careLog';
 import {
   type CareLogEntry,
@@ -10,6 +13,7 @@ import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/Card';
 
 export type DetailItem = { key: string } & (
   | { type: 'photo'; photo: Photo }
+  | { type: 'growth'; summary: GrowthCardProps }
   | { type: 'heading'; text: string }
   | { type: 'followUp'; group: FollowUpGroup; position: SegmentPosition }
   | { type: 'careLogEntry'; entry: CareLogEntry; position: SegmentPosition }
@@ -17,6 +21,14 @@ export type DetailItem = { key: string } & (
 
 export function createPhotoItems(photos: Photo[]): DetailItem[] {
   return photos.map((photo) => ({ type: 'photo', key: photo.id, photo }));
+}
+
+/** Returns the growth card, once it has a chart or a flowering to show. */
+export function createGrowthItems(careLogs: CareLog[]): DetailItem[] {
+  const chartData = createGrowthChartData(careLogs);
+  const floweringMonths = getFloweringMonths(careLogs);
+  if (chartData === null && floweringMonths.size === 0) return [];
+  return [{ type: 'growth', key: 'growth', summary: { chartData, floweringMonths } }];
 }
 
 export function createFollowUpItems(groups: FollowUpGroup[], headingText: string): DetailItem[] {

@@ -10,6 +10,8 @@ import { TextInput, type TextInputProps } from './TextInput';
 interface TextFieldProps extends TextInputProps {
   /** The name of a text value in the surrounding `FormProvider`. */
   name: string;
+  /** A field that is validated again when this one changes. */
+  dependentName?: string;
   /** The field that the return key focuses. */
   nextFieldName?: string;
   label: string;
@@ -25,6 +27,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({
   name,
+  dependentName,
   nextFieldName,
   label,
   labelElement,
@@ -41,7 +44,7 @@ export function TextField({
     field: { ref, value, onChange, onBlur },
     fieldState,
     formState: { defaultValues },
-  } = useController({ name });
+  } = useController({ name, rules: { deps: dependentName } });
   const [isFocused, setIsFocused] = useState(false);
   const viewRef = useRef<View>(null);
   const inputRef = useRef<NativeTextInput>(null);

@@ -1,3 +1,4 @@
+import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import {
   deleteCareLogRows,
   requireCareLog,
@@ -5,10 +6,9 @@ import {
 } from '../../database/queries/careLogQueries';
 import { requirePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import type { CareLog, CareLogFields } from '../../domain/care/careLog';
+import type { CareLog } from '../../domain/care/careLog';
 import { calculateAutoSchedule } from '../../domain/care/watering';
 import type { Plant } from '../../domain/plants/plant';
-import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { completeDueFollowUps } from '../followUps/saveFollowUpChange';
@@ -16,7 +16,7 @@ import { savePlantEdits } from '../plants/savePlantEdits';
 
 export interface EditCareLogInput {
   careLogId: string;
-  fields: CareLogFields;
+  fields: CareLogInput;
 }
 
 /** True when the next watering date follows a watering that was logged under a wrong clock. */
@@ -36,7 +36,7 @@ function isScheduledFromFutureLog(plant: Plant, careLog: CareLog, today: Calenda
 function changeCareLog(
   context: CommandContext,
   careLogId: string,
-  newFields: CareLogFields | null,
+  newFields: CareLogInput | null,
 ): Promise<void> {
   return changeCollection(context, async (transaction) => {
     const { session, settings, today } = transaction;
@@ -45,8 +45,7 @@ function changeCareLog(
     if (newFields === null) {
       await deleteCareLogRows(session, [careLogId]);
     } else {
-      const fields = createCareLogFieldsSchema(today, careLog.date).parse(newFields);
-      await updateCareLog(session, careLogId, fields);
+      await updateCareLog(session, careLogId, parseCareLogInput(newFields, today, careLog));
     }
 
     const plant = await requirePlant(session, careLog.plantId, today);

@@ -1,3 +1,4 @@
+import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
@@ -10,7 +11,6 @@ import { type ChangeResult, partitionPlants, type SkipReason } from '../../domai
 import type { FollowUpRequest } from '../../domain/followUps/followUp';
 import { filterActivePlants, isActiveStatus, type Plant } from '../../domain/plants/plant';
 import { mergeUndoRecords, type PlantPatch, type UndoRecord } from '../../domain/undo';
-import { createCareLogFieldsSchema } from '../../domain/validation';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { createFollowUps } from '../followUps/createFollowUps';
@@ -20,7 +20,9 @@ import { keepPlantsDry } from './keepPlantsDry';
 
 interface CareLogsInput {
   plantIds: string[];
-  fields: CareLogFields;
+  fields: CareLogInput;
+  /** The follow-ups to complete besides the due ones. */
+  followUpIds?: string[];
 }
 
 export interface LogCareInput extends CareLogsInput {
@@ -33,18 +35,10 @@ async function createCareLogs(
   { generateId }: CommandContext,
   { session, now }: CollectionTransaction,
   plants: Plant[],
-  { type, date, note }: CareLogFields,
+  fields: CareLogInput,
 ): Promise<string[]> {
   const careLogs = plants.map(({ id: plantId }) => {
-    return {
-      ...EMPTY_CARE_LOG_DETAILS,
-      id: generateId(),
-      plantId,
-      type,
-      date,
-      note,
-      createdAt: now,
-    };
+    return { ...EMPTY_CARE_LOG_DETAILS, ...fields, id: generateId(), plantId, createdAt: now };
   });
   await insertCareLogs(session, careLogs);
   return careLogs.map(({ id }) => id);
@@ -69,7 +63,7 @@ export async function saveLogsAndSchedules(
   context: CommandContext,
   transaction: CollectionTransaction,
   plants: Plant[],
-  fields: CareLogFields,
+  fields: CareLogInput,
 ): Promise<UndoRecord> {
   const wateredPlants = fields.type === 'watering' ? plants : [];
   return {
@@ -86,13 +80,13 @@ export async function saveCareLogs(
 ): Promise<ChangeResult> {
   const { plantIds } = input;
   const { session, today } = transaction;
-  const fields = createCareLogFieldsSchema(today).parse(input.fields);
+  const fields = parseCareLogInput(input.fields, today);
   const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
     plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive',
   );
   const plants = partition.changedPlants;
   const undoRecord = mergeUndoRecords([
-    await completeDueFollowUps(session, plants, fields),
+    await completeDueFollowUps(session, plants, fields, input.followUpIds),
     await saveLogsAndSchedules(context, transaction, plants, fields),
   ]);
   return { ...partition, ...undoRecord };
@@ -102,7 +96,7 @@ export async function saveCareLogs(
 export function logCare(context: CommandContext, input: LogCareInput): Promise<ChangeResult> {
   return changeCollection(context, async (transaction) => {
     const { session, today } = transaction;
-    const fields = createCareLogFieldsSchema(today).parse(input.fields);
+    const fields = parseCareLogInput(input.fields, today);
     const result = await saveCareLogs(context, transaction, input);
     const plants = filterActivePlants(result.changedPlants);
     const undoRecords: UndoRecord[] = [result];

@@ -1,3 +1,4 @@
+import { parseCareLogInput } from '../../domain/care/careLogInput';
 import type { Session } from '../../database/Database';
 import {
   selectFollowUpsByIds,
@@ -46,6 +47,7 @@ export function completeFollowUps(
   return changeCollection(context, async (transaction) => {
     const { session, today } = transaction;
     const { type, note } = group;
+    const fields = parseCareLogInput({ type, date: today, note }, today);
     const plantIds = listPlantIds(await requireFollowUps(session, group));
     const plants = await selectPlantsByIds(session, plantIds, today);
     const followUps = (await selectFollowUpsOfType(session, plantIds, type))
@@ -53,7 +55,7 @@ export function completeFollowUps(
       .filter(({ dueDate }) => dueDate === group.dueDate || dueDate <= today);
     const undoRecord = mergeUndoRecords([
       await saveCompletions(session, followUps, today),
-      await saveLogsAndSchedules(context, transaction, plants, { type, date: today, note }),
+      await saveLogsAndSchedules(context, transaction, plants, fields),
     ]);
     return { ...undoRecord, changedPlants: plants, skippedCounts: new Map() };
   });

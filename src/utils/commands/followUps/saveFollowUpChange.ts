@@ -29,14 +29,17 @@ export function saveCompletions(
   return saveFollowUpChange(session, { removed: followUps, added });
 }
 
-/** Completes the plants' follow-ups of the log's type that are due on or before its date. */
+/** Completes the plants' follow-ups of the log's type that are due by its date or in `earlyIds`. */
 export async function completeDueFollowUps(
   session: Session,
   plants: Plant[],
   { type, date }: CareLogFields,
+  earlyIds: string[] = [],
 ): Promise<UndoRecord> {
   const plantIds = plants.map(({ id }) => id);
   const followUps = await selectFollowUpsOfType(session, plantIds, type);
-  const dueFollowUps = followUps.filter(({ dueDate }) => dueDate <= date);
+  const dueFollowUps = followUps.filter(
+    ({ id, dueDate }) => dueDate <= date || earlyIds.includes(id),
+  );
   return saveCompletions(session, dueFollowUps, date);
 }

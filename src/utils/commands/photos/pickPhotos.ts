@@ -80,7 +80,7 @@ export async function recoverPickedPhotos(
   const pendingPhotos = await photoPicker.takePendingPhotos();
   const photos = pendingPhotos.length > 0 ? pendingPhotos : capturedPhotos;
   const isCaptureMissing = photos.length === 0 && cameraFiles.length > 0;
-  const hasFormInput = isLaunch && 'draft' in target;
+  const hasFormInput = isLaunch && ('draft' in target || 'logDraft' in target);
   if (photos.length === 0 && !isCaptureMissing && !hasFormInput) return null;
 
   const unusedFiles = cameraFiles.filter((file) => photos.every(({ uri }) => uri !== file.uri));

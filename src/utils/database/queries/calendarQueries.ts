@@ -21,6 +21,9 @@ const DAY_LOG_COLUMNS = {
   plantId: careLogs.plantId,
   type: careLogs.type,
   note: careLogs.note,
+  pollenPlantId: careLogs.pollenPlantId,
+  widthMillimeters: careLogs.widthMillimeters,
+  heightMillimeters: careLogs.heightMillimeters,
 };
 
 function matchLocations(session: Session, locations: (string | null)[]): SQL {
@@ -69,4 +72,9 @@ export async function selectCareLogsOnDate(
     .where(and(eq(careLogs.date, date), matchCriteria(session, criteria)))
     .orderBy(sql`rowid`);
   return mapValuesToRows<DayCareLog>(DAY_LOG_COLUMNS, await query.values());
+}
+
+export async function selectLoggedCareTypes(session: Session): Promise<CareType[]> {
+  const rows = await session.selectDistinct({ type: careLogs.type }).from(careLogs);
+  return rows.map(({ type }) => type);
 }

@@ -1,6 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { CareLog, CareLogFields } from '../../domain/care/careLog';
+import type { CareLog, CareLogDetails, CareLogFields } from '../../domain/care/careLog';
 import { AppError } from '../../domain/errors';
 import { insertRows, isInList } from '../bulkSql';
 import type { Session } from '../Database';
@@ -30,7 +30,7 @@ export function insertCareLogs(session: Session, records: CareLog[]): Promise<vo
 export async function updateCareLog(
   session: Session,
   careLogId: string,
-  fields: CareLogFields,
+  fields: CareLogFields & CareLogDetails,
 ): Promise<void> {
   await session.update(careLogs).set(fields).where(eq(careLogs.id, careLogId));
 }

@@ -13,7 +13,7 @@ export type EntryKind = 'followUp' | 'due' | CareType;
 /** In display order. */
 export const ENTRY_KINDS: EntryKind[] = ['followUp', 'due', ...CARE_TYPES];
 
-export type DayCareLog = Pick<CareLog, 'id' | 'plantId' | 'type' | 'note'>;
+export type DayCareLog = Omit<CareLog, 'date' | 'createdAt'>;
 
 /** Pending waterings and follow-ups by date. Overdue ones are keyed by today. */
 export interface PlannedCare {
@@ -33,7 +33,8 @@ export interface PlantEntry {
   key: string;
   kind: 'due' | CareType;
   plant: Plant;
-  note: string | null;
+  /** `null` for a planned watering. */
+  careLog: DayCareLog | null;
 }
 
 type DayEntry = FollowUpEntry | PlantEntry;
@@ -67,11 +68,12 @@ export function listDayEntries(
     entries.push({ rowType: 'followUp', key: followUpGroup.key, kind: 'followUp', followUpGroup });
   }
   for (const plant of duePlants) {
-    entries.push({ rowType: 'plant', key: plant.id, kind: 'due', plant, note: null });
+    entries.push({ rowType: 'plant', key: plant.id, kind: 'due', plant, careLog: null });
   }
-  for (const { id, plantId, type, note } of careLogs) {
+  for (const careLog of careLogs) {
+    const { id, plantId, type } = careLog;
     const plant = plantsById.get(plantId);
-    if (plant) entries.push({ rowType: 'plant', key: id, kind: type, plant, note });
+    if (plant) entries.push({ rowType: 'plant', key: id, kind: type, plant, careLog });
   }
   return entries;
 }

@@ -28,3 +28,12 @@ export interface CareLog extends CareLogFields, CareLogDetails {
   plantId: string;
   createdAt: Timestamp;
 }
+
+export const DIMENSIONS = ['width', 'height'] as const;
+
+export type Dimension = (typeof DIMENSIONS)[number];
+
+/** In millimetres. */
+export function getSize(details: CareLogDetails, dimension: Dimension): number | null {
+  return details[`${dimension}Millimeters`];
+}

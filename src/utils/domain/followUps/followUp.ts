@@ -19,6 +19,16 @@ export interface FollowUpRequest {
   isRepeating: boolean;
 }
 
+/** A flowering is observed, and cannot be planned. */
+export function canHaveFollowUp(type: CareType): boolean {
+  return type !== 'flowering';
+}
+
+/** True if a log of `type` states what only the user knows: a size, a pollen parent, a flower. */
+export function requiresLogForm(type: CareType): boolean {
+  return type === 'measurement' || type === 'pollination' || type === 'flowering';
+}
+
 export function isFollowUpDateValid(dueDate: CalendarDate, logDate: CalendarDate): boolean {
   const dayCount = countDaysBetween(logDate, dueDate);
   return dayCount >= 1 && dayCount <= MAX_FOLLOW_UP_DAY_COUNT;

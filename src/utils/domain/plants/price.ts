@@ -1,14 +1,8 @@
-const PRICE_PATTERN = /^(?=.*\d)(\d*)(?:[.,](\d{0,2}))?$/;
+import { parseHundredths } from '../../common/parseHundredths';
 
-/**
- * Parses `6.50`, `6,50` or their full-width forms into hundredths. Returns `null` for any other
- * text, including digit grouping, because `1,250` is ambiguous.
- */
+/** A price is stored in hundredths. Returns `null` for text that is not a plain decimal number. */
 export function parsePriceAmount(text: string): number | null {
-  const match = PRICE_PATTERN.exec(text.normalize('NFKC').trim());
-  if (!match) return null;
-  const [, integerDigits = '', fractionDigits = ''] = match;
-  return Number(integerDigits + fractionDigits.padEnd(2, '0'));
+  return parseHundredths(text);
 }
 
 /** 1,234,567.89: every locale groups the digits of this amount. */

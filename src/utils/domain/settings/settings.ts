@@ -1,3 +1,4 @@
+import type { CareLogDraft } from '../care/careLogForm';
 import type { LabelSize } from '../../../constants/labels';
 import type { Language } from '../../../constants/languages';
 import type { PaperSize } from '../../../constants/paper';
@@ -13,8 +14,9 @@ import type { SitterSheet, Trip } from '../trip/trip';
 export type Appearance = 'system' | 'light' | 'dark';
 type PlantLayout = 'list' | 'gallery';
 
-/** Where picked photos go: to a saved plant, into an open plant form, or to Sort photos. */
-export type PhotoTarget = { plantId: string } | { draft: PlantDraft } | { isSorting: true };
+/** Where picked photos go: to a saved plant, into an open form, or to Sort photos. */
+export type PhotoTarget =
+  { plantId: string } | { draft: PlantDraft } | { logDraft: CareLogDraft } | { isSorting: true };
 
 export interface Settings extends SeasonConfig, PlantSort, PlantFilter {
   reminderHour: number;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '../../hooks/useFormatters';
-import { useToday } from '../../hooks/useToday';
-import type { CareLogFormValues } from '../../utils/domain/care/careLogForm';
-import { getDryPeriodEndDate, KEEP_DRY_DAY_COUNT } from '../../utils/domain/care/keepDry';
-import { RowCard } from '../ui/layout/Card';
-import { SwitchRow } from '../ui/layout/ListRow';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { useToday } from '../../../hooks/useToday';
+import type { CareLogFormValues } from '../../../utils/domain/care/careLogForm';
+import { getDryPeriodEndDate, KEEP_DRY_DAY_COUNT } from '../../../utils/domain/care/keepDry';
+import { RowCard } from '../../ui/layout/Card';
+import { SwitchRow } from '../../ui/layout/ListRow';
 
 /** Renders nothing unless the log form holds a recent repotting. */
 export function KeepDryField(): ReactElement | null {
