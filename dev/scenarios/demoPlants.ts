@@ -31,10 +31,7 @@ export const DEMO_PLANTS: DemoPlant[] = [
     intervals: [14, 10, 21, 45],
     ownedDayCount: 820,
     dueInDays: -1,
-    otherCare: [
-      ['repotting', 640, '11 cm clay pot'],
-      ['other', 250, 'First ring of flowers'],
-    ],
+    otherCare: [['repotting', 640, '11 cm clay pot']],
     images: DEMO_IMAGES.mammillaria,
   },
   {
@@ -88,7 +85,7 @@ export const DEMO_PLANTS: DemoPlant[] = [
     intervals: [21, null, 14, null],
     ownedDayCount: 370,
     dueInDays: 11,
-    otherCare: [['other', 95, 'Yellow flower']],
+    otherCare: [],
     images: DEMO_IMAGES.lithops,
   },
   {

@@ -16,6 +16,7 @@ import { createDemoRecords } from './createDemoRecords';
 import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
 import { insertGeneratedCollection, listShelfNames } from './generateCollection';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
+import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
 
 export const SCENARIOS = [
   'demo',
@@ -61,6 +62,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
     });
     await seedDemoPhotos(context, plantId, demoPlant);
   }
+  await seedDemoGrowthRecords(context);
 }
 
 /** The counts include the demo plants and their locations. */
@@ -78,6 +80,7 @@ async function seedLargeCollection(
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
   await seedGeneratedFollowUps(context, plants);
+  await seedGeneratedGrowthRecords(context, plants);
 }
 
 const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {

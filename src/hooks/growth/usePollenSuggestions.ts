@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QUERY_KEYS } from '../../constants/queryKeys';
@@ -23,6 +24,7 @@ export function usePollenSuggestions(
   const { data: flowerings } = useDatabaseQuery(
     [...QUERY_KEYS.careLogs, 'inFlower', date],
     (session) => selectCurrentFlowerings(session, date),
+    { placeholderData: keepPreviousData },
   );
   return useMemo(() => {
     const choices = flowerings?.flatMap((flowering): PlantChoice[] => {

@@ -1,0 +1,67 @@
+import { createMeasurementFixtures } from '../../../../test/fixtures/growthFixtures';
+import { createPlantFixture } from '../../../../test/fixtures/recordFixtures';
+import {
+  applyLogDate,
+  createCareLogFormSchema,
+  createCareLogFormValues,
+  getFollowUpRequest,
+  toCareLogInput,
+} from './careLogForm';
+
+const TODAY = '2027-07-10';
+const FORMAT = { lengthUnit: 'inch', decimalSeparator: '.' };
+
+function createValues(values, careLog?) {
+  return createCareLogFormValues({ careLog, values }, TODAY, FORMAT);
+}
+
+function listErrors(values) {
+  const { error } = createCareLogFormSchema(TODAY).safeParse(createValues(values));
+  return error?.issues.map(({ path, message }) => `${path}: ${message}`) ?? [];
+}
+
+describe('sizes', () => {
+  const [storedLog] = createMeasurementFixtures(createPlantFixture(), [[TODAY, 115, 80]]);
+
+  it.each([
+    [{ width: '4' }, []],
+    [{ height: '4' }, []],
+    [{ width: ' ' }, ['width: sizeRequired']],
+    [{ width: '0' }, ['width: invalidSize']],
+    [{ width: '4', height: 'tall' }, ['height: invalidSizeFormat']],
+    [{ height: '2000' }, ['height: sizeTooLarge']],
+  ])('validates the measurement %j', (sizes, expectedErrors) => {
+    expect(listErrors({ type: 'measurement', ...sizes })).toEqual(expectedErrors);
+  });
+
+  it('ignores an invalid size once another type hides it', () => {
+    expect(listErrors({ type: 'flowering', width: 'wide' })).toEqual([]);
+  });
+
+  it('keeps a stored size that the form shows rounded', () => {
+    const input = toCareLogInput(createValues({ height: '4' }, storedLog), storedLog);
+
+    expect(input).toMatchObject({ widthMillimeters: 115, heightMillimeters: 101.6 });
+  });
+
+  it('removes a stored size whose text was erased', () => {
+    const input = toCareLogInput(createValues({ height: '' }, storedLog), storedLog);
+
+    expect(input.heightMillimeters).toBeNull();
+  });
+});
+
+it('drops a follow-up that was chosen before the type became flowering', () => {
+  expect(getFollowUpRequest(createValues({ type: 'flowering', followUpDelay: 7 }))).toBeNull();
+});
+
+it.each([
+  [true, ['2027-05-01', '2027-05-01']],
+  [false, ['2027-05-03', '2027-05-01']],
+])('dates the photos when shouldRedatePhotos is %s', (shouldRedatePhotos, expectedDates) => {
+  const values = createValues({ date: '2027-05-01', shouldRedatePhotos });
+
+  const photos = applyLogDate([{ takenAt: '2027-05-03' }, { takenAt: null }], values);
+
+  expect(photos.map(({ takenAt }) => takenAt)).toEqual(expectedDates);
+});
