@@ -26,4 +26,11 @@ defineScreenshots('follow-ups on a plant', async (driver) => {
   await findByRole('button', t('common.undo')).waitFor();
   await scrollBy(400);
   await captureScreen('follow-ups-plant-upcoming');
+  const donePattern = new RegExp(
+    t('followUps.doneLabel', { task: `${t('followUps.action.repotting')}.*` }),
+  );
+  await driver.scrollToButton(donePattern);
+  await pressButton(donePattern);
+  await findByRole('button', t('careLog.keepDry', { count: 10 })).waitFor();
+  await captureScreen('follow-ups-keep-dry-offer');
 });

@@ -1,20 +1,29 @@
+import { readFileSync } from 'node:fs';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
-async function openCareLog({ t, openApp, openTab, scrollBy }: ScreenDriver, plantId: string) {
+/** Inserts a JPEG comment with a timestamp, which the preview's picker takes for the EXIF date. */
+function createDatedPhoto(exifDate: string) {
+  const header = Buffer.from(`\xff\xd8\xff\xfe\x00\x15${exifDate} 10:00:00`, 'latin1');
+  const buffer = Buffer.concat([header, readFileSync(JPEG_PATHS[0]).subarray(2)]);
+  return { name: 'flower.jpg', mimeType: 'image/jpeg', buffer };
+}
+
+async function openCareLog(
+  { t, openApp, openTab, findByRole, scrollBy }: ScreenDriver,
+  plantId: string,
+) {
   await openApp('scenario=demo', `/plant/${plantId}`);
   await openTab(t('careLog.title'));
-  await scrollBy(480);
+  const tabBox = await findByRole('tab', t('photos.title')).boundingBox();
+  await scrollBy(tabBox.y - 64);
 }
 
 defineScreenshots('growth in the care log', async (driver) => {
-  const { t, findByRole, captureScreen } = driver;
+  const { t, scrollToButton, captureScreen } = driver;
   await openCareLog(driver, 'demo-3');
   await captureScreen('growth-chart');
-  await driver.scrollBy(500);
-  const pollinationRow = findByRole('button', new RegExp(`^${t('careDone.pollination')}`));
-  while (!(await pollinationRow.isVisible())) await driver.scrollBy(100);
-  await pollinationRow.evaluate((row) => row.scrollIntoView({ block: 'center' }));
+  await scrollToButton(new RegExp(`^${t('careDone.pollination')}`));
   await captureScreen('growth-pollination-row');
   await openCareLog(driver, 'demo-4');
   await captureScreen('growth-chart-two-sizes');
@@ -35,8 +44,12 @@ defineScreenshots('growth in the log form', async (driver) => {
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(`${t('plantDetail.photo')}, ${t('common.optional')}`);
   await pressButton(t('photos.sources.library'));
-  await (await fileChooser).setFiles(JPEG_PATHS[0]);
+  await (
+    await fileChooser
+  ).setFiles([createDatedPhoto('2026:05:03'), createDatedPhoto('2026:05:09')]);
+  await findByRole('switch', t('careLog.photo.useLogDate', { count: 1 })).scrollIntoViewIfNeeded();
   await captureScreen('growth-form-photo');
+  await pressButton(t('photos.removePicked', { count: 2 }));
   await pressButton(`${t('seeds.fields.pollenParent')}, ${t('growth.pollen.none')}`);
   await captureScreen('growth-pollen-picker');
   await findByRole('radio', /Astrophytum/).click();

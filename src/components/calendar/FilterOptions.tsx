@@ -1,9 +1,9 @@
-import { useFilterableCareTypes } from '../../hooks/calendar/useCalendarLogs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARE_TYPE_ICONS } from '../../constants/careTypes';
 import { SCREEN_MARGIN } from '../../constants/theme';
+import { useFilterableCareTypes } from '../../hooks/calendar/useCalendarLogs';
 import { useLocationFormatter, useLocations } from '../../hooks/locations/useLocations';
 import { ALL_PLANTS_SCOPE, type CalendarFilter } from '../../utils/domain/calendar/calendarFilter';
 import { isSameLocation } from '../../utils/domain/locations/location';

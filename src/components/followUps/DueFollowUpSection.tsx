@@ -1,4 +1,3 @@
-import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { useDueFollowUpGroups, useHasFollowUpError } from '../../hooks/followUps
 import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SectionHeader } from '../ui/layout/Section';
+import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import { FollowUpRow } from './FollowUpRow';
 import { PagedRowCard } from './PagedRowCard';
 

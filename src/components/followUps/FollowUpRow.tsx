@@ -1,4 +1,3 @@
-import { requiresLogForm } from '../../utils/domain/followUps/followUp';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { useCompleteFollowUps } from '../../hooks/followUps/useFollowUpCommands'
 import { useFollowUpTexts } from '../../hooks/followUps/useFollowUpTexts';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
+import { requiresLogForm } from '../../utils/domain/followUps/followUp';
 import type { FollowUpGroup } from '../../utils/domain/followUps/followUpGroups';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
-import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import type { ReactElement } from 'react';
 
 import { useHasFollowUpError, usePlantFollowUpGroups } from '../../hooks/followUps/useFollowUps';
 import { useToday } from '../../hooks/useToday';
+import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import { FollowUpRow } from './FollowUpRow';
 import { PagedRowCard } from './PagedRowCard';
 

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { CareLogFormScreen } from '../care/logForm/CareLogFormScreen';
 import { GenusWateringScreen } from '../care/genusWatering/GenusWateringScreen';
+import { CareLogFormScreen } from '../care/logForm/CareLogFormScreen';
 import { ExportScreen } from '../importExport/archive/ExportScreen';
 import { ImportArchiveScreen } from '../importExport/archive/ImportArchiveScreen';
 import { ImportSpreadsheetScreen } from '../importExport/spreadsheet/ImportSpreadsheetScreen';

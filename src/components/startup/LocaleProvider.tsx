@@ -1,4 +1,3 @@
-import { getLengthUnit } from '../../utils/domain/growth/length';
 import { useCalendars, useLocales } from 'expo-localization';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -7,6 +6,7 @@ import { useSettings } from '../../hooks/settings/useSettings';
 import { SystemFontContext } from '../../hooks/ui/useTextStyle';
 import { FormattersContext } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
+import { getLengthUnit } from '../../utils/domain/growth/length';
 import { createI18n } from '../../utils/localization/createI18n';
 import { createFormatters } from '../../utils/localization/formatters';
 import { resolveLocale } from '../../utils/localization/resolveLocale';

@@ -1,7 +1,6 @@
-import type { CareType } from '../../utils/domain/care/careLog';
-import { BASIC_CARE_TYPES, CARE_TYPES } from '../../constants/careTypes';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { BASIC_CARE_TYPES, CARE_TYPES } from '../../constants/careTypes';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
   type CareLogCriteria,
@@ -14,6 +13,7 @@ import type { ResolvedCalendarFilter } from '../../utils/domain/calendar/calenda
 import type { CalendarMonth } from '../../utils/domain/calendar/calendarMonth';
 import type { DayCareLog } from '../../utils/domain/calendar/dayEntries';
 import type { CareTypesByDate } from '../../utils/domain/calendar/daySummary';
+import type { CareType } from '../../utils/domain/care/careLog';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
 function createCriteria({ scope, careType, plants }: ResolvedCalendarFilter): CareLogCriteria {

@@ -1,7 +1,5 @@
-import { useToday } from '../useToday';
-import { getDryPeriodEndDate, KEEP_DRY_DAY_COUNT } from '../../utils/domain/care/keepDry';
-import { addDryPeriod, type AddDryPeriodInput } from '../../utils/commands/care/keepPlantsDry';
 import { useTranslation } from 'react-i18next';
+import { addDryPeriod, type AddDryPeriodInput } from '../../utils/commands/care/keepPlantsDry';
 
 import {
   completeFollowUps,
@@ -9,11 +7,13 @@ import {
   moveFollowUps,
   type MoveFollowUpsInput,
 } from '../../utils/commands/followUps/editFollowUps';
+import { getDryPeriodEndDate, KEEP_DRY_DAY_COUNT } from '../../utils/domain/care/keepDry';
 import type { ChangeResult } from '../../utils/domain/changeResult';
 import type { FollowUpGroup } from '../../utils/domain/followUps/followUpGroups';
 import { getChangedPlantIds, type UndoRecord } from '../../utils/domain/undo';
 import { type Mutation, useCommand } from '../useCommand';
 import { useFormatters } from '../useFormatters';
+import { useToday } from '../useToday';
 import { useChangeFeedback, useUndoOffer } from '../useUndo';
 
 function useAddDryPeriod(): Mutation<AddDryPeriodInput, ChangeResult> {

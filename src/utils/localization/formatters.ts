@@ -1,6 +1,6 @@
-import type { LengthUnit } from '../domain/growth/length';
 import { type CalendarDate, countDaysBetween, getDateParts } from '../domain/calendar/calendarDate';
 import type { TimeOfDay } from '../domain/calendar/timeZone';
+import type { LengthUnit } from '../domain/growth/length';
 
 const DATE_STYLES = {
   /** 14 Jul */
@@ -29,6 +29,7 @@ const DATE_STYLES = {
 const FITTING_STAMP_PATTERN = /^[ -~]{1,12}$/;
 
 type DateStyle = keyof typeof DATE_STYLES;
+type MonthStyle = 'month' | 'shortMonth' | 'narrowMonth';
 
 const OPTIONAL_YEAR_STYLES: DateStyle[] = ['dayMonth', 'shortWeekdayDayMonth', 'weekdayDayMonth'];
 
@@ -52,7 +53,7 @@ export interface Formatters extends LocalePreferences {
   /** A whole date that is short enough for a thumbnail. */
   formatDateStamp: (date: CalendarDate) => string;
   /** `month` is 1 (January) to 12. */
-  formatMonthName: (month: number, style: 'month' | 'shortMonth' | 'narrowMonth') => string;
+  formatMonthName: (month: number, style: MonthStyle) => string;
   formatTime: (time: TimeOfDay) => string;
   formatNumber: (value: number) => string;
   /** `priceAmount` is in hundredths. */
@@ -92,6 +93,12 @@ export function createFormatters(preferences: LocalePreferences, today: Calendar
     return format.format(Date.UTC(year, month - 1, day));
   }
 
+  function formatMonthName(month: number, style: MonthStyle): string {
+    const name = getDateFormat(DATE_STYLES[style]).format(Date.UTC(2000, month - 1));
+    // Twelve narrow Japanese or Korean names, such as "12月", do not fit on a line.
+    return style === 'narrowMonth' && name.length > 1 ? String(month) : name;
+  }
+
   function formatTime({ hour, minute }: TimeOfDay): string {
     const hourCycle = uses24HourClock ? 'h23' : 'h12';
     return getDateFormat({
@@ -118,8 +125,7 @@ export function createFormatters(preferences: LocalePreferences, today: Calendar
     collator: new Intl.Collator(locale, { numeric: true }),
     formatDate,
     formatDateStamp: (date) => formatDate(date, stampStyle),
-    formatMonthName: (month, style) =>
-      getDateFormat(DATE_STYLES[style]).format(Date.UTC(2000, month - 1)),
+    formatMonthName,
     formatTime,
     formatNumber: (value) => getNumberFormat({}).format(value),
     formatPrice,

@@ -1,7 +1,7 @@
-import { useLogDescription } from '../../../hooks/care/useLogDescription';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverdueText } from '../../../hooks/calendar/useOverdueText';
+import { useLogDescription } from '../../../hooks/care/useLogDescription';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { PlantEntry } from '../../../utils/domain/calendar/dayEntries';
 import { joinDetails } from '../../../utils/localization/joinDetails';

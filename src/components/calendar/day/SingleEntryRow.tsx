@@ -1,8 +1,8 @@
-import { useLogDescription } from '../../../hooks/care/useLogDescription';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverdueText } from '../../../hooks/calendar/useOverdueText';
+import { useLogDescription } from '../../../hooks/care/useLogDescription';
 import type { SingleEntry } from '../../../utils/domain/calendar/dayEntries';
 import { PlantName } from '../../shared/PlantName';
 import { Text } from '../../ui/Text';

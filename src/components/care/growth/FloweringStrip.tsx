@@ -5,18 +5,16 @@ import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { splitIntoChunks } from '../../../utils/common/splitIntoChunks';
-import { MONTHS } from '../../../utils/domain/growth/flowering';
+import { MONTHS } from '../../../utils/domain/calendar/calendarMonth';
 import { Text } from '../../ui/Text';
 
 function MonthCell({ month, isFlowering }: { month: number; isFlowering: boolean }): ReactElement {
   const styles = useStyles();
   const { formatMonthName } = useFormatters();
-  const name = formatMonthName(month, 'narrowMonth');
   return (
     <View style={[styles.cell, isFlowering && styles.floweringCell]}>
       <Text variant="badge" color={isFlowering ? 'flower' : 'textSecondary'}>
-        {/* The narrow Japanese and Korean names, such as "12月", do not fit a cell. */}
-        {name.length > 1 ? month : name}
+        {formatMonthName(month, 'narrowMonth')}
       </Text>
     </View>
   );

@@ -13,7 +13,7 @@ const INSET = DOT_RADIUS + LINE_WIDTH;
 const BASE_HEIGHT = 14;
 /** More dots would hide the line, so a longer series marks only its last point. */
 const MAX_DOT_COUNT = 20;
-const SAMPLE_WIDTH = 18;
+const SAMPLE_WIDTH = 28;
 
 /** The second series is dashed, so that the lines differ without colour. */
 function SeriesLine({ path, seriesIndex }: { path: string; seriesIndex: number }): ReactElement {
@@ -30,11 +30,26 @@ function SeriesLine({ path, seriesIndex }: { path: string; seriesIndex: number }
   );
 }
 
+function Dot({ x, y }: { x: number; y: number }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Circle
+      cx={x}
+      cy={y}
+      r={DOT_RADIUS}
+      fill={colors.surface}
+      stroke={colors.primary}
+      strokeWidth={LINE_WIDTH}
+    />
+  );
+}
+
 /** Identifies a series in the legend. */
 export function LineSample({ seriesIndex }: { seriesIndex: number }): ReactElement {
   return (
-    <Svg width={SAMPLE_WIDTH} height={LINE_WIDTH}>
-      <SeriesLine path={`M0 ${LINE_WIDTH / 2}H${SAMPLE_WIDTH}`} seriesIndex={seriesIndex} />
+    <Svg width={SAMPLE_WIDTH} height={2 * INSET}>
+      <SeriesLine path={`M0 ${INSET}H${SAMPLE_WIDTH - INSET}`} seriesIndex={seriesIndex} />
+      <Dot x={SAMPLE_WIDTH - INSET} y={INSET} />
     </Svg>
   );
 }
@@ -61,15 +76,10 @@ export function GrowthPlot({ seriesList }: { seriesList: GrowthSeries[] }): Reac
       <Svg width={width} height={PLOT_HEIGHT}>
         <Path d={shapes[0]?.areaPath} fill={colors.primaryTint} />
         {shapes.map(({ linePath, dots }, seriesIndex) => (
-          <G
-            key={seriesIndex}
-            fill={colors.surface}
-            stroke={colors.primary}
-            strokeWidth={LINE_WIDTH}
-          >
+          <G key={seriesIndex}>
             <SeriesLine path={linePath} seriesIndex={seriesIndex} />
             {dots.map((point, index) => (
-              <Circle key={index} cx={getX(point)} cy={getY(point)} r={DOT_RADIUS} />
+              <Dot key={index} x={getX(point)} y={getY(point)} />
             ))}
           </G>
         ))}

@@ -1,6 +1,3 @@
-import { getFloweringMonths } from '../../../utils/domain/growth/flowering';
-import { createGrowthChartData } from '../../../utils/domain/growth/growthSeries';
-import type { GrowthCardProps } from '../../care/growth/GrowthCard';
 import type { CareLog } from '../../../utils/domain/care/careLog';
 import {
   type CareLogEntry,
@@ -8,7 +5,10 @@ import {
   isWateringRun,
 } from '../../../utils/domain/care/careLogSections';
 import type { FollowUpGroup } from '../../../utils/domain/followUps/followUpGroups';
+import { getFloweringMonths } from '../../../utils/domain/growth/flowering';
+import { createGrowthChartData } from '../../../utils/domain/growth/growthSeries';
 import type { Photo } from '../../../utils/domain/photos/photo';
+import type { GrowthCardProps } from '../../care/growth/GrowthCard';
 import { getSegmentPosition, type SegmentPosition } from '../../ui/layout/Card';
 
 export type DetailItem = { key: string } & (

@@ -1,4 +1,3 @@
-import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import {
   deleteCareLogRows,
   requireCareLog,
@@ -7,6 +6,7 @@ import {
 import { requirePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLog } from '../../domain/care/careLog';
+import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import { calculateAutoSchedule } from '../../domain/care/watering';
 import type { Plant } from '../../domain/plants/plant';
 import { changeCollection } from '../changeCollection';

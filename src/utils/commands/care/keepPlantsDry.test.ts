@@ -1,9 +1,9 @@
-import { selectCareLogs } from '../../database/queries/careLogQueries';
-import { addDryPeriod } from './keepPlantsDry';
 import { createWateredPlant } from '../../../../test/fixtures/createWateredPlant';
 import { createFollowUpFixture, seedCollection } from '../../../../test/fixtures/recordFixtures';
+import { selectCareLogs } from '../../database/queries/careLogQueries';
 import { selectFollowUps } from '../../database/queries/followUpQueries';
 import { undoChange } from '../undoChange';
+import { addDryPeriod } from './keepPlantsDry';
 import { logCare } from './logCare';
 
 const REPOTTING = { type: 'repotting', date: '2027-07-10', note: null };

@@ -1,7 +1,7 @@
-import type { ChangeResult } from '../../domain/changeResult';
 import { selectFollowUpsOfType } from '../../database/queries/followUpQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { getPlannedWateringDate } from '../../domain/care/watering';
+import type { ChangeResult } from '../../domain/changeResult';
 import type { Plant } from '../../domain/plants/plant';
 import { mergeUndoRecords, type UndoRecord } from '../../domain/undo';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';

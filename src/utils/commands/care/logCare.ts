@@ -1,8 +1,8 @@
-import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type CareLogFields, EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
+import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import { getDryPeriodEndDate } from '../../domain/care/keepDry';
 import { isAutoDateStale } from '../../domain/care/recalculateAutoDate';
 import type { SeasonConfig } from '../../domain/care/seasons';

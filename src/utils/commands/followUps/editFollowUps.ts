@@ -1,4 +1,3 @@
-import { parseCareLogInput } from '../../domain/care/careLogInput';
 import type { Session } from '../../database/Database';
 import {
   selectFollowUpsByIds,
@@ -6,6 +5,7 @@ import {
 } from '../../database/queries/followUpQueries';
 import { selectPlantsByIds } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
+import { parseCareLogInput } from '../../domain/care/careLogInput';
 import type { ChangeResult } from '../../domain/changeResult';
 import { AppError } from '../../domain/errors';
 import type { FollowUp } from '../../domain/followUps/followUp';

@@ -12,6 +12,9 @@ import {
 /** `YYYY-MM`. */
 export type CalendarMonth = string;
 
+/** 1 (January) to 12. */
+export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
 export function getMonthOfDate(date: CalendarDate): CalendarMonth {
   return date.slice(0, 7);
 }

@@ -1,11 +1,9 @@
 import { addCalendarDays, type CalendarDate, getDateParts } from '../calendar/calendarDate';
+import { MONTHS } from '../calendar/calendarMonth';
 import type { CareLogFields } from '../care/careLog';
 
 /** A plant counts as in flower for this many days after a flowering log. */
 const FLOWERING_DAY_COUNT = 30;
-
-/** 1 (January) to 12. */
-export const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 /** Includes both months. `endMonth` is below `startMonth` in a range across the new year. */
 export interface MonthRange {

@@ -1,10 +1,10 @@
-import type { CareLogDraft } from '../care/careLogForm';
 import type { LabelSize } from '../../../constants/labels';
 import type { Language } from '../../../constants/languages';
 import type { PaperSize } from '../../../constants/paper';
 import type { ShareFormat } from '../../../constants/shareImage';
 import { HEMISPHERE_START_MONTHS } from '../../../constants/watering';
 import type { Timestamp } from '../calendar/calendarDate';
+import type { CareLogDraft } from '../care/careLogForm';
 import type { SeasonConfig } from '../care/seasons';
 import type { PlantFilter } from '../plants/plantFilter';
 import type { PlantDraft } from '../plants/plantForm';
