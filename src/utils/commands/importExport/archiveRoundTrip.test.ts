@@ -129,7 +129,7 @@ it('restores the apostrophes and the lone surrogate in a backup of release 1.0',
   });
 });
 
-it.each([1, 2])('restores a backup of format version %i whole', async (version) => {
+it.each(['1', '1-all-fields', '2', '3'])('restores format-%s.zip whole', async (version) => {
   const target = await createTestContext();
   const expectedCollection = JSON.parse(readArchiveFixture(`format-${version}.json`).toString());
 
