@@ -9,11 +9,13 @@ export const COLUMN_FIELD_GROUPS = {
     'fieldNumber',
     'locality',
     'location',
+    'tags',
     'status',
     'deathDate',
     'statusReason',
   ],
   purchase: ['purchaseDate', 'priceAmount', 'currency', 'source', 'seller'],
+  sale: ['saleDate', 'salePriceAmount', 'buyer'],
   watering: [
     'lastWateringDate',
     'nextWateringDate',
@@ -24,7 +26,7 @@ export const COLUMN_FIELD_GROUPS = {
     'intervalWinter',
   ],
   care: ['lastRepottingDate', 'lastFertilizingDate'],
-  other: ['notes', 'unmapped', 'ignored'],
+  other: ['wishlist', 'notes', 'unmapped', 'ignored'],
 } as const;
 
 /** A plant's name comes from at least one of these. */
@@ -37,6 +39,7 @@ export const DATE_FIELDS = [
   'lastRepottingDate',
   'lastFertilizingDate',
   'deathDate',
+  'saleDate',
 ] as const;
 
 /** A date in one of these fields becomes a care log of `type`. */

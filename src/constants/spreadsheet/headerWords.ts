@@ -1,3 +1,5 @@
+import { STATUS_WORDS, WISHLIST_WORDS } from './valueWords';
+
 // Header words in the app's ten languages, separated by `|`. Comparison ignores letter case,
 // accents and punctuation. `#` and `№` read as "no".
 
@@ -16,7 +18,17 @@ export const HEADER_WORDS = {
     'date fertilized|date fertilised|zuletzt gedüngt|gedüngt am|letzte Düngung|último abonado|último abono|' +
     'última fertilización|dernier engrais|dernière fertilisation|ultima concimazione|última adubação|' +
     '前回の施肥|最終施肥|前回の肥料|마지막 비료|최근 비료|上次施肥|最近施肥',
-  // Subjects without a field, so that "Winter temperature" and "Sale price" match nothing below.
+  saleDate:
+    'sale date|date of sale|date sold|sold date|sold on|Verkaufsdatum|verkauft am|fecha de venta|date de vente|' +
+    'data di vendita|data vendita|data da venda|data de venda|売却日|販売日|판매일|판매 날짜|售出日期|出售日期|卖出日期|賣出日期',
+  salePriceAmount:
+    'sale price|sales price|selling price|sold price|price sold|sold for|Verkaufspreis|verkauft für|Erlös|' +
+    'precio de venta|prix de vente|prezzo di vendita|preço de venda|売却価格|売却額|販売価格|売値|판매 가격|판매가|' +
+    '售价|售價|售出价|售出價|卖出价|賣出價',
+  buyer:
+    'buyer|sold to|Käufer|verkauft an|comprador|vendida a|vendido a|acheteur|vendu à|vendue à|acquirente|' +
+    'venduta a|venduto a|購入者|売却先|販売先|구매자|买家|買家',
+  // Subjects without a field, so that "Winter temperature" and "Total price" match nothing below.
   unmapped:
     'family|author|owner|synonym|synonyms|former|previous|old|parent|parents|photo|image|picture|url|link|' +
     'temp|temperature|light|sun|fertilizer|fertiliser|fertilizing|fertilising|fertilization|feeding|' +
@@ -24,7 +36,7 @@ export const HEADER_WORDS = {
     'Familie|Autor|Foto|Bild|Temperatur|Licht|Dünger|Düngen|Düngung|Größe|pro Woche|pro Monat|' +
     'familia|temperatura|luz|abono|venta|veces|tamaño|famille|auteur|lumière|engrais|vente|fois|taille|' +
     'famiglia|autore|luce|concime|vendita|volte|adubo|adubação|venda|vezes|tamanho|' +
-    '科名|写真|温度|肥料|回数|合計|送料|과명|사진|온도|비료|횟수|照片|溫度|施肥|光照|次数|次數|售价|售價',
+    '科名|写真|温度|肥料|回数|合計|送料|과명|사진|온도|비료|횟수|照片|溫度|施肥|光照|次数|次數',
   notes:
     'notes|note|comments|comment|remarks|remark|memo|Notizen|Notiz|Bemerkung|Bemerkungen|Anmerkung|' +
     'Anmerkungen|Kommentar|notas|nota|comentarios|observaciones|remarques|remarque|commentaire|' +
@@ -93,6 +105,7 @@ export const HEADER_WORDS = {
     'location|room|shelf|bench|position|placement|Standort|Stellplatz|Platz|Zimmer|Raum|Regal|ubicación|' +
     'localización|emplacement|localisation|posizione|ubicazione|collocazione|localização|local de cultivo|' +
     '置き場|場所|위치|장소|位置|地点|地點',
+  tags: 'tags|keywords|Schlagwörter|Schlagworte|Stichwörter|etiquetas|mots clés|parole chiave',
   status: 'status|Zustand|estado|statut|état|stato|situação|状態|ステータス|상태|状态|狀態',
   accessionNumber:
     'accession|accession number|acc no|acc nr|label number|label no|tag number|tag no|plant number|plant no|plant id|' +
@@ -161,7 +174,11 @@ export const WHOLE_HEADER_WORDS = {
   lastRepottingDate:
     'repotted|umgetopft|trasplantado|rempoté|rinvasato|植え替え日|분갈이 날짜|换盆日期|換盆日期',
   lastFertilizingDate: 'fertilized|fertilised|fed|gedüngt',
-  status: 'state|condition|health|alive|living|dead|died|dormant|lebt|tot',
+  tags: 'tag|タグ|태그|标记|標記|标签|標籤',
+  // Above dates, "Sold" is the date of the sale. Above yes and no, it is the status.
+  saleDate: STATUS_WORDS.sold,
+  status: `state|condition|health|alive|living|dead|died|dormant|lebt|tot|${STATUS_WORDS.sold}`,
+  wishlist: WISHLIST_WORDS,
   lastWateringDate: 'watered|watering date|gegossen|水やり日|浇水日期|澆水日期',
   nextWateringDate: 'next due',
   notes:

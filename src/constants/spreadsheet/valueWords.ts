@@ -16,6 +16,9 @@ export const STATUS_WORDS = {
   given_away:
     'given away|gave away|gifted|rehomed|verschenkt|abgegeben|regalada|regalado|donné|donnée|' +
     'regalata|regalato|ceduta|ceduto|doada|doado|譲渡|譲渡済|譲渡済み|나눔|나눔함|已送出|已送人|送人|已赠送|已贈送',
+  sold:
+    'sold|verkauft|vendida|vendido|vendu|vendue|venduta|venduto|' +
+    '売却|売却済|売却済み|販売済|販売済み|판매됨|판매 완료|已售|已售出|已卖出|已賣出',
   dead:
     'dead|died|deceased|rip|tot|eingegangen|gestorben|abgestorben|muerta|muerto|mort|morte|morta|morto|' +
     '枯死|枯れた|枯れ|죽음|고사|死亡|已死亡|已枯死',
@@ -25,18 +28,20 @@ export const STATUS_WORDS = {
 export const APPROXIMATE_STATUS_WORDS = {
   propagating:
     'cutting|leaf cutting|rooting|Steckling|esqueje|bouture|talea|estaca|葉挿し|挿し木|発根管理中|잎꽂이|삽목|叶插|葉插|扦插',
-  given_away:
-    'sold|traded|swapped|donated|verkauft|getauscht|vendida|vendido|vendu|vendue|venduta|venduto|' +
-    '売却|売却済み|판매됨|판매 완료|분양|已售|已售出',
+  given_away: 'traded|swapped|donated|getauscht|분양',
   dead: 'lost|rotted|killed|verfault|vertrocknet|erfroren|podrida|pourrie|marcita|仙去|化水',
 };
 
-/** As a status, these mark a plant that the user does not own. */
+/** As the title of a file, a sheet or a list, these mark all its plants as wished for. */
+export const WISHLIST_TITLES =
+  'wishlist|my wishlist|plant wishlist|want list|Wunschliste|Suchliste|lista de deseos|liste de souhaits|' +
+  'liste d’envies|lista dei desideri|lista de desejos|欲しいものリスト|ほしい物リスト|ウィッシュリスト|위시리스트|' +
+  '心愿单|愿望清单|心願單|願望清單';
+
+/** As a status, these mark a plant as wished for. */
 export const WISHLIST_WORDS =
-  'wishlist|on wishlist|wish|want|wanted|want list|to buy|Wunschliste|Wunsch|gesucht|lista de deseos|' +
-  'deseada|liste de souhaits|liste d’envies|à acheter|lista dei desideri|desiderata|lista de desejos|' +
-  'desejada|欲しい|ほしい|欲しいものリスト|ほしい物リスト|ウィッシュリスト|購入予定|위시리스트|위시|구매 예정|' +
-  '心愿单|愿望清单|想买|想要|心願單|願望清單|想買';
+  `${WISHLIST_TITLES}|on wishlist|wish|wished for|want|wanted|to buy|Wunsch|gesucht|deseada|à acheter|` +
+  'desiderata|desejada|欲しい|ほしい|購入予定|위시|구매 예정|想买|想要|想買';
 
 export const SOURCE_WORDS = {
   market:

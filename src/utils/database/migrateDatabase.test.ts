@@ -1,15 +1,19 @@
-import * as schema from './schema';
-import { createCareLogFixture, createPlantFixture, createSeedBatchFixture } from '../../../test/fixtures/recordFixtures';
-import { createSeededContext } from '../../../test/helpers/createSeededContext';
-import { selectEntitlement } from './queries/entitlementQueries';
-import { readSnapshot } from '../../../test/fixtures/archiveFixtures';
 import { copyFileSync, readFileSync } from 'node:fs';
 import { eq } from 'drizzle-orm';
+import { readSnapshot } from '../../../test/fixtures/archiveFixtures';
+import {
+  createCareLogFixture,
+  createPlantFixture,
+  createSeedBatchFixture,
+} from '../../../test/fixtures/recordFixtures';
+import { createSeededContext } from '../../../test/helpers/createSeededContext';
 import { createTestContext, createTestServices } from '../../../test/helpers/createTestContext';
 import { migrateDatabase, MIGRATIONS } from './migrateDatabase';
 import { openDatabase } from './openDatabase';
+import { selectEntitlement } from './queries/entitlementQueries';
 import { selectFollowUps } from './queries/followUpQueries';
 import { selectPlants } from './queries/plantQueries';
+import * as schema from './schema';
 
 const SCHEMA_SQL = 'SELECT sql FROM sqlite_schema ORDER BY name';
 
@@ -30,14 +34,20 @@ function readExpectedValues(version) {
 
 async function readAllValues(connection) {
   const database = await openDatabase(connection);
-  return { ...(await readSnapshot({ database })), entitlement: await database.runRead(selectEntitlement) };
+  return {
+    ...(await readSnapshot({ database })),
+    entitlement: await database.runRead(selectEntitlement),
+  };
 }
 
 /** Fails statement `statementIndex` and every later one, as the death of the process does. */
 function interruptConnection(connection, statementIndex) {
   let executedCount = 0;
   return {
-    executeSql: (sql) => executedCount++ < statementIndex ? connection.executeSql(sql) : Promise.reject(new Error('Interrupted')),
+    executeSql: (sql) =>
+      executedCount++ < statementIndex
+        ? connection.executeSql(sql)
+        : Promise.reject(new Error('Interrupted')),
   };
 }
 
@@ -124,7 +134,9 @@ describe('an added foreign key', () => {
     const careLogs = [createCareLogFixture(plants[0], { pollenPlantId: plants[1].id })];
     const context = await createSeededContext({ plants, careLogs });
 
-    await context.database.runTransaction((session) => session.delete(schema.plants).where(eq(schema.plants.id, plants[1].id)));
+    await context.database.runTransaction((session) =>
+      session.delete(schema.plants).where(eq(schema.plants.id, plants[1].id)),
+    );
 
     expect((await readSnapshot(context)).careLogs).toMatchObject([{ pollenPlantId: null }]);
   });

@@ -32,7 +32,6 @@ export type ImportSkipReason =
   | 'totalsRow'
   | 'aboveHeader'
   | 'headingRow'
-  | 'wishlistRow'
   | 'rowQuoteInvalid'
   | 'rowTooLong'
   | 'logIdInvalid'

@@ -9,6 +9,8 @@ interface PreviewFooterProps {
   /** The plants that each mode adds under the plant limit. */
   addedPlantCounts: Record<ImportMode, number>;
   hasOwnedRows: boolean;
+  /** Both modes add them. */
+  hasWishes: boolean;
   /** True while the preview predates the user's latest choice. */
   isUpdating: boolean;
   onImport: (mode: ImportMode) => void;
@@ -17,6 +19,7 @@ interface PreviewFooterProps {
 export function PreviewFooter({
   addedPlantCounts,
   hasOwnedRows,
+  hasWishes,
   isUpdating,
   onImport,
 }: PreviewFooterProps): ReactElement {
@@ -30,7 +33,7 @@ export function PreviewFooter({
     <ScreenFooter>
       <Button
         label={hasOwnedRows ? t('archive.import.addOnlyNew') : importLabel}
-        isDisabled={addedPlantCounts[primaryMode] === 0}
+        isDisabled={addedPlantCounts[primaryMode] === 0 && !hasWishes}
         isBusy={isUpdating}
         onPress={() => onImport(primaryMode)}
       />

@@ -9,6 +9,7 @@ import {
   useSheetPreview,
 } from '../../../hooks/importExport/useSpreadsheetImport';
 import { usePlantCapacity } from '../../../hooks/purchase/usePlantCapacity';
+import type { ImportPlan } from '../../../utils/importExport/importPlan';
 import type { Spreadsheet } from '../../../utils/importExport/spreadsheet/spreadsheet';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { ScreenContent } from '../../ui/layout/Screen';
@@ -22,6 +23,7 @@ import { OwnedRowsNotice } from './OwnedRowsNotice';
 import { PreviewFooter } from './PreviewFooter';
 import { PreviewPlants } from './PreviewPlants';
 import { StepTitle } from './StepTitle';
+import { WishlistNotice } from './WishlistNotice';
 
 interface PreviewStepProps {
   spreadsheet: Spreadsheet;
@@ -29,6 +31,26 @@ interface PreviewStepProps {
   isRereading: boolean;
   onEncodingChange: (encoding: TextEncoding) => void;
   onImport: (input: ImportSheetInput) => void;
+}
+
+function PreviewTitle({ plan }: { plan: ImportPlan }): ReactElement {
+  const { t } = useTranslation();
+  const plantCount = plan.plants.length;
+  const presentWishes = plan.skippedRecords.filter(({ reason }) => reason === 'wishAlreadyPresent');
+  const wishCount = plan.wishlistItems.length + presentWishes.length;
+  if (plantCount + wishCount === 0) {
+    return (
+      <StepTitle
+        title={t('spreadsheet.preview.emptyTitle')}
+        message={t('spreadsheet.preview.emptyMessage')}
+      />
+    );
+  }
+  const title =
+    plantCount > 0
+      ? t('spreadsheet.preview.title', { count: plantCount })
+      : t('spreadsheet.preview.wishesFound', { count: wishCount });
+  return <StepTitle title={title} message={t('archive.import.message')} />;
 }
 
 export function PreviewStep({
@@ -54,7 +76,7 @@ export function PreviewStep({
     );
   if (!capacityQuery.data) return <QueryFallback query={capacityQuery} />;
 
-  const { plants, skippedRecords } = preview.plan;
+  const { plants, wishlistItems, skippedRecords } = preview.plan;
   const { ownedRows } = preview;
   const { remainingCapacity } = capacityQuery.data;
   const hasOwnedRows = ownedRows.length > 0;
@@ -68,17 +90,7 @@ export function PreviewStep({
   return (
     <>
       <ScreenContent>
-        {plants.length > 0 ? (
-          <StepTitle
-            title={t('spreadsheet.preview.title', { count: plants.length })}
-            message={t('archive.import.message')}
-          />
-        ) : (
-          <StepTitle
-            title={t('spreadsheet.preview.emptyTitle')}
-            message={t('spreadsheet.preview.emptyMessage')}
-          />
-        )}
+        <PreviewTitle plan={preview.plan} />
         <PlantLimitNotice
           skippedPlantCount={plants.length - addedPlantCounts.all}
           skippedNewPlantCount={hasOwnedRows ? newPlantCount - addedPlantCounts.onlyNew : undefined}
@@ -98,6 +110,7 @@ export function PreviewStep({
             onChange={setDateOrder}
           />
         )}
+        <WishlistNotice wishlistItems={wishlistItems} />
         <PreviewPlants plants={newPlants} />
         <SkippedRecordList
           title={t('archive.result.willBeSkipped')}
@@ -107,6 +120,7 @@ export function PreviewStep({
       <PreviewFooter
         addedPlantCounts={addedPlantCounts}
         hasOwnedRows={hasOwnedRows}
+        hasWishes={wishlistItems.length > 0}
         isUpdating={isRereading || isFetching}
         onImport={(mode) => onImport({ ...preview, mode })}
       />

@@ -1,8 +1,9 @@
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
+import { selectWishlistItems } from '../../database/queries/importExportQueries';
 import { selectPlants } from '../../database/queries/plantQueries';
 import { selectSettings } from '../../database/queries/settingsQueries';
-import { excludePlants } from '../../importExport/excludeRecords';
+import { excludePlants, excludePresentWishes } from '../../importExport/excludeRecords';
 import type { ImportMode, ImportPlan, ImportResult } from '../../importExport/importPlan';
 import { readSpreadsheet } from '../../importExport/spreadsheet/files/readSpreadsheet';
 import { listOwnedRows, type OwnedRow } from '../../importExport/spreadsheet/listOwnedRows';
@@ -44,9 +45,13 @@ export async function previewSheet(
   control: TaskControl = {},
 ): Promise<SheetPreview> {
   const seasonConfig = await database.runRead(selectSettings);
-  const planningContext = { ...readClock(clock), seasonConfig, generateId };
-  const plan = await planSheetImport(planningContext, sheetImport, control);
   const existingPlants = await database.runRead(selectPlants);
+  const tagsInUse = existingPlants.flatMap(({ tags }) => tags);
+  const planningContext = { ...readClock(clock), seasonConfig, tagsInUse, generateId };
+  const plan = excludePresentWishes(
+    await planSheetImport(planningContext, sheetImport, control),
+    await database.runRead(selectWishlistItems),
+  );
   const ownedRows = await listOwnedRows(plan.plants, existingPlants, { signal: control.signal });
   return { plan, ownedRows };
 }

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { importLines, previewContent } from '../../../../test/fixtures/spreadsheetFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
+import { plantFieldsSchema } from '../../domain/validation';
 
 const HEADERS = [
   'Genus',
@@ -16,6 +17,9 @@ const HEADERS = [
   'Shelf',
   'Room',
   'Last repotted',
+  'Sale date',
+  'Sale price',
+  'Buyer',
   'Notes',
   'Pot',
 ];
@@ -42,8 +46,8 @@ it('makes each non-empty row a plant, the header or a skipped record', async () 
       const rows = [...generatedRows, ['Agave parryi']];
       const { plan, headerRowNumber } = await previewContent(context, Papa.unparse(rows));
 
-      const rowNumbers = [...plan.plants, ...plan.skippedRecords].map(({ rowNumber }) =>
-        Number(rowNumber),
+      const rowNumbers = [...plan.plants, ...plan.wishlistItems, ...plan.skippedRecords].map(
+        ({ rowNumber }) => Number(rowNumber),
       );
       const expectedRowNumbers = rows
         .flatMap((cells, index) => (cells.some(Boolean) ? index + 1 : []))
@@ -89,13 +93,27 @@ it('lists a genus heading', async () => {
   expect(skippedRecords).toMatchObject([{ reason: 'headingRow', value: 'REBUTIA' }]);
 });
 
-it.each(['Wishlist', 'wish list', 'Wunschliste'])(
-  'lists a row with the status %s',
-  async (status) => {
-    const { skippedRecords } = await importLines('Name,Status', `Aztekium,${status}`);
-    expect(skippedRecords).toMatchObject([{ reason: 'wishlistRow', rowNumber: 2 }]);
-  },
-);
+it('plans only values that can be stored', async () => {
+  const context = await createTestContext();
+  const headers = [...HEADERS, 'Tags', 'Currency', 'Seller', 'Next watering'];
+  const extremeCells = [
+    'Sold',
+    '-4',
+    '0',
+    '9999999999999',
+    '1.1.1800',
+    '=" a "',
+    'a\nb',
+    'x'.repeat(90),
+  ];
+  const cell = fc.constantFrom('', ...NAME_CELLS, ...READABLE_CELLS, ...extremeCells);
+  const row = fc.array(cell, { minLength: headers.length, maxLength: headers.length });
+  const text = Papa.unparse([headers, ...fc.sample(row, 500)]);
+
+  const records = (await previewContent(context, text)).plan.plants.map(({ record }) => record);
+
+  expect(records).toMatchObject(records.map((record) => plantFieldsSchema.parse(record)));
+});
 
 it('schedules a plant with intervals and no watering from today, without a log', async () => {
   expect(await importLines('Name,Water', 'Aloe,weekly')).toMatchObject({

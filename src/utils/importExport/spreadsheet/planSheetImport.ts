@@ -4,6 +4,8 @@ import { EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import type { SeasonConfig } from '../../domain/care/seasons';
 import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord } from '../../domain/plants/plant';
+import { createTagSpeller } from '../../domain/tags/tag';
+import type { WishlistItemFields } from '../../domain/wishlist/wishlistItem';
 import type { ClockReading } from '../../services/Clock';
 import type { ImportPlan, ImportSkipReason } from '../importPlan';
 import { createRowCompleter } from './rows/createRowCompleter';
@@ -13,18 +15,20 @@ import { getDataRows, type SheetRow, summarizeCells } from './spreadsheet';
 
 interface PlanningContext extends ClockReading {
   seasonConfig: SeasonConfig;
+  tagsInUse: string[];
   generateId: () => string;
 }
 
-/** Each row of the sheet but its header becomes either a plant or a skipped record. */
+/** Each row of the sheet but its header becomes a plant, a wish or a skipped record. */
 export async function planSheetImport(
-  { generateId, now, today, seasonConfig }: PlanningContext,
+  { generateId, now, today, seasonConfig, tagsInUse }: PlanningContext,
   sheetImport: SheetImport,
   control: TaskControl,
 ): Promise<ImportPlan> {
   const { fileName, sheet, mapping } = sheetImport;
   const completeRow = createRowCompleter(sheet, mapping);
   const convertRow = createRowConverter(sheetImport, today);
+  const spellTags = createTagSpeller(tagsInUse);
   const plan: ImportPlan = {
     plants: [],
     careLogs: [],
@@ -40,6 +44,7 @@ export async function planSheetImport(
 
   function addPlant({ rowNumber }: SheetRow, { fields, careLogs }: SheetPlant): void {
     const plantId = generateId();
+    fields.tags = spellTags(fields.tags);
     if (fields.nextWateringSource === 'auto') {
       const wateringDate = careLogs.find(({ type }) => type === 'watering')?.date ?? null;
       Object.assign(fields, calculateInitialSchedule(wateringDate, fields, today, seasonConfig));
@@ -59,11 +64,17 @@ export async function planSheetImport(
     }
   }
 
+  function addWish({ rowNumber }: SheetRow, fields: WishlistItemFields): void {
+    const record = { ...fields, id: generateId(), createdAt: now };
+    plan.wishlistItems.push({ fileName, rowNumber, record });
+  }
+
   sheet.rows.slice(0, mapping.headerIndex ?? 0).forEach((row) => skipRow(row, 'aboveHeader'));
   await forEachInBatches(getDataRows(sheet, mapping.headerIndex), control, (row) => {
     const result = convertRow(completeRow(row));
-    if (typeof result === 'string') skipRow(row, result);
-    else addPlant(row, result);
+    if ('plant' in result) addPlant(row, result.plant);
+    else if ('wish' in result) addWish(row, result.wish);
+    else skipRow(row, result.skipReason);
   });
   return plan;
 }

@@ -6,5 +6,5 @@ const TEXT_FORMULA_PATTERN = /^="(.*)"$/;
 /** Returns the text that a spreadsheet app shows for `cell`. */
 export function cleanCell(cell: string): string {
   const text = cell.replace(INVISIBLE_PATTERN, '').trim();
-  return text.startsWith('=') ? text.replace(TEXT_FORMULA_PATTERN, '$1') : text;
+  return text.startsWith('=') ? text.replace(TEXT_FORMULA_PATTERN, '$1').trim() : text;
 }

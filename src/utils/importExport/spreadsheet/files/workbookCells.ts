@@ -1,4 +1,5 @@
 import { type CellObject, SSF } from '@e965/xlsx';
+import { replaceLoneSurrogates } from '../../../common/text';
 
 import { cleanCell } from './cleanCell';
 
@@ -25,7 +26,7 @@ function formatDateCell(cell: CellObject, date1904: boolean): string | null {
 }
 
 export function getCellText(cell: CellObject, date1904: boolean): string {
-  if (cell.t === 's') return cleanCell(String(cell.v ?? ''));
+  if (cell.t === 's') return cleanCell(replaceLoneSurrogates(String(cell.v ?? '')));
   const dateText = cell.t === 'n' && hasDateFormat(cell) && formatDateCell(cell, date1904);
   if (dateText) return dateText;
   // The General format shows a long label number in scientific notation.

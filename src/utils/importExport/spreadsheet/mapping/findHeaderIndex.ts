@@ -1,6 +1,7 @@
 import { HEADER_SEARCH_ROW_COUNT } from '../../../../constants/spreadsheet/spreadsheetLimits';
 import { hasLetter } from '../../../common/text';
 import { startsWithGenus } from '../botanicalWords';
+import { isWishlistTitle } from '../rows/rowKinds';
 import { countFilledCells, type Sheet } from '../spreadsheet';
 import { type HeaderMatch, isNameField, MATCH_SCORES, matchHeader } from './matchHeader';
 
@@ -103,7 +104,8 @@ function findHeaderByShape(rows: string[][]): string[] | undefined {
 
 /** Finds a first row such as "My plants". Further down, the same words are a row of the list. */
 function findListTitle([cells = []]: string[][]): string[] | undefined {
-  return countFilledCells(cells) === 1 && cells.some(isNameHeader) ? cells : undefined;
+  const hasTitle = cells.some((cell) => isNameHeader(cell) || isWishlistTitle(cell));
+  return countFilledCells(cells) === 1 && hasTitle ? cells : undefined;
 }
 
 /** Returns the index of the header in `sheet.rows`, or `null` when the sheet has none. */

@@ -16,7 +16,8 @@ const FIELDS_BY_KEY: Record<string, string> = {
 
 function getSampleValue(field: string) {
   if (field.endsWith('Date')) return '2025-01-03';
-  if (/^(?:interval|price|accession)/.test(field)) return '7';
+  if (field === 'wishlist') return 'yes';
+  if (/^(?:interval|price|salePrice|accession)/.test(field)) return '7';
   return field === 'source' ? 'Nursery' : 'Text';
 }
 

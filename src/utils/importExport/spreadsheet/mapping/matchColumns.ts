@@ -1,7 +1,9 @@
 import { DATE_FIELDS, REPEATABLE_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { hasLetter } from '../../../common/text';
+import { parseBooleanCell } from '../../cells/parseBooleanCell';
 import { parseIntervalCell } from '../../cells/parseIntervalCell';
 import { parseCurrencyCell, parsePriceCell } from '../../cells/parsePriceCell';
+import { startsWithGenus } from '../botanicalWords';
 import { parseSource } from '../rows/readEnumFields';
 import { isOneOf } from '../spreadsheet';
 import { type Column, matchesMostSamples } from './listColumns';
@@ -18,7 +20,10 @@ const CURRENCY_HEADER_PATTERN = /^(?:\p{Sc}|[A-Z]{3})$/u;
 function isPlausibleValue(field: HeaderField, text: string): boolean {
   if (isOneOf(field, DATE_FIELDS)) return /\d\d/.test(text);
   if (field.startsWith('interval')) return parseIntervalCell(text) !== null;
-  if (field === 'priceAmount') return parsePriceCell(text) !== null;
+  if (field === 'priceAmount' || field === 'salePriceAmount') return parsePriceCell(text) !== null;
+  if (field === 'wishlist') return parseBooleanCell(text) !== null;
+  // A tag is also the label in a pot, which has the plant's name.
+  if (field === 'tags') return hasLetter(text) && !startsWithGenus(text);
   if (field === 'accessionNumber') return /\d/.test(text);
   return field === 'fieldNumber' || field === 'location' || field === 'status' || hasLetter(text);
 }

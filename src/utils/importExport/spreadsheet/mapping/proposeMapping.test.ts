@@ -99,7 +99,7 @@ describe('fields', () => {
     ['Winter min. temp', '5', 'unmapped'],
     ['Waterings per month', '2', 'unmapped'],
     ['Family name', 'Cactaceae', 'unmapped'],
-    ['Sale price', '4', 'unmapped'],
+    ['Sale price', '4', 'salePriceAmount'],
     ['Date repotted', '2025-01-03', 'lastRepottingDate'],
     ['Next repotting', '2025-01-03', 'unmapped'],
     ['Water', 'weekly', 'interval'],

@@ -1,3 +1,4 @@
+import { collapseWhitespace } from '../../../common/text';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { CellParser } from '../../cells/cellParsers';
 import { hasTimeOfDay } from '../../cells/parseDateCell';
@@ -64,8 +65,8 @@ export class RowReader {
     return this.consumeValue(field, (text) => (predicate(text) ? text : null)) !== null;
   }
 
-  /** Consumes the cell of every column that has `field`, and joins them. */
-  consumeText(field: ColumnField, separator = ' '): string {
+  /** Consumes the cell of every column that has `field`, and joins them. `null` if all are empty. */
+  consumeText(field: ColumnField, separator = ' '): string | null {
     const { fields } = this.layout;
     const texts: string[] = [];
     for (
@@ -78,17 +79,23 @@ export class RowReader {
       texts.push(text);
       this.cells[index] = '';
     }
-    return texts.join(separator);
+    return texts.join(separator) || null;
+  }
+
+  /** Like `consumeText`, for a field without line breaks. */
+  consumeLine(field: ColumnField, separator = ' '): string | null {
+    const text = this.consumeText(field, separator);
+    return text && collapseWhitespace(text);
   }
 
   /** Returns the notes cell, then a "Header: value" line for each cell that is not consumed. */
-  consumeNotes(): string {
+  consumeNotes(): string | null {
     const lines = [this.consumeText('notes')];
     this.cells.forEach((cell, index) => {
       if (!cell) return;
       const header = this.layout.headers[index]?.replace(TRAILING_COLON_PATTERN, '');
       lines.push(header ? `${header}: ${cell}` : cell);
     });
-    return lines.join('\n');
+    return lines.filter(Boolean).join('\n') || null;
   }
 }

@@ -1,6 +1,7 @@
 import { DATE_FIELDS, NAME_FIELDS } from '../../../../constants/spreadsheet/columnFields';
 import { hasLetter } from '../../../common/text';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
+import type { WishlistItemFields } from '../../../domain/wishlist/wishlistItem';
 import { type DateOrderInference, inferDateOrder } from '../../cells/dateOrder';
 import type { DateOrder } from '../../cells/parseDateCell';
 import type { ImportSkipReason } from '../../importPlan';
@@ -15,8 +16,9 @@ import {
 import type { CompletedRow } from './createRowCompleter';
 import { isNameTooLong, readName, truncateName } from './readName';
 import { createPlantReader, type SheetPlant } from './readPlant';
-import { inferPriceFormat } from './readPrice';
-import { isTotalsLabel, isWishlistStatus } from './rowKinds';
+import { inferPriceFormat, type PriceFormat } from './readPrice';
+import { isWishlistSheet, readIsWish, readWish } from './readWish';
+import { isTotalsLabel } from './rowKinds';
 import { getHeaderWithUnit, RowReader, type SheetLayout } from './RowReader';
 
 /** A sheet, and every choice about how to read it. */
@@ -28,6 +30,9 @@ export interface SheetImport {
   /** The currency of prices when the sheet names none. */
   defaultCurrency: string;
 }
+
+type ConvertedRow =
+  { plant: SheetPlant } | { wish: WishlistItemFields } | { skipReason: ImportSkipReason };
 
 const FAMILY_PATTERN = /^[a-z]+aceae$/i;
 
@@ -69,22 +74,24 @@ function findSkipReason(cells: string[], name: string, headers: string[]): Impor
 }
 
 export function createRowConverter(
-  { sheet, mapping, dateOrder, defaultCurrency }: SheetImport,
+  { fileName, sheet, mapping, dateOrder, defaultCurrency }: SheetImport,
   today: CalendarDate,
-): (row: CompletedRow) => SheetPlant | ImportSkipReason {
+): (row: CompletedRow) => ConvertedRow {
   const layout = createLayout(sheet, mapping);
-  const priceFormat = inferPriceFormat(
-    getHeaderWithUnit(layout, 'priceAmount'),
-    listCells(sheet, mapping, 'priceAmount'),
-    defaultCurrency,
-  );
-  const readPlant = createPlantReader(layout, { dateOrder, priceFormat, today });
+  const inferFormat = (field: ColumnField, currency: string): PriceFormat =>
+    inferPriceFormat(getHeaderWithUnit(layout, field), listCells(sheet, mapping, field), currency);
+  const priceFormat = inferFormat('priceAmount', defaultCurrency);
+  const salePriceFormat = inferFormat('salePriceAmount', priceFormat.currency);
+  const readPlant = createPlantReader(layout, { dateOrder, priceFormat, salePriceFormat, today });
+  const isWishByDefault = isWishlistSheet(fileName, sheet);
 
   return (row) => {
-    if (row.skipReason) return row.skipReason;
     const reader = new RowReader(layout, row);
-    if (isWishlistStatus(reader.peekText('status'))) return 'wishlistRow';
     const name = readName(reader);
-    return findSkipReason(row.cells, name, layout.headers) ?? readPlant(reader, truncateName(name));
+    const skipReason = row.skipReason ?? findSkipReason(row.cells, name, layout.headers);
+    if (skipReason) return { skipReason };
+    return readIsWish(reader, isWishByDefault)
+      ? { wish: readWish(reader, truncateName(name)) }
+      : { plant: readPlant(reader, truncateName(name)) };
   };
 }

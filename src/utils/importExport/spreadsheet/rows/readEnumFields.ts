@@ -36,7 +36,7 @@ function createWordParser<Value extends string>(
 
 export const parseSource = createWordParser(SOURCE_WORDS);
 const parseApproximateSource = createWordParser(APPROXIMATE_SOURCE_WORDS);
-const parseStatus = createWordParser(STATUS_WORDS);
+export const parseStatus = createWordParser(STATUS_WORDS);
 const parseApproximateStatus = createWordParser(APPROXIMATE_STATUS_WORDS);
 
 /** Reads yes or no under a header that is itself a status, such as "Alive?". */
@@ -64,17 +64,23 @@ export function createStatusReader(
   );
   const dateImpliesDeath = !isStatusDateHeader(getHeader(layout, 'deathDate'));
 
-  function isMarkedDead(reader: RowReader): boolean {
-    if (DEATH_MARK_PATTERN.test(reader.peekText('status'))) return true;
-    return dateImpliesDeath && parseDate(reader.peekText('deathDate')) !== null;
+  function inferStatus(reader: RowReader): PlantStatus {
+    if (DEATH_MARK_PATTERN.test(reader.peekText('status'))) return 'dead';
+    if (dateImpliesDeath && parseDate(reader.peekText('deathDate')) !== null) return 'dead';
+    return parseDate(reader.peekText('saleDate')) === null ? 'growing' : 'sold';
   }
 
   return (reader) => {
     const status =
       reader.consumeValue('status', parseStatusCell) ??
       parseApproximateStatus(reader.peekText('status')) ??
-      (isMarkedDead(reader) ? 'dead' : 'growing');
+      inferStatus(reader);
     if (isActiveStatus(status)) return { status, statusChangedDate: null, statusReason: null };
+    if (status === 'sold') {
+      const statusChangedDate =
+        reader.consumeDate('saleDate', parseDate) ?? reader.consumeDate('deathDate', parseDate);
+      return { status, statusChangedDate, statusReason: reader.consumeText('buyer') };
+    }
     return {
       status,
       statusChangedDate: reader.consumeDate('deathDate', parseDate),

@@ -1,9 +1,8 @@
 import { CARE_LOG_FIELDS } from '../../../../constants/spreadsheet/columnFields';
-import { collapseWhitespace } from '../../../common/text';
 import type { CalendarDate } from '../../../domain/calendar/calendarDate';
 import type { CareLog } from '../../../domain/care/careLog';
 import { isActiveStatus, type PlantFields } from '../../../domain/plants/plant';
-import { plantFieldsSchema } from '../../../domain/validation';
+import { isTagTooLong, splitTags } from '../../../domain/tags/tag';
 import { memoizeCellParser } from '../../cells/cellParsers';
 import { type DateOrder, parseDateCell } from '../../cells/parseDateCell';
 import { createStatusReader, readSource } from './readEnumFields';
@@ -14,6 +13,7 @@ import type { RowReader, SheetLayout } from './RowReader';
 interface CellFormats {
   dateOrder: DateOrder;
   priceFormat: PriceFormat;
+  salePriceFormat: PriceFormat;
   today: CalendarDate;
 }
 
@@ -22,15 +22,25 @@ export interface SheetPlant {
   careLogs: Pick<CareLog, 'type' | 'date'>[];
 }
 
+/** A cell with a tag that is too long is not consumed, so the notes keep it whole. */
+function readTags(reader: RowReader): string[] {
+  const text = reader.peekText('tags');
+  if (text === '') return [];
+  const tags = splitTags(text);
+  reader.consumeIf('tags', () => !tags.some(isTagTooLong));
+  return tags.filter((tag) => !isTagTooLong(tag));
+}
+
 /** Reading never fails for a valid `name`: a cell that its field rejects goes into the notes. */
 export function createPlantReader(
   layout: SheetLayout,
-  { dateOrder, priceFormat, today }: CellFormats,
+  { dateOrder, priceFormat, salePriceFormat, today }: CellFormats,
 ): (reader: RowReader, name: string) => SheetPlant {
   const parseDate = memoizeCellParser((text) => parseDateCell(text, dateOrder));
   const intervalParsers = createIntervalParsers(layout);
   const readStatus = createStatusReader(layout, parseDate);
-  const readPrice = createPriceReader(priceFormat);
+  const readPrice = createPriceReader('priceAmount', priceFormat);
+  const readSalePrice = createPriceReader('salePriceAmount', salePriceFormat);
 
   function parseLogDate(text: string): CalendarDate | null {
     const date = parseDate(text);
@@ -39,7 +49,10 @@ export function createPlantReader(
 
   return (reader, name) => {
     const { status, statusChangedDate, statusReason } = readStatus(reader);
-    const { priceAmount, currency } = readPrice(reader);
+    const currencyCell = reader.peekText('currency');
+    const { priceAmount, currency } = readPrice(reader, currencyCell);
+    // For a plant that is not sold, the cell is an asking price, which goes into the notes.
+    const sale = status === 'sold' ? readSalePrice(reader, currencyCell) : null;
     const intervals = readIntervals(reader, intervalParsers);
     const careLogs = CARE_LOG_FIELDS.flatMap(({ field, type }) => {
       const date = reader.consumeDate(field, parseLogDate);
@@ -51,11 +64,11 @@ export function createPlantReader(
 
     const fields: PlantFields = {
       name,
-      variety: collapseWhitespace(reader.consumeText('variety')),
+      variety: reader.consumeLine('variety'),
       accessionNumber: reader.consumeText('accessionNumber'),
       fieldNumber: reader.consumeText('fieldNumber'),
       locality: reader.consumeText('locality'),
-      location: collapseWhitespace(reader.consumeText('location', ', ')),
+      location: reader.consumeLine('location', ', '),
       seller: reader.consumeText('seller'),
       source: readSource(reader),
       purchaseDate: reader.consumeDate('purchaseDate', parseDate),
@@ -64,9 +77,9 @@ export function createPlantReader(
       status,
       statusChangedDate,
       statusReason,
-      salePriceAmount: null,
-      saleCurrency: null,
-      tags: [],
+      salePriceAmount: sale?.priceAmount ?? null,
+      saleCurrency: sale?.currency ?? null,
+      tags: readTags(reader),
       nextWateringDate,
       nextWateringSource: nextWateringDate === null ? 'auto' : 'manual',
       reminderEnabled: false,
@@ -74,6 +87,6 @@ export function createPlantReader(
       notes: reader.consumeNotes(),
       ...intervals,
     };
-    return { fields: plantFieldsSchema.parse(fields), careLogs };
+    return { fields, careLogs };
   };
 }

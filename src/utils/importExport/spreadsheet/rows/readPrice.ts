@@ -77,8 +77,9 @@ function parsePriceNumber(
 }
 
 export function createPriceReader(
+  field: 'priceAmount' | 'salePriceAmount',
   format: PriceFormat,
-): (reader: RowReader) => Pick<PlantFields, 'priceAmount' | 'currency'> {
+): (reader: RowReader, currencyCell: string) => Pick<PlantFields, 'priceAmount' | 'currency'> {
   const parseCurrency = memoizeCellParser((text) => parseCurrencyColumnCell(text, format.currency));
   const parseColumnPrice = memoizeCellParser((text) => parsePriceText(text, format));
 
@@ -92,10 +93,10 @@ export function createPriceReader(
     return parsePriceText(text, { ...format, currency });
   }
 
-  return (reader) => {
-    const rowCurrency = parseCurrency(reader.peekText('currency'));
+  return (reader, currencyCell) => {
+    const rowCurrency = parseCurrency(currencyCell);
     const preferredCurrency = rowCurrency ?? format.currency;
-    const price = reader.consumeValue('priceAmount', (text, number) => {
+    const price = reader.consumeValue(field, (text, number) => {
       const cell = parsePrice(text, number, preferredCurrency);
       return cell && plantFieldsSchema.shape.priceAmount.safeParse(cell.priceAmount).success
         ? cell
