@@ -17,6 +17,7 @@ import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
 import { insertGeneratedCollection, listShelfNames } from './generateCollection';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
 import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
+import { seedDemoSale, seedGeneratedSalesAndCauses } from './seedSales';
 
 export const SCENARIOS = [
   'demo',
@@ -63,6 +64,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
     await seedDemoPhotos(context, plantId, demoPlant);
   }
   await seedDemoGrowthRecords(context);
+  await seedDemoSale(context);
 }
 
 /** The counts include the demo plants and their locations. */
@@ -81,6 +83,7 @@ async function seedLargeCollection(
   });
   await seedGeneratedFollowUps(context, plants);
   await seedGeneratedGrowthRecords(context, plants);
+  await seedGeneratedSalesAndCauses(context, plants);
 }
 
 const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {

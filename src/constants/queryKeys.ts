@@ -12,5 +12,6 @@ export const QUERY_KEYS = {
   followUps: ['database', 'followUps'],
   seedBatches: ['database', 'seedBatches'],
   photos: ['database', 'photos'],
+  insights: ['database', 'insights'],
   exportSummary: ['database', 'exportSummary'],
 } as const;

@@ -46,24 +46,14 @@ defineScreenshots(
     await pressButton(t('common.done'));
     await pressButton(t('common.back'));
     await captureScreen('long-list', { overlongText: /Second shelf/ });
-    await pressButton(t('insights.title'));
-    await captureScreen('insights-empty');
   },
 );
 
-defineScreenshots(
-  'large collection',
-  async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {
-    await openApp('scenario=largeCollection');
-    await pressButton(t('insights.title'));
-    for (const pageNumber of [1, 2, 3]) {
-      await captureScreen(`insights-${pageNumber}`);
-      await scrollBy(680);
-    }
-    await openTab(t('calendar.title'));
-    await captureScreen('large-calendar');
-  },
-);
+defineScreenshots('large collection', async ({ t, openApp, openTab, captureScreen }) => {
+  await openApp('scenario=largeCollection');
+  await openTab(t('calendar.title'));
+  await captureScreen('large-calendar');
+});
 
 defineScreenshots('failures', async ({ openApp, captureScreen }) => {
   await openApp('scenario=empty', '/plant/unknown');

@@ -6,10 +6,10 @@ import { SCREEN_MARGIN } from '../../constants/theme';
 import { useDueFollowUpGroups, useHasFollowUpError } from '../../hooks/followUps/useFollowUps';
 import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
 import { useFormatters } from '../../hooks/useFormatters';
+import { PagedRowCard } from '../ui/layout/PagedRowCard';
 import { SectionHeader } from '../ui/layout/Section';
 import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import { FollowUpRow } from './FollowUpRow';
-import { PagedRowCard } from './PagedRowCard';
 
 /** The section of the plant list below "Time to Water". Renders nothing while none is due. */
 export function DueFollowUpSection(): ReactElement | null {

@@ -13,10 +13,10 @@ import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
 import { PlantLinkRow } from '../shared/PlantLinkRow';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/form/DateTimePicker';
+import { PagedRowCard } from '../ui/layout/PagedRowCard';
 import { Section } from '../ui/layout/Section';
 import { Sheet } from '../ui/sheet/Sheet';
 import { Text } from '../ui/Text';
-import { PagedRowCard } from './PagedRowCard';
 
 function FollowUpPlants({ plantIds }: { plantIds: string[] }): ReactElement {
   const { t } = useTranslation();

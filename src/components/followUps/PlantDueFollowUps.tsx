@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useHasFollowUpError, usePlantFollowUpGroups } from '../../hooks/followUps/useFollowUps';
 import { useToday } from '../../hooks/useToday';
+import { PagedRowCard } from '../ui/layout/PagedRowCard';
 import { FollowUpErrorNotice } from './FollowUpErrorNotice';
 import { FollowUpRow } from './FollowUpRow';
-import { PagedRowCard } from './PagedRowCard';
 
 /** The plant's due follow-ups, which show above its tabs. Later ones are in its care log. */
 export function PlantDueFollowUps({ plantId }: { plantId: string }): ReactElement | null {

@@ -1,32 +1,46 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Activity } from '../../utils/domain/insights/insights';
-import { Notice } from '../ui/feedback/Notice';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails } from '../../utils/localization/joinDetails';
+import { Icon } from '../ui/Icon';
 import { SectionHeader } from '../ui/layout/Section';
+import { Touchable } from '../ui/Touchable';
 
 interface InsightSectionProps {
-  id: 'size' | 'genus' | 'spending' | 'care' | Activity;
-  hasData: boolean;
+  title: string;
+  detail?: string;
+  /** Opens the whole of which `children` show a part. */
+  onOpen?: () => void;
   children: ReactNode;
 }
 
-/** Shows `children`, or what the user has to record before they have something to show. */
-export function InsightSection({ id, hasData, children }: InsightSectionProps): ReactElement {
-  const { t } = useTranslation();
+export function InsightSection({
+  title,
+  detail,
+  onOpen,
+  children,
+}: InsightSectionProps): ReactElement {
+  const header = <SectionHeader title={title} detail={detail} />;
   return (
     <View>
-      <SectionHeader title={t(`insights.${id}.title`)} />
-      {hasData ? (
-        children
+      {onOpen ? (
+        <Touchable
+          aria-label={joinDetails([title, detail])}
+          onPress={() => onOpen()}
+          style={styles.link}
+        >
+          <View style={styles.header}>{header}</View>
+          <Icon name="chevron-right" size={22} color="textSecondary" />
+        </Touchable>
       ) : (
-        <Notice
-          icon="chart-timeline-variant"
-          tone="neutral"
-          title={t('insights.tooLittleData')}
-          message={t(`insights.${id}.empty`)}
-        />
+        header
       )}
+      {children}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center' },
+  // Keeps a header of two lines clear of the content.
+  header: { flex: 1, marginTop: -4, paddingBottom: 4 },
+});

@@ -1,36 +1,59 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCareHistory } from '../../hooks/insights/useCareHistory';
-import { usePlants } from '../../hooks/plants/usePlants';
+import { type Insights, useInsights } from '../../hooks/insights/useInsights';
+import { useToday } from '../../hooks/useToday';
+import { getDateParts } from '../../utils/domain/calendar/calendarDate';
+import { EmptyState } from '../ui/feedback/EmptyState';
 import { QueryFallback } from '../ui/feedback/QueryStates';
 import { Screen, ScreenContent } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
-import { CareInsight, InactivityInsight } from './CareInsights';
-import { GenusInsight, SizeInsight, SpendingInsight } from './CollectionInsights';
+import { CareSection } from './care/CareSection';
+import { CauseSection } from './sections/CauseSection';
+import { FloweringSection } from './sections/FloweringSection';
+import { GenusSection } from './sections/GenusSection';
+import { HeadlineCard } from './sections/HeadlineCard';
+import { InactivitySection } from './sections/InactivitySection';
+import { MoneySection } from './sections/MoneySection';
+import { PhotoPairSection } from './sections/PhotoPairSection';
+import { SizeSection } from './sections/SizeSection';
+import { YearChip } from './YearChip';
+
+/** Each section passes over the whole collection, so it must render only when `insights` changes. */
+const Sections = memo(function Sections(insights: Insights): ReactElement {
+  const { t } = useTranslation();
+  if (insights.plants.length === 0) {
+    return <EmptyState title={t('plants.emptyTitle')} message={t('plants.emptyMessage')} />;
+  }
+  return (
+    <>
+      <HeadlineCard {...insights} />
+      <FloweringSection {...insights} />
+      <GenusSection {...insights} />
+      <MoneySection {...insights} />
+      <CauseSection {...insights} />
+      {insights.period.year === null && <SizeSection {...insights} />}
+      <CareSection {...insights} />
+      <PhotoPairSection {...insights} />
+      <InactivitySection {...insights} activity="repotting" />
+      <InactivitySection {...insights} activity="photo" />
+    </>
+  );
+});
 
 export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
-  const plants = usePlants();
-  const query = useCareHistory();
+  const today = useToday();
+  const [year, setYear] = useState<number | null>(getDateParts(today).year);
+  const { data: insights, query } = useInsights(year);
   return (
     <Screen>
-      <ScreenHeader title={t('insights.title')} />
-      {query.data ? (
-        <ScreenContent>
-          <SizeInsight plants={plants} />
-          <GenusInsight plants={plants} />
-          <SpendingInsight plants={plants} />
-          <CareInsight history={query.data} />
-          <InactivityInsight
-            activity="repotting"
-            plants={plants}
-            lastDates={query.data.lastDates}
-          />
-          <InactivityInsight activity="photo" plants={plants} lastDates={query.data.lastDates} />
-        </ScreenContent>
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      <ScreenHeader
+        title={t('insights.title')}
+        trailing={<YearChip insights={insights} year={year} onChange={setYear} />}
+      />
+      <ScreenContent key={insights?.period.year}>
+        {insights ? <Sections {...insights} /> : <QueryFallback query={query} />}
+      </ScreenContent>
     </Screen>
   );
 }

@@ -5,6 +5,8 @@ import { CareLogFormScreen } from '../care/logForm/CareLogFormScreen';
 import { ExportScreen } from '../importExport/archive/ExportScreen';
 import { ImportArchiveScreen } from '../importExport/archive/ImportArchiveScreen';
 import { ImportSpreadsheetScreen } from '../importExport/spreadsheet/ImportSpreadsheetScreen';
+import { FigureScreen } from '../insights/FigureScreen';
+import { GeneraScreen } from '../insights/GeneraScreen';
 import { LabelsScreen } from '../labels/LabelsScreen';
 import { PlantLinkScreen } from '../labels/PlantLinkScreen';
 import { LocationScreen } from '../locations/LocationScreen';
@@ -47,6 +49,8 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="ShareList" component={ShareListScreen} />
       <Stack.Screen name="Trip" component={TripScreen} />
+      <Stack.Screen name="Figure" component={FigureScreen} />
+      <Stack.Screen name="Genera" component={GeneraScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />
       <Stack.Screen name="ImportSpreadsheet" component={ImportSpreadsheetScreen} />

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLogDraft } from '../../utils/domain/care/careLogForm';
+import type { Figure } from '../../utils/domain/insights/figures';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import type { PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
@@ -60,6 +61,9 @@ export type RootStackParams = {
   /** `plantIds` are the due plants that the round covers. */
   WateringRound: { plantIds: string[] };
   Trip: undefined;
+  /** A `year` of `null` is all time. */
+  Figure: { figure: Figure; year: number | null };
+  Genera: { year: number | null };
   Seasons: undefined;
   Currency: undefined;
   Export: undefined;

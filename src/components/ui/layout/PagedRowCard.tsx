@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { usePagedItems } from '../../hooks/ui/usePagedItems';
-import { Button } from '../ui/Button';
-import { RowCard } from '../ui/layout/Card';
+import { usePagedItems } from '../../../hooks/ui/usePagedItems';
+import { Button } from '../Button';
+import { RowCard } from './Card';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 25;

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { RADII, TEXT_VARIANTS } from '../../../constants/theme';
+import type { Insights } from '../../../hooks/insights/useInsights';
+import { useOpenFigure } from '../../../hooks/insights/useOpenFigure';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { PhotoImage } from '../../shared/PhotoImage';
+import { PlantCover } from '../../shared/PlantCover';
+import { PlantName } from '../../shared/PlantName';
+import { Badge } from '../../ui/Badge';
+import { Touchable } from '../../ui/Touchable';
+import { InsightSection } from '../InsightSection';
+import { MAX_TILE_COUNT, TileScroller } from '../TileScroller';
+
+const TILE_WIDTH = 108;
+
+interface FloweringTileProps {
+  plant: Plant;
+  /** The photo of the flowering. Without it, the tile shows the plant's cover. */
+  fileName: string | null;
+  month: string;
+}
+
+function FloweringTile({ plant, fileName, month }: FloweringTileProps): ReactElement {
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Touchable
+      aria-label={joinDetails([getFullName(plant), month])}
+      onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
+      style={{ width: TILE_WIDTH * Math.min(fontScale, TEXT_VARIANTS.plantCaption.maxScale) }}
+    >
+      <View style={styles.frame}>
+        {fileName === null ? <PlantCover plant={plant} /> : <PhotoImage fileName={fileName} />}
+        <Badge tone="overlay" label={month} style={styles.month} />
+      </View>
+      <PlantName plant={plant} variant="plantCaption" numberOfLines={4} />
+    </Touchable>
+  );
+}
+
+export function FloweringSection({
+  plants,
+  period,
+  history: { flowerings },
+}: Insights): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const openFigure = useOpenFigure(period.year);
+  if (flowerings.length === 0) return null;
+  return (
+    <InsightSection
+      title={t('insights.flowering')}
+      detail={t('plants.count', { count: flowerings.length })}
+      onOpen={() => openFigure({ kind: 'care', type: 'flowering', month: null })}
+    >
+      <TileScroller>
+        {flowerings.slice(0, MAX_TILE_COUNT).map(({ plantId, date, fileName }) => {
+          const plant = plants.find(({ id }) => id === plantId);
+          const month = formatDate(date, period.year === null ? 'shortMonthYear' : 'shortMonth');
+          return (
+            plant && <FloweringTile key={plantId} plant={plant} fileName={fileName} month={month} />
+          );
+        })}
+      </TileScroller>
+    </InsightSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { aspectRatio: 0.9, marginBottom: 6, borderRadius: RADII.field, overflow: 'hidden' },
+  month: { position: 'absolute', left: 4, bottom: 4, maxWidth: '94%' },
+});

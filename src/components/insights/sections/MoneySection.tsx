@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Insights } from '../../../hooks/insights/useInsights';
+import { useOpenFigure } from '../../../hooks/insights/useOpenFigure';
+import { useFormatters } from '../../../hooks/useFormatters';
+import { filterByCondition, MONEY_KINDS } from '../../../utils/domain/insights/figures';
+import { calculateTotals, type MoneyTotal } from '../../../utils/domain/insights/summary';
+import { joinDetails } from '../../../utils/localization/joinDetails';
+import { RowCard } from '../../ui/layout/Card';
+import { ListRow } from '../../ui/layout/ListRow';
+import { Text } from '../../ui/Text';
+import { FigureLink } from '../FigureLink';
+import { InsightSection } from '../InsightSection';
+
+/** The plants of the period that are in no total. */
+const EXCLUSION_KINDS = ['unpriced', 'unpricedSales'] as const;
+
+const TOTAL_COLORS = {
+  spending: 'text',
+  income: 'primary',
+  undatedSpending: 'textSecondary',
+} as const;
+
+function Total({ total, year }: { total: MoneyTotal; year: number | null }): ReactElement {
+  const { kind, currency, amount, plantCount: count } = total;
+  const { t } = useTranslation();
+  const price = useFormatters().formatPrice(amount, currency);
+  const caption = t(`insights.totals.${kind}`, { count });
+  return (
+    <FigureLink
+      figure={{ kind, currency }}
+      year={year}
+      value={joinDetails([price, caption])}
+      style={styles.total}
+    >
+      <Text variant="headline" color={TOTAL_COLORS[kind]} align="center">
+        {price}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {caption}
+      </Text>
+    </FigureLink>
+  );
+}
+
+export function MoneySection({ plants, period }: Insights): ReactElement | null {
+  const { t } = useTranslation();
+  const openFigure = useOpenFigure(period.year);
+  const totals = MONEY_KINDS.flatMap((kind) => calculateTotals(plants, kind, period));
+  if (totals.length === 0) return null;
+  const exclusions = EXCLUSION_KINDS.map((kind) => ({
+    kind,
+    count: filterByCondition(plants, kind, period).length,
+  })).filter(({ count }) => count > 0);
+  return (
+    <InsightSection title={t('insights.money')}>
+      <RowCard>
+        <View style={styles.totals}>
+          {totals.map((total) => (
+            <Total key={total.kind + total.currency} total={total} year={period.year} />
+          ))}
+        </View>
+        {exclusions.map(({ kind, count }) => (
+          <ListRow
+            key={kind}
+            label={t(`insights.figures.${kind}`)}
+            value={t('plants.count', { count })}
+            onPress={() => openFigure({ kind })}
+          />
+        ))}
+      </RowCard>
+    </InsightSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  totals: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
+  // Two share a line, unless an amount needs more than half of it.
+  total: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', padding: 10 },
+});

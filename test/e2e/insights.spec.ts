@@ -1,0 +1,16 @@
+import { expect } from '@playwright/test';
+import { test } from '../helpers/browserTest';
+
+test('a tap on the care chart selects the month below it', async ({ page }) => {
+  await page.goto('/?scenario=demo');
+  await page.getByRole('button', { name: 'Insights' }).click();
+  await page.getByRole('button', { name: /^Period/ }).click();
+  await page.getByRole('radio', { name: 'All time' }).click();
+  await page.getByText('All years together').waitFor();
+  const chart = page.getByRole('img', { name: /^January: \d+/ });
+  const { width } = await chart.boundingBox();
+
+  await chart.click({ position: { x: (width * 4.5) / 12, y: 10 } });
+
+  await expect(page.getByRole('button', { name: /^Watering · May: / })).toBeVisible();
+});
