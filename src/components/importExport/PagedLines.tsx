@@ -19,7 +19,7 @@ export function PagedLines<Item>({ items, formatItem }: PagedLinesProps<Item>): 
   return (
     <>
       {visibleItems.map((item, index) => (
-        <Text key={index} variant="caption" color="textSecondary" numberOfLines={3}>
+        <Text key={index} variant="caption" color="textSecondary">
           {formatItem(item)}
         </Text>
       ))}
