@@ -15,6 +15,7 @@ import type { Services } from '../../src/utils/services/Services';
 import { createDemoRecords } from './createDemoRecords';
 import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
 import { insertGeneratedCollection, listShelfNames } from './generateCollection';
+import { insertDemoSeedBatches, insertGeneratedSeedBatches } from './seedBatchRecords';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
 import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
 import { seedDemoSale, seedGeneratedSalesAndCauses } from './seedSales';
@@ -65,6 +66,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
   }
   await seedDemoGrowthRecords(context);
   await seedDemoSale(context);
+  await insertDemoSeedBatches(context);
 }
 
 /** The counts include the demo plants and their locations. */
@@ -84,6 +86,7 @@ async function seedLargeCollection(
   await seedGeneratedFollowUps(context, plants);
   await seedGeneratedGrowthRecords(context, plants);
   await seedGeneratedSalesAndCauses(context, plants);
+  await insertGeneratedSeedBatches(context, plants);
 }
 
 const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {

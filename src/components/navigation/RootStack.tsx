@@ -13,6 +13,7 @@ import { LocationScreen } from '../locations/LocationScreen';
 import { LocationsScreen } from '../locations/LocationsScreen';
 import { RenameLocationScreen } from '../locations/RenameLocationScreen';
 import { WateringRoundScreen } from '../locations/round/WateringRoundScreen';
+import { OffspringScreen } from '../offspring/OffspringScreen';
 import { CompareScreen } from '../photos/compare/CompareScreen';
 import { PhotoViewerScreen } from '../photos/PhotoViewerScreen';
 import { SortingPhotoScreen } from '../photoSorting/SortingPhotoScreen';
@@ -20,6 +21,10 @@ import { SortPhotosScreen } from '../photoSorting/SortPhotosScreen';
 import { PlantDetailScreen } from '../plants/detail/PlantDetailScreen';
 import { BulkEditScreen } from '../plants/form/BulkEditScreen';
 import { PlantFormScreen } from '../plants/form/PlantFormScreen';
+import { SeedBatchScreen } from '../seeds/batch/SeedBatchScreen';
+import { SeedBatchFormScreen } from '../seeds/form/SeedBatchFormScreen';
+import { SeedBatchStepScreen } from '../seeds/form/SeedBatchStepScreen';
+import { SeedsScreen } from '../seeds/list/SeedsScreen';
 import { CurrencyScreen } from '../settings/CurrencyScreen';
 import { SeasonsScreen } from '../settings/SeasonsScreen';
 import { PlantPickerScreen } from '../shared/plantPicker/PlantPickerScreen';
@@ -51,6 +56,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Trip" component={TripScreen} />
       <Stack.Screen name="Figure" component={FigureScreen} />
       <Stack.Screen name="Genera" component={GeneraScreen} />
+      <Stack.Screen name="Seeds" component={SeedsScreen} />
+      <Stack.Screen name="SeedBatch" component={SeedBatchScreen} />
+      <Stack.Screen name="Offspring" component={OffspringScreen} />
       <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} />
       <Stack.Screen name="ImportSpreadsheet" component={ImportSpreadsheetScreen} />
@@ -59,6 +67,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="PlantForm" component={PlantFormScreen} />
         <Stack.Screen name="BulkEdit" component={BulkEditScreen} />
         <Stack.Screen name="CareLogForm" component={CareLogFormScreen} />
+        <Stack.Screen name="SeedBatchForm" component={SeedBatchFormScreen} />
+        <Stack.Screen name="SeedBatchStep" component={SeedBatchStepScreen} />
         <Stack.Screen name="RenameLocation" component={RenameLocationScreen} />
         <Stack.Screen name="RenameTag" component={RenameTagScreen} />
         <Stack.Screen name="EditTags" component={EditTagsScreen} />

@@ -3,8 +3,9 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLogDraft } from '../../utils/domain/care/careLogForm';
 import type { Figure } from '../../utils/domain/insights/figures';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
-import type { PlantStatus } from '../../utils/domain/plants/plant';
+import type { PlantFields, PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
+import type { SeedBatchParentIds } from '../../utils/domain/seeds/seedBatch';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 
 export type BulkEditKind = 'location' | 'status' | 'intervals';
@@ -64,6 +65,14 @@ export type RootStackParams = {
   /** A `year` of `null` is all time. */
   Figure: { figure: Figure; year: number | null };
   Genera: { year: number | null };
+  /** With `parent`, lists only the batches of that plant. */
+  Seeds: { parent: { id: string; fullName: string } } | undefined;
+  SeedBatch: { seedBatchId: string };
+  /** With `seedBatchId`, edits that batch. With `cross`, adds the harvest of those parents. */
+  SeedBatchForm: { seedBatchId?: string; cross?: Partial<SeedBatchParentIds> };
+  SeedBatchStep: { seedBatchId: string; step: 'sow' | 'count' };
+  /** `source` names the plant or the batch from which `plantIds` come. */
+  Offspring: { title: string; source: Pick<PlantFields, 'name' | 'variety'>; plantIds: string[] };
   Seasons: undefined;
   Currency: undefined;
   Export: undefined;

@@ -7,10 +7,10 @@ import type { Plant } from '../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../utils/domain/plants/plantForm';
 import type { SeedBatchSummary } from '../../utils/domain/seeds/seedBatch';
 import { joinDetails } from '../../utils/localization/joinDetails';
-import { describeBatchCounts } from '../../utils/localization/seedTexts';
+import { SeedBatchHeading } from '../seeds/SeedBatchHeading';
 import { PlantSummary } from '../shared/PlantSummary';
 import { RowCard } from '../ui/layout/Card';
-import { ListRow, SwitchRow } from '../ui/layout/ListRow';
+import { SwitchRow } from '../ui/layout/ListRow';
 import { QuantityField, type QuantityFieldProps } from './QuantityField';
 
 interface PropagationFieldsProps extends QuantityFieldProps {
@@ -50,15 +50,9 @@ interface PottingFieldsProps extends QuantityFieldProps {
 
 /** The top of the plant form for Pot up. */
 export function PottingFields(props: PottingFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const { seedBatch } = props;
   return (
     <RowCard>
-      <ListRow
-        icon="sprout-outline"
-        label={t('seeds.batch')}
-        description={describeBatchCounts(seedBatch, t) || seedBatch.name}
-      />
+      <SeedBatchHeading batch={props.seedBatch} />
       <QuantityField {...props} />
     </RowCard>
   );

@@ -7,8 +7,10 @@ import type { Plant } from '../../utils/domain/plants/plant';
 import { GrowthFormImage } from '../ui/GrowthFormImage';
 import { PhotoImage } from './PhotoImage';
 
+type PicturedPlant = Pick<Plant, 'name' | 'coverFileName'>;
+
 /** Fills its parent with the cover's thumbnail, or with a drawing for a plant without photos. */
-export function PlantCover({ plant }: { plant: Plant }): ReactElement {
+export function PlantCover({ plant }: { plant: PicturedPlant }): ReactElement {
   const styles = useStyles();
   return plant.coverFileName === null ? (
     <GrowthFormImage form={getGrowthForm(plant.name)} style={styles.drawing} />
@@ -18,7 +20,7 @@ export function PlantCover({ plant }: { plant: Plant }): ReactElement {
 }
 
 interface PlantThumbnailProps {
-  plant: Plant;
+  plant: PicturedPlant;
   size: number;
   style?: StyleProp<ViewStyle>;
 }

@@ -8,7 +8,9 @@ import { PlantThumbnail } from './PlantCover';
 import { PlantName } from './PlantName';
 
 export interface PlantSummaryProps {
-  plant: Plant;
+  plant: Pick<Plant, 'name' | 'variety' | 'coverFileName'>;
+  /** Overlaps the thumbnail's lower corner. */
+  thumbnailBadge?: ReactElement;
   isCompact?: boolean;
   /** Dims the thumbnail and the name. */
   isMuted?: boolean;
@@ -21,6 +23,7 @@ export interface PlantSummaryProps {
 /** The content of a row that shows one plant. With large text, the name has its own lines. */
 export function PlantSummary({
   plant,
+  thumbnailBadge,
   isCompact,
   isMuted,
   detailsPrefix,
@@ -30,15 +33,25 @@ export function PlantSummary({
   const isCompactLayout = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
   const name = <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} />;
+  const thumbnail = (
+    <PlantThumbnail
+      plant={plant}
+      size={isCompact || isCompactLayout ? 44 : 60}
+      style={isMuted && styles.mutedThumbnail}
+    />
+  );
   return (
     <View style={[styles.summary, isCompact && styles.compactSummary]}>
       {isStacked && name}
       <View style={styles.row}>
-        <PlantThumbnail
-          plant={plant}
-          size={isCompact || isCompactLayout ? 44 : 60}
-          style={isMuted && styles.mutedThumbnail}
-        />
+        {thumbnailBadge ? (
+          <View>
+            {thumbnail}
+            <View style={styles.badge}>{thumbnailBadge}</View>
+          </View>
+        ) : (
+          thumbnail
+        )}
         <View style={styles.texts}>
           {!isStacked && name}
           <View style={styles.detailLine}>
@@ -61,6 +74,7 @@ const styles = StyleSheet.create({
   compactSummary: { paddingVertical: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   mutedThumbnail: { opacity: 0.5 },
+  badge: { position: 'absolute', right: -4, bottom: -4 },
   texts: { flex: 1, gap: 3 },
   detailLine: {
     flexDirection: 'row',

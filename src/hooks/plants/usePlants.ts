@@ -1,11 +1,9 @@
 import { replaceEqualDeep, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { QUERY_KEYS } from '../../constants/queryKeys';
-import {
-  selectChildPlants,
-  selectPlant,
-  selectPlants,
-} from '../../utils/database/queries/plantQueries';
+import { selectLineage } from '../../utils/database/queries/lineageQueries';
+import { selectPlant, selectPlants } from '../../utils/database/queries/plantQueries';
+import type { Lineage } from '../../utils/domain/plants/lineage';
 import { getFullName, type Plant } from '../../utils/domain/plants/plant';
 import {
   type NameRanks,
@@ -17,11 +15,6 @@ import { useSeasonConfig } from '../settings/useSettings';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
-
-export interface Lineage {
-  parent: Plant | null;
-  children: Plant[];
-}
 
 const EMPTY_LIST: never[] = [];
 
@@ -98,9 +91,8 @@ export function usePlant(plantId: string): UseQueryResult<Plant | null> {
   );
 }
 
-export function useLineage({ id, parentPlantId }: Plant): UseQueryResult<Lineage> {
-  return useDatabaseQuery([...QUERY_KEYS.plant, id, 'lineage', parentPlantId], async (session) => ({
-    parent: parentPlantId === null ? null : await selectPlant(session, parentPlantId),
-    children: await selectChildPlants(session, id),
-  }));
+export function useLineage(plantId: string): UseQueryResult<Lineage> {
+  return useDatabaseQuery([...QUERY_KEYS.plant, plantId, 'lineage'], (session) =>
+    selectLineage(session, plantId),
+  );
 }

@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from '../../../constants/theme';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import { useLineage } from '../../../hooks/plants/usePlants';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { hasRelatives } from '../../../utils/domain/plants/lineage';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
@@ -22,11 +23,11 @@ export function DetailsTab({ plant }: { plant: Plant }): ReactElement {
   const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const { describePrice } = usePlantFormatters();
-  const lineageQuery = useLineage(plant);
+  const lineageQuery = useLineage(plant.id);
   if (!lineageQuery.data) return <QueryFallback query={lineageQuery} />;
 
   const lineage = lineageQuery.data;
-  const hasLineage = lineage.parent !== null || lineage.children.length > 0;
+  const hasLineage = hasRelatives(lineage);
   const provenanceRows = [
     { label: t('fields.fieldNumber'), value: plant.fieldNumber },
     { label: t('fields.locality'), value: plant.locality },
@@ -72,7 +73,7 @@ export function DetailsTab({ plant }: { plant: Plant }): ReactElement {
       )}
       {hasLineage && (
         <Section label={t('plantDetail.lineage')}>
-          <LineageCard lineage={lineage} />
+          <LineageCard plant={plant} lineage={lineage} />
         </Section>
       )}
     </View>

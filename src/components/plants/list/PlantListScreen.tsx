@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useFollowUps } from '../../../hooks/followUps/useFollowUps';
 import { usePlantsQuery } from '../../../hooks/plants/usePlants';
 import { usePlantSections } from '../../../hooks/plants/usePlantSections';
+import { useSeedBatchesQuery } from '../../../hooks/seeds/useSeedBatches';
 import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { endSelection, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useSitterSheetStatus } from '../../../hooks/trip/useSitterSheet';
@@ -45,7 +46,7 @@ function Collection(): ReactElement {
 export function PlantListScreen(): ReactElement {
   const query = usePlantsQuery();
   // Their sections are above the plants, so a late result would move the rows under a finger.
-  const sectionQueries = [useFollowUps(), useSitterSheetStatus()];
+  const sectionQueries = [useFollowUps(), useSitterSheetStatus(), useSeedBatchesQuery()];
   // Mounting `Collection` retries a failed query, and that retry must not unmount it.
   const isFirstLoad = sectionQueries.some(({ isPending, isFetched }) => isPending && !isFetched);
   const plants = isFirstLoad ? undefined : query.data;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
+import { useOpenSeeds } from '../../../hooks/seeds/useOpenSeeds';
 import { setSelection } from '../../../hooks/stores/useSelectionStore';
 import { useHasTags } from '../../../hooks/tags/useTags';
 import { IconButton } from '../../ui/IconButton';
@@ -15,6 +16,7 @@ export function PlantListTitleBar(): ReactElement {
   const navigation = useNavigation();
   const openInsights = useOpenInsights();
   const openLocations = useOpenLocations();
+  const openSeeds = useOpenSeeds();
   const openNewPlantForm = useOpenNewPlantForm();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasTags = useHasTags();
@@ -51,6 +53,7 @@ export function PlantListTitleBar(): ReactElement {
               label: t('trip.title'),
               onPress: () => navigation.navigate('Trip'),
             },
+            { icon: 'sprout-outline', label: t('seeds.title'), onPress: openSeeds },
             { icon: 'chart-donut', label: t('insights.title'), onPress: openInsights },
           ]}
           onClose={() => setIsMenuOpen(false)}

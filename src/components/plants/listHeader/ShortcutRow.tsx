@@ -5,12 +5,16 @@ import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../../constants/theme';
 import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
 import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { usePlants } from '../../../hooks/plants/usePlants';
+import { useOpenSeeds } from '../../../hooks/seeds/useOpenSeeds';
+import { useSeedBatches } from '../../../hooks/seeds/useSeedBatches';
 import { useTheme } from '../../../hooks/ui/useTheme';
 import { filterActivePlants, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { countPlantsByGenus } from '../../../utils/domain/plants/plantFilter';
 import { Icon, type IconName } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+
+const MIN_TILE_COUNT = 3;
 
 interface ShortcutProps {
   icon: IconName;
@@ -45,39 +49,77 @@ function Shortcut({ icon, tone, label, summary, onPress }: ShortcutProps): React
   );
 }
 
+/** The narrow form of `Shortcut`, with the label below the icon. */
+function ShortcutTile({ icon, tone, label, onPress }: ShortcutProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.tile, { backgroundColor: colors[`${tone}Tint`] }]}
+    >
+      <Icon name={icon} size={20} color={tone} />
+      <Text variant="label" color={tone} align="center" style={styles.tileLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 function countLivingGenera(plants: Plant[]): number {
   return countPlantsByGenus(filterActivePlants(plants)).length;
+}
+
+/** Returns the shortcuts to the screens that have content, except Insights. */
+function useContentShortcuts(): ShortcutProps[] {
+  const { t } = useTranslation();
+  const openLocations = useOpenLocations();
+  const openSeeds = useOpenSeeds();
+  const shortcuts: ShortcutProps[] = [];
+  if (usePlants().some(({ location, status }) => location && isActiveStatus(status))) {
+    shortcuts.push({
+      icon: 'map-marker-outline',
+      tone: 'water',
+      label: t('locations.title'),
+      onPress: openLocations,
+    });
+  }
+  if (useSeedBatches().length > 0) {
+    shortcuts.push({
+      icon: 'sprout-outline',
+      tone: 'primary',
+      label: t('seeds.title'),
+      onPress: openSeeds,
+    });
+  }
+  return shortcuts;
 }
 
 /** Links to the screens beside the three tabs. The shortcuts share the width, and wrap. */
 export function ShortcutRow(): ReactElement {
   const { t } = useTranslation();
-  const openLocations = useOpenLocations();
   const openInsights = useOpenInsights();
   const plants = usePlants();
-  const hasLocations = plants.some(({ location, status }) => location && isActiveStatus(status));
+  const contentShortcuts = useContentShortcuts();
   // Only a shortcut that has the row to itself has room for a summary.
+  const hasSummary = contentShortcuts.length === 0;
   const genusCount = useMemo(
-    () => (hasLocations ? 0 : countLivingGenera(plants)),
-    [hasLocations, plants],
+    () => (hasSummary ? countLivingGenera(plants) : 0),
+    [hasSummary, plants],
   );
+  const shortcuts = contentShortcuts.concat({
+    icon: 'chart-donut',
+    tone: 'warning',
+    label: t('insights.title'),
+    summary: genusCount > 0 ? t('plants.genusCount', { count: genusCount }) : undefined,
+    onPress: openInsights,
+  });
+  const Control = shortcuts.length < MIN_TILE_COUNT ? Shortcut : ShortcutTile;
   return (
     <View style={styles.row}>
-      {hasLocations && (
-        <Shortcut
-          icon="map-marker-outline"
-          tone="water"
-          label={t('locations.title')}
-          onPress={openLocations}
-        />
-      )}
-      <Shortcut
-        icon="chart-donut"
-        tone="warning"
-        label={t('insights.title')}
-        summary={genusCount > 0 ? t('plants.genusCount', { count: genusCount }) : undefined}
-        onPress={openInsights}
-      />
+      {shortcuts.map((shortcut) => (
+        <Control key={shortcut.icon} {...shortcut} />
+      ))}
     </View>
   );
 }
@@ -96,6 +138,17 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderRadius: RADII.field,
   },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 3,
+    paddingVertical: 7,
+    borderRadius: RADII.field,
+  },
+  // Makes the tiles equally wide, unless a label needs more.
+  tileLabel: { minWidth: 60 },
   texts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

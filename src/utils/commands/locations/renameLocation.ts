@@ -1,4 +1,5 @@
 import { selectPlants, updatePlants } from '../../database/queries/plantQueries';
+import { selectSeedBatches, updateSeedBatches } from '../../database/queries/seedBatchQueries';
 import { upsertSettings } from '../../database/queries/settingsQueries';
 import { isSameLocation } from '../../domain/locations/location';
 import { findMergeTarget, renameLocationColumns } from '../../domain/locations/locationChange';
@@ -36,6 +37,14 @@ export function renameLocation(
       })),
     );
 
+    const batches = (await selectSeedBatches(session)).filter(({ location }) =>
+      isSameLocation(location, oldName),
+    );
+    await updateSeedBatches(
+      session,
+      batches.map(({ id }) => ({ id, location: newName })),
+    );
+
     const isFilterRenamed = isSameLocation(settings.locationFilter, oldName);
     if (isFilterRenamed) await upsertSettings(session, { locationFilter: newName });
     return {
@@ -43,6 +52,7 @@ export function renameLocation(
       previousPlants: plants.map(({ id, location, previousLocation, updatedAt }) => {
         return { id, location, previousLocation, updatedAt };
       }),
+      previousSeedBatches: batches.map(({ id, location }) => ({ id, location })),
       previousSettings: isFilterRenamed ? { locationFilter: oldName } : undefined,
     };
   });

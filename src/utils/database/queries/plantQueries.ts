@@ -1,4 +1,4 @@
-import { count, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, not, or, type SQL, sql } from 'drizzle-orm';
 import { MAX_CALENDAR_DATE } from '../../../constants/limits';
 import { appendValue } from '../../common/multimap';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
@@ -101,8 +101,16 @@ export async function selectLocationSpelling(
   return match?.location ?? location;
 }
 
-export function selectChildPlants(session: Session, parentPlantId: string): Promise<Plant[]> {
-  return selectPlantsWhere(session, eq(plants.parentPlantId, parentPlantId));
+/** Returns the plants propagated from `parentPlantId` or potted up from any of `seedBatchIds`. */
+export function selectOffspring(
+  session: Session,
+  parentPlantId: string,
+  seedBatchIds: string[],
+): Promise<Plant[]> {
+  return selectPlantsWhere(
+    session,
+    or(eq(plants.parentPlantId, parentPlantId), isInList(plants.seedBatchId, seedBatchIds)),
+  );
 }
 
 export async function selectAccessionNumbers(session: Session): Promise<string[]> {

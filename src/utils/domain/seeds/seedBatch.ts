@@ -50,6 +50,8 @@ export interface SeedBatchSummary extends SeedBatch {
   plantCount: number;
 }
 
+export type SeedBatchParentIds = Pick<SeedBatchFields, 'seedParentId' | 'pollenParentId'>;
+
 export interface SeedBatchParents {
   seedParent: Plant | null;
   pollenParent: Plant | null;

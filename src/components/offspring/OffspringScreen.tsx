@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_MARGIN } from '../../constants/theme';
+import { usePlantsWithIds } from '../../hooks/plants/usePlants';
+import type { RootScreenProps } from '../navigation/routes';
+import { PlantSubsetScreen } from '../plants/list/PlantSubsetScreen';
+import { PlantName } from '../shared/PlantName';
+import { EmptyState } from '../ui/feedback/EmptyState';
+import { ScreenHeader } from '../ui/layout/ScreenHeader';
+
+/** The plants of a seed batch, or all offspring of one plant. */
+export function OffspringScreen({ route }: RootScreenProps<'Offspring'>): ReactElement {
+  const { title, source, plantIds } = route.params;
+  const { t } = useTranslation();
+  const plants = usePlantsWithIds(plantIds);
+  return (
+    <PlantSubsetScreen
+      plants={plants}
+      header={<ScreenHeader title={title} subtitle={t('plants.count', { count: plants.length })} />}
+      listHeader={
+        <View style={styles.listHeader}>
+          <PlantName plant={source} variant="title" role="heading" numberOfLines={0} />
+          {plants.length === 0 && (
+            <EmptyState
+              growthForm="seedling"
+              title={t('locations.emptyTitle')}
+              message={t('lineage.allDeleted')}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+});
