@@ -18,6 +18,7 @@ import { insertGeneratedCollection, listShelfNames } from './generateCollection'
 import { insertDemoSeedBatches, insertGeneratedSeedBatches } from './seedBatchRecords';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
 import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
+import { seedPhotoDetails } from './seedPhotoDetails';
 import { seedDemoSale, seedGeneratedSalesAndCauses } from './seedSales';
 
 export const SCENARIOS = [
@@ -63,6 +64,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
       await insertFollowUps(session, createDemoFollowUps(demoPlant, plantId, transaction.today));
     });
     await seedDemoPhotos(context, plantId, demoPlant);
+    await seedPhotoDetails(context, plantId, demoPlant.name);
   }
   await seedDemoGrowthRecords(context);
   await seedDemoSale(context);

@@ -6,3 +6,9 @@ export const PHOTO_COLUMN_COUNT = 3;
 
 /** Android's photo picker allows no more. */
 export const MAX_SORTING_PHOTO_COUNT = 100;
+
+/** Width over height of the frame in which a plant's photos are aligned. */
+export const FRAME_ASPECT_RATIO = 3 / 4;
+
+/** In code points. It applies to typed captions only. */
+export const MAX_CAPTION_LENGTH = 300;

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { createCameraFile, createPickedPhotos } from '../fixtures/photoFixtures';
 import { createPlantFixture } from '../fixtures/recordFixtures';
 import { countRows, waitForRows } from '../helpers/appAssertions';
+import { layOutStage } from '../helpers/photoActions';
 import { renderApp, restartApp } from '../helpers/renderApp';
 import {
   chooseOption,
@@ -218,6 +219,7 @@ describe('the viewer', () => {
   it('sets the cover', async () => {
     const app = await openAgaveWithPhotos();
     await pressButton('Cover photo');
+    await layOutStage('viewer-stage');
 
     await pressButton('Newer photo');
     await pressButton('Set as cover');
@@ -250,9 +252,7 @@ describe('comparing (check 4)', () => {
   async function openComparison() {
     await openAgaveWithPhotos();
     await pressButton('Compare');
-    await fireEvent(await screen.findByTestId('compare-stage'), 'layout', {
-      nativeEvent: { layout: { width: 400 } },
-    });
+    await layOutStage('compare-stage');
   }
 
   function waitForRevealWidth(expectedWidth) {
@@ -270,8 +270,9 @@ describe('comparing (check 4)', () => {
   it('shows the dates of the oldest and the newest photo', async () => {
     await openComparison();
 
-    expect(screen.getByText(/^1 Mar.* 2025/)).toBeOnTheScreen();
-    expect(screen.getByText(/^3 Jul.* 2027/)).toBeOnTheScreen();
+    const slider = within(screen.getByTestId('compare-slider'));
+    expect(slider.getByText(/^1 Mar.* 2025/)).toBeOnTheScreen();
+    expect(slider.getByText(/^3 Jul.* 2027/)).toBeOnTheScreen();
   });
 
   it('states the time between the chosen photos', async () => {
@@ -323,7 +324,7 @@ it('mounts no more cells for 1,000 photos than for 50', async () => {
   async function countMountedCells(photoCount) {
     const app = await renderApp({ plants: [agave] });
     await app.executeSql(
-      `INSERT INTO photos SELECT key, ?, key || '.jpg', '2027-01-01', '', 0, 0, '' FROM json_each(?)`,
+      `INSERT INTO photos SELECT key, ?, key || '.jpg', '2027-01-01', '', 0, 0, '', NULL, NULL FROM json_each(?)`,
       [agave.id, JSON.stringify(Array(photoCount))],
     );
     await openPlant('Agave');

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { SCREEN_MARGIN } from '../../src/constants/theme';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
 import { test } from '../helpers/browserTest';
 
@@ -14,7 +15,7 @@ async function dragHorizontally(page, startX, endX) {
 async function openComparison(page) {
   await page.goto(COMPARED_PLANT_URL);
   await page.getByRole('button', { name: 'Compare' }).click();
-  await expect(page.getByTestId('compare-reveal')).toHaveCSS('width', '195px');
+  await expect(page.getByTestId('compare-reveal')).toHaveCSS('width', '179px');
 }
 
 test('added JPEG files survive a reload', async ({ page }) => {
@@ -57,23 +58,45 @@ test('the cover takes the shape of a portrait photo', async ({ page }) => {
 test('the reveal follows the dragged handle', async ({ page }) => {
   await openComparison(page);
 
-  await dragHorizontally(page, 195, 78);
+  await dragHorizontally(page, 195, SCREEN_MARGIN + 78);
 
   await expect(page.getByTestId('compare-reveal')).toHaveCSS('width', '78px');
 });
 
-test('Reset reverts a dragged alignment', async ({ page }) => {
+test('Reset reverts a dragged and saved alignment', async ({ page }) => {
   const getPhotoOffset = async () =>
-    (await page.getByTestId('compare-older-photo').boundingBox()).x;
+    (await page.getByTestId('aligned-photo').last().boundingBox())?.x;
   await openComparison(page);
+  await expect(page.getByTestId('aligned-photo')).toHaveCount(2);
+  const initialOffset = await getPhotoOffset();
   await page.getByRole('button', { name: 'Align' }).click();
   await page.getByRole('button', { name: 'Reset' }).click({ trial: true });
-  await dragHorizontally(page, 100, 300);
-  await expect.poll(getPhotoOffset).toBeGreaterThan(100);
+  await dragHorizontally(page, 150, 270);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect.poll(getPhotoOffset).toBeGreaterThan(initialOffset + 100);
 
+  await page.getByRole('button', { name: 'Align' }).click();
   await page.getByRole('button', { name: 'Reset' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
 
-  await expect.poll(getPhotoOffset).toBe(0);
+  await expect.poll(getPhotoOffset).toBe(initialOffset);
+});
+
+test('a photo that a double tap has zoomed stops at its edges', async ({ page }) => {
+  const photo = page.getByTestId('viewer-photo').first();
+  await page.goto(COMPARED_PLANT_URL);
+  await page.getByRole('button', { name: 'Cover photo' }).click();
+  await expect(page.getByTestId('viewer-photo')).toHaveCount(2);
+  await photo.dblclick();
+  await expect.poll(async () => (await photo.boundingBox()).width).toBe(2.5 * 390);
+  const stage = await page.getByTestId('viewer-stage').boundingBox();
+
+  await page.mouse.move(385, 600);
+  await page.mouse.down();
+  await page.mouse.move(0, 70, { steps: 20 });
+
+  const { x, y, width, height } = await photo.boundingBox();
+  expect([x + width, y + height]).toEqual([stage.x + stage.width, stage.y + stage.height]);
 });
 
 test('a swipe in the viewer shows the next photo', async ({ page }) => {

@@ -1,7 +1,7 @@
 import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
+import { Image, ScrollView } from 'react-native';
 import { setDeviceLocale } from '../fakes/fakeLocalization';
 import { resetStores } from '../fakes/resettableZustand';
 import './linkFakeNativeModules';
@@ -47,6 +47,8 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   // Reanimated's `useScrollOffset` needs a view tag, which the preset's mock does not return.
   ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+  // The preset's mock of the image loader has an outdated signature.
+  Image.getSize = (uri, onSuccess) => onSuccess(1200, 900);
   resetStores();
   setDeviceLocale();
 });

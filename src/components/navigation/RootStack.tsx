@@ -14,8 +14,11 @@ import { LocationsScreen } from '../locations/LocationsScreen';
 import { RenameLocationScreen } from '../locations/RenameLocationScreen';
 import { WateringRoundScreen } from '../locations/round/WateringRoundScreen';
 import { OffspringScreen } from '../offspring/OffspringScreen';
+import { AlignPhotosScreen } from '../photos/compare/AlignPhotosScreen';
 import { CompareScreen } from '../photos/compare/CompareScreen';
-import { PhotoViewerScreen } from '../photos/PhotoViewerScreen';
+import { SharePhotosScreen } from '../photos/share/SharePhotosScreen';
+import { PhotoCaptionScreen } from '../photos/viewer/PhotoCaptionScreen';
+import { PhotoViewerScreen } from '../photos/viewer/PhotoViewerScreen';
 import { SortingPhotoScreen } from '../photoSorting/SortingPhotoScreen';
 import { SortPhotosScreen } from '../photoSorting/SortPhotosScreen';
 import { PlantDetailScreen } from '../plants/detail/PlantDetailScreen';
@@ -72,6 +75,8 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="RenameLocation" component={RenameLocationScreen} />
         <Stack.Screen name="RenameTag" component={RenameTagScreen} />
         <Stack.Screen name="EditTags" component={EditTagsScreen} />
+        <Stack.Screen name="PhotoCaption" component={PhotoCaptionScreen} />
+        <Stack.Screen name="SharePhotos" component={SharePhotosScreen} />
         <Stack.Screen name="WateringRound" component={WateringRoundScreen} />
         <Stack.Screen name="SortPhotos" component={SortPhotosScreen} />
         <Stack.Screen name="Seasons" component={SeasonsScreen} />
@@ -84,6 +89,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="SortingPhoto" component={SortingPhotoScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="AlignPhotos" component={AlignPhotosScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

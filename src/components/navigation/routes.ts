@@ -2,6 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLogDraft } from '../../utils/domain/care/careLogForm';
 import type { Figure } from '../../utils/domain/insights/figures';
+import type { Photo } from '../../utils/domain/photos/photo';
+import type { PairRole } from '../../utils/domain/photos/photoPair';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import type { PlantFields, PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
@@ -44,10 +46,16 @@ export type RootStackParams = {
   BulkEdit: { plantIds: string[]; kind: BulkEditKind; status?: PlantStatus };
   CareLogForm: CareLogDraft;
   PhotoViewer: { plantId: string; photoId: string };
-  Compare: { plantId: string };
   /** Without parameters, offers to choose the photos. */
   SortPhotos: { photos: SortingPhoto[] } | undefined;
   SortingPhoto: { photo: SortingPhoto };
+  PhotoCaption: { photo: Photo };
+  /** `photoIds` is the initial pair. */
+  Compare: { plantId: string; photoIds?: string[] };
+  /** `photoIds` is a pair, of which the photo in `initialRole` moves first. */
+  AlignPhotos: { plantId: string; photoIds: string[]; initialRole: PairRole };
+  /** `photoIds` is one photo or a pair. */
+  SharePhotos: { plantId: string; photoIds: string[] };
   Labels: { plantIds: string[] };
   ShareList: { plantIds: string[] };
   GenusWatering: { plantIds: string[] };

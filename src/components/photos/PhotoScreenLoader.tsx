@@ -12,6 +12,8 @@ import { BackButton, ScreenHeader } from '../ui/layout/ScreenHeader';
 
 interface PhotoScreenLoaderProps {
   plantId: string;
+  /** Restricts `photos` to these. */
+  photoIds?: string[];
   minimumPhotoCount: number;
   /** `photos` is ordered newest first. */
   children: (plant: Plant, photos: Photo[]) => ReactElement;
@@ -20,18 +22,20 @@ interface PhotoScreenLoaderProps {
 /** A screen about a plant's photos. It is dark in both themes. */
 export function PhotoScreenLoader({
   plantId,
+  photoIds,
   minimumPhotoCount,
   children,
 }: PhotoScreenLoaderProps): ReactElement {
   const { t } = useTranslation();
   const query = usePhotos(plantId);
+  const photos = photoIds ? query.data?.filter(({ id }) => photoIds.includes(id)) : query.data;
 
   function renderContent(plant: Plant): ReactElement {
-    if (query.data && query.data.length >= minimumPhotoCount) return children(plant, query.data);
+    if (photos && photos.length >= minimumPhotoCount) return children(plant, photos);
     return (
       <>
         <ScreenHeader leading={<BackButton icon="close" />} />
-        {query.data ? (
+        {photos ? (
           <EmptyState
             growthForm="seedling"
             title={t('photos.emptyTitle')}

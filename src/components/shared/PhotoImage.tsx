@@ -9,13 +9,17 @@ import { reportError } from '../../utils/common/reportError';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-interface PhotoImageProps extends Pick<ImageProps, 'blurRadius' | 'onLoad'> {
+interface PhotoImageProps extends Pick<
+  ImageProps,
+  'blurRadius' | 'cachePolicy' | 'enforceEarlyResizing' | 'onLoad'
+> {
   fileName: string;
   /** Shows the stored photo, with its thumbnail while it loads. */
   isFullSize?: boolean;
   contentFit?: 'cover' | 'contain';
   /** Keeps every pixel in memory, instead of those that the view can show. */
   isZoomable?: boolean;
+  onError?: () => void;
 }
 
 export function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElement {
@@ -24,7 +28,11 @@ export function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElem
   return (
     <View style={[styles.image, styles.background, styles.missing]}>
       <Icon name="image-broken-variant" size={isFullSize ? 48 : 24} color="textSecondary" />
-      {isFullSize && <Text color="textSecondary">{t('photos.missing')}</Text>}
+      {isFullSize && (
+        <Text variant="badge" color="textSecondary" align="center">
+          {t('photos.missing')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -35,6 +43,8 @@ export function PhotoImage({
   isFullSize = false,
   contentFit = 'cover',
   isZoomable = false,
+  cachePolicy = 'memory',
+  onError,
   ...imageProps
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
@@ -55,12 +65,13 @@ export function PhotoImage({
       placeholderContentFit={contentFit}
       contentFit={contentFit}
       recyclingKey={fileName}
-      cachePolicy="memory"
+      cachePolicy={cachePolicy}
       allowDownscaling={!isZoomable}
       accessible={false}
       onError={({ error: message }) => {
         reportError(new Error(message));
         setFailedFileName(fileName);
+        onError?.();
       }}
       style={[styles.image, contentFit === 'cover' && styles.background]}
     />
@@ -70,5 +81,5 @@ export function PhotoImage({
 const useStyles = createThemedStyles((colors) => ({
   image: { flex: 1, pointerEvents: 'none' },
   background: { backgroundColor: colors.surfaceMuted },
-  missing: { alignItems: 'center', justifyContent: 'center', gap: 8 },
+  missing: { alignItems: 'center', justifyContent: 'center', gap: 8, padding: 8 },
 }));

@@ -1,8 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
+  alignPhotos,
+  type AlignPhotosInput,
   deletePhoto,
   setCoverPhoto,
+  setPhotoCaption,
+  type SetPhotoCaptionInput,
   setPhotoDate,
   type SetPhotoDateInput,
 } from '../../utils/commands/photos/editPhoto';
@@ -28,6 +32,14 @@ export function useSetCoverPhoto(): Mutation<string, string> {
 
 export function useSetPhotoDate(): Mutation<SetPhotoDateInput, string> {
   return usePhotoCommand(setPhotoDate);
+}
+
+export function useSetPhotoCaption(): Mutation<SetPhotoCaptionInput, string> {
+  return usePhotoCommand(setPhotoCaption);
+}
+
+export function useAlignPhotos(): Mutation<AlignPhotosInput, string> {
+  return usePhotoCommand(alignPhotos);
 }
 
 export function useDeletePhoto(): Mutation<string, string> {

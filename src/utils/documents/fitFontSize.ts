@@ -12,6 +12,10 @@ function estimateTextWidth(text: string): number {
   return narrowCount * 0.56 + (text.length - narrowCount);
 }
 
+function estimateWordWidths(text: string): number[] {
+  return text.split(/\s+/).map((word) => estimateTextWidth(`${word} `));
+}
+
 function countLines(wordWidths: number[], lineWidth: number): number {
   let lineCount = 0;
   let remainingWidth = 0;
@@ -26,13 +30,18 @@ function countLines(wordWidths: number[], lineWidth: number): number {
   return lineCount;
 }
 
+/** Returns an upper estimate. */
+export function countTextLines(text: string, width: number, fontSize: number): number {
+  return countLines(estimateWordWidths(text), width / fontSize);
+}
+
 /** Returns the largest font size at which `text` fits. All lengths are in points. */
 export function fitFontSize(
   text: string,
   width: number,
   { height, maxFontSize, minFontSize = 3 }: TextBox,
 ): number {
-  const wordWidths = text.split(/\s+/).map((word) => estimateTextWidth(`${word} `));
+  const wordWidths = estimateWordWidths(text);
   let fontSize = maxFontSize;
   while (
     fontSize > minFontSize &&

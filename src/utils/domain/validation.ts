@@ -13,6 +13,7 @@ import {
   MIN_ALIGNMENT_SCALE,
   MIN_INTERVAL_DAYS,
 } from '../../constants/limits';
+import { MAX_CAPTION_LENGTH } from '../../constants/photos';
 import { NEXT_WATERING_SOURCES, PLANT_SOURCES, PLANT_STATUSES } from '../../constants/plants';
 import { hasVisibleCharacter, replaceLoneSurrogates } from '../common/text';
 import { type CalendarDate, isCalendarDate } from './calendar/calendarDate';
@@ -150,6 +151,11 @@ export const locationNameSchema = z
   .trim()
   .overwrite(replaceLoneSurrogates)
   .refine(hasVisibleCharacter, 'nameRequired');
+
+export const typedCaptionSchema = z
+  .string()
+  .trim()
+  .refine((caption) => [...caption].length <= MAX_CAPTION_LENGTH, 'captionTooLong');
 
 export const typedCurrencySchema = plantFieldsSchema.shape.currency.refine(
   (code) => CURRENCY_CODES.has(code),

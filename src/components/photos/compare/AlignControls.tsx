@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import type { PhotoAlignment } from '../../../hooks/photos/usePhotoAlignment';
-import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import { Button } from '../../ui/Button';
+import { StyleSheet, View } from 'react-native';
+import type { AlignmentChange } from '../../../utils/domain/photos/alignment';
 import { IconButton } from '../../ui/IconButton';
-import { Text } from '../../ui/Text';
 
-const MOVE_STEP = 4;
+const MOVE_STEP = 0.015;
 const SCALE_STEP = 1.05;
 const ROTATION_STEP = Math.PI / 90;
 
 const ADJUSTMENT_ROWS = [
   [
-    { id: 'left', icon: 'arrow-left', change: { x: -MOVE_STEP } },
-    { id: 'up', icon: 'arrow-up', change: { y: -MOVE_STEP } },
-    { id: 'down', icon: 'arrow-down', change: { y: MOVE_STEP } },
-    { id: 'right', icon: 'arrow-right', change: { x: MOVE_STEP } },
+    { id: 'left', icon: 'arrow-left', change: { translation: { x: -MOVE_STEP, y: 0 } } },
+    { id: 'up', icon: 'arrow-up', change: { translation: { x: 0, y: -MOVE_STEP } } },
+    { id: 'down', icon: 'arrow-down', change: { translation: { x: 0, y: MOVE_STEP } } },
+    { id: 'right', icon: 'arrow-right', change: { translation: { x: MOVE_STEP, y: 0 } } },
   ],
   [
     { id: 'rotateLeft', icon: 'rotate-left', change: { rotation: -ROTATION_STEP } },
@@ -26,15 +23,16 @@ const ADJUSTMENT_ROWS = [
   ],
 ] as const;
 
+interface AlignControlsProps {
+  isDisabled: boolean;
+  onChange: (change: AlignmentChange) => void;
+}
+
 /** Buttons for fine adjustment, which are also the alternative to the gestures. */
-export function AlignControls({ alignment }: { alignment: PhotoAlignment }): ReactElement {
-  const styles = useStyles();
+export function AlignControls({ isDisabled, onChange }: AlignControlsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      <Text variant="callout" color="textSecondary" align="center">
-        {t('compare.alignHint')}
-      </Text>
+    <View style={styles.rows}>
       {ADJUSTMENT_ROWS.map((adjustments, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {adjustments.map(({ id, icon, change }) => (
@@ -43,23 +41,17 @@ export function AlignControls({ alignment }: { alignment: PhotoAlignment }): Rea
               key={id}
               icon={icon}
               label={t(`compare.adjust.${id}`)}
-              onPress={() => alignment.adjustAlignment(change)}
+              isDisabled={isDisabled}
+              onPress={() => onChange(change)}
             />
           ))}
         </View>
       ))}
-      <Button
-        variant="text"
-        icon="restore"
-        label={t('compare.reset')}
-        onPress={alignment.resetAlignment}
-      />
-    </ScrollView>
+    </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  panel: { position: 'absolute', inset: 0, backgroundColor: colors.background },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+const styles = StyleSheet.create({
+  rows: { alignItems: 'center', gap: 8, paddingVertical: 4 },
   row: { flexDirection: 'row', gap: 16 },
-}));
+});

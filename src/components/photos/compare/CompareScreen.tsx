@@ -1,41 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { usePhotoAlignment } from '../../../hooks/photos/usePhotoAlignment';
+import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { Photo } from '../../../utils/domain/photos/photo';
-import { type PhotoPair, replacePairIndex } from '../../../utils/domain/photos/photoPair';
+import { createPair, type PairRole, type PhotoPair } from '../../../utils/domain/photos/photoPair';
 import type { Plant } from '../../../utils/domain/plants/plant';
-import { describeTimeSpan } from '../../../utils/localization/timeSpan';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantName } from '../../shared/PlantName';
-import { Button } from '../../ui/Button';
-import { ScreenFooter } from '../../ui/layout/Screen';
 import { BackButton, ScreenHeader } from '../../ui/layout/ScreenHeader';
-import { LiveText } from '../../ui/LiveText';
+import { SegmentedControl } from '../../ui/SegmentedControl';
 import { PhotoScreenLoader } from '../PhotoScreenLoader';
-import { AlignControls } from './AlignControls';
-import { CompareStage } from './CompareStage';
-import { PhotoStrip } from './PhotoStrip';
+import { ShareButton } from '../share/ShareButton';
+import { PairComparison } from './PairComparison';
+import { TimelinePlayback } from './TimelinePlayback';
 
-const STRIPS = [
-  { indexKey: 'olderIndex', labelKey: 'compare.older' },
-  { indexKey: 'newerIndex', labelKey: 'compare.newer' },
-] as const;
+const VIEWS = ['slider', 'sideBySide', 'play'] as const;
 
-/** `photos` is ordered newest first and has at least two entries. */
-function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): ReactElement {
+interface PhotoComparisonProps {
+  plant: Plant;
+  /** Ordered newest first, with at least two entries. */
+  photos: Photo[];
+  initialPhotoIds?: string[];
+}
+
+function PhotoComparison({ plant, photos, initialPhotoIds }: PhotoComparisonProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const timeline = useMemo(() => photos.toReversed(), [photos]);
-  const [pair, setPair] = useState<PhotoPair>({ olderIndex: 0, newerIndex: timeline.length - 1 });
-  const [isAligning, setIsAligning] = useState(false);
-  const alignment = usePhotoAlignment();
-  const olderPhoto = timeline[pair.olderIndex] as Photo;
-  const newerPhoto = timeline[pair.newerIndex] as Photo;
+  const [pair, setPair] = useState(() => createPair(timeline, initialPhotoIds));
+  const [view, setView] = useState<(typeof VIEWS)[number]>('slider');
 
-  function selectPhoto(indexKey: keyof PhotoPair, index: number): void {
-    if (index === pair[indexKey]) return;
-    alignment.resetAlignment();
-    setPair(replacePairIndex(pair, indexKey, index, timeline.length));
+  function listPhotoIds({ older, newer }: PhotoPair): string[] {
+    return [older, newer].map((index) => (timeline[index] as Photo).id);
+  }
+
+  function openAlignment(alignedPair: PhotoPair, initialRole: PairRole): void {
+    const photoIds = listPhotoIds(alignedPair);
+    navigation.navigate('AlignPhotos', { plantId: plant.id, photoIds, initialRole });
+  }
+
+  function alignWithAdjacentPhoto(index: number): void {
+    if (index === 0) openAlignment({ older: 0, newer: 1 }, 'older');
+    else openAlignment({ older: index - 1, newer: index }, 'newer');
   }
 
   return (
@@ -46,51 +53,46 @@ function PhotoComparison({ plant, photos }: { plant: Plant; photos: Photo[] }): 
           <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={0} />
         }
         leading={<BackButton icon="close" />}
-        trailing={
-          <Button
-            size="small"
-            variant={isAligning ? 'filled' : 'text'}
-            label={isAligning ? t('common.done') : t('compare.align')}
-            onPress={() => setIsAligning(!isAligning)}
-          />
-        }
+        trailing={<ShareButton plantId={plant.id} photoIds={listPhotoIds(pair)} />}
       />
-      <CompareStage
-        olderPhoto={olderPhoto}
-        newerPhoto={newerPhoto}
-        alignment={alignment}
-        isAligning={isAligning}
-      />
-      <ScreenFooter>
-        {/* The controls overlay the strips, so that the stage keeps its size in both modes. */}
-        <View>
-          <View aria-hidden={isAligning} style={styles.strips}>
-            <LiveText variant="title" align="center">
-              {describeTimeSpan(olderPhoto.takenAt, newerPhoto.takenAt, t)}
-            </LiveText>
-            {STRIPS.map(({ indexKey, labelKey }) => (
-              <PhotoStrip
-                key={indexKey}
-                label={t(labelKey)}
-                photos={timeline}
-                selectedIndex={pair[indexKey]}
-                onSelect={(index) => selectPhoto(indexKey, index)}
-              />
-            ))}
-          </View>
-          {isAligning && <AlignControls alignment={alignment} />}
-        </View>
-      </ScreenFooter>
+      <View style={styles.views}>
+        <SegmentedControl
+          options={VIEWS.map((value) => ({ value, label: t(`compare.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      {view === 'play' ? (
+        <TimelinePlayback timeline={timeline} onAlign={alignWithAdjacentPhoto} />
+      ) : (
+        <PairComparison
+          view={view}
+          timeline={timeline}
+          pair={pair}
+          onChange={setPair}
+          onAlign={() => openAlignment(pair, 'older')}
+        />
+      )}
     </>
   );
 }
 
 export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactElement {
+  const { plantId, photoIds } = route.params;
   return (
-    <PhotoScreenLoader plantId={route.params.plantId} minimumPhotoCount={2}>
-      {(plant, photos) => <PhotoComparison key={photos.length} plant={plant} photos={photos} />}
+    <PhotoScreenLoader plantId={plantId} minimumPhotoCount={2}>
+      {(plant, photos) => (
+        <PhotoComparison
+          key={photos.length}
+          plant={plant}
+          photos={photos}
+          initialPhotoIds={photoIds}
+        />
+      )}
     </PhotoScreenLoader>
   );
 }
 
-const styles = StyleSheet.create({ strips: { gap: 8, paddingVertical: 4 } });
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+});

@@ -2,12 +2,16 @@ import {
   deletePhotoRow,
   requirePhoto,
   selectPhotos,
-  updatePhotoDate,
+  updatePhoto,
 } from '../../database/queries/photoQueries';
 import { requirePlant, updatePlant } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { Photo } from '../../domain/photos/photo';
-import { calendarDateSchema } from '../../domain/validation';
+import {
+  calendarDateSchema,
+  optionalTextSchema,
+  photoAlignmentSchema,
+} from '../../domain/validation';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { deleteJournaledFiles } from './deleteJournaledFiles';
@@ -15,6 +19,17 @@ import { deleteJournaledFiles } from './deleteJournaledFiles';
 export interface SetPhotoDateInput {
   photoId: string;
   takenAt: CalendarDate;
+}
+
+export interface SetPhotoCaptionInput {
+  photoId: string;
+  /** Blank text removes the caption. */
+  caption: string;
+}
+
+export interface AlignPhotosInput {
+  plantId: string;
+  photos: Pick<Photo, 'id' | 'alignment'>[];
 }
 
 // Each command resolves to the plant id of each photo that it changes.
@@ -30,8 +45,31 @@ export function setCoverPhoto(context: CommandContext, photoId: string): Promise
 export function setPhotoDate(context: CommandContext, input: SetPhotoDateInput): Promise<string> {
   return changeCollection(context, async ({ session }) => {
     const { plantId } = await requirePhoto(session, input.photoId);
-    await updatePhotoDate(session, input.photoId, calendarDateSchema.parse(input.takenAt));
+    await updatePhoto(session, input.photoId, { takenAt: calendarDateSchema.parse(input.takenAt) });
     return plantId;
+  });
+}
+
+export function setPhotoCaption(
+  context: CommandContext,
+  { photoId, caption }: SetPhotoCaptionInput,
+): Promise<string> {
+  return changeCollection(context, async ({ session }) => {
+    const { plantId } = await requirePhoto(session, photoId);
+    await updatePhoto(session, photoId, { caption: optionalTextSchema.parse(caption) });
+    return plantId;
+  });
+}
+
+export function alignPhotos(context: CommandContext, input: AlignPhotosInput): Promise<string> {
+  return changeCollection(context, async ({ session }) => {
+    for (const { id, alignment } of input.photos) {
+      await requirePhoto(session, id);
+      await updatePhoto(session, id, {
+        alignment: photoAlignmentSchema.nullable().parse(alignment),
+      });
+    }
+    return input.plantId;
   });
 }
 

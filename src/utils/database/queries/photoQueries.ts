@@ -1,6 +1,5 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { AppError } from '../../domain/errors';
 import type { Photo } from '../../domain/photos/photo';
 import { insertRows, isInList } from '../bulkSql';
@@ -36,12 +35,12 @@ export async function insertPhotos(session: Session, records: Photo[]): Promise<
   await deletePendingFileDeletions(session, fileNames);
 }
 
-export async function updatePhotoDate(
+export async function updatePhoto(
   session: Session,
   photoId: string,
-  takenAt: CalendarDate,
+  changes: Partial<Pick<Photo, 'takenAt' | 'caption' | 'alignment'>>,
 ): Promise<void> {
-  await session.update(photos).set({ takenAt }).where(eq(photos.id, photoId));
+  await session.update(photos).set(changes).where(eq(photos.id, photoId));
 }
 
 /** Deletes the row and lists its file in the deletion journal. */

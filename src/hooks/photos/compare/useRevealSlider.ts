@@ -17,7 +17,7 @@ function playHaptic(): void {
   void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
 
-export function useRevealSlider(stageWidth: number): RevealSlider {
+export function useRevealSlider(frameWidth: number): RevealSlider {
   const revealFraction = useSharedValue(0.5);
   const [percentage, setReportedPercentage] = useState(50);
 
@@ -28,13 +28,13 @@ export function useRevealSlider(stageWidth: number): RevealSlider {
         .minDistance(0)
         .onStart(() => scheduleOnRN(playHaptic))
         .onUpdate(({ x }) => {
-          const newFraction = clamp(x / stageWidth, 0, 1);
+          const newFraction = clamp(x / frameWidth, 0, 1);
           const isAtEdge = newFraction === 0 || newFraction === 1;
           if (isAtEdge && newFraction !== revealFraction.get()) scheduleOnRN(playHaptic);
           revealFraction.set(newFraction);
         })
         .onEnd(() => scheduleOnRN(setReportedPercentage, Math.round(revealFraction.get() * 100))),
-    [revealFraction, stageWidth],
+    [revealFraction, frameWidth],
   );
 
   function setPercentage(value: number): void {

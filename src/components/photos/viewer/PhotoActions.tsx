@@ -1,16 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ColorName } from '../../constants/theme';
-import { useDeletePhoto, useSetCoverPhoto, useSetPhotoDate } from '../../hooks/photos/usePhotos';
-import { useConfirmation } from '../../hooks/ui/useConfirmation';
-import { useToday } from '../../hooks/useToday';
-import type { Photo } from '../../utils/domain/photos/photo';
-import { DatePicker } from '../ui/form/DateTimePicker';
-import { Icon, type IconName } from '../ui/Icon';
-import { ScreenFooter } from '../ui/layout/Screen';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import type { ColorName } from '../../../constants/theme';
+import { useDeletePhoto, useSetCoverPhoto, useSetPhotoDate } from '../../../hooks/photos/usePhotos';
+import { useConfirmation } from '../../../hooks/ui/useConfirmation';
+import { useToday } from '../../../hooks/useToday';
+import type { Photo } from '../../../utils/domain/photos/photo';
+import { DatePicker } from '../../ui/form/DateTimePicker';
+import { Icon, type IconName } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
 
 interface PhotoActionProps {
   icon: IconName;
@@ -71,7 +70,7 @@ export function PhotoActions({ photo, isCover, onDelete }: PhotoActionsProps): R
   }
 
   return (
-    <ScreenFooter>
+    <>
       <View style={styles.actions}>
         <PhotoAction
           icon={isCover ? 'star' : 'star-outline'}
@@ -101,7 +100,7 @@ export function PhotoActions({ photo, isCover, onDelete }: PhotoActionsProps): R
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </ScreenFooter>
+    </>
   );
 }
 
