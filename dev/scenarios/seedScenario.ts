@@ -1,3 +1,4 @@
+import { DEMO_WISHES, GENERATED_WISHES, seedWishes } from './seedWishes';
 import { Asset } from 'expo-asset';
 import { getLocales } from 'expo-localization';
 import { changeCollection } from '../../src/utils/commands/changeCollection';
@@ -54,6 +55,7 @@ async function seedDemoPhotos(
 async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]): Promise<void> {
   await initializeSeasons(context, getLocales()[0].regionCode);
   await updateSettings(context, { currency: 'EUR' });
+  await seedWishes(context, DEMO_WISHES);
   for (const [index, demoPlant] of demoPlants.entries()) {
     const plantId = `demo-${index + 1}`;
     await changeCollection(context, async (transaction) => {
@@ -77,6 +79,7 @@ async function seedLargeCollection(
   { plantCount, logsPerPlant, locationCount }: CollectionSize,
 ): Promise<void> {
   await seedDemoPlants(context, DEMO_PLANTS);
+  await seedWishes(context, GENERATED_WISHES);
   const demoLocations = DEMO_PLANTS.flatMap(({ fields }) => fields.location ?? []);
   const locations = new Set([...demoLocations, ...listShelfNames(locationCount)]);
   const plants = await insertGeneratedCollection(context, {

@@ -13,5 +13,6 @@ export const QUERY_KEYS = {
   seedBatches: ['database', 'seedBatches'],
   photos: ['database', 'photos'],
   insights: ['database', 'insights'],
+  wishlist: ['database', 'wishlist'],
   exportSummary: ['database', 'exportSummary'],
 } as const;

@@ -1,3 +1,5 @@
+import { WishFormScreen } from '../wishlist/WishFormScreen';
+import { WishlistScreen } from '../wishlist/WishlistScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GenusWateringScreen } from '../care/genusWatering/GenusWateringScreen';
@@ -56,6 +58,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Tag" component={TagScreen} />
       <Stack.Screen name="Labels" component={LabelsScreen} />
       <Stack.Screen name="ShareList" component={ShareListScreen} />
+      <Stack.Screen name="Wishlist" component={WishlistScreen} />
       <Stack.Screen name="Trip" component={TripScreen} />
       <Stack.Screen name="Figure" component={FigureScreen} />
       <Stack.Screen name="Genera" component={GeneraScreen} />
@@ -68,6 +71,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="GenusWatering" component={GenusWateringScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
         <Stack.Screen name="PlantForm" component={PlantFormScreen} />
+        <Stack.Screen name="WishForm" component={WishFormScreen} />
         <Stack.Screen name="BulkEdit" component={BulkEditScreen} />
         <Stack.Screen name="CareLogForm" component={CareLogFormScreen} />
         <Stack.Screen name="SeedBatchForm" component={SeedBatchFormScreen} />

@@ -1,3 +1,4 @@
+import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLogDraft } from '../../utils/domain/care/careLogForm';
@@ -69,6 +70,9 @@ export type RootStackParams = {
   EditTags: { plantIds: string[] };
   /** `plantIds` are the due plants that the round covers. */
   WateringRound: { plantIds: string[] };
+  Wishlist: { searchText: string } | undefined;
+  /** With `wish`, edits that wish; otherwise adds one. */
+  WishForm: { wish?: WishlistItem; name?: string };
   Trip: undefined;
   /** A `year` of `null` is all time. */
   Figure: { figure: Figure; year: number | null };

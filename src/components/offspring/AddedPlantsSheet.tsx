@@ -1,3 +1,5 @@
+import { getFullName } from '../../utils/domain/plants/plant';
+import { Notice } from '../ui/feedback/Notice';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +27,7 @@ function closeSheet(): void {
   setAddedPlants(null);
 }
 
-function AddedPlantsSheet({ plantIds, undoRecord }: AddedPlants): ReactElement {
+function AddedPlantsSheet({ plantIds, removedWishes = [], undoRecord }: AddedPlants): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -63,6 +65,9 @@ function AddedPlantsSheet({ plantIds, undoRecord }: AddedPlants): ReactElement {
           <LabelPreview plant={firstPlant} labelSize={labelSize} />
         </View>
       )}
+      {removedWishes.map((wish) => (
+        <Notice key={wish.id} icon="heart-outline" tone="flower" title={t('wishlist.removed')} message={getFullName(wish)} />
+      ))}
       <View style={styles.actions}>
         <Button
           icon="qrcode"

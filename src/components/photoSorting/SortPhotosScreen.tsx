@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_SORTING_PHOTO_COUNT } from '../../constants/photos';
 import type { RootScreenProps } from '../navigation/routes';
 import { EmptyState } from '../ui/feedback/EmptyState';
-import { Screen, ScreenContent } from '../ui/layout/Screen';
+import { Screen } from '../ui/layout/Screen';
 import { BackButton, ScreenHeader } from '../ui/layout/ScreenHeader';
 import { ChoosePhotosButton } from './ChoosePhotosButton';
 import { SortingSession } from './SortingSession';
@@ -13,14 +13,12 @@ function SortingIntroduction(): ReactElement {
   return (
     <>
       <ScreenHeader title={t('photoSorting.title')} leading={<BackButton icon="close" />} />
-      <ScreenContent>
         <EmptyState
           title={t('photoSorting.introTitle')}
           message={t('photoSorting.introMessage', { maximum: MAX_SORTING_PHOTO_COUNT })}
         >
           <ChoosePhotosButton label={t('photoSorting.choose')} />
         </EmptyState>
-      </ScreenContent>
     </>
   );
 }

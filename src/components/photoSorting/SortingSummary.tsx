@@ -11,7 +11,7 @@ import { EmptyState } from '../ui/feedback/EmptyState';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
 import { CardSegment, getSegmentPosition } from '../ui/layout/Card';
 import { List } from '../ui/layout/List';
-import { ActionBar, ScreenContent } from '../ui/layout/Screen';
+import { ActionBar } from '../ui/layout/Screen';
 import { ChoosePhotosButton } from './ChoosePhotosButton';
 
 function SavingProgress({ savingCount, storedUris }: PhotoSorting): ReactElement {
@@ -19,11 +19,9 @@ function SavingProgress({ savingCount, storedUris }: PhotoSorting): ReactElement
   const title = t('photoSorting.saving', { count: savingCount });
   const storedCount = storedUris.length;
   return (
-    <ScreenContent>
       <EmptyState title={title} message={t('photoSorting.savingMessage')}>
         <ProgressBar label={title} progressFraction={storedCount / (storedCount + savingCount)} />
       </EmptyState>
-    </ScreenContent>
   );
 }
 

@@ -1,8 +1,10 @@
+import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 import { create } from 'zustand';
 import type { UndoRecord } from '../../utils/domain/undo';
 
 export interface AddedPlants {
   plantIds: string[];
+  removedWishes?: WishlistItem[];
   /** `null` when a later write has already changed the plants. */
   undoRecord: UndoRecord | null;
 }

@@ -7,6 +7,8 @@ import { getErrorMessage } from '../../utils/localization/errorMessages';
 import { useUpgradeSheetStore } from '../stores/useUpgradeSheetStore';
 
 export interface ToastProps {
+  /** Keeps Undo on offer through later writes, which otherwise withdraw it. */
+  isValidAfterWrites?: boolean;
   onUndo?: () => void;
   /** An optional next step, offered beside Undo. */
   extraAction?: { label: string; onPress: () => void };
@@ -23,22 +25,22 @@ interface ToastActions {
 const MESSAGE_DURATION_MS = 4000;
 const UNDO_DURATION_MS = 8000;
 
-let isUndoOffered = false;
+let isHiddenByNextWrite = false;
 
 function showToast(type: 'success' | 'error', message: string, props: ToastProps = {}): void {
-  isUndoOffered = props.onUndo !== undefined;
-  const visibilityTime = isUndoOffered ? UNDO_DURATION_MS : MESSAGE_DURATION_MS;
+  isHiddenByNextWrite = props.onUndo !== undefined && !props.isValidAfterWrites;
+  const visibilityTime = props.onUndo ? UNDO_DURATION_MS : MESSAGE_DURATION_MS;
   Toast.show({ type, text1: message, props, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function hideToast(): void {
-  isUndoOffered = false;
+  isHiddenByNextWrite = false;
   Toast.hide();
 }
 
 export function hideUndoToast(): void {
-  if (isUndoOffered) hideToast();
+  if (isHiddenByNextWrite) hideToast();
 }
 
 export function useToast(): ToastActions {

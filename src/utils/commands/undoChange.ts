@@ -1,3 +1,4 @@
+import { insertWishes } from '../database/queries/wishlistQueries';
 import { deleteCareLogRows } from '../database/queries/careLogQueries';
 import { deletePlantRows, updatePlants } from '../database/queries/plantQueries';
 import { updateSeedBatches } from '../database/queries/seedBatchQueries';
@@ -14,6 +15,7 @@ export function undoChange(context: CommandContext, record: UndoRecord): Promise
     await updatePlants(session, record.previousPlants);
     if (record.createdPlantIds) await deletePlantRows(session, record.createdPlantIds);
     if (record.previousSeedBatches) await updateSeedBatches(session, record.previousSeedBatches);
+    if (record.removedWishes) await insertWishes(session, record.removedWishes);
     if (record.previousSettings) await upsertSettings(session, record.previousSettings);
     for (const { removed, added } of [...(record.followUpChanges ?? [])].reverse()) {
       await saveFollowUpChange(session, { removed: added, added: removed });

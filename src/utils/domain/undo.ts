@@ -1,3 +1,4 @@
+import type { WishlistItem } from './wishlist/wishlistItem';
 import type { CalendarDate } from './calendar/calendarDate';
 import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
@@ -21,6 +22,7 @@ export interface UndoRecord {
   previousPlants: PlantPatch[];
   /** Like `previousPlants`, with the same columns in each patch. */
   previousSeedBatches?: SeedBatchPatch[];
+  removedWishes?: WishlistItem[];
   /** In order of execution. */
   followUpChanges?: FollowUpChange[];
   previousSettings?: Partial<Settings & UnobservedSettings>;
@@ -54,6 +56,7 @@ export function mergeUndoRecords(records: UndoRecord[]): UndoRecord {
     createdPlantIds: records.flatMap(({ createdPlantIds = [] }) => createdPlantIds),
     previousPlants: [...patchesById.values()],
     previousSeedBatches: records.flatMap(({ previousSeedBatches = [] }) => previousSeedBatches),
+    removedWishes: records.flatMap(({ removedWishes = [] }) => removedWishes),
     followUpChanges: records.flatMap(({ followUpChanges = [] }) => followUpChanges),
     previousSettings,
   };

@@ -1,3 +1,4 @@
+import { useWishRemovalFeedback } from '../../../hooks/wishlist/useWishCommands';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +50,7 @@ function PlantForm({
     hasChanges,
     onDiscard: discardPhotos,
   });
+  const showWishRemoval = useWishRemovalFeedback();
   const deletePlant = usePlantDeletion();
   const remainingCapacity = usePlantCapacity().data?.remainingCapacity ?? 0;
   const isOffspring = parent !== undefined || seedBatch !== undefined;
@@ -70,14 +72,16 @@ function PlantForm({
     if (!addition) return navigation.goBack();
     const plantIds = addition.createdPlantIds;
     if (plantIds.length === 1 && !seedBatch) {
+      showWishRemoval(addition.removedWishes);
       return navigation.replace('PlantDetail', { plantId: plantIds[0] });
     }
     navigation.goBack();
-    setAddedPlants({ plantIds, undoRecord: photos.length === 0 ? addition : null });
+    setAddedPlants({ plantIds, removedWishes: addition.removedWishes, undoRecord: photos.length === 0 ? addition : null });
   }
 
   /** Consecutive new plants usually share their purchase and location. */
-  function showNextForm(): void {
+  function showNextForm(addition: AddPlantsResult | null): void {
+    showWishRemoval(addition?.removedWishes);
     const { source, seller, currency, purchaseDate, location, ...values } = form.getValues();
     navigation.replace('PlantForm', {
       parentPlantId: draft.parentPlantId,

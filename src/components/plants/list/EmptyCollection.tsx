@@ -1,3 +1,11 @@
+import { SearchBar } from '../search/SearchBar';
+import { SearchFooter } from '../search/SearchFooter';
+import { OwnershipNotice } from '../search/OwnershipNotice';
+import { determineOwnership } from '../../../utils/domain/search/ownership';
+import { useBackButton } from '../../../hooks/ui/useBackButton';
+import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
+import { useWishes } from '../../../hooks/wishlist/useWishes';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -44,20 +52,11 @@ function FeatureRow({ id, form, icon, tone }: (typeof FEATURES)[number]): ReactE
   );
 }
 
-export function EmptyCollection(): ReactElement {
+function Welcome(): ReactElement {
   const { t } = useTranslation();
   const openNewPlantForm = useOpenNewPlantForm();
   const hasRecords = useHasRecords();
   return (
-    <>
-      <TabHeader title={t('plants.title')}>
-        <IconButton
-          variant="filled"
-          icon="plus"
-          label={t('plants.new')}
-          onPress={openNewPlantForm}
-        />
-      </TabHeader>
       <ScreenContent>
         {hasRecords && <BackupPrompt />}
         <View style={styles.introduction}>
@@ -76,6 +75,40 @@ export function EmptyCollection(): ReactElement {
           <ImportButton />
         </View>
       </ScreenContent>
+  );
+}
+
+function WishSearchResults({ searchText }: { searchText: string }): ReactElement {
+  return (
+    <ScreenContent>
+      <View>
+        <OwnershipNotice ownershipResult={determineOwnership([])} searchText={searchText} />
+        <SearchFooter ownershipStatus="notOwned" searchText={searchText} />
+      </View>
+    </ScreenContent>
+  );
+}
+
+/** The search field appears once there is a wish to find. */
+export function EmptyCollection(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const openNewPlantForm = useOpenNewPlantForm();
+  const hasWishes = useWishes().length > 0;
+  const searchText = useSearchStore((state) => state.searchText);
+  const isSearching = searchText !== null;
+
+  useBackButton(isFocused && isSearching, () => setSearchText(null));
+
+  return (
+    <>
+      <TabHeader title={t('plants.title')}>
+        <IconButton icon="heart-outline" label={t('wishlist.title')} onPress={() => navigation.navigate('Wishlist')} />
+        <IconButton variant="filled" icon="plus" label={t('plants.new')} onPress={openNewPlantForm} />
+      </TabHeader>
+      {(hasWishes || isSearching) && <SearchBar accessory={null} />}
+      {searchText?.trim() ? <WishSearchResults searchText={searchText} /> : <Welcome />}
     </>
   );
 }

@@ -19,7 +19,7 @@ import { CollapsingHeader } from '../listHeader/CollapsingHeader';
 import { LetterJumpButton } from '../listHeader/LetterJumpButton';
 import { PlantListTitleBar } from '../listHeader/PlantListTitleBar';
 import { ShortcutRow } from '../listHeader/ShortcutRow';
-import { AddSearchedPlantButton } from '../search/AddSearchedPlantButton';
+import { SearchFooter } from '../search/SearchFooter';
 import { OwnershipNotice } from '../search/OwnershipNotice';
 import { SearchBar } from '../search/SearchBar';
 import { createListItems, indexInitials, type PlantListItem } from './listItems';
@@ -118,7 +118,7 @@ export const PlantList = memo(function PlantList({
         ListHeaderComponent={
           <View style={[styles.margins, { paddingTop: titleHeight }]}>
             {ownershipResult ? (
-              <OwnershipNotice ownershipResult={ownershipResult} />
+              <OwnershipNotice ownershipResult={ownershipResult} searchText={query} />
             ) : (
               <>
                 <ShortcutRow />
@@ -133,7 +133,7 @@ export const PlantList = memo(function PlantList({
           <View style={styles.margins}>
             {ownershipResult === null && <FilterSpacer sections={sections} />}
             {ownershipResult && ownershipResult.ownershipStatus !== 'number' && (
-              <AddSearchedPlantButton
+              <SearchFooter
                 ownershipStatus={ownershipResult.ownershipStatus}
                 searchText={query}
               />

@@ -1,3 +1,4 @@
+import { useWishesQuery } from '../../../hooks/wishlist/useWishes';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useFollowUps } from '../../../hooks/followUps/useFollowUps';
@@ -46,7 +47,7 @@ function Collection(): ReactElement {
 export function PlantListScreen(): ReactElement {
   const query = usePlantsQuery();
   // Their sections are above the plants, so a late result would move the rows under a finger.
-  const sectionQueries = [useFollowUps(), useSitterSheetStatus(), useSeedBatchesQuery()];
+  const sectionQueries = [useFollowUps(), useSitterSheetStatus(), useSeedBatchesQuery(), useWishesQuery()];
   // Mounting `Collection` retries a failed query, and that retry must not unmount it.
   const isFirstLoad = sectionQueries.some(({ isPending, isFetched }) => isPending && !isFetched);
   const plants = isFirstLoad ? undefined : query.data;

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useWishes } from '../../../hooks/wishlist/useWishes';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -73,6 +75,7 @@ function countLivingGenera(plants: Plant[]): number {
 /** Returns the shortcuts to the screens that have content, except Insights. */
 function useContentShortcuts(): ShortcutProps[] {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openLocations = useOpenLocations();
   const openSeeds = useOpenSeeds();
   const shortcuts: ShortcutProps[] = [];
@@ -91,6 +94,9 @@ function useContentShortcuts(): ShortcutProps[] {
       label: t('seeds.title'),
       onPress: openSeeds,
     });
+  }
+  if (useWishes().length > 0) {
+    shortcuts.push({ icon: 'heart-outline', tone: 'flower', label: t('wishlist.title'), onPress: () => navigation.navigate('Wishlist') });
   }
   return shortcuts;
 }

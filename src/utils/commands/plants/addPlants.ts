@@ -1,3 +1,4 @@
+import { removeFulfilledWishes } from '../wishlist/editWishlist';
 import type { Session } from '../../database/Database';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import {
@@ -47,6 +48,7 @@ export interface AddPlantsInput {
   /** Defaults to 1. */
   quantity?: number;
   origin?: PlantOrigin;
+  boughtWishId?: string;
 }
 
 /** Returns one record for each id in `plantIds`. */
@@ -144,6 +146,11 @@ export function addPlants(
     if (lastWateringDate !== null) {
       await logFirstWaterings(context, transaction, plantIds, lastWateringDate);
     }
-    return { ...mergeUndoRecords(undoRecords), createdPlantIds: plantIds };
+    // A wish for a plant that is already owned is for another clone, which an offset is not.
+    const removedWishes =
+      origin?.type === 'propagation'
+        ? []
+        : await removeFulfilledWishes(session, input.fields, input.boughtWishId);
+    return { ...mergeUndoRecords(undoRecords), createdPlantIds: plantIds, removedWishes };
   });
 }

@@ -92,7 +92,7 @@ function getMatchType(distance: number): NameMatch['matchType'] {
 }
 
 /** Returns the entries that match `query`: the closest first, then in the order of the entries. */
-export function findNameMatches(index: NameIndex, query: PlantNameFields): NameMatch[] {
+export function findNameDistances(index: NameIndex, query: PlantNameFields): EntryDistance[] {
   const closestMatches = new Map<number, EntryDistance>();
   for (const match of iterateMatches(index, query)) {
     const previousDistance = closestMatches.get(match.entryIndex)?.distance ?? DISTANCE.none;
@@ -101,8 +101,15 @@ export function findNameMatches(index: NameIndex, query: PlantNameFields): NameM
   return [...closestMatches.values()]
     .sort(
       (first, second) => first.distance - second.distance || first.entryIndex - second.entryIndex,
-    )
-    .map(({ entryIndex, distance }) => ({ entryIndex, matchType: getMatchType(distance) }));
+    );
+}
+
+/** Like `findNameDistances`, with each distance as a match type. */
+export function findNameMatches(index: NameIndex, query: PlantNameFields): NameMatch[] {
+  return findNameDistances(index, query).map(({ entryIndex, distance }) => ({
+    entryIndex,
+    matchType: getMatchType(distance),
+  }));
 }
 
 /** If `query` is a genus alone, possibly misspelled, returns the indexes of that genus's entries. */

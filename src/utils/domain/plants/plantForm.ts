@@ -28,6 +28,8 @@ export interface PlantDraft {
   parentPlantId?: string;
   /** The batch to pot up. */
   seedBatchId?: string;
+  /** The wish on which the user pressed "Bought it". */
+  boughtWishId?: string;
   /** The plant that "Save and add another" has just added. */
   previousPlantName?: string;
   /** Unsaved input, applied over the stored or default values. */

@@ -17,6 +17,10 @@ export type OwnershipStatus =
   | 'detail'
   | 'notOwned';
 
+export function isOwnedStatus(ownershipStatus: OwnershipStatus): boolean {
+  return ownershipStatus === 'owned' || ownershipStatus === 'probablyOwned';
+}
+
 export const MATCH_GROUPS = ['owned', 'similar', 'former', 'otherFields'] as const;
 
 export type MatchGroup = (typeof MATCH_GROUPS)[number];
