@@ -1,7 +1,7 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   resolveThumbnail,
-  resolveThumbnailFile,
+  resolveSortingThumbnail,
 } from '../../utils/commands/photos/resolveThumbnail';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import { useCommandContext } from '../useCommandContext';
@@ -27,14 +27,11 @@ export function useThumbnailUri(fileName: string): UseQueryResult<string | null>
 }
 
 /** Like `useThumbnailUri`, for a photo that is not stored yet. */
-export function useSortingThumbnailUri({
-  uri,
-  thumbnailUri,
-}: SortingPhoto): UseQueryResult<string | null> {
+export function useSortingThumbnailUri(photo: SortingPhoto): UseQueryResult<string | null> {
   const context = useCommandContext();
   return useQuery({
-    queryKey: ['sortingThumbnailUri', uri],
-    queryFn: ({ signal }) => resolveThumbnailFile(context, uri, thumbnailUri, signal),
+    queryKey: ['sortingThumbnailUri', photo.uri],
+    queryFn: ({ signal }) => resolveSortingThumbnail(context, photo, signal),
     staleTime: 0,
   });
 }

@@ -1,5 +1,5 @@
 /** Runs `task` after every earlier task has settled. */
-type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type TaskQueue = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 export function createTaskQueue(): TaskQueue {
   let lastTask: Promise<unknown> = Promise.resolve();

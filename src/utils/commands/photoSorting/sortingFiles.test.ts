@@ -1,6 +1,6 @@
 import { createPickedPhotos } from '../../../../test/fixtures/photoFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
-import { resolveThumbnailFile } from '../photos/resolveThumbnail';
+import { resolveSortingThumbnail } from '../photos/resolveThumbnail';
 import { discardSortingPhotos, prepareSortingPhotos } from './sortingFiles';
 
 it('orders the photos by date and time, with undated ones last', async () => {
@@ -56,7 +56,7 @@ describe('with 101 picked photos', () => {
     });
 
     await Promise.all(
-      photos.map(({ uri, thumbnailUri }) => resolveThumbnailFile(context, uri, thumbnailUri)),
+      photos.map((photo) => resolveSortingThumbnail(context, photo)),
     );
 
     expect([...activeCounts]).toEqual([1]);
@@ -66,7 +66,7 @@ describe('with 101 picked photos', () => {
 it('deletes the copies and their thumbnails', async () => {
   const context = await createTestContext();
   const [photo] = await prepareSortingPhotos(context, createPickedPhotos(context, [null]));
-  await resolveThumbnailFile(context, photo.uri, photo.thumbnailUri);
+  await resolveSortingThumbnail(context, photo);
 
   await discardSortingPhotos(context, [photo]);
 

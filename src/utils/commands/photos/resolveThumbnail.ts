@@ -1,20 +1,23 @@
+import type { SortingPhoto } from '../../domain/photoSorting/libraryPhoto';
 import { THUMBNAIL_JPEG_OPTIONS } from '../../../constants/photos';
 import { reportError } from '../../common/reportError';
-import { createTaskQueue } from '../../common/taskQueue';
+import { createTaskQueue, type TaskQueue } from '../../common/taskQueue';
 import type { CommandContext } from '../CommandContext';
 import { encodeJpegFile } from './storePhotoFile';
 
 // One decode at a time bounds the memory that a grid without thumbnails needs.
-const enqueueEncoding = createTaskQueue();
+const storedPhotoQueue = createTaskQueue();
+// Adding a photo waits for its thumbnail, and must not wait behind a grid of unsorted photos.
+const sortingPhotoQueue = createTaskQueue();
 
 /**
  * Resolves `thumbnailUri`, and creates that file from `photoUri` if it is missing. Returns the URI
  * of the photo itself when that fails, and `null` when the photo file is missing too.
  */
-export async function resolveThumbnailFile(
+async function resolveThumbnailFile(
   context: CommandContext,
-  photoUri: string,
-  thumbnailUri: string,
+  { photoUri, thumbnailUri }: { photoUri: string; thumbnailUri: string },
+  enqueueEncoding: TaskQueue,
   signal?: AbortSignal,
 ): Promise<string | null> {
   const { fileStore } = context;
@@ -41,5 +44,13 @@ export function resolveThumbnail(
 ): Promise<string | null> {
   const photoUri = context.fileStore.getFileUri('photos', fileName);
   const thumbnailUri = context.fileStore.getFileUri('thumbnails', fileName);
-  return resolveThumbnailFile(context, photoUri, thumbnailUri, signal);
+  return resolveThumbnailFile(context, { photoUri, thumbnailUri }, storedPhotoQueue, signal);
+}
+
+export function resolveSortingThumbnail(
+  context: CommandContext,
+  { uri: photoUri, thumbnailUri }: SortingPhoto,
+  signal?: AbortSignal,
+): Promise<string | null> {
+  return resolveThumbnailFile(context, { photoUri, thumbnailUri }, sortingPhotoQueue, signal);
 }

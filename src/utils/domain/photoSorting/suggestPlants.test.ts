@@ -25,3 +25,9 @@ it('lists the five distinct plants that were used last', () => {
 it('does not suggest a dead plant for its lack of a photo', () => {
   expect(listSuggestions({ sortedPlants: [createPlantFixture({ status: 'dead' })] })).toEqual([]);
 });
+
+it('lists a living plant before a dead one that the file name also matches', () => {
+  const fileNameMatches = [createPlantFixture({ id: 'dead', status: 'dead' }), plants[0]];
+
+  expect(listSuggestions({ fileNameMatches })).toEqual(['a fileName', 'dead fileName']);
+});

@@ -1,4 +1,4 @@
-import { isActiveStatus, type Plant } from '../plants/plant';
+import { filterActivePlants, type Plant } from '../plants/plant';
 
 export type SuggestionReason = 'fileName' | 'recent' | 'noPhoto';
 
@@ -26,11 +26,11 @@ export function suggestPlants({
     }
   }
 
-  addPlants('fileName', fileNameMatches);
+  addPlants('fileName', [...filterActivePlants(fileNameMatches), ...fileNameMatches]);
   addPlants('recent', [...new Set(recentPlants)].slice(0, MAX_RECENT_PLANT_COUNT));
   addPlants(
     'noPhoto',
-    sortedPlants.filter((plant) => plant.coverPhotoId === null && isActiveStatus(plant.status)),
+    filterActivePlants(sortedPlants).filter(({ coverPhotoId }) => coverPhotoId === null),
   );
   return reasonsByPlant;
 }
