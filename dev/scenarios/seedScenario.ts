@@ -1,4 +1,3 @@
-import { DEMO_WISHES, GENERATED_WISHES, seedWishes } from './seedWishes';
 import { Asset } from 'expo-asset';
 import { getLocales } from 'expo-localization';
 import { changeCollection } from '../../src/utils/commands/changeCollection';
@@ -21,6 +20,7 @@ import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
 import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
 import { seedPhotoDetails } from './seedPhotoDetails';
 import { seedDemoSale, seedGeneratedSalesAndCauses } from './seedSales';
+import { DEMO_WISHES, GENERATED_WISHES, seedWishes } from './seedWishes';
 
 export const SCENARIOS = [
   'demo',

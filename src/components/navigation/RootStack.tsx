@@ -1,5 +1,3 @@
-import { WishFormScreen } from '../wishlist/WishFormScreen';
-import { WishlistScreen } from '../wishlist/WishlistScreen';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { GenusWateringScreen } from '../care/genusWatering/GenusWateringScreen';
@@ -39,6 +37,8 @@ import { RenameTagScreen } from '../tags/RenameTagScreen';
 import { TagScreen } from '../tags/TagScreen';
 import { TagsScreen } from '../tags/TagsScreen';
 import { TripScreen } from '../trip/TripScreen';
+import { WishFormScreen } from '../wishlist/WishFormScreen';
+import { WishlistScreen } from '../wishlist/WishlistScreen';
 import type { RootStackParams } from './routes';
 import { Tabs } from './Tabs';
 

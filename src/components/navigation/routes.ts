@@ -1,4 +1,3 @@
-import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CareLogDraft } from '../../utils/domain/care/careLogForm';
@@ -9,6 +8,7 @@ import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto'
 import type { PlantFields, PlantStatus } from '../../utils/domain/plants/plant';
 import type { PlantDraft } from '../../utils/domain/plants/plantForm';
 import type { SeedBatchParentIds } from '../../utils/domain/seeds/seedBatch';
+import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
 
 export type BulkEditKind = 'location' | 'status' | 'intervals';

@@ -1,5 +1,3 @@
-import { getFullName } from '../../utils/domain/plants/plant';
-import { Notice } from '../ui/feedback/Notice';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +13,13 @@ import {
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { useUndoChange } from '../../hooks/useUndo';
 import { collectAccessionNumbers } from '../../utils/domain/plants/accessionNumber';
+import { getFullName } from '../../utils/domain/plants/plant';
 import type { UndoRecord } from '../../utils/domain/undo';
 import { describeAccessionNumbers } from '../../utils/localization/accessionTexts';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import { LabelPreview } from '../labels/LabelPreview';
 import { Button } from '../ui/Button';
+import { Notice } from '../ui/feedback/Notice';
 import { Sheet } from '../ui/sheet/Sheet';
 import { Text } from '../ui/Text';
 
@@ -66,7 +66,13 @@ function AddedPlantsSheet({ plantIds, removedWishes = [], undoRecord }: AddedPla
         </View>
       )}
       {removedWishes.map((wish) => (
-        <Notice key={wish.id} icon="heart-outline" tone="flower" title={t('wishlist.removed')} message={getFullName(wish)} />
+        <Notice
+          key={wish.id}
+          icon="heart-outline"
+          tone="flower"
+          title={t('wishlist.removed')}
+          message={getFullName(wish)}
+        />
       ))}
       <View style={styles.actions}>
         <Button

@@ -13,12 +13,12 @@ function SortingIntroduction(): ReactElement {
   return (
     <>
       <ScreenHeader title={t('photoSorting.title')} leading={<BackButton icon="close" />} />
-        <EmptyState
-          title={t('photoSorting.introTitle')}
-          message={t('photoSorting.introMessage', { maximum: MAX_SORTING_PHOTO_COUNT })}
-        >
-          <ChoosePhotosButton label={t('photoSorting.choose')} />
-        </EmptyState>
+      <EmptyState
+        title={t('photoSorting.introTitle')}
+        message={t('photoSorting.introMessage', { maximum: MAX_SORTING_PHOTO_COUNT })}
+      >
+        <ChoosePhotosButton label={t('photoSorting.choose')} />
+      </EmptyState>
     </>
   );
 }

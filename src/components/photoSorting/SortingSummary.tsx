@@ -19,9 +19,9 @@ function SavingProgress({ savingCount, storedUris }: PhotoSorting): ReactElement
   const title = t('photoSorting.saving', { count: savingCount });
   const storedCount = storedUris.length;
   return (
-      <EmptyState title={title} message={t('photoSorting.savingMessage')}>
-        <ProgressBar label={title} progressFraction={storedCount / (storedCount + savingCount)} />
-      </EmptyState>
+    <EmptyState title={title} message={t('photoSorting.savingMessage')}>
+      <ProgressBar label={title} progressFraction={storedCount / (storedCount + savingCount)} />
+    </EmptyState>
   );
 }
 

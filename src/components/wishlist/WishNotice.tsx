@@ -24,12 +24,13 @@ export function WishNotice({ wish }: { wish: WishlistItem }): ReactElement {
           <PlantName plant={wish} />
           {wish.note !== null && <Text variant="callout">{wish.note}</Text>}
           <View style={styles.actions}>
-            <BoughtButton wish={wish} />
+            <BoughtButton wish={wish} style={styles.action} />
             <Button
               variant="text"
               tone="flower"
               label={t('wishlist.edit')}
               onPress={() => navigation.navigate('WishForm', { wish })}
+              style={styles.action}
             />
           </View>
         </>
@@ -39,5 +40,6 @@ export function WishNotice({ wish }: { wish: WishlistItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginTop: 8 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, marginTop: 8 },
+  action: { flexGrow: 1 },
 });

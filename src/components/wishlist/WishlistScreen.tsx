@@ -85,9 +85,9 @@ export function WishlistScreen({ navigation, route }: RootScreenProps<'Wishlist'
       />
       {!wishes && <QueryFallback query={query} />}
       {wishes?.length === 0 && (
-          <EmptyState title={t('wishlist.emptyTitle')} message={t('wishlist.emptyMessage')}>
-            <AddWishButton />
-          </EmptyState>
+        <EmptyState title={t('wishlist.emptyTitle')} message={t('wishlist.emptyMessage')}>
+          <AddWishButton />
+        </EmptyState>
       )}
       {wishes && wishes.length > 0 && (
         <WishRows wishes={wishes} initialSearchText={route.params?.searchText} />

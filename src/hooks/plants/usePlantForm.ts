@@ -118,7 +118,13 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
       if (edit.status && !isActiveStatus(plant.status)) showFeedback(result);
       return null;
     }
-    return addPlants.mutateAsync({ fields, lastWateringDate, quantity, origin: getOrigin(isLeaf), boughtWishId: draft.boughtWishId });
+    return addPlants.mutateAsync({
+      fields,
+      lastWateringDate,
+      quantity,
+      origin: getOrigin(isLeaf),
+      boughtWishId: draft.boughtWishId,
+    });
   }
 
   async function savePlant(

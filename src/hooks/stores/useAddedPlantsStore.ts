@@ -1,6 +1,6 @@
-import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 import { create } from 'zustand';
 import type { UndoRecord } from '../../utils/domain/undo';
+import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 
 export interface AddedPlants {
   plantIds: string[];

@@ -1,8 +1,8 @@
-import { insertWishes } from '../database/queries/wishlistQueries';
 import { deleteCareLogRows } from '../database/queries/careLogQueries';
 import { deletePlantRows, updatePlants } from '../database/queries/plantQueries';
 import { updateSeedBatches } from '../database/queries/seedBatchQueries';
 import { upsertSettings } from '../database/queries/settingsQueries';
+import { insertWishes } from '../database/queries/wishlistQueries';
 import type { UndoRecord } from '../domain/undo';
 import { changeCollection } from './changeCollection';
 import type { CommandContext } from './CommandContext';

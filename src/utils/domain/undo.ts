@@ -1,9 +1,9 @@
-import type { WishlistItem } from './wishlist/wishlistItem';
 import type { CalendarDate } from './calendar/calendarDate';
 import type { FollowUp } from './followUps/followUp';
 import type { PlantRecord } from './plants/plant';
 import type { SeedBatchPatch } from './seeds/seedBatch';
 import type { Settings, UnobservedSettings } from './settings/settings';
+import type { WishlistItem } from './wishlist/wishlistItem';
 
 /** New values for some columns of one plant. */
 export type PlantPatch = Pick<PlantRecord, 'id'> & Partial<PlantRecord>;

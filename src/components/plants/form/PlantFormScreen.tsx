@@ -1,4 +1,3 @@
-import { useWishRemovalFeedback } from '../../../hooks/wishlist/useWishCommands';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { usePlantCapacity } from '../../../hooks/purchase/usePlantCapacity';
 import { useSeedBatchesQuery } from '../../../hooks/seeds/useSeedBatches';
 import { setAddedPlants } from '../../../hooks/stores/useAddedPlantsStore';
 import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
+import { useWishRemovalFeedback } from '../../../hooks/wishlist/useWishCommands';
 import type { AddPlantsResult } from '../../../utils/domain/changeResult';
 import { getFullName } from '../../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -76,7 +76,11 @@ function PlantForm({
       return navigation.replace('PlantDetail', { plantId: plantIds[0] });
     }
     navigation.goBack();
-    setAddedPlants({ plantIds, removedWishes: addition.removedWishes, undoRecord: photos.length === 0 ? addition : null });
+    setAddedPlants({
+      plantIds,
+      removedWishes: addition.removedWishes,
+      undoRecord: photos.length === 0 ? addition : null,
+    });
   }
 
   /** Consecutive new plants usually share their purchase and location. */

@@ -1,10 +1,3 @@
-import { SearchBar } from '../search/SearchBar';
-import { SearchFooter } from '../search/SearchFooter';
-import { OwnershipNotice } from '../search/OwnershipNotice';
-import { determineOwnership } from '../../../utils/domain/search/ownership';
-import { useBackButton } from '../../../hooks/ui/useBackButton';
-import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
-import { useWishes } from '../../../hooks/wishlist/useWishes';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +5,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../../constants/theme';
 import { useHasRecords } from '../../../hooks/importExport/useBackupStatus';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
+import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
+import { useBackButton } from '../../../hooks/ui/useBackButton';
 import { useTheme } from '../../../hooks/ui/useTheme';
+import { useWishes } from '../../../hooks/wishlist/useWishes';
+import { determineOwnership } from '../../../utils/domain/search/ownership';
 import { BackupPrompt } from '../../importExport/BackupPrompt';
 import { ImportButton } from '../../importExport/ImportButton';
 import { Button } from '../../ui/Button';
@@ -23,6 +20,9 @@ import { RowCard } from '../../ui/layout/Card';
 import { ScreenContent } from '../../ui/layout/Screen';
 import { TabHeader } from '../../ui/layout/ScreenHeader';
 import { Text } from '../../ui/Text';
+import { OwnershipNotice } from '../search/OwnershipNotice';
+import { SearchBar } from '../search/SearchBar';
+import { SearchFooter } from '../search/SearchFooter';
 
 const FEATURES = [
   { id: 'ownership', form: 'globular', icon: 'check-bold', tone: 'primary' },
@@ -57,24 +57,24 @@ function Welcome(): ReactElement {
   const openNewPlantForm = useOpenNewPlantForm();
   const hasRecords = useHasRecords();
   return (
-      <ScreenContent>
-        {hasRecords && <BackupPrompt />}
-        <View style={styles.introduction}>
-          <Text variant="title" role="heading">
-            {t('plants.emptyTitle')}
-          </Text>
-          <Text color="textSecondary">{t('plants.emptyMessage')}</Text>
-        </View>
-        <RowCard>
-          {FEATURES.map((feature) => (
-            <FeatureRow key={feature.id} {...feature} />
-          ))}
-        </RowCard>
-        <View style={styles.actions}>
-          <Button icon="plus" label={t('plants.add')} onPress={openNewPlantForm} />
-          <ImportButton />
-        </View>
-      </ScreenContent>
+    <ScreenContent>
+      {hasRecords && <BackupPrompt />}
+      <View style={styles.introduction}>
+        <Text variant="title" role="heading">
+          {t('plants.emptyTitle')}
+        </Text>
+        <Text color="textSecondary">{t('plants.emptyMessage')}</Text>
+      </View>
+      <RowCard>
+        {FEATURES.map((feature) => (
+          <FeatureRow key={feature.id} {...feature} />
+        ))}
+      </RowCard>
+      <View style={styles.actions}>
+        <Button icon="plus" label={t('plants.add')} onPress={openNewPlantForm} />
+        <ImportButton />
+      </View>
+    </ScreenContent>
   );
 }
 
@@ -104,8 +104,17 @@ export function EmptyCollection(): ReactElement {
   return (
     <>
       <TabHeader title={t('plants.title')}>
-        <IconButton icon="heart-outline" label={t('wishlist.title')} onPress={() => navigation.navigate('Wishlist')} />
-        <IconButton variant="filled" icon="plus" label={t('plants.new')} onPress={openNewPlantForm} />
+        <IconButton
+          icon="heart-outline"
+          label={t('wishlist.title')}
+          onPress={() => navigation.navigate('Wishlist')}
+        />
+        <IconButton
+          variant="filled"
+          icon="plus"
+          label={t('plants.new')}
+          onPress={openNewPlantForm}
+        />
       </TabHeader>
       {(hasWishes || isSearching) && <SearchBar accessory={null} />}
       {searchText?.trim() ? <WishSearchResults searchText={searchText} /> : <Welcome />}

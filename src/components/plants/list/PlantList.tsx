@@ -19,9 +19,9 @@ import { CollapsingHeader } from '../listHeader/CollapsingHeader';
 import { LetterJumpButton } from '../listHeader/LetterJumpButton';
 import { PlantListTitleBar } from '../listHeader/PlantListTitleBar';
 import { ShortcutRow } from '../listHeader/ShortcutRow';
-import { SearchFooter } from '../search/SearchFooter';
 import { OwnershipNotice } from '../search/OwnershipNotice';
 import { SearchBar } from '../search/SearchBar';
+import { SearchFooter } from '../search/SearchFooter';
 import { createListItems, indexInitials, type PlantListItem } from './listItems';
 import { PlantListCell } from './PlantListCell';
 import { SelectionHeader } from './SelectionHeader';
@@ -133,10 +133,7 @@ export const PlantList = memo(function PlantList({
           <View style={styles.margins}>
             {ownershipResult === null && <FilterSpacer sections={sections} />}
             {ownershipResult && ownershipResult.ownershipStatus !== 'number' && (
-              <SearchFooter
-                ownershipStatus={ownershipResult.ownershipStatus}
-                searchText={query}
-              />
+              <SearchFooter ownershipStatus={ownershipResult.ownershipStatus} searchText={query} />
             )}
           </View>
         }

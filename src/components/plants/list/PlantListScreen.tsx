@@ -1,4 +1,3 @@
-import { useWishesQuery } from '../../../hooks/wishlist/useWishes';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useFollowUps } from '../../../hooks/followUps/useFollowUps';
@@ -9,6 +8,7 @@ import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchSt
 import { endSelection, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useSitterSheetStatus } from '../../../hooks/trip/useSitterSheet';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
+import { useWishesQuery } from '../../../hooks/wishlist/useWishes';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { Screen } from '../../ui/layout/Screen';
 import { ActiveFilterBar } from '../filter/ActiveFilterBar';
@@ -47,7 +47,12 @@ function Collection(): ReactElement {
 export function PlantListScreen(): ReactElement {
   const query = usePlantsQuery();
   // Their sections are above the plants, so a late result would move the rows under a finger.
-  const sectionQueries = [useFollowUps(), useSitterSheetStatus(), useSeedBatchesQuery(), useWishesQuery()];
+  const sectionQueries = [
+    useFollowUps(),
+    useSitterSheetStatus(),
+    useSeedBatchesQuery(),
+    useWishesQuery(),
+  ];
   // Mounting `Collection` retries a failed query, and that retry must not unmount it.
   const isFirstLoad = sectionQueries.some(({ isPending, isFetched }) => isPending && !isFetched);
   const plants = isFirstLoad ? undefined : query.data;

@@ -42,7 +42,11 @@ export function PlantListTitleBar(): ReactElement {
               onPress: () => setSelection([]),
             },
             { icon: 'map-marker-outline', label: t('locations.title'), onPress: openLocations },
-            { icon: 'heart-outline', label: t('wishlist.title'), onPress: () => navigation.navigate('Wishlist') },
+            {
+              icon: 'heart-outline',
+              label: t('wishlist.title'),
+              onPress: () => navigation.navigate('Wishlist'),
+            },
             ...(hasTags ? [tagsAction] : []),
             {
               icon: 'image-multiple-outline',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWishes } from '../../../hooks/wishlist/useWishes';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { usePlants } from '../../../hooks/plants/usePlants';
 import { useOpenSeeds } from '../../../hooks/seeds/useOpenSeeds';
 import { useSeedBatches } from '../../../hooks/seeds/useSeedBatches';
 import { useTheme } from '../../../hooks/ui/useTheme';
+import { useWishes } from '../../../hooks/wishlist/useWishes';
 import { filterActivePlants, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import { countPlantsByGenus } from '../../../utils/domain/plants/plantFilter';
 import { Icon, type IconName } from '../../ui/Icon';
@@ -96,7 +96,12 @@ function useContentShortcuts(): ShortcutProps[] {
     });
   }
   if (useWishes().length > 0) {
-    shortcuts.push({ icon: 'heart-outline', tone: 'flower', label: t('wishlist.title'), onPress: () => navigation.navigate('Wishlist') });
+    shortcuts.push({
+      icon: 'heart-outline',
+      tone: 'flower',
+      label: t('wishlist.title'),
+      onPress: () => navigation.navigate('Wishlist'),
+    });
   }
   return shortcuts;
 }

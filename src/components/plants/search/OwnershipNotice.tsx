@@ -1,13 +1,17 @@
-import { WishNotice } from '../../wishlist/WishNotice';
-import { useWishSearch } from '../../../hooks/wishlist/useWishes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
-import { isOwnedStatus, type OwnershipResult, type OwnershipStatus } from '../../../utils/domain/search/ownership';
+import { useWishSearch } from '../../../hooks/wishlist/useWishes';
+import {
+  isOwnedStatus,
+  type OwnershipResult,
+  type OwnershipStatus,
+} from '../../../utils/domain/search/ownership';
 import { PlantName } from '../../shared/PlantName';
 import { Notice } from '../../ui/feedback/Notice';
 import type { IconName } from '../../ui/Icon';
+import { WishNotice } from '../../wishlist/WishNotice';
 
 interface StatusAppearance {
   icon: IconName;
@@ -49,7 +53,10 @@ interface OwnershipNoticeProps {
 }
 
 /** Answers a search: whether the plant is owned, and whether it is wished for. */
-export function OwnershipNotice({ ownershipResult, searchText }: OwnershipNoticeProps): ReactElement {
+export function OwnershipNotice({
+  ownershipResult,
+  searchText,
+}: OwnershipNoticeProps): ReactElement {
   const { ownershipStatus } = ownershipResult;
   const wish = useWishSearch(searchText)?.namedWish;
   const wishNotice = wish && <WishNotice wish={wish} />;

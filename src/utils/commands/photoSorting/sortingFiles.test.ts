@@ -55,9 +55,7 @@ describe('with 101 picked photos', () => {
       return encodeJpeg(uri).finally(() => (activeCount -= 1));
     });
 
-    await Promise.all(
-      photos.map((photo) => resolveSortingThumbnail(context, photo)),
-    );
+    await Promise.all(photos.map((photo) => resolveSortingThumbnail(context, photo)));
 
     expect([...activeCounts]).toEqual([1]);
   });

@@ -1,7 +1,7 @@
-import type { SortingPhoto } from '../../domain/photoSorting/libraryPhoto';
 import { THUMBNAIL_JPEG_OPTIONS } from '../../../constants/photos';
 import { reportError } from '../../common/reportError';
 import { createTaskQueue, type TaskQueue } from '../../common/taskQueue';
+import type { SortingPhoto } from '../../domain/photoSorting/libraryPhoto';
 import type { CommandContext } from '../CommandContext';
 import { encodeJpegFile } from './storePhotoFile';
 

@@ -1,4 +1,3 @@
-import { removeFulfilledWishes } from '../wishlist/editWishlist';
 import type { Session } from '../../database/Database';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import {
@@ -26,6 +25,7 @@ import { createLogDateSchema, plantFieldsSchema } from '../../domain/validation'
 import { saveCareLogs } from '../care/logCare';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
+import { removeFulfilledWishes } from '../wishlist/editWishlist';
 
 interface Propagation {
   type: 'propagation';

@@ -61,7 +61,9 @@ it('keeps the wish when an owned plant of its name is propagated', async () => {
 });
 
 it('restores the wish that Pot up removed when that is undone', async () => {
-  const context = await createWishContext({ seedBatches: [createSeedBatchFixture({ id: 'batch' })] });
+  const context = await createWishContext({
+    seedBatches: [createSeedBatchFixture({ id: 'batch' })],
+  });
   const origin = { type: 'potting', seedBatchId: 'batch' };
   const record = await addPlants(context, { ...input, origin });
   expect(await context.readWishes()).toEqual([]);

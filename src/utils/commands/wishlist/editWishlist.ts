@@ -1,10 +1,10 @@
+import type { Session } from '../../database/Database';
 import {
   deleteWishes,
   insertWishes,
   selectWishes,
   updateWish,
 } from '../../database/queries/wishlistQueries';
-import type { Session } from '../../database/Database';
 import { isActiveStatus, type PlantFields } from '../../domain/plants/plant';
 import { wishlistItemFieldsSchema } from '../../domain/validation';
 import { findFulfilledWishes } from '../../domain/wishlist/fulfilledWishes';

@@ -7,7 +7,10 @@ import { wishlistItems } from '../schema';
 
 /** Returns the wishes in insertion order. */
 export function selectWishes(session: Session): Promise<WishlistItem[]> {
-  return session.select().from(wishlistItems).orderBy(sql`rowid`);
+  return session
+    .select()
+    .from(wishlistItems)
+    .orderBy(sql`rowid`);
 }
 
 export function insertWishes(session: Session, wishes: WishlistItem[]): Promise<void> {

@@ -98,10 +98,9 @@ export function findNameDistances(index: NameIndex, query: PlantNameFields): Ent
     const previousDistance = closestMatches.get(match.entryIndex)?.distance ?? DISTANCE.none;
     if (match.distance < previousDistance) closestMatches.set(match.entryIndex, match);
   }
-  return [...closestMatches.values()]
-    .sort(
-      (first, second) => first.distance - second.distance || first.entryIndex - second.entryIndex,
-    );
+  return [...closestMatches.values()].sort(
+    (first, second) => first.distance - second.distance || first.entryIndex - second.entryIndex,
+  );
 }
 
 /** Like `findNameDistances`, with each distance as a match type. */

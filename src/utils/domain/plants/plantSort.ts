@@ -22,7 +22,10 @@ export function rankNames(fullNames: string[], collator: Intl.Collator): NameRan
 }
 
 /** For a part of the collection, since it collates on every call. */
-export function sortPlantsByName<Named extends Pick<Plant, 'name' | 'variety'>>(plants: Named[], collator: Intl.Collator): Named[] {
+export function sortPlantsByName<Named extends Pick<Plant, 'name' | 'variety'>>(
+  plants: Named[],
+  collator: Intl.Collator,
+): Named[] {
   return [...plants].sort((first, second) =>
     collator.compare(getFullName(first), getFullName(second)),
   );

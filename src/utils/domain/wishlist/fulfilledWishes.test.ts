@@ -39,7 +39,9 @@ describe('after Bought it', () => {
   });
 
   it.each(['Lithops', 'Lithops lesliei'])('fulfils the wish for %s with a longer name', (name) => {
-    expect(isFulfilled(name, { name: 'Lithops lesliei', variety: '‘Albinica’' }, 'wish')).toBe(true);
+    expect(isFulfilled(name, { name: 'Lithops lesliei', variety: '‘Albinica’' }, 'wish')).toBe(
+      true,
+    );
   });
 
   it('keeps a wish whose cultivar was replaced', () => {

@@ -20,7 +20,11 @@ function getWishIndex(wishes: WishlistItem[]): SearchIndex {
   const index =
     indexesByWishes.get(wishes) ??
     createSearchIndex(
-      wishes.map(({ name, variety, note }) => ({ ...createPlantFields(name, ''), variety, notes: note })),
+      wishes.map(({ name, variety, note }) => ({
+        ...createPlantFields(name, ''),
+        variety,
+        notes: note,
+      })),
     );
   indexesByWishes.set(wishes, index);
   return index;
