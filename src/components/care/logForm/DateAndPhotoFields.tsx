@@ -6,7 +6,11 @@ import { usePhotosByDate } from '../../../hooks/photos/usePhotosByDate';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
-import type { CareLogDraft, CareLogFormValues } from '../../../utils/domain/care/careLogForm';
+import {
+  type CareLogDraft,
+  type CareLogFormValues,
+  shouldRedatePhotos,
+} from '../../../utils/domain/care/careLogForm';
 import type { PickedPhoto } from '../../../utils/domain/photos/photo';
 import { Notice } from '../../ui/feedback/Notice';
 import { DateField } from '../../ui/form/DateField';
@@ -29,13 +33,23 @@ export function LogDateField(): ReactElement {
   );
 }
 
-/** `photoDates` has one entry per picked photo whose date differs from that of the log. */
-function RedateSwitch({ photoDates }: { photoDates: CalendarDate[] }): ReactElement {
+/** Renders nothing unless the date of a picked photo differs from the log's `date`. */
+function RedateSwitch({
+  photos,
+  date,
+}: {
+  photos: PickedPhoto[];
+  date: CalendarDate;
+}): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { field } = useController<CareLogFormValues, 'shouldRedatePhotos'>({
-    name: 'shouldRedatePhotos',
+  const { field } = useController<CareLogFormValues, 'redatesPhotos'>({
+    name: 'redatesPhotos',
   });
+  const photoDates = photos.flatMap(({ takenAt }) =>
+    takenAt === null || takenAt === date ? [] : takenAt,
+  );
+  if (photoDates.length === 0) return null;
   const dateTexts = [...new Set(photoDates)].sort().map((date) => formatDate(date));
   return (
     <RowCard>
@@ -45,7 +59,7 @@ function RedateSwitch({ photoDates }: { photoDates: CalendarDate[] }): ReactElem
         description={t('careLog.photo.otherDates', {
           dates: dateTexts.join(t('common.listSeparator')),
         })}
-        isOn={field.value}
+        isOn={shouldRedatePhotos(photos, { date, redatesPhotos: field.value })}
         onChange={field.onChange}
       />
     </RowCard>
@@ -72,9 +86,6 @@ export function DateAndPhotoFields({
   const storedPhoto = usePhotosByDate(plantId).get(date);
   // The date that the log has taken from a picked photo.
   const [appliedDate, setAppliedDate] = useState<CalendarDate | null>(null);
-  const otherDates = photos.flatMap(({ takenAt }) =>
-    takenAt === null || takenAt === date ? [] : takenAt,
-  );
 
   function handlePick(newPhotos: PickedPhoto[]): void {
     const takenAt = newPhotos[0]?.takenAt;
@@ -107,7 +118,7 @@ export function DateAndPhotoFields({
       {date === appliedDate && (
         <Notice icon="calendar-check-outline" title={t('careLog.photo.dateApplied')} />
       )}
-      {otherDates.length > 0 && <RedateSwitch photoDates={otherDates} />}
+      <RedateSwitch photos={photos} date={date} />
     </>
   );
 }

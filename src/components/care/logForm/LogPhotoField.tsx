@@ -23,7 +23,7 @@ interface LogPhotoFieldProps {
   onRemove: () => void;
 }
 
-/** Collects photos that are added when the form is saved, and previews the one the log will show. */
+/** Collects photos that are added when the form is saved, and previews the last of them. */
 export function LogPhotoField({
   photos,
   storedPhoto,

@@ -55,13 +55,27 @@ it('drops a follow-up that was chosen before the type became flowering', () => {
   expect(getFollowUpRequest(createValues({ type: 'flowering', followUpDelay: 7 }))).toBeNull();
 });
 
-it.each([
-  [true, ['2027-05-01', '2027-05-01']],
-  [false, ['2027-05-03', '2027-05-01']],
-])('dates the photos when shouldRedatePhotos is %s', (shouldRedatePhotos, expectedDates) => {
-  const values = createValues({ date: '2027-05-01', shouldRedatePhotos });
+describe('the photos of a log of 1 May', () => {
+  function listStoredDates(photoDates, redatesPhotos = null) {
+    const photos = photoDates.map((takenAt) => ({ takenAt }));
+    return applyLogDate(photos, { date: '2027-05-01', redatesPhotos }).map(
+      ({ takenAt }) => takenAt,
+    );
+  }
 
-  const photos = applyLogDate([{ takenAt: '2027-05-03' }, { takenAt: null }], values);
+  it('get that date when none has it', () => {
+    expect(listStoredDates(['2027-05-03'])).toEqual(['2027-05-01']);
+  });
 
-  expect(photos.map(({ takenAt }) => takenAt)).toEqual(expectedDates);
+  it('keep their dates when one has it', () => {
+    expect(listStoredDates(['2027-05-01', '2027-05-03'])).toEqual(['2027-05-01', '2027-05-03']);
+  });
+
+  it('keep their dates when the user chooses so', () => {
+    expect(listStoredDates(['2027-05-03'], false)).toEqual(['2027-05-03']);
+  });
+
+  it('always get that date when they have none', () => {
+    expect(listStoredDates([null], false)).toEqual(['2027-05-01']);
+  });
 });

@@ -28,8 +28,8 @@ const optionsSchema = z.object({
   height: z.string(),
   /** The unit of `width` and `height`. It stays when the device's unit changes meanwhile. */
   lengthUnit: z.custom<LengthUnit>(),
-  /** Gives the log's date to the picked photos that have another. */
-  shouldRedatePhotos: z.boolean(),
+  /** Gives the log's date to the picked photos that have another. `null` until the user chooses. */
+  redatesPhotos: z.boolean().nullable(),
   /** A count of days after the log. With `date`, `followUpDate` applies. */
   followUpDelay: z.literal(['none', ...FOLLOW_UP_DAY_COUNTS, 'date']),
   followUpDate: calendarDateSchema,
@@ -65,7 +65,7 @@ export function createCareLogFormValues(
     width: serializeLength(details.widthMillimeters, format),
     height: serializeLength(details.heightMillimeters, format),
     lengthUnit: format.lengthUnit,
-    shouldRedatePhotos: true,
+    redatesPhotos: null,
     followUpDelay: 'none',
     followUpDate: addCalendarDays(today, FOLLOW_UP_DAY_COUNTS[0]),
     isRepeating: false,
@@ -108,15 +108,20 @@ export function toCareLogInput(values: CareLogFormValues, storedLog?: CareLog): 
   };
 }
 
+type PhotoDating = Pick<CareLogFormValues, 'date' | 'redatesPhotos'>;
+
+/** By default, photos keep their dates unless the log would then show none of them. */
+export function shouldRedatePhotos(photos: PickedPhoto[], dating: PhotoDating): boolean {
+  const { date, redatesPhotos } = dating;
+  return redatesPhotos ?? photos.every(({ takenAt }) => takenAt !== null && takenAt !== date);
+}
+
 /** A log shows the photo of its own day. A photo without a date always gets that day. */
-export function applyLogDate(
-  photos: PickedPhoto[],
-  { date, shouldRedatePhotos }: CareLogFormValues,
-): PickedPhoto[] {
-  return photos.map((photo) => ({
-    ...photo,
-    takenAt: shouldRedatePhotos ? date : (photo.takenAt ?? date),
-  }));
+export function applyLogDate(photos: PickedPhoto[], dating: PhotoDating): PickedPhoto[] {
+  const isRedated = shouldRedatePhotos(photos, dating);
+  return photos.map((photo) =>
+    isRedated || photo.takenAt === null ? { ...photo, takenAt: dating.date } : photo,
+  );
 }
 
 function hasValidFollowUpDate(values: CareLogFormValues): boolean {
