@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CARE_TYPE_ICONS } from '../../constants/careTypes';
+import { CARE_TYPE_ICONS, CARE_TYPES } from '../../constants/careTypes';
 import { SCREEN_MARGIN } from '../../constants/theme';
-import { useFilterableCareTypes } from '../../hooks/calendar/useCalendarLogs';
 import { useLocationFormatter, useLocations } from '../../hooks/locations/useLocations';
 import { ALL_PLANTS_SCOPE, type CalendarFilter } from '../../utils/domain/calendar/calendarFilter';
 import { isSameLocation } from '../../utils/domain/locations/location';
@@ -22,7 +21,6 @@ interface FilterOptionsProps {
 export function FilterOptions({ filter, onChange }: FilterOptionsProps): ReactElement {
   const { t } = useTranslation();
   const formatLocation = useLocationFormatter();
-  const careTypes = useFilterableCareTypes();
   const { groups } = useLocations();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { scope, careType } = filter;
@@ -36,7 +34,7 @@ export function FilterOptions({ filter, onChange }: FilterOptionsProps): ReactEl
         label={t('calendar.careType')}
         options={[
           { value: null, label: t('calendar.allCare') },
-          ...careTypes.map((type) => ({
+          ...CARE_TYPES.map((type) => ({
             value: type,
             label: t(`careType.${type}`),
             icon: CARE_TYPE_ICONS[type],

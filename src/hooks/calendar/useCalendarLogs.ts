@@ -1,19 +1,16 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { BASIC_CARE_TYPES, CARE_TYPES } from '../../constants/careTypes';
 import { QUERY_KEYS } from '../../constants/queryKeys';
 import {
   type CareLogCriteria,
   selectCareLogsOnDate,
   selectCareTypesByDate,
-  selectLoggedCareTypes,
 } from '../../utils/database/queries/calendarQueries';
 import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import type { ResolvedCalendarFilter } from '../../utils/domain/calendar/calendarFilter';
 import type { CalendarMonth } from '../../utils/domain/calendar/calendarMonth';
 import type { DayCareLog } from '../../utils/domain/calendar/dayEntries';
 import type { CareTypesByDate } from '../../utils/domain/calendar/daySummary';
-import type { CareType } from '../../utils/domain/care/careLog';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
 function createCriteria({ scope, careType, plants }: ResolvedCalendarFilter): CareLogCriteria {
@@ -46,14 +43,4 @@ export function useCareLogsOnDate(
   return useDatabaseQuery([...QUERY_KEYS.careLogs, 'date', date, criteria], (session) =>
     selectCareLogsOnDate(session, date, criteria),
   );
-}
-
-/** Returns the basic care types, and each other type once it has a log. */
-export function useFilterableCareTypes(): CareType[] {
-  const { data: loggedTypes = [] } = useDatabaseQuery(
-    [...QUERY_KEYS.careLogs, 'types'],
-    selectLoggedCareTypes,
-  );
-  const types = new Set([...BASIC_CARE_TYPES, ...loggedTypes]);
-  return CARE_TYPES.filter((type) => types.has(type));
 }

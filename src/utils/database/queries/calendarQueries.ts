@@ -73,8 +73,3 @@ export async function selectCareLogsOnDate(
     .orderBy(sql`rowid`);
   return mapValuesToRows<DayCareLog>(DAY_LOG_COLUMNS, await query.values());
 }
-
-export async function selectLoggedCareTypes(session: Session): Promise<CareType[]> {
-  const rows = await session.selectDistinct({ type: careLogs.type }).from(careLogs);
-  return rows.map(({ type }) => type);
-}
