@@ -11,46 +11,25 @@ import type { CareLog, CareType } from '../../utils/domain/care/careLog';
 import type { WateringRun } from '../../utils/domain/care/careLogSections';
 import type { Photo } from '../../utils/domain/photos/photo';
 import { joinDetails } from '../../utils/localization/joinDetails';
+import { HarvestSeedButton } from '../seeds/HarvestSeedButton';
 import { PhotoImage } from '../shared/PhotoImage';
 import { Icon } from '../ui/Icon';
-import { IconBadge } from '../ui/IconBadge';
+import { EVENT_ROW_STYLE, EventRowContent, type EventRowContentProps } from '../ui/layout/EventRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface CareRowContentProps {
+interface CareRowContentProps extends Pick<EventRowContentProps, 'title' | 'date' | 'description'> {
   type: CareType;
-  title: string;
-  /** Shown beside the title. */
-  date?: string;
-  description: string | null;
 }
 
-function CareRowContent({ type, title, date, description }: CareRowContentProps): ReactElement {
-  const isCompactLayout = useIsCompactLayout();
+function CareRowContent({ type, ...texts }: CareRowContentProps): ReactElement {
   return (
-    <>
-      <IconBadge
-        icon={CARE_TYPE_ICONS[type]}
-        tone={CARE_TYPE_TONES[type]}
-        iconColor={type}
-        size={isCompactLayout ? 32 : 44}
-      />
-      <View style={styles.fill}>
-        <View style={styles.titleLine}>
-          <Text variant="button">{title}</Text>
-          {date !== undefined && (
-            <Text variant="callout" color="textSecondary">
-              {date}
-            </Text>
-          )}
-        </View>
-        {description !== null && (
-          <Text variant="callout" color="textSecondary" numberOfLines={4}>
-            {description}
-          </Text>
-        )}
-      </View>
-    </>
+    <EventRowContent
+      icon={CARE_TYPE_ICONS[type]}
+      tone={CARE_TYPE_TONES[type]}
+      iconColor={type}
+      {...texts}
+    />
   );
 }
 
@@ -98,7 +77,7 @@ export const CareLogRow = memo(function CareLogRow({
         <Touchable
           aria-label={joinDetails([title, formatDate(date), description])}
           onPress={() => navigation.navigate('CareLogForm', { plantIds: [plantId], careLog })}
-          style={[styles.row, styles.fill]}
+          style={[EVENT_ROW_STYLE, styles.fill]}
         >
           <CareRowContent
             type={type}
@@ -121,6 +100,11 @@ export const CareLogRow = memo(function CareLogRow({
           <LogPhoto photo={photo} />
         </View>
       )}
+      {type === 'pollination' && (
+        <View style={attachmentStyle}>
+          <HarvestSeedButton careLog={careLog} />
+        </View>
+      )}
     </>
   );
 });
@@ -135,7 +119,7 @@ export function WateringRunRow({ run, isExpanded, onToggle }: WateringRunRowProp
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
-    <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.row}>
+    <Touchable aria-expanded={isExpanded} onPress={onToggle} style={EVENT_ROW_STYLE}>
       <CareRowContent
         type="watering"
         title={t('careLog.wateringRun', { count: run.careLogs.length })}
@@ -150,31 +134,16 @@ export function WateringRunRow({ run, isExpanded, onToggle }: WateringRunRowProp
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-  },
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   photo: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, borderRadius: 10, overflow: 'hidden' },
   trailingDate: { marginHorizontal: 12 },
   // The left padding aligns an attachment with the row's text.
   attachment: {
-    flexDirection: 'row',
     marginTop: -4,
     paddingLeft: 68,
     paddingRight: 12,
     paddingBottom: 8,
   },
   compactAttachment: { paddingLeft: 56 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: 8,
-  },
 });
