@@ -18,8 +18,10 @@ import { insertGeneratedCollection, listShelfNames } from './generateCollection'
 import { insertDemoSeedBatches, insertGeneratedSeedBatches } from './seedBatchRecords';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
 import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
+import { seedGeneratedNotes } from './seedNotes';
 import { seedPhotoDetails } from './seedPhotoDetails';
 import { seedDemoSale, seedGeneratedSalesAndCauses } from './seedSales';
+import { seedDemoTags, seedGeneratedTags } from './seedTags';
 import { DEMO_WISHES, GENERATED_WISHES, seedWishes } from './seedWishes';
 
 export const SCENARIOS = [
@@ -71,6 +73,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
   await seedDemoGrowthRecords(context);
   await seedDemoSale(context);
   await insertDemoSeedBatches(context);
+  await seedDemoTags(context);
 }
 
 /** The counts include the demo plants and their locations. */
@@ -88,6 +91,8 @@ async function seedLargeCollection(
     locations: [...locations].slice(0, locationCount),
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
+  await seedGeneratedTags(context, plants);
+  await seedGeneratedNotes(context, plants);
   await seedGeneratedFollowUps(context, plants);
   await seedGeneratedGrowthRecords(context, plants);
   await seedGeneratedSalesAndCauses(context, plants);

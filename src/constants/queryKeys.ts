@@ -15,4 +15,6 @@ export const QUERY_KEYS = {
   insights: ['database', 'insights'],
   wishlist: ['database', 'wishlist'],
   exportSummary: ['database', 'exportSummary'],
+  /** Outside `database`, so that no command waits for it to reload. */
+  historyIndex: ['historyIndex'],
 } as const;

@@ -10,6 +10,7 @@ import { reportError } from '../utils/common/reportError';
 import { selectPlantsByIds } from '../utils/database/queries/plantQueries';
 import type { Plant } from '../utils/domain/plants/plant';
 import { readClock } from '../utils/services/Clock';
+import { invalidateHistoryIndex } from './search/useHistoryIndex';
 import { hideUndoToast, useToast } from './ui/useToast';
 import { useCommandContext } from './useCommandContext';
 
@@ -97,6 +98,9 @@ export function useCommand<Input, Result>(
       onError(error);
       // A command with several transactions may have committed some of them.
       await invalidateQueries();
+    },
+    onSettled: () => {
+      if (writes === 'collection') void invalidateHistoryIndex(queryClient);
     },
   });
 }

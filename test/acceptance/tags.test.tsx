@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { createPlantFixture } from '../fixtures/recordFixtures';
+import { createCareLogFixture, createPlantFixture } from '../fixtures/recordFixtures';
 import { waitForRowNames, waitForRows } from '../helpers/appAssertions';
+import { createTestServices } from '../helpers/createTestContext';
+import { interceptSql } from '../helpers/interceptSql';
 import { renderApp } from '../helpers/renderApp';
 import {
   chooseOption,
@@ -96,4 +98,65 @@ it('lists every plant again after the filtered tag is removed everywhere', async
   await pressButton('Back');
 
   await waitForRowNames(['Aloe vera', 'Lithops julii']);
+});
+
+describe('searching the logs', () => {
+  const careLogs = [
+    createCareLogFixture(aloe, { type: 'pesticide', date: '2026-05-03', note: 'Mealybugs' }),
+  ];
+
+  function renderWithNoteReadListener(onNoteRead: () => unknown) {
+    const services = interceptSql(
+      createTestServices(),
+      (sql) => sql.includes('note is not null') && onNoteRead(),
+    );
+    return renderApp({ plants, careLogs }, services);
+  }
+
+  it('gives no answer until it can show the log that matched', async () => {
+    let finishRead;
+    const pendingRead = new Promise((resolve) => (finishRead = resolve));
+    await renderWithNoteReadListener(() => pendingRead);
+
+    await enterText('Search', 'mealybugs');
+
+    expect(screen.queryByText('Not in your collection')).not.toBeOnTheScreen();
+    finishRead();
+    expect(await screen.findByText(/^Pesticide · .*May.* 2026\sMealybugs$/)).toBeOnTheScreen();
+  });
+
+  it('finds a note that was written while the search stayed open', async () => {
+    await renderApp({ plants, careLogs });
+    await enterText('Search', 'lithops');
+    await selectPlantRows('Lithops julii');
+    await pressButton('More actions');
+    await pressButton('Log care');
+    await chooseOption('Pesticide');
+    await enterText('Note', 'Mealybugs again');
+    await pressButton('Save');
+
+    await enterText('Search', 'mealybugs');
+
+    await waitForRowNames(['Aloe vera', 'Lithops julii']);
+  });
+
+  it('reads no note at launch or for a watering', async () => {
+    const onNoteRead = jest.fn();
+    await renderWithNoteReadListener(onNoteRead);
+    await openPlant('Aloe vera');
+
+    await pressButton('Water now');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    expect(onNoteRead).not.toHaveBeenCalled();
+  });
+
+  it('offers another try when the notes cannot be read', async () => {
+    await renderWithNoteReadListener(jest.fn().mockRejectedValueOnce(new Error('disk I/O error')));
+    await enterText('Search', 'mealybugs');
+
+    await pressButton('Try again');
+
+    await waitForRowNames(['Aloe vera']);
+  });
 });

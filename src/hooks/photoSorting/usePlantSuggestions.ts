@@ -10,13 +10,13 @@ import {
 } from '../../utils/domain/photoSorting/suggestPlants';
 import type { Plant } from '../../utils/domain/plants/plant';
 import type { PlantChoice } from '../plants/usePlantChoices';
-import { usePlants, usePlantsWithIds, useSortedPlants } from '../plants/usePlants';
-import { getSearchIndex } from '../plants/usePlantSearch';
+import { usePlantsWithIds, useSortedPlants } from '../plants/usePlants';
+import { getSearchIndex, useIndexedPlants } from '../plants/usePlantSearch';
 
 function useFileNameMatches(photos: SortingPhoto[]): Plant[] {
-  const plants = usePlants();
+  const plants = useIndexedPlants(true);
   const findMatches = useMemo(
-    () => memoizeByText((fileName) => matchFileName(getSearchIndex(plants), plants, fileName)),
+    () => memoizeByText((fileName) => plants ? matchFileName(getSearchIndex(plants), plants, fileName) : []),
     [plants],
   );
   return useMemo(

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { filterDuePlants, isReadyToResume } from '../../utils/domain/care/watering';
 import type { Plant } from '../../utils/domain/plants/plant';
@@ -9,6 +10,7 @@ import {
   type MatchGroup,
   type OwnershipResult,
 } from '../../utils/domain/search/ownership';
+import { useHistoryIndex } from '../search/useHistoryIndex';
 import { useSettings } from '../settings/useSettings';
 import { useToday } from '../useToday';
 import { usePlantFilter } from './usePlantFilter';
@@ -54,7 +56,9 @@ function useBrowseSections(): PlantSection[] {
 /** Returns the sections of the plant list. A search ignores the filters. */
 export function usePlantSections(searchText: string | null): PlantSections {
   const browseSections = useBrowseSections();
-  const matches = usePlantSearch(searchText);
+  const isFocused = useIsFocused();
+  const historyIndex = useHistoryIndex({ shouldLoad: isFocused && searchText !== null }).data;
+  const matches = usePlantSearch(searchText, historyIndex);
   return useMemo(() => {
     if (matches === null) return { sections: browseSections, ownershipResult: null };
     const ownershipResult = determineOwnership(matches);

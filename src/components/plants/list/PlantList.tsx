@@ -6,6 +6,7 @@ import { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useWaterPlantsWithUndo } from '../../../hooks/care/useWaterPlants';
 import type { PlantSection, PlantSectionKey } from '../../../hooks/plants/usePlantSections';
+import { useHistoryIndex } from '../../../hooks/search/useHistoryIndex';
 import { useSettings } from '../../../hooks/settings/useSettings';
 import { useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
@@ -19,6 +20,7 @@ import { CollapsingHeader } from '../listHeader/CollapsingHeader';
 import { LetterJumpButton } from '../listHeader/LetterJumpButton';
 import { PlantListTitleBar } from '../listHeader/PlantListTitleBar';
 import { ShortcutRow } from '../listHeader/ShortcutRow';
+import { HistorySearchFailure, HistorySearchProgress } from '../search/HistorySearchStatus';
 import { OwnershipNotice } from '../search/OwnershipNotice';
 import { SearchBar } from '../search/SearchBar';
 import { SearchFooter } from '../search/SearchFooter';
@@ -45,6 +47,9 @@ export const PlantList = memo(function PlantList({
   const isSelecting = useIsSelecting();
   const waterPlants = useWaterPlantsWithUndo();
   const query = searchText ?? '';
+  const isHistoryPending = useHistoryIndex({ shouldLoad: false }).isPending;
+  // A log note or caption can still match, whereas it changes no other answer.
+  const isAnswerPending = isHistoryPending && ownershipResult?.ownershipStatus === 'notOwned';
 
   const columnCount = useIsStackedLayout() ? 1 : 2;
   const galleryColumnCount = plantLayout === 'gallery' ? columnCount : null;
@@ -118,7 +123,10 @@ export const PlantList = memo(function PlantList({
         ListHeaderComponent={
           <View style={[styles.margins, { paddingTop: titleHeight }]}>
             {ownershipResult ? (
-              <OwnershipNotice ownershipResult={ownershipResult} searchText={query} />
+              <>
+{!isAnswerPending && <OwnershipNotice ownershipResult={ownershipResult} searchText={query} />}
+<HistorySearchFailure />
+</>
             ) : (
               <>
                 <ShortcutRow />
@@ -132,7 +140,8 @@ export const PlantList = memo(function PlantList({
         ListFooterComponent={
           <View style={styles.margins}>
             {ownershipResult === null && <FilterSpacer sections={sections} />}
-            {ownershipResult && ownershipResult.ownershipStatus !== 'number' && (
+            {ownershipResult && isHistoryPending && <HistorySearchProgress />}
+            {ownershipResult && !isHistoryPending && ownershipResult.ownershipStatus !== 'number' && (
               <SearchFooter ownershipStatus={ownershipResult.ownershipStatus} searchText={query} />
             )}
           </View>

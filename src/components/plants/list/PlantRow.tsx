@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
-import { useSearchStore } from '../../../hooks/stores/useSearchStore';
+import { useExcerpt } from '../../../hooks/search/useExcerpt';
 import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
@@ -15,7 +15,6 @@ import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
 import { isPlantOverdue } from '../../../utils/domain/care/watering';
 import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
-import { findExcerpt } from '../../../utils/domain/search/findExcerpt';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../shared/PlantSummary';
 import { StatusBadge } from '../../shared/StatusBadge';
@@ -106,13 +105,12 @@ function StatusRowContent({
 
 function ExcerptRowContent({ plant, accessory }: RowContentProps): ReactElement {
   const { t } = useTranslation();
-  const searchText = useSearchStore((state) => state.searchText);
-  const excerpt = findExcerpt(plant, searchText ?? '');
+  const excerpt = useExcerpt(plant);
   const isFormer = !isActiveStatus(plant.status);
   const label = joinDetails([
     getFullName(plant),
     t(`status.${plant.status}`),
-    excerpt && t(`fields.${excerpt.field}`),
+    excerpt?.label,
     excerpt && excerpt.prefix + excerpt.match + excerpt.suffix,
   ]);
   return (

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Excerpt } from '../../../utils/domain/search/findExcerpt';
+import type { LabelledExcerpt } from '../../../hooks/search/useExcerpt';
 import { Text } from '../../ui/Text';
 
-/** Names the field that matched a search, and emphasises the matched text. */
-export function ExcerptText({ field, prefix, match, suffix }: Excerpt): ReactElement {
-  const { t } = useTranslation();
-  const fieldLabel = t(`fields.${field}`);
+/** Names what matched a search, and emphasises the matched text. */
+export function ExcerptText({
+  origin,
+  label,
+  prefix,
+  match,
+  suffix,
+}: LabelledExcerpt): ReactElement {
+  // The label of a log or photo includes its date, and fills most of a line.
+  const separator = typeof origin === 'string' ? ' · ' : '\n';
   return (
     <Text variant="caption" color="textSecondary">
-      {`${fieldLabel} · ${prefix}`}
+      {label + separator + prefix}
       <Text variant="label">{match}</Text>
       {suffix}
     </Text>

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { EmptyState } from './EmptyState';
 
 /** Most reads end sooner than this, and then no spinner flashes. */
-const SPINNER_DELAY_MS = 250;
+export const SPINNER_DELAY_MS = 250;
 
 function LoadingState(): ReactElement {
   const { colors } = useTheme();

@@ -34,8 +34,13 @@ export interface NameIndex {
 }
 
 export function createNameIndex(entries: PlantNameFields[]): NameIndex {
-  const variants = entries.flatMap((entry, entryIndex) =>
-    listEntryVariants(entry).map(({ name, minDistance, isShortened }) => ({
+  return indexNameVariants(entries.map(listEntryVariants));
+}
+
+/** `variantLists` holds the `listEntryVariants` of each entry. */
+export function indexNameVariants(variantLists: NameVariant[][]): NameIndex {
+  const variants = variantLists.flatMap((entryVariants, entryIndex) =>
+    entryVariants.map(({ name, minDistance, isShortened }) => ({
       name,
       minDistance,
       isShortened,

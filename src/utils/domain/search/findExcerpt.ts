@@ -1,11 +1,12 @@
 import { getFullName } from '../plants/plant';
-import { DETAIL_FIELDS, NOTE_FIELDS, type OtherField, type SearchFields } from './searchFields';
+import { findLatestNote, type HistoryNote } from './plantHistory';
+import { getFieldText, OTHER_FIELDS, type OtherField, type SearchFields } from './searchFields';
 import { normalizeSearchText } from './searchText';
 import { findWordPrefix, parseTextQuery } from './textQuery';
 
-/** The matched text of a field as the user wrote it, with its context. */
+/** The matched text as the user wrote it, with its context. */
 export interface Excerpt {
-  field: OtherField;
+  origin: OtherField | HistoryNote;
   prefix: string;
   match: string;
   suffix: string;
@@ -42,32 +43,53 @@ function truncateSuffix(text: string): string {
   return characters.length > MAX_SUFFIX_LENGTH ? `${suffix.replace(/ \S*$/, '')}…` : suffix;
 }
 
-function createExcerpt(plant: SearchFields, field: OtherField, term: string): Excerpt | null {
-  const text = plant[field] ?? '';
+function createExcerpt(origin: Excerpt['origin'], text: string, term: string): Excerpt | null {
   const normalizedOffset = normalizeSearchText(text).indexOf(term);
   if (normalizedOffset === -1) return null;
   const startOffset = findSourceOffset(text, normalizedOffset);
   const endOffset = startOffset + findSourceOffset(text.slice(startOffset), term.length);
   return {
-    field,
+    origin,
     prefix: truncatePrefix(text.slice(0, startOffset)),
     match: text.slice(startOffset, endOffset),
     suffix: truncateSuffix(text.slice(endOffset)),
   };
 }
 
-/** Finds the whole `query` outside the name, or else the longest word that the name lacks. */
-export function findExcerpt(plant: SearchFields, query: string): Excerpt | null {
+function findFieldExcerpt(plant: SearchFields, term: string): Excerpt | null {
+  for (const field of OTHER_FIELDS) {
+    const excerpt = createExcerpt(field, getFieldText(plant, field), term);
+    if (excerpt) return excerpt;
+  }
+  return null;
+}
+
+/** Marks the first of `terms` in the latest note that has them all. */
+function findNoteExcerpt(notes: HistoryNote[], terms: string[]): Excerpt | null {
+  const [markedTerm] = terms;
+  if (markedTerm === undefined) return null;
+  const note = findLatestNote(notes, terms);
+  return note && createExcerpt(note, note.text, markedTerm);
+}
+
+/**
+ * Finds the whole `query` outside the name, or else the longest word that the name lacks. A word
+ * that only `historyNotes` has takes precedence.
+ */
+export function findExcerpt(
+  plant: SearchFields,
+  query: string,
+  historyNotes: HistoryNote[] = [],
+): Excerpt | null {
   const { phrase, words } = parseTextQuery(query);
+  const phraseExcerpt = findFieldExcerpt(plant, phrase) ?? findNoteExcerpt(historyNotes, [phrase]);
+  if (phraseExcerpt) return phraseExcerpt;
+
   const nameText = normalizeSearchText(getFullName(plant));
   const remainingWords = words
     .filter((word) => findWordPrefix(nameText, word) === -1)
     .sort((first, second) => second.length - first.length);
-  for (const term of [phrase, ...remainingWords]) {
-    for (const field of [...DETAIL_FIELDS, ...NOTE_FIELDS]) {
-      const excerpt = createExcerpt(plant, field, term);
-      if (excerpt) return excerpt;
-    }
-  }
-  return null;
+  const missingWords = remainingWords.filter((word) => findFieldExcerpt(plant, word) === null);
+  const [longestWord = phrase] = remainingWords;
+  return findNoteExcerpt(historyNotes, missingWords) ?? findFieldExcerpt(plant, longestWord);
 }

@@ -15,11 +15,16 @@ export function getNumberKey(normalizedText: string): string {
   return normalizedText.replace(DIGIT_GROUP_PATTERN, ' $1').trim();
 }
 
-export function createNumberIndex(entries: SearchFields[]): NumberIndex {
+/** Empty for an entry without an accession number. */
+export function getAccessionNumberKey({ accessionNumber }: SearchFields): string {
+  return getNumberKey(normalizeSearchText(accessionNumber ?? ''));
+}
+
+/** `keys` holds the `getAccessionNumberKey` of each entry. */
+export function createNumberIndex(keys: string[]): NumberIndex {
   const index: NumberIndex = new Map();
-  entries.forEach(({ accessionNumber }, entryIndex) => {
-    const key = accessionNumber && getNumberKey(normalizeSearchText(accessionNumber));
-    if (key) appendValue(index, key, entryIndex);
+  keys.forEach((key, entryIndex) => {
+    if (key !== '') appendValue(index, key, entryIndex);
   });
   return index;
 }

@@ -1,12 +1,13 @@
 import { createPlantFixture } from '../../../../test/fixtures/recordFixtures';
 import { determineOwnership, MATCH_GROUPS } from './ownership';
-import { createSearchIndex, searchPlants } from './plantSearch';
+import { createPlantSearch, createSearchIndex } from './plantSearch';
 
 /** Returns the status for a collection of one plant, and the group that lists the plant. */
 function checkOwnership(fields, query: string) {
   const plant = createPlantFixture(typeof fields === 'string' ? { name: fields } : fields);
+  const searchPlants = createPlantSearch(createSearchIndex([plant]));
   const { ownershipStatus, matchesByGroup } = determineOwnership(
-    searchPlants(createSearchIndex([plant]), query).map(({ matchType }) => ({ plant, matchType })),
+    searchPlants(query).map(({ matchType }) => ({ plant, matchType })),
   );
   return [ownershipStatus, MATCH_GROUPS.find((group) => matchesByGroup[group].length > 0) ?? null];
 }

@@ -1,21 +1,20 @@
+import fc from 'fast-check';
 import { LANGUAGES } from '../../../constants/languages';
 import { createI18n } from '../../localization/createI18n';
 import { createPlantFields } from '../plants/plant';
-import { createSearchIndex, searchPlants, type SearchResult } from './plantSearch';
-import { getSearchFields, type SearchFields } from './searchFields';
+import { createPlantSearch, createSearchIndex, type SearchResult } from './plantSearch';
+import type { SearchFields } from './searchFields';
 
 function runSearch(plants: Partial<SearchFields>[], query: string): SearchResult[] {
-  const entries = plants.map((plant) =>
-    getSearchFields({ ...createPlantFields('Aloe vera', 'EUR'), ...plant }),
-  );
-  return searchPlants(createSearchIndex(entries), query);
+  const entries = plants.map((plant) => ({ ...createPlantFields('Aloe vera', 'EUR'), ...plant }));
+  return createPlantSearch(createSearchIndex(entries))(query);
 }
 
 function findEntryIndexes(plants: Partial<SearchFields>[], query: string): number[] {
   return runSearch(plants, query).map((result) => result.entryIndex);
 }
 
-describe('searchPlants', () => {
+describe('createPlantSearch', () => {
   it.each([
     'name',
     'variety',
@@ -38,6 +37,30 @@ describe('searchPlants', () => {
     ['word order', 'top shelf', 'shelf top'],
   ])('ignores %s', (_description, location, query) => {
     expect(findEntryIndexes([{}, { location }], query)).toEqual([1]);
+  });
+
+  it('finds a tag as a detail', () => {
+    expect(runSearch([{}, { tags: ['Gift', 'For sale'] }], 'for sale')).toEqual([
+      { entryIndex: 1, matchType: 'detail' },
+    ]);
+  });
+
+  it('gives the same results whatever was searched before', () => {
+    const textArbitrary = fc.string({
+      unit: fc.constantFrom('a', 'b', 'cv', '.', ' '),
+      maxLength: 5,
+    });
+    const textsArbitrary = fc.array(textArbitrary, { minLength: 5 });
+    fc.assert(
+      fc.property(textsArbitrary, textsArbitrary, textsArbitrary, (names, notes, queries) => {
+        const index = createSearchIndex(names.map((name) => createPlantFields(name, 'EUR')));
+        const searchPlants = createPlantSearch(index, notes);
+
+        expect(queries.map(searchPlants)).toEqual(
+          queries.map((query) => createPlantSearch(index, notes)(query)),
+        );
+      }),
+    );
   });
 
   it('requires every word, in any field', () => {

@@ -1,5 +1,12 @@
 import { getFullName } from '../plants/plant';
-import { DETAIL_FIELDS, NOTE_FIELDS, type OtherField, type SearchFields } from './searchFields';
+import { hasNoteWithTerms } from './plantHistory';
+import {
+  DETAIL_FIELDS,
+  getFieldText,
+  NOTE_FIELDS,
+  type OtherField,
+  type SearchFields,
+} from './searchFields';
 import { normalizeSearchText } from './searchText';
 import { findWordPrefix, removeHybridSign, type TextQuery } from './textQuery';
 
@@ -12,6 +19,11 @@ export interface SearchDocument {
   otherText: string;
 }
 
+interface TextEntry extends SearchDocument {
+  entryIndex: number;
+  historyText: string;
+}
+
 /** Entry indexes by the kind of match. An entry is in at most one list. */
 interface TextMatches {
   /** The name starts with the query. */
@@ -19,14 +31,17 @@ interface TextMatches {
   name: number[];
   detailPhrase: number[];
   notePhrase: number[];
+  historyPhrase: number[];
   /** The words are in another order, or spread over the name and other fields. */
   detailWords: number[];
   noteWords: number[];
+  /** One log note or caption has every word that the entry's own fields lack. */
+  historyWords: number[];
 }
 
 export function createSearchDocument(entry: SearchFields): SearchDocument {
   const joinFields = (fields: readonly OtherField[]): string =>
-    normalizeSearchText(fields.map((field) => entry[field]).join('\n'));
+    normalizeSearchText(fields.map((field) => getFieldText(entry, field)).join('\n'));
   const detailText = joinFields(DETAIL_FIELDS);
   return {
     nameText: removeHybridSign(normalizeSearchText(getFullName(entry))),
@@ -36,7 +51,7 @@ export function createSearchDocument(entry: SearchFields): SearchDocument {
 }
 
 function classifyMatch(
-  { nameText, detailText, otherText }: SearchDocument,
+  { nameText, detailText, otherText, historyText }: TextEntry,
   { phrase, words, genusPrefix }: TextQuery,
 ): keyof TextMatches | null {
   if (nameText.startsWith(phrase)) return 'namePrefix';
@@ -51,29 +66,61 @@ function classifyMatch(
   }
   if (detailText.includes(phrase)) return 'detailPhrase';
   if (otherText.includes(phrase)) return 'notePhrase';
+  if (historyText.includes(phrase)) return 'historyPhrase';
   if (!hasGenusPrefix) return null;
   if (remainingWords.every((word) => detailText.includes(word))) return 'detailWords';
-  return remainingWords.every((word) => otherText.includes(word)) ? 'noteWords' : null;
+  const missingWords = remainingWords.filter((word) => !otherText.includes(word));
+  if (missingWords.length === 0) return 'noteWords';
+  return hasNoteWithTerms(historyText, missingWords) ? 'historyWords' : null;
 }
 
-function containsWords({ nameText, otherText }: SearchDocument, words: string[]): boolean {
-  return words.every((word) => nameText.includes(word) || otherText.includes(word));
+/** True if a text that contains all of `words` also contains all of `previousWords`. */
+function isRefinement(words: string[], previousWords: string[]): boolean {
+  return previousWords.every((previousWord) => words.some((word) => word.includes(previousWord)));
 }
 
-/** Finds the documents that contain every word of `query`. A query without words matches none. */
-export function findTextMatches(documents: SearchDocument[], query: TextQuery): TextMatches {
-  const matches: TextMatches = {
-    namePrefix: [],
-    name: [],
-    detailPhrase: [],
-    notePhrase: [],
-    detailWords: [],
-    noteWords: [],
-  };
-  if (query.words.length === 0) return matches;
-  documents.forEach((document, entryIndex) => {
-    const matchKind = containsWords(document, query.words) && classifyMatch(document, query);
-    if (matchKind) matches[matchKind].push(entryIndex);
+/** Finds the entries that contain every word of `query`. A query without words matches none. */
+export type TextMatcher = (query: TextQuery) => TextMatches;
+
+export function createTextMatcher(
+  documents: SearchDocument[],
+  historyTexts: string[],
+): TextMatcher {
+  const allEntries = documents.map(({ nameText, detailText, otherText }, entryIndex) => {
+    const historyText = historyTexts[entryIndex] ?? '';
+    return { entryIndex, nameText, detailText, otherText, historyText };
   });
-  return matches;
+  let previous = { words: [] as string[], entries: allEntries };
+
+  /** Typing extends the query, so only the entries that the previous keystroke left are scanned. */
+  function findEntriesWithWords(words: string[]): TextEntry[] {
+    if (words.length === 0) return [];
+    let entries = isRefinement(words, previous.words) ? previous.entries : allEntries;
+    for (const word of words) {
+      entries = entries.filter(
+        ({ nameText, otherText, historyText }) =>
+          nameText.includes(word) || otherText.includes(word) || historyText.includes(word),
+      );
+    }
+    previous = { words, entries };
+    return entries;
+  }
+
+  return (query) => {
+    const matches: TextMatches = {
+      namePrefix: [],
+      name: [],
+      detailPhrase: [],
+      notePhrase: [],
+      historyPhrase: [],
+      detailWords: [],
+      noteWords: [],
+      historyWords: [],
+    };
+    for (const entry of findEntriesWithWords(query.words)) {
+      const matchKind = classifyMatch(entry, query);
+      if (matchKind) matches[matchKind].push(entry.entryIndex);
+    }
+    return matches;
+  };
 }

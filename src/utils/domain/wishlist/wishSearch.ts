@@ -1,7 +1,7 @@
 import { DISTANCE } from '../names/matchNames';
 import { findNameDistances } from '../names/nameIndex';
 import { createPlantFields } from '../plants/plant';
-import { createSearchIndex, type SearchIndex, searchPlants } from '../search/plantSearch';
+import { createPlantSearch, createSearchIndex, type SearchIndex } from '../search/plantSearch';
 import type { WishlistItem } from './wishlistItem';
 
 export interface WishMatches {
@@ -38,7 +38,7 @@ export function searchWishes(wishes: WishlistItem[], query: string): WishMatches
   const [closestMatch] = findNameDistances(index.nameIndex, nameQuery);
   const namedWish =
     closestMatch && closestMatch.distance <= DISTANCE.misspelling ? getWish(closestMatch) : null;
-  const results = searchPlants(index, query);
+  const results = createPlantSearch(index)(query);
   return {
     namedWish,
     similarWishes: results
