@@ -16,7 +16,10 @@ import { getSearchIndex, useIndexedPlants } from '../plants/usePlantSearch';
 function useFileNameMatches(photos: SortingPhoto[]): Plant[] {
   const plants = useIndexedPlants(true);
   const findMatches = useMemo(
-    () => memoizeByText((fileName) => plants ? matchFileName(getSearchIndex(plants), plants, fileName) : []),
+    () =>
+      memoizeByText((fileName) =>
+        plants ? matchFileName(getSearchIndex(plants), plants, fileName) : [],
+      ),
     [plants],
   );
   return useMemo(

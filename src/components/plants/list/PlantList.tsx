@@ -124,9 +124,11 @@ export const PlantList = memo(function PlantList({
           <View style={[styles.margins, { paddingTop: titleHeight }]}>
             {ownershipResult ? (
               <>
-{!isAnswerPending && <OwnershipNotice ownershipResult={ownershipResult} searchText={query} />}
-<HistorySearchFailure />
-</>
+                {!isAnswerPending && (
+                  <OwnershipNotice ownershipResult={ownershipResult} searchText={query} />
+                )}
+                <HistorySearchFailure />
+              </>
             ) : (
               <>
                 <ShortcutRow />
@@ -141,9 +143,14 @@ export const PlantList = memo(function PlantList({
           <View style={styles.margins}>
             {ownershipResult === null && <FilterSpacer sections={sections} />}
             {ownershipResult && isHistoryPending && <HistorySearchProgress />}
-            {ownershipResult && !isHistoryPending && ownershipResult.ownershipStatus !== 'number' && (
-              <SearchFooter ownershipStatus={ownershipResult.ownershipStatus} searchText={query} />
-            )}
+            {ownershipResult &&
+              !isHistoryPending &&
+              ownershipResult.ownershipStatus !== 'number' && (
+                <SearchFooter
+                  ownershipStatus={ownershipResult.ownershipStatus}
+                  searchText={query}
+                />
+              )}
           </View>
         }
       />
