@@ -15,10 +15,11 @@ function throwOnCrashScreen(crashTitles: string[]) {
 
 /** Playwright's `test`, which also fails on a page error or the crash screen in any page. */
 export const test = base.extend({
-  context: async ({ context }, runTest) => {
+  isCrashExpected: [false, { option: true }],
+  context: async ({ context, isCrashExpected }, runTest) => {
     const pageErrors = [];
     context.on('weberror', (webError) => pageErrors.push(webError.error().stack));
-    await context.addInitScript(throwOnCrashScreen, CRASH_TITLES);
+    if (!isCrashExpected) await context.addInitScript(throwOnCrashScreen, CRASH_TITLES);
     await context.addInitScript(emulateClickTiming);
     await runTest(context);
     expect(pageErrors, 'page errors').toEqual([]);
