@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createCareLogFixture, createPlantFixture } from '../fixtures/recordFixtures';
+import { createCareLogFixture, createPhotoFixture, createPlantFixture } from '../fixtures/recordFixtures';
 import { waitForRowNames } from '../helpers/appAssertions';
 import { createTestServices } from '../helpers/createTestContext';
 import { interceptSql } from '../helpers/interceptSql';
@@ -128,6 +128,16 @@ it('counts a plant that flowered twice once', async () => {
   await pressButton('In flower · 1 plant');
 
   await waitForRowNames(['Lithops julii']);
+});
+
+it('compares the first and last photo of the year', async () => {
+  const photos = ['2025-03-01', '2027-01-05', '2027-06-05'].map((takenAt) => createPhotoFixture(agave, { takenAt }));
+  await openInsights({ plants: [agave], photos });
+
+  await pressButton(/^Compare/);
+
+  await screen.findByRole('heading', { name: 'Compare' });
+  expect(screen.getByText('5 months apart')).toBeOnTheScreen();
 });
 
 it('leaves out the sections without data', async () => {
