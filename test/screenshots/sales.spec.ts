@@ -40,8 +40,8 @@ defineScreenshots('a list that is too long', async (driver) => {
   await pressButton(t('lineage.propagate'));
   await findByRole('textbox', t('plantForm.quantity')).fill('100');
   await pressButton(t('common.save'));
+  await pressButton(t('common.done'));
   await pressButton(t('common.back'));
-  await openApp('scenario=largeCollection');
   await openActionsForAll(driver);
   await pressButton(t('shareList.title'));
   await captureScreen('share-list-too-long');

@@ -5,8 +5,8 @@ import { joinDetails } from '../../utils/localization/joinDetails';
 import { useFormatters } from '../useFormatters';
 import { usePlantFormatters } from './usePlantFormatters';
 
-/** Returns the secondary text of a plant in the list. It includes the value of `extraField`. */
-export function useRowDetails(plant: Plant, extraField: PlantSortKey | null): string {
+/** Returns the secondary text of a row. It starts with `leadingDetail` or `extraField`. */
+export function useRowDetails(plant: Plant, extraField: PlantSortKey | null, leadingDetail?: string | null): string {
   const { formatDate } = useFormatters();
   const { describeAccessionNumber, describePrice, describeSalePrice } = usePlantFormatters();
   const { status, statusChangedDate, statusReason, fieldNumber, location } = plant;
@@ -19,13 +19,17 @@ export function useRowDetails(plant: Plant, extraField: PlantSortKey | null): st
     return null;
   }
 
-  const statusDetails = isActiveStatus(status)
-    ? [fieldNumber, location]
-    : [
-        statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'),
-        describeSalePrice(plant),
-        statusReason,
-      ];
+  function listStatusDetails(): (string | null)[] {
+    if (isActiveStatus(status)) return [fieldNumber, location];
+    // A second date or price would be mistaken for the one for which the plant is listed.
+    if (leadingDetail) return [];
+    return [
+      statusChangedDate && formatDate(statusChangedDate, 'shortMonthYear'),
+      extraField === 'priceAmount' ? null : describeSalePrice(plant),
+      statusReason,
+    ];
+  }
+
   // Long details are truncated at the end, so the extra field is first.
-  return joinDetails([describeExtraField(), describeAccessionNumber(plant), ...statusDetails]);
+  return joinDetails([leadingDetail ?? describeExtraField(), describeAccessionNumber(plant), ...listStatusDetails()]);
 }

@@ -180,6 +180,7 @@ export const PlantRow = memo(function PlantRow({
   const details = useRowDetails(
     isLocationHidden ? { ...plant, location: null } : plant,
     extraField,
+    leadingDetail,
   );
   const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
@@ -194,7 +195,7 @@ export const PlantRow = memo(function PlantRow({
         plannedDate={plannedDate}
         isResting={isResting}
         plant={plant}
-        details={joinDetails([leadingDetail, details])}
+        details={details}
         accessory={isSelecting ? <SelectionMark isSelected={isSelected} /> : buttonSpacer}
       />
       {isDueRow && !isSelecting && (

@@ -12,7 +12,7 @@ import { savePlantEdits } from './savePlantEdits';
 export interface EditPlantsInput {
   plantIds: string[];
   edit: PlantEdit;
-  /** Skips dead and given-away plants. */
+  /** Skips the plants that have left the collection. */
   skipsInactive?: boolean;
 }
 
@@ -32,7 +32,7 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
     edit.location &&= await selectLocationSpelling(session, edit.location, input.plantIds);
     edit.tags &&= await selectTagSpellings(session, edit.tags);
     const plants = await requirePlantsByIds(session, input.plantIds, today);
-    // "Select all" includes dead and given-away plants, which a new status must not reactivate.
+    // "Select all" includes former plants, which a new status must not reactivate.
     const skipsInactive =
       input.skipsInactive ??
       (edit.status !== undefined && plants.some(({ status }) => isActiveStatus(status)));
