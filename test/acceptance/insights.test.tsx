@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createCareLogFixture, createPhotoFixture, createPlantFixture } from '../fixtures/recordFixtures';
+import {
+  createCareLogFixture,
+  createPhotoFixture,
+  createPlantFixture,
+} from '../fixtures/recordFixtures';
 import { waitForRowNames } from '../helpers/appAssertions';
 import { createTestServices } from '../helpers/createTestContext';
 import { interceptSql } from '../helpers/interceptSql';
@@ -131,7 +135,9 @@ it('counts a plant that flowered twice once', async () => {
 });
 
 it('compares the first and last photo of the year', async () => {
-  const photos = ['2025-03-01', '2027-01-05', '2027-06-05'].map((takenAt) => createPhotoFixture(agave, { takenAt }));
+  const photos = ['2025-03-01', '2027-01-05', '2027-06-05'].map((takenAt) =>
+    createPhotoFixture(agave, { takenAt }),
+  );
   await openInsights({ plants: [agave], photos });
 
   await pressButton(/^Compare/);

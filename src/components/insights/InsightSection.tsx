@@ -40,7 +40,7 @@ export function InsightSection({
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center' },
-  // Keeps a header of two lines clear of the content.
-  header: { flex: 1, marginTop: -4, paddingBottom: 4 },
+  // The padding keeps a header of two lines clear of the content.
+  link: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
+  header: { flex: 1 },
 });

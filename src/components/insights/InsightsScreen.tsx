@@ -1,5 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { type Insights, useInsights } from '../../hooks/insights/useInsights';
 import { useToday } from '../../hooks/useToday';
 import { getDateParts } from '../../utils/domain/calendar/calendarDate';
@@ -51,9 +52,19 @@ export function InsightsScreen(): ReactElement {
         title={t('insights.title')}
         trailing={<YearChip insights={insights} year={year} onChange={setYear} />}
       />
-      <ScreenContent key={insights?.period.year}>
-        {insights ? <Sections {...insights} /> : <QueryFallback query={query} />}
-      </ScreenContent>
+      <View
+        aria-busy={query.isPlaceholderData}
+        style={[styles.content, query.isPlaceholderData && styles.previousPeriod]}
+      >
+        <ScreenContent>
+          {insights ? <Sections {...insights} /> : <QueryFallback query={query} />}
+        </ScreenContent>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  previousPeriod: { opacity: 0.4, pointerEvents: 'none' },
+});

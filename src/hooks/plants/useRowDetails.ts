@@ -6,7 +6,11 @@ import { useFormatters } from '../useFormatters';
 import { usePlantFormatters } from './usePlantFormatters';
 
 /** Returns the secondary text of a row. It starts with `leadingDetail` or `extraField`. */
-export function useRowDetails(plant: Plant, extraField: PlantSortKey | null, leadingDetail?: string | null): string {
+export function useRowDetails(
+  plant: Plant,
+  extraField: PlantSortKey | null,
+  leadingDetail?: string | null,
+): string {
   const { formatDate } = useFormatters();
   const { describeAccessionNumber, describePrice, describeSalePrice } = usePlantFormatters();
   const { status, statusChangedDate, statusReason, fieldNumber, location } = plant;
@@ -31,5 +35,9 @@ export function useRowDetails(plant: Plant, extraField: PlantSortKey | null, lea
   }
 
   // Long details are truncated at the end, so the extra field is first.
-  return joinDetails([leadingDetail ?? describeExtraField(), describeAccessionNumber(plant), ...listStatusDetails()]);
+  return joinDetails([
+    leadingDetail ?? describeExtraField(),
+    describeAccessionNumber(plant),
+    ...listStatusDetails(),
+  ]);
 }

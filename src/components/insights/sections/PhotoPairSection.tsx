@@ -31,7 +31,12 @@ export function PhotoPairSection({
             t('compare.title'),
             ...photoPair.map(({ takenAt }) => formatDate(takenAt)),
           ])}
-          onPress={() => navigation.navigate('Compare', { plantId: plant.id, photoIds: [olderPhoto.id, newerPhoto.id] })}
+          onPress={() =>
+            navigation.navigate('Compare', {
+              plantId: plant.id,
+              photoIds: [olderPhoto.id, newerPhoto.id],
+            })
+          }
           style={styles.pair}
         >
           {photoPair.map(({ id, fileName, takenAt }) => (
