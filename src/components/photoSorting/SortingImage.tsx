@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useImageUri, useSortingThumbnailUri } from '../../hooks/photos/useImageUri';
@@ -6,14 +6,18 @@ import { reportError } from '../../utils/common/reportError';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import { MissingPhoto } from '../shared/PhotoImage';
 
-interface SortingImageProps {
+interface SortingImageProps extends Pick<ImageProps, 'onLoad'> {
   photo: SortingPhoto;
   /** Shows the whole original, with its thumbnail while it loads. */
   isFullSize?: boolean;
 }
 
 /** Fills its parent with a photo that is not stored yet, or marks one that cannot be read. */
-export function SortingImage({ photo, isFullSize = false }: SortingImageProps): ReactElement {
+export function SortingImage({
+  photo,
+  isFullSize = false,
+  onLoad,
+}: SortingImageProps): ReactElement {
   const thumbnailUri = useSortingThumbnailUri(photo).data;
   const originalUri = useImageUri(isFullSize ? photo.uri : null).data;
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -31,6 +35,7 @@ export function SortingImage({ photo, isFullSize = false }: SortingImageProps): 
       // Without it, iOS decodes an original in full: 200 MB for 50 megapixels.
       enforceEarlyResizing
       accessible={false}
+      onLoad={onLoad}
       onError={({ error: message }) => {
         reportError(new Error(message));
         setFailedUri(uri ?? null);

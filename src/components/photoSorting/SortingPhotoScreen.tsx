@@ -1,11 +1,12 @@
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ResumableZoom } from 'react-native-zoom-toolkit';
-import { ColorSchemeContext } from '../../hooks/ui/useTheme';
 import { useFormatters } from '../../hooks/useFormatters';
+import { fitAspectRatio } from '../../utils/common/geometry';
 import type { RootScreenProps } from '../navigation/routes';
+import { DarkScheme } from '../ui/layout/DarkScheme';
+import { MeasuredView } from '../ui/layout/MeasuredView';
 import { Screen } from '../ui/layout/Screen';
 import { BackButton, ScreenHeader } from '../ui/layout/ScreenHeader';
 import { SortingImage } from './SortingImage';
@@ -18,27 +19,31 @@ export function SortingPhotoScreen({ route }: RootScreenProps<'SortingPhoto'>): 
   const { photo } = route.params;
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   return (
-    <ColorSchemeContext value="dark">
-      <StatusBar style="light" />
+    <DarkScheme>
       <Screen>
         <ScreenHeader
           title={photo.takenAt ? formatDate(photo.takenAt, 'long') : t('photoSorting.noDate')}
           subtitle={photo.originalFileName}
           leading={<BackButton icon="close" />}
         />
-        <View style={styles.stage} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
-          {layout && (
-            <ResumableZoom maxScale={MAX_ZOOM_SCALE}>
-              <View style={{ width: layout.width, height: layout.height }}>
-                <SortingImage isFullSize photo={photo} />
+        <MeasuredView style={styles.stage}>
+          {(stageSize) => (
+            <ResumableZoom extendGestures maxScale={MAX_ZOOM_SCALE}>
+              {/* Panning stops at the edges of this view, so it takes the photo's shape. */}
+              <View style={aspectRatio ? fitAspectRatio(aspectRatio, stageSize) : stageSize}>
+                <SortingImage
+                  isFullSize
+                  photo={photo}
+                  onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+                />
               </View>
             </ResumableZoom>
           )}
-        </View>
+        </MeasuredView>
       </Screen>
-    </ColorSchemeContext>
+    </DarkScheme>
   );
 }
 
