@@ -2,7 +2,7 @@ import type { CommandContext } from '../../src/utils/commands/CommandContext';
 import { selectPhotos, updatePhoto } from '../../src/utils/database/queries/photoQueries';
 import type { Photo } from '../../src/utils/domain/photos/photo';
 
-const CLOSE_UP = { offsetX: 0, offsetY: 0, scale: 1.3, rotation: 0 };
+const CLOSE_UP = { offsetX: 0, offsetY: 0.05, scale: 1.1, rotation: 0 };
 
 /** Per demo plant, the earliest photo first. `null` leaves a photo as it is. */
 const DETAILS_BY_PLANT_NAME: Record<string, (Partial<Photo> | null)[]> = {

@@ -1,4 +1,5 @@
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
+import { deleteBrowserFiles } from '../helpers/deleteBrowserFiles';
 import { defineScreenshots } from './screenshotTest';
 
 defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {
@@ -44,11 +45,7 @@ defineScreenshots('photo storage', async ({ page, t, openApp, pressButton, captu
   await page.getByRole('progressbar', { name: /120/ }).waitFor();
   await captureScreen('photo-progress');
 
-  // A page without the app holds no connection that would block the deletion.
-  await page.goto('/metadata.json');
-  await page.evaluate(
-    () => new Promise((resolve) => (indexedDB.deleteDatabase('keyval-store').onsuccess = resolve)),
-  );
+  await deleteBrowserFiles(page);
   await openApp('scenario=demo', '/plant/demo-3');
   await captureScreen('photo-files-missing');
 });

@@ -4,14 +4,12 @@ import { usePhotoAspectRatio } from '../../../hooks/photos/usePhotoAspectRatio';
 import type { Size } from '../../../utils/common/geometry';
 import {
   DEFAULT_ALIGNMENT,
+  getBackdropRect,
   getPhotoRect,
   getPhotoTransform,
 } from '../../../utils/domain/photos/alignment';
 import type { Photo } from '../../../utils/domain/photos/photo';
 import { MissingPhoto, PhotoImage } from '../../shared/PhotoImage';
-
-/** A blur fades towards its edges, so they lie outside the frame. */
-const BACKDROP_SCALE = 1.5;
 
 export type LoadResult = 'loaded' | 'failed';
 
@@ -44,7 +42,7 @@ export function AlignedPhoto({ photo, frameSize, onLoadEnd }: AlignedPhotoProps)
   return (
     <View style={[styles.frame, frameSize]}>
       {hasBackdrop && (
-        <View style={[styles.layer, getPhotoRect(aspectRatio, frameSize, BACKDROP_SCALE)]}>
+        <View style={[styles.layer, getBackdropRect(alignment, aspectRatio, frameSize)]}>
           <PhotoImage
             fileName={fileName}
             blurRadius={24}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePhotoAspectRatio } from '../../../hooks/photos/usePhotoAspectRatio';
 import type { Size } from '../../../utils/common/geometry';
 import type { Photo } from '../../../utils/domain/photos/photo';
 import {
@@ -34,9 +35,15 @@ export function PairComparison({
   const { t } = useTranslation();
   const olderPhoto = timeline[pair.older] as Photo;
   const newerPhoto = timeline[pair.newer] as Photo;
+  const aspectRatios = [
+    usePhotoAspectRatio(olderPhoto.fileName),
+    usePhotoAspectRatio(newerPhoto.fileName),
+  ];
+  // The slider would hide half of the message that replaces an unreadable photo.
+  const hasSlider = view === 'slider' && !aspectRatios.includes(null);
 
   function renderStage(frameSize: Size, stageSize: Size): ReactElement {
-    return view === 'slider' ? (
+    return hasSlider ? (
       <RevealView olderPhoto={olderPhoto} newerPhoto={newerPhoto} frameSize={frameSize} />
     ) : (
       <SideBySideView photos={[olderPhoto, newerPhoto]} stageSize={stageSize} />

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { RADII, TEXT_VARIANTS } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -32,6 +33,7 @@ export function PhotoStrip({
   const { formatDate, formatDateStamp } = useFormatters();
   const textScale = clampValue(useWindowDimensions().fontScale, 1, TEXT_VARIANTS.badge.maxScale);
   const cellSize = scaleSize(CELL_SIZE, textScale);
+  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<Photo>>(null);
   const selectedIndex = photos.indexOf(selectedPhoto);
   const [initialIndex] = useState(selectedIndex);
@@ -45,8 +47,8 @@ export function PhotoStrip({
     const maxOffset = selectedIndex * cellSize.width;
     const minOffset = maxOffset + cellSize.width - list.getWindowSize().width;
     const offset = clampValue(list.getAbsoluteLastScrollOffset(), minOffset, maxOffset);
-    list.scrollToOffset({ offset, animated: true });
-  }, [selectedIndex, cellSize.width]);
+    list.scrollToOffset({ offset, animated: !isMotionReduced });
+  }, [selectedIndex, cellSize.width, isMotionReduced]);
 
   return (
     <View style={styles.strip}>

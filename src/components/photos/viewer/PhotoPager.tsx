@@ -15,16 +15,21 @@ const PAGE_GAP = 16;
 
 interface PageProps {
   index: number;
+  isCurrent: boolean;
   position: SharedValue<number>;
   pageWidth: number;
   children: ReactNode;
 }
 
-function Page({ index, position, pageWidth, children }: PageProps): ReactElement {
+function Page({ index, isCurrent, position, pageWidth, children }: PageProps): ReactElement {
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * pageWidth }],
   }));
-  return <Animated.View style={[styles.page, offsetStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View aria-hidden={!isCurrent} style={[styles.page, offsetStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 interface PhotoPagerProps {
@@ -69,6 +74,7 @@ export function PhotoPager({ photos, index, size, onChange }: PhotoPagerProps): 
             <Page
               key={photo.id}
               index={firstMountedIndex + offset}
+              isCurrent={photo === photos[index]}
               position={position}
               pageWidth={pageWidth}
             >

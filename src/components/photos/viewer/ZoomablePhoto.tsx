@@ -13,6 +13,8 @@ import { MissingPhoto, PhotoImage } from '../../shared/PhotoImage';
 
 export const DOUBLE_TAP_SCALE = 2.5;
 const MAX_PINCH_SCALE = 6;
+/** Below this scale, a photo looks unzoomed, so a drag must still change the page. */
+const MIN_ZOOMED_SCALE = 1.1;
 
 interface ZoomablePhotoProps {
   ref?: Ref<ResumableZoomRefType>;
@@ -35,7 +37,7 @@ export function ZoomablePhoto({
 
   function reportZoom({ scale }: CommonZoomState<number>): void {
     'worklet';
-    const isEnlarged = scale > 1;
+    const isEnlarged = scale >= MIN_ZOOMED_SCALE;
     if (isEnlarged === wasZoomed.get()) return;
     wasZoomed.set(isEnlarged);
     scheduleOnRN(onZoomChange, isEnlarged);
@@ -56,7 +58,13 @@ export function ZoomablePhoto({
     >
       {/* Panning stops at the edges of this view, so it has the photo's own shape. */}
       <View testID="viewer-photo" style={fitAspectRatio(aspectRatio, pageSize)}>
-        <PhotoImage isFullSize isZoomable contentFit="contain" fileName={fileName} />
+        <PhotoImage
+          isFullSize
+          isZoomable
+          cachePolicy="none"
+          contentFit="contain"
+          fileName={fileName}
+        />
       </View>
     </ResumableZoom>
   );

@@ -4,6 +4,7 @@ import { photoAlignmentSchema } from '../validation';
 import {
   applyAlignmentChange,
   DEFAULT_ALIGNMENT,
+  getBackdropRect,
   getPhotoRect,
   getPhotoTransform,
 } from './alignment';
@@ -142,6 +143,21 @@ it('returns only alignments that can be stored, also for a panorama', () => {
   fc.assert(
     fc.property(changesArbitrary, (changes) => {
       expect(photoAlignmentSchema.safeParse(applyChanges(changes, 12)).success).toBe(true);
+    }),
+  );
+});
+
+it('covers the frame with the backdrop in every alignment', () => {
+  fc.assert(
+    fc.property(aspectRatioArbitrary, changesArbitrary, (aspectRatio, changes) => {
+      const alignment = applyChanges(changes, aspectRatio);
+
+      const { left, top, width, height } = getBackdropRect(alignment, aspectRatio, {
+        width: 300,
+        height: 400,
+      });
+
+      expect(Math.min(-left, -top, left + width - 300, top + height - 400)).toBeGreaterThan(0);
     }),
   );
 });

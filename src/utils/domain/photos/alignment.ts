@@ -11,6 +11,8 @@ export const DEFAULT_ALIGNMENT: PhotoAlignment = { offsetX: 0, offsetY: 0, scale
 const MIN_SCALE = 0.25;
 const MAX_SCALE = 6;
 const UNIT_FRAME: Size = { width: 1, height: 1 / FRAME_ASPECT_RATIO };
+/** A blur fades towards its edges, so they lie this fraction of the frame outside it. */
+const BACKDROP_MARGIN = 0.25;
 const ORIGIN: Point = { x: 0, y: 0 };
 
 /** Lengths are multiples of the frame's width. */
@@ -74,6 +76,24 @@ export function getPhotoTransform(
     { scale: alignment.scale / layoutScale },
     { rotate: `${alignment.rotation}rad` },
   ];
+}
+
+/** Returns the rectangle of a blurred copy that covers the frame, as near the photo as it can be. */
+export function getBackdropRect(
+  alignment: PhotoAlignment,
+  aspectRatio: number,
+  frameSize: Size,
+): PhotoRect {
+  const scale = Math.max(alignment.scale, 1 + 2 * BACKDROP_MARGIN);
+  const { left, top, width, height } = getPhotoRect(aspectRatio, frameSize, scale);
+  const maxOffsetX = -left / frameSize.width - BACKDROP_MARGIN;
+  const maxOffsetY = -top / frameSize.height - BACKDROP_MARGIN;
+  return {
+    left: left + clampValue(alignment.offsetX, -maxOffsetX, maxOffsetX) * frameSize.width,
+    top: top + clampValue(alignment.offsetY, -maxOffsetY, maxOffsetY) * frameSize.height,
+    width,
+    height,
+  };
 }
 
 /** Keeps the frame's centre on the photo: each part can reach it, and the photo cannot be lost. */
