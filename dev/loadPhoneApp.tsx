@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { App } from '../src/components/App';
+import { NativeCamera } from '../src/components/photos/camera/NativeCamera';
 import { NativeDateTimePicker } from '../src/components/ui/form/NativeDateTimePicker';
 import { nativeServices } from '../src/utils/native/nativeServices';
 import { reportUncaughtErrors } from '../src/utils/native/reportUncaughtErrors';
@@ -13,6 +14,6 @@ export async function loadPhoneApp(): Promise<ComponentType> {
   const isFirstLaunch = (await services.databaseFiles.listFileNames()).length === 0;
   if (isFirstLaunch) await seedScenario(services, 'demo');
   return function PhoneApp() {
-    return <App services={services} DateTimePicker={NativeDateTimePicker} />;
+    return <App services={services} Camera={NativeCamera} DateTimePicker={NativeDateTimePicker} />;
   };
 }

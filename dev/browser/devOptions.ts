@@ -1,4 +1,5 @@
 import type { FakeReminders } from '../../test/FakeReminders';
+import type { FakeCameraAccess } from '../../test/fakes/FakeCameraAccess';
 import { BILLING_MODES, type FakeBilling } from '../FakeBilling';
 import { type Scenario, SCENARIOS } from '../scenarios/seedScenario';
 import type { BrowserFileStore } from './BrowserFileStore';
@@ -9,7 +10,7 @@ export const DEV_OPTION_VALUES = {
   scenario: SCENARIOS,
   billing: BILLING_MODES,
   notifications: ['granted', 'undetermined', 'denied'],
-  photoAccess: ['granted', 'cameraDenied', 'libraryDenied'],
+  photoAccess: ['granted', 'cameraDenied', 'cameraBusy', 'libraryDenied'],
   storage: ['available', 'full', 'unreadable', 'damaged', 'damagedWithoutCopy'],
   textScale: ['1', '1.3', '1.5', '2'],
 } as const;
@@ -19,6 +20,7 @@ type DevOptions = { [Key in DevOptionKey]: (typeof DEV_OPTION_VALUES)[Key][numbe
 
 export interface ConfigurableFakes {
   billing: FakeBilling;
+  cameraAccess: FakeCameraAccess;
   fileStore: BrowserFileStore;
   photoPicker: BrowserPhotoPicker;
   reminders: FakeReminders;
@@ -26,7 +28,12 @@ export interface ConfigurableFakes {
 
 export const DEV_OPTION_KEYS = Object.keys(DEV_OPTION_VALUES) as DevOptionKey[];
 
-const DENIED_SOURCES = { granted: null, cameraDenied: 'camera', libraryDenied: 'library' } as const;
+const DENIED_SOURCES = {
+  granted: null,
+  cameraDenied: 'camera',
+  cameraBusy: null,
+  libraryDenied: 'library',
+} as const;
 
 export function saveDevOption(key: DevOptionKey, value: string): void {
   localStorage.setItem(key, value);
@@ -48,6 +55,7 @@ export function loadDevOptions(): DevOptions {
 
 export function applyDevOptions(options: DevOptions, fakes: ConfigurableFakes): void {
   fakes.billing.mode = options.billing;
+  fakes.cameraAccess.permission = options.photoAccess === 'cameraDenied' ? 'blocked' : 'granted';
   fakes.fileStore.isFull = options.storage === 'full';
   fakes.photoPicker.deniedSource = DENIED_SOURCES[options.photoAccess];
   fakes.reminders.permissionState = options.notifications;

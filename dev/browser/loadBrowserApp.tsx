@@ -4,9 +4,11 @@ import { App } from '../../src/components/App';
 import { nativeClock } from '../../src/utils/native/nativeClock';
 import type { Services } from '../../src/utils/services/Services';
 import { FakeReminders } from '../../test/FakeReminders';
+import { FakeCameraAccess } from '../../test/fakes/FakeCameraAccess';
 import { FakeBilling } from '../FakeBilling';
 import { damageDatabase } from '../scenarios/damageDatabase';
 import { seedScenario } from '../scenarios/seedScenario';
+import { BrowserCamera } from './BrowserCamera';
 import {
   browserDatabaseFiles,
   deleteBrowserDatabases,
@@ -47,6 +49,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
   const systemUi = createBrowserSystemUi();
   const fakes: ConfigurableFakes = {
     billing: new FakeBilling(),
+    cameraAccess: new FakeCameraAccess(),
     fileStore: new BrowserFileStore(),
     photoPicker: new BrowserPhotoPicker(),
     reminders: new FakeReminders(nativeClock),
@@ -92,7 +95,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
     return (
       <PhoneFrame panel={<DevPanel fakes={fakes} />}>
         <TextScaleContext value={textScale}>
-          <App services={services} DateTimePicker={BrowserDateTimePicker} />
+          <App services={services} Camera={BrowserCamera} DateTimePicker={BrowserDateTimePicker} />
           <ConfirmationDialog />
         </TextScaleContext>
       </PhoneFrame>

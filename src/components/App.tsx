@@ -4,16 +4,18 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorLogContext, useErrorRecording } from '../hooks/errorLog/useErrorLog';
 import type { Services } from '../utils/services/Services';
+import { CameraContext, type CameraProps } from './photos/camera/Camera';
 import { CollectionGate } from './startup/CollectionGate';
 import { QueryProvider } from './startup/QueryProvider';
 import { DateTimePickerContext, type DateTimePickerProps } from './ui/form/DateTimePicker';
 
 interface AppProps {
   services: Services;
+  Camera: ComponentType<CameraProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
 
-export function App({ services, DateTimePicker }: AppProps): ReactElement {
+export function App({ services, Camera, DateTimePicker }: AppProps): ReactElement {
   const [mountKey, remountApp] = useReducer((key: number) => key + 1, 0);
   const errorLog = useErrorRecording(services);
 
@@ -23,9 +25,11 @@ export function App({ services, DateTimePicker }: AppProps): ReactElement {
         <KeyboardProvider>
           <QueryProvider key={mountKey}>
             <DateTimePickerContext value={DateTimePicker}>
-              <ErrorLogContext value={errorLog}>
-                <CollectionGate services={services} remountApp={remountApp} />
-              </ErrorLogContext>
+              <CameraContext value={Camera}>
+                <ErrorLogContext value={errorLog}>
+                  <CollectionGate services={services} remountApp={remountApp} />
+                </ErrorLogContext>
+              </CameraContext>
             </DateTimePickerContext>
           </QueryProvider>
         </KeyboardProvider>

@@ -6,6 +6,7 @@ import path from 'node:path';
 import { FakeBilling } from '../../dev/FakeBilling';
 import type { Services } from '../../src/utils/services/Services';
 import { FakeReminders } from '../FakeReminders';
+import { FakeCameraAccess } from './FakeCameraAccess';
 import { FakeClock } from './FakeClock';
 import { FakeDocumentPicker } from './FakeDocumentPicker';
 import { FakeImageProcessor } from './FakeImageProcessor';
@@ -21,6 +22,7 @@ import { openSqlJsConnection } from './openSqlJsConnection';
 
 export interface NodeServices extends Services {
   billing: FakeBilling;
+  cameraAccess: FakeCameraAccess;
   clock: FakeClock;
   databaseFiles: NodeDatabaseFiles;
   documentPicker: FakeDocumentPicker;
@@ -48,6 +50,7 @@ export function createNodeServices(): NodeServices {
     openSqlConnection: (fileName) => openSqlJsConnection(databaseFiles.getFilePath(fileName)),
     generateId: randomUUID,
     billing: new FakeBilling(),
+    cameraAccess: new FakeCameraAccess(),
     clock,
     databaseFiles,
     documentPicker: new FakeDocumentPicker(fileStore),

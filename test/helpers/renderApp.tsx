@@ -1,6 +1,7 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../src/components/App';
 import type { SqlConnection, SqlValue } from '../../src/utils/services/SqlConnection';
+import { createFakeCamera } from '../fakes/createFakeCamera';
 import type { NodeServices } from '../fakes/createNodeServices';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { resetStores } from '../fakes/resettableZustand';
@@ -12,12 +13,18 @@ export async function launchApp(services: NodeServices) {
   let connection: SqlConnection;
   const openSqlConnection = async (fileName) =>
     (connection = await services.openSqlConnection(fileName));
+  const { cameraDevice, FakeCamera } = createFakeCamera(services);
   await render(
-    <App services={{ ...services, openSqlConnection }} DateTimePicker={FakeDateTimePicker} />,
+    <App
+      services={{ ...services, openSqlConnection }}
+      Camera={FakeCamera}
+      DateTimePicker={FakeDateTimePicker}
+    />,
   );
   await screen.findAllByRole('heading');
   return {
     services,
+    cameraDevice,
     /** Runs SQL on the app's connection, to check what is stored or to inject a fault. */
     executeSql: (sql: string, params?: SqlValue[]) => connection.executeSql(sql, params),
   };

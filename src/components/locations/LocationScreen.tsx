@@ -1,22 +1,27 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLocationFormatter, useLocationPlants } from '../../hooks/locations/useLocations';
 import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
+import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
 import { useToday } from '../../hooks/useToday';
 import { filterDuePlants } from '../../utils/domain/care/watering';
 import type { RootScreenProps } from '../navigation/routes';
 import { PlantSubsetScreen } from '../plants/list/PlantSubsetScreen';
+import { IconButton } from '../ui/IconButton';
 import { EmptyLocationScreen } from './EmptyLocationScreen';
 import { FOOTER_BUTTON_STYLE } from './LocationFooter';
 import { LocationHeader } from './LocationHeader';
 import { MoveBackRow } from './MoveBackRow';
 import { StartRoundButton } from './StartRoundButton';
 
-export function LocationScreen({ route }: RootScreenProps<'Location'>): ReactElement {
+export function LocationScreen({ navigation, route }: RootScreenProps<'Location'>): ReactElement {
   const { location } = route.params;
+  const { t } = useTranslation();
   const formatLocation = useLocationFormatter();
   const today = useToday();
   const plants = useLocationPlants(location);
   const isSelecting = useIsSelecting();
+  const isCompactLayout = useIsCompactLayout();
 
   if (plants.length === 0) return <EmptyLocationScreen title={formatLocation(location)} />;
 
@@ -34,9 +39,21 @@ export function LocationScreen({ route }: RootScreenProps<'Location'>): ReactEle
       }
       listHeader={<MoveBackRow plants={plants} isDisabled={isSelecting} />}
       footerButtons={
-        duePlants.length > 0 && (
-          <StartRoundButton duePlants={duePlants} style={FOOTER_BUTTON_STYLE} />
-        )
+        <>
+          {/* Where it would need a line of its own, "Actions for all" offers the round. */}
+          {!isCompactLayout && (
+            <IconButton
+              icon="camera-outline"
+              label={t('photoRound.title')}
+              onPress={() =>
+                navigation.navigate('PhotoRound', { plantIds: plants.map(({ id }) => id) })
+              }
+            />
+          )}
+          {duePlants.length > 0 && (
+            <StartRoundButton duePlants={duePlants} style={FOOTER_BUTTON_STYLE} />
+          )}
+        </>
       }
     />
   );

@@ -4,6 +4,7 @@ import { WateringSuggestionHost } from '../care/WateringSuggestionSheet';
 import { AddedPlantsHost } from '../offspring/AddedPlantsSheet';
 import { PhotoProgressHost } from '../photos/PhotoProgressHost';
 import { PhotoRecoveryHost } from '../photos/PhotoRecoveryHost';
+import { InterruptedRoundHost } from '../photos/photoRound/InterruptedRoundHost';
 import { PurchaseHost } from '../purchase/PurchaseHost';
 import { BackupImportHost } from '../startup/BackupImportHost';
 import { DailyCopyHost } from '../startup/DailyCopyHost';
@@ -18,6 +19,7 @@ export function AppHosts(): ReactElement {
       <DailyCopyHost />
       <BackupImportHost />
       <PhotoRecoveryHost />
+      <InterruptedRoundHost />
       <PhotoProgressHost />
       <PurchaseHost />
     </>

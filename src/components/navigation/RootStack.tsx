@@ -16,6 +16,8 @@ import { WateringRoundScreen } from '../locations/round/WateringRoundScreen';
 import { OffspringScreen } from '../offspring/OffspringScreen';
 import { AlignPhotosScreen } from '../photos/compare/AlignPhotosScreen';
 import { CompareScreen } from '../photos/compare/CompareScreen';
+import { PhotoRoundScreen } from '../photos/photoRound/PhotoRoundScreen';
+import { RoundScopeScreen } from '../photos/photoRound/RoundScopeScreen';
 import { SharePhotosScreen } from '../photos/share/SharePhotosScreen';
 import { PhotoCaptionScreen } from '../photos/viewer/PhotoCaptionScreen';
 import { PhotoViewerScreen } from '../photos/viewer/PhotoViewerScreen';
@@ -83,6 +85,13 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="SharePhotos" component={SharePhotosScreen} />
         <Stack.Screen name="WateringRound" component={WateringRoundScreen} />
         <Stack.Screen name="SortPhotos" component={SortPhotosScreen} />
+        <Stack.Screen name="PhotoRoundScope" component={RoundScopeScreen} />
+        {/* A swipe back could unmount the camera during a capture. */}
+        <Stack.Screen
+          name="PhotoRound"
+          component={PhotoRoundScreen}
+          options={{ gestureEnabled: false }}
+        />
         <Stack.Screen name="Seasons" component={SeasonsScreen} />
         <Stack.Screen name="Currency" component={CurrencyScreen} />
       </Stack.Group>

@@ -57,6 +57,9 @@ export type RootStackParams = {
   AlignPhotos: { plantId: string; photoIds: string[]; initialRole: PairRole };
   /** `photoIds` is one photo or a pair. */
   SharePhotos: { plantId: string; photoIds: string[] };
+  PhotoRoundScope: undefined;
+  /** With one plant, the camera ends on its new photo instead of a summary. */
+  PhotoRound: { plantIds: string[] };
   Labels: { plantIds: string[] };
   ShareList: { plantIds: string[] };
   GenusWatering: { plantIds: string[] };

@@ -16,6 +16,8 @@ const SOURCES = [
 interface PhotoSourceSheetProps {
   target: PhotoTarget;
   onPick: (photos: PickedPhoto[]) => void;
+  /** Without it, the sheet does not offer the in-app camera. */
+  onMatchLastPhoto?: () => void;
   onClose: () => void;
   /** Further actions, shown below the sources. */
   children?: ReactNode;
@@ -25,6 +27,7 @@ interface PhotoSourceSheetProps {
 export function PhotoSourceSheet({
   target,
   onPick,
+  onMatchLastPhoto,
   onClose,
   children,
 }: PhotoSourceSheetProps): ReactElement {
@@ -61,6 +64,15 @@ export function PhotoSourceSheet({
           onPress={() => pickPhotos.mutate({ source, target })}
         />
       ))}
+      {onMatchLastPhoto && (
+        <Button
+          variant="tinted"
+          icon="image-filter-center-focus"
+          label={t('photoRound.matchLast')}
+          isDisabled={pickPhotos.isPending}
+          onPress={onMatchLastPhoto}
+        />
+      )}
       {children}
     </Sheet>
   );

@@ -7,6 +7,7 @@ import { nativeFileStore } from './files/nativeFileStore';
 import { nativePrinter } from './files/nativePrinter';
 import { nativeSharing } from './files/nativeSharing';
 import { nativeBilling } from './nativeBilling';
+import { nativeCameraAccess } from './nativeCameraAccess';
 import { nativeClock } from './nativeClock';
 import { nativeImageProcessor } from './nativeImageProcessor';
 import { nativePhotoPicker } from './nativePhotoPicker';
@@ -18,6 +19,7 @@ export const nativeServices: Services = {
   openSqlConnection: openNativeSqlConnection,
   generateId: randomUUID,
   billing: nativeBilling,
+  cameraAccess: nativeCameraAccess,
   clock: nativeClock,
   databaseFiles: nativeDatabaseFiles,
   documentPicker: nativeDocumentPicker,

@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 import { AppError } from '../domain/errors';
+import { LOW_SPACE_BYTE_COUNT } from '../services/FileStore';
 
-const LOW_SPACE_BYTE_COUNT = 16 * 1024 * 1024;
 const DISK_FULL_PATTERN = /ENOSPC|no space|enough space|out of space/i;
 
 /**

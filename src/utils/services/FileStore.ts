@@ -42,3 +42,6 @@ export interface FileStore {
 }
 
 export const FILE_CHUNK_BYTE_SIZE = 1024 * 1024;
+
+/** With less free space than this, a failed write counts as a full disk. */
+export const LOW_SPACE_BYTE_COUNT = 16 * 1024 * 1024;

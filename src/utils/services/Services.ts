@@ -1,4 +1,5 @@
 import type { Billing } from './Billing';
+import type { CameraAccess } from './CameraAccess';
 import type { Clock } from './Clock';
 import type { DatabaseFiles } from './DatabaseFiles';
 import type { DocumentPicker } from './DocumentPicker';
@@ -20,6 +21,7 @@ export interface Services {
   /** Returns a random UUID. */
   generateId: () => string;
   billing: Billing;
+  cameraAccess: CameraAccess;
   clock: Clock;
   databaseFiles: DatabaseFiles;
   documentPicker: DocumentPicker;

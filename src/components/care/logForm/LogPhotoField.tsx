@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import type { CareLogDraft } from '../../../utils/domain/care/careLogForm';
 import type { Photo, PickedPhoto } from '../../../utils/domain/photos/photo';
-import { PickedPhotoPreview } from '../../photos/adding/PickedPhotoRow';
+import { PickedPhotoImage } from '../../photos/adding/PickedPhotoImage';
 import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
 import { PhotoImage } from '../../shared/PhotoImage';
 import { Field } from '../../ui/form/Field';
@@ -47,7 +47,11 @@ export function LogPhotoField({
         onPress={() => setLogDraft(getDraft())}
         style={styles.value}
       >
-        {pickedPhoto && <PickedPhotoPreview uri={pickedPhoto.uri} style={styles.thumbnail} />}
+        {pickedPhoto && (
+          <View style={styles.thumbnail}>
+            <PickedPhotoImage uri={pickedPhoto.uri} />
+          </View>
+        )}
         {!pickedPhoto && storedPhoto && (
           <View style={styles.thumbnail}>
             <PhotoImage fileName={storedPhoto.fileName} />

@@ -3,17 +3,13 @@ import { memo, type ReactElement, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocationFormatter } from '../../../hooks/locations/useLocations';
-import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
-import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
+import { useTileColumnCount } from '../../../hooks/ui/useTileColumnCount';
 import type { LocationGroup } from '../../../utils/domain/locations/location';
 import type { Plant } from '../../../utils/domain/plants/plant';
 import { Grid } from '../../ui/layout/Grid';
 import { LiveText } from '../../ui/LiveText';
 import { Text } from '../../ui/Text';
 import { RoundTile } from './RoundTile';
-
-/** This many tiles fit on the screen in two columns. */
-const MAX_LARGE_TILE_COUNT = 4;
 
 interface RoundGridProps {
   step: LocationGroup;
@@ -29,9 +25,7 @@ export const RoundGrid = memo(function RoundGrid({
 }: RoundGridProps): ReactElement {
   const { t } = useTranslation();
   const formatLocation = useLocationFormatter();
-  const unstackedColumnCount =
-    useIsCompactLayout() || step.plants.length <= MAX_LARGE_TILE_COUNT ? 2 : 3;
-  const columnCount = useIsStackedLayout() ? 1 : unstackedColumnCount;
+  const columnCount = useTileColumnCount(step.plants.length);
 
   const gridRef = useRef<FlashListRef<Plant[]>>(null);
   useLayoutEffect(() => {

@@ -49,6 +49,12 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
     addPhotos(plantId, photos);
   }
 
+  function openMatchingCamera(): void {
+    setIsSourceSheetOpen(false);
+    onShowTab('photos');
+    navigation.navigate('PhotoRound', { plantIds: [plantId] });
+  }
+
   function openLogForm(): void {
     onShowTab('careLog');
     navigation.navigate('CareLogForm', { plantIds: [plantId] });
@@ -85,6 +91,7 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
         <PhotoSourceSheet
           target={{ plantId }}
           onPick={addPickedPhotos}
+          onMatchLastPhoto={plant.coverPhotoId === null ? undefined : openMatchingCamera}
           onClose={() => setIsSourceSheetOpen(false)}
         />
       )}

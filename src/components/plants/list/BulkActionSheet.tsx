@@ -51,6 +51,11 @@ export function BulkActionSheet({
           onPress: () => navigation.navigate('CareLogForm', { plantIds }),
         },
         { icon: 'alarm-snooze', label: t('snooze.title'), onPress: onSnooze },
+        {
+          icon: 'camera-outline',
+          label: t('photoRound.title'),
+          onPress: () => navigation.navigate('PhotoRound', { plantIds }),
+        },
         createEditAction('location', 'map-marker-outline'),
         ...(plants.some(canMoveBack) ? [moveBackAction] : []),
         {

@@ -49,6 +49,11 @@ export function PlantListTitleBar(): ReactElement {
             },
             ...(hasTags ? [tagsAction] : []),
             {
+              icon: 'camera-outline',
+              label: t('photoRound.title'),
+              onPress: () => navigation.navigate('PhotoRoundScope'),
+            },
+            {
               icon: 'image-multiple-outline',
               label: t('photoSorting.title'),
               onPress: () => navigation.navigate('SortPhotos'),

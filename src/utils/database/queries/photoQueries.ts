@@ -1,5 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
+import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { AppError } from '../../domain/errors';
 import type { Photo } from '../../domain/photos/photo';
 import { insertRows, isInList } from '../bulkSql';
@@ -18,6 +19,15 @@ export function selectPhotos(session: Session, plantId: string): Promise<Photo[]
 
 export function selectPhotosByIds(session: Session, photoIds: string[]): Promise<Photo[]> {
   return session.select().from(photos).where(isInList(photos.id, photoIds));
+}
+
+/** Returns the date of the newest photo by plant id. */
+export async function selectLastPhotoDates(session: Session): Promise<Map<string, CalendarDate>> {
+  const rows = await session
+    .select({ plantId: photos.plantId, date: sql<CalendarDate>`max(${photos.takenAt})` })
+    .from(photos)
+    .groupBy(photos.plantId);
+  return new Map(rows.map(({ plantId, date }) => [plantId, date]));
 }
 
 export async function requirePhoto(session: Session, photoId: string): Promise<Photo> {

@@ -10,7 +10,11 @@ import type { SitterSheet } from '../../domain/trip/trip';
 import type { Session } from '../Database';
 import { settings } from '../schema';
 
-const UNOBSERVED_KEYS: (keyof UnobservedSettings)[] = ['lastChangeAt', 'sitterSheet'];
+const UNOBSERVED_KEYS: (keyof UnobservedSettings)[] = [
+  'lastChangeAt',
+  'sitterSheet',
+  'photoRoundPlantIds',
+];
 
 /** SQLite has no checksums, so damage inside a long value shows only here. */
 function parseSettingValue({ key, value }: typeof settings.$inferSelect): unknown {
@@ -65,4 +69,8 @@ export function selectLastChangeTime(session: Session): Promise<Timestamp | null
 
 export function selectSitterSheet(session: Session): Promise<SitterSheet | null> {
   return selectUnobservedSetting(session, 'sitterSheet');
+}
+
+export function selectPhotoRoundPlantIds(session: Session): Promise<string[] | null> {
+  return selectUnobservedSetting(session, 'photoRoundPlantIds');
 }

@@ -46,6 +46,11 @@ export interface QueuedPhoto extends PickedPhoto {
   replacedPhotoId?: string;
 }
 
+/** A queued picture of the in-app camera. */
+export interface Shot extends QueuedPhoto {
+  plantId: string;
+}
+
 export interface PhotoBatch {
   plantId: string;
   photos: (PickedPhoto & Partial<QueuedPhoto>)[];

@@ -56,6 +56,8 @@ export interface UnobservedSettings {
   lastChangeAt: Timestamp;
   /** Can hold thousands of ids. */
   sitterSheet: SitterSheet | null;
+  /** The plants that the running photo round has yet to visit. */
+  photoRoundPlantIds: string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
