@@ -84,7 +84,10 @@ it('writes the daily copy when the app enters the background', async () => {
   );
 });
 
+afterEach(() => jest.useRealTimers());
+
 it('writes the daily copy after a change', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
   const { services } = await renderApp();
   await pressButton('Add plant');
   await enterText('Name', 'Agave');
@@ -93,6 +96,6 @@ it('writes the daily copy after a change', async () => {
 
   await waitFor(
     async () => expect(await listDatabaseCopies(services.databaseFiles)).toHaveLength(1),
-    { timeout: 60_000, interval: 500 },
+    { timeout: 10 * 60_000, interval: 20_000 },
   );
 });

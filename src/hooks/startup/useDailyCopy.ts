@@ -7,8 +7,11 @@ import { selectLastChangeTime } from '../../utils/database/queries/settingsQueri
 import { useCommandContext } from '../useCommandContext';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 
-/** Queries wait while the copy is written, so it starts only after a pause in the changes. */
-const DEBOUNCE_DELAY_MS = 5000;
+/**
+ * Queries wait while the copy is written. The delay outlasts the pauses of a watering round, so
+ * that the app usually enters the background first.
+ */
+const DEBOUNCE_DELAY_MS = 5 * 60_000;
 
 /** Runs `writeDailyCopy` after a change and when the app enters the background, never at launch. */
 export function useDailyCopy(): void {
