@@ -165,8 +165,9 @@ describe('a shared comparison', () => {
   });
 
   it('is refused when the file of a photo is missing', async () => {
-    const app = await openComparison();
+    const app = await openAgave();
     rmSync(path.join(app.services.fileStore.rootDirectory, 'photos'), { recursive: true });
+    await pressButton('Compare');
 
     await openShareScreen();
 
