@@ -17,7 +17,7 @@ export const SEED_STAGE_DATE_FIELDS = {
 } as const;
 
 export const SEED_STAGE_ICONS = {
-  stored: 'flower-pollen-outline',
+  stored: 'archive-outline',
   sown: 'seed-outline',
   germinating: 'sprout-outline',
   finished: 'check',

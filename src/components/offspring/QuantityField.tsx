@@ -3,6 +3,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_PLANT_QUANTITY } from '../../constants/limits';
+import { usePlantCapacity } from '../../hooks/purchase/usePlantCapacity';
 import { useSettings } from '../../hooks/settings/useSettings';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { parseIntegerText } from '../../utils/common/text';
@@ -15,6 +16,7 @@ import {
 import { collectAccessionNumbers } from '../../utils/domain/plants/accessionNumber';
 import type { Plant } from '../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../utils/domain/plants/plantForm';
+import { calculateRemainingCapacity } from '../../utils/domain/purchase/entitlement';
 import type { SeedBatchSummary } from '../../utils/domain/seeds/seedBatch';
 import { describeAccessionNumbers } from '../../utils/localization/accessionTexts';
 import { getValidationMessage } from '../../utils/localization/errorMessages';
@@ -94,20 +96,40 @@ function NumberPreview({
   );
 }
 
+/** Returns the effects of saving `quantity` plants that a user may not expect. */
+function useQuantityWarnings(
+  quantity: number,
+  { otherPlants, hasPhotos, seedBatch }: QuantityFieldProps,
+): string[] {
+  const { t } = useTranslation();
+  const capacity = usePlantCapacity().data;
+  // Unlike the stored count, `otherPlants` excludes the new plants while the saved form closes.
+  const remainingCapacity = capacity
+    ? calculateRemainingCapacity(capacity, otherPlants.length)
+    : Infinity;
+  const warnings: string[] = [];
+  if (quantity > remainingCapacity) {
+    warnings.push(t('plantForm.remainingCapacity', { count: remainingCapacity }));
+  }
+  if (seedBatch && quantity > 0) {
+    const previous = seedBatch.germinatedCount;
+    const next = calculateGerminatedCountAfterPotting(seedBatch, quantity);
+    if (next !== previous) warnings.push(t('seeds.raisesCount', { previous, next }));
+  }
+  if (hasPhotos && quantity > 1) warnings.push(t('plantForm.photosForFirst'));
+  return warnings;
+}
+
 /** The number of plants to add, with their accession numbers and the other effects of saving. */
-export function QuantityField({
-  otherPlants,
-  hasPhotos,
-  seedBatch,
-}: QuantityFieldProps): ReactElement {
+export function QuantityField(props: QuantityFieldProps): ReactElement {
+  const { otherPlants, seedBatch } = props;
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
   const { errors } = useFormState<PlantFormValues>({ name: 'quantity' });
   const text = useWatch<PlantFormValues, 'quantity'>({ name: 'quantity' });
   const typedQuantity = parseIntegerText(text) || 0;
   const quantity = createQuantitySchema(seedBatch).safeParse(typedQuantity).data ?? 0;
-  const previousCount = seedBatch?.germinatedCount;
-  const nextCount = seedBatch && calculateGerminatedCountAfterPotting(seedBatch, quantity);
+  const warnings = useQuantityWarnings(quantity, props);
   const numberPreview = quantity > 0 && (
     <NumberPreview quantity={quantity} otherPlants={otherPlants} />
   );
@@ -123,16 +145,11 @@ export function QuantityField({
       </View>
       {isStacked && numberPreview}
       <FieldError message={getValidationMessage(errors.quantity, t)} />
-      {quantity > 0 && nextCount !== previousCount && (
-        <LiveText variant="caption" color="warning">
-          {t('seeds.raisesCount', { previous: previousCount, next: nextCount })}
+      {warnings.map((warning, index) => (
+        <LiveText key={index} variant="caption" color="warning">
+          {warning}
         </LiveText>
-      )}
-      {quantity > 1 && hasPhotos && (
-        <LiveText variant="caption" color="warning">
-          {t('plantForm.photosForFirst')}
-        </LiveText>
-      )}
+      ))}
     </View>
   );
 }

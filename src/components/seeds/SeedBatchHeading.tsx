@@ -11,7 +11,6 @@ export function SeedBatchHeading({ batch }: { batch: SeedBatchSummary }): ReactE
   const { seedParent } = useSeedBatchParents(batch);
   return (
     <PlantSummary
-      isCompact
       plant={{ name: batch.name, variety: null, coverFileName: seedParent?.coverFileName ?? null }}
       details={describeBatchCounts(batch, t) || t('seeds.batch')}
     />

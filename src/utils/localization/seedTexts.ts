@@ -42,6 +42,6 @@ export function describeGerminationTime(
 ): string | null {
   const isWaiting = getSeedStage(batch) === 'sown';
   const count = countDaysAfterSowing(batch, isWaiting ? today : batch.firstGerminationDate);
-  if (count === null) return null;
+  if (count === null || (isWaiting && count === 0)) return null;
   return t(isWaiting ? 'seeds.daysSinceSowing' : 'seeds.firstSeedlingAfter', { count });
 }

@@ -5,7 +5,6 @@ import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { Lineage } from '../../../utils/domain/plants/lineage';
 import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
 import { getSeedStage } from '../../../utils/domain/seeds/germination';
-import type { SeedBatch } from '../../../utils/domain/seeds/seedBatch';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { SeedBatchRow } from '../../seeds/SeedBatchRow';
 import { PlantLinkRow } from '../../shared/PlantLinkRow';
@@ -36,17 +35,6 @@ function RelativeRow({ plant, relation }: { plant: Plant; relation: string }): R
   );
 }
 
-function BatchRow({ batch, relation }: { batch: SeedBatch; relation: string }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <SeedBatchRow
-      batch={batch}
-      detailsPrefix={<RelationLabel relation={relation} />}
-      details={t(`seeds.stages.${getSeedStage(batch)}`)}
-    />
-  );
-}
-
 /** What the plant came from, then what came from it. */
 export function LineageCard({ plant, lineage }: { plant: Plant; lineage: Lineage }): ReactElement {
   const { t } = useTranslation();
@@ -68,13 +56,24 @@ export function LineageCard({ plant, lineage }: { plant: Plant; lineage: Lineage
   return (
     <RowCard>
       {parent && <RelativeRow plant={parent} relation={t('lineage.parent')} />}
-      {sourceBatch && <BatchRow batch={sourceBatch} relation={t('lineage.originBatch')} />}
+      {sourceBatch && (
+        <SeedBatchRow
+          batch={sourceBatch}
+          detailsPrefix={<RelationLabel relation={t('lineage.originBatch')} />}
+          details={t('seeds.batch')}
+        />
+      )}
       {seedParent && <RelativeRow plant={seedParent} relation={t('seeds.fields.seedParent')} />}
       {pollenParent && (
         <RelativeRow plant={pollenParent} relation={t('seeds.fields.pollenParent')} />
       )}
       {seedBatches.slice(0, MAX_ROW_COUNT).map((batch) => (
-        <BatchRow key={batch.id} batch={batch} relation={t('seeds.batch')} />
+        <SeedBatchRow
+          key={batch.id}
+          batch={batch}
+          detailsPrefix={<RelationLabel relation={t('seeds.batch')} />}
+          details={t(`seeds.stages.${getSeedStage(batch)}`)}
+        />
       ))}
       {seedBatches.length > MAX_ROW_COUNT && (
         <Button

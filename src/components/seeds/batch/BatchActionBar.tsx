@@ -4,13 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { SEED_STAGE_ICONS } from '../../../constants/seeds';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { useSetBatchFinished } from '../../../hooks/seeds/useSeedBatchCommands';
-import { getSeedStage, type SeedStage } from '../../../utils/domain/seeds/germination';
-import type { SeedBatch } from '../../../utils/domain/seeds/seedBatch';
+import {
+  getSeedStage,
+  hasSeedlings,
+  type SeedStage,
+} from '../../../utils/domain/seeds/germination';
+import type { SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
 import { FOOTER_BUTTON_STYLE, LocationFooter } from '../../locations/LocationFooter';
 import { Button, type ButtonProps } from '../../ui/Button';
 
 /** The next steps for the batch's stage. */
-export function BatchActionBar({ batch }: { batch: SeedBatch }): ReactElement {
+export function BatchActionBar({ batch }: { batch: SeedBatchSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openNewPlantForm = useOpenNewPlantForm();
@@ -32,7 +36,7 @@ export function BatchActionBar({ batch }: { batch: SeedBatch }): ReactElement {
     onPress: () => openNewPlantForm({ seedBatchId }),
   };
   const buttonsByStage: Record<SeedStage, ButtonProps[]> = {
-    stored: [sow],
+    stored: hasSeedlings(batch) ? [{ ...sow, variant: 'tinted' }, potUp] : [sow],
     sown: [count, { ...potUp, variant: 'tinted' }],
     germinating: [{ ...count, variant: 'tinted' }, potUp],
     finished: [{ variant: 'tinted', label: t('seeds.reopen'), onPress: () => setFinished(false) }],

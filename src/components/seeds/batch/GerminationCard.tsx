@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { type ColorName, RADII } from '../../../constants/theme';
+import { type ColorName, RADII, type TextVariant } from '../../../constants/theme';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -16,13 +16,17 @@ import {
 import { Card } from '../../ui/layout/Card';
 import { Text } from '../../ui/Text';
 
+/** Three larger counts need smaller type to share a line. */
+const MAX_DISPLAY_COUNT = 999;
+
 interface CountFigureProps {
   count: number | null;
   label: string;
   color: ColorName;
+  variant: TextVariant;
 }
 
-function CountFigure({ count, label, color }: CountFigureProps): ReactElement {
+function CountFigure({ count, label, color, variant }: CountFigureProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -34,7 +38,7 @@ function CountFigure({ count, label, color }: CountFigureProps): ReactElement {
       aria-label={t('plantDetail.fieldValue', { field: label, value })}
       style={isStacked ? styles.stackedFigure : styles.figure}
     >
-      <Text variant="display" color={count ? color : 'textSecondary'}>
+      <Text variant={variant} color={count ? color : 'textSecondary'}>
         {count === null ? '–' : value}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
@@ -66,9 +70,9 @@ export function GerminationCard({ batch }: { batch: SeedBatchSummary }): ReactEl
   const { t } = useTranslation();
   const today = useToday();
   const isStacked = useIsStackedLayout();
-  const seedLabel = t(
-    getSeedStage(batch) === 'stored' ? 'seeds.counts.stored' : 'seeds.counts.sown',
-  );
+  const { seedCount, germinatedCount, plantCount } = batch;
+  const largestCount = Math.max(seedCount ?? 0, germinatedCount ?? 0, plantCount);
+  const variant = largestCount > MAX_DISPLAY_COUNT ? 'title' : 'display';
   const summary = joinDetails([
     describeGerminationRate(batch, t),
     describeGerminationTime(batch, today, t),
@@ -76,13 +80,24 @@ export function GerminationCard({ batch }: { batch: SeedBatchSummary }): ReactEl
   return (
     <Card style={styles.card}>
       <View style={!isStacked && styles.figures}>
-        <CountFigure count={batch.seedCount} label={seedLabel} color="text" />
         <CountFigure
-          count={batch.germinatedCount}
+          variant={variant}
+          count={seedCount}
+          label={t('seeds.counts.sown')}
+          color="text"
+        />
+        <CountFigure
+          variant={variant}
+          count={germinatedCount}
           label={t('seeds.counts.germinated')}
           color="primary"
         />
-        <CountFigure count={batch.plantCount} label={t('seeds.counts.potted')} color="danger" />
+        <CountFigure
+          variant={variant}
+          count={plantCount}
+          label={t('seeds.counts.potted')}
+          color="danger"
+        />
       </View>
       <ShareBar {...batch} />
       {summary !== '' && (

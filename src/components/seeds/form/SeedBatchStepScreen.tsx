@@ -84,7 +84,10 @@ function CountingStep({ batch }: StepProps): ReactElement {
         <RowCard>
           <SeedBatchHeading batch={batch} />
         </RowCard>
-        <SeedCountField autoFocus name="germinatedCount" />
+        <FieldRow>
+          <SeedCountField autoFocus name="germinatedCount" />
+          <SeedCountField name="seedCount" />
+        </FieldRow>
         <Text variant="caption" color="textSecondary">
           {t('seeds.countHint')}
         </Text>

@@ -25,6 +25,8 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 const OPENING_QUOTE = " '";
+/** As punctuation it would be dropped, and an open-pollinated seedling would equal its species. */
+const UNKNOWN_PARENT = '× ?';
 const SEPARATORS = new Set(["'", '(', ')', ',', '/', '×', '✕', '✖']);
 
 /** Makes "C 046" and "c46" equal. The terminator keeps "12 3" apart from "123". */
@@ -59,7 +61,7 @@ function getTokenKind(token: string, isFirstWord: boolean, isInCultivar: boolean
  * "Agave aff. titanota 'White Ice' FO-076" gives agave, titanota, whiteice, fo76#, aff.
  */
 export function splitName(name: string): string[] {
-  const text = removeLeadingHybridSign(foldNameText(name).trim());
+  const text = removeLeadingHybridSign(foldNameText(name).trim()).replace(UNKNOWN_PARENT, 'hybrid');
   const parts: string[] = [];
   const qualifiers: string[] = [];
   let previousKind: TokenKind = 'separator';

@@ -14,6 +14,9 @@ export const FREE_ENTITLEMENT: Entitlement = {
 };
 
 /** Returns the number of plants that can still be added; `Infinity` when unlocked. */
-export function calculateRemainingCapacity(entitlement: Entitlement, plantCount: number): number {
+export function calculateRemainingCapacity(
+  entitlement: Pick<Entitlement, 'proUnlocked'>,
+  plantCount: number,
+): number {
   return entitlement.proUnlocked ? Infinity : Math.max(0, FREE_PLANT_LIMIT - plantCount);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { formatBotanicalName } from '../names/formatBotanicalName';
 import { getGenusName } from '../names/getGenusName';
+import { createNameIndex, findNameMatches } from '../names/nameIndex';
 import { plantFieldsSchema } from '../validation';
 import { createCrossName } from './crossName';
 
@@ -48,6 +49,13 @@ it('does not give seedlings the name of a cultivar that was selfed', () => {
 
 it('marks open pollination with a question mark', () => {
   expect(formatMarkup('Echeveria laui', null)).toBe('*Echeveria laui* × ?');
+});
+
+it('does not count an open-pollinated seedling as the species of its seed parent', () => {
+  const species = { name: 'Echeveria laui', variety: null, fieldNumber: null };
+  const index = createNameIndex([{ ...species, name: createCrossName(species, null) }]);
+
+  expect(findNameMatches(index, species)).toMatchObject([{ matchType: 'fuzzy' }]);
 });
 
 it.each([

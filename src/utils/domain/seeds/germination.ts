@@ -1,12 +1,17 @@
 import { SEED_STAGE_DATE_FIELDS, SEED_STAGES } from '../../../constants/seeds';
 import { type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
-import type { SeedBatchFields } from './seedBatch';
+import type { SeedBatchFields, SeedBatchSummary } from './seedBatch';
 
 export type SeedStage = (typeof SEED_STAGES)[number];
 
 /** Returns the last stage that has a date. */
 export function getSeedStage(batch: SeedBatchFields): SeedStage {
   return SEED_STAGES.findLast((stage) => batch[SEED_STAGE_DATE_FIELDS[stage]] !== null) ?? 'stored';
+}
+
+/** Can be true at any stage, because a batch can have counts without dates. */
+export function hasSeedlings({ germinatedCount, plantCount }: SeedBatchSummary): boolean {
+  return Boolean(germinatedCount) || plantCount > 0;
 }
 
 /**
