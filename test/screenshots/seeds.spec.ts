@@ -34,6 +34,7 @@ defineScreenshots('seed batch', async (driver) => {
   await findByRole('textbox', t('plantForm.quantity')).fill('45');
   await captureScreen('pot-up-above-count');
   await findByRole('textbox', t('plantForm.quantity')).fill('2');
+  await findByRole('textbox', t('fields.name')).fill('× Pachyveria');
   await pressButton(t('common.save'));
   await captureScreen('pot-up-result');
   await pressButton(t('common.done'));
@@ -41,10 +42,23 @@ defineScreenshots('seed batch', async (driver) => {
 
   await pressButton(new RegExp(t('plants.count', { count: 2 })));
   await captureScreen('seed-batch-plants');
-  await pressButton(CROSS_PATTERN);
+  await pressButton(/Pachyveria/);
   await openTab(t('plantDetail.details'));
   await scrollBy(4000);
   await captureScreen('seedling-lineage');
+  await pressButton(new RegExp(t('seeds.fields.seedParent')));
+  await openTab(t('plantDetail.details'));
+  await scrollBy(4000);
+  await captureScreen('seed-parent-lineage');
+
+  // The batch is now open twice, and the lower screen outlives its deletion.
+  await pressButton(CROSS_PATTERN);
+  await pressButton(t('seeds.edit'));
+  await pressButton(t('seeds.deletion.action'));
+  await pressButton(t('common.delete'));
+  for (let screenIndex = 0; screenIndex < 3; screenIndex += 1) await pressButton(t('common.back'));
+  await findByRole('heading', t('seeds.deletedTitle')).waitFor();
+  await captureScreen('seed-batch-deleted');
 });
 
 defineScreenshots('seed batch stages', async (driver) => {
@@ -88,15 +102,27 @@ defineScreenshots('seed batch form', async (driver) => {
 });
 
 defineScreenshots('no seed batches', async (driver) => {
-  const { t, pressButton, captureScreen } = driver;
-  await openSeeds(driver);
-  for (const name of [/^Agave/, /^Astrophytum/, CROSS_PATTERN, /^Lithops/]) {
-    await pressButton(name);
-    await pressButton(t('seeds.edit'));
-    await pressButton(t('seeds.deletion.action'));
-    await pressButton(t('common.delete'));
-  }
-  await captureScreen('seeds-empty');
+  await openSeeds(driver, 'scenario=empty');
+  await driver.captureScreen('seeds-empty');
+});
+
+defineScreenshots('unreadable seed batches', async (driver) => {
+  const { page, t, findByRole, pressButton, captureScreen } = driver;
+  // The preview's database runs in a worker, which receives each statement as a message.
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source?.includes('from "seed_batches"'))
+        throw new Error('Injected read failure');
+      postMessage.call(this, message);
+    };
+  });
+  await openSeeds(driver, 'scenario=empty');
+  await findByRole('button', t('common.retry')).waitFor();
+  await captureScreen('seeds-query-error');
+  await page.evaluate(() => (Worker.prototype.postMessage = () => undefined));
+  await pressButton(t('common.retry'));
+  await captureScreen('seeds-loading');
 });
 
 defineScreenshots('many seed batches', async (driver) => {

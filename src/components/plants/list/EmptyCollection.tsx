@@ -105,6 +105,11 @@ export function EmptyCollection(): ReactElement {
     <>
       <TabHeader title={t('plants.title')}>
         <IconButton
+          icon="sprout-outline"
+          label={t('seeds.title')}
+          onPress={() => navigation.navigate('Seeds')}
+        />
+        <IconButton
           icon="heart-outline"
           label={t('wishlist.title')}
           onPress={() => navigation.navigate('Wishlist')}
