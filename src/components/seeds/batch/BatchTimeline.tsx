@@ -65,7 +65,7 @@ function StageRow({ batch, stage }: { batch: SeedBatch; stage: SeedStage }): Rea
         icon={SEED_STAGE_ICONS[stage]}
         tone={SEED_STAGE_TONES[stage]}
         title={date ? t(`seeds.events.${dateField}`) : t(`seeds.stages.${stage}`)}
-        date={date ? formatDate(date, 'dayMonth') : undefined}
+        date={date ? formatDate(date) : undefined}
         description={descriptions[stage]}
       />
     </View>

@@ -6,7 +6,6 @@ import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
-import { getSeedStage } from '../../../utils/domain/seeds/germination';
 import type { SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import {

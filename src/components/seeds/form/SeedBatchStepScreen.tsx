@@ -68,6 +68,7 @@ function CountingStep({ batch }: StepProps): ReactElement {
     name: 'germinatedCount',
     compute: parseIntegerText,
   });
+  const hasDateField = 'firstGerminationDate' in form.formState.errors || typedCount !== 0;
 
   /** Without a seedling, the proposed date of the first one does not apply. */
   function saveCount(fields: SeedBatchFields): Promise<string> {
@@ -91,7 +92,7 @@ function CountingStep({ batch }: StepProps): ReactElement {
         <Text variant="caption" color="textSecondary">
           {t('seeds.countHint')}
         </Text>
-        {typedCount !== 0 && <SeedDateField name="firstGerminationDate" />}
+        {hasDateField && <SeedDateField name="firstGerminationDate" />}
       </FormScreen>
     </FormProvider>
   );

@@ -34,7 +34,7 @@ export function SeedParentFields(): ReactElement {
       <PlantField
         name="seedParentId"
         label={t('seeds.fields.seedParent')}
-        placeholder={t(pollenParentId === null ? 'seeds.noParent' : 'seeds.unknown')}
+        placeholder={t('seeds.noParent')}
         onSelect={(seedParent) => updateName({ seedParent })}
       />
       {(seedParentId ?? pollenParentId) !== null && (
