@@ -55,6 +55,7 @@ const DEMO_SEED_BATCHES: DemoSeedBatch[] = [
 const PLANTS_PER_BATCH = 10;
 /** The share of the generated plants that are seedlings of the first batch. */
 const LARGE_BATCH_FRACTION = 0.06;
+const LARGE_BATCH_GENUS = 'Echeveria';
 
 function createDates(ageDays: (number | null)[], today: CalendarDate): Partial<SeedBatchFields> {
   return Object.fromEntries(
@@ -107,6 +108,7 @@ function generateFields(
     ...(cross || { fieldNumber: plant.fieldNumber, seller: 'Society seed list' }),
     ...createDates(ageDays.slice(0, dateCount), today),
     location: dateCount > 1 ? plant.location : null,
+    notes: index === 0 ? 'Main sowing' : null,
     seedCount,
     germinatedCount: dateCount > 2 ? (seedCount * (9 - (index % 9))) / 10 : null,
   };
@@ -117,13 +119,14 @@ export function insertGeneratedSeedBatches(
   plants: PlantRecord[],
 ): Promise<void> {
   const { now, today } = readClock(clock);
-  const batches = plants
+  const genusPlants = plants.filter(({ name }) => getGenusName(name) === LARGE_BATCH_GENUS);
+  const batches = [...genusPlants.slice(0, 1), ...plants]
     .slice(0, Math.ceil(plants.length / PLANTS_PER_BATCH))
     .map((plant, index) =>
       createSeedBatchRecord(generateId(), generateFields(plant, index, plants, today), now),
     );
   const seedBatchId = batches[0]?.id ?? null;
-  const seedlings = plants.slice(-Math.ceil(plants.length * LARGE_BATCH_FRACTION));
+  const seedlings = genusPlants.slice(-Math.ceil(plants.length * LARGE_BATCH_FRACTION));
   return database.runTransaction(async (session) => {
     await insertSeedBatches(session, batches);
     await updatePlants(

@@ -132,6 +132,13 @@ defineScreenshots('many seed batches', async (driver) => {
   await captureScreen('seeds-large');
   await page.getByRole('searchbox').fill('Welwitschia');
   await captureScreen('seeds-no-results');
+  await page.getByRole('searchbox').fill('Main sowing');
+  await driver.pressButton(/^Echeveria/);
+  await captureScreen('seed-batch-large');
+  await driver.pressButton(new RegExp(t('seeds.fields.pollenParent')));
+  await driver.openTab(t('plantDetail.details'));
+  await driver.scrollBy(8000);
+  await captureScreen('pollen-parent-lineage');
 });
 
 defineScreenshots('propagate', async ({ page, t, openApp, pressButton, captureScreen }) => {

@@ -7,12 +7,12 @@ import { useToday } from '../../hooks/useToday';
 import { filterDuePlants } from '../../utils/domain/care/watering';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
+import { FOOTER_BUTTON_STYLE, ButtonBar } from '../ui/layout/ButtonBar';
 import { Grid } from '../ui/layout/Grid';
 import { Screen } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { EmptyLocationScreen } from './EmptyLocationScreen';
 import { LocationCard } from './LocationCard';
-import { FOOTER_BUTTON_STYLE, LocationFooter } from './LocationFooter';
 import { StartRoundButton } from './StartRoundButton';
 
 export function LocationsScreen(): ReactElement {
@@ -46,7 +46,7 @@ export function LocationsScreen(): ReactElement {
           )
         }
       />
-      <LocationFooter>
+      <ButtonBar>
         <StartRoundButton duePlants={duePlants} style={FOOTER_BUTTON_STYLE} />
         <Button
           variant="tinted"
@@ -55,7 +55,7 @@ export function LocationsScreen(): ReactElement {
           style={FOOTER_BUTTON_STYLE}
           onPress={() => navigation.navigate('Trip')}
         />
-      </LocationFooter>
+      </ButtonBar>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useWishes } from '../../hooks/wishlist/useWishes';
 import { createWishFormSchema } from '../../utils/domain/wishlist/wishForm';
 import type { RootScreenProps } from '../navigation/routes';
 import { ActiveFieldSuggestions } from '../plants/form/ActiveFieldSuggestions';
+import { NameField } from '../shared/PlantTextFields';
 import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
@@ -37,14 +38,7 @@ export function WishFormScreen({ navigation, route }: RootScreenProps<'WishForm'
         }
         accessory={<ActiveFieldSuggestions />}
       >
-        <TextField
-          name="name"
-          nextFieldName="variety"
-          label={t('fields.name')}
-          placeholder={t('plantForm.namePlaceholder')}
-          autoFocus={!wish && name === ''}
-          autoCorrect={false}
-        />
+        <NameField nextFieldName="variety" />
         <TextField
           name="variety"
           nextFieldName="note"

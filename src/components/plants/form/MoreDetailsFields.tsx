@@ -6,6 +6,7 @@ import { findPlantByAccessionNumber } from '../../../utils/domain/plants/accessi
 import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
 import { joinDetails } from '../../../utils/localization/joinDetails';
+import { FieldNumberField } from '../../shared/PlantTextFields';
 import { TagField } from '../../tags/TagField';
 import { CollapsibleFields } from '../../ui/form/CollapsibleFields';
 import { FieldRow } from '../../ui/form/FieldRow';
@@ -93,14 +94,7 @@ export function MoreDetailsFields({ otherPlants }: { otherPlants: Plant[] }): Re
             otherPlants={otherPlants}
           />
         </View>
-        <TextField
-          name="fieldNumber"
-          nextFieldName="locality"
-          label={t('fields.fieldNumber')}
-          placeholder={t('plantForm.fieldNumberPlaceholder')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <FieldNumberField nextFieldName="locality" />
       </FieldRow>
       <TextField
         name="locality"

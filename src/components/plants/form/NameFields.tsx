@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
+import { NameField } from '../../shared/PlantTextFields';
 import { TextField } from '../../ui/form/TextField';
 
 interface NameFieldsProps {
@@ -15,19 +15,11 @@ interface NameFieldsProps {
 export function NameFields({ photoButton, nextFieldName }: NameFieldsProps): ReactElement {
   const { t } = useTranslation();
   const hasColumns = !useIsStackedLayout();
-  const { formState } = useFormContext<PlantFormValues>();
   return (
     <View style={[styles.group, hasColumns && styles.columns]}>
       <View style={hasColumns && styles.photoColumn}>{photoButton}</View>
       <View style={[styles.fields, hasColumns && styles.fieldColumn]}>
-        <TextField
-          name="name"
-          nextFieldName="variety"
-          label={t('fields.name')}
-          placeholder={t('plantForm.namePlaceholder')}
-          autoFocus={formState.defaultValues?.name === ''}
-          autoCorrect={false}
-        />
+        <NameField nextFieldName="variety" />
         <TextField
           name="variety"
           nextFieldName={nextFieldName}

@@ -14,6 +14,7 @@ import type { AddPlantsResult } from '../../../utils/domain/changeResult';
 import { getFullName } from '../../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PottingFields, PropagationFields } from '../../offspring/OriginFields';
+import { SellerField } from '../../shared/PlantTextFields';
 import { Button } from '../../ui/Button';
 import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
 import { FieldRow } from '../../ui/form/FieldRow';
@@ -137,13 +138,7 @@ function PlantForm({
           <>
             <PurchaseFields />
             <FieldRow>
-              <TextField
-                name="seller"
-                nextFieldName="location"
-                label={t('fields.seller')}
-                autoCapitalize="words"
-                autoCorrect={false}
-              />
+              <SellerField nextFieldName="location" />
               {locationField}
             </FieldRow>
           </>

@@ -9,7 +9,7 @@ import { useToday } from '../../../hooks/useToday';
 import { isPlantResting } from '../../../utils/domain/care/snooze';
 import { getPlannedWateringDate } from '../../../utils/domain/care/watering';
 import type { Plant } from '../../../utils/domain/plants/plant';
-import { FOOTER_BUTTON_STYLE, LocationFooter } from '../../locations/LocationFooter';
+import { FOOTER_BUTTON_STYLE, ButtonBar } from '../../ui/layout/ButtonBar';
 import { getSegmentPosition } from '../../ui/layout/Card';
 import { List } from '../../ui/layout/List';
 import { Screen } from '../../ui/layout/Screen';
@@ -74,14 +74,14 @@ export function PlantSubsetScreen({
       {isSelecting ? (
         <SelectionBar />
       ) : (
-        <LocationFooter>
+        <ButtonBar>
           {footerButtons}
           <BulkActionsButton
             plantIds={plants.map(({ id }) => id)}
             label={t('locations.actionsForAll')}
             style={FOOTER_BUTTON_STYLE}
           />
-        </LocationFooter>
+        </ButtonBar>
       )}
     </Screen>
   );

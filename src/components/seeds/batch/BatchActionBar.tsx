@@ -10,8 +10,8 @@ import {
   type SeedStage,
 } from '../../../utils/domain/seeds/germination';
 import type { SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
-import { FOOTER_BUTTON_STYLE, LocationFooter } from '../../locations/LocationFooter';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { FOOTER_BUTTON_STYLE, ButtonBar } from '../../ui/layout/ButtonBar';
 
 /** The next steps for the batch's stage. */
 export function BatchActionBar({ batch }: { batch: SeedBatchSummary }): ReactElement {
@@ -42,10 +42,10 @@ export function BatchActionBar({ batch }: { batch: SeedBatchSummary }): ReactEle
     finished: [{ variant: 'tinted', label: t('seeds.reopen'), onPress: () => setFinished(false) }],
   };
   return (
-    <LocationFooter>
+    <ButtonBar>
       {buttonsByStage[getSeedStage(batch)].map((button) => (
         <Button key={button.label} {...button} style={FOOTER_BUTTON_STYLE} />
       ))}
-    </LocationFooter>
+    </ButtonBar>
   );
 }

@@ -16,6 +16,7 @@ import {
 } from '../../../utils/domain/seeds/seedBatch';
 import type { RootScreenProps, RootStackParams } from '../../navigation/routes';
 import { ActiveFieldSuggestions } from '../../plants/form/ActiveFieldSuggestions';
+import { FieldNumberField, NameField, SellerField } from '../../shared/PlantTextFields';
 import { Button } from '../../ui/Button';
 import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
 import { FieldRow } from '../../ui/form/FieldRow';
@@ -56,31 +57,11 @@ function SeedBatchForm({ batch, initialFields }: SeedBatchFormProps): ReactEleme
         onSave={() => submitForm(saveBatch, showBatch)}
         accessory={<ActiveFieldSuggestions />}
       >
-        <TextField
-          name="name"
-          nextFieldName="seller"
-          label={t('fields.name')}
-          placeholder={t('plantForm.namePlaceholder')}
-          autoFocus={initialFields.name === ''}
-          autoCorrect={false}
-        />
+        <NameField nextFieldName="seller" />
         <SeedParentFields />
         <FieldRow>
-          <TextField
-            name="seller"
-            nextFieldName="fieldNumber"
-            label={t('fields.seller')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <TextField
-            name="fieldNumber"
-            nextFieldName="location"
-            label={t('fields.fieldNumber')}
-            placeholder={t('plantForm.fieldNumberPlaceholder')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-          />
+          <SellerField nextFieldName="fieldNumber" />
+          <FieldNumberField nextFieldName="location" />
         </FieldRow>
         <FieldRow>
           <SeedDateField name="harvestDate" />

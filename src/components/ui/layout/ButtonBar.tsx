@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActionBar } from '../ui/layout/Screen';
+import { ActionBar } from './Screen';
 
 export const FOOTER_BUTTON_STYLE: ViewStyle = { flexGrow: 1, paddingHorizontal: 10 };
 
 /** Buttons with `FOOTER_BUTTON_STYLE` share a line, and wrap when their labels do not fit. */
-export function LocationFooter({ children }: { children: ReactNode }): ReactElement {
+export function ButtonBar({ children }: { children: ReactNode }): ReactElement {
   return (
     <ActionBar>
       <View style={styles.buttons}>{children}</View>
