@@ -28,6 +28,7 @@ import { useDefaultCurrency, useSettings } from '../settings/useSettings';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 import { useChangeFeedback } from '../useUndo';
+import { useWishRemovalFeedback } from '../wishlist/useWishCommands';
 import { useAddPlants, useEditPlants } from './usePlantCommands';
 import { usePlants } from './usePlants';
 
@@ -66,6 +67,7 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
   const editPlants = useEditPlants();
   const addPhotos = useAddPhotos();
   const showFeedback = useChangeFeedback('edit');
+  const showWishRemoval = useWishRemovalFeedback();
 
   const [plant] = useState(() => plants.find(({ id }) => id === draft.plantId));
   const [parent] = useState(() => plants.find(({ id }) => id === draft.parentPlantId));
@@ -116,6 +118,7 @@ export function usePlantForm(draft: PlantDraft): PlantForm {
       const result = await editPlants.mutateAsync({ plantIds: [plant.id], edit });
       // A new status discards the date, the reason and the sale of a former plant.
       if (edit.status && !isActiveStatus(plant.status)) showFeedback(result);
+      showWishRemoval(result.removedWishes);
       return null;
     }
     return addPlants.mutateAsync({

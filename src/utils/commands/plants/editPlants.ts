@@ -5,8 +5,10 @@ import { type ChangeResult, partitionPlants } from '../../domain/changeResult';
 import { isActiveStatus, type Plant } from '../../domain/plants/plant';
 import { hasFieldValue, type PlantEdit } from '../../domain/plants/plantEdit';
 import { plantFieldsSchema } from '../../domain/validation';
+import type { WishlistItem } from '../../domain/wishlist/wishlistItem';
 import { changeCollection } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
+import { removeNewlyFulfilledWishes } from '../wishlist/editWishlist';
 import { savePlantEdits } from './savePlantEdits';
 
 export interface EditPlantsInput {
@@ -43,6 +45,11 @@ export function editPlants(context: CommandContext, input: EditPlantsInput): Pro
     const previousPlants = await savePlantEdits(transaction, partition.changedPlants, () => edit);
     const removed = edit.status ? await deleteEndedFollowUps(session) : [];
     const followUpChanges = [{ removed, added: [] }];
-    return { ...partition, createdLogIds: [], previousPlants, followUpChanges };
+    const removedWishes: WishlistItem[] = [];
+    for (const plant of partition.changedPlants) {
+      const editedPlant = { ...plant, ...edit };
+      removedWishes.push(...(await removeNewlyFulfilledWishes(session, plant, editedPlant)));
+    }
+    return { ...partition, createdLogIds: [], previousPlants, followUpChanges, removedWishes };
   });
 }

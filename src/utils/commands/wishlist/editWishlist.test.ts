@@ -8,6 +8,7 @@ import { createSeededContext } from '../../../../test/helpers/createSeededContex
 import { selectWishes } from '../../database/queries/wishlistQueries';
 import { createPlantFields } from '../../domain/plants/plant';
 import { addPlants } from '../plants/addPlants';
+import { editPlants } from '../plants/editPlants';
 import { undoChange } from '../undoChange';
 import { removeWish, restoreWishes, saveWish } from './editWishlist';
 
@@ -71,4 +72,36 @@ it('restores the wish that Pot up removed when that is undone', async () => {
   await undoChange(context, record);
 
   expect(await context.readWishes()).toEqual([wish]);
+});
+
+it('removes the bought wish when the plant is saved under another name', async () => {
+  const context = await createWishContext();
+  const fields = { ...input.fields, name: 'Balloon cactus' };
+
+  await addPlants(context, { ...input, fields, boughtWishId: wish.id });
+
+  expect(await context.readWishes()).toEqual([]);
+});
+
+describe('renaming a plant to the wished name', () => {
+  async function renamePlant(fields) {
+    const plant = createPlantFixture({ variety: null, ...fields });
+    const context = await createWishContext({ plants: [plant] });
+    const result = await editPlants(context, { plantIds: [plant.id], edit: { name: wish.name } });
+    return { removedWishes: result.removedWishes, storedWishes: await context.readWishes() };
+  }
+
+  it('removes the wish', async () => {
+    expect(await renamePlant({ name: 'Parodia magnifca' })).toEqual({
+      removedWishes: [wish],
+      storedWishes: [],
+    });
+  });
+
+  it.each([
+    ['already had a synonym of that name', { name: 'Notocactus magnificus' }],
+    ['is dead', { name: 'Unknown cactus', status: 'dead' }],
+  ])('keeps the wish when the plant %s', async (_description, fields) => {
+    expect(await renamePlant(fields)).toEqual({ removedWishes: [], storedWishes: [wish] });
+  });
 });

@@ -5,7 +5,7 @@ import {
   selectWishes,
   updateWish,
 } from '../../database/queries/wishlistQueries';
-import { isActiveStatus, type PlantFields } from '../../domain/plants/plant';
+import { getFullName, isActiveStatus, type PlantFields } from '../../domain/plants/plant';
 import { wishlistItemFieldsSchema } from '../../domain/validation';
 import { findFulfilledWishes } from '../../domain/wishlist/fulfilledWishes';
 import type { WishlistItem, WishlistItemFields } from '../../domain/wishlist/wishlistItem';
@@ -36,14 +36,35 @@ export function restoreWishes(context: CommandContext, wishes: WishlistItem[]): 
   return changeCollection(context, ({ session }) => insertWishes(session, wishes));
 }
 
-/** Deletes and returns the wishes that a new plant fulfils. A former plant fulfils none. */
+/**
+ * Deletes and returns the wishes that a new plant fulfils. That of `boughtWishId` is among them
+ * whatever the plant's name. A former plant fulfils none.
+ */
 export async function removeFulfilledWishes(
   session: Session,
   plant: PlantFields,
   boughtWishId?: string,
 ): Promise<WishlistItem[]> {
   if (!isActiveStatus(plant.status)) return [];
-  const wishes = findFulfilledWishes(await selectWishes(session), plant, boughtWishId);
-  const wishIds = wishes.map(({ id }) => id);
+  const wishes = findFulfilledWishes(await selectWishes(session), plant);
+  return deleteWishes(session, wishes.map(({ id }) => id).concat(boughtWishId ?? []));
+}
+
+/**
+ * Deletes and returns the wishes that `editedPlant` fulfils and `previousPlant` did not. A wish for
+ * a name that the plant already had is for another specimen.
+ */
+export async function removeNewlyFulfilledWishes(
+  session: Session,
+  previousPlant: PlantFields,
+  editedPlant: PlantFields,
+): Promise<WishlistItem[]> {
+  const isRenamed =
+    getFullName(editedPlant) !== getFullName(previousPlant) ||
+    editedPlant.fieldNumber !== previousPlant.fieldNumber;
+  if (!isRenamed || !isActiveStatus(editedPlant.status)) return [];
+  const wishes = findFulfilledWishes(await selectWishes(session), editedPlant);
+  const keptWishes = findFulfilledWishes(wishes, previousPlant);
+  const wishIds = wishes.filter((wish) => !keptWishes.includes(wish)).map(({ id }) => id);
   return deleteWishes(session, wishIds);
 }

@@ -11,14 +11,10 @@ export function getNameKey(fields: Omit<WishlistItemFields, 'note'>): string {
   return splitName(fullName).join(' ') || fullName;
 }
 
-/**
- * Returns the wishes that a new plant certainly fulfils: those for its name or a synonym of it.
- * The wish that the user marked as bought also counts after its name was corrected or extended.
- */
+/** Returns the wishes that `plant` certainly fulfils: those for its name or a synonym of it. */
 export function findFulfilledWishes(
   wishes: WishlistItem[],
   plant: PlantNameFields,
-  boughtWishId?: string,
 ): WishlistItem[] {
   const index = createNameIndex(wishes.map((wish) => ({ ...wish, fieldNumber: null })));
   const findDistances = (query: PlantNameFields): Map<number, number> =>
@@ -33,9 +29,6 @@ export function findFulfilledWishes(
       fullDistances.get(wishIndex) ?? DISTANCE.none,
       nameDistances.get(wishIndex) ?? DISTANCE.none,
     );
-    if (wish.id === boughtWishId) {
-      return distance <= DISTANCE.misspelling || plantKey.startsWith(`${getNameKey(wish)} `);
-    }
     if (distance > DISTANCE.synonym) return false;
     // "A. ferox" can be an Agave or an Aloe.
     const hasCertainGenus = getGenusName(wish.name) !== null && getGenusName(plant.name) !== null;
