@@ -47,8 +47,11 @@ function Total({ total, year }: { total: MoneyTotal; year: number | null }): Rea
 export function MoneySection({ plants, period }: Insights): ReactElement | null {
   const { t } = useTranslation();
   const openFigure = useOpenFigure(period.year);
-  const totals = MONEY_KINDS.flatMap((kind) => calculateTotals(plants, kind, period));
-  if (totals.length === 0) return null;
+  const columns = MONEY_KINDS.map((kind) => ({
+    kind,
+    totals: calculateTotals(plants, kind, period),
+  })).filter(({ totals }) => totals.length > 0);
+  if (columns.length === 0) return null;
   const exclusions = EXCLUSION_KINDS.map((kind) => ({
     kind,
     count: filterByCondition(plants, kind, period).length,
@@ -56,9 +59,13 @@ export function MoneySection({ plants, period }: Insights): ReactElement | null 
   return (
     <InsightSection title={t('insights.money')}>
       <RowCard>
-        <View style={styles.totals}>
-          {totals.map((total) => (
-            <Total key={total.kind + total.currency} total={total} year={period.year} />
+        <View style={styles.columns}>
+          {columns.map(({ kind, totals }) => (
+            <View key={kind} style={styles.column}>
+              {totals.map((total) => (
+                <Total key={total.currency} total={total} year={period.year} />
+              ))}
+            </View>
           ))}
         </View>
         {exclusions.map(({ kind, count }) => (
@@ -75,7 +82,8 @@ export function MoneySection({ plants, period }: Insights): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  totals: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
   // Two share a line, unless an amount needs more than half of it.
-  total: { flexGrow: 1, minWidth: '49%', maxWidth: '100%', padding: 10 },
+  column: { flexGrow: 1, minWidth: '49%', maxWidth: '100%' },
+  total: { padding: 10 },
 });
