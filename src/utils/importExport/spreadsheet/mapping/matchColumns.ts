@@ -3,8 +3,9 @@ import { hasLetter } from '../../../common/text';
 import { parseBooleanCell } from '../../cells/parseBooleanCell';
 import { parseIntervalCell } from '../../cells/parseIntervalCell';
 import { parseCurrencyCell, parsePriceCell } from '../../cells/parsePriceCell';
+import { normalizeHeader } from '../../tables/normalizeHeader';
 import { startsWithGenus } from '../botanicalWords';
-import { parseSource } from '../rows/readEnumFields';
+import { parseSource, parseStatus } from '../rows/readEnumFields';
 import { isOneOf } from '../spreadsheet';
 import { type Column, matchesMostSamples } from './listColumns';
 import {
@@ -63,6 +64,9 @@ export function matchColumns(columns: Column[]): HeaderField[] {
     const match = matches[column.index];
     if (!match) return 'unmapped';
     const isBestMatch = bestMatches.get(match.field) === match;
-    return isBestMatch || canShareField(column, match.field) ? match.field : 'unmapped';
+    if (isBestMatch || canShareField(column, match.field)) return match.field;
+    // Beside another status column, "Sold" takes the sale date, where "yes" also states a sale.
+    const isSaleFlag = parseStatus(normalizeHeader(column.header)) === 'sold';
+    return isSaleFlag && !bestMatches.has('saleDate') ? 'saleDate' : 'unmapped';
   });
 }

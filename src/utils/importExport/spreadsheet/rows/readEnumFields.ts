@@ -21,6 +21,8 @@ import { getHeader, type RowReader, type SheetLayout } from './RowReader';
 type StatusFields = Pick<PlantFields, 'status' | 'statusChangedDate' | 'statusReason'>;
 
 const DEATH_MARK_PATTERN = /^[†✝]/;
+const YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
+const NON_ZERO_DIGIT_PATTERN = /[1-9]/;
 
 function createWordParser<Value extends string>(
   wordsByValue: Record<Value, string>,
@@ -48,10 +50,43 @@ function parseStatusFlag(header: string, text: string): PlantStatus | null {
   return headerStatus === 'growing' ? 'dead' : 'growing';
 }
 
+/** Reads a status word with a numeric date, such as "Sold 2024". */
+function parseDatedStatus(text: string): PlantStatus | null {
+  return YEAR_PATTERN.test(text) ? parseStatus(text.replace(/\d/g, '')) : null;
+}
+
+/** True for a date cell that confirms an event without giving its day: "May 2024" or "yes". */
+function isUndatedEvent(text: string): boolean {
+  return (YEAR_PATTERN.test(text) && !text.includes('?')) || parseBooleanCell(text) === true;
+}
+
 export function readSource(reader: RowReader): PlantSource | null {
   return (
     reader.consumeValue('source', parseSource) ?? parseApproximateSource(reader.peekText('source'))
   );
+}
+
+/** Returns a function that infers a row's status from its death and sale cells. It consumes none. */
+function createStatusInferrer(
+  layout: SheetLayout,
+  parseDate: CellParser<CalendarDate>,
+): (reader: RowReader) => PlantStatus {
+  const dateImpliesDeath = !isStatusDateHeader(getHeader(layout, 'deathDate'));
+  // "Sold for" states a sale, whereas "Sale price" can be an asking price.
+  const priceImpliesSale = getHeader(layout, 'salePriceAmount')
+    .split(' ')
+    .some((word) => parseStatus(word) === 'sold');
+  const isEvent = (text: string): boolean =>
+    text !== '' && (parseDate(text) !== null || isUndatedEvent(text));
+
+  return (reader) => {
+    if (DEATH_MARK_PATTERN.test(reader.peekText('status'))) return 'dead';
+    if (dateImpliesDeath && isEvent(reader.peekText('deathDate'))) return 'dead';
+    const isSold =
+      isEvent(reader.peekText('saleDate')) ||
+      (priceImpliesSale && NON_ZERO_DIGIT_PATTERN.test(reader.peekText('salePriceAmount')));
+    return isSold ? 'sold' : 'growing';
+  };
 }
 
 export function createStatusReader(
@@ -62,19 +97,22 @@ export function createStatusReader(
   const parseStatusCell = memoizeCellParser(
     (text) => parseStatus(text) ?? parseStatusFlag(header, text),
   );
-  const dateImpliesDeath = !isStatusDateHeader(getHeader(layout, 'deathDate'));
+  const isDeathFlag = parseStatus(normalizeHeader(header)) === 'dead';
+  const inferStatus = createStatusInferrer(layout, parseDate);
 
-  function inferStatus(reader: RowReader): PlantStatus {
-    if (DEATH_MARK_PATTERN.test(reader.peekText('status'))) return 'dead';
-    if (dateImpliesDeath && parseDate(reader.peekText('deathDate')) !== null) return 'dead';
-    return parseDate(reader.peekText('saleDate')) === null ? 'growing' : 'sold';
+  function readStatus(reader: RowReader): PlantStatus {
+    const text = reader.peekText('status');
+    const status =
+      reader.consumeValue('status', parseStatusCell) ??
+      parseApproximateStatus(text) ??
+      parseDatedStatus(text);
+    // "No" under "Dead" does not rule out a sale.
+    if (isDeathFlag && status === 'growing' && inferStatus(reader) === 'sold') return 'sold';
+    return status ?? inferStatus(reader);
   }
 
   return (reader) => {
-    const status =
-      reader.consumeValue('status', parseStatusCell) ??
-      parseApproximateStatus(reader.peekText('status')) ??
-      inferStatus(reader);
+    const status = readStatus(reader);
     if (isActiveStatus(status)) return { status, statusChangedDate: null, statusReason: null };
     if (status === 'sold') {
       const statusChangedDate =

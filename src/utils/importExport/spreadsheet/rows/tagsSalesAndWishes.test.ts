@@ -82,6 +82,33 @@ describe('a sale', () => {
     expect(plants).toMatchObject([{ status: 'sold', notes: null }, { status: 'growing' }]);
   });
 
+  it.each([
+    ['Status', 'Sold 2024', 'Status: Sold 2024'],
+    ['Date sold', 'May 2024', 'Date sold: May 2024'],
+    ['Date sold', 'yes', 'Date sold: yes'],
+    ['Sold', '2024', 'Sold: 2024'],
+    ['Sold for', '12', null],
+    ['Status,Sold', 'Healthy,yes', 'Status: Healthy\nSold: yes'],
+    ['Dead,Sold', 'no,yes', 'Sold: yes'],
+  ])('follows without a date from "%s" above "%s"', async (headers, cells, notes) => {
+    const { plants } = await importLines(`Name,${headers}`, `Aloe,${cells}`);
+
+    expect(plants).toMatchObject([{ status: 'sold', statusChangedDate: null, notes }]);
+  });
+
+  it.each([
+    ['Status', 'Offset sold 2024'],
+    ['Status', 'Sold as Aloe vera'],
+    ['Date sold', '2028?'],
+    ['Date sold', 'no'],
+    ['Sold for', '0.00'],
+    ['Sold for', 'n/a'],
+  ])('does not follow from "%s" above "%s"', async (header, cell) => {
+    const { plants } = await importLines(`Name,${header}`, `Aloe,${cell}`);
+
+    expect(plants).toMatchObject([{ status: 'growing' }]);
+  });
+
   it('does not follow from an asking price', async () => {
     const { plants } = await importLines('Name,Sale price', 'Aloe,9');
 
