@@ -36,6 +36,15 @@ describe('determineOwnership', () => {
     expect(checkOwnership(fields, query)).toEqual(['notOwned', 'otherFields']);
   });
 
+  it('lists active plants before former ones under otherFields', () => {
+    const deadMatch = { plant: createPlantFixture({ status: 'dead' }), matchType: 'note' };
+    const activeMatch = { plant: createPlantFixture(), matchType: 'detail' };
+
+    const { matchesByGroup } = determineOwnership([deadMatch, activeMatch]);
+
+    expect(matchesByGroup.otherFields).toEqual([activeMatch, deadMatch]);
+  });
+
   it('returns detail for a location', () => {
     expect(checkOwnership({ location: 'Balcony' }, 'balcony')).toEqual(['detail', 'otherFields']);
   });

@@ -63,7 +63,12 @@ function getMatchGroup({ plant, matchType }: PlantMatch): MatchGroup {
 
 export function determineOwnership(matches: PlantMatch[]): OwnershipResult {
   const matchesByGroup: MatchesByGroup = { owned: [], similar: [], former: [], otherFields: [] };
-  matches.forEach((match) => matchesByGroup[getMatchGroup(match)].push(match));
+  // Only `otherFields` has both active and former plants, and lists the active ones first.
+  const activeMatches = matches.filter(({ plant }) => isActiveStatus(plant.status));
+  const formerMatches = matches.filter(({ plant }) => !isActiveStatus(plant.status));
+  for (const match of activeMatches.concat(formerMatches)) {
+    matchesByGroup[getMatchGroup(match)].push(match);
+  }
 
   for (const { ownershipStatus, group, matchTypes } of STATUS_RULES) {
     const match = matchesByGroup[group].find(({ matchType }) => matchTypes.includes(matchType));
