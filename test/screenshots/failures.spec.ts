@@ -15,6 +15,7 @@ const QUERY_FAULTS = {
 
 const SCREEN_OPENERS = {
   plant: ({ pressButton }) => pressButton(/^Mammillaria hahniana ·/),
+  search: ({ page }) => page.getByRole('searchbox').fill('mealybugs'),
   calendar: ({ t, openTab }) => openTab(t('calendar.title')),
   insights: ({ t, pressButton }) => pressButton(t('insights.title')),
   async export({ t, openTab, pressButton }) {

@@ -7,12 +7,17 @@ async function openTags({ t, pressButton }: ScreenDriver) {
   await pressButton(t('fields.tags'));
 }
 
+async function pressListButton({ scrollToButton, pressButton }: ScreenDriver, name: RegExp) {
+  await scrollToButton(name);
+  await pressButton(name);
+}
+
 defineScreenshots('tags of a plant', async (driver) => {
   const { t, openApp, pressButton, findByRole, captureScreen } = driver;
   const tagInput = findByRole('textbox', t('fields.tags'));
   await openApp();
   await findByRole('searchbox', t('common.search')).fill('Agave');
-  await pressButton(/^Agave titanota/);
+  await pressListButton(driver, /^Agave titanota/);
   await captureScreen('tags-plant');
   await openTags(driver);
   await captureScreen('tags-editor');
@@ -27,7 +32,7 @@ defineScreenshots('tags of a plant', async (driver) => {
   await captureScreen('tags-plant-long');
   await pressButton(t('plantForm.editTitle'));
   await pressButton(t('plantForm.moreDetails'));
-  await findByRole('textbox', t('fields.locality')).scrollIntoViewIfNeeded();
+  await tagInput.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen('tags-form');
 });
 
@@ -36,7 +41,7 @@ defineScreenshots('tags of the collection', async (driver) => {
   await openApp();
   await openTags(driver);
   await captureScreen('tags');
-  await pressButton(/^For sale,/);
+  await pressListButton(driver, /^For sale,/);
   await captureScreen('tag');
   await pressButton(t('common.more'));
   await captureScreen('tag-menu');
@@ -47,7 +52,7 @@ defineScreenshots('tags of the collection', async (driver) => {
   await pressButton(t('common.save'));
   await captureScreen('tag-merge');
   await pressButton(t('locations.merge'));
-  await pressButton(/^Indoors in winter,/);
+  await pressListButton(driver, /^Indoors in winter,/);
   await pressButton(t('locations.actionsForAll'));
   await pressButton(t('fields.tags'));
   await findByRole('checkbox', 'Indoors in winter').click();
@@ -55,7 +60,7 @@ defineScreenshots('tags of the collection', async (driver) => {
   await captureScreen('tag-empty');
   await pressButton(t('common.back'));
   for (const cardPattern of [/^Quarantine,/, /^Show plant,/]) {
-    await pressButton(cardPattern);
+    await pressListButton(driver, cardPattern);
     await pressButton(t('common.more'));
     await pressButton(t('tags.removeEverywhere'));
     await pressButton(t('tags.remove'));
@@ -63,16 +68,21 @@ defineScreenshots('tags of the collection', async (driver) => {
   await captureScreen('tags-empty');
 });
 
-defineScreenshots('search in logs and tags', async ({ t, openApp, findByRole, captureScreen }) => {
-  await openApp();
-  await findByRole('searchbox', t('common.search')).fill('mealybugs');
-  await captureScreen('search-logs');
-  await findByRole('searchbox', t('common.search')).fill('show plant');
-  await captureScreen('search-tags');
-});
+defineScreenshots(
+  'search in logs, tags and captions',
+  async ({ t, openApp, findByRole, captureScreen }) => {
+    await openApp();
+    await findByRole('searchbox', t('common.search')).fill('mealybugs');
+    await captureScreen('search-logs');
+    await findByRole('searchbox', t('common.search')).fill('show plant');
+    await captureScreen('search-tags');
+    await findByRole('searchbox', t('common.search')).fill('full sun');
+    await captureScreen('search-captions');
+  },
+);
 
 defineScreenshots('tags of a large collection', async (driver) => {
-  const { t, openApp, pressButton, findByRole, scrollBy, captureScreen } = driver;
+  const { t, openApp, pressButton, findByRole, scrollToButton, captureScreen } = driver;
   await openApp('scenario=largeCollection');
   await findByRole('searchbox', t('common.search')).fill('mealybugs');
   await findByRole('heading', t('plants.sections.otherFields')).waitFor();
@@ -80,14 +90,13 @@ defineScreenshots('tags of a large collection', async (driver) => {
   await pressButton(t('common.cancel'));
   await openTags(driver);
   await captureScreen('tags-large');
-  await pressButton(/^For sale,/);
+  await pressListButton(driver, /^For sale,/);
   await pressButton(t('locations.actionsForAll'));
   await pressButton(t('fields.tags'));
   await captureScreen('tags-editor-selection');
   await openApp('scenario=largeCollection');
-  const filterButton = findByRole('button', t('plants.filter'));
-  while (!(await filterButton.isVisible())) await scrollBy(300);
-  await filterButton.click();
+  await scrollToButton(t('plants.filter'));
+  await pressButton(t('plants.filter'));
   await findByRole('radio', t('tags.allTags')).scrollIntoViewIfNeeded();
   await captureScreen('tags-filter');
 });

@@ -10,6 +10,7 @@ import type { PlantDraft } from '../../utils/domain/plants/plantForm';
 import type { SeedBatchParentIds } from '../../utils/domain/seeds/seedBatch';
 import type { WishlistItem } from '../../utils/domain/wishlist/wishlistItem';
 import type { PickedDocument } from '../../utils/services/DocumentPicker';
+import type { DetailTab } from '../plants/detail/DetailTabs';
 
 export type BulkEditKind = 'location' | 'status' | 'intervals';
 
@@ -38,7 +39,7 @@ export type TabParams = {
 /** Screens other than `Tabs` cover the tab bar and open from any tab. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  PlantDetail: { plantId: string };
+  PlantDetail: { plantId: string; initialTab?: DetailTab };
   PlantLink: { originalPlantId: string };
   PlantForm: PlantDraft;
   /** Opened through `useOpenPlantPicker`. */

@@ -19,6 +19,7 @@ export function TagChips({ plant }: { plant: Plant }): ReactElement {
       renderChip={(tag) => (
         <Chip
           key={tag}
+          isMultiline
           icon="tag-outline"
           label={tag}
           accessibilityLabel={t('plantDetail.fieldValue', { field: t('tags.tag'), value: tag })}

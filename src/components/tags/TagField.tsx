@@ -36,6 +36,7 @@ export function TagField({ initialChipCount, autoFocus }: TagFieldProps): ReactE
       <View style={styles.chips}>
         {addTypedTags && unlistedTags.length > 0 && (
           <Chip
+            isMultiline
             tone="primary"
             icon="plus"
             label={t('tags.addTyped', { tag: joinTags(unlistedTags) })}
@@ -48,6 +49,8 @@ export function TagField({ initialChipCount, autoFocus }: TagFieldProps): ReactE
           renderChip={(tag) => (
             <Chip
               key={tag}
+              isMultiline
+              isBold={false}
               role="checkbox"
               icon={getSelectionIcon(getSelection(tag))}
               label={tag}

@@ -19,6 +19,10 @@ interface ChipProps {
   icon?: IconName;
   /** Shows a chevron, for a chip that opens a list of options. */
   hasMenu?: boolean;
+  /** In a wrapping row, shows a long label whole. */
+  isMultiline?: boolean;
+  /** A fixed value keeps the width equal in every state. */
+  isBold?: boolean;
 }
 
 export function Chip({
@@ -30,10 +34,12 @@ export function Chip({
   tone = isSelected === 'mixed' ? 'primary' : undefined,
   icon,
   hasMenu,
+  isMultiline,
+  isBold = isSelected !== false || tone !== undefined,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked = useIsStackedLayout();
+  const lineLimit = useIsStackedLayout() ? 3 : 1;
   const isFilled = isSelected === true;
   const color = isFilled ? 'onPrimary' : (tone ?? 'text');
   const toneStyle = tone && { backgroundColor: colors[`${tone}Tint`], borderColor: 'transparent' };
@@ -43,14 +49,14 @@ export function Chip({
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, isMultiline && styles.multiline]}
     >
       <View style={[styles.chip, toneStyle, isFilled && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
-          variant={isSelected || tone ? 'calloutStrong' : 'callout'}
+          variant={isBold ? 'calloutStrong' : 'callout'}
           color={color}
-          numberOfLines={isStacked ? 3 : 1}
+          numberOfLines={isMultiline ? undefined : lineLimit}
         >
           {label}
         </Text>
@@ -68,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexShrink: 1,
     justifyContent: 'center',
   },
+  multiline: { maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -18,7 +18,7 @@ import { useTagsInUse } from './useTags';
 interface TagField {
   /** The plants' own tags, then the others in use. Typing narrows them. */
   options: string[];
-  /** The typed tags, unless one of `options` already stands for them. */
+  /** The typed tags, unless `options` already has them or one is too long. */
   unlistedTags: string[];
   getSelection: (tag: string) => boolean | 'mixed';
   /** Completes the typed text with `tag`, or toggles `tag` if nothing is typed. */
@@ -72,10 +72,12 @@ export function useTagField(): TagField {
   }
 
   const options = suggestTags(typedText, allTags);
+  const canAddTypedTags =
+    !typedTags.some(isTagTooLong) && !typedTags.every((tag) => hasTag(options, tag));
   const isTyping = typedTags.length > 0;
   return {
     options,
-    unlistedTags: typedTags.every((tag) => hasTag(options, tag)) ? [] : typedTags,
+    unlistedTags: canAddTypedTags ? typedTags : [],
     getSelection: (tag) => (hasTag(partialTags, tag) ? 'mixed' : hasTag(tags, tag)),
     selectOption: isTyping
       ? (tag) => replaceTypedText(completeTypedTags(typedText, tag))

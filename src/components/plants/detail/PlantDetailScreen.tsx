@@ -18,9 +18,9 @@ import { type DetailTab, DetailTabs } from './DetailTabs';
 import { DetailTitle } from './DetailTitle';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
-function PlantDetail({ plant }: { plant: Plant }): ReactElement {
+function PlantDetail({ plant, initialTab }: { plant: Plant; initialTab: DetailTab }): ReactElement {
   const styles = useStyles();
-  const [tab, setTab] = useState<DetailTab>('photos');
+  const [tab, setTab] = useState(initialTab);
   const listRef = useRef<FlashListRef<DetailItem>>(null);
   const { height: windowHeight } = useWindowDimensions();
   const topBarHeight = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
@@ -73,9 +73,10 @@ function PlantDetail({ plant }: { plant: Plant }): ReactElement {
 }
 
 export function PlantDetailScreen({ route }: RootScreenProps<'PlantDetail'>): ReactElement {
+  const { plantId, initialTab = 'photos' } = route.params;
   return (
-    <PlantLoader plantId={route.params.plantId}>
-      {(plant) => <PlantDetail key={plant.id} plant={plant} />}
+    <PlantLoader plantId={plantId}>
+      {(plant) => <PlantDetail key={plant.id} plant={plant} initialTab={initialTab} />}
     </PlantLoader>
   );
 }

@@ -48,15 +48,16 @@ export const PlantList = memo(function PlantList({
   const waterPlants = useWaterPlantsWithUndo();
   const query = searchText ?? '';
   const isHistoryPending = useHistoryIndex({ shouldLoad: false }).isPending;
-  // A log note or caption can still match, whereas it changes no other answer.
+  // This is the only answer that a log note or caption can change.
   const isAnswerPending = isHistoryPending && ownershipResult?.ownershipStatus === 'notOwned';
 
   const columnCount = useIsStackedLayout() ? 1 : 2;
   const galleryColumnCount = plantLayout === 'gallery' ? columnCount : null;
   const [expandedKeys, setExpandedKeys] = useState<PlantSectionKey[]>([]);
   const items = useMemo(
-    () => createListItems(sections, { galleryColumnCount, expandedKeys }),
-    [sections, galleryColumnCount, expandedKeys],
+    // The answer would push down the rows that were listed before it.
+    () => (isAnswerPending ? [] : createListItems(sections, { galleryColumnCount, expandedKeys })),
+    [isAnswerPending, sections, galleryColumnCount, expandedKeys],
   );
   const indexesByInitial = useMemo(() => indexInitials(items), [items]);
 

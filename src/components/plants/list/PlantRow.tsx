@@ -15,6 +15,7 @@ import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
 import { isPlantOverdue } from '../../../utils/domain/care/watering';
 import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
+import { isLogExcerpt } from '../../../utils/domain/search/findExcerpt';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../shared/PlantSummary';
 import { StatusBadge } from '../../shared/StatusBadge';
@@ -113,8 +114,9 @@ function ExcerptRowContent({ plant, accessory }: RowContentProps): ReactElement 
     excerpt?.label,
     excerpt && excerpt.prefix + excerpt.match + excerpt.suffix,
   ]);
+  const initialTab = excerpt && isLogExcerpt(excerpt) ? 'careLog' : undefined;
   return (
-    <SelectablePlant plantId={plant.id} label={label}>
+    <SelectablePlant plantId={plant.id} label={label} initialTab={initialTab}>
       <PlantSummary
         plant={plant}
         isMuted={isFormer}

@@ -10,17 +10,24 @@ import {
 } from '../../../hooks/stores/useSelectionStore';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
+import type { DetailTab } from '../detail/DetailTabs';
 
 const LONG_PRESS_DELAY_MS = 400;
 
 interface SelectablePlantProps {
   plantId: string;
   label: string;
+  initialTab?: DetailTab;
   children: ReactNode;
 }
 
 /** Opens the plant on a tap. A long press, or a tap during multi-select, toggles its selection. */
-export function SelectablePlant({ plantId, label, children }: SelectablePlantProps): ReactElement {
+export function SelectablePlant({
+  plantId,
+  label,
+  initialTab,
+  children,
+}: SelectablePlantProps): ReactElement {
   const navigation = useNavigation();
   const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plantId);
@@ -44,7 +51,11 @@ export function SelectablePlant({ plantId, label, children }: SelectablePlantPro
         role={isSelecting ? 'checkbox' : 'button'}
         aria-label={label}
         aria-checked={isSelecting ? isSelected : undefined}
-        onPress={isSelecting ? togglePlant : () => navigation.navigate('PlantDetail', { plantId })}
+        onPress={
+          isSelecting
+            ? togglePlant
+            : () => navigation.navigate('PlantDetail', { plantId, initialTab })
+        }
         // With this handler, the release of a long press does not also call `onPress`.
         onLongPress={() => undefined}
         delayLongPress={LONG_PRESS_DELAY_MS - 50}

@@ -40,6 +40,7 @@ export function ChipGroup<Value>({
           <Chip
             key={option.label}
             role="radio"
+            isMultiline={!isSingleLine}
             label={option.label}
             icon={option.icon}
             isSelected={option.value === value}

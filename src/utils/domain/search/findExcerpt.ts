@@ -12,6 +12,10 @@ export interface Excerpt {
   suffix: string;
 }
 
+export function isLogExcerpt({ origin }: Excerpt): boolean {
+  return typeof origin !== 'string' && origin.source !== 'photo';
+}
+
 const MAX_PREFIX_LENGTH = 24;
 const MAX_SUFFIX_LENGTH = 32;
 /** A code point with its combining accents or kana voicing marks. */
