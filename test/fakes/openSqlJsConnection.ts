@@ -5,13 +5,31 @@ import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
 import type { SqlConnection, SqlValue } from '../../src/utils/services/SqlConnection';
 
+const MIN_LONG_TEXT_LENGTH = 1000;
+
+function isLongText(value: SqlValue | undefined): value is string {
+  return typeof value === 'string' && value.length >= MIN_LONG_TEXT_LENGTH;
+}
+
+/**
+ * sql.js encodes a text parameter in a JavaScript loop, and expo-sqlite in native code. To cost
+ * what it does on a phone, long text is encoded by Node, bound as bytes and cast back to text.
+ */
+function prepareStatement(database: SqlJsDatabase, sql: string, params: SqlValue[]) {
+  let paramIndex = 0;
+  return database.prepare(
+    sql.replace(/\?/g, () => (isLongText(params[paramIndex++]) ? 'cast(? as text)' : '?')),
+    params.map((value) => (isLongText(value) ? Buffer.from(value) : value)),
+  );
+}
+
 /** Opens SQLite in memory with the contents of `filePath`, and writes them back on close. */
 export async function openSqlJsConnection(filePath: string): Promise<SqlConnection> {
   const { Database } = await initSqlJs();
   const database = new Database(existsSync(filePath) ? readFileSync(filePath) : undefined);
   return {
     async executeSql(sql, params = []) {
-      const statement = database.prepare(sql, params);
+      const statement = prepareStatement(database, sql, params);
       try {
         const rows: SqlValue[][] = [];
         while (statement.step()) {

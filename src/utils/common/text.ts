@@ -6,6 +6,8 @@ const QUOTE_PATTERN = /["`´ʼ‘-‟′″‹›«»「-』〈-》＂＇｀｢�
 const HIRAGANA_PATTERN = /[ぁ-ゖゝゞ]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;
 const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+/** Any run of whitespace but a single space, so that most text has no match to replace. */
+const IRREGULAR_WHITESPACE_PATTERN = /\s{2,}|[^\S ]/g;
 const GRAPHIC_CHARACTER_PATTERN = /[\p{L}\p{N}\p{P}\p{S}]/u;
 /** Hangul fillers and the blank Braille cell are letters and symbols that draw nothing. */
 const BLANK_GLYPH_PATTERN = /[\u115f\u1160\u2800\u3164\uffa0]/g;
@@ -56,7 +58,7 @@ export function replaceLoneSurrogates(text: string): string {
 }
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replace(IRREGULAR_WHITESPACE_PATTERN, ' ').trim();
 }
 
 export function hasLetter(text: string): boolean {

@@ -13,20 +13,36 @@ const ROWS_PER_STATEMENT = 2000;
 type Row = Record<string, unknown>;
 type ColumnEntry = [key: string, column: SQLiteColumn];
 
-/** Yields JSON arrays of at most `ROWS_PER_STATEMENT` rows, each an array of column values. */
-function* serializeBatches(rows: readonly object[], columns: ColumnEntry[]): Generator<string> {
-  const keys = columns.map(([key]) => key);
+interface SerializedBatch {
+  /** Defines the table `batch`, which has one row per record. */
+  withClause: SQL;
+  /** Returns the expression for the value of `key` in a row of `batch`. */
+  selectValue: (key: string) => SQL;
+}
+
+/** A value that every row shares, such as `null` or the time of a write, is passed only once. */
+function serializeBatch(rows: Row[], keys: string[]): SerializedBatch {
+  const [firstRow = {}] = rows;
+  const varyingKeys = keys.filter((key) => rows.some((row) => row[key] !== firstRow[key]));
+  const json = JSON.stringify(rows.map((row) => varyingKeys.map((key) => row[key])));
+  return {
+    // Unless it is materialized as JSONB, SQLite parses a row again for each of its values.
+    withClause: sql`with batch as materialized (select jsonb(value) as value from json_each(${json}))`,
+    selectValue: (key) =>
+      varyingKeys.includes(key)
+        ? sql.raw(`batch.value ->> ${varyingKeys.indexOf(key)}`)
+        : sql`${JSON.stringify([firstRow[key]])} ->> 0`,
+  };
+}
+
+function* serializeBatches(rows: readonly object[], keys: string[]): Generator<SerializedBatch> {
   for (const batch of splitIntoChunks(rows as Row[], ROWS_PER_STATEMENT)) {
-    yield JSON.stringify(batch.map((row) => keys.map((key) => row[key])));
+    yield serializeBatch(batch, keys);
   }
 }
 
 function listColumnNames(columns: ColumnEntry[]): SQL {
   return sql.raw(columns.map(([, column]) => `"${column.name}"`).join(', '));
-}
-
-function listBatchValues(columns: ColumnEntry[]): SQL {
-  return sql.raw(columns.map((_, index) => `batch.value ->> ${index}`).join(', '));
 }
 
 /** Like drizzle's `inArray`, for any number of `values`. */
@@ -40,10 +56,11 @@ export async function insertRows<Table extends SQLiteTable>(
   rows: readonly Table['$inferSelect'][],
 ): Promise<void> {
   const columns: ColumnEntry[] = Object.entries(getTableColumns(table));
-  for (const batch of serializeBatches(rows, columns)) {
-    await session.run(sql`
+  const keys = columns.map(([key]) => key);
+  for (const { withClause, selectValue } of serializeBatches(rows, keys)) {
+    await session.run(sql`${withClause}
       insert into ${table} (${listColumnNames(columns)})
-      select ${listBatchValues(columns)} from json_each(${batch}) as batch`);
+      select ${sql.join(keys.map(selectValue), sql`, `)} from batch`);
   }
 }
 
@@ -73,11 +90,12 @@ export async function updateRows<Table extends SQLiteTable & { id: SQLiteColumn 
   const patchKeys = listCommonKeys(patches);
   const tableColumns: ColumnEntry[] = Object.entries(getTableColumns(table));
   const columns = tableColumns.filter(([key]) => key !== 'id' && patchKeys.includes(key));
-  const idIndex = sql.raw(String(columns.length));
-  for (const batch of serializeBatches(patches, [...columns, ['id', table.id]])) {
-    await session.run(sql`
-      update ${table} set (${listColumnNames(columns)}) = (${listBatchValues(columns)})
-      from json_each(${batch}) as batch where ${table.id} = batch.value ->> ${idIndex}`);
+  const keys = columns.map(([key]) => key);
+  for (const { withClause, selectValue } of serializeBatches(patches, [...keys, 'id'])) {
+    await session.run(sql`${withClause}
+      update ${table}
+      set (${listColumnNames(columns)}) = (${sql.join(keys.map(selectValue), sql`, `)})
+      from batch where ${table.id} = ${selectValue('id')}`);
   }
 }
 

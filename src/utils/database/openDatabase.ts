@@ -33,6 +33,8 @@ export async function openDatabase(
     await connection.executeSql('PRAGMA journal_mode = WAL');
     // 32 MiB holds the indexes of 200,000 logs during an import.
     await connection.executeSql('PRAGMA cache_size = -32768');
+    // A bulk statement keeps its own journal and a materialized batch, otherwise in temporary files.
+    await connection.executeSql('PRAGMA temp_store = MEMORY');
     await migrateDatabase(connection, MIGRATIONS, beforeMigration);
   } catch (error) {
     await connection.close().catch(reportError);

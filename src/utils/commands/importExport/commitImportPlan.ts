@@ -16,7 +16,7 @@ import { readClock } from '../../services/Clock';
 import { recordUnexportedChange } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 
-const RECORDS_PER_INSERTION = 500;
+const RECORDS_PER_INSERTION = 1000;
 
 /**
  * Like `changeCollection`, but an import that adds no record is not an unexported change. A

@@ -26,17 +26,18 @@ export async function stageArchivePlan(
   const photos: PlannedRecord<Photo>[] = [];
   const skippedRecords = [...plan.skippedRecords];
 
-  for (const { record, ...location } of plan.photos) {
+  for (const { record, fileName, rowNumber } of plan.photos) {
     try {
       photos.push({
-        ...location,
+        fileName,
+        rowNumber,
         record: await stageArchivedPhoto(context, archiveHandle, record),
       });
     } catch (error) {
       if (!(error instanceof DamagedEntryError)) throw error;
       reportError(error);
       const value = plantNamesById.get(record.plantId) ?? null;
-      skippedRecords.push({ ...location, reason: 'photoDamaged', value });
+      skippedRecords.push({ fileName, rowNumber, reason: 'photoDamaged', value });
     }
     await onPhotoStaged();
   }

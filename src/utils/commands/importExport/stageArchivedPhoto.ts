@@ -55,7 +55,8 @@ export async function stageArchivedPhoto(
   photo: ArchivedPhoto,
 ): Promise<Photo> {
   const { fileStore } = context;
-  const { entry, md5, crc32, ...fields } = photo;
+  const { entry, ...fields } = photo;
+  const { md5, crc32 } = fields;
   const uri = fileStore.getFileUri('photos', photo.fileName);
 
   // MD5 is native and CRC-32 is interpreted, so MD5 suffices when both declared CRC-32s agree.
@@ -67,6 +68,6 @@ export async function stageArchivedPhoto(
     throw new DamagedEntryError(entry, `MD5 mismatch: expected ${md5}, actual ${actualMd5}`);
   }
   return md5 !== '' && isJpeg
-    ? { ...fields, byteSize: entry.byteSize, crc32: entry.crc32, md5 }
+    ? { ...fields, byteSize: entry.byteSize, crc32: entry.crc32 }
     : { ...fields, ...(await reencodePhoto(context, photo)) };
 }

@@ -1,6 +1,5 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { formatISO } from 'date-fns/formatISO';
 import { isExists } from 'date-fns/isExists';
 
 import { MAX_CALENDAR_DATE, MIN_CALENDAR_DATE } from '../../../constants/limits';
@@ -20,6 +19,8 @@ interface DateParts {
 }
 
 const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const MIN_YEAR = getDateParts(MIN_CALENDAR_DATE).year;
+const MAX_YEAR = getDateParts(MAX_CALENDAR_DATE).year;
 
 export function getDateParts(date: CalendarDate): DateParts {
   return {
@@ -29,17 +30,17 @@ export function getDateParts(date: CalendarDate): DateParts {
   };
 }
 
-/** Does not validate; pass the result to `isCalendarDate` when the parts are untrusted. */
+/** Does not validate; check untrusted parts with `areDatePartsValid`. */
 export function createCalendarDate({ year, month, day }: DateParts): CalendarDate {
   return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
 }
 
+export function areDatePartsValid({ year, month, day }: DateParts): boolean {
+  return year >= MIN_YEAR && year <= MAX_YEAR && isExists(year, month - 1, day);
+}
+
 export function isCalendarDate(text: string): boolean {
-  if (!CALENDAR_DATE_PATTERN.test(text) || text < MIN_CALENDAR_DATE || text > MAX_CALENDAR_DATE) {
-    return false;
-  }
-  const { year, month, day } = getDateParts(text);
-  return isExists(year, month - 1, day);
+  return CALENDAR_DATE_PATTERN.test(text) && areDatePartsValid(getDateParts(text));
 }
 
 /** Returns local noon of `date` for date-fns. No daylight saving transition occurs at noon. */
@@ -49,7 +50,11 @@ export function toLocalDate(date: CalendarDate): Date {
 }
 
 export function fromLocalDate(localDate: Date): CalendarDate {
-  return formatISO(localDate, { representation: 'date' });
+  return createCalendarDate({
+    year: localDate.getFullYear(),
+    month: localDate.getMonth() + 1,
+    day: localDate.getDate(),
+  });
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {

@@ -124,7 +124,6 @@ export function createPlantFields(name: string, currency: string): PlantFields {
 
 export function createPlantRecord(id: string, fields: PlantFields, now: Timestamp): PlantRecord {
   return {
-    ...applyStatusRules(fields),
     id,
     originalPlantId: id,
     parentPlantId: null,
@@ -133,6 +132,8 @@ export function createPlantRecord(id: string, fields: PlantFields, now: Timestam
     previousLocation: null,
     createdAt: now,
     updatedAt: now,
+    // Last, because adding properties to a copy of a large object is many times slower.
+    ...applyStatusRules(fields),
   };
 }
 

@@ -35,10 +35,12 @@ export function canDependOnDateOrder(text: string): boolean {
 }
 
 function listReadings(text: string, dateOrders: DateOrder[]): DateAmbiguity['readings'] {
-  return dateOrders.flatMap((dateOrder) => {
+  const readings: DateAmbiguity['readings'] = [];
+  dateOrders.forEach((dateOrder) => {
     const date = parseDateCell(text, dateOrder);
-    return date === null ? [] : [{ dateOrder, date }];
+    if (date !== null) readings.push({ dateOrder, date });
   });
+  return readings;
 }
 
 /** Infers the order from every date cell of a file. */

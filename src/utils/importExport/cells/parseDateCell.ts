@@ -2,6 +2,7 @@ import { MONTH_NAMES, WEEKDAY_NAMES } from '../../../constants/tables/dateWords'
 import { collapseWhitespace, foldText } from '../../common/text';
 import {
   addCalendarDays,
+  areDatePartsValid,
   type CalendarDate,
   createCalendarDate,
   isCalendarDate,
@@ -82,8 +83,8 @@ function convertEraYear(text: string): string {
 function buildDate(yearText: string, month: number, dayText: string): CalendarDate | null {
   let year = Number(yearText);
   if (yearText.length === 2) year += year < TWO_DIGIT_YEAR_PIVOT ? 2000 : 1900;
-  const date = createCalendarDate({ year, month, day: Number(dayText) });
-  return isCalendarDate(date) ? date : null;
+  const parts = { year, month, day: Number(dayText) };
+  return areDatePartsValid(parts) ? createCalendarDate(parts) : null;
 }
 
 function parseNumericDate(text: string, dateOrder: DateOrder): CalendarDate | null {

@@ -1,6 +1,5 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
 import type { TaskControl } from '../../common/taskControl';
-import { EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import type { SeasonConfig } from '../../domain/care/seasons';
 import { calculateInitialSchedule } from '../../domain/care/watering';
 import { createPlantRecord } from '../../domain/plants/plant';
@@ -52,12 +51,14 @@ export async function planSheetImport(
     plan.plants.push({ fileName, rowNumber, record: createPlantRecord(plantId, fields, now) });
     for (const { type, date } of careLogs) {
       const record = {
-        ...EMPTY_CARE_LOG_DETAILS,
         id: generateId(),
         plantId,
         type,
         date,
         note: null,
+        pollenPlantId: null,
+        widthMillimeters: null,
+        heightMillimeters: null,
         createdAt: now,
       };
       plan.careLogs.push({ fileName, rowNumber, record });

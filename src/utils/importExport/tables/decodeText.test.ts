@@ -1,15 +1,15 @@
 import { decodeText, getLegacyEncoding } from './decodeText';
 
 it.each(['utf8', 'utf16le'] as const)('decodes %s and removes its byte-order mark', (encoding) => {
-  expect(decodeText(Buffer.from('\ufeffNürnberg', encoding), 'shift_jis')).toBe('Nürnberg');
+  expect(decodeText(Buffer.from('\ufeffNürnberg', encoding), 'shift_jis').text).toBe('Nürnberg');
 });
 
 it('decodes UTF-8 without a byte-order mark, regardless of the legacy encoding', () => {
-  expect(decodeText(Buffer.from('the café'), 'windows-1252')).toBe('the café');
+  expect(decodeText(Buffer.from('the café'), 'windows-1252').text).toBe('the café');
 });
 
 it('decodes other bytes with the legacy encoding', () => {
-  expect(decodeText(Uint8Array.of(0x4e, 0x9f, 0x72, 0x6e), 'macintosh')).toBe('Nürn');
+  expect(decodeText(Uint8Array.of(0x4e, 0x9f, 0x72, 0x6e), 'macintosh').text).toBe('Nürn');
 });
 
 it.each([

@@ -1,11 +1,16 @@
+import { type EncodingAmbiguity, findEncodingAmbiguity } from './encodingAmbiguity';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import isUtf8 from 'isutf8';
 
 import {
   DEFAULT_LEGACY_ENCODING,
   LEGACY_ENCODINGS_BY_LOCALE,
   type TextEncoding,
 } from '../../../constants/tables/textEncodings';
+
+interface DecodedText {
+  text: string;
+  encodingAmbiguity: EncodingAmbiguity | null;
+}
 
 /** Returns the Windows code page of `locale`, a BCP 47 tag such as `zh-Hant-TW`. */
 export function getLegacyEncoding(locale: string): TextEncoding {
@@ -18,6 +23,8 @@ export function getLegacyEncoding(locale: string): TextEncoding {
 }
 
 /** `legacyEncoding` applies only when `bytes` are not UTF-8 and have no byte-order mark. */
-export function decodeText(bytes: Uint8Array, legacyEncoding: TextEncoding): string {
-  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : legacyEncoding);
+export function decodeText(bytes: Uint8Array, legacyEncoding: TextEncoding): DecodedText {
+  const encodingAmbiguity = findEncodingAmbiguity(bytes, legacyEncoding);
+  const text = legacyHookDecode(bytes, encodingAmbiguity ? legacyEncoding : 'utf-8');
+  return { text, encodingAmbiguity };
 }

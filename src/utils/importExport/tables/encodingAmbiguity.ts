@@ -1,9 +1,8 @@
-import { getBOMEncoding } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 import isUtf8 from 'isutf8';
 
 import { TEXT_ENCODINGS, type TextEncoding } from '../../../constants/tables/textEncodings';
-import { decodeText } from './decodeText';
 import { parseRows } from './delimitedRows';
 
 /** One cell of a file that is not Unicode, for the user to check. */
@@ -42,7 +41,7 @@ export function findEncodingAmbiguity(
   if (!exampleCell) return null;
   const readCell = (encoding: TextEncoding): CellReading => ({
     encoding,
-    text: decodeText(exampleCell, encoding).trim(),
+    text: legacyHookDecode(exampleCell, encoding).trim(),
   });
   // UTF-8 never decodes the example, but is right for a UTF-8 file with one damaged cell.
   const readings = TEXT_ENCODINGS.map(readCell).filter(

@@ -79,6 +79,18 @@ function scanRowWithQuotes(
   return { cells, hasQuoteError, endOffset, isComplete };
 }
 
+/** Splits a line without quotes, or one whose only quotes enclose each cell, as in an export. */
+function splitSimpleLine(
+  line: string,
+  { delimiter, isLoneQuoteText }: ScanOptions,
+): string[] | null {
+  if (!line.includes('"')) return delimiter === null ? [line] : line.split(delimiter);
+  const isEnclosed = line.length > 1 && line.startsWith('"') && line.endsWith('"');
+  if (!isEnclosed || delimiter === null || isLoneQuoteText) return null;
+  const cells = line.slice(1, -1).split(`"${delimiter}"`);
+  return cells.some((cell) => cell.includes('"')) ? null : cells;
+}
+
 /**
  * Reads the row that starts at `offset`. A quote that does not enclose a whole cell is text, and
  * CR, LF and CRLF each end a row. Papa Parse does neither: it takes one line ending per file, and
@@ -87,9 +99,9 @@ function scanRowWithQuotes(
 export function scanRow(text: string, offset: number, options: ScanOptions): ScannedRow {
   const lineEnd = findLineEnd(text, offset);
   const line = text.slice(offset, lineEnd);
-  if (line.includes('"')) return scanRowWithQuotes(text, offset, options);
+  const cells = splitSimpleLine(line, options);
+  if (cells === null) return scanRowWithQuotes(text, offset, options);
 
-  const cells = options.delimiter === null ? [line] : line.split(options.delimiter);
   const endOffset = skipLineBreak(text, lineEnd);
   return { cells, hasQuoteError: false, endOffset, isComplete: endOffset < text.length };
 }

@@ -32,7 +32,7 @@ async function readManifest(
   const entry = entries.get(MANIFEST_FILE_NAME);
   if (!entry || entry.byteSize > BYTES_PER_MEBIBYTE) return DEFAULT_MANIFEST;
   try {
-    return parseManifest(decodeText(await readEntryBytes(handle, entry), 'utf-8'));
+    return parseManifest(decodeText(await readEntryBytes(handle, entry), 'utf-8').text);
   } catch (error) {
     throwIfCancelled(control);
     reportError(error);

@@ -31,10 +31,8 @@ async function readTextFile(
   legacyEncoding: TextEncoding,
 ): Promise<FileContents> {
   const bytes = await readBytesInChunks(handle, 0, handle.byteSize);
-  return {
-    sheets: [readTextSheet(decodeText(bytes, legacyEncoding))],
-    encodingAmbiguity: findEncodingAmbiguity(bytes, legacyEncoding),
-  };
+  const { text, encodingAmbiguity } = decodeText(bytes, legacyEncoding);
+  return { sheets: [readTextSheet(text)], encodingAmbiguity };
 }
 
 async function readContents(

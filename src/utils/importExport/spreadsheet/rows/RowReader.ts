@@ -62,13 +62,21 @@ export class RowReader {
 
   /** Returns whether the cell was consumed. */
   consumeIf(field: ColumnField, predicate: (text: string) => boolean): boolean {
-    return this.consumeValue(field, (text) => (predicate(text) ? text : null)) !== null;
+    const text = this.peekText(field);
+    const isConsumed = text !== '' && predicate(text);
+    if (isConsumed) this.consumeCell(field);
+    return isConsumed;
+  }
+
+  /** `field` must have a column. */
+  consumeCell(field: ColumnField): void {
+    this.cells[this.layout.fields.indexOf(field)] = '';
   }
 
   /** Consumes the cell of every column that has `field`, and joins them. `null` if all are empty. */
   consumeText(field: ColumnField, separator = ' '): string | null {
     const { fields } = this.layout;
-    const texts: string[] = [];
+    let joinedText: string | null = null;
     for (
       let index = fields.indexOf(field);
       index !== -1;
@@ -76,10 +84,10 @@ export class RowReader {
     ) {
       const text = this.cells[index];
       if (!text) continue;
-      texts.push(text);
+      joinedText = joinedText === null ? text : joinedText + separator + text;
       this.cells[index] = '';
     }
-    return texts.join(separator) || null;
+    return joinedText;
   }
 
   /** Like `consumeText`, for a field without line breaks. */

@@ -26,6 +26,7 @@ function normalizeCase(genus: string): string {
 
 /** Converts "R. muscula" to "Rebutia muscula". Returns `null` unless `text` abbreviates `genus`. */
 function expandAbbreviation(text: string, genus: string): string | null {
+  if (!text.includes('.')) return null;
   const [, abbreviation, epithet] = ABBREVIATED_GENUS_PATTERN.exec(text) ?? [];
   return abbreviation && genus.startsWith(abbreviation) ? `${genus} ${epithet}`.trim() : null;
 }

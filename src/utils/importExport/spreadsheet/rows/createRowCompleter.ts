@@ -17,9 +17,11 @@ export interface CompletedRow extends SheetRow {
 
 const dittoMarks = new Set(DITTO_MARKS.split('|'));
 const emptyCellMarks = new Set(EMPTY_CELL_MARKS.split('|'));
+const MAX_MARK_LENGTH = Math.max(...[...dittoMarks, ...emptyCellMarks].map((mark) => mark.length));
 
 function replaceMarks(cells: string[], previousCells: string[]): string[] {
   return cells.map((cell, index) => {
+    if (cell.length > MAX_MARK_LENGTH) return cell;
     if (emptyCellMarks.has(cell)) return '';
     return dittoMarks.has(cell.toLowerCase()) ? (previousCells[index] ?? '') : cell;
   });
@@ -58,6 +60,6 @@ export function createRowCompleter(
     const { genusCell, isHeading } = completeGenus(cells, rows[nextRowIndex]?.cells ?? []);
     if (isHeading) return { ...row, skipReason: 'headingRow' };
     if (genusCell) cells[genusIndex] = genusCell;
-    return { ...row, cells };
+    return { rowNumber: row.rowNumber, numbers: row.numbers, cells };
   };
 }

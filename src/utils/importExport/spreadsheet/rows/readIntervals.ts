@@ -1,3 +1,4 @@
+import { SEASON_INTERVAL_FIELDS } from '../../../../constants/watering';
 import type { WateringIntervals } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
 import { type CellParser, memoizeCellParser } from '../../cells/cellParsers';
@@ -5,6 +6,8 @@ import { findIntervalUnit, parseIntervalCell } from '../../cells/parseIntervalCe
 import { getHeaderWithUnit, type RowReader, type SheetLayout } from './RowReader';
 
 type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;
+
+const SEASON_FIELDS = Object.values(SEASON_INTERVAL_FIELDS);
 
 /** A header such as "Interval (weeks)" gives the unit of its column. */
 export function createIntervalParsers(layout: SheetLayout): IntervalParsers {
@@ -27,18 +30,15 @@ export function createIntervalParsers(layout: SheetLayout): IntervalParsers {
 
 /** The all-year interval applies to each season whose own cell is empty. */
 export function readIntervals(reader: RowReader, parsers: IntervalParsers): WateringIntervals {
-  let allYearInterval: number | null = null;
-
-  function readSeasonInterval(field: keyof WateringIntervals): number | null {
-    if (reader.peekText(field)) return reader.consumeValue(field, parsers[field]);
-    allYearInterval ??= reader.consumeValue('interval', parsers.interval);
-    return allYearInterval;
-  }
-
-  return {
-    intervalSpring: readSeasonInterval('intervalSpring'),
-    intervalSummer: readSeasonInterval('intervalSummer'),
-    intervalAutumn: readSeasonInterval('intervalAutumn'),
-    intervalWinter: readSeasonInterval('intervalWinter'),
+  const filledFields = SEASON_FIELDS.filter((field) => reader.peekText(field));
+  const hasEmptySeason = filledFields.length < SEASON_FIELDS.length;
+  const allYearInterval = hasEmptySeason ? reader.consumeValue('interval', parsers.interval) : null;
+  const intervals = {
+    intervalSpring: allYearInterval,
+    intervalSummer: allYearInterval,
+    intervalAutumn: allYearInterval,
+    intervalWinter: allYearInterval,
   };
+  for (const field of filledFields) intervals[field] = reader.consumeValue(field, parsers[field]);
+  return intervals;
 }

@@ -4,6 +4,7 @@ import { startsWithEpithet, startsWithGenus } from '../botanicalWords';
 import type { ColumnField } from '../spreadsheet';
 import type { RowReader } from './RowReader';
 
+const BOTANICAL_FIELDS = ['name', 'genus', 'species', 'subspecies'] as const;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/?[ADV]|[A-Z/0]+[!?])$/;
 const BULLET_PATTERN = /^(?:[-–] |[•・] ?)/;
 
@@ -28,11 +29,15 @@ function appendNamePart(name: string, part: string): string {
   return `${name} ${part.startsWith(abbreviation) ? part.slice(abbreviation.length).trim() : part}`;
 }
 
-/** Returns the fields whose cells make up this row's name. */
-function selectNameFields(reader: RowReader): ColumnField[] {
-  const genus = peekNamePart(reader, 'genus');
-  const wholeName = peekNamePart(reader, 'name');
-  const species = peekNamePart(reader, 'species');
+type NameParts = Record<(typeof BOTANICAL_FIELDS)[number], string>;
+
+/** Returns the fields whose cells make up a botanical name. */
+function selectNameFields({
+  name: wholeName,
+  genus,
+  species,
+  subspecies,
+}: NameParts): (keyof NameParts)[] {
   if (wholeName) {
     // A one-word name beside an epithet is the genus, and beside a genus it is the epithet.
     const isOneWord = !wholeName.includes(' ');
@@ -40,12 +45,9 @@ function selectNameFields(reader: RowReader): ColumnField[] {
     if (isOneWord && species) return ['name', 'species', 'subspecies'];
     const isEpithet = isOneWord ? !startsWithGenus(wholeName) : startsWithEpithet(wholeName);
     if (genus && isEpithet) return ['genus', 'name', 'subspecies'];
-    return containsWords(wholeName, peekNamePart(reader, 'subspecies'))
-      ? ['name']
-      : ['name', 'subspecies'];
+    return containsWords(wholeName, subspecies) ? ['name'] : ['name', 'subspecies'];
   }
-  if (genus || species) return ['genus', 'species', 'subspecies'];
-  return peekNamePart(reader, 'commonName') ? ['commonName'] : ['variety'];
+  return ['genus', 'species', 'subspecies'];
 }
 
 export function truncateName(name: string): string {
@@ -56,21 +58,37 @@ export function isNameTooLong(name: string): boolean {
   return truncateName(name) !== name;
 }
 
+function readBotanicalName(reader: RowReader, parts: NameParts): string {
+  const nameFields = selectNameFields(parts);
+  const name = nameFields.map((field) => parts[field]).reduce(appendNamePart);
+  if (!isNameTooLong(name))
+    nameFields.forEach((field) => parts[field] && reader.consumeCell(field));
+  return name;
+}
+
+function readOtherName(reader: RowReader): string {
+  const field = peekNamePart(reader, 'commonName') ? 'commonName' : 'variety';
+  const name = peekNamePart(reader, field);
+  if (name && !isNameTooLong(name)) reader.consumeCell(field);
+  return name;
+}
+
 /**
  * Returns the botanical name, or else the common name, or else the variety; empty when the row has
  * none. The cells of a name that is too long are not consumed, so the notes keep them whole.
  */
 export function readName(reader: RowReader): string {
-  const nameFields = selectNameFields(reader);
-  const name = nameFields.map((field) => peekNamePart(reader, field)).reduce(appendNamePart);
+  const parts = {
+    name: peekNamePart(reader, 'name'),
+    genus: peekNamePart(reader, 'genus'),
+    species: peekNamePart(reader, 'species'),
+    subspecies: peekNamePart(reader, 'subspecies'),
+  };
+  const isBotanical = parts.name || parts.genus || parts.species;
+  const name = isBotanical ? readBotanicalName(reader, parts) : readOtherName(reader);
   if (isNameTooLong(name)) return name;
 
-  for (const field of nameFields) {
-    reader.consumeIf(field, isUsableName);
-  }
-  for (const field of ['name', 'genus', 'species', 'subspecies'] as const) {
-    reader.consumeIf(field, (text) => containsWords(name, text));
-  }
+  BOTANICAL_FIELDS.forEach((field) => reader.consumeIf(field, (text) => containsWords(name, text)));
   reader.consumeIf('commonName', (text) => text === name);
   return name;
 }

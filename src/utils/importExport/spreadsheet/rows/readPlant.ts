@@ -53,10 +53,14 @@ export function createPlantReader(
     const { priceAmount, currency } = readPrice(reader, currencyCell);
     // For a plant that is not sold, the cell is an asking price, which goes into the notes.
     const sale = status === 'sold' ? readSalePrice(reader, currencyCell) : null;
-    const intervals = readIntervals(reader, intervalParsers);
-    const careLogs = CARE_LOG_FIELDS.flatMap(({ field, type }) => {
+    const { intervalSpring, intervalSummer, intervalAutumn, intervalWinter } = readIntervals(
+      reader,
+      intervalParsers,
+    );
+    const careLogs: SheetPlant['careLogs'] = [];
+    CARE_LOG_FIELDS.forEach(({ field, type }) => {
       const date = reader.consumeDate(field, parseLogDate);
-      return date === null ? [] : { type, date };
+      if (date !== null) careLogs.push({ type, date });
     });
     const nextWateringDate = isActiveStatus(status)
       ? reader.consumeDate('nextWateringDate', parseDate)
@@ -85,7 +89,10 @@ export function createPlantReader(
       reminderEnabled: false,
       // Evaluated after every other read, because it takes the remaining cells.
       notes: reader.consumeNotes(),
-      ...intervals,
+      intervalSpring,
+      intervalSummer,
+      intervalAutumn,
+      intervalWinter,
     };
     return { fields, careLogs };
   };

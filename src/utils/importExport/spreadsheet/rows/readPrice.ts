@@ -76,32 +76,33 @@ function parsePriceNumber(
   return price && { ...price, priceAmount: Math.round(number * 100) };
 }
 
+function validatePrice(price: PriceCell | null): PriceCell | null {
+  return plantFieldsSchema.shape.priceAmount.safeParse(price?.priceAmount).success ? price : null;
+}
+
 export function createPriceReader(
   field: 'priceAmount' | 'salePriceAmount',
   format: PriceFormat,
 ): (reader: RowReader, currencyCell: string) => Pick<PlantFields, 'priceAmount' | 'currency'> {
   const parseCurrency = memoizeCellParser((text) => parseCurrencyColumnCell(text, format.currency));
-  const parseColumnPrice = memoizeCellParser((text) => parsePriceText(text, format));
+  const parseColumnPrice = memoizeCellParser((text) => validatePrice(parsePriceText(text, format)));
 
   function parsePrice(
     text: string,
     number: number | undefined,
     currency: string,
   ): PriceCell | null {
-    if (number !== undefined) return parsePriceNumber(text, number, currency);
+    if (number !== undefined) return validatePrice(parsePriceNumber(text, number, currency));
     if (currency === format.currency) return parseColumnPrice(text);
-    return parsePriceText(text, { ...format, currency });
+    return validatePrice(parsePriceText(text, { ...format, currency }));
   }
 
   return (reader, currencyCell) => {
     const rowCurrency = parseCurrency(currencyCell);
     const preferredCurrency = rowCurrency ?? format.currency;
-    const price = reader.consumeValue(field, (text, number) => {
-      const cell = parsePrice(text, number, preferredCurrency);
-      return cell && plantFieldsSchema.shape.priceAmount.safeParse(cell.priceAmount).success
-        ? cell
-        : null;
-    });
+    const price = reader.consumeValue(field, (text, number) =>
+      parsePrice(text, number, preferredCurrency),
+    );
     const currency = price?.currency ?? preferredCurrency;
     reader.consumeIf('currency', () => rowCurrency === currency);
     return { priceAmount: price?.priceAmount ?? null, currency };
