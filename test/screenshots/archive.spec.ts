@@ -128,3 +128,27 @@ defineScreenshots(
     await captureScreen('export-warnings');
   },
 );
+
+defineScreenshots('import of seed batches and wishes', async (driver) => {
+  const { page, t, openApp, openTab, pressButton, captureScreen } = driver;
+  const createCrossArchive = (pollenParentName: string) =>
+    createArchive({
+      'plants.csv': `id,name\np1,Aloe\np2,${pollenParentName}`,
+      'seed_batches.csv': 'id,name,seedParentId,pollenParentId\nb1,Aloe × Gasteria,p1,p2',
+      'wishlist.csv': 'id,name\nw1,Aloe polyphylla',
+    });
+  await openApp('scenario=empty');
+  await chooseArchive(page, t('archive.importButton'), createCrossArchive(''));
+  await pressButton(t('archive.import.start'));
+  await page.getByText(t('archive.result.missingLinksTitle', { count: 1 })).waitFor();
+  await captureScreen('import-result-missing-links');
+  await pressButton(t('archive.result.viewPlants'));
+  await openTab(t('settings.title'));
+
+  await chooseArchive(page, t('archive.settings.importArchive'), createCrossArchive('Gasteria'));
+  await page.getByText(t('archive.import.restoreLinksMessage')).waitFor();
+  await captureScreen('import-preview-present-batches');
+  await pressButton(t('archive.import.addOnlyNew'));
+  await page.getByText(t('archive.result.linksRestored', { count: 1 })).waitFor();
+  await captureScreen('import-result-restored-links');
+});

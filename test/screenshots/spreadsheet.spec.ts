@@ -90,3 +90,33 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
   await scrollBy(2000);
   await captureScreen('spreadsheet-preview-skipped');
 });
+
+defineScreenshots('spreadsheet import of tags, sales and wishes', async (driver) => {
+  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  await openApp('scenario=empty');
+  await chooseFile(driver, t('archive.importButton'), createCsvFile(['Wishlist', 'Aztekium ritteri', 'Aloe polyphylla']));
+  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await findByRole('heading', t('spreadsheet.preview.wishesFound', { count: 2 })).waitFor();
+  await captureScreen('spreadsheet-preview-wishes');
+  await pressButton(t('archive.import.start'));
+  await findByRole('heading', t('archive.result.title')).waitFor();
+  await captureScreen('spreadsheet-result-wishes');
+  await pressButton(t('archive.result.viewWishlist'));
+  await findByRole('heading', t('wishlist.title')).waitFor();
+  await pressButton(t('common.back'));
+
+  await chooseFile(
+    driver,
+    t('archive.importButton'),
+    createCsvFile([
+      'Name,Price,Tags,Status,Sale date,Sale price,Buyer',
+      'Agave parryi,£4,for sale; rare',
+      'Lithops julii,£3,,Sold,2025-05-17,£9,Plant club',
+      'Aztekium ritteri,,,Wishlist',
+      'Copiapoa cinerea,,,Wishlist',
+    ]),
+  );
+  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
+  await captureScreen('spreadsheet-preview-sales');
+});

@@ -35,6 +35,15 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
       : t('archive.result.message');
   }
 
+  function openPlantList(): void {
+    navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true });
+  }
+
+  function openWishlist(): void {
+    openPlantList();
+    navigation.navigate('Wishlist');
+  }
+
   return (
     <>
       <ScreenContent>
@@ -66,10 +75,11 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
         <SkippedRecordList title={t('archive.result.skipped')} skippedRecords={skippedRecords} />
       </ScreenContent>
       <ScreenFooter>
-        <Button
-          label={t('archive.result.viewPlants')}
-          onPress={() => navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true })}
-        />
+        {addedCounts.plants === 0 && addedCounts.wishlistItems > 0 ? (
+          <Button label={t('archive.result.viewWishlist')} onPress={openWishlist} />
+        ) : (
+          <Button label={t('archive.result.viewPlants')} onPress={openPlantList} />
+        )}
       </ScreenFooter>
     </>
   );

@@ -1,4 +1,4 @@
-import { foldNameText } from '../common/text';
+import { getNameKey } from '../domain/wishlist/fulfilledWishes';
 import { getFullName, type PlantRecord } from '../domain/plants/plant';
 import type { SeedBatch } from '../domain/seeds/seedBatch';
 import type { WishlistItem } from '../domain/wishlist/wishlistItem';
@@ -62,24 +62,20 @@ export function excludeSeedBatches<PhotoRecord>(
   return { ...plan, seedBatches, skippedRecords };
 }
 
-function getWishKey(item: WishlistItem): string {
-  return foldNameText(getFullName(item));
-}
-
 /** Skips each wish that has the id, or the name and variety, of one of `existingItems`. */
 export function excludePresentWishes<PhotoRecord>(
   plan: ImportPlan<PhotoRecord>,
   existingItems: WishlistItem[],
 ): ImportPlan<PhotoRecord> {
   const existingIds = new Set(existingItems.map(({ id }) => id));
-  const existingKeys = new Set(existingItems.map(getWishKey));
+  const existingKeys = new Set(existingItems.map(getNameKey));
   const skippedRecords = [...plan.skippedRecords];
   const wishlistItems = filterRecords(
     plan.wishlistItems,
     skippedRecords,
     'wishAlreadyPresent',
     (item) =>
-      existingIds.has(item.id) || existingKeys.has(getWishKey(item))
+      existingIds.has(item.id) || existingKeys.has(getNameKey(item))
         ? getFullName(item)
         : undefined,
   );

@@ -1,3 +1,4 @@
+import { joinTags } from '../../../utils/domain/tags/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,13 +29,18 @@ function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactElem
 
 function PreviewPlant({ record }: { record: PlantRecord }): ReactElement {
   const { formatDate } = useFormatters();
-  const { describeAccessionNumber, describePrice } = usePlantFormatters();
+  const { describeAccessionNumber, describePrice, describeSalePrice } = usePlantFormatters();
   const plant = { ...record, lastWateringDate: null, coverFileName: null };
   const details = joinDetails([describeAccessionNumber(plant), plant.fieldNumber, plant.location]);
   const purchase = joinDetails([
     describePrice(plant),
     plant.purchaseDate && formatDate(plant.purchaseDate),
     plant.seller,
+  ]);
+  const sale = joinDetails([
+    describeSalePrice(plant),
+    plant.statusChangedDate && formatDate(plant.statusChangedDate),
+    plant.statusReason,
   ]);
   return (
     <View accessible>
@@ -43,7 +49,9 @@ function PreviewPlant({ record }: { record: PlantRecord }): ReactElement {
         detailsPrefix={<StatusBadge status={plant.status} />}
         details={details}
       />
-      {purchase !== '' && <DetailLine icon="tag-outline" text={purchase} />}
+      {purchase !== '' && <DetailLine icon="cart-outline" text={purchase} />}
+      {plant.status === 'sold' && sale !== '' && <DetailLine icon="cash" text={sale} />}
+      {plant.tags.length > 0 && <DetailLine icon="tag-outline" text={joinTags(plant.tags)} />}
       {plant.notes !== null && <DetailLine icon="note-text-outline" text={plant.notes} />}
     </View>
   );

@@ -1,14 +1,14 @@
+import { insertSeedBatches } from '../../database/queries/seedBatchQueries';
+import { insertWishes } from '../../database/queries/wishlistQueries';
 import { forEachInBatches } from '../../common/forEachInBatches';
 import { splitIntoChunks } from '../../common/splitIntoChunks';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
-import { insertRows } from '../../database/bulkSql';
 import type { DatabaseTask, Session } from '../../database/Database';
 import { insertCareLogs } from '../../database/queries/careLogQueries';
 import { isCollectionEmpty } from '../../database/queries/importExportQueries';
 import { insertPhotos } from '../../database/queries/photoQueries';
 import { insertPlants, selectRemainingCapacity } from '../../database/queries/plantQueries';
 import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
-import * as schema from '../../database/schema';
 import { createRecordCounts, hasRecords } from '../../importExport/archive/format/archiveTables';
 import { applyPlantLimit } from '../../importExport/excludeRecords';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';
@@ -64,8 +64,8 @@ export async function insertImportPlan(
     ...listInsertions(plants, insertPlants),
     ...listInsertions(careLogs, insertCareLogs),
     ...listInsertions(photos, insertPhotos),
-    ...listInsertions(seedBatches, (_, rows) => insertRows(session, schema.seedBatches, rows)),
-    ...listInsertions(wishlistItems, (_, rows) => insertRows(session, schema.wishlistItems, rows)),
+    ...listInsertions(seedBatches, insertSeedBatches),
+    ...listInsertions(wishlistItems, insertWishes),
   ];
   await forEachInBatches(insertions, control, (runInsertion) => runInsertion(session));
   if (settings) await upsertSettings(session, settings);

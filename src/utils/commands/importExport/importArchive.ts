@@ -1,11 +1,8 @@
+import { selectWishes } from '../../database/queries/wishlistQueries';
 import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
-import {
-  selectPlantsByOriginalId,
-  selectSeedBatchesByOriginalId,
-  selectWishlistItems,
-} from '../../database/queries/importExportQueries';
+import { selectPlantsByOriginalId, selectSeedBatchesByOriginalId } from '../../database/queries/importExportQueries';
 import { selectRemainingCapacity } from '../../database/queries/plantQueries';
 import type { ImportTarget } from '../../importExport/archive/planning/filterImportPlan';
 import {
@@ -40,7 +37,7 @@ export async function selectImportTarget(session: Session): Promise<ImportTarget
   return {
     plantsByOriginalId: await selectPlantsByOriginalId(session),
     seedBatchesByOriginalId: await selectSeedBatchesByOriginalId(session),
-    wishlistItems: await selectWishlistItems(session),
+    wishlistItems: await selectWishes(session),
     remainingCapacity: await selectRemainingCapacity(session),
   };
 }

@@ -1,6 +1,6 @@
+import { selectWishes } from '../../database/queries/wishlistQueries';
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
-import { selectWishlistItems } from '../../database/queries/importExportQueries';
 import { selectPlants } from '../../database/queries/plantQueries';
 import { selectSettings } from '../../database/queries/settingsQueries';
 import { excludePlants, excludePresentWishes } from '../../importExport/excludeRecords';
@@ -50,7 +50,7 @@ export async function previewSheet(
   const planningContext = { ...readClock(clock), seasonConfig, tagsInUse, generateId };
   const plan = excludePresentWishes(
     await planSheetImport(planningContext, sheetImport, control),
-    await database.runRead(selectWishlistItems),
+    await database.runRead(selectWishes),
   );
   const ownedRows = await listOwnedRows(plan.plants, existingPlants, { signal: control.signal });
   return { plan, ownedRows };

@@ -5,7 +5,6 @@ import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import type { CareLog } from '../../domain/care/careLog';
 import type { PlantRecord } from '../../domain/plants/plant';
 import type { SeedBatch } from '../../domain/seeds/seedBatch';
-import type { WishlistItem } from '../../domain/wishlist/wishlistItem';
 import { mapValuesToRows } from '../bulkSql';
 import type { Session } from '../Database';
 import { careLogs, photos, plants, seedBatches, wishlistItems } from '../schema';
@@ -75,10 +74,6 @@ export async function selectSeedBatchesByOriginalId(
   const fields = { id, originalSeedBatchId, seedParentId, pollenParentId, name };
   const rows = await session.select(fields).from(seedBatches);
   return new Map(rows.map((batch) => [batch.originalSeedBatchId, batch]));
-}
-
-export function selectWishlistItems(session: Session): Promise<WishlistItem[]> {
-  return session.select().from(wishlistItems);
 }
 
 /** Every other record belongs to a plant. */
