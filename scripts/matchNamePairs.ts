@@ -19,7 +19,7 @@ function findColumnIndex(header: string[], columnName: string): number {
 export function matchNamePairs(fileBytes: Uint8Array): MatchType[] {
   // A quote is part of a name here, so a CSV parser would merge rows after an unbalanced one.
   const [header = [], ...rows] = decodeText(fileBytes, 'utf-8')
-    .split(/[\r\n]+/)
+    .text.split(/[\r\n]+/)
     .filter((line) => line !== '')
     .map((line) => line.split('\t'));
   const ownedIndex = findColumnIndex(header, 'owned');

@@ -22,6 +22,8 @@ export const SEASON_INTERVAL_FIELDS = {
   winter: 'intervalWinter',
 } as const;
 
+export const INTERVAL_FIELDS = Object.values(SEASON_INTERVAL_FIELDS);
+
 export const SEASON_ICONS = {
   spring: 'flower',
   summer: 'white-balance-sunny',

@@ -94,7 +94,11 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
 defineScreenshots('spreadsheet import of tags, sales and wishes', async (driver) => {
   const { t, openApp, pressButton, findByRole, captureScreen } = driver;
   await openApp('scenario=empty');
-  await chooseFile(driver, t('archive.importButton'), createCsvFile(['Wishlist', 'Aztekium ritteri', 'Aloe polyphylla']));
+  await chooseFile(
+    driver,
+    t('archive.importButton'),
+    createCsvFile(['Wishlist', 'Aztekium ritteri', 'Aloe polyphylla']),
+  );
   await pressButton(t('spreadsheet.mapping.showPreview'));
   await findByRole('heading', t('spreadsheet.preview.wishesFound', { count: 2 })).waitFor();
   await captureScreen('spreadsheet-preview-wishes');

@@ -112,16 +112,18 @@ export function mapValuesToRows<Result>(
 ): Result[] {
   const keys = Object.keys(fields);
   const emptyRow: Row = Object.fromEntries(keys.map((key) => [key, null]));
-  const encodedColumns = Object.entries(fields).filter(isEncodedColumn);
+  const encodedColumns = Object.entries(fields)
+    .filter(isEncodedColumn)
+    .map(([key, column]) => ({ key, column }));
   return valueLists.map((values) => {
     // Copying one template is faster than adding each property to an empty object.
     const row = { ...emptyRow };
     for (let index = 0; index < keys.length; index += 1) {
       row[keys[index] as string] = values[index];
     }
-    for (const [key, column] of encodedColumns) {
+    encodedColumns.forEach(({ key, column }) => {
       if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key]);
-    }
+    });
     return row as Result;
   });
 }

@@ -1,6 +1,6 @@
-import { getNameKey } from '../domain/wishlist/fulfilledWishes';
 import { getFullName, type PlantRecord } from '../domain/plants/plant';
 import type { SeedBatch } from '../domain/seeds/seedBatch';
+import { getNameKey } from '../domain/wishlist/fulfilledWishes';
 import type { WishlistItem } from '../domain/wishlist/wishlistItem';
 import {
   type ImportPlan,

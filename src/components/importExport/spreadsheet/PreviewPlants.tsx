@@ -1,10 +1,10 @@
-import { joinTags } from '../../../utils/domain/tags/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { PlantRecord } from '../../../utils/domain/plants/plant';
+import { joinTags } from '../../../utils/domain/tags/tag';
 import type { ImportPlan } from '../../../utils/importExport/importPlan';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../shared/PlantSummary';

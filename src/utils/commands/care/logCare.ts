@@ -37,9 +37,8 @@ async function createCareLogs(
   plants: Plant[],
   fields: CareLogInput,
 ): Promise<string[]> {
-  const careLogs = plants.map(({ id: plantId }) => {
-    return { ...EMPTY_CARE_LOG_DETAILS, ...fields, id: generateId(), plantId, createdAt: now };
-  });
+  const template = { ...EMPTY_CARE_LOG_DETAILS, ...fields, id: '', plantId: '', createdAt: now };
+  const careLogs = plants.map((plant) => ({ ...template, id: generateId(), plantId: plant.id }));
   await insertCareLogs(session, careLogs);
   return careLogs.map(({ id }) => id);
 }

@@ -1,5 +1,3 @@
-import { insertSeedBatches } from '../../database/queries/seedBatchQueries';
-import { insertWishes } from '../../database/queries/wishlistQueries';
 import { forEachInBatches } from '../../common/forEachInBatches';
 import { splitIntoChunks } from '../../common/splitIntoChunks';
 import { type TaskControl, throwIfCancelled } from '../../common/taskControl';
@@ -8,7 +6,9 @@ import { insertCareLogs } from '../../database/queries/careLogQueries';
 import { isCollectionEmpty } from '../../database/queries/importExportQueries';
 import { insertPhotos } from '../../database/queries/photoQueries';
 import { insertPlants, selectRemainingCapacity } from '../../database/queries/plantQueries';
+import { insertSeedBatches } from '../../database/queries/seedBatchQueries';
 import { selectSettings, upsertSettings } from '../../database/queries/settingsQueries';
+import { insertWishes } from '../../database/queries/wishlistQueries';
 import { createRecordCounts, hasRecords } from '../../importExport/archive/format/archiveTables';
 import { applyPlantLimit } from '../../importExport/excludeRecords';
 import type { ImportPlan, ImportResult } from '../../importExport/importPlan';

@@ -1,9 +1,12 @@
-import { selectWishes } from '../../database/queries/wishlistQueries';
 import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
-import { selectPlantsByOriginalId, selectSeedBatchesByOriginalId } from '../../database/queries/importExportQueries';
+import {
+  selectPlantsByOriginalId,
+  selectSeedBatchesByOriginalId,
+} from '../../database/queries/importExportQueries';
 import { selectRemainingCapacity } from '../../database/queries/plantQueries';
+import { selectWishes } from '../../database/queries/wishlistQueries';
 import type { ImportTarget } from '../../importExport/archive/planning/filterImportPlan';
 import {
   type ArchivePreview,

@@ -1,8 +1,8 @@
-import { selectWishes } from '../../database/queries/wishlistQueries';
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
 import type { TaskControl } from '../../common/taskControl';
 import { selectPlants } from '../../database/queries/plantQueries';
 import { selectSettings } from '../../database/queries/settingsQueries';
+import { selectWishes } from '../../database/queries/wishlistQueries';
 import { excludePlants, excludePresentWishes } from '../../importExport/excludeRecords';
 import type { ImportMode, ImportPlan, ImportResult } from '../../importExport/importPlan';
 import { readSpreadsheet } from '../../importExport/spreadsheet/files/readSpreadsheet';

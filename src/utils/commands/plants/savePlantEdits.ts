@@ -1,4 +1,5 @@
 import { updatePlants } from '../../database/queries/plantQueries';
+import type { Timestamp } from '../../domain/calendar/calendarDate';
 import type { Plant, PlantRecord } from '../../domain/plants/plant';
 import { applyPlantEdit, type PlantEdit } from '../../domain/plants/plantEdit';
 import type { PlantPatch } from '../../domain/undo';
@@ -17,8 +18,8 @@ const DERIVED_COLUMNS: PlantColumn[] = [
   'saleCurrency',
 ];
 
-function createPatch(plant: Plant, columns: PlantColumn[]): PlantPatch {
-  const patch: Record<string, unknown> = { id: plant.id };
+function createPatch(plant: Plant, columns: PlantColumn[], updatedAt: Timestamp): PlantPatch {
+  const patch: Record<string, unknown> = { id: plant.id, updatedAt };
   for (const column of columns) {
     patch[column] = plant[column];
   }
@@ -39,8 +40,8 @@ export async function savePlantEdits(
     const changedColumns = DERIVED_COLUMNS.concat(Object.keys(edit) as PlantColumn[]).filter(
       (column) => editedPlant[column] !== plant[column],
     );
-    previousValues.push({ ...createPatch(plant, changedColumns), updatedAt: plant.updatedAt });
-    newValues.push({ ...createPatch(editedPlant, changedColumns), updatedAt: now });
+    previousValues.push(createPatch(plant, changedColumns, plant.updatedAt));
+    newValues.push(createPatch(editedPlant, changedColumns, now));
   }
   await updatePlants(session, newValues);
   return previousValues;

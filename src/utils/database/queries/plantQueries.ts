@@ -28,12 +28,18 @@ async function selectPlantsWhere(
       where plant_id = plants.id and type = 'watering' and date <= ${today})`,
     coverFileName: sql`(select file_name from photos where id = plants.cover_photo_id)`,
   };
-  const query = session
-    .select(fields)
+  // The driver converts each value separately, which costs more than parsing one text per row.
+  const json = sql<string>`json_array(${sql.join(Object.values(fields), sql`, `)})`;
+  const rows = await session
+    .select({ json })
     .from(plants)
     .where(condition)
-    .orderBy(sql`rowid`);
-  return mapValuesToRows<Plant>(fields, await query.values());
+    .orderBy(sql`rowid`)
+    .values();
+  return mapValuesToRows<Plant>(
+    fields,
+    rows.map(([text]) => JSON.parse(text)),
+  );
 }
 
 /** Returns every plant in insertion order. */

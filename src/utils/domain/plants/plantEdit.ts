@@ -1,8 +1,8 @@
-import { SEASON_INTERVAL_FIELDS, SEASONS } from '../../../constants/watering';
+import { INTERVAL_FIELDS, SEASON_INTERVAL_FIELDS, SEASONS } from '../../../constants/watering';
 import type { CalendarDate } from '../calendar/calendarDate';
 import { recalculateAutoDate } from '../care/recalculateAutoDate';
 import type { Season, SeasonConfig } from '../care/seasons';
-import { calculateInitialSchedule, getSeasonInterval } from '../care/watering';
+import { calculateInitialSchedule } from '../care/watering';
 import { getPreviousLocation } from '../locations/locationChange';
 import { applyStatusRules, isActiveStatus, type Plant, type PlantFields } from './plant';
 
@@ -70,9 +70,7 @@ export function applyPlantEdit(
     return { ...editedPlant, ...schedule };
   }
 
-  const hasNewIntervals = SEASONS.some(
-    (season) => getSeasonInterval(plant, season) !== getSeasonInterval(editedPlant, season),
-  );
+  const hasNewIntervals = INTERVAL_FIELDS.some((field) => plant[field] !== editedPlant[field]);
   if (!hasNewIntervals) return editedPlant;
   const change = { previousSeasonConfig: seasonConfig, seasonConfig, intervals: editedPlant };
   return { ...editedPlant, nextWateringDate: recalculateAutoDate(plant, change, today) };

@@ -1,4 +1,3 @@
-import { type EncodingAmbiguity, findEncodingAmbiguity } from './encodingAmbiguity';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 
 import {
@@ -6,6 +5,7 @@ import {
   LEGACY_ENCODINGS_BY_LOCALE,
   type TextEncoding,
 } from '../../../constants/tables/textEncodings';
+import { type EncodingAmbiguity, findEncodingAmbiguity } from './encodingAmbiguity';
 
 interface DecodedText {
   text: string;

@@ -1,4 +1,4 @@
-import { SEASON_INTERVAL_FIELDS } from '../../../../constants/watering';
+import { INTERVAL_FIELDS } from '../../../../constants/watering';
 import type { WateringIntervals } from '../../../domain/plants/plant';
 import { plantFieldsSchema } from '../../../domain/validation';
 import { type CellParser, memoizeCellParser } from '../../cells/cellParsers';
@@ -6,8 +6,6 @@ import { findIntervalUnit, parseIntervalCell } from '../../cells/parseIntervalCe
 import { getHeaderWithUnit, type RowReader, type SheetLayout } from './RowReader';
 
 type IntervalParsers = Record<keyof WateringIntervals | 'interval', CellParser<number>>;
-
-const SEASON_FIELDS = Object.values(SEASON_INTERVAL_FIELDS);
 
 /** A header such as "Interval (weeks)" gives the unit of its column. */
 export function createIntervalParsers(layout: SheetLayout): IntervalParsers {
@@ -30,8 +28,8 @@ export function createIntervalParsers(layout: SheetLayout): IntervalParsers {
 
 /** The all-year interval applies to each season whose own cell is empty. */
 export function readIntervals(reader: RowReader, parsers: IntervalParsers): WateringIntervals {
-  const filledFields = SEASON_FIELDS.filter((field) => reader.peekText(field));
-  const hasEmptySeason = filledFields.length < SEASON_FIELDS.length;
+  const filledFields = INTERVAL_FIELDS.filter((field) => reader.peekText(field));
+  const hasEmptySeason = filledFields.length < INTERVAL_FIELDS.length;
   const allYearInterval = hasEmptySeason ? reader.consumeValue('interval', parsers.interval) : null;
   const intervals = {
     intervalSpring: allYearInterval,
