@@ -27,7 +27,10 @@ export function RecordCounts({ counts, variant = 'total' }: RecordCountsProps): 
   const countVariant = Math.max(...Object.values(counts)) > MAX_DISPLAY_COUNT ? 'title' : 'display';
   const isStacked = useIsStackedLayout();
   const optionalTypes = OPTIONAL_RECORD_TYPES.filter((type) => counts[type] > 0);
-  const recordTypes = [...MAIN_RECORD_TYPES, ...optionalTypes];
+  const hasOnlyOptionalTypes = counts.plants === 0 && optionalTypes.length > 0;
+  const recordTypes = hasOnlyOptionalTypes
+    ? optionalTypes
+    : [...MAIN_RECORD_TYPES, ...optionalTypes];
   // Four tiles make two rows of two, so that none is alone in its row.
   const columnStyle = recordTypes.length === 4 ? styles.halfWidth : styles.thirdWidth;
   return (

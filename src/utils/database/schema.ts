@@ -102,8 +102,9 @@ export const careLogs = sqliteTable(
   (table) => [
     index('care_logs_by_plant').on(table.plantId, table.type, table.date),
     index('care_logs_by_date').on(table.date, table.type),
+    // Covers the search, which would otherwise read nearly every page of the table.
     index('care_logs_with_note')
-      .on(table.plantId)
+      .on(table.plantId, table.type, table.date, table.note)
       .where(sql`note is not null`),
     index('care_logs_by_pollen_plant')
       .on(table.pollenPlantId)

@@ -33,7 +33,7 @@ CREATE TABLE `wishlist_items` (
 ALTER TABLE `care_logs` ADD `pollen_plant_id` text REFERENCES plants(id) ON DELETE set null;--> statement-breakpoint
 ALTER TABLE `care_logs` ADD `width_millimeters` real;--> statement-breakpoint
 ALTER TABLE `care_logs` ADD `height_millimeters` real;--> statement-breakpoint
-CREATE INDEX `care_logs_with_note` ON `care_logs` (`plant_id`) WHERE note is not null;--> statement-breakpoint
+CREATE INDEX `care_logs_with_note` ON `care_logs` (`plant_id`,`type`,`date`,`note`) WHERE note is not null;--> statement-breakpoint
 CREATE INDEX `care_logs_by_pollen_plant` ON `care_logs` (`pollen_plant_id`) WHERE pollen_plant_id is not null;--> statement-breakpoint
 ALTER TABLE `photos` ADD `caption` text;--> statement-breakpoint
 ALTER TABLE `photos` ADD `alignment` text;--> statement-breakpoint

@@ -4,7 +4,6 @@ import type { ReadHandle } from '../../../services/FileStore';
 import { assertSpreadsheetSize, hasZipSignature } from '../../importFileType';
 import { ImportRefusalError } from '../../ImportRefusalError';
 import { decodeText } from '../../tables/decodeText';
-import { findEncodingAmbiguity } from '../../tables/encodingAmbiguity';
 import { findHeaderIndex } from '../mapping/findHeaderIndex';
 import { getDataRows, type Sheet, type Spreadsheet } from '../spreadsheet';
 import { expandWorkbook } from './expandWorkbook';
