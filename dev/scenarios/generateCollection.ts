@@ -101,7 +101,8 @@ function generateCollection(
       source: getRandomItem(PLANT_SOURCES),
       status: getRandomItem(STATUSES),
       priceAmount: 200 + 50 * getRandomInteger(60),
-      purchaseDate: getPastDate(getRandomInteger(3650)),
+      // The status date must not precede the purchase.
+      purchaseDate: getPastDate(Math.max(lastWateringAge, getRandomInteger(3650))),
       location: getRandomItem(locations),
       accessionNumber: String(firstAccessionNumber + plantIndex),
       fieldNumber: getRandomInteger(3) === 0 ? `SB ${getRandomInteger(2000)}` : null,
