@@ -1,6 +1,8 @@
+import { and, eq, ne } from 'drizzle-orm';
 import type { Lineage } from '../../domain/plants/lineage';
 import type { Plant } from '../../domain/plants/plant';
 import type { Session } from '../Database';
+import { careLogs } from '../schema';
 import { selectOffspring, selectPlant } from './plantQueries';
 import { selectSeedBatch, selectSeedBatchesOfParent } from './seedBatchQueries';
 
@@ -22,4 +24,15 @@ export async function selectLineage(session: Session, plantId: string): Promise<
     seedBatches,
     offspring: await selectOffspring(session, plantId, seedBatchIds),
   };
+}
+
+/** True if a plant, a seed batch or another plant's pollination names `plantId` as a parent. */
+export async function isParentPlant(session: Session, plantId: string): Promise<boolean> {
+  const { seedBatches, offspring } = await selectLineage(session, plantId);
+  const pollinations = await session
+    .select({ id: careLogs.id })
+    .from(careLogs)
+    .where(and(eq(careLogs.pollenPlantId, plantId), ne(careLogs.plantId, plantId)))
+    .limit(1);
+  return seedBatches.length > 0 || offspring.length > 0 || pollinations.length > 0;
 }
