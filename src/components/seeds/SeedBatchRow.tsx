@@ -1,32 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SEED_STAGE_ICONS, SEED_STAGE_TONES } from '../../constants/seeds';
+import { useSeedBatchParents } from '../../hooks/seeds/useSeedBatches';
 import { getSeedStage } from '../../utils/domain/seeds/germination';
 import type { SeedBatch } from '../../utils/domain/seeds/seedBatch';
+import { describeParentNumbers } from '../../utils/localization/accessionTexts';
+import { joinDetails } from '../../utils/localization/joinDetails';
 import { PlantSummary, type PlantSummaryProps } from '../shared/PlantSummary';
 import { Icon } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
 import { Touchable } from '../ui/Touchable';
 
-interface SeedBatchRowProps extends Pick<PlantSummaryProps, 'detailsPrefix' | 'details'> {
+interface SeedBatchRowProps extends Pick<PlantSummaryProps, 'detailsPrefix'> {
   batch: SeedBatch;
-  /** The seed parent's cover. Without it, the row shows the drawing for the batch's name. */
-  coverFileName?: string | null;
+  details: string;
 }
 
-/** A row that opens the batch. */
-export function SeedBatchRow({
-  batch,
-  coverFileName = null,
-  ...props
-}: SeedBatchRowProps): ReactElement {
+/** A row that opens the batch. The parents' numbers distinguish crosses that have one name. */
+export function SeedBatchRow({ batch, details, detailsPrefix }: SeedBatchRowProps): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
+  const parents = useSeedBatchParents(batch);
+  const coverFileName = parents.seedParent?.coverFileName ?? null;
   const stage = getSeedStage(batch);
   return (
     <Touchable onPress={() => navigation.navigate('SeedBatch', { seedBatchId: batch.id })}>
       <PlantSummary
-        {...props}
         plant={{ name: batch.name, variety: null, coverFileName }}
+        detailsPrefix={detailsPrefix}
+        details={joinDetails([describeParentNumbers(parents, t), details])}
         thumbnailBadge={
           <IconBadge icon={SEED_STAGE_ICONS[stage]} tone={SEED_STAGE_TONES[stage]} size={26} />
         }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type CalendarDate, countDaysBetween } from '../../utils/domain/calendar/calendarDate';
 import type { Plant } from '../../utils/domain/plants/plant';
 import type { StatusOption } from '../../utils/domain/plants/plantFilter';
+import { describeAccessionNumber } from '../../utils/localization/accessionTexts';
 import { useFormatters } from '../useFormatters';
 import { useToday } from '../useToday';
 
@@ -19,8 +20,7 @@ export function usePlantFormatters(): PlantFormatters {
   const { formatPrice } = useFormatters();
   const today = useToday();
   return {
-    describeAccessionNumber: ({ accessionNumber }) =>
-      accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
+    describeAccessionNumber: (plant) => describeAccessionNumber(plant, t),
     describePrice: ({ priceAmount, currency }) =>
       priceAmount === null ? null : formatPrice(priceAmount, currency),
     describeSalePrice: ({ salePriceAmount, saleCurrency }) =>

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { filterActivePlants, type Plant } from '../domain/plants/plant';
+import { describeAccessionNumber } from '../localization/accessionTexts';
 import { joinDetails } from '../localization/joinDetails';
 
 /** Omits the plants that have left the collection, unless `selectedPlants` has no others. */
@@ -9,11 +10,8 @@ export function filterPlantsToPrint(selectedPlants: Plant[]): Plant[] {
 }
 
 export function describePlantNumbers(
-  { accessionNumber, fieldNumber }: Pick<Plant, 'accessionNumber' | 'fieldNumber'>,
+  plant: Pick<Plant, 'accessionNumber' | 'fieldNumber'>,
   t: TFunction,
 ): string {
-  return joinDetails([
-    accessionNumber && t('plants.accessionNumber', { number: accessionNumber }),
-    fieldNumber,
-  ]);
+  return joinDetails([describeAccessionNumber(plant, t), plant.fieldNumber]);
 }

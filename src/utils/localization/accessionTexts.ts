@@ -1,7 +1,26 @@
 import type { TFunction } from 'i18next';
 import { groupConsecutiveNumbers } from '../domain/offspring/accessionSequence';
+import type { Plant } from '../domain/plants/plant';
+import type { SeedBatchParents } from '../domain/seeds/seedBatch';
 
 const MAX_LISTED_RUN_COUNT = 3;
+
+export function describeAccessionNumber(
+  { accessionNumber }: Pick<Plant, 'accessionNumber'>,
+  t: TFunction,
+): string | null {
+  return accessionNumber && t('plants.accessionNumber', { number: accessionNumber });
+}
+
+/** "No. 9 × No. 44". Returns `null` unless both parents have a number. */
+export function describeParentNumbers(
+  { seedParent, pollenParent }: SeedBatchParents,
+  t: TFunction,
+): string | null {
+  const seedNumber = seedParent && describeAccessionNumber(seedParent, t);
+  const pollenNumber = pollenParent && describeAccessionNumber(pollenParent, t);
+  return seedNumber && pollenNumber ? `${seedNumber} × ${pollenNumber}` : null;
+}
 
 function describeRun(run: string[], t: TFunction): string {
   const [first] = run;

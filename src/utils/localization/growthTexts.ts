@@ -10,6 +10,7 @@ import { listMonthRanges } from '../domain/growth/flowering';
 import type { GrowthSeries } from '../domain/growth/growthSeries';
 import { convertMillimeters } from '../domain/growth/length';
 import { getFullName, type Plant } from '../domain/plants/plant';
+import { describeAccessionNumber } from './accessionTexts';
 import type { Formatters } from './formatters';
 import { joinDetails } from './joinDetails';
 
@@ -83,7 +84,11 @@ export function createGrowthTexts(t: TFunction, formatters: Formatters): GrowthT
   ): string | null {
     if (pollenPlantId === plantId) return t('growth.pollen.own');
     const pollenPlant = plants.find(({ id }) => id === pollenPlantId);
-    return pollenPlant ? t('growth.pollen.from', { name: getFullName(pollenPlant) }) : null;
+    if (!pollenPlant) return null;
+    return joinDetails([
+      t('growth.pollen.from', { name: getFullName(pollenPlant) }),
+      describeAccessionNumber(pollenPlant, t),
+    ]);
   }
 
   function describeLog(careLog: DescribedLog, plants: Plant[]): string | null {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SEED_STAGE_DATE_FIELDS, SEED_STAGE_TONES } from '../../../constants/seeds';
 import { SCREEN_MARGIN } from '../../../constants/theme';
-import { usePlantsById } from '../../../hooks/plants/usePlants';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getSeedStage } from '../../../utils/domain/seeds/germination';
 import type { SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
@@ -50,14 +49,9 @@ function StageHeading({ stage, batches }: SeedStageGroup): ReactElement {
 
 interface BatchCellProps extends SegmentPosition {
   batch: SeedBatchSummary;
-  coverFileName: string | null | undefined;
 }
 
-const BatchCell = memo(function BatchCell({
-  batch,
-  coverFileName,
-  ...position
-}: BatchCellProps): ReactElement {
+const BatchCell = memo(function BatchCell({ batch, ...position }: BatchCellProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const stage = getSeedStage(batch);
@@ -70,7 +64,6 @@ const BatchCell = memo(function BatchCell({
     <CardSegment {...position}>
       <SeedBatchRow
         batch={batch}
-        coverFileName={coverFileName}
         detailsPrefix={result !== null && <Badge label={result} tone={SEED_STAGE_TONES[stage]} />}
         details={joinDetails([
           stageDate && formatDate(stageDate, 'dayMonth'),
@@ -89,16 +82,13 @@ interface SeedBatchListProps {
 }
 
 export function SeedBatchList({ groups, filterKey }: SeedBatchListProps): ReactElement {
-  const plantsById = usePlantsById();
   const items = useMemo(() => groups.flatMap(createListItems), [groups]);
   const listRef = useRef<FlashListRef<SeedListItem>>(null);
   useEffect(() => listRef.current?.scrollToTop({ animated: false }), [filterKey]);
 
   function renderItem(item: SeedListItem): ReactElement {
     if (item.type === 'heading') return <StageHeading {...item.group} />;
-    const { batch, position } = item;
-    const seedParent = plantsById.get(batch.seedParentId ?? '');
-    return <BatchCell batch={batch} coverFileName={seedParent?.coverFileName} {...position} />;
+    return <BatchCell batch={item.batch} {...item.position} />;
   }
 
   return (
