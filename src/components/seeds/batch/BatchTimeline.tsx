@@ -12,7 +12,7 @@ import {
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { collectAccessionNumbers } from '../../../utils/domain/plants/accessionNumber';
-import { getSeedStage, type SeedStage } from '../../../utils/domain/seeds/germination';
+import { getSeedStage, type SeedStage, wasSown } from '../../../utils/domain/seeds/germination';
 import type { SeedBatch, SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
 import { describeAccessionNumbers } from '../../../utils/localization/accessionTexts';
 import { describeSeedCount, describeSeedlingCount } from '../../../utils/localization/seedTexts';
@@ -74,8 +74,10 @@ function StageRow({ batch, stage }: { batch: SeedBatch; stage: SeedStage }): Rea
 
 /** The batch's plants, then its dated stages and its current one, the latest first. */
 export function BatchTimeline({ batch }: { batch: SeedBatchSummary }): ReactElement {
+  // Without a sowing, only the row of the stage `stored` shows the seed count.
+  const requiredStage = wasSown(batch) ? getSeedStage(batch) : 'stored';
   const stages = SEED_STAGES.filter(
-    (stage) => stage === getSeedStage(batch) || batch[SEED_STAGE_DATE_FIELDS[stage]] !== null,
+    (stage) => stage === requiredStage || batch[SEED_STAGE_DATE_FIELDS[stage]] !== null,
   );
   return (
     <RowCard>

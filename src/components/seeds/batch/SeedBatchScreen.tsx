@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SEED_STAGE_ICONS } from '../../../constants/seeds';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useSetBatchFinished } from '../../../hooks/seeds/useSeedBatchCommands';
-import { getSeedStage, hasSeedlings } from '../../../utils/domain/seeds/germination';
+import { getSeedStage, wasSown } from '../../../utils/domain/seeds/germination';
 import type { SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantName } from '../../shared/PlantName';
@@ -51,7 +51,7 @@ function SeedBatchDetail({ batch }: { batch: SeedBatchSummary }): ReactElement {
           numberOfLines={0}
         />
         <ParentTiles batch={batch} />
-        {(stage !== 'stored' || hasSeedlings(batch)) && <GerminationCard batch={batch} />}
+        {wasSown(batch) && <GerminationCard batch={batch} />}
         <BatchTimeline batch={batch} />
         {(fieldNumber !== null || seller !== null) && (
           <RowCard>

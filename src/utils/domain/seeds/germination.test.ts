@@ -1,5 +1,10 @@
 import { createSeedBatchFixture } from '../../../../test/fixtures/recordFixtures';
-import { calculateGerminationPercentage, countDaysAfterSowing, getSeedStage } from './germination';
+import {
+  calculateGerminationPercentage,
+  countDaysAfterSowing,
+  getSeedStage,
+  wasSown,
+} from './germination';
 
 it.each([
   [{}, 'stored'],
@@ -10,6 +15,17 @@ it.each([
   [{ finishedDate: '2027-03-15' }, 'finished'],
 ])('derives from %j the stage %s', (fields, expectedStage) => {
   expect(getSeedStage(createSeedBatchFixture(fields))).toBe(expectedStage);
+});
+
+it.each([
+  [{}, false],
+  [{ sowingDate: '2027-03-06' }, true],
+  [{ firstGerminationDate: '2027-03-15' }, true],
+  [{ germinatedCount: 4 }, true],
+])('derives from %j whether a finished batch was sown: %s', (fields, isExpected) => {
+  const batch = createSeedBatchFixture({ seedCount: 30, finishedDate: '2027-04-01', ...fields });
+
+  expect(wasSown({ ...batch, plantCount: 0 })).toBe(isExpected);
 });
 
 describe('calculateGerminationPercentage', () => {

@@ -14,6 +14,11 @@ export function hasSeedlings({ germinatedCount, plantCount }: SeedBatchSummary):
   return Boolean(germinatedCount) || plantCount > 0;
 }
 
+/** False for a stored batch, and for one that was finished without a sowing. */
+export function wasSown(batch: SeedBatchSummary): boolean {
+  return batch.sowingDate !== null || batch.firstGerminationDate !== null || hasSeedlings(batch);
+}
+
 /**
  * Returns a whole percentage, which is 0 only for no seedling and 100 only for all of them.
  * Returns `null` if a count is unknown or the two counts contradict each other.
