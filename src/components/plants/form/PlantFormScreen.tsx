@@ -55,7 +55,7 @@ function PlantForm({
   const deletePlant = usePlantDeletion();
   const remainingCapacity = usePlantCapacity().data?.remainingCapacity ?? 0;
   const isOffspring = parent !== undefined || seedBatch !== undefined;
-  const canAddAnother = !plant && !seedBatch && remainingCapacity > 1;
+  const canAddAnother = !plant && !isOffspring && remainingCapacity > 1;
   const quantityProps = { otherPlants, hasPhotos: photos.length > 0 };
   const locationField = <TextField name="location" label={t('fields.location')} />;
 
@@ -89,7 +89,6 @@ function PlantForm({
     showWishRemoval(addition?.removedWishes);
     const { source, seller, currency, purchaseDate, location, ...values } = form.getValues();
     navigation.replace('PlantForm', {
-      parentPlantId: draft.parentPlantId,
       previousPlantName: getFullName(values),
       values: { source, seller, currency, purchaseDate, location },
     });
