@@ -46,5 +46,5 @@ it('identifies a pollen parent among plants of one name by its accession number'
   const plants = ['12', '31'].map((id) => ({ id, name: 'Aloe vera', accessionNumber: id }));
   const careLog = { type: 'pollination', plantId: '12', pollenPlantId: '31', note: null };
 
-  expect(createTexts().describeLog(careLog, plants)).toMatch(/^Pollen from Aloe vera · No\.\s31$/);
+  expect(createTexts().describeLog(careLog, plants)).toBe('Pollen from Aloe vera · No. 31');
 });

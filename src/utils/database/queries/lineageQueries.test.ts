@@ -1,10 +1,11 @@
 import {
+  createCareLogFixture,
   createPlantFixture,
   createPlantFixtures,
   createSeedBatchFixture,
 } from '../../../../test/fixtures/recordFixtures';
 import { createSeededContext } from '../../../../test/helpers/createSeededContext';
-import { selectLineage } from './lineageQueries';
+import { isParentPlant, selectLineage } from './lineageQueries';
 
 /** The plant `a` is the seed parent of a batch with 300 seedlings. */
 async function readLineage(plantId, pollenParentId) {
@@ -29,4 +30,28 @@ it('lists the batch of a selfed plant once', async () => {
 
 it('lists no offspring for an unrelated plant', async () => {
   expect((await readLineage('b', null)).offspring).toEqual([]);
+});
+
+describe('isParentPlant', () => {
+  const [plant, otherPlant] = createPlantFixtures(2);
+  const pollination = { type: 'pollination', pollenPlantId: plant.id };
+
+  async function readIsParent(records) {
+    const { database } = await createSeededContext({ plants: [plant, otherPlant], ...records });
+    return database.runRead((session) => isParentPlant(session, plant.id));
+  }
+
+  it.each([
+    ['an offset', { plants: [plant, { ...otherPlant, parentPlantId: plant.id }] }],
+    ['a seed batch', { seedBatches: [createSeedBatchFixture({ pollenParentId: plant.id })] }],
+    ['a pollination', { careLogs: [createCareLogFixture(otherPlant, pollination)] }],
+  ])('is true for the parent of %s', async (_, records) => {
+    expect(await readIsParent(records)).toBe(true);
+  });
+
+  it('is false for a plant that only its own log names', async () => {
+    const careLogs = [createCareLogFixture(plant, pollination)];
+
+    expect(await readIsParent({ careLogs })).toBe(false);
+  });
 });
