@@ -1,3 +1,4 @@
+import { HEADER_WORDS } from '../../../../constants/spreadsheet/headerWords';
 import {
   APPROXIMATE_SOURCE_WORDS,
   APPROXIMATE_STATUS_WORDS,
@@ -23,6 +24,9 @@ type StatusFields = Pick<PlantFields, 'status' | 'statusChangedDate' | 'statusRe
 const DEATH_MARK_PATTERN = /^[†✝]/;
 const YEAR_PATTERN = /\b(?:19|20)\d\d\b/;
 const NON_ZERO_DIGIT_PATTERN = /[1-9]/;
+/** Excludes placeholders such as "n/a" and "-". */
+const WORD_PATTERN = /\p{L}{2}/u;
+const BUYER_PHRASES = HEADER_WORDS.buyer.split('|');
 
 function createWordParser<Value extends string>(
   wordsByValue: Record<Value, string>,
@@ -55,6 +59,16 @@ function parseDatedStatus(text: string): PlantStatus | null {
   return YEAR_PATTERN.test(text) ? parseStatus(text.replace(/\d/g, '')) : null;
 }
 
+function mentionsSale(text: string): boolean {
+  return text.split(' ').some((word) => parseStatus(word) === 'sold');
+}
+
+/** Reads a status that names the buyer, such as "Sold to the club". */
+function parseSaleWithBuyer(text: string): PlantStatus | null {
+  const phrase = text.toLowerCase().split(' ', 2).join(' ');
+  return BUYER_PHRASES.includes(phrase) && mentionsSale(phrase) ? 'sold' : null;
+}
+
 /** True for a date cell that confirms an event without giving its day: "May 2024" or "yes". */
 function isUndatedEvent(text: string): boolean {
   return (YEAR_PATTERN.test(text) && !text.includes('?')) || parseBooleanCell(text) === true;
@@ -73,9 +87,10 @@ function createStatusInferrer(
 ): (reader: RowReader) => PlantStatus {
   const dateImpliesDeath = !isStatusDateHeader(getHeader(layout, 'deathDate'));
   // "Sold for" states a sale, whereas "Sale price" can be an asking price.
-  const priceImpliesSale = getHeader(layout, 'salePriceAmount')
-    .split(' ')
-    .some((word) => parseStatus(word) === 'sold');
+  const priceImpliesSale = mentionsSale(getHeader(layout, 'salePriceAmount'));
+  const buyerImpliesSale = mentionsSale(getHeader(layout, 'buyer'));
+  const isBuyer = (text: string): boolean =>
+    WORD_PATTERN.test(text) && !text.includes('?') && parseBooleanCell(text) !== false;
   const isEvent = (text: string): boolean =>
     text !== '' && (parseDate(text) !== null || isUndatedEvent(text));
 
@@ -84,6 +99,7 @@ function createStatusInferrer(
     if (dateImpliesDeath && isEvent(reader.peekText('deathDate'))) return 'dead';
     const isSold =
       isEvent(reader.peekText('saleDate')) ||
+      (buyerImpliesSale && isBuyer(reader.peekText('buyer'))) ||
       (priceImpliesSale && NON_ZERO_DIGIT_PATTERN.test(reader.peekText('salePriceAmount')));
     return isSold ? 'sold' : 'growing';
   };
@@ -97,15 +113,16 @@ export function createStatusReader(
   const parseStatusCell = memoizeCellParser(
     (text) => parseStatus(text) ?? parseStatusFlag(header, text),
   );
+  // Such a cell says more than its status, so the notes keep it.
+  const parseDetailedStatus = memoizeCellParser(
+    (text) => parseApproximateStatus(text) ?? parseDatedStatus(text) ?? parseSaleWithBuyer(text),
+  );
   const isDeathFlag = parseStatus(normalizeHeader(header)) === 'dead';
   const inferStatus = createStatusInferrer(layout, parseDate);
 
   function readStatus(reader: RowReader): PlantStatus {
     const text = reader.peekText('status');
-    const status =
-      reader.consumeValue('status', parseStatusCell) ??
-      parseApproximateStatus(text) ??
-      parseDatedStatus(text);
+    const status = reader.consumeValue('status', parseStatusCell) ?? parseDetailedStatus(text);
     // "No" under "Dead" does not rule out a sale.
     if (isDeathFlag && status === 'growing' && inferStatus(reader) === 'sold') return 'sold';
     return status ?? inferStatus(reader);

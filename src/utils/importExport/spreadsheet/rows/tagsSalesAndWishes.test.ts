@@ -88,6 +88,8 @@ describe('a sale', () => {
     ['Date sold', 'yes', 'Date sold: yes'],
     ['Sold', '2024', 'Sold: 2024'],
     ['Sold for', '12', null],
+    ['Sold to', 'Plant club', null],
+    ['Status', 'Sold to the club', 'Status: Sold to the club'],
     ['Status,Sold', 'Healthy,yes', 'Status: Healthy\nSold: yes'],
     ['Dead,Sold', 'no,yes', 'Sold: yes'],
   ])('follows without a date from "%s" above "%s"', async (headers, cells, notes) => {
@@ -103,6 +105,8 @@ describe('a sale', () => {
     ['Date sold', 'no'],
     ['Sold for', '0.00'],
     ['Sold for', 'n/a'],
+    ['Sold to', 'n/a'],
+    ['Buyer', 'Plant club'],
   ])('does not follow from "%s" above "%s"', async (header, cell) => {
     const { plants } = await importLines(`Name,${header}`, `Aloe,${cell}`);
 
