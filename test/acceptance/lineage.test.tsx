@@ -27,6 +27,14 @@ it('creates a propagating child without the purchase of its parent', async () =>
   );
 });
 
+it('shows no purchase field', async () => {
+  await startPropagation();
+
+  await screen.findByLabelText('Quantity');
+
+  expect(screen.queryAllByText(/^(Source|Price|Purchase date|Seller)$/)).toEqual([]);
+});
+
 it('logs a leaf propagation on the parent when the user says it was a leaf', async () => {
   const app = await startPropagation();
 

@@ -85,6 +85,14 @@ it('shows the germination rate and the days to the first seedling after a count'
   expect(await screen.findByText('68% germinated · first seedling after 9 days')).toBeOnTheScreen();
 });
 
+it('finishes a batch with one tap', async () => {
+  const app = await openBatch();
+
+  await pressButton('Finish batch');
+
+  await waitForRows(app, 'SELECT finished_date FROM seed_batches', [['2027-07-10']]);
+});
+
 it('shows inline errors for dates out of order and for more seedlings than seeds', async () => {
   await openBatch();
   await pressButton('Edit batch');

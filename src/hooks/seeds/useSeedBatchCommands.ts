@@ -24,15 +24,17 @@ export function useEditSeedBatch(): Mutation<EditSeedBatchInput, UndoRecord> {
   return useCommand(editSeedBatch, BATCH_WRITE_OPTIONS);
 }
 
-/** Returns a function that finishes the batch today or reopens it, and offers Undo. */
+/** Returns a function that finishes the batch today or reopens it. */
 export function useSetBatchFinished(seedBatchId: string): (isFinished: boolean) => void {
   const { t } = useTranslation();
   const today = useToday();
+  const { showMessage } = useToast();
   const offerUndo = useUndoOffer();
   const { mutate } = useCommand(editSeedBatch, {
     ...BATCH_WRITE_OPTIONS,
+    // Only reopening discards a value, the end date.
     onSuccess: (record, { edit }) =>
-      offerUndo(t(edit.finishedDate ? 'seeds.finished' : 'seeds.reopened'), record),
+      edit.finishedDate ? showMessage(t('seeds.finished')) : offerUndo(t('seeds.reopened'), record),
   });
   return (isFinished) => mutate({ seedBatchId, edit: { finishedDate: isFinished ? today : null } });
 }

@@ -109,10 +109,9 @@ function PlantForm({
         onSaveAndAddAnother={canAddAnother ? () => saveAndContinue(showNextForm) : undefined}
         accessory={
           <>
-            <PossibleDuplicates
-              otherPlants={otherPlants}
-              lineageId={(plant ?? parent ?? seedBatch)?.id}
-            />
+            {!isOffspring && (
+              <PossibleDuplicates otherPlants={otherPlants} editedPlantId={plant?.id} />
+            )}
             <ActiveFieldSuggestions />
           </>
         }

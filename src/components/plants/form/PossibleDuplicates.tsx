@@ -36,11 +36,11 @@ const MAX_NOTICE_PLANT_COUNTS = { regular: 3, stacked: 2 };
 
 interface PossibleDuplicatesProps {
   otherPlants: Plant[];
-  /** The edited plant, or the parent or seed batch of a new one. Its lineage is not reported. */
-  lineageId: string | undefined;
+  /** Its lineage is not reported. */
+  editedPlantId: string | undefined;
 }
 
-function useDuplicatePlants({ otherPlants, lineageId }: PossibleDuplicatesProps): Plant[] {
+function useDuplicatePlants({ otherPlants, editedPlantId }: PossibleDuplicatesProps): Plant[] {
   const plants = usePlants();
   const seedBatches = useSeedBatches();
   const { control } = useFormContext<PlantFormValues>();
@@ -49,9 +49,11 @@ function useDuplicatePlants({ otherPlants, lineageId }: PossibleDuplicatesProps)
     name: ['name', 'variety', 'fieldNumber'],
   });
   const candidateIds = useMemo(() => {
-    const lineageIds = lineageId ? collectLineageIds(plants, seedBatches, lineageId) : new Set();
+    const lineageIds = editedPlantId
+      ? collectLineageIds(plants, seedBatches, editedPlantId)
+      : new Set();
     return new Set(otherPlants.map(({ id }) => id).filter((id) => !lineageIds.has(id)));
-  }, [plants, seedBatches, otherPlants, lineageId]);
+  }, [plants, seedBatches, otherPlants, editedPlantId]);
   const duplicates = useNameMatches({ name, variety, fieldNumber })
     .map(({ plant }) => plant)
     .filter(({ id }) => candidateIds.has(id));
