@@ -16,17 +16,18 @@ import { PhotoDialog } from '../adding/PhotoDialog';
 
 interface RoundPromptProps {
   plantIds: string[];
-  onDismiss: () => void;
+  onContinue: () => void;
+  onEnd: () => void;
 }
 
-function InterruptedRoundDialog({ plantIds, onDismiss }: RoundPromptProps): ReactElement {
+function InterruptedRoundDialog({ plantIds, onContinue, onEnd }: RoundPromptProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   useSheetRegistration();
-  useBackButton(true, onDismiss);
+  useBackButton(true, onEnd);
 
   function continueRound(): void {
-    onDismiss();
+    onContinue();
     navigation.navigate('PhotoRound', { plantIds });
   }
 
@@ -43,14 +44,14 @@ function InterruptedRoundDialog({ plantIds, onDismiss }: RoundPromptProps): Reac
       </View>
       <View style={styles.group}>
         <Button label={t('photoRound.continue')} onPress={continueRound} />
-        <Button variant="tinted" label={t('photoRound.end')} onPress={onDismiss} />
+        <Button variant="tinted" label={t('photoRound.end')} onPress={onEnd} />
       </View>
     </PhotoDialog>
   );
 }
 
 /** Waits until the user has decided about the photos that the round left in the queue. */
-function InterruptedRoundPrompt({ plantIds, onDismiss }: RoundPromptProps): ReactElement | null {
+function InterruptedRoundPrompt({ plantIds, ...handlers }: RoundPromptProps): ReactElement | null {
   const plantsById = usePlantsById();
   const isAdding = usePhotoProgressStore(({ progress }) => progress !== null);
   const hasQueuePrompt = usePhotoQueueStore(
@@ -59,14 +60,16 @@ function InterruptedRoundPrompt({ plantIds, onDismiss }: RoundPromptProps): Reac
   );
   const existingIds = plantIds.filter((id) => plantsById.has(id));
   if (isAdding || hasQueuePrompt || existingIds.length === 0) return null;
-  return <InterruptedRoundDialog plantIds={existingIds} onDismiss={onDismiss} />;
+  return <InterruptedRoundDialog plantIds={existingIds} {...handlers} />;
 }
 
 /** Offers at launch to continue a photo round during which the app was closed. */
 export function InterruptedRoundHost(): ReactElement | null {
-  const { remainingIds, dismissRound } = useInterruptedRound();
+  const { remainingIds, resumeRound, endRound } = useInterruptedRound();
   if (remainingIds.length === 0) return null;
-  return <InterruptedRoundPrompt plantIds={remainingIds} onDismiss={dismissRound} />;
+  return (
+    <InterruptedRoundPrompt plantIds={remainingIds} onContinue={resumeRound} onEnd={endRound} />
+  );
 }
 
 const styles = StyleSheet.create({ group: { gap: 8 }, texts: { alignItems: 'center' } });
