@@ -43,6 +43,12 @@ async function photographPlant(name) {
   await pressButton('Take photo');
 }
 
+async function retakePhoto(name) {
+  await pressButton(`Check or retake the photo of ${name}`);
+  await pressButton('Retake');
+  await photographPlant(name);
+}
+
 it('photographs the 20 plants of a location in 24 taps', async () => {
   const shelfPlants = createPlantFixtures(20, { location: 'Shelf' });
   const app = await renderApp({ plants: shelfPlants, isUnlocked: true });
@@ -118,9 +124,7 @@ it('replaces a shot on retake, and returns to the next plant', async () => {
   const app = await renderRound();
   await photographPlant('Agave');
 
-  await pressButton('Check or retake the photo of Agave');
-  await pressButton('Retake');
-  await photographPlant('Agave');
+  await retakePhoto('Agave');
 
   await waitForNamedPlant('Crassula');
   await waitForRows(app, PHOTOS_SQL, [['Agave', PICTURE_SIZES[1]]]);
@@ -129,11 +133,11 @@ it('replaces a shot on retake, and returns to the next plant', async () => {
 it('keeps the shots of a full disk across a restart, and then continues the round', async () => {
   const app = await renderRound();
   app.services.imageProcessor.remainingEncodingCount = 0;
-  for (const name of ['Agave', 'Crassula']) {
-    await photographPlant(name);
-    await screen.findByText('Not enough space');
-    await pressButton('Later');
-  }
+  await photographPlant('Agave');
+  await screen.findByText('Not enough space');
+  await pressButton('Later');
+  await photographPlant('Crassula');
+  await screen.findByText('2 photos not added yet Not enough space');
   app.services.imageProcessor.remainingEncodingCount = Infinity;
 
   const restartedApp = await restartApp(app);
@@ -146,6 +150,20 @@ it('keeps the shots of a full disk across a restart, and then continues the roun
     ['Agave', PICTURE_SIZES[0]],
     ['Crassula', PICTURE_SIZES[1]],
   ]);
+});
+
+it('discards a shot that could not be stored when it is retaken', async () => {
+  const app = await renderRound();
+  const { fileStore, imageProcessor } = app.services;
+  imageProcessor.remainingEncodingCount = 0;
+  await photographPlant('Agave');
+  await pressButton('Later');
+  imageProcessor.remainingEncodingCount = Infinity;
+
+  await retakePhoto('Agave');
+
+  await waitForRows(app, PHOTOS_SQL, [['Agave', PICTURE_SIZES[1]]]);
+  await waitFor(async () => expect(await fileStore.listFileNames('queuedPhotos')).toEqual([]));
 });
 
 it('says why no photo was taken, and stays on the plant', async () => {

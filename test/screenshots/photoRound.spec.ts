@@ -56,10 +56,12 @@ defineScreenshots('photo round on a full disk', async (driver) => {
   await chooseAllPlants(driver);
   await captureScreen('photo-round-large');
   await pressButton(t('photoRound.shutter'));
-  await pressButton(t('photos.queue.later'));
-  await pressButton(t('photoRound.shutter'));
+  await driver.findByRole('button', t('photos.queue.later')).waitFor();
   await captureScreen('photo-round-full-disk');
   await pressButton(t('photos.queue.later'));
+  await pressButton(t('photoRound.shutter'));
+  await driver.page.getByText(t('errors.storageFull')).waitFor();
+  await captureScreen('photo-round-full-disk-postponed');
   await pressButton(t('common.close'));
   await captureScreen('photo-round-overview-failed');
   await openApp('storage=available');

@@ -4,15 +4,11 @@ import {
   type AddBatchesResult,
   addPhotoBatches,
 } from '../../utils/commands/photos/addPhotoBatches';
-import type { PhotoBatch, PickedPhoto } from '../../utils/domain/photos/photo';
+import { countPhotos, type PhotoBatch, type PickedPhoto } from '../../utils/domain/photos/photo';
 import { usePhotoProgressStore } from '../stores/usePhotoProgressStore';
 import { usePhotoQueueStore } from '../stores/usePhotoQueueStore';
 import { useToast } from '../ui/useToast';
 import { useCommand } from '../useCommand';
-
-function countPhotos(batches: PhotoBatch[]): number {
-  return batches.reduce((sum, { photos }) => sum + photos.length, 0);
-}
 
 async function addBatchesWithProgress(
   context: CommandContext,

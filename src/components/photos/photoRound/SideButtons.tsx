@@ -9,6 +9,7 @@ import { IconBadge } from '../../ui/IconBadge';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { ShotImage } from './ShotImage';
+import { ShotStatusBadge } from './ShotStatusBadge';
 
 const SYMBOL_SIZE = 48;
 
@@ -60,6 +61,11 @@ export function LastShotButton({ round }: { round: PhotoRound }): ReactElement |
     >
       <View style={styles.thumbnail}>
         <ShotImage shot={shot} />
+        {shot.status === 'failed' && (
+          <View style={styles.badge}>
+            <ShotStatusBadge status="failed" size={28} />
+          </View>
+        )}
       </View>
     </SideButton>
   );
@@ -88,6 +94,7 @@ export function SkipButton({ round, plantId }: SkipButtonProps): ReactElement | 
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', gap: 4, minWidth: 64 },
+  badge: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   thumbnail: {
     width: SYMBOL_SIZE,
     height: SYMBOL_SIZE,

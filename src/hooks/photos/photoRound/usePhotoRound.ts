@@ -48,7 +48,7 @@ export function usePhotoRound(plantIds: string[]): PhotoRound {
   const { shots, addShot } = useShots();
   const shotsByPlantId = new Map(shots.map((shot) => [shot.plantId, shot]));
   const isSinglePlant = plantIds.length === 1;
-  const hasBegun = visitedIds.size > 0 && !isSinglePlant;
+  const hasBegun = visitedIds.size > 0;
   const plants = useMemo(
     () => plantIds.flatMap((id) => plantsById.get(id) ?? []),
     [plantIds, plantsById],
@@ -76,7 +76,10 @@ export function usePhotoRound(plantIds: string[]): PhotoRound {
   function captureShot(plantId: string, takePicture: () => Promise<string>): void {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     dispatch({ type: 'startCapture' });
-    capture.mutate({ plantId, replacedPhotoId: shotsByPlantId.get(plantId)?.photoId, takePicture });
+    const replacedShot = shots.findLast(
+      (shot) => shot.plantId === plantId && shot.status !== 'failed',
+    );
+    capture.mutate({ plantId, replacedPhotoId: replacedShot?.photoId, takePicture });
   }
 
   function skipPlant(plantId: string): void {
@@ -86,7 +89,8 @@ export function usePhotoRound(plantIds: string[]): PhotoRound {
 
   function closeCamera(): void {
     // The overview waits for a capture. A second press leaves, in case the camera never responds.
-    if ((hasBegun || isCapturing) && !isOverviewOpen) dispatch({ type: 'openOverview' });
+    const needsOverview = isCapturing || (hasBegun && !isSinglePlant);
+    if (needsOverview && !isOverviewOpen) dispatch({ type: 'openOverview' });
     else navigation.goBack();
   }
 

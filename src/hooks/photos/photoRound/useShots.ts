@@ -1,18 +1,14 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QUERY_KEYS } from '../../../constants/queryKeys';
-import type { AddPhotosResult } from '../../../utils/commands/photos/addPhotos';
 import { storeShot } from '../../../utils/commands/photos/takeShot';
 import { selectPhotosByIds } from '../../../utils/database/queries/photoQueries';
-import { hasErrorCode } from '../../../utils/domain/errors';
 import type { Shot } from '../../../utils/domain/photos/photo';
-import { usePhotoQueueStore } from '../../stores/usePhotoQueueStore';
-import { useToast } from '../../ui/useToast';
 import { useCommand } from '../../useCommand';
 import { useDatabaseQuery } from '../../useDatabaseQuery';
+import { useFailedShots } from './useFailedShots';
 
-/** A `failed` shot waits in `usePhotoQueueStore` until the user retries or discards it. */
+/** A `failed` shot waits in `usePhotoQueueStore` until the user retries, discards or retakes it. */
 export type ShotStatus = 'storing' | 'stored' | 'failed';
 
 export interface TrackedShot extends Shot {
@@ -26,23 +22,10 @@ interface Shots {
   addShot: (shot: Shot) => void;
 }
 
-function useFailureReport(): (result: AddPhotosResult, shot: Shot) => void {
-  const { t } = useTranslation();
-  const { showWarning } = useToast();
-  const addBatch = usePhotoQueueStore((state) => state.addBatch);
-  return ({ remainingPhotos: photos, unreadableCount, error }, { plantId }) => {
-    if (photos.length > 0) {
-      addBatch({ plantId, photos, lastAttempt: { addedCount: 0, totalCount: 1, error } });
-    }
-    if (unreadableCount > 0) showWarning(t('photos.unreadable', { count: unreadableCount }));
-    if (hasErrorCode(error, 'recordNotFound')) showWarning(t('photoRound.plantDeleted'));
-  };
-}
-
 export function useShots(): Shots {
   const [shots, setShots] = useState<Shot[]>([]);
   const [storingShots, setStoringShots] = useState<Shot[]>([]);
-  const reportFailure = useFailureReport();
+  const { findFailedPhoto, reportFailure, discardFailedShots } = useFailedShots();
   const { mutate } = useCommand(storeShot, {
     writes: 'collection',
     getChangedPlantIds: (_, { plantId }) => [plantId],
@@ -59,12 +42,11 @@ export function useShots(): Shots {
     // The round pauses the queries of all screens.
     { subscribed: true, placeholderData: keepPreviousData, gcTime: 0 },
   );
-  const failedPhotos = usePhotoQueueStore((state) => state.batches).flatMap(({ photos }) => photos);
 
   function trackShot(shot: Shot): TrackedShot | null {
     if (storedIds?.has(shot.photoId)) return { ...shot, status: 'stored' };
     if (storingShots.includes(shot)) return { ...shot, status: 'storing' };
-    const failedPhoto = failedPhotos.find(({ photoId }) => photoId === shot.photoId);
+    const failedPhoto = findFailedPhoto(shot);
     // Each retry renames the queued file.
     return failedPhoto ? { ...shot, uri: failedPhoto.uri, status: 'failed' } : null;
   }
@@ -72,6 +54,7 @@ export function useShots(): Shots {
   return {
     shots: shots.flatMap((shot) => trackShot(shot) ?? []),
     addShot: (shot) => {
+      discardFailedShots(shots.filter(({ plantId }) => plantId === shot.plantId));
       setShots((earlierShots) => [...earlierShots, shot]);
       setStoringShots((earlierShots) => [...earlierShots, shot]);
       mutate(shot);

@@ -56,6 +56,10 @@ export interface PhotoBatch {
   photos: (PickedPhoto & Partial<QueuedPhoto>)[];
 }
 
+export function countPhotos(batches: PhotoBatch[]): number {
+  return batches.reduce((sum, { photos }) => sum + photos.length, 0);
+}
+
 const EXIF_DATE_TAGS = ['DateTimeOriginal', 'DateTimeDigitized', 'DateTime'];
 
 /** EXIF dates look like `2026:07:10 18:30:00`, have no time zone, and can be blank or zero. */
