@@ -12,3 +12,7 @@ it('omits a plant whose shot was queued after the list was saved', async () => {
 
   expect(await loadRemainingPlants(context)).toEqual(['crassula', 'lithops']);
 });
+
+it('returns no plant before the first round', async () => {
+  expect(await loadRemainingPlants(await createTestContext())).toEqual([]);
+});

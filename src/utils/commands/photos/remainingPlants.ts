@@ -17,7 +17,7 @@ export function saveRemainingPlants(
  * after a shot is queued, and not at all on a full disk.
  */
 export async function loadRemainingPlants(context: CommandContext): Promise<string[]> {
-  const storedIds = await context.database.runRead(selectPhotoRoundPlantIds);
+  const storedIds = (await context.database.runRead(selectPhotoRoundPlantIds)) ?? [];
   const queuedIds = new Set((await listQueuedPhotos(context)).map(({ plantId }) => plantId));
   return storedIds.filter((id) => !queuedIds.has(id));
 }
