@@ -12,9 +12,9 @@ import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { collectLineageIds } from '../../../utils/domain/plants/lineage';
 import {
-  filterActivePlants,
   getFullName,
   isActiveStatus,
+  listActivePlantsFirst,
   type Plant,
 } from '../../../utils/domain/plants/plant';
 import type { PlantFormValues } from '../../../utils/domain/plants/plantForm';
@@ -57,10 +57,7 @@ function useDuplicatePlants({ otherPlants, editedPlantId }: PossibleDuplicatesPr
   const duplicates = useNameMatches({ name, variety, fieldNumber })
     .map(({ plant }) => plant)
     .filter(({ id }) => candidateIds.has(id));
-  return [
-    ...filterActivePlants(duplicates),
-    ...duplicates.filter(({ status }) => !isActiveStatus(status)),
-  ];
+  return listActivePlantsFirst(duplicates);
 }
 
 function DuplicatesSheet({

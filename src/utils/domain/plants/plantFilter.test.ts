@@ -1,4 +1,10 @@
-import { listSelectedOptions, toggleStatusOption } from './plantFilter';
+import { createPlantFixture } from '../../../../test/fixtures/recordFixtures';
+import {
+  clearUnusedFilters,
+  EMPTY_FILTER,
+  listSelectedOptions,
+  toggleStatusOption,
+} from './plantFilter';
 
 describe('toggleStatusOption', () => {
   it.each([
@@ -19,5 +25,18 @@ describe('toggleStatusOption', () => {
     const statusFilter = toggledOptions.reduce(toggleStatusOption, []);
 
     expect(listSelectedOptions(statusFilter)).toEqual(expectedOptions);
+  });
+});
+
+describe('clearUnusedFilters', () => {
+  it.each([
+    ['keeps a tag that a plant has in another spelling', 'gift', 'gift'],
+    ['clears a tag that the last plant has lost', 'Swap', null],
+  ])('%s', (_description, tagFilter, expectedFilter) => {
+    const plants = [createPlantFixture({ tags: ['Gift'] })];
+
+    expect(clearUnusedFilters({ ...EMPTY_FILTER, tagFilter }, plants).tagFilter).toBe(
+      expectedFilter,
+    );
   });
 });
