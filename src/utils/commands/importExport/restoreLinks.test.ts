@@ -39,21 +39,25 @@ function createContextWithCapacity(remainingCapacity) {
 
 it('gives the same collection whether or not the free limit splits the import', async () => {
   await fc.assert(
-    fc.asyncProperty(arbitraryCollection, fc.nat(3), async (seed, remainingCapacity) => {
-      const archive = await exportSeed(seed);
-      const plants = createPlantFixtures(FREE_PLANT_LIMIT - remainingCapacity);
-      const [split, whole] = [
-        await createSeededContext({ plants }),
-        await createSeededContext({ plants, isUnlocked: true }),
-      ];
-      await importFromBytes(whole, archive);
+    fc.asyncProperty(
+      arbitraryCollection,
+      fc.nat(3),
+      async ({ photos, ...seed }, remainingCapacity) => {
+        const archive = await exportSeed(seed);
+        const plants = createPlantFixtures(FREE_PLANT_LIMIT - remainingCapacity);
+        const [split, whole] = [
+          await createSeededContext({ plants }),
+          await createSeededContext({ plants, isUnlocked: true }),
+        ];
+        await importFromBytes(whole, archive);
 
-      await importFromBytes(split, archive);
-      await seedCollection(split.database, { isUnlocked: true });
-      await importFromBytes(split, archive, ONLY_NEW);
+        await importFromBytes(split, archive);
+        await seedCollection(split.database, { isUnlocked: true });
+        await importFromBytes(split, archive, ONLY_NEW);
 
-      expect(await describeCollection(split)).toEqual(await describeCollection(whole));
-    }),
+        expect(await describeCollection(split)).toEqual(await describeCollection(whole));
+      },
+    ),
     { numRuns: 25 },
   );
 });

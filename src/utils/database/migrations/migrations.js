@@ -3,7 +3,7 @@
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_follow_ups.sql';
-import m0002 from './0002_seeds_and_wishlist.sql';
+import m0002 from './0002_seeds_tags_and_wishlist.sql';
 
   export default {
     journal,

@@ -26,6 +26,14 @@ function parsePrice(text: string): number | null {
   return AMBIGUOUS_PRICE_PATTERN.test(text) ? null : (parsePriceCell(text)?.priceAmount ?? null);
 }
 
+/** Also reads `1,200`, `1.200` and `40.0`, as a spreadsheet app can write a whole number. */
+function parseCount(text: string): number | null {
+  const amount = parsePriceCell(text);
+  return amount?.currency === null && amount.priceAmount % 100 === 0
+    ? amount.priceAmount / 100
+    : null;
+}
+
 export const TEXT: ArchiveColumn<string> = { createParser: () => (text) => text };
 
 /**
@@ -41,6 +49,8 @@ export const POSSIBLY_EMPTY_TEXT: ArchiveColumn<string> = {
 export const INTEGER: ArchiveColumn<number> = {
   createParser: () => (text) => (INTEGER_PATTERN.test(text) ? Number(text) : null),
 };
+
+export const COUNT: ArchiveColumn<number> = { createParser: () => memoizeCellParser(parseCount) };
 
 export const DECIMAL: ArchiveColumn<number> = {
   createParser: () => (text) =>

@@ -4,9 +4,9 @@ import { seedBatchFieldsSchema } from '../../../domain/validation';
 import { type ArchiveTable, createCellRejecter } from './archiveTable';
 import {
   allowNull,
+  COUNT,
   createReferenceColumn,
   DATE,
-  INTEGER,
   TEXT,
   TIMESTAMP,
   withDefault,
@@ -30,9 +30,9 @@ export const SEED_BATCHES_TABLE: ArchiveTable<SeedBatch> = {
     notes: allowNull(TEXT),
     harvestDate: allowNull(DATE),
     sowingDate: allowNull(DATE),
-    seedCount: allowNull(withSchema(INTEGER, shape.seedCount)),
+    seedCount: allowNull(withSchema(COUNT, shape.seedCount)),
     firstGerminationDate: allowNull(DATE),
-    germinatedCount: allowNull(withSchema(INTEGER, shape.germinatedCount)),
+    germinatedCount: allowNull(withSchema(COUNT, shape.germinatedCount)),
     finishedDate: allowNull(DATE),
     createdAt: TIMESTAMP,
     // `assignSeedBatchIdentities` replaces an empty or repeated value.

@@ -1,4 +1,8 @@
-import { importFromBytes, type ImportOptions } from '../../../../../test/fixtures/archiveFixtures';
+import {
+  importFromBytes,
+  type ImportOptions,
+  readSnapshot,
+} from '../../../../../test/fixtures/archiveFixtures';
 import { createArchive, type ZipContents } from '../../../../../test/fixtures/zipFixtures';
 import { createTestContext } from '../../../../../test/helpers/createTestContext';
 import { createPlantFields } from '../../../domain/plants/plant';
@@ -186,3 +190,17 @@ it('reads a size with a decimal comma', async () => {
 
   expect(careLogs).toMatchObject([{ widthMillimeters: 63.5 }]);
 });
+
+it.each(['1,200', '1.200', '1 200', '1200.0', '１２００'])(
+  'reads the seed count %s',
+  async (text) => {
+    const context = await createTestContext();
+
+    await importFromBytes(
+      context,
+      createArchive({ 'seed_batches.csv': `id;name;seedCount\n1;Aloe;${text}` }),
+    );
+
+    expect((await readSnapshot(context)).seedBatches).toMatchObject([{ seedCount: 1200 }]);
+  },
+);
