@@ -50,6 +50,15 @@ describe('determineOwnership', () => {
   });
 
   it.each([
+    [{ status: 'sold', statusReason: 'Cactus club' }, 'club'],
+    [{ status: 'sold', statusReason: 'Spring fair, stall 14' }, 'stall spring'],
+    [{ status: 'given_away', statusReason: 'Neighbour' }, 'neighbour'],
+    [{ status: 'dead', statusReason: 'Frost', notes: 'Keep free of frost' }, 'frost'],
+  ])('returns detail for the status reason of %j and "%s"', (fields, query) => {
+    expect(checkOwnership(fields, query)).toEqual(['detail', 'otherFields']);
+  });
+
+  it.each([
     [{ accessionNumber: '5' }, 'No. 5'],
     [{ accessionNumber: '005' }, '#5'],
     [{ accessionNumber: 'N-12' }, 'n12'],

@@ -17,6 +17,8 @@ export interface SearchDocument {
   detailText: string;
   /** The `DETAIL_FIELDS` and the `NOTE_FIELDS`. */
   otherText: string;
+  /** The buyer, recipient or cause of death. It describes an event, and so matches as history. */
+  reasonText: string;
 }
 
 interface TextEntry extends SearchDocument {
@@ -47,11 +49,12 @@ export function createSearchDocument(entry: SearchFields): SearchDocument {
     nameText: removeHybridSign(normalizeSearchText(getFullName(entry))),
     detailText,
     otherText: `${detailText}\n${joinFields(NOTE_FIELDS)}`,
+    reasonText: joinFields(['statusReason']),
   };
 }
 
 function classifyMatch(
-  { nameText, detailText, otherText, historyText }: TextEntry,
+  { nameText, detailText, otherText, reasonText, historyText }: TextEntry,
   { phrase, words, genusPrefix }: TextQuery,
 ): keyof TextMatches | null {
   if (nameText.startsWith(phrase)) return 'namePrefix';
@@ -65,10 +68,11 @@ function classifyMatch(
     return 'name';
   }
   if (detailText.includes(phrase)) return 'detailPhrase';
+  if (reasonText.includes(phrase) || historyText.includes(phrase)) return 'historyPhrase';
   if (otherText.includes(phrase)) return 'notePhrase';
-  if (historyText.includes(phrase)) return 'historyPhrase';
   if (!hasGenusPrefix) return null;
   if (remainingWords.every((word) => detailText.includes(word))) return 'detailWords';
+  if (remainingWords.every((word) => reasonText.includes(word))) return 'historyWords';
   const missingWords = remainingWords.filter((word) => !otherText.includes(word));
   if (missingWords.length === 0) return 'noteWords';
   return hasNoteWithTerms(historyText, missingWords) ? 'historyWords' : null;
@@ -86,10 +90,12 @@ export function createTextMatcher(
   documents: SearchDocument[],
   historyTexts: string[],
 ): TextMatcher {
-  const allEntries = documents.map(({ nameText, detailText, otherText }, entryIndex) => {
-    const historyText = historyTexts[entryIndex] ?? '';
-    return { entryIndex, nameText, detailText, otherText, historyText };
-  });
+  const allEntries = documents.map(
+    ({ nameText, detailText, otherText, reasonText }, entryIndex) => {
+      const historyText = historyTexts[entryIndex] ?? '';
+      return { entryIndex, nameText, detailText, otherText, reasonText, historyText };
+    },
+  );
   let previous = { words: [] as string[], entries: allEntries };
 
   /** Typing extends the query, so only the entries that the previous keystroke left are scanned. */
