@@ -31,13 +31,13 @@ export function FigureLink({
   children,
 }: FigureLinkProps): ReactElement {
   const { t } = useTranslation();
-  const openFigure = useOpenFigure(year);
+  const openFigure = useOpenFigure();
   const field = getFigureTitle(figure, t, useFormatters());
   return (
     <Touchable
       aria-label={t('plantDetail.fieldValue', { field, value })}
       disabled={isDisabled}
-      onPress={() => openFigure(figure)}
+      onPress={() => openFigure(figure, year)}
       style={style}
     >
       {children}

@@ -16,7 +16,7 @@ import { HeadlineCard } from './sections/HeadlineCard';
 import { InactivitySection } from './sections/InactivitySection';
 import { MoneySection } from './sections/MoneySection';
 import { PhotoPairSection } from './sections/PhotoPairSection';
-import { SizeSection } from './sections/SizeSection';
+import { SizeSection } from './size/SizeSection';
 import { YearChip } from './YearChip';
 
 /** Each section passes over the whole collection, so it must render only when `insights` changes. */

@@ -50,13 +50,13 @@ export function FloweringSection({
 }: Insights): ReactElement | null {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const openFigure = useOpenFigure(period.year);
+  const openFigure = useOpenFigure();
   if (flowerings.length === 0) return null;
   return (
     <InsightSection
       title={t('insights.flowering')}
       detail={t('plants.count', { count: flowerings.length })}
-      onOpen={() => openFigure({ kind: 'care', type: 'flowering', month: null })}
+      onOpen={() => openFigure({ kind: 'care', type: 'flowering', month: null }, period.year)}
     >
       <TileScroller>
         {flowerings.slice(0, MAX_TILE_COUNT).map(({ plantId, date, fileName }) => {

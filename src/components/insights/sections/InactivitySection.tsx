@@ -24,7 +24,7 @@ export function InactivitySection({
 }: Insights & { activity: Activity }): ReactElement | null {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const openFigure = useOpenFigure(period.year);
+  const openFigure = useOpenFigure();
   const activities = history.activities[activity];
   const rankedPlants = rankByInactivity(plants, activities, period);
   if (rankedPlants.length === 0) return null;
@@ -33,7 +33,7 @@ export function InactivitySection({
     <InsightSection
       title={t(`insights.${activity}.title`)}
       detail={describeReferenceDate(period, t)}
-      onOpen={() => openFigure(figure)}
+      onOpen={() => openFigure(figure, period.year)}
     >
       <RowCard>
         {rankedPlants.slice(0, VISIBLE_PLANT_COUNT).map((plant) => (

@@ -46,7 +46,7 @@ function Total({ total, year }: { total: MoneyTotal; year: number | null }): Rea
 
 export function MoneySection({ plants, period }: Insights): ReactElement | null {
   const { t } = useTranslation();
-  const openFigure = useOpenFigure(period.year);
+  const openFigure = useOpenFigure();
   const columns = MONEY_KINDS.map((kind) => ({
     kind,
     totals: calculateTotals(plants, kind, period),
@@ -73,7 +73,7 @@ export function MoneySection({ plants, period }: Insights): ReactElement | null 
             key={kind}
             label={t(`insights.figures.${kind}`)}
             value={t('plants.count', { count })}
-            onPress={() => openFigure({ kind })}
+            onPress={() => openFigure({ kind }, period.year)}
           />
         ))}
       </RowCard>

@@ -23,6 +23,10 @@ export function getFirstDate(month: CalendarMonth): CalendarDate {
   return `${month}-01`;
 }
 
+export function getYearOfMonth(month: CalendarMonth): number {
+  return getDateParts(getFirstDate(month)).year;
+}
+
 export function addCalendarMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
   return getMonthOfDate(fromLocalDate(addMonths(toLocalDate(getFirstDate(month)), monthCount)));
 }

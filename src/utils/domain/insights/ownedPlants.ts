@@ -1,7 +1,12 @@
 import { memoizeByText } from '../../common/memoizeByText';
 import { sumByKey } from '../../common/sumByKey';
 import { type CalendarDate, fromLocalDate } from '../calendar/calendarDate';
-import { addCalendarMonths, type CalendarMonth, getMonthOfDate } from '../calendar/calendarMonth';
+import {
+  addCalendarMonths,
+  type CalendarMonth,
+  getMonthOfDate,
+  getYearOfMonth,
+} from '../calendar/calendarMonth';
 import { isActiveStatus, type Plant } from '../plants/plant';
 import type { Period } from './period';
 
@@ -65,4 +70,13 @@ export function calculateSizeHistory(
     history.push([month, plantCount]);
   }
   return history;
+}
+
+/** Returns the plant count of the last month that `sizeHistory` has of each year. */
+export function listYearEndSizes(
+  sizeHistory: [CalendarMonth, number][],
+): [year: number, plantCount: number][] {
+  return [
+    ...new Map(sizeHistory.map(([month, plantCount]) => [getYearOfMonth(month), plantCount])),
+  ];
 }
