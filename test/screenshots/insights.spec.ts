@@ -1,4 +1,9 @@
+import { injectQueryFault } from '../helpers/injectQueryFault';
+import { captureQueryStates } from './captureQueryStates';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
+
+const LONG_NAME = 'Austrocylindropuntia subulata subsp. exaltata f. monstruosa cristata variegata';
+const LONG_CAUSE = 'Root rot after three weeks of rain through the broken greenhouse window';
 
 /** Captures Insights from its top to its end, one screen at a time. */
 async function capturePages({ page, scrollBy, captureScreen }: ScreenDriver, name: string) {
@@ -73,4 +78,34 @@ defineScreenshots('insights of three plants without photos', async (driver) => {
   await pressButton(t('common.back'));
   await pressButton(t('insights.title'));
   await capturePages(driver, 'insights-three-plants');
+});
+
+defineScreenshots('insights with long text', async (driver) => {
+  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  await openApp('scenario=demo', '/plant/demo-1');
+  await pressButton(t('plantForm.editTitle'));
+  await findByRole('textbox', t('fields.name')).fill(LONG_NAME);
+  await findByRole('textbox', t('fields.price')).fill('999999999');
+  await pressButton(t('common.save'));
+  await pressButton(new RegExp(`^${t('fields.status')}`));
+  await findByRole('radio', t('status.dead')).click();
+  await findByRole('textbox', t('fields.statusReason')).fill(LONG_CAUSE);
+  await pressButton(t('common.save'));
+  await pressButton(t('common.back'));
+  await pressButton(t('insights.title'));
+  await choosePeriod(driver, t('insights.allTime'));
+  await capturePages(driver, 'insights-long-text');
+  await pressFigure(driver, LONG_CAUSE);
+  await captureScreen('insights-figure-long-text');
+});
+
+defineScreenshots('insights with unreadable logs', async (driver) => {
+  const { page, t, openApp, pressButton, findByRole } = driver;
+  await openApp();
+  await pressButton(t('insights.title'));
+  await choosePeriod(driver, t('insights.allTime'));
+  await findByRole('heading', t('insights.size.title')).waitFor();
+  await page.evaluate(injectQueryFault, { state: 'query-error' });
+  await pressFigure(driver, t('careType.watering'));
+  await captureQueryStates(driver, 'insights-figure');
 });

@@ -1,4 +1,6 @@
 import { deleteBrowserFiles } from '../helpers/deleteBrowserFiles';
+import { injectQueryFault } from '../helpers/injectQueryFault';
+import { captureQueryStates } from './captureQueryStates';
 import { defineScreenshots } from './screenshotTest';
 
 const PLANT_PATH = '/plant/demo-3';
@@ -70,3 +72,16 @@ defineScreenshots(
     await captureScreen('share-files-missing');
   },
 );
+
+defineScreenshots('unreadable photo records', async (driver) => {
+  const { page, t, openApp, pressButton, findByRole } = driver;
+  const pairButton = findByRole('button', new RegExp(`^${t('compare.title')}`));
+  await openApp();
+  await pressButton(t('insights.title'));
+  await pressButton(new RegExp(`^${t('insights.period')}`));
+  await findByRole('radio', t('insights.allTime')).click();
+  await findByRole('heading', t('insights.size.title')).waitFor();
+  await page.evaluate(injectQueryFault, { state: 'query-error' });
+  await pairButton.click();
+  await captureQueryStates(driver, 'compare');
+});

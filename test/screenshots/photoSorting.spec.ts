@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
+import { suspendImageDecoding } from '../helpers/suspendImageDecoding';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
 const IMAGE_DIRECTORY = path.dirname(JPEG_PATHS[0]);
@@ -85,4 +86,14 @@ defineScreenshots('photo sorting failures', async (driver) => {
   await page.getByRole('checkbox').first().click();
   await pressButton(/^Aeonium/);
   await captureScreen('sort-photos-storage-full');
+});
+
+defineScreenshots('saving sorted photos', async (driver) => {
+  const { page, t, pressButton, captureScreen } = driver;
+  await openSorting(driver);
+  await choosePhotos(driver, t('photoSorting.choose'), 2);
+  await page.evaluate(suspendImageDecoding);
+  for (const photo of await page.getByRole('checkbox').all()) await photo.click();
+  await pressButton(/^Aeonium/);
+  await captureScreen('sort-photos-saving');
 });

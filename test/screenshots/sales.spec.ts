@@ -1,3 +1,4 @@
+import { suspendImageDecoding } from '../helpers/suspendImageDecoding';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
 async function openActionsForAll({ t, pressButton }: ScreenDriver) {
@@ -18,14 +19,20 @@ defineScreenshots('a sale', async ({ t, openApp, pressButton, findByRole, captur
   await captureScreen('sale-form');
   await pressButton(t('common.save'));
   await captureScreen('sale-plant');
+  await pressButton(t('common.back'));
+  await findByRole('searchbox', t('common.search')).fill('Club sale');
+  await captureScreen('search-buyer');
 });
 
 defineScreenshots('selling and sharing a selection', async (driver) => {
-  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const { page, t, openApp, pressButton, findByRole, captureScreen } = driver;
   await openApp();
   await openActionsForAll(driver);
   await pressButton(t('shareList.title'));
   await captureScreen('share-list');
+  await page.evaluate(suspendImageDecoding);
+  await pressButton(t('labels.share'));
+  await captureScreen('share-list-progress');
   await pressButton(t('common.back'));
   await pressButton(t('common.more'));
   await pressButton(t('bulk.status'));

@@ -1,3 +1,5 @@
+import { injectQueryFault } from '../helpers/injectQueryFault';
+import { captureQueryStates } from './captureQueryStates';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
 const CROSS_PATTERN = /Lola.*×.*Pachyphytum/;
@@ -62,7 +64,7 @@ defineScreenshots('seed batch', async (driver) => {
 });
 
 defineScreenshots('seed batch stages', async (driver) => {
-  const { t, pressButton, captureScreen } = driver;
+  const { t, pressButton, findByRole, captureScreen } = driver;
   await openSeeds(driver);
   await pressButton(/^Agave utahensis/);
   await captureScreen('seed-batch-stored');
@@ -72,6 +74,13 @@ defineScreenshots('seed batch stages', async (driver) => {
   await captureScreen('seed-batch-sown');
   await pressButton(t('seeds.finish'));
   await captureScreen('seed-batch-finished');
+  await pressButton(t('common.back'));
+  await pressScrolledButton(driver, CROSS_PATTERN);
+  await pressButton(t('seeds.potUp'));
+  await findByRole('textbox', t('plantForm.quantity')).fill('1');
+  await findByRole('textbox', t('fields.name')).fill('Parodia magnifica');
+  await pressButton(t('common.save'));
+  await captureScreen('pot-up-wish');
 });
 
 defineScreenshots('seed batch form', async (driver) => {
@@ -107,22 +116,10 @@ defineScreenshots('no seed batches', async (driver) => {
 });
 
 defineScreenshots('unreadable seed batches', async (driver) => {
-  const { page, t, findByRole, pressButton, captureScreen } = driver;
-  // The preview's database runs in a worker, which receives each statement as a message.
-  await page.addInitScript(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      if (message.data?.source?.includes('from "seed_batches"'))
-        throw new Error('Injected read failure');
-      postMessage.call(this, message);
-    };
-  });
+  const sqlFragment = 'from "seed_batches"';
+  await driver.page.addInitScript(injectQueryFault, { state: 'query-error', sqlFragment });
   await openSeeds(driver, 'scenario=empty');
-  await findByRole('button', t('common.retry')).waitFor();
-  await captureScreen('seeds-query-error');
-  await page.evaluate(() => (Worker.prototype.postMessage = () => undefined));
-  await pressButton(t('common.retry'));
-  await captureScreen('seeds-loading');
+  await captureQueryStates(driver, 'seeds');
 });
 
 defineScreenshots('many seed batches', async (driver) => {

@@ -1,3 +1,5 @@
+import { injectQueryFault } from '../helpers/injectQueryFault';
+import { captureQueryStates } from './captureQueryStates';
 import { defineScreenshots } from './screenshotTest';
 
 const LONG_NOTE =
@@ -55,4 +57,12 @@ defineScreenshots('long wishlist', async (driver) => {
   await captureScreen('wishlist-large');
   await findByRole('searchbox', t('common.search')).fill('Welwitschia');
   await captureScreen('wishlist-no-results');
+});
+
+defineScreenshots('unreadable wishlist', async (driver) => {
+  const sqlFragment = 'from "wishlist_items"';
+  await driver.page.addInitScript(injectQueryFault, { state: 'query-error', sqlFragment });
+  await driver.openApp('scenario=empty');
+  await driver.pressButton(driver.t('wishlist.title'));
+  await captureQueryStates(driver, 'wishlist');
 });

@@ -1,0 +1,4 @@
+/** Runs in the page. Every later photo operation stays pending, and so keeps its progress visible. */
+export function suspendImageDecoding() {
+  window.createImageBitmap = () => new Promise(() => undefined);
+}
