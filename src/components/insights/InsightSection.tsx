@@ -40,7 +40,6 @@ export function InsightSection({
 }
 
 const styles = StyleSheet.create({
-  // The padding keeps a header of two lines clear of the content.
-  link: { flexDirection: 'row', alignItems: 'center', paddingBottom: 4 },
+  link: { flexDirection: 'row', alignItems: 'center' },
   header: { flex: 1 },
 });

@@ -61,7 +61,7 @@ export function SortingPanel({ sorting }: { sorting: PhotoSorting }): ReactEleme
             <SelectionActions sorting={sorting} />
           </View>
           <SearchField
-            placeholder={isCompact ? t('common.search') : t('plantPicker.placeholder')}
+            placeholder={t('plantPicker.placeholder')}
             value={searchText}
             onChangeText={setSearchText}
           />

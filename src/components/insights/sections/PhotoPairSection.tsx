@@ -47,7 +47,6 @@ export function PhotoPairSection({
           ))}
         </Touchable>
         <PlantLinkRow
-          isCompact
           plant={plant}
           details={describeTimeSpan(olderPhoto.takenAt, newerPhoto.takenAt, t)}
         />

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
-import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { CancelButton } from '../../ui/CancelButton';
 import { SearchField } from '../../ui/form/SearchField';
 
 /** `accessory` is beside the field while the search is closed. */
 export function SearchBar({ accessory }: { accessory: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const isCompactLayout = useIsCompactLayout();
   const searchText = useSearchStore((state) => state.searchText);
   const isSearching = searchText !== null;
 
@@ -23,7 +21,7 @@ export function SearchBar({ accessory }: { accessory: ReactNode }): ReactElement
     <View style={styles.bar}>
       <View style={styles.searchField}>
         <SearchField
-          placeholder={isCompactLayout ? t('common.search') : t('plants.searchPlaceholder')}
+          placeholder={t('plants.searchPlaceholder')}
           value={searchText ?? ''}
           isActive={isSearching}
           onChangeText={setSearchText}

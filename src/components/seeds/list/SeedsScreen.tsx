@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { SEED_STAGES } from '../../../constants/seeds';
 import { SCREEN_MARGIN } from '../../../constants/theme';
 import { useSeedBatchesQuery } from '../../../hooks/seeds/useSeedBatches';
-import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import type { SeedStage } from '../../../utils/domain/seeds/germination';
 import { hasParent, type SeedBatchSummary } from '../../../utils/domain/seeds/seedBatch';
 import { createBatchSearch, groupBatchesByStage } from '../../../utils/domain/seeds/seedBatchList';
@@ -48,7 +47,6 @@ function StageChips({ selectedStage, onChange }: StageChipsProps): ReactElement 
 
 function FilteredBatches({ batches }: { batches: SeedBatchSummary[] }): ReactElement {
   const { t } = useTranslation();
-  const isCompactLayout = useIsCompactLayout();
   const [query, setQuery] = useState('');
   const [selectedStage, setSelectedStage] = useState<SeedStage | null>(null);
   const searchBatches = useMemo(() => createBatchSearch(batches), [batches]);
@@ -71,7 +69,7 @@ function FilteredBatches({ batches }: { batches: SeedBatchSummary[] }): ReactEle
       {(hasFilter || batches.length >= MIN_FILTERED_BATCH_COUNT) && (
         <View style={styles.filters}>
           <SearchField
-            placeholder={t(isCompactLayout ? 'common.search' : 'seeds.searchPlaceholder')}
+            placeholder={t('seeds.searchPlaceholder')}
             value={query}
             onChangeText={setQuery}
           />

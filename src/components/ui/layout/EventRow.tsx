@@ -20,7 +20,7 @@ export interface EventRowContentProps {
   tone: Tone;
   iconColor?: ColorName;
   title: string;
-  /** Shown beside the title. */
+  /** Shown at the end of the row or, in a compact layout, beside the title. */
   date?: string;
   description: string | null;
 }
@@ -33,17 +33,18 @@ export function EventRowContent({
   ...badgeProps
 }: EventRowContentProps): ReactElement {
   const isCompactLayout = useIsCompactLayout();
+  const dateText = date !== undefined && (
+    <Text variant="callout" color="textSecondary">
+      {date}
+    </Text>
+  );
   return (
     <>
       <IconBadge {...badgeProps} size={isCompactLayout ? 32 : 44} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="button">{title}</Text>
-          {date !== undefined && (
-            <Text variant="callout" color="textSecondary">
-              {date}
-            </Text>
-          )}
+          {isCompactLayout && dateText}
         </View>
         {description !== null && (
           <Text variant="callout" color="textSecondary" numberOfLines={4}>
@@ -51,6 +52,7 @@ export function EventRowContent({
           </Text>
         )}
       </View>
+      {!isCompactLayout && dateText}
     </>
   );
 }

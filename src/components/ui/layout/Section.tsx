@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: 8,
     flexShrink: 1,
+    // Gives several lines the space that `minHeight` leaves around one.
+    paddingVertical: 8,
   },
   section: { gap: 6 },
   label: { marginLeft: 2 },
