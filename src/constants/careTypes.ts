@@ -28,7 +28,7 @@ export const CARE_TYPE_ICONS = {
   flowering: 'flower-outline',
   measurement: 'ruler',
   pollination: 'bee-flower',
-  propagation: 'sprout-outline',
+  propagation: 'source-branch',
 } as const;
 
 /** The theme tone for text and backgrounds that name a care type. */

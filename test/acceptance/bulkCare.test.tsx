@@ -48,7 +48,7 @@ const BULK_ACTIONS = [
     expectedRows: [[10], [10], [null]],
   },
   {
-    action: 'Log care',
+    action: 'Add log',
     async completeAction() {
       await chooseOption('Repotting');
       await pressButton('Save');
@@ -155,7 +155,7 @@ describe('plants that an action skips', () => {
     await renderApp({ plants: deadPlants });
     await selectPlantRows('Plant 1', 'Plant 2');
     await pressButton('More actions');
-    await pressButton('Log care');
+    await pressButton('Add log');
 
     await pressButton('Save');
 

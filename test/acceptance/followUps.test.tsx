@@ -73,7 +73,7 @@ describe('the log form', () => {
     const { services } = await renderApp({ plants });
     await selectPlantRows('Agave', 'Aloe');
     await pressButton('More actions');
-    await pressButton('Log care');
+    await pressButton('Add log');
     await chooseOption('Pesticide');
     await chooseOption('7 days');
     await pressButton('Save');

@@ -130,7 +130,7 @@ describe('searching the logs', () => {
     await enterText('Search', 'lithops');
     await selectPlantRows('Lithops julii');
     await pressButton('More actions');
-    await pressButton('Log care');
+    await pressButton('Add log');
     await chooseOption('Pesticide');
     await enterText('Note', 'Mealybugs again');
     await pressButton('Save');

@@ -51,7 +51,7 @@ defineScreenshots('import', async ({ page, t, openApp, openTab, pressButton, cap
   await pressButton(t('archive.import.start'));
   await page.getByText(t('archive.result.title')).waitFor();
   await captureScreen('import-result');
-  await pressButton(t('archive.result.viewPlants'));
+  await pressButton(t('plants.view'));
   await openTab(t('settings.title'));
 
   await chooseArchive(page, t('archive.settings.importArchive'), createLongArchive());
@@ -110,7 +110,7 @@ defineScreenshots(
     await openApp('scenario=empty');
     await chooseArchive(page, t('archive.importButton'), readArchiveFixture('format-1.zip'));
     await pressButton(t('archive.import.start'));
-    await pressButton(t('archive.result.viewPlants'));
+    await pressButton(t('plants.view'));
     await openTab(t('settings.title'));
     // Deletes one photo file and overwrites another, in the preview's IndexedDB store.
     await page.evaluate(async () => {
@@ -142,7 +142,7 @@ defineScreenshots('import of seed batches and wishes', async (driver) => {
   await pressButton(t('archive.import.start'));
   await page.getByText(t('archive.result.missingLinksTitle', { count: 1 })).waitFor();
   await captureScreen('import-result-missing-links');
-  await pressButton(t('archive.result.viewPlants'));
+  await pressButton(t('plants.view'));
   await openTab(t('settings.title'));
 
   await chooseArchive(page, t('archive.settings.importArchive'), createCrossArchive('Gasteria'));

@@ -23,7 +23,7 @@ defineScreenshots('compare', async ({ page, t, openApp, openTab, pressButton, ca
   await openTab(t('compare.views.play'));
   await pressButton(t('photos.newer'));
   await captureScreen('compare-play');
-  await pressButton(t('shareImage.title'));
+  await pressButton(t('common.share'));
   await captureScreen('share-comparison');
   await openTab(t('shareImage.formats.story'));
   await captureScreen('share-story');
@@ -52,7 +52,7 @@ defineScreenshots('viewer', async ({ page, t, openApp, pressButton, captureScree
   await pressButton(t('photos.cover'));
   await pressButton(t('photos.older'));
   await captureScreen('photo-viewer-long-text', { overlongText });
-  await pressButton(t('shareImage.title'));
+  await pressButton(t('common.share'));
   await captureScreen('share-photo-long-name');
 });
 
@@ -68,7 +68,7 @@ defineScreenshots(
     await pressButton(t('common.close'));
     await pressButton(t('compare.title'));
     await captureScreen('compare-files-missing');
-    await pressButton(t('shareImage.title'));
+    await pressButton(t('common.share'));
     await captureScreen('share-files-missing');
   },
 );

@@ -5,9 +5,9 @@ defineScreenshots(
   async ({ t, openApp, pressButton, findByRole, scrollBy, captureScreen }) => {
     await openApp();
     await captureScreen('list');
-    await pressButton(t('sort.current', { key: t('sort.keys.name') }));
+    await pressButton(t('sort.current', { key: t('fields.name') }));
     await captureScreen('list-sort');
-    await findByRole('radio', t('sort.keys.priceAmount')).click();
+    await findByRole('radio', t('fields.price')).click();
     await captureScreen('list-by-price');
     await scrollBy(-2000);
     await pressButton(t('watering.waterAll'));

@@ -36,7 +36,7 @@ defineScreenshots('spreadsheet import from CSV', async (driver) => {
   await pressButton(/Gattung/);
   await captureScreen('spreadsheet-field');
   await findByRole('radio', t('spreadsheet.fields.genus')).click();
-  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('common.preview'));
   await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
   await captureScreen('spreadsheet-preview');
   await pressButton(t('spreadsheet.encoding.change'));
@@ -58,12 +58,12 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
   await pressButton(new RegExp(`^${t('spreadsheet.headerRow.label')}`));
   await captureScreen('spreadsheet-header-row');
   await findByRole('radio', /Acc\. no\./).click();
-  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('common.preview'));
   await pressButton(t('spreadsheet.preview.import', { count: 7 }));
   await findByRole('heading', t('archive.result.title')).waitFor();
   await captureScreen('spreadsheet-result');
 
-  await pressButton(t('archive.result.viewPlants'));
+  await pressButton(t('plants.view'));
   await openTab(t('settings.title'));
   const names = [
     'Rebutia heliosa',
@@ -84,7 +84,7 @@ defineScreenshots('spreadsheet import from a workbook', async (driver) => {
       'Aztekium ritteri,,Wishlist',
     ]),
   );
-  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('common.preview'));
   await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
   await captureScreen('spreadsheet-preview-notices');
   await scrollBy(2000);
@@ -99,7 +99,7 @@ defineScreenshots('spreadsheet import of tags, sales and wishes', async (driver)
     t('archive.importButton'),
     createCsvFile(['Wishlist', 'Aztekium ritteri', 'Aloe polyphylla']),
   );
-  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('common.preview'));
   await findByRole('heading', t('spreadsheet.preview.wishesFound', { count: 2 })).waitFor();
   await captureScreen('spreadsheet-preview-wishes');
   await pressButton(t('archive.import.start'));
@@ -120,7 +120,7 @@ defineScreenshots('spreadsheet import of tags, sales and wishes', async (driver)
       'Copiapoa cinerea,,,Wishlist',
     ]),
   );
-  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('common.preview'));
   await findByRole('heading', t('spreadsheet.preview.firstPlants')).waitFor();
   await captureScreen('spreadsheet-preview-sales');
 });

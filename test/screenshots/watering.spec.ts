@@ -29,7 +29,7 @@ defineScreenshots('watering by genus', async (driver) => {
   await (
     await fileChooser
   ).setFiles({ name: 'plants.csv', mimeType: 'text/csv', buffer: Buffer.from(CSV) });
-  await pressButton(t('spreadsheet.mapping.showPreview'));
+  await pressButton(t('common.preview'));
   await pressButton(t('spreadsheet.preview.import', { count: 6 }));
   await captureScreen('watering-genus-offer');
   await pressButton(t('genusWatering.title'));

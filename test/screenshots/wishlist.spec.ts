@@ -19,7 +19,7 @@ defineScreenshots('wishlist', async ({ t, openApp, pressButton, findByRole, capt
   await pressButton(t('common.save'));
   await captureScreen('wish-repeated');
   await findByRole('textbox', t('fields.name')).fill('Agave titanota');
-  await findByRole('textbox', t('wishlist.note')).fill(LONG_NOTE);
+  await findByRole('textbox', t('common.note')).fill(LONG_NOTE);
   await pressButton(t('common.save'));
   await pressButton(t('common.back'));
 

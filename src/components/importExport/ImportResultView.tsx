@@ -78,7 +78,7 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
         {addedCounts.plants === 0 && addedCounts.wishlistItems > 0 ? (
           <Button label={t('archive.result.viewWishlist')} onPress={openWishlist} />
         ) : (
-          <Button label={t('archive.result.viewPlants')} onPress={openPlantList} />
+          <Button label={t('plants.view')} onPress={openPlantList} />
         )}
       </ScreenFooter>
     </>

@@ -23,9 +23,9 @@ export function LowSpaceNotice({
   });
   return (
     <Notice
-      icon="alert-outline"
+      icon="alert-circle-outline"
       tone="warning"
-      title={t('archive.lowSpace.title')}
+      title={t('errors.storageFull')}
       message={message}
     />
   );

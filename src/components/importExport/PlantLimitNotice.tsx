@@ -46,11 +46,11 @@ export function PlantLimitNotice({
     >
       <Button
         variant="text"
-        label={t('archive.plantLimit.restore')}
+        label={t('purchase.restore')}
         isBusy={isRestoring}
         onPress={() => startStoreRequest('restore')}
       />
-      <Button variant="text" label={t('archive.plantLimit.upgrade')} onPress={openUpgradeSheet} />
+      <Button variant="text" label={t('purchase.plan.upgrade')} onPress={openUpgradeSheet} />
     </Notice>
   );
 }

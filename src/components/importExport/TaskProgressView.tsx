@@ -35,7 +35,7 @@ export function TaskProgressView({
             <View style={styles.progress}>
               <ProgressBar label={title} progressFraction={progressFraction} />
               <Text variant="label" color="textSecondary" align="center" aria-hidden>
-                {t('archive.progress.percent', { percent: Math.round(progressFraction * 100) })}
+                {t('common.percentage', { percentage: Math.round(progressFraction * 100) })}
               </Text>
             </View>
           )}

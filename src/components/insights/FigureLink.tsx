@@ -35,7 +35,7 @@ export function FigureLink({
   const field = getFigureTitle(figure, t, useFormatters());
   return (
     <Touchable
-      aria-label={t('plantDetail.fieldValue', { field, value })}
+      aria-label={t('common.fieldValue', { field, value })}
       disabled={isDisabled}
       onPress={() => openFigure(figure, year)}
       style={style}

@@ -1,9 +1,10 @@
+import { EmptySubsetScreen } from '../shared/EmptySubsetScreen';
+import { PlantSubsetHeader } from '../plants/list/PlantSubsetHeader';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useFigurePlants } from '../../hooks/insights/useInsights';
-import { setSelection } from '../../hooks/stores/useSelectionStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   describeFigurePlant,
@@ -14,16 +15,10 @@ import {
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
 import { PlantSubsetScreen } from '../plants/list/PlantSubsetScreen';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/feedback/EmptyState';
-import { QueryFallback } from '../ui/feedback/QueryStates';
-import { IconButton } from '../ui/IconButton';
-import { Screen, ScreenContent } from '../ui/layout/Screen';
-import { ScreenHeader } from '../ui/layout/ScreenHeader';
 import { Text } from '../ui/Text';
 
 /** The plants behind one figure of Insights, below its definition. */
-export function FigureScreen({ navigation, route }: RootScreenProps<'Figure'>): ReactElement {
+export function FigureScreen({ route }: RootScreenProps<'Figure'>): ReactElement {
   const { figure, year } = route.params;
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -32,26 +27,7 @@ export function FigureScreen({ navigation, route }: RootScreenProps<'Figure'>): 
 
   if (!data || data.plants.length === 0) {
     return (
-      <Screen>
-        <ScreenHeader title={title} subtitle={describeYear(year, t)} />
-        <ScreenContent>
-          {data ? (
-            <EmptyState
-              growthForm="trailing"
-              title={t('locations.emptyTitle')}
-              message={t('insights.emptyMessage')}
-            >
-              <Button
-                variant="tinted"
-                label={t('common.done')}
-                onPress={() => navigation.goBack()}
-              />
-            </EmptyState>
-          ) : (
-            <QueryFallback query={query} />
-          )}
-        </ScreenContent>
-      </Screen>
+      <EmptySubsetScreen title={title} subtitle={describeYear(year, t)} heading={t('locations.emptyTitle')} message={t('insights.emptyMessage')} query={query} />
     );
   }
 
@@ -60,19 +36,12 @@ export function FigureScreen({ navigation, route }: RootScreenProps<'Figure'>): 
     <PlantSubsetScreen
       plants={plants}
       header={
-        <ScreenHeader
+        <PlantSubsetHeader
           title={title}
           subtitle={joinDetails([
             describeYear(year, t),
             t('plants.count', { count: plants.length }),
           ])}
-          trailing={
-            <IconButton
-              icon="checkbox-multiple-marked-circle-outline"
-              label={t('selection.start')}
-              onPress={() => setSelection([])}
-            />
-          }
         />
       }
       listHeader={

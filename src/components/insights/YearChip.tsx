@@ -25,7 +25,7 @@ export function YearChip({ insights, year, onChange }: YearChipProps): ReactElem
       <Chip
         hasMenu
         label={label}
-        accessibilityLabel={t('plantDetail.fieldValue', { field, value: label })}
+        accessibilityLabel={t('common.fieldValue', { field, value: label })}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -49,7 +49,7 @@ export function LabelsScreen({ route }: RootScreenProps<'Labels'>): ReactElement
           />
         )}
         <SheetFormatFields />
-        <Section label={t('labels.preview')}>
+        <Section label={t('common.preview')}>
           <Card style={styles.previews}>
             {plants.slice(0, PREVIEW_LABEL_COUNT).map((plant) => (
               <LabelPreview key={plant.id} plant={plant} labelSize={sheetFormat.labelSize} />

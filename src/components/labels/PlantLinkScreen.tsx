@@ -32,7 +32,7 @@ export function PlantLinkScreen({ navigation, route }: RootScreenProps<'PlantLin
           message={t('labels.unknownMessage')}
         >
           <Button
-            label={t('labels.viewPlants')}
+            label={t('plants.view')}
             onPress={() => navigation.popTo('Tabs', PLANT_LIST_PARAMS)}
           />
         </EmptyState>

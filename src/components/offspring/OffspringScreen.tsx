@@ -1,3 +1,5 @@
+import { EmptySubsetScreen } from '../shared/EmptySubsetScreen';
+import { PlantSubsetHeader } from '../plants/list/PlantSubsetHeader';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,28 +8,23 @@ import { usePlantsWithIds } from '../../hooks/plants/usePlants';
 import type { RootScreenProps } from '../navigation/routes';
 import { PlantSubsetScreen } from '../plants/list/PlantSubsetScreen';
 import { PlantName } from '../shared/PlantName';
-import { EmptyState } from '../ui/feedback/EmptyState';
-import { ScreenHeader } from '../ui/layout/ScreenHeader';
 
 /** The plants of a seed batch, or all offspring of one plant. */
 export function OffspringScreen({ route }: RootScreenProps<'Offspring'>): ReactElement {
   const { title, source, plantIds } = route.params;
   const { t } = useTranslation();
   const plants = usePlantsWithIds(plantIds);
+
+  if (plants.length === 0) {
+ return <EmptySubsetScreen title={title} heading={t('locations.emptyTitle')} message={t('lineage.allDeleted')} />;
+}
   return (
     <PlantSubsetScreen
       plants={plants}
-      header={<ScreenHeader title={title} subtitle={t('plants.count', { count: plants.length })} />}
+      header={<PlantSubsetHeader title={title} subtitle={t('plants.count', { count: plants.length })} />}
       listHeader={
         <View style={styles.listHeader}>
           <PlantName plant={source} variant="title" role="heading" numberOfLines={0} />
-          {plants.length === 0 && (
-            <EmptyState
-              growthForm="seedling"
-              title={t('locations.emptyTitle')}
-              message={t('lineage.allDeleted')}
-            />
-          )}
         </View>
       }
     />

@@ -28,7 +28,7 @@ export function SelectionActions({ sorting }: { sorting: PhotoSorting }): ReactE
       {openDialog === 'menu' && (
         <MenuSheet
           title={t('selection.count', { count: selectedPhotos.length })}
-          actions={[
+          actionGroups={[[
             {
               icon: 'arrow-expand',
               label: t('photoSorting.enlarge'),
@@ -49,7 +49,7 @@ export function SelectionActions({ sorting }: { sorting: PhotoSorting }): ReactE
               label: t('selection.deselectAll'),
               onPress: () => dispatch({ type: 'deselected' }),
             },
-          ]}
+          ]]}
           onClose={() => setOpenDialog(null)}
         />
       )}

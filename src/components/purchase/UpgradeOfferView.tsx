@@ -14,7 +14,7 @@ import { UpgradeHeader } from './UpgradeHeader';
 
 const BENEFITS = [
   { name: 'unlimited', icon: 'infinity' },
-  { name: 'oneTime', icon: 'tag-outline' },
+  { name: 'oneTime', icon: 'credit-card-check-outline' },
   { name: 'offline', icon: 'shield-check-outline' },
 ] as const;
 

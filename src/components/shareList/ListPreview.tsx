@@ -14,7 +14,7 @@ const PREVIEW_PLANT_COUNT = 4;
 export function ListPreview({ plants }: { plants: Plant[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Section label={t('labels.preview')}>
+    <Section label={t('common.preview')}>
       <RowCard>
         {plants.slice(0, PREVIEW_PLANT_COUNT).map((plant) => (
           <PlantSummary key={plant.id} plant={plant} details={describePlantNumbers(plant, t)} />

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,22 +11,28 @@ import { ScreenHeader } from '../ui/layout/ScreenHeader';
 
 interface EmptySubsetScreenProps {
   title: string;
+  subtitle?: string;
   heading: string;
   message: string;
+  /** Defaults to the query of all plants. */
+  query?: Pick<UseQueryResult, 'data' | 'isError' | 'refetch'>;
 }
 
 /** Shown while the plants are loading or failed to load, and when there is none to list. */
 export function EmptySubsetScreen({
   title,
+  subtitle,
   heading,
   message,
+  query: subsetQuery,
 }: EmptySubsetScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = usePlantsQuery();
+  const plantsQuery = usePlantsQuery();
+  const query = subsetQuery ?? plantsQuery;
   return (
     <Screen>
-      <ScreenHeader title={title} />
+      <ScreenHeader title={title} subtitle={subtitle} />
       <ScreenContent>
         {query.data ? (
           <EmptyState growthForm="trailing" title={heading} message={message}>

@@ -22,7 +22,7 @@ export function TagChips({ plant }: { plant: Plant }): ReactElement {
           isMultiline
           icon="tag-outline"
           label={tag}
-          accessibilityLabel={t('plantDetail.fieldValue', { field: t('tags.tag'), value: tag })}
+          accessibilityLabel={t('common.fieldValue', { field: t('tags.tag'), value: tag })}
           onPress={() => navigation.navigate('EditTags', { plantIds: [plant.id] })}
         />
       )}

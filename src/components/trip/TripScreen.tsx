@@ -58,8 +58,8 @@ export function TripScreen({ navigation }: RootScreenProps<'Trip'>): ReactElemen
         trailing={
           hasTrip && (
             <IconButton
-              icon="delete-outline"
-              label={t('trip.discard')}
+              icon="trash-can-outline"
+              label={t('trip.delete')}
               onPress={() => void deleteTrip()}
             />
           )

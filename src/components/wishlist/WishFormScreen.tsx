@@ -49,7 +49,7 @@ export function WishFormScreen({ navigation, route }: RootScreenProps<'WishForm'
         <TextField
           multiline
           name="note"
-          label={t('wishlist.note')}
+          label={t('common.note')}
           placeholder={t('wishlist.notePlaceholder')}
         />
         {wish && (

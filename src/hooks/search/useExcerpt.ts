@@ -22,7 +22,7 @@ export function useExcerpt(plant: Plant): LabelledExcerpt | null {
     if (origin === 'statusReason' && plant.status === 'sold') return t('fields.buyer');
     if (typeof origin === 'string') return t(`fields.${origin}`);
     const { source, date } = origin;
-    const sourceName = source === 'photo' ? t('search.photo') : t(`careType.${source}`);
+    const sourceName = source === 'photo' ? t('plantDetail.photo') : t(`careType.${source}`);
     return joinDetails([sourceName, formatDate(date)]);
   }
 

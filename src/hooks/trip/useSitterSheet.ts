@@ -69,9 +69,9 @@ export function useDeleteTrip(onDeleted?: () => void): () => Promise<void> {
   });
   return async () => {
     const confirmation = {
-      title: t('trip.discardTitle'),
-      message: t('trip.discardMessage'),
-      confirmLabel: t('trip.discard'),
+      title: t('trip.deleteTitle'),
+      message: t('trip.deleteMessage'),
+      confirmLabel: t('trip.delete'),
     };
     if (!hasSheet || (await requestConfirmation(confirmation))) mutate();
   };

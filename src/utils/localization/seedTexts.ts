@@ -31,7 +31,7 @@ export function describeBatchCounts(batch: SeedBatchSummary, t: TFunction): stri
 export function describeGerminationRate(batch: SeedBatchFields, t: TFunction): string | null {
   const percentage = calculateGerminationPercentage(batch);
   if (percentage === null) return null;
-  return t('seeds.germinationRate', { rate: t('seeds.percentage', { percentage }) });
+  return t('seeds.germinationRate', { rate: t('common.percentage', { percentage }) });
 }
 
 /** The days to the first seedling or, while a sown batch has none, the days until `today`. */

@@ -64,7 +64,7 @@ export function CareLogFormScreen({
         <TextField
           multiline
           name="note"
-          label={t('careLog.note')}
+          label={t('common.note')}
           placeholder={t('common.optional')}
         />
         {!careLog &&

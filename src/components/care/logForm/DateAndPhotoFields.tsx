@@ -54,7 +54,7 @@ function RedateSwitch({
   return (
     <RowCard>
       <SwitchRow
-        icon="calendar-sync-outline"
+        icon="calendar-edit"
         label={t('careLog.photo.useLogDate', { count: photoDates.length })}
         description={t('careLog.photo.otherDates', {
           dates: dateTexts.join(t('common.listSeparator')),

@@ -81,7 +81,7 @@ export function ExportReadyView({ archive }: { archive: ExportedArchive }): Reac
         )}
         <Button
           variant="text"
-          label={t('archive.export.share')}
+          label={t('common.share')}
           isDisabled={isSharing || saveToDirectory.isPending}
           onPress={() => shareArchive(archive)}
         />

@@ -1,3 +1,4 @@
+import { COLUMN_LABEL_KEYS } from '../../../constants/spreadsheet/columnLabels';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,11 +30,11 @@ export function getColumnTitle({ header, letters }: Column, t: TFunction): strin
 export function ColumnRow({ column, field, onPress }: ColumnRowProps): ReactElement {
   const { t } = useTranslation();
   const title = getColumnTitle(column, t);
-  const fieldLabel = t(`spreadsheet.fields.${field}`);
+  const fieldLabel = t(COLUMN_LABEL_KEYS[field]);
   const samples = summarizeCells(column.samples);
   return (
     <Touchable
-      aria-label={t('spreadsheet.mapping.columnLabel', { column: title, field: fieldLabel })}
+      aria-label={t('common.fieldValue', { field: title, value: fieldLabel })}
       accessibilityHint={samples}
       onPress={onPress}
       style={styles.row}

@@ -1,3 +1,4 @@
+import { COLUMN_LABEL_KEYS } from '../../../constants/spreadsheet/columnLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -38,7 +39,7 @@ export function FieldSheet({ column, field, onSelect, onClose }: FieldSheetProps
           label={t(`spreadsheet.fieldGroups.${group}`)}
           options={COLUMN_FIELD_GROUPS[group].map((value) => ({
             value,
-            label: t(`spreadsheet.fields.${value}`),
+            label: t(COLUMN_LABEL_KEYS[value]),
           }))}
           value={field}
           onChange={onSelect}

@@ -92,7 +92,7 @@ export function MappingStep({
           </Text>
         )}
         <Button
-          label={t('spreadsheet.mapping.showPreview')}
+          label={t('common.preview')}
           isDisabled={!hasNameColumn}
           onPress={onContinue}
         />

@@ -41,7 +41,7 @@ function PreviewTitle({ plan }: { plan: ImportPlan }): ReactElement {
   if (plantCount + wishCount === 0) {
     return (
       <StepTitle
-        title={t('spreadsheet.preview.emptyTitle')}
+        title={t('plants.noResultsTitle')}
         message={t('spreadsheet.preview.emptyMessage')}
       />
     );

@@ -22,7 +22,7 @@ function SheetOption({ sheet, onPress }: { sheet: Sheet; onPress: () => void }):
   const headerIndex = findHeaderIndex(sheet);
   return (
     <ListRow
-      icon="table"
+      icon="table-large"
       label={sheet.name ?? ''}
       value={t('spreadsheet.sheets.rowCount', { count: getDataRows(sheet, headerIndex).length })}
       description={summarizeCells(sheet.rows[headerIndex ?? 0]?.cells ?? [])}

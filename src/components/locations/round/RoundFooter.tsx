@@ -36,7 +36,7 @@ function UndoRow({ steps, round }: RoundFooterProps): ReactElement | null {
   return (
     <View style={styles.row}>
       <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.label}>
-        {t('plantDetail.fieldValue', {
+        {t('common.fieldValue', {
           field: formatLocation(step.location),
           value: describeStepResult(result, t),
         })}

@@ -24,7 +24,7 @@ export function OpacityControl(): ReactElement {
         label={t('photoRound.opacity')}
         value={overlayPercentage}
         maxValue={100}
-        valueText={t('photoRound.percentage', { value: overlayPercentage })}
+        valueText={t('common.percentage', { percentage: overlayPercentage })}
         accessibilityStep={10}
         onChange={(value) => useCameraOptionsStore.setState({ overlayPercentage: value })}
         style={styles.slider}

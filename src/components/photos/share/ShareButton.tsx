@@ -10,7 +10,7 @@ export function ShareButton(params: RootStackParams['SharePhotos']): ReactElemen
   return (
     <IconButton
       icon="export-variant"
-      label={t('shareImage.title')}
+      label={t('common.share')}
       onPress={() => navigation.navigate('SharePhotos', params)}
     />
   );

@@ -130,7 +130,7 @@ export function SharePhotosScreen({ route }: RootScreenProps<'SharePhotos'>): Re
     <PhotoScreenLoader plantId={plantId} photoIds={photoIds} minimumPhotoCount={photoIds.length}>
       {(plant, photos) => (
         <>
-          <ScreenHeader title={t('shareImage.title')} leading={<BackButton icon="close" />} />
+          <ScreenHeader title={t('common.share')} leading={<BackButton icon="close" />} />
           <ShareEditor plant={plant} photos={photos.toReversed()} />
         </>
       )}

@@ -22,7 +22,7 @@ function useFieldEdit(plant: Plant, field: string): (edit: PlantEdit, value: str
   return (edit, value) =>
     mutate(
       { plantIds: [plant.id], edit },
-      { onSuccess: (record) => offerUndo(t('plantDetail.fieldValue', { field, value }), record) },
+      { onSuccess: (record) => offerUndo(t('common.fieldValue', { field, value }), record) },
     );
 }
 
@@ -50,7 +50,7 @@ export function StatusChip({ plant }: { plant: Plant }): ReactElement {
         hasMenu
         tone={STATUS_TONES[plant.status]}
         label={value}
-        accessibilityLabel={t('plantDetail.fieldValue', { field, value })}
+        accessibilityLabel={t('common.fieldValue', { field, value })}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
@@ -129,7 +129,7 @@ export function LocationChip({ plant }: { plant: Plant }): ReactElement {
       <Chip
         icon="map-marker-outline"
         label={value}
-        accessibilityLabel={t('plantDetail.fieldValue', { field, value })}
+        accessibilityLabel={t('common.fieldValue', { field, value })}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

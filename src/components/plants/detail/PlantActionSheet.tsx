@@ -1,3 +1,4 @@
+import { CARE_TYPE_ICONS } from '../../../constants/careTypes';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,10 +29,10 @@ export function PlantActionSheet({
   };
   return (
     <MenuSheet
-      actions={[
+      actionGroups={[[
         ...(isActiveStatus(plant.status) ? [snoozeAction] : []),
         {
-          icon: 'source-branch',
+          icon: CARE_TYPE_ICONS.propagation,
           label: t('lineage.propagate'),
           onPress: () => openNewPlantForm({ parentPlantId: plant.id }),
         },
@@ -45,13 +46,13 @@ export function PlantActionSheet({
           label: t('labels.printOne'),
           onPress: () => navigation.navigate('Labels', { plantIds: [plant.id] }),
         },
-        {
+        ],[{
           icon: 'trash-can-outline',
           tone: 'danger',
           label: t('plantDeletion.action'),
           onPress: () => void deletePlant(plant, () => navigation.goBack()),
         },
-      ]}
+      ]]}
       onClose={onClose}
     />
   );

@@ -7,12 +7,20 @@ import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { OptionSheet } from '../../ui/sheet/OptionSheet';
 
+const LABEL_KEYS = {
+  name: 'fields.name',
+  nextWateringDate: 'fields.nextWatering',
+  purchaseDate: 'fields.purchaseDate',
+  priceAmount: 'fields.price',
+  createdAt: 'sort.keys.createdAt',
+} as const;
+
 export function SortButton(): ReactElement {
   const { t } = useTranslation();
   const { sortKey, sortAsc } = useSettings();
   const updateSettings = useUpdateSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const keyLabel = t(`sort.keys.${sortKey}`);
+  const keyLabel = t(LABEL_KEYS[sortKey]);
   return (
     <>
       <Button
@@ -36,7 +44,7 @@ export function SortButton(): ReactElement {
               onChange={(isAscending) => updateSettings.mutate({ sortAsc: isAscending })}
             />
           }
-          options={PLANT_SORT_KEYS.map((key) => ({ value: key, label: t(`sort.keys.${key}`) }))}
+          options={PLANT_SORT_KEYS.map((key) => ({ value: key, label: t(LABEL_KEYS[key]) }))}
           value={sortKey}
           onChange={(key) => updateSettings.mutate({ sortKey: key })}
           onClose={() => setIsSheetOpen(false)}

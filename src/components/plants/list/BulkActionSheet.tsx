@@ -32,6 +32,17 @@ export function BulkActionSheet({
     label: t('locations.moveBack'),
     onPress: onMoveBack,
   };
+  const remindersOnAction: MenuAction = {
+    icon: 'bell-outline',
+    label: t('bulk.remindersOn'),
+    description: permission === 'denied' ? t('reminders.denied') : undefined,
+    onPress: () => void setReminders(plantIds, true),
+  };
+  const remindersOffAction: MenuAction = {
+    icon: 'bell-off-outline',
+    label: t('bulk.remindersOff'),
+    onPress: () => void setReminders(plantIds, false),
+  };
 
   function createEditAction(kind: BulkEditKind, icon: IconName): MenuAction {
     return {
@@ -44,10 +55,10 @@ export function BulkActionSheet({
   return (
     <MenuSheet
       title={t('plants.count', { count: plantIds.length })}
-      actions={[
+      actionGroups={[[
         {
-          icon: 'notebook-edit-outline',
-          label: t('bulk.logCare'),
+          icon: 'plus',
+          label: t('careLog.add'),
           onPress: () => navigation.navigate('CareLogForm', { plantIds }),
         },
         { icon: 'alarm-snooze', label: t('snooze.title'), onPress: onSnooze },
@@ -56,26 +67,18 @@ export function BulkActionSheet({
           label: t('photoRound.title'),
           onPress: () => navigation.navigate('PhotoRound', { plantIds }),
         },
-        createEditAction('location', 'map-marker-outline'),
+],[createEditAction('location', 'map-marker-outline'),
         ...(plants.some(canMoveBack) ? [moveBackAction] : []),
         {
           icon: 'tag-outline',
           label: t('fields.tags'),
           onPress: () => navigation.navigate('EditTags', { plantIds }),
         },
-        createEditAction('status', 'sprout-outline'),
+        createEditAction('status', 'list-status'),
         createEditAction('intervals', 'calendar-sync-outline'),
-        {
-          icon: 'bell-outline',
-          label: t('bulk.remindersOn'),
-          description: permission === 'denied' ? t('reminders.denied') : undefined,
-          onPress: () => void setReminders(plantIds, true),
-        },
-        {
-          icon: 'bell-off-outline',
-          label: t('bulk.remindersOff'),
-          onPress: () => void setReminders(plantIds, false),
-        },
+        ...(plants.some(({ reminderEnabled }) => !reminderEnabled) ? [remindersOnAction] : []),
+...(plants.some(({ reminderEnabled }) => reminderEnabled) ? [remindersOffAction] : []),
+],[
         {
           icon: 'qrcode',
           label: t('labels.title'),
@@ -86,7 +89,7 @@ export function BulkActionSheet({
           label: t('shareList.title'),
           onPress: () => navigation.navigate('ShareList', { plantIds }),
         },
-      ]}
+]]}
       onClose={onClose}
     />
   );

@@ -1,4 +1,5 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -92,7 +93,7 @@ function WishSearchResults({ searchText }: { searchText: string }): ReactElement
 /** The search field appears once there is a wish to find. */
 export function EmptyCollection(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const links = useCollectionLinks();
   const isFocused = useIsFocused();
   const openNewPlantForm = useOpenNewPlantForm();
   const hasWishes = useWishes().length > 0;
@@ -104,16 +105,8 @@ export function EmptyCollection(): ReactElement {
   return (
     <>
       <TabHeader title={t('plants.title')}>
-        <IconButton
-          icon="sprout-outline"
-          label={t('seeds.title')}
-          onPress={() => navigation.navigate('Seeds')}
-        />
-        <IconButton
-          icon="heart-outline"
-          label={t('wishlist.title')}
-          onPress={() => navigation.navigate('Wishlist')}
-        />
+        <IconButton {...links.seeds} />
+        <IconButton {...links.wishlist} />
         <IconButton
           variant="filled"
           icon="plus"

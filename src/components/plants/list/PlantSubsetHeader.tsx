@@ -8,7 +8,7 @@ import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
 interface PlantSubsetHeaderProps {
   title: string;
   subtitle: string;
-  /** Listed in the menu after the action that starts multi-select. */
+  /** Listed in a menu after the action that starts multi-select, which otherwise is a button. */
   actions?: MenuAction[];
 }
 
@@ -19,26 +19,24 @@ export function PlantSubsetHeader({
 }: PlantSubsetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const selectAction: MenuAction = {
+  const selectAction = {
     icon: 'checkbox-multiple-marked-circle-outline',
     label: t('selection.start'),
     onPress: () => setSelection([]),
-  };
+  } as const;
   return (
     <>
       <ScreenHeader
         title={title}
         subtitle={subtitle}
-        trailing={
-          <IconButton
+        trailing={actions.length === 0 ? <IconButton {...selectAction} /> : <IconButton
             icon="dots-horizontal"
             label={t('common.more')}
             onPress={() => setIsMenuOpen(true)}
-          />
-        }
+          />}
       />
       {isMenuOpen && (
-        <MenuSheet actions={[selectAction, ...actions]} onClose={() => setIsMenuOpen(false)} />
+        <MenuSheet actionGroups={[[selectAction, ...actions]]} onClose={() => setIsMenuOpen(false)} />
       )}
     </>
   );

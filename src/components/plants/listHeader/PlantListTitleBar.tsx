@@ -1,30 +1,21 @@
+import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
-import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
-import { useOpenSeeds } from '../../../hooks/seeds/useOpenSeeds';
 import { setSelection } from '../../../hooks/stores/useSelectionStore';
 import { useHasTags } from '../../../hooks/tags/useTags';
 import { IconButton } from '../../ui/IconButton';
 import { TabHeader } from '../../ui/layout/ScreenHeader';
-import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
+import { MenuSheet } from '../../ui/sheet/MenuSheet';
 
 export function PlantListTitleBar(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openInsights = useOpenInsights();
-  const openLocations = useOpenLocations();
-  const openSeeds = useOpenSeeds();
+  const links = useCollectionLinks();
   const openNewPlantForm = useOpenNewPlantForm();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasTags = useHasTags();
-  const tagsAction: MenuAction = {
-    icon: 'tag-outline',
-    label: t('fields.tags'),
-    onPress: () => navigation.navigate('Tags'),
-  };
   return (
     <TabHeader title={t('plants.title')}>
       <IconButton
@@ -35,20 +26,13 @@ export function PlantListTitleBar(): ReactElement {
       <IconButton variant="filled" icon="plus" label={t('plants.new')} onPress={openNewPlantForm} />
       {isMenuOpen && (
         <MenuSheet
-          actions={[
+          actionGroups={[[
             {
               icon: 'checkbox-multiple-marked-circle-outline',
               label: t('selection.start'),
               onPress: () => setSelection([]),
             },
-            { icon: 'map-marker-outline', label: t('locations.title'), onPress: openLocations },
-            {
-              icon: 'heart-outline',
-              label: t('wishlist.title'),
-              onPress: () => navigation.navigate('Wishlist'),
-            },
-            ...(hasTags ? [tagsAction] : []),
-            {
+                        {
               icon: 'camera-outline',
               label: t('photoRound.title'),
               onPress: () => navigation.navigate('PhotoRoundScope'),
@@ -63,9 +47,7 @@ export function PlantListTitleBar(): ReactElement {
               label: t('trip.title'),
               onPress: () => navigation.navigate('Trip'),
             },
-            { icon: 'sprout-outline', label: t('seeds.title'), onPress: openSeeds },
-            { icon: 'chart-donut', label: t('insights.title'), onPress: openInsights },
-          ]}
+            ],[links.locations, ...(hasTags ? [links.tags] : []), links.seeds, links.wishlist, links.insights]]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../../constants/theme';
-import { useOpenInsights } from '../../../hooks/insights/useOpenInsights';
-import { useOpenLocations } from '../../../hooks/locations/useOpenLocations';
 import { usePlants } from '../../../hooks/plants/usePlants';
-import { useOpenSeeds } from '../../../hooks/seeds/useOpenSeeds';
 import { useSeedBatches } from '../../../hooks/seeds/useSeedBatches';
 import { useTheme } from '../../../hooks/ui/useTheme';
 import { useWishes } from '../../../hooks/wishlist/useWishes';
@@ -74,42 +71,20 @@ function countLivingGenera(plants: Plant[]): number {
 
 /** Returns the shortcuts to the screens that have content, except Insights. */
 function useContentShortcuts(): ShortcutProps[] {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openLocations = useOpenLocations();
-  const openSeeds = useOpenSeeds();
+  const links = useCollectionLinks();
   const shortcuts: ShortcutProps[] = [];
   if (usePlants().some(({ location, status }) => location && isActiveStatus(status))) {
-    shortcuts.push({
-      icon: 'map-marker-outline',
-      tone: 'water',
-      label: t('locations.title'),
-      onPress: openLocations,
-    });
+    shortcuts.push({ ...links.locations, tone: 'water' });
   }
-  if (useSeedBatches().length > 0) {
-    shortcuts.push({
-      icon: 'sprout-outline',
-      tone: 'primary',
-      label: t('seeds.title'),
-      onPress: openSeeds,
-    });
-  }
-  if (useWishes().length > 0) {
-    shortcuts.push({
-      icon: 'heart-outline',
-      tone: 'flower',
-      label: t('wishlist.title'),
-      onPress: () => navigation.navigate('Wishlist'),
-    });
-  }
+  if (useSeedBatches().length > 0) shortcuts.push({ ...links.seeds, tone: 'primary' });
+  if (useWishes().length > 0) shortcuts.push({ ...links.wishlist, tone: 'flower' });
   return shortcuts;
 }
 
 /** Links to the screens beside the three tabs. The shortcuts share the width, and wrap. */
 export function ShortcutRow(): ReactElement {
   const { t } = useTranslation();
-  const openInsights = useOpenInsights();
+  const links = useCollectionLinks();
   const plants = usePlants();
   const contentShortcuts = useContentShortcuts();
   // Only a shortcut that has the row to itself has room for a summary.
@@ -119,11 +94,9 @@ export function ShortcutRow(): ReactElement {
     [hasSummary, plants],
   );
   const shortcuts = contentShortcuts.concat({
-    icon: 'chart-donut',
+    ...links.insights,
     tone: 'warning',
-    label: t('insights.title'),
     summary: genusCount > 0 ? t('plants.genusCount', { count: genusCount }) : undefined,
-    onPress: openInsights,
   });
   const Control = shortcuts.length < MIN_TILE_COUNT ? Shortcut : ShortcutTile;
   return (

@@ -29,7 +29,7 @@ const STATUS_APPEARANCES: Record<OwnershipStatus, StatusAppearance> = {
   ownedBefore: { icon: 'history', tone: 'neutral', showsName: true },
   partialName: { icon: 'text-search', tone: 'neutral', showsName: false },
   detail: { icon: 'text-search', tone: 'neutral', showsName: false },
-  notOwned: { icon: 'sprout-outline', tone: 'neutral', showsName: false },
+  notOwned: { icon: 'magnify-close', tone: 'neutral', showsName: false },
 };
 
 function CollectionNotice({ ownershipStatus, bestMatch }: OwnershipResult): ReactElement {

@@ -34,7 +34,7 @@ function CountFigure({ count, label, color, variant }: CountFigureProps): ReactE
   return (
     <View
       accessible
-      aria-label={t('plantDetail.fieldValue', { field: label, value })}
+      aria-label={t('common.fieldValue', { field: label, value })}
       style={isStacked ? styles.stackedFigure : styles.figure}
     >
       <Text variant={variant} color={count ? color : 'textSecondary'}>

@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
+import { View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../../constants/theme';
 import type { IconName } from '../Icon';
@@ -16,28 +18,39 @@ export interface MenuAction {
 
 interface MenuSheetProps {
   title?: string;
-  actions: MenuAction[];
+  /** A hairline separates the groups. */
+  actionGroups: MenuAction[][];
   /** Called before the chosen action as well as on dismissal. */
   onClose: () => void;
 }
 
-export function MenuSheet({ title, actions, onClose }: MenuSheetProps): ReactElement {
+export function MenuSheet({ title, actionGroups, onClose }: MenuSheetProps): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   return (
     <Sheet title={title ?? t('common.more')} onClose={onClose}>
       <SheetRows>
-        {actions.map(({ onPress, ...row }) => (
-          <ListRow
-            key={row.label}
-            {...row}
-            accessory={null}
-            onPress={() => {
-              onClose();
-              onPress();
-            }}
-          />
+        {actionGroups.map((actions, groupIndex) => (
+          <Fragment key={groupIndex}>
+            {groupIndex > 0 && <View style={styles.divider} />}
+            {actions.map(({ onPress, ...row }) => (
+              <ListRow
+                key={row.label}
+                {...row}
+                accessory={null}
+                onPress={() => {
+                  onClose();
+                  onPress();
+                }}
+              />
+            ))}
+          </Fragment>
         ))}
       </SheetRows>
     </Sheet>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  divider: { height: 1, marginHorizontal: 14, marginVertical: 4, backgroundColor: colors.border },
+}));

@@ -1,3 +1,6 @@
+import { createI18n } from '../../../localization/createI18n';
+import { mapValues } from '../../../common/mapValues';
+import { COLUMN_LABEL_KEYS } from '../../../../constants/spreadsheet/columnLabels';
 import { importLines } from '../../../../../test/fixtures/spreadsheetFixtures';
 import { TRANSLATIONS } from '../../../../constants/locales/resources';
 import { proposeMapping } from './proposeMapping';
@@ -30,20 +33,22 @@ function mapLabels(labelsByKey: Record<string, string>) {
   return { fields: proposeMapping({ name: null, rows }).fields, expectedFields };
 }
 
-describe.each(Object.entries(TRANSLATIONS))('the labels of %s', (_language, translation) => {
+describe.each(Object.entries(TRANSLATIONS))('the labels of %s', (language, translation) => {
+  const { t } = createI18n(language);
+
   it('are headers for the fields of the plant form', () => {
     const { fields, expectedFields } = mapLabels({ ...translation.fields, ...translation.season });
     expect(fields).toEqual(expectedFields);
   });
 
   it('are headers for the fields of the mapping screen', () => {
-    const { name, unmapped, ignored, ...labels } = translation.spreadsheet.fields;
+    const { name, unmapped, ignored, ...labels } = mapValues(COLUMN_LABEL_KEYS, (key) => t(key));
     const { fields, expectedFields } = mapLabels(labels);
     expect(fields).toEqual(expectedFields);
   });
 
   it('include a header for the name', () => {
-    const { fields } = mapLabels({ unmapped: 'Pot', name: translation.spreadsheet.fields.name });
+    const { fields } = mapLabels({ unmapped: 'Pot', name: translation.fields.name });
     expect(fields).toEqual(['unmapped', 'name']);
   });
 
