@@ -67,7 +67,7 @@ it('shows the previous month after a swipe to the right', async () => {
   await openCalendar();
 
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: 120 }]),
+    fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX: 120 }]),
   );
 
   await waitForMarkedDays(['30 June 2027, Fertilized']);
@@ -78,7 +78,7 @@ it('keeps the selected day after a short drag', async () => {
   await pressButton(/^2 July 2027/);
 
   await act(async () =>
-    fireGestureHandler(getByGestureTestId('month-swipe'), [{ translationX: 30 }]),
+    fireGestureHandler(getByGestureTestId('page-swipe'), [{ translationX: 30 }]),
   );
 
   expect(screen.getByRole('button', { name: /^2 July 2027/ })).toBeSelected();

@@ -1,11 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { JPEG_PATHS } from '../fixtures/photoFixtures';
+import { addTimestamp, JPEG_PATHS } from '../fixtures/photoFixtures';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
-/** Inserts a JPEG comment with a timestamp, which the preview's picker takes for the EXIF date. */
 function createDatedPhoto(exifDate: string) {
-  const header = Buffer.from(`\xff\xd8\xff\xfe\x00\x15${exifDate} 10:00:00`, 'latin1');
-  const buffer = Buffer.concat([header, readFileSync(JPEG_PATHS[0]).subarray(2)]);
+  const buffer = addTimestamp(readFileSync(JPEG_PATHS[0]), `${exifDate} 10:00:00`);
   return { name: 'flower.jpg', mimeType: 'image/jpeg', buffer };
 }
 

@@ -1,22 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { JPEG_PATHS } from '../fixtures/photoFixtures';
+import { addTimestamp, JPEG_PATHS } from '../fixtures/photoFixtures';
 import { suspendImageDecoding } from '../helpers/suspendImageDecoding';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
 const IMAGE_DIRECTORY = path.dirname(JPEG_PATHS[0]);
-const COMMENT_MARKER = [0xff, 0xfe];
-
-/** The preview's picker finds a timestamp anywhere in the header, so a JPEG comment can hold it. */
-function addTimestamp(jpeg: Buffer, timestamp: string) {
-  const segmentHeader = Buffer.from([...COMMENT_MARKER, 0, timestamp.length + 2]);
-  return Buffer.concat([
-    jpeg.subarray(0, 2),
-    segmentHeader,
-    Buffer.from(timestamp),
-    jpeg.subarray(2),
-  ]);
-}
 
 /** The last file has no date. */
 function createLibraryFiles(fileCount: number) {

@@ -1,3 +1,4 @@
+import { DeleteButton } from '../ui/form/DeleteButton';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -88,10 +89,7 @@ export function FollowUpSheet({ group, showsPlants, onClose }: FollowUpSheetProp
         label={t('followUps.move')}
         onPress={() => setIsPickerOpen(true)}
       />
-      <Button
-        variant="tinted"
-        tone="danger"
-        icon="trash-can-outline"
+      <DeleteButton
         label={t('followUps.delete')}
         onPress={deleteGroup}
       />

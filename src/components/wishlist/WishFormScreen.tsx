@@ -1,3 +1,4 @@
+import { DeleteButton } from '../ui/form/DeleteButton';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -9,7 +10,6 @@ import { createWishFormSchema } from '../../utils/domain/wishlist/wishForm';
 import type { RootScreenProps } from '../navigation/routes';
 import { ActiveFieldSuggestions } from '../plants/form/ActiveFieldSuggestions';
 import { NameField } from '../shared/PlantTextFields';
-import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
 
@@ -53,10 +53,7 @@ export function WishFormScreen({ navigation, route }: RootScreenProps<'WishForm'
           placeholder={t('wishlist.notePlaceholder')}
         />
         {wish && (
-          <Button
-            variant="tinted"
-            tone="danger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('wishlist.remove')}
             isBusy={removeWish.isPending}
             onPress={() => removeWish.mutate(wish.id, { onSuccess: closeForm })}

@@ -1,33 +1,14 @@
+import { usePageSwipe } from '../../../hooks/ui/usePageSwipe';
+import { SlidingPage } from '../../ui/layout/SlidingPage';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { MOTION_DURATION_MS } from '../../../constants/theme';
-import { useMonthSwipe } from '../../../hooks/calendar/useMonthSwipe';
 import {
   addCalendarMonths,
   type CalendarMonth,
   getMonthIndex,
 } from '../../../utils/domain/calendar/calendarMonth';
-
-interface PageProps {
-  monthIndex: number;
-  position: SharedValue<number>;
-  pageWidth: number;
-  isCurrent: boolean;
-  children: ReactNode;
-}
-
-function Page({ monthIndex, position, pageWidth, isCurrent, children }: PageProps): ReactElement {
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (monthIndex - position.get()) * pageWidth }],
-  }));
-  return (
-    <Animated.View aria-hidden={!isCurrent} style={[!isCurrent && styles.adjacentPage, slideStyle]}>
-      {children}
-    </Animated.View>
-  );
-}
 
 /** Adds the adjacent months after the slide, so they delay neither opening the screen nor a tap. */
 function usePageMonths(month: CalendarMonth): CalendarMonth[] {
@@ -51,22 +32,24 @@ interface MonthPagerProps {
 /** Shows `month`, with the adjacent months ready on either side for a swipe. */
 export function MonthPager({ month, renderMonth, onMonthChange }: MonthPagerProps): ReactElement {
   const pageWidth = useWindowDimensions().width;
-  const { position, gesture } = useMonthSwipe(month, pageWidth, onMonthChange);
+  const index = getMonthIndex(month);
+  const { position, gesture } = usePageSwipe({
+ index, pageWidth, onChange: (newIndex) => onMonthChange(addCalendarMonths(month, newIndex - index)) });
   const pageMonths = usePageMonths(month);
 
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.pager}>
         {pageMonths.map((pageMonth) => (
-          <Page
+          <SlidingPage
             key={pageMonth}
-            monthIndex={getMonthIndex(pageMonth)}
+            index={getMonthIndex(pageMonth)}
             position={position}
             pageWidth={pageWidth}
-            isCurrent={pageMonth === month}
+            isCurrent={pageMonth === month} style={pageMonth !== month && styles.adjacentPage}
           >
             {renderMonth(pageMonth)}
-          </Page>
+          </SlidingPage>
         ))}
       </View>
     </GestureDetector>

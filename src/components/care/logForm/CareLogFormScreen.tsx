@@ -1,3 +1,4 @@
+import { DeleteButton } from '../../ui/form/DeleteButton';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { isActiveStatus } from '../../../utils/domain/plants/plant';
 import { FollowUpFields } from '../../followUps/FollowUpFields';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantNameOrCount } from '../../shared/PlantNameOrCount';
-import { Button } from '../../ui/Button';
 import { ChipGroup } from '../../ui/form/ChipGroup';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
@@ -76,10 +76,7 @@ export function CareLogFormScreen({
             </>
           )}
         {careLog && (
-          <Button
-            variant="tinted"
-            tone="danger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('careLog.delete')}
             onPress={() => void confirmDeletion(careLog.id)}
           />

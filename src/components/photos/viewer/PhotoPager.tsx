@@ -1,36 +1,17 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { usePageSwipe } from '../../../hooks/ui/usePageSwipe';
+import { SlidingPage } from '../../ui/layout/SlidingPage';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import type { ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../constants/theme';
-import { usePageSwipe } from '../../../hooks/photos/usePageSwipe';
 import type { Size } from '../../../utils/common/geometry';
 import type { Photo } from '../../../utils/domain/photos/photo';
 import { IconButton } from '../../ui/IconButton';
 import { DOUBLE_TAP_SCALE, ZoomablePhoto } from './ZoomablePhoto';
 
 const PAGE_GAP = 16;
-
-interface PageProps {
-  index: number;
-  isCurrent: boolean;
-  position: SharedValue<number>;
-  pageWidth: number;
-  children: ReactNode;
-}
-
-function Page({ index, isCurrent, position, pageWidth, children }: PageProps): ReactElement {
-  const offsetStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (index - position.get()) * pageWidth }],
-  }));
-  return (
-    <Animated.View aria-hidden={!isCurrent} style={[styles.page, offsetStyle]}>
-      {children}
-    </Animated.View>
-  );
-}
 
 interface PhotoPagerProps {
   /** A new order needs a new `key`, or the pager slides to the photo's new index. */
@@ -71,12 +52,12 @@ export function PhotoPager({ photos, index, size, onChange }: PhotoPagerProps): 
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.pages}>
           {photos.slice(firstMountedIndex, index + 2).map((photo, offset) => (
-            <Page
+            <SlidingPage
               key={photo.id}
               index={firstMountedIndex + offset}
               isCurrent={photo === photos[index]}
               position={position}
-              pageWidth={pageWidth}
+              pageWidth={pageWidth} style={styles.page}
             >
               <ZoomablePhoto
                 ref={photo === photos[index] ? zoomRef : undefined}
@@ -85,7 +66,7 @@ export function PhotoPager({ photos, index, size, onChange }: PhotoPagerProps): 
                 isZoomed={isZoomed}
                 onZoomChange={setIsZoomed}
               />
-            </Page>
+            </SlidingPage>
           ))}
         </View>
       </GestureDetector>

@@ -1,3 +1,4 @@
+import { DeleteButton } from '../../ui/form/DeleteButton';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,6 @@ import { getFullName } from '../../../utils/domain/plants/plant';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PottingFields, PropagationFields } from '../../offspring/OriginFields';
 import { SellerField } from '../../shared/PlantTextFields';
-import { Button } from '../../ui/Button';
 import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -143,10 +143,7 @@ function PlantForm({
         )}
         <OptionalFieldsCard plant={plant} otherPlants={otherPlants} />
         {plant && (
-          <Button
-            variant="tinted"
-            tone="danger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('plantDeletion.action')}
             onPress={() => void deletePlant(plant, closeFormAndDetail)}
           />

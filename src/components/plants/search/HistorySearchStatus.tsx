@@ -1,23 +1,20 @@
+import { QueryErrorNotice } from '../../ui/feedback/QueryErrorNotice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useHistoryIndex } from '../../../hooks/search/useHistoryIndex';
 import { useTheme } from '../../../hooks/ui/useTheme';
-import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/feedback/Notice';
 import { SPINNER_DELAY_MS } from '../../ui/feedback/QueryStates';
 import { LiveText } from '../../ui/LiveText';
 
 /** Appears when the results lack the log notes and captions, because reading them failed. */
 export function HistorySearchFailure(): ReactElement | null {
   const { t } = useTranslation();
-  const { isError, refetch } = useHistoryIndex({ shouldLoad: false });
-  if (!isError) return null;
+  const query = useHistoryIndex({ shouldLoad: false });
+  if (!query.isError) return null;
   return (
-    <Notice icon="alert-circle-outline" tone="danger" title={t('search.historyFailed')}>
-      <Button variant="text" label={t('common.retry')} onPress={() => void refetch()} />
-    </Notice>
+    <QueryErrorNotice query={query} title={t('search.historyFailed')} />
   );
 }
 

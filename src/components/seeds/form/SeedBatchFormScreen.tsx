@@ -1,3 +1,4 @@
+import { DeleteButton } from '../../ui/form/DeleteButton';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -17,7 +18,6 @@ import {
 import type { RootScreenProps, RootStackParams } from '../../navigation/routes';
 import { ActiveFieldSuggestions } from '../../plants/form/ActiveFieldSuggestions';
 import { FieldNumberField, NameField, SellerField } from '../../shared/PlantTextFields';
-import { Button } from '../../ui/Button';
 import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { FormScreen } from '../../ui/form/FormScreen';
@@ -78,10 +78,7 @@ function SeedBatchForm({ batch, initialFields }: SeedBatchFormProps): ReactEleme
         <SeedDateField name="finishedDate" />
         <SeedNotesField />
         {batch && (
-          <Button
-            variant="tinted"
-            tone="danger"
-            icon="trash-can-outline"
+          <DeleteButton
             label={t('seeds.deletion.action')}
             onPress={() => void deleteBatch(batch, closeFormAndBatch)}
           />

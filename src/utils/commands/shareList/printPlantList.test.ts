@@ -1,6 +1,4 @@
-import { copyFileSync } from 'node:fs';
-import { toFilePath } from '../../../../test/fakes/NodeFileStore';
-import { JPEG_PATHS } from '../../../../test/fixtures/photoFixtures';
+import { writePhotoFile } from '../../../../test/fixtures/photoFixtures';
 import { createPlantFixture, createPlantFixtures } from '../../../../test/fixtures/recordFixtures';
 import { createSheetOptions } from '../../../../test/fixtures/tripFixtures';
 import { createTestContext } from '../../../../test/helpers/createTestContext';
@@ -14,9 +12,7 @@ beforeEach(async () => {
 });
 
 function createPlantWithPhoto() {
-  const coverFileName = `${context.generateId()}.jpg`;
-  copyFileSync(JPEG_PATHS[0], toFilePath(context.fileStore.getFileUri('photos', coverFileName)));
-  return createPlantFixture({ coverFileName });
+  return createPlantFixture({ coverFileName: writePhotoFile(context) });
 }
 
 /** Returns the shared HTML. */

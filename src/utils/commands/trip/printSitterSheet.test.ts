@@ -1,6 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import { toFilePath } from '../../../../test/fakes/NodeFileStore';
-import { JPEG_PATHS } from '../../../../test/fixtures/photoFixtures';
+import { writePhotoFile } from '../../../../test/fixtures/photoFixtures';
 import { createPlantFixture, createPlantFixtures } from '../../../../test/fixtures/recordFixtures';
 import {
   createSheetOptions,
@@ -24,10 +22,8 @@ function createDuePlant(fields) {
   return createPlantFixture({ ...DUE_FIELDS, ...fields });
 }
 
-function createPlantWithPhoto(bytes = readFileSync(JPEG_PATHS[0])) {
-  const coverFileName = `${context.generateId()}.jpg`;
-  writeFileSync(toFilePath(context.fileStore.getFileUri('photos', coverFileName)), bytes);
-  return createDuePlant({ coverFileName });
+function createPlantWithPhoto(bytes?) {
+  return createDuePlant({ coverFileName: writePhotoFile(context, bytes) });
 }
 
 /** Returns the printed HTML. */

@@ -10,11 +10,6 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MOTION_DURATION_MS } from '../../constants/theme';
-import {
-  addCalendarMonths,
-  type CalendarMonth,
-  getMonthIndex,
-} from '../../utils/domain/calendar/calendarMonth';
 
 const ACTIVATION_DISTANCE = 16;
 const MIN_SWIPE_DISTANCE = 56;
@@ -27,43 +22,47 @@ const SLIDE_CONFIG = {
   reduceMotion: ReduceMotion.System,
 };
 
-interface MonthSwipe {
-  /** The index of the month in view. It is fractional during a drag or a slide. */
+interface PageSwipeOptions {
+  index: number;
+  /** Without it, there is no last page. */
+  pageCount?: number;
+  pageWidth: number;
+  isEnabled?: boolean;
+  onChange: (index: number) => void;
+}
+
+interface PageSwipe {
+  /** The index of the page in view. It is fractional during a drag or a slide. */
   position: SharedValue<number>;
   gesture: PanGesture;
 }
 
-export function useMonthSwipe(
-  month: CalendarMonth,
-  pageWidth: number,
-  onMonthChange: (month: CalendarMonth) => void,
-): MonthSwipe {
-  const monthIndex = getMonthIndex(month);
-  const position = useSharedValue(monthIndex);
+export function usePageSwipe({ index, pageCount = Infinity, pageWidth, isEnabled = true, onChange }: PageSwipeOptions): PageSwipe {
+  const position = useSharedValue(index);
+  const minIndex = Math.max(0, index - 1);
+  const maxIndex = Math.min(pageCount - 1, index + 1);
 
   useEffect(() => {
-    // A jump over several months slides by one page.
-    position.set(clamp(position.get(), monthIndex - 1, monthIndex + 1));
-    position.set(withTiming(monthIndex, SLIDE_CONFIG));
-  }, [monthIndex, position]);
-
-  function finishSwipe(monthOffset: number): void {
-    onMonthChange(addCalendarMonths(month, monthOffset));
-  }
+    // A jump over several pages slides by one.
+    position.set(clamp(position.get(), index - 1, index + 1));
+    position.set(withTiming(index, SLIDE_CONFIG));
+  }, [index, position]);
 
   const gesture = Gesture.Pan()
-    .withTestId('month-swipe')
+    .withTestId('page-swipe')
+    .enabled(isEnabled)
+    .maxPointers(1)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => {
-      position.set(clamp(position.get() - changeX / pageWidth, monthIndex - 1, monthIndex + 1));
+      position.set(clamp(position.get() - changeX / pageWidth, minIndex, maxIndex));
     })
     .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
       const isSwipe = isCompleted && Math.abs(distance) >= MIN_SWIPE_DISTANCE;
-      const monthOffset = isSwipe ? -Math.sign(distance) : 0;
-      position.set(withTiming(monthIndex + monthOffset, SLIDE_CONFIG));
-      scheduleOnRN(finishSwipe, monthOffset);
+      const newIndex = isSwipe ? clamp(index - Math.sign(distance), minIndex, maxIndex) : index;
+      position.set(withTiming(newIndex, SLIDE_CONFIG));
+      if (newIndex !== index) scheduleOnRN(onChange, newIndex);
     });
 
   return { position, gesture };
