@@ -38,7 +38,7 @@ export function createDemoRecords(
   transaction: CollectionTransaction,
 ): { plant: PlantRecord; careLogs: CareLog[] } {
   const { now, today, settings } = transaction;
-  const { ownedDayCount, dueInDays, otherCare } = demoPlant;
+  const { ownedDayCount, statusAgeDays = 60, dueInDays, otherCare } = demoPlant;
   const [intervalSpring, intervalSummer, intervalAutumn, intervalWinter] = demoPlant.intervals;
   const fields: PlantFields = {
     ...createPlantFields(demoPlant.name, 'EUR'),
@@ -47,7 +47,7 @@ export function createDemoRecords(
     intervalAutumn,
     intervalWinter,
     purchaseDate: addCalendarDays(today, -ownedDayCount),
-    statusChangedDate: addCalendarDays(today, -60),
+    statusChangedDate: addCalendarDays(today, -statusAgeDays),
     ...demoPlant.fields,
   };
 

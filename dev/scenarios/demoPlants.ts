@@ -18,6 +18,7 @@ export interface DemoPlant {
     winter: number | null,
   ];
   ownedDayCount: number;
+  statusAgeDays?: number;
   /** Negative for an overdue plant. Ignored while the season has no interval. */
   dueInDays: number;
   otherCare: [type: CareType, ageDays: number, note: string, followUp?: DemoFollowUp][];
@@ -126,24 +127,25 @@ export const DEMO_PLANTS: DemoPlant[] = [
   },
 ];
 
-/** These bring the collection to the free limit. */
-export const EXTRA_DEMO_PLANTS: DemoPlant[] = [
-  {
-    name: 'Haworthiopsis fasciata',
-    fields: { variety: "'Big Band'", location: 'Tray 2', status: 'propagating' },
-    intervals: [10, 21, 10, 30],
-    ownedDayCount: 45,
-    dueInDays: 5,
-    otherCare: [],
-    images: [],
-  },
-  {
-    name: 'Haworthia fasciata',
-    fields: { priceAmount: 350, status: 'dead', statusReason: 'Root rot' },
-    intervals: [null, null, null, null],
-    ownedDayCount: 700,
-    dueInDays: 0,
-    otherCare: [['watering', 80, 'Soil stayed wet']],
-    images: [],
-  },
-];
+/** Gives the demo a loss with a cause, and a name that was owned before. */
+export const DEAD_DEMO_PLANT: DemoPlant = {
+  name: 'Haworthia fasciata',
+  fields: { priceAmount: 350, status: 'dead', statusReason: 'Root rot' },
+  intervals: [null, null, null, null],
+  ownedDayCount: 700,
+  statusAgeDays: 1,
+  dueInDays: 0,
+  otherCare: [['watering', 20, 'Soil stayed wet']],
+  images: [],
+};
+
+/** Brings the demo to the free limit. */
+export const EXTRA_DEMO_PLANT: DemoPlant = {
+  name: 'Haworthiopsis fasciata',
+  fields: { variety: "'Big Band'", location: 'Tray 2', status: 'propagating' },
+  intervals: [10, 21, 10, 30],
+  ownedDayCount: 45,
+  dueInDays: 5,
+  otherCare: [],
+  images: [],
+};

@@ -13,7 +13,7 @@ import { addCalendarDays } from '../../src/utils/domain/calendar/calendarDate';
 import { readClock } from '../../src/utils/services/Clock';
 import type { Services } from '../../src/utils/services/Services';
 import { createDemoRecords } from './createDemoRecords';
-import { DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANTS } from './demoPlants';
+import { DEAD_DEMO_PLANT, DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANT } from './demoPlants';
 import { insertGeneratedCollection, listShelfNames } from './generateCollection';
 import { insertDemoSeedBatches, insertGeneratedSeedBatches } from './seedBatchRecords';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
@@ -100,9 +100,10 @@ async function seedLargeCollection(
 }
 
 const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
-  demo: (context) => seedDemoPlants(context, DEMO_PLANTS),
+  demo: (context) => seedDemoPlants(context, [...DEMO_PLANTS, DEAD_DEMO_PLANT]),
   empty: async () => undefined,
-  atPlantLimit: (context) => seedDemoPlants(context, [...DEMO_PLANTS, ...EXTRA_DEMO_PLANTS]),
+  atPlantLimit: (context) =>
+    seedDemoPlants(context, [...DEMO_PLANTS, EXTRA_DEMO_PLANT, DEAD_DEMO_PLANT]),
   largeCollection: (context) =>
     seedLargeCollection(context, { plantCount: 1000, logsPerPlant: 20, locationCount: 14 }),
   benchmarkCollection: (context) =>

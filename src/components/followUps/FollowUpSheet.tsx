@@ -1,4 +1,3 @@
-import { DeleteButton } from '../ui/form/DeleteButton';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import { ReminderPermissionNotice } from '../care/ReminderPermissionNotice';
 import { PlantLinkRow } from '../shared/PlantLinkRow';
 import { Button } from '../ui/Button';
 import { DatePicker } from '../ui/form/DateTimePicker';
+import { DeleteButton } from '../ui/form/DeleteButton';
 import { PagedRowCard } from '../ui/layout/PagedRowCard';
 import { Section } from '../ui/layout/Section';
 import { Sheet } from '../ui/sheet/Sheet';
@@ -89,10 +89,7 @@ export function FollowUpSheet({ group, showsPlants, onClose }: FollowUpSheetProp
         label={t('followUps.move')}
         onPress={() => setIsPickerOpen(true)}
       />
-      <DeleteButton
-        label={t('followUps.delete')}
-        onPress={deleteGroup}
-      />
+      <DeleteButton label={t('followUps.delete')} onPress={deleteGroup} />
       <ReminderPermissionNotice />
       {showsPlants && <FollowUpPlants plantIds={group.plantIds} />}
     </Sheet>

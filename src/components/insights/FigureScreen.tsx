@@ -1,5 +1,3 @@
-import { EmptySubsetScreen } from '../shared/EmptySubsetScreen';
-import { PlantSubsetHeader } from '../plants/list/PlantSubsetHeader';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +12,9 @@ import {
 } from '../../utils/localization/figureTexts';
 import { joinDetails } from '../../utils/localization/joinDetails';
 import type { RootScreenProps } from '../navigation/routes';
+import { PlantSubsetHeader } from '../plants/list/PlantSubsetHeader';
 import { PlantSubsetScreen } from '../plants/list/PlantSubsetScreen';
+import { EmptySubsetScreen } from '../shared/EmptySubsetScreen';
 import { Text } from '../ui/Text';
 
 /** The plants behind one figure of Insights, below its definition. */
@@ -27,7 +27,13 @@ export function FigureScreen({ route }: RootScreenProps<'Figure'>): ReactElement
 
   if (!data || data.plants.length === 0) {
     return (
-      <EmptySubsetScreen title={title} subtitle={describeYear(year, t)} heading={t('locations.emptyTitle')} message={t('insights.emptyMessage')} query={query} />
+      <EmptySubsetScreen
+        title={title}
+        subtitle={describeYear(year, t)}
+        heading={t('locations.emptyTitle')}
+        message={t('insights.emptyMessage')}
+        query={query}
+      />
     );
   }
 

@@ -28,28 +28,30 @@ export function SelectionActions({ sorting }: { sorting: PhotoSorting }): ReactE
       {openDialog === 'menu' && (
         <MenuSheet
           title={t('selection.count', { count: selectedPhotos.length })}
-          actionGroups={[[
-            {
-              icon: 'arrow-expand',
-              label: t('photoSorting.enlarge'),
-              onPress: () => navigation.navigate('SortingPhoto', { photo }),
-            },
-            {
-              icon: 'calendar-edit',
-              label: t('photos.changeDate'),
-              onPress: () => setOpenDialog('date'),
-            },
-            {
-              icon: 'image-off-outline',
-              label: t('photoSorting.leaveOut'),
-              onPress: () => sortSelection(null),
-            },
-            {
-              icon: 'checkbox-multiple-blank-circle-outline',
-              label: t('selection.deselectAll'),
-              onPress: () => dispatch({ type: 'deselected' }),
-            },
-          ]]}
+          actionGroups={[
+            [
+              {
+                icon: 'arrow-expand',
+                label: t('photoSorting.enlarge'),
+                onPress: () => navigation.navigate('SortingPhoto', { photo }),
+              },
+              {
+                icon: 'calendar-edit',
+                label: t('photos.changeDate'),
+                onPress: () => setOpenDialog('date'),
+              },
+              {
+                icon: 'image-off-outline',
+                label: t('photoSorting.leaveOut'),
+                onPress: () => sortSelection(null),
+              },
+              {
+                icon: 'checkbox-multiple-blank-circle-outline',
+                label: t('selection.deselectAll'),
+                onPress: () => dispatch({ type: 'deselected' }),
+              },
+            ],
+          ]}
           onClose={() => setOpenDialog(null)}
         />
       )}

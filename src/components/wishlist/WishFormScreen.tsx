@@ -1,4 +1,3 @@
-import { DeleteButton } from '../ui/form/DeleteButton';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { createWishFormSchema } from '../../utils/domain/wishlist/wishForm';
 import type { RootScreenProps } from '../navigation/routes';
 import { ActiveFieldSuggestions } from '../plants/form/ActiveFieldSuggestions';
 import { NameField } from '../shared/PlantTextFields';
+import { DeleteButton } from '../ui/form/DeleteButton';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { endSelection } from '../stores/useSelectionStore';
 
 type LinkName = 'locations' | 'tags' | 'seeds' | 'wishlist' | 'insights';
-type LinkIcon = 'map-marker-outline' | 'tag-outline' | 'sprout-outline' | 'heart-outline' | 'chart-donut';
+type LinkIcon =
+  'map-marker-outline' | 'tag-outline' | 'sprout-outline' | 'heart-outline' | 'chart-donut';
 
 interface CollectionLink {
   icon: LinkIcon;
@@ -28,10 +29,14 @@ export function useCollectionLinks(): Record<LinkName, CollectionLink> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return {
-    locations: createLink('map-marker-outline', t('locations.title'), () => navigation.navigate('Locations')),
+    locations: createLink('map-marker-outline', t('locations.title'), () =>
+      navigation.navigate('Locations'),
+    ),
     tags: createLink('tag-outline', t('fields.tags'), () => navigation.navigate('Tags')),
     seeds: createLink('sprout-outline', t('seeds.title'), () => navigation.navigate('Seeds')),
-    wishlist: createLink('heart-outline', t('wishlist.title'), () => navigation.navigate('Wishlist')),
+    wishlist: createLink('heart-outline', t('wishlist.title'), () =>
+      navigation.navigate('Wishlist'),
+    ),
     insights: createLink('chart-donut', t('insights.title'), () =>
       navigation.navigate('Tabs', { screen: 'PlantsTab', params: { screen: 'Insights' } }),
     ),

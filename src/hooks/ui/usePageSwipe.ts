@@ -37,7 +37,13 @@ interface PageSwipe {
   gesture: PanGesture;
 }
 
-export function usePageSwipe({ index, pageCount = Infinity, pageWidth, isEnabled = true, onChange }: PageSwipeOptions): PageSwipe {
+export function usePageSwipe({
+  index,
+  pageCount = Infinity,
+  pageWidth,
+  isEnabled = true,
+  onChange,
+}: PageSwipeOptions): PageSwipe {
   const position = useSharedValue(index);
   const minIndex = Math.max(0, index - 1);
   const maxIndex = Math.min(pageCount - 1, index + 1);

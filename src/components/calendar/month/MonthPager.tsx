@@ -1,14 +1,14 @@
-import { usePageSwipe } from '../../../hooks/ui/usePageSwipe';
-import { SlidingPage } from '../../ui/layout/SlidingPage';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { MOTION_DURATION_MS } from '../../../constants/theme';
+import { usePageSwipe } from '../../../hooks/ui/usePageSwipe';
 import {
   addCalendarMonths,
   type CalendarMonth,
   getMonthIndex,
 } from '../../../utils/domain/calendar/calendarMonth';
+import { SlidingPage } from '../../ui/layout/SlidingPage';
 
 /** Adds the adjacent months after the slide, so they delay neither opening the screen nor a tap. */
 function usePageMonths(month: CalendarMonth): CalendarMonth[] {
@@ -34,7 +34,10 @@ export function MonthPager({ month, renderMonth, onMonthChange }: MonthPagerProp
   const pageWidth = useWindowDimensions().width;
   const index = getMonthIndex(month);
   const { position, gesture } = usePageSwipe({
- index, pageWidth, onChange: (newIndex) => onMonthChange(addCalendarMonths(month, newIndex - index)) });
+    index,
+    pageWidth,
+    onChange: (newIndex) => onMonthChange(addCalendarMonths(month, newIndex - index)),
+  });
   const pageMonths = usePageMonths(month);
 
   return (
@@ -46,7 +49,8 @@ export function MonthPager({ month, renderMonth, onMonthChange }: MonthPagerProp
             index={getMonthIndex(pageMonth)}
             position={position}
             pageWidth={pageWidth}
-            isCurrent={pageMonth === month} style={pageMonth !== month && styles.adjacentPage}
+            isCurrent={pageMonth === month}
+            style={pageMonth !== month && styles.adjacentPage}
           >
             {renderMonth(pageMonth)}
           </SlidingPage>

@@ -1,4 +1,3 @@
-import { DeleteButton } from '../../ui/form/DeleteButton';
 import type { ReactElement } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import { FollowUpFields } from '../../followUps/FollowUpFields';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PlantNameOrCount } from '../../shared/PlantNameOrCount';
 import { ChipGroup } from '../../ui/form/ChipGroup';
+import { DeleteButton } from '../../ui/form/DeleteButton';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';
 import { DateAndPhotoFields, LogDateField } from './DateAndPhotoFields';

@@ -1,8 +1,8 @@
-import { COLUMN_LABEL_KEYS } from '../../../constants/spreadsheet/columnLabels';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { COLUMN_LABEL_KEYS } from '../../../constants/spreadsheet/columnLabels';
 
 import type { Tone } from '../../../constants/theme';
 import { type Column } from '../../../utils/importExport/spreadsheet/mapping/listColumns';

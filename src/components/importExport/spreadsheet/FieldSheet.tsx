@@ -1,8 +1,8 @@
-import { COLUMN_LABEL_KEYS } from '../../../constants/spreadsheet/columnLabels';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { COLUMN_FIELD_GROUPS } from '../../../constants/spreadsheet/columnFields';
+import { COLUMN_LABEL_KEYS } from '../../../constants/spreadsheet/columnLabels';
 import type { Column } from '../../../utils/importExport/spreadsheet/mapping/listColumns';
 import {
   type ColumnField,

@@ -91,11 +91,7 @@ export function MappingStep({
             {t('spreadsheet.mapping.nameMissing')}
           </Text>
         )}
-        <Button
-          label={t('common.preview')}
-          isDisabled={!hasNameColumn}
-          onPress={onContinue}
-        />
+        <Button label={t('common.preview')} isDisabled={!hasNameColumn} onPress={onContinue} />
       </ScreenFooter>
       {editedColumn && (
         <FieldSheet

@@ -1,14 +1,14 @@
-import { usePageSwipe } from '../../../hooks/ui/usePageSwipe';
-import { SlidingPage } from '../../ui/layout/SlidingPage';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { ResumableZoomRefType } from 'react-native-zoom-toolkit';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../constants/theme';
+import { usePageSwipe } from '../../../hooks/ui/usePageSwipe';
 import type { Size } from '../../../utils/common/geometry';
 import type { Photo } from '../../../utils/domain/photos/photo';
 import { IconButton } from '../../ui/IconButton';
+import { SlidingPage } from '../../ui/layout/SlidingPage';
 import { DOUBLE_TAP_SCALE, ZoomablePhoto } from './ZoomablePhoto';
 
 const PAGE_GAP = 16;
@@ -57,7 +57,8 @@ export function PhotoPager({ photos, index, size, onChange }: PhotoPagerProps): 
               index={firstMountedIndex + offset}
               isCurrent={photo === photos[index]}
               position={position}
-              pageWidth={pageWidth} style={styles.page}
+              pageWidth={pageWidth}
+              style={styles.page}
             >
               <ZoomablePhoto
                 ref={photo === photos[index] ? zoomRef : undefined}

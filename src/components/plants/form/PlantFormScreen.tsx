@@ -1,4 +1,3 @@
-import { DeleteButton } from '../../ui/form/DeleteButton';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { PottingFields, PropagationFields } from '../../offspring/OriginFields';
 import { SellerField } from '../../shared/PlantTextFields';
 import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
+import { DeleteButton } from '../../ui/form/DeleteButton';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';

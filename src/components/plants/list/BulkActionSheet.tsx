@@ -55,41 +55,46 @@ export function BulkActionSheet({
   return (
     <MenuSheet
       title={t('plants.count', { count: plantIds.length })}
-      actionGroups={[[
-        {
-          icon: 'plus',
-          label: t('careLog.add'),
-          onPress: () => navigation.navigate('CareLogForm', { plantIds }),
-        },
-        { icon: 'alarm-snooze', label: t('snooze.title'), onPress: onSnooze },
-        {
-          icon: 'camera-outline',
-          label: t('photoRound.title'),
-          onPress: () => navigation.navigate('PhotoRound', { plantIds }),
-        },
-],[createEditAction('location', 'map-marker-outline'),
-        ...(plants.some(canMoveBack) ? [moveBackAction] : []),
-        {
-          icon: 'tag-outline',
-          label: t('fields.tags'),
-          onPress: () => navigation.navigate('EditTags', { plantIds }),
-        },
-        createEditAction('status', 'list-status'),
-        createEditAction('intervals', 'calendar-sync-outline'),
-        ...(plants.some(({ reminderEnabled }) => !reminderEnabled) ? [remindersOnAction] : []),
-...(plants.some(({ reminderEnabled }) => reminderEnabled) ? [remindersOffAction] : []),
-],[
-        {
-          icon: 'qrcode',
-          label: t('labels.title'),
-          onPress: () => navigation.navigate('Labels', { plantIds }),
-        },
-        {
-          icon: 'export-variant',
-          label: t('shareList.title'),
-          onPress: () => navigation.navigate('ShareList', { plantIds }),
-        },
-]]}
+      actionGroups={[
+        [
+          {
+            icon: 'plus',
+            label: t('careLog.add'),
+            onPress: () => navigation.navigate('CareLogForm', { plantIds }),
+          },
+          { icon: 'alarm-snooze', label: t('snooze.title'), onPress: onSnooze },
+          {
+            icon: 'camera-outline',
+            label: t('photoRound.title'),
+            onPress: () => navigation.navigate('PhotoRound', { plantIds }),
+          },
+        ],
+        [
+          createEditAction('location', 'map-marker-outline'),
+          ...(plants.some(canMoveBack) ? [moveBackAction] : []),
+          {
+            icon: 'tag-outline',
+            label: t('fields.tags'),
+            onPress: () => navigation.navigate('EditTags', { plantIds }),
+          },
+          createEditAction('status', 'list-status'),
+          createEditAction('intervals', 'calendar-sync-outline'),
+          ...(plants.some(({ reminderEnabled }) => !reminderEnabled) ? [remindersOnAction] : []),
+          ...(plants.some(({ reminderEnabled }) => reminderEnabled) ? [remindersOffAction] : []),
+        ],
+        [
+          {
+            icon: 'qrcode',
+            label: t('labels.title'),
+            onPress: () => navigation.navigate('Labels', { plantIds }),
+          },
+          {
+            icon: 'export-variant',
+            label: t('shareList.title'),
+            onPress: () => navigation.navigate('ShareList', { plantIds }),
+          },
+        ],
+      ]}
       onClose={onClose}
     />
   );

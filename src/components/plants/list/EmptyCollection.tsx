@@ -1,10 +1,10 @@
-import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../../constants/theme';
 import { useHasRecords } from '../../../hooks/importExport/useBackupStatus';
+import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
 import { useOpenNewPlantForm } from '../../../hooks/plants/useOpenNewPlantForm';
 import { setSearchText, useSearchStore } from '../../../hooks/stores/useSearchStore';
 import { useBackButton } from '../../../hooks/ui/useBackButton';

@@ -29,14 +29,23 @@ export function PlantSubsetHeader({
       <ScreenHeader
         title={title}
         subtitle={subtitle}
-        trailing={actions.length === 0 ? <IconButton {...selectAction} /> : <IconButton
-            icon="dots-horizontal"
-            label={t('common.more')}
-            onPress={() => setIsMenuOpen(true)}
-          />}
+        trailing={
+          actions.length === 0 ? (
+            <IconButton {...selectAction} />
+          ) : (
+            <IconButton
+              icon="dots-horizontal"
+              label={t('common.more')}
+              onPress={() => setIsMenuOpen(true)}
+            />
+          )
+        }
       />
       {isMenuOpen && (
-        <MenuSheet actionGroups={[[selectAction, ...actions]]} onClose={() => setIsMenuOpen(false)} />
+        <MenuSheet
+          actionGroups={[[selectAction, ...actions]]}
+          onClose={() => setIsMenuOpen(false)}
+        />
       )}
     </>
   );

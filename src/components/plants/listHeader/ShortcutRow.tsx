@@ -1,8 +1,8 @@
-import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, type Tone } from '../../../constants/theme';
+import { useCollectionLinks } from '../../../hooks/plants/useCollectionLinks';
 import { usePlants } from '../../../hooks/plants/usePlants';
 import { useSeedBatches } from '../../../hooks/seeds/useSeedBatches';
 import { useTheme } from '../../../hooks/ui/useTheme';

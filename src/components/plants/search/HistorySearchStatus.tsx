@@ -1,10 +1,10 @@
-import { QueryErrorNotice } from '../../ui/feedback/QueryErrorNotice';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useHistoryIndex } from '../../../hooks/search/useHistoryIndex';
 import { useTheme } from '../../../hooks/ui/useTheme';
+import { QueryErrorNotice } from '../../ui/feedback/QueryErrorNotice';
 import { SPINNER_DELAY_MS } from '../../ui/feedback/QueryStates';
 import { LiveText } from '../../ui/LiveText';
 
@@ -13,9 +13,7 @@ export function HistorySearchFailure(): ReactElement | null {
   const { t } = useTranslation();
   const query = useHistoryIndex({ shouldLoad: false });
   if (!query.isError) return null;
-  return (
-    <QueryErrorNotice query={query} title={t('search.historyFailed')} />
-  );
+  return <QueryErrorNotice query={query} title={t('search.historyFailed')} />;
 }
 
 export function HistorySearchProgress(): ReactElement {

@@ -1,4 +1,3 @@
-import { DeleteButton } from '../../ui/form/DeleteButton';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -19,6 +18,7 @@ import type { RootScreenProps, RootStackParams } from '../../navigation/routes';
 import { ActiveFieldSuggestions } from '../../plants/form/ActiveFieldSuggestions';
 import { FieldNumberField, NameField, SellerField } from '../../shared/PlantTextFields';
 import { ScreenLoader } from '../../ui/feedback/ScreenLoader';
+import { DeleteButton } from '../../ui/form/DeleteButton';
 import { FieldRow } from '../../ui/form/FieldRow';
 import { FormScreen } from '../../ui/form/FormScreen';
 import { TextField } from '../../ui/form/TextField';

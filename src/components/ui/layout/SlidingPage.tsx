@@ -10,7 +10,14 @@ interface SlidingPageProps extends Pick<ViewProps, 'style' | 'children'> {
   pageWidth: number;
 }
 
-export function SlidingPage({ index, isCurrent, position, pageWidth, style, children }: SlidingPageProps): ReactElement {
+export function SlidingPage({
+  index,
+  isCurrent,
+  position,
+  pageWidth,
+  style,
+  children,
+}: SlidingPageProps): ReactElement {
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: (index - position.get()) * pageWidth }],
   }));

@@ -1,8 +1,8 @@
-import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import { View } from 'react-native';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
+import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import type { IconName } from '../Icon';
 import { ListRow } from '../layout/ListRow';
 import { Sheet } from './Sheet';

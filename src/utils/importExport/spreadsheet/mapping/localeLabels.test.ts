@@ -1,8 +1,8 @@
-import { createI18n } from '../../../localization/createI18n';
-import { mapValues } from '../../../common/mapValues';
-import { COLUMN_LABEL_KEYS } from '../../../../constants/spreadsheet/columnLabels';
 import { importLines } from '../../../../../test/fixtures/spreadsheetFixtures';
 import { TRANSLATIONS } from '../../../../constants/locales/resources';
+import { COLUMN_LABEL_KEYS } from '../../../../constants/spreadsheet/columnLabels';
+import { mapValues } from '../../../common/mapValues';
+import { createI18n } from '../../../localization/createI18n';
 import { proposeMapping } from './proposeMapping';
 
 /** Locale keys that differ from the name of their column field. */
