@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../utils/common/text';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
@@ -75,7 +76,7 @@ export function CalendarScreen(): ReactElement {
           <View style={styles.margins}>
             <MonthCard selection={selection} filter={filter} plannedCare={plannedCare} />
             <SectionHeader
-              title={formatDate(selection.selectedDate, 'weekdayDayMonth')}
+              title={capitalizeText(formatDate(selection.selectedDate, 'weekdayDayMonth'))}
               detail={
                 day.entryCount > 0 ? t('calendar.entries', { count: day.entryCount }) : undefined
               }

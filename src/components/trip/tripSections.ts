@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../utils/common/text';
 import type { TFunction } from 'i18next';
 import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import { hasIntervals } from '../../utils/domain/care/watering';
@@ -44,7 +45,10 @@ function createDayGroup(
   { date, plants }: WateringDay,
   { t, formatters, today }: TextContext,
 ): TripGroup {
-  const title = date === today ? t('common.today') : formatters.formatDate(date, 'weekdayDayMonth');
+  const title =
+    date === today
+      ? t('common.today')
+      : capitalizeText(formatters.formatDate(date, 'weekdayDayMonth'));
   return { key: date, kind: 'watering', title, plants, describePlant: ({ location }) => location };
 }
 

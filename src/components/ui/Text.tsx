@@ -31,6 +31,7 @@ export function Text({
     : variantStyle;
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={maxFontScale}
       style={[textStyle, stylesByColor[color], align && { textAlign: align }, style]}
       {...props}

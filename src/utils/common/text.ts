@@ -78,3 +78,7 @@ export function parseIntegerText(text: string): number | null {
   if (digits === '') return null;
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

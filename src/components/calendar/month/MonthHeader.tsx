@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../../utils/common/text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +24,7 @@ export function MonthHeader({ month, action, onStep }: MonthHeaderProps): ReactE
     <View style={styles.header}>
       <View style={styles.title}>
         <LiveText variant="title" role="heading">
-          {formatDate(getFirstDate(month), titleStyle)}
+          {capitalizeText(formatDate(getFirstDate(month), titleStyle))}
         </LiveText>
       </View>
       {action}

@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../../utils/common/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +35,9 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
       />
       <View style={styles.title}>
         <LiveText variant="button" align="center">
-          {month === null ? t('insights.allMonths') : formatMonthName(month, 'month')}
+          {month === null
+            ? t('insights.allMonths')
+            : capitalizeText(formatMonthName(month, 'month'))}
         </LiveText>
       </View>
       <IconButton

@@ -17,7 +17,7 @@ import { Text } from '../../ui/Text';
 import { EmptyRound } from './EmptyRound';
 
 const SCOPE_ICONS: Record<RoundScope['kind'], IconName> = {
-  all: 'sprout-outline',
+  all: 'cactus',
   outdated: 'history',
   withoutPhoto: 'image-off-outline',
   location: 'map-marker-outline',

@@ -69,7 +69,7 @@ export function MoreDetailsFields({ otherPlants }: { otherPlants: Plant[] }): Re
     <CollapsibleFields
       title={t('plantForm.moreDetails')}
       summary={summary}
-      icon="tag-outline"
+      icon="text-box-outline"
       fieldNames={FIELD_NAMES}
     >
       <StatusFields />

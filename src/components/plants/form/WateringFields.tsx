@@ -59,7 +59,7 @@ export function WateringFields({ plant }: { plant: Plant | undefined }): ReactEl
     <CollapsibleFields
       title={t('plantForm.wateringTitle')}
       summary={summary}
-      icon="watering-can-outline"
+      icon="water-outline"
       fieldNames={FIELD_NAMES}
     >
       <IntervalFields />

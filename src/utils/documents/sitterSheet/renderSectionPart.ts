@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../common/text';
 import { MIN_PRINT_FONT_SIZE } from '../../../constants/paper';
 import { formatBotanicalName } from '../../domain/names/formatBotanicalName';
 import { getFullName, type Plant } from '../../domain/plants/plant';
@@ -110,7 +111,7 @@ function renderHeading(
   const title =
     section.date === null
       ? `${CROSSED_DROP_ICON}<div><h2>${escapeHtml(t('trip.doNotWater'))}</h2><p>${escapeHtml(t('sitterSheet.dryText'))}</p></div>`
-      : `${DROP_ICON}<div><h2>${escapeHtml(formatters.formatDate(section.date, 'weekdayDayMonth'))}</h2></div>`;
+      : `${DROP_ICON}<div><h2>${escapeHtml(capitalizeText(formatters.formatDate(section.date, 'weekdayDayMonth')))}</h2></div>`;
   const details = joinDetails([
     partNumber === 1
       ? t('plants.count', { count: section.plantCount })

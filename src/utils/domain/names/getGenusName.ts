@@ -1,3 +1,4 @@
+import { capitalizeText } from '../../common/text';
 import { memoizeByText } from '../../common/memoizeByText';
 import { isKnownGenus } from './genus';
 import { splitName } from './splitName';
@@ -9,7 +10,7 @@ function parseGenusName(name: string): string | null {
   const [firstPart = '', ...laterParts] = splitName(name);
   // After a common name a genus needs an epithet: in "E. 'Mila'", Mila is a cultivar.
   const genus = [firstPart, ...laterParts.slice(0, -1)].find(isKnownGenus);
-  return genus ? genus.charAt(0).toUpperCase() + genus.slice(1) : null;
+  return genus ? capitalizeText(genus) : null;
 }
 
 /**
