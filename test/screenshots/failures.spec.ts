@@ -1,17 +1,8 @@
 import { test } from '../helpers/browserTest';
+import { injectQueryFault, QUERY_STATES } from '../helpers/injectQueryFault';
 import { defineScreenshots } from './screenshotTest';
 
-// The preview's database runs in a worker, which receives each statement as a message.
-const QUERY_FAULTS = {
-  loading: () => {
-    Worker.prototype.postMessage = () => undefined;
-  },
-  'query-error': () => {
-    Worker.prototype.postMessage = () => {
-      throw new Error('The database worker is unavailable');
-    };
-  },
-};
+const PLANT_LIST_SQL = 'from "plants" order by rowid';
 
 const SCREEN_OPENERS = {
   plant: ({ pressButton }) => pressButton(/^Mammillaria hahniana ·/),
@@ -24,15 +15,19 @@ const SCREEN_OPENERS = {
   },
 };
 
-for (const [state, injectFault] of Object.entries(QUERY_FAULTS)) {
+for (const state of QUERY_STATES) {
   defineScreenshots(`screens in the ${state} state`, async (driver) => {
     for (const [screen, openScreen] of Object.entries(SCREEN_OPENERS)) {
       await driver.openApp();
       await driver.findByRole('button', /^Mammillaria hahniana ·/).waitFor();
-      await driver.page.evaluate(injectFault);
+      await driver.page.evaluate(injectQueryFault, { state });
       await openScreen(driver);
       await driver.captureScreen(`${state}-${screen}`);
     }
+    await driver.page.addInitScript(injectQueryFault, { state, sqlFragment: PLANT_LIST_SQL });
+    await driver.page.goto('/');
+    await driver.findByRole('tab', driver.t('plants.title')).waitFor();
+    await driver.captureScreen(`${state}-list`);
   });
 }
 
@@ -42,6 +37,7 @@ defineScreenshots('a deleted plant', async (driver) => {
   await SCREEN_OPENERS.plant(driver);
   await pressButton(t('common.more'));
   await pressButton(t('plantDeletion.action'));
+  await captureScreen('delete-confirmation');
   await pressButton(t('common.delete'));
   await findByRole('button', t('plants.new')).waitFor();
   await page.goForward();

@@ -1,3 +1,4 @@
+import { injectQueryFault } from '../helpers/injectQueryFault';
 import { defineScreenshots } from './screenshotTest';
 
 defineScreenshots('follow-ups in the list', async (driver) => {
@@ -35,20 +36,13 @@ defineScreenshots('follow-ups on a plant', async (driver) => {
   await captureScreen('follow-ups-keep-dry-offer');
 });
 
-/** Runs in the page. Misspells the table in each read that is sent to the SQLite worker. */
-function breakFollowUpReads() {
-  const { postMessage } = Worker.prototype;
-  Worker.prototype.postMessage = function (message) {
-    const { data } = message;
-    if (data?.source) data.source = data.source.replace('from "follow_ups"', 'from missing_table');
-    postMessage.call(this, message);
-  };
-}
-
 defineScreenshots('follow-ups that fail to load', async (driver) => {
   const { page, t, openApp, scrollToButton, captureScreen } = driver;
   await openApp();
-  await page.addInitScript(breakFollowUpReads);
+  await page.addInitScript(injectQueryFault, {
+    state: 'query-error',
+    sqlFragment: 'from "follow_ups"',
+  });
   await openApp();
   await scrollToButton(t('common.retry'));
   await captureScreen('follow-ups-error');

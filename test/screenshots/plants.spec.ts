@@ -46,6 +46,19 @@ defineScreenshots(
     await pressButton(t('common.done'));
     await pressButton(t('common.back'));
     await captureScreen('long-list', { overlongText: /Second shelf/ });
+
+    await pressButton(/^Turbinicarpus/);
+    await pressButton(new RegExp(`^${t('fields.status')}`));
+    await captureScreen('detail-status', { overlongText: /Second shelf/ });
+    await findByRole('radio', t('status.dead')).click();
+    await captureScreen('status-form');
+    await pressButton(t('common.save'));
+    await captureScreen('detail-dead', { overlongText: /Second shelf/ });
+    await pressButton(t('common.back'));
+    await pressButton(t('common.more'));
+    await captureScreen('list-menu', { overlongText: /Second shelf/ });
+    await pressButton(t('trip.title'));
+    await captureScreen('trip-no-plants');
   },
 );
 

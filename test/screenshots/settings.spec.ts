@@ -24,5 +24,9 @@ defineScreenshots(
     await captureScreen('settings-general');
     await pressRow(t('about.title'));
     await captureScreen('settings-about');
+    await openApp('scenario=demo&notifications=denied');
+    await openTab(t('settings.title'));
+    await scrollBy(200);
+    await captureScreen('settings-notifications-denied');
   },
 );

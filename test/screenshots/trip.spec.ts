@@ -22,6 +22,9 @@ defineScreenshots('going away', async (driver) => {
   await scrollBy(3000);
   await captureScreen('trip-dry-plants');
   await printSheet(driver);
+  await pressButton(t('trip.discard'));
+  await captureScreen('trip-discard');
+  await pressButton(t('common.cancel'));
   await pressButton(t('common.back'));
   await captureScreen('trip-departure-prompt');
 
