@@ -1,19 +1,24 @@
 import { defineScreenshots } from './screenshotTest';
 
+/** With large text, the chip has the shorter label. */
+function createFilterChipPattern(t) {
+  return new RegExp(`^(${t('plants.sections.all')}|${t('plants.filter')})$`);
+}
+
 defineScreenshots(
   'calendar',
   async ({ t, openApp, openTab, pressButton, findByRole, captureScreen }) => {
     await openApp();
     await openTab(t('calendar.title'));
     await captureScreen('calendar');
-    await pressButton(t('plants.sections.all'));
+    await pressButton(createFilterChipPattern(t));
     await captureScreen('calendar-filter');
     await findByRole('searchbox', t('common.search')).fill('Haworthiopsis');
     await findByRole('radio', /Haworthiopsis/).click();
     await pressButton(t('calendar.previousMonth'));
     await captureScreen('calendar-filtered');
     await pressButton(t('plants.clearFilters'));
-    await pressButton(t('plants.sections.all'));
+    await pressButton(createFilterChipPattern(t));
     await findByRole('radio', t('careType.repotting')).click();
     await captureScreen('calendar-no-results');
   },
@@ -30,7 +35,7 @@ defineScreenshots(
     await page.locator('[aria-expanded="false"]:visible').first().click();
     await scrollBy(300);
     await captureScreen('calendar-group-expanded');
-    await pressButton(t('plants.sections.all'));
+    await pressButton(createFilterChipPattern(t));
     await pressButton(t('fields.location'));
     await captureScreen('calendar-locations');
     await findByRole('radio', /^Shelf 2,/).click();

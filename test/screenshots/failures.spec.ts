@@ -17,17 +17,25 @@ const SCREEN_OPENERS = {
 
 for (const state of QUERY_STATES) {
   defineScreenshots(`screens in the ${state} state`, async (driver) => {
+    const { page, t, openApp, findByRole, captureScreen } = driver;
+    const stateIndicator =
+      state === 'loading'
+        ? findByRole('progressbar', t('common.loading'))
+        : findByRole('button', t('common.retry'));
     for (const [screen, openScreen] of Object.entries(SCREEN_OPENERS)) {
-      await driver.openApp();
-      await driver.findByRole('button', /^Mammillaria hahniana ·/).waitFor();
-      await driver.page.evaluate(injectQueryFault, { state });
+      await openApp();
+      await findByRole('button', /^Mammillaria hahniana ·/).waitFor();
+      // A fault in every statement would also reach the commands that run at launch.
+      const sqlFragment = screen === 'plant' ? 'from "plants"' : 'care_logs';
+      await page.evaluate(injectQueryFault, { state, sqlFragment });
       await openScreen(driver);
-      await driver.captureScreen(`${state}-${screen}`);
+      await stateIndicator.scrollIntoViewIfNeeded();
+      await captureScreen(`${state}-${screen}`);
     }
-    await driver.page.addInitScript(injectQueryFault, { state, sqlFragment: PLANT_LIST_SQL });
-    await driver.page.goto('/');
-    await driver.findByRole('tab', driver.t('plants.title')).waitFor();
-    await driver.captureScreen(`${state}-list`);
+    await page.addInitScript(injectQueryFault, { state, sqlFragment: PLANT_LIST_SQL });
+    await page.goto('/');
+    await stateIndicator.waitFor();
+    await captureScreen(`${state}-list`);
   });
 }
 

@@ -34,13 +34,13 @@ export function CalendarFilterChip({ filter }: FilterControlProps): ReactElement
   const isStacked = useIsStackedLayout();
   const filterText = useFilterText(filter);
   const isActive = isCalendarFilterActive(filter);
-  // With large text the names would fill the header. The bar below the list has them too.
-  const activeLabel = isStacked ? t('plants.filter') : filterText;
+  const fullLabel = isActive ? filterText : t('plants.sections.all');
   return (
     <View style={!isStacked && styles.chipSlot}>
       <Chip
         hasMenu
-        label={isActive ? activeLabel : t('plants.sections.all')}
+        // With large text the names would fill the header. The bar below the list has them too.
+        label={isStacked ? t('plants.filter') : fullLabel}
         isSelected={isActive}
         onPress={() =>
           navigation.navigate('Tabs', {

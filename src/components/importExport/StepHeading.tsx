@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../constants/theme';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import type { IconName } from '../ui/Icon';
 import { IconBadge } from '../ui/IconBadge';
 import { LiveText } from '../ui/LiveText';
@@ -13,11 +14,12 @@ interface StepHeadingProps {
   message: string;
 }
 
-/** The top of each step of an import or export. */
+/** The top of each step of an import or export. Large text takes the room of the icon. */
 export function StepHeading({ icon, tone, title, message }: StepHeadingProps): ReactElement {
+  const isStacked = useIsStackedLayout();
   return (
     <View style={styles.heading}>
-      <IconBadge icon={icon} tone={tone} size={84} />
+      {!isStacked && <IconBadge icon={icon} tone={tone} size={84} />}
       <LiveText variant="headline" role="heading" align="center" style={styles.title}>
         {title}
       </LiveText>

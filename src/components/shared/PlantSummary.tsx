@@ -57,7 +57,7 @@ export function PlantSummary({
           <View style={styles.detailLine}>
             {detailsPrefix}
             {details ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 4 : 2}>
+              <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 6 : 2}>
                 {details}
               </Text>
             ) : null}

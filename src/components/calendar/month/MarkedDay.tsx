@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CARE_TYPES } from '../../../constants/careTypes';
 import type { ColorName } from '../../../constants/theme';
+import { useTheme } from '../../../hooks/ui/useTheme';
 import { type DaySummary, listEntryKinds } from '../../../utils/domain/calendar/daySummary';
 import { getKindLabel } from '../entryKinds';
 import { DayCell, type DayCellProps } from './DayCell';
-import { DueCountMarker, Marker } from './Markers';
+import { Dot, DueCountMarker, Marker } from './Markers';
+
+/** Two rows of three. More dots get rows of four, because a third row would overflow the cell. */
+const MAX_NARROW_DOT_COUNT = 6;
 
 type MarkedDayProps = DaySummary & Pick<DayCellProps, 'date' | 'isSelected' | 'onSelect'>;
 
@@ -17,8 +21,12 @@ export const MarkedDay = memo(function MarkedDay({
   ...summary
 }: MarkedDayProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { dueCount, hasFollowUp, loggedTypes, isPeak } = summary;
   const kinds = listEntryKinds([summary]);
+  const sortedTypes = CARE_TYPES.filter((type) => loggedTypes.includes(type));
+  // Types that share a colour share a dot.
+  const dotColors = [...new Set(sortedTypes.map((type) => colors[type]))];
 
   function getBackground(): ColorName | undefined {
     if (isPeak) return 'waterTint';
@@ -42,10 +50,15 @@ export const MarkedDay = memo(function MarkedDay({
             {hasFollowUp && <Marker kind="followUp" />}
           </View>
         )}
-        {loggedTypes.length > 0 && (
-          <View style={[styles.row, styles.dots]}>
-            {CARE_TYPES.filter((type) => loggedTypes.includes(type)).map((type) => (
-              <Marker key={type} kind={type} />
+        {dotColors.length > 0 && (
+          <View
+            style={[
+              styles.row,
+              dotColors.length > MAX_NARROW_DOT_COUNT ? styles.wideDots : styles.narrowDots,
+            ]}
+          >
+            {dotColors.map((color) => (
+              <Dot key={color} color={color} />
             ))}
           </View>
         )}
@@ -70,5 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  dots: { maxWidth: 28 },
+  narrowDots: { maxWidth: 28 },
+  wideDots: { maxWidth: 37 },
 });

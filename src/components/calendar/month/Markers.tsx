@@ -7,13 +7,18 @@ import type { EntryKind } from '../../../utils/domain/calendar/dayEntries';
 import { Text } from '../../ui/Text';
 import { getKindLabel } from '../entryKinds';
 
+export function Dot({ color }: { color: string }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.dot, { backgroundColor: color }]} />;
+}
+
 /** A filled dot for logged care, and an outline for planned care. */
 export function Marker({ kind }: { kind: EntryKind }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   if (kind === 'followUp') return <View style={styles.diamond} />;
   if (kind === 'due') return <View style={[styles.dueOutline, styles.emptyDueOutline]} />;
-  return <View style={[styles.dot, { backgroundColor: colors[kind] }]} />;
+  return <Dot color={colors[kind]} />;
 }
 
 export function DueCountMarker({ dueCount }: { dueCount: number }): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '../../../constants/theme';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import type { GrowthForm } from '../../../utils/domain/plants/growthForm';
 import { GrowthFormGroup } from '../GrowthFormGroup';
 import { GrowthFormImage } from '../GrowthFormImage';
@@ -29,6 +30,8 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  // With large text, an illustration would push the actions off the screen.
+  const hasIllustration = !useIsStackedLayout();
   const isLarge = !icon && !growthForm;
   return (
     // Large text can overflow a screen. Inside a list the content fits, and only the list scrolls.
@@ -37,11 +40,13 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >
-      <View style={styles.illustration}>
-        {icon && <IconBadge icon={icon} tone={tone} size={64} />}
-        {growthForm && <GrowthFormImage form={growthForm} size={96} />}
-        {isLarge && <GrowthFormGroup size={136} />}
-      </View>
+      {hasIllustration && (
+        <View style={styles.illustration}>
+          {icon && <IconBadge icon={icon} tone={tone} size={64} />}
+          {growthForm && <GrowthFormImage form={growthForm} size={96} />}
+          {isLarge && <GrowthFormGroup size={136} />}
+        </View>
+      )}
       <Text variant={isLarge ? 'headline' : 'title'} role="heading" align="center">
         {title}
       </Text>

@@ -111,7 +111,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     borderWidth: 1,
     borderRadius: RADII.field,
-    borderColor: colors.border,
+    // In the dark theme, a hairline would not separate the toast from a card behind it.
+    borderColor: colors.switchTrack,
     backgroundColor: colors.surfaceMuted,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },
