@@ -5,7 +5,6 @@ const LONG_LOCATION = 'Unheated winter garden, upper shelf behind the door';
 defineScreenshots('locations', async (driver) => {
   const { t, openApp, pressButton, findByRole, scrollToButton, captureScreen } = driver;
   await openApp();
-  await captureScreen('locations-shortcut');
   await pressButton(t('locations.title'));
   await captureScreen('locations');
   await pressButton(/^Balcony,/);
@@ -17,17 +16,17 @@ defineScreenshots('locations', async (driver) => {
   await captureScreen('location-empty');
   await pressButton(t('common.back'));
   await scrollToButton(/^Unheated/);
-  await captureScreen('locations-long-name');
+  await captureScreen('locations-long-name', { overlongText: /Unheated/ });
   await pressButton(/^Unheated/);
   await pressButton(new RegExp(`^${t('locations.moveBack')},`));
   await captureScreen('location-move-back');
   await pressButton(t('common.close'));
   await pressButton(t('common.more'));
   await pressButton(t('locations.rename'));
-  await captureScreen('location-rename');
+  await captureScreen('location-rename', { overlongText: /Unheated/ });
   await findByRole('textbox', t('fields.location')).fill('patio');
   await pressButton(t('common.save'));
-  await captureScreen('location-merge');
+  await captureScreen('location-merge', { overlongText: /Unheated/ });
 });
 
 defineScreenshots('watering round', async (driver) => {
@@ -50,7 +49,6 @@ defineScreenshots('watering round', async (driver) => {
 defineScreenshots('locations of a large collection', async (driver) => {
   const { page, t, openApp, pressButton, findByRole, scrollBy, captureScreen } = driver;
   await openApp('scenario=largeCollection');
-  await captureScreen('round-entry-large');
   await pressButton(t('locations.title'));
   await captureScreen('locations-large');
   await scrollBy(600);

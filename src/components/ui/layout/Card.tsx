@@ -79,8 +79,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     borderWidth: 1,
     borderTopWidth: 0,
+    // Equals the first segment's top border, so that a recycled row keeps its measured height.
+    paddingTop: 1,
   },
   firstSegment: {
+    paddingTop: 0,
     borderTopWidth: 1,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
