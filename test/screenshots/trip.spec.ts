@@ -22,8 +22,8 @@ defineScreenshots('going away', async (driver) => {
   await scrollBy(3000);
   await captureScreen('trip-dry-plants');
   await printSheet(driver);
-  await pressButton(t('trip.discard'));
-  await captureScreen('trip-discard');
+  await pressButton(t('trip.delete'));
+  await captureScreen('trip-delete');
   await pressButton(t('common.cancel'));
   await pressButton(t('common.back'));
   await captureScreen('trip-departure-prompt');

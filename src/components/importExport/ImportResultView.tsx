@@ -9,7 +9,7 @@ import { PLANT_LIST_PARAMS } from '../navigation/routes';
 import { PhotoSortingOffer } from '../photoSorting/PhotoSortingOffer';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/feedback/Notice';
-import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
+import { ActionBar, ScreenContent } from '../ui/layout/Screen';
 import { RecordCounts } from './RecordCounts';
 import { SkippedRecordList } from './SkippedRecordList';
 import { StepHeading } from './StepHeading';
@@ -74,13 +74,13 @@ export function ImportResultView({ result }: { result: ImportResult }): ReactEle
         <PhotoSortingOffer importedPlantIds={result.plants.map(({ id }) => id)} />
         <SkippedRecordList title={t('archive.result.skipped')} skippedRecords={skippedRecords} />
       </ScreenContent>
-      <ScreenFooter>
+      <ActionBar>
         {addedCounts.plants === 0 && addedCounts.wishlistItems > 0 ? (
           <Button label={t('archive.result.viewWishlist')} onPress={openWishlist} />
         ) : (
           <Button label={t('plants.view')} onPress={openPlantList} />
         )}
-      </ScreenFooter>
+      </ActionBar>
     </>
   );
 }

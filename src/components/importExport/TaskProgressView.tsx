@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { ProgressBar } from '../ui/feedback/ProgressBar';
 import { KeepAwake } from '../ui/KeepAwake';
-import { ScreenContent, ScreenFooter } from '../ui/layout/Screen';
+import { ActionBar, ScreenContent } from '../ui/layout/Screen';
 import { Text } from '../ui/Text';
 
 interface TaskProgressViewProps {
@@ -41,7 +41,7 @@ export function TaskProgressView({
           )}
         </EmptyState>
       </ScreenContent>
-      <ScreenFooter>
+      <ActionBar>
         {/* At 100% only the final write remains, and it cannot be interrupted. */}
         <Button
           variant="tinted"
@@ -49,7 +49,7 @@ export function TaskProgressView({
           isDisabled={progressFraction === 1}
           onPress={onCancel}
         />
-      </ScreenFooter>
+      </ActionBar>
     </>
   );
 }

@@ -7,7 +7,7 @@ import { PLANT_LIST_PARAMS, type RootScreenProps } from '../../navigation/routes
 import { Button } from '../../ui/Button';
 import { getSegmentPosition } from '../../ui/layout/Card';
 import { List } from '../../ui/layout/List';
-import { Screen, ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar, Screen } from '../../ui/layout/Screen';
 import { ScreenHeader } from '../../ui/layout/ScreenHeader';
 import { Text } from '../../ui/Text';
 import { GenusWateringRow } from './GenusWateringRow';
@@ -58,13 +58,13 @@ export function GenusWateringScreen({
           />
         )}
       />
-      <ScreenFooter>
+      <ActionBar>
         <Button
           variant="tinted"
           label={t('common.done')}
           onPress={() => navigation.navigate('Tabs', PLANT_LIST_PARAMS, { pop: true })}
         />
-      </ScreenFooter>
+      </ActionBar>
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/feedback/Notice';
 import { RowCard } from '../../ui/layout/Card';
 import { ListRow } from '../../ui/layout/ListRow';
-import { ScreenContent, ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar, ScreenContent } from '../../ui/layout/Screen';
 import { DateOrderChoice } from '../DateOrderChoice';
 import { EncodingChoice } from '../EncodingChoice';
 import { LowSpaceNotice } from '../LowSpaceNotice';
@@ -133,7 +133,7 @@ export function ArchivePreviewView({
           skippedRecords={summary.skippedRecords}
         />
       </ScreenContent>
-      <ScreenFooter>
+      <ActionBar>
         {presentPlantCount + presentSeedBatchCount > 0 ? (
           <>
             <Button
@@ -155,7 +155,7 @@ export function ArchivePreviewView({
             onPress={() => onImport('all')}
           />
         )}
-      </ScreenFooter>
+      </ActionBar>
     </>
   );
 }

@@ -14,7 +14,7 @@ import { Notice } from '../../ui/feedback/Notice';
 import { KeepAwake } from '../../ui/KeepAwake';
 import { RowCard } from '../../ui/layout/Card';
 import { ListRow } from '../../ui/layout/ListRow';
-import { ScreenContent, ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar, ScreenContent } from '../../ui/layout/Screen';
 import { StepHeading } from '../StepHeading';
 import { ExportWarnings } from './ExportWarnings';
 
@@ -68,7 +68,7 @@ export function ExportReadyView({ archive }: { archive: ExportedArchive }): Reac
           </Notice>
         )}
       </ScreenContent>
-      <ScreenFooter>
+      <ActionBar>
         {isSaved ? (
           <Button label={t('common.done')} onPress={() => navigation.goBack()} />
         ) : (
@@ -85,7 +85,7 @@ export function ExportReadyView({ archive }: { archive: ExportedArchive }): Reac
           isDisabled={isSharing || saveToDirectory.isPending}
           onPress={() => shareArchive(archive)}
         />
-      </ScreenFooter>
+      </ActionBar>
     </>
   );
 }

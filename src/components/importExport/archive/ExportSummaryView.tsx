@@ -11,7 +11,7 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { QueryFallback } from '../../ui/feedback/QueryStates';
 import { RowCard } from '../../ui/layout/Card';
 import { ListRow } from '../../ui/layout/ListRow';
-import { ScreenContent, ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar, ScreenContent } from '../../ui/layout/Screen';
 import { LowSpaceNotice } from '../LowSpaceNotice';
 import { RecordCounts } from '../RecordCounts';
 import { StepHeading } from '../StepHeading';
@@ -64,7 +64,7 @@ export function ExportSummaryView({ onExport }: ExportSummaryViewProps): ReactEl
           <ListRow icon="history" label={lastBackupText} />
         </RowCard>
       </ScreenContent>
-      <ScreenFooter>
+      <ActionBar>
         {shouldOfferNoPhotos ? (
           <>
             <Button
@@ -83,7 +83,7 @@ export function ExportSummaryView({ onExport }: ExportSummaryViewProps): ReactEl
             onPress={() => onExport({ includesPhotos: true })}
           />
         )}
-      </ScreenFooter>
+      </ActionBar>
     </>
   );
 }

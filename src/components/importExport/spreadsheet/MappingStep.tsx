@@ -21,7 +21,7 @@ import {
 import { Button } from '../../ui/Button';
 import { CardSegment, getSegmentPosition } from '../../ui/layout/Card';
 import { List } from '../../ui/layout/List';
-import { ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar } from '../../ui/layout/Screen';
 import { Text } from '../../ui/Text';
 import { ColumnRow } from './ColumnRow';
 import { FieldSheet } from './FieldSheet';
@@ -85,14 +85,14 @@ export function MappingStep({
           </CardSegment>
         )}
       />
-      <ScreenFooter>
+      <ActionBar>
         {!hasNameColumn && (
           <Text variant="callout" color="danger" align="center" role="alert">
             {t('spreadsheet.mapping.nameMissing')}
           </Text>
         )}
         <Button label={t('common.preview')} isDisabled={!hasNameColumn} onPress={onContinue} />
-      </ScreenFooter>
+      </ActionBar>
       {editedColumn && (
         <FieldSheet
           column={editedColumn}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportMode } from '../../../utils/importExport/importPlan';
 import { Button } from '../../ui/Button';
-import { ScreenFooter } from '../../ui/layout/Screen';
+import { ActionBar } from '../../ui/layout/Screen';
 
 interface PreviewFooterProps {
   /** The plants that each mode adds under the plant limit. */
@@ -30,7 +30,7 @@ export function PreviewFooter({
       ? t('spreadsheet.preview.import', { count: addedPlantCounts.all })
       : t('archive.import.start');
   return (
-    <ScreenFooter>
+    <ActionBar>
       <Button
         label={hasOwnedRows ? t('archive.import.addOnlyNew') : importLabel}
         isDisabled={addedPlantCounts[primaryMode] === 0 && !hasWishes}
@@ -45,6 +45,6 @@ export function PreviewFooter({
           onPress={() => onImport('all')}
         />
       )}
-    </ScreenFooter>
+    </ActionBar>
   );
 }
