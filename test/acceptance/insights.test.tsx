@@ -172,3 +172,13 @@ it('counts a bulk watering only once it is visible again', async () => {
   expect(await findFigure('Watering: 1')).toBeOnTheScreen();
   expect(statementsWhileHidden).not.toContain('group by');
 });
+
+it('opens a figure without the selection made in the plant list', async () => {
+  await renderApp({ plants: [agave, lithops] });
+  await selectPlantRows('Lithops julii');
+
+  await pressButton('Insights');
+  await pressButton('Agave: 1');
+
+  expect(await screen.findByRole('button', { name: 'Actions for all' })).toBeOnTheScreen();
+});
