@@ -108,7 +108,7 @@ describe('searching the logs', () => {
   function renderWithNoteReadListener(onNoteRead: () => unknown) {
     const services = interceptSql(
       createTestServices(),
-      (sql) => sql.includes('note is not null') && onNoteRead(),
+      (sql) => sql.includes('note as text') && onNoteRead(),
     );
     return renderApp({ plants, careLogs }, services);
   }
