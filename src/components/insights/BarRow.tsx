@@ -33,9 +33,11 @@ export function BarRow({
     <FigureLink {...target} value={value} style={styles.row}>
       {!isStacked && image}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isStacked && styles.stackedTexts]}>
           {children}
-          <Text variant="button">{value}</Text>
+          <Text variant="button" style={styles.value}>
+            {value}
+          </Text>
         </View>
         <View
           style={[
@@ -58,6 +60,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   content: { flex: 1, gap: 6, paddingBottom: 2 },
-  texts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  texts: { flexDirection: 'row', alignItems: 'flex-end', columnGap: 12 },
+  stackedTexts: { flexWrap: 'wrap' },
+  value: { flexShrink: 0, marginLeft: 'auto' },
   bar: { minWidth: 6, height: 6, borderRadius: RADII.round },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, TEXT_VARIANTS } from '../../../constants/theme';
 import type { Insights } from '../../../hooks/insights/useInsights';
 import { useOpenFigure } from '../../../hooks/insights/useOpenFigure';
+import { estimateLongestWordWidth } from '../../../hooks/ui/useMaxFontScale';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
 import { joinDetails } from '../../../utils/localization/joinDetails';
@@ -16,7 +17,8 @@ import { Touchable } from '../../ui/Touchable';
 import { InsightSection } from '../InsightSection';
 import { MAX_TILE_COUNT, TileScroller } from '../TileScroller';
 
-const TILE_WIDTH = 108;
+const MIN_TILE_WIDTH = 108;
+const PHOTO_HEIGHT = 120;
 
 interface FloweringTileProps {
   plant: Plant;
@@ -28,13 +30,15 @@ interface FloweringTileProps {
 function FloweringTile({ plant, fileName, month }: FloweringTileProps): ReactElement {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
+  const scale = Math.min(fontScale, TEXT_VARIANTS.plantCaption.maxScale);
+  const wordWidth = estimateLongestWordWidth('plantCaption', getFullName(plant));
   return (
     <Touchable
       aria-label={joinDetails([getFullName(plant), month])}
       onPress={() => navigation.navigate('PlantDetail', { plantId: plant.id })}
-      style={{ width: TILE_WIDTH * Math.min(fontScale, TEXT_VARIANTS.plantCaption.maxScale) }}
+      style={{ width: Math.max(MIN_TILE_WIDTH, wordWidth) * scale }}
     >
-      <View style={styles.frame}>
+      <View style={[styles.frame, { height: PHOTO_HEIGHT * scale }]}>
         {fileName === null ? <PlantCover plant={plant} /> : <PhotoImage fileName={fileName} />}
         <Badge tone="overlay" label={month} style={styles.month} />
       </View>
@@ -72,6 +76,6 @@ export function FloweringSection({
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 0.9, marginBottom: 6, borderRadius: RADII.field, overflow: 'hidden' },
+  frame: { marginBottom: 6, borderRadius: RADII.field, overflow: 'hidden' },
   month: { position: 'absolute', left: 4, bottom: 4, maxWidth: '94%' },
 });

@@ -34,7 +34,13 @@ function Total({ total, year }: { total: MoneyTotal; year: number | null }): Rea
       value={joinDetails([price, caption])}
       style={styles.total}
     >
-      <Text variant="headline" color={TOTAL_COLORS[kind]} align="center">
+      <Text
+        variant="headline"
+        color={TOTAL_COLORS[kind]}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {price}
       </Text>
       <Text variant="caption" color="textSecondary" align="center">
