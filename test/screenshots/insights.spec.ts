@@ -6,10 +6,14 @@ const LONG_NAME = 'Austrocylindropuntia subulata subsp. exaltata f. monstruosa c
 const LONG_CAUSE = 'Root rot after three weeks of rain through the broken greenhouse window';
 
 /** Captures Insights from its top to its end, one screen at a time. */
-async function capturePages({ page, scrollBy, captureScreen }: ScreenDriver, name: string) {
+async function capturePages(
+  { page, scrollBy, captureScreen }: ScreenDriver,
+  name: string,
+  options = {},
+) {
   const { height } = page.viewportSize();
   for (let pageNumber = 1; ; pageNumber += 1) {
-    await captureScreen(`${name}-${pageNumber}`);
+    await captureScreen(`${name}-${pageNumber}`, options);
     const lastHeadingBox = await page.getByRole('heading').last().boundingBox();
     if (lastHeadingBox.y < height - 200) return;
     await scrollBy(height - 170);
@@ -26,7 +30,7 @@ async function choosePeriod(driver: ScreenDriver, label: string) {
 }
 
 defineScreenshots('insights of the demo', async (driver) => {
-  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const { t, openApp, pressButton, saveForm, findByRole, captureScreen } = driver;
   await openApp('scenario=atPlantLimit');
   await pressButton(t('insights.title'));
   await pressFigure(driver, t('insights.period'));
@@ -43,7 +47,7 @@ defineScreenshots('insights of the demo', async (driver) => {
   await pressFigure(driver, t('insights.figures.lost'));
   await pressButton(t('locations.actionsForAll'));
   await pressButton(t('bulk.status'));
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('insights-figure-empty');
 });
 
@@ -82,6 +86,7 @@ defineScreenshots('insights of three plants without photos', async (driver) => {
 
 defineScreenshots('insights with long text', async (driver) => {
   const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const overlongText = /monstruosa|greenhouse window/;
   await openApp('scenario=demo', '/plant/demo-1');
   await pressButton(t('plantForm.editTitle'));
   await findByRole('textbox', t('fields.name')).fill(LONG_NAME);
@@ -94,9 +99,9 @@ defineScreenshots('insights with long text', async (driver) => {
   await pressButton(t('common.back'));
   await pressButton(t('insights.title'));
   await choosePeriod(driver, t('insights.allTime'));
-  await capturePages(driver, 'insights-long-text');
+  await capturePages(driver, 'insights-long-text', { overlongText });
   await pressFigure(driver, LONG_CAUSE);
-  await captureScreen('insights-figure-long-text');
+  await captureScreen('insights-figure-long-text', { overlongText });
 });
 
 defineScreenshots('insights with unreadable logs', async (driver) => {

@@ -8,21 +8,25 @@ async function openActionsForAll({ t, pressButton }: ScreenDriver) {
   await pressButton(t('common.more'));
 }
 
-defineScreenshots('a sale', async ({ t, openApp, pressButton, findByRole, captureScreen }) => {
-  await openApp('scenario=demo', '/plant/demo-1');
-  await pressButton(new RegExp(`^${t('fields.status')}`));
-  await findByRole('radio', t('status.sold')).click();
-  await findByRole('textbox', t('sale.price')).fill('1.2.3');
-  await captureScreen('sale-form-error');
-  await findByRole('textbox', t('sale.price')).fill('24');
-  await findByRole('textbox', t('fields.buyer')).fill('Club sale');
-  await captureScreen('sale-form');
-  await pressButton(t('common.save'));
-  await captureScreen('sale-plant');
-  await pressButton(t('common.back'));
-  await findByRole('searchbox', t('common.search')).fill('Club sale');
-  await captureScreen('search-buyer');
-});
+defineScreenshots(
+  'a sale',
+  async ({ t, openApp, pressButton, saveForm, findByRole, captureScreen }) => {
+    await openApp('scenario=demo', '/plant/demo-1');
+    await pressButton(new RegExp(`^${t('fields.status')}`));
+    await findByRole('radio', t('status.sold')).click();
+    await findByRole('textbox', t('sale.price')).fill('1.2.3');
+    await findByRole('textbox', t('fields.buyer')).scrollIntoViewIfNeeded();
+    await captureScreen('sale-form-error');
+    await findByRole('textbox', t('sale.price')).fill('24');
+    await findByRole('textbox', t('fields.buyer')).fill('Club sale');
+    await captureScreen('sale-form');
+    await saveForm();
+    await captureScreen('sale-plant');
+    await pressButton(t('common.back'));
+    await findByRole('searchbox', t('common.search')).fill('Club sale');
+    await captureScreen('search-buyer');
+  },
+);
 
 defineScreenshots('selling and sharing a selection', async (driver) => {
   const { page, t, openApp, pressButton, findByRole, captureScreen } = driver;

@@ -25,6 +25,12 @@ function createDriver(page: Page, variant: string, language: Language, textScale
       await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
     },
     pressButton: (name: string | RegExp) => findByRole('button', name).click(),
+    /** Waits until the form has closed, which can take longer than `ANIMATION_DELAY_MS`. */
+    async saveForm() {
+      const saveButton = findByRole('button', t('common.save'));
+      await saveButton.click();
+      await saveButton.waitFor({ state: 'hidden' });
+    },
     openTab: (name: string) => findByRole('tab', name).click(),
     async scrollBy(distance: number) {
       await page.mouse.move(6, 400);

@@ -15,7 +15,7 @@ async function openSeeds(driver: ScreenDriver, query?: string) {
 }
 
 defineScreenshots('seed batch', async (driver) => {
-  const { t, pressButton, findByRole, openTab, scrollBy, captureScreen } = driver;
+  const { t, pressButton, saveForm, findByRole, openTab, scrollBy, captureScreen } = driver;
   await openSeeds(driver);
   await captureScreen('seeds');
   await pressScrolledButton(driver, CROSS_PATTERN);
@@ -37,7 +37,7 @@ defineScreenshots('seed batch', async (driver) => {
   await captureScreen('pot-up-above-count');
   await findByRole('textbox', t('plantForm.quantity')).fill('1');
   await findByRole('textbox', t('fields.name')).fill('× Pachyveria');
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('pot-up-result');
   await pressButton(t('common.done'));
   await captureScreen('seed-batch-potted');
@@ -64,13 +64,13 @@ defineScreenshots('seed batch', async (driver) => {
 });
 
 defineScreenshots('seed batch stages', async (driver) => {
-  const { t, pressButton, findByRole, captureScreen } = driver;
+  const { t, pressButton, saveForm, findByRole, captureScreen } = driver;
   await openSeeds(driver);
   await pressButton(/^Agave utahensis/);
   await captureScreen('seed-batch-stored');
   await pressButton(t('seeds.sow'));
   await captureScreen('seed-sow');
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('seed-batch-sown');
   await pressButton(t('seeds.finish'));
   await captureScreen('seed-batch-finished');
@@ -79,12 +79,12 @@ defineScreenshots('seed batch stages', async (driver) => {
   await pressButton(t('seeds.potUp'));
   await findByRole('textbox', t('plantForm.quantity')).fill('1');
   await findByRole('textbox', t('fields.name')).fill('Parodia magnifica');
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('pot-up-wish');
 });
 
 defineScreenshots('seed batch form', async (driver) => {
-  const { t, pressButton, findByRole, captureScreen } = driver;
+  const { t, pressButton, saveForm, findByRole, captureScreen } = driver;
   await openSeeds(driver);
   await pressButton(t('seeds.new'));
   await captureScreen('seed-form-empty');
@@ -99,14 +99,14 @@ defineScreenshots('seed batch form', async (driver) => {
   await findByRole('textbox', t('fields.seller')).fill(
     'The seed list of the society, autumn issue',
   );
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('seed-batch-long-text');
   await pressButton(t('common.back'));
   await pressScrolledButton(driver, CROSS_PATTERN);
   await pressButton(t('seeds.edit'));
   await captureScreen('seed-form-cross');
   await pressButton(t('common.clearField', { label: t('seeds.fields.pollenParent') }));
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('seed-batch-open-pollinated');
 });
 

@@ -13,7 +13,7 @@ async function pressListButton({ scrollToButton, pressButton }: ScreenDriver, na
 }
 
 defineScreenshots('tags of a plant', async (driver) => {
-  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const { t, openApp, pressButton, saveForm, findByRole, captureScreen } = driver;
   const tagInput = findByRole('textbox', t('fields.tags'));
   await openApp();
   await findByRole('searchbox', t('common.search')).fill('Agave');
@@ -28,7 +28,7 @@ defineScreenshots('tags of a plant', async (driver) => {
   await tagInput.fill(`${LONG_TAG}, Gift, Sharp, Slow, Own roots`);
   await tagInput.press('Enter');
   await captureScreen('tags-editor-long');
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('tags-plant-long');
   await pressButton(t('plantForm.editTitle'));
   await pressButton(t('plantForm.moreDetails'));
@@ -37,7 +37,7 @@ defineScreenshots('tags of a plant', async (driver) => {
 });
 
 defineScreenshots('tags of the collection', async (driver) => {
-  const { t, openApp, pressButton, findByRole, captureScreen } = driver;
+  const { t, openApp, pressButton, saveForm, findByRole, captureScreen } = driver;
   await openApp();
   await openTags(driver);
   await captureScreen('tags');
@@ -56,7 +56,7 @@ defineScreenshots('tags of the collection', async (driver) => {
   await pressButton(t('locations.actionsForAll'));
   await pressButton(t('fields.tags'));
   await findByRole('checkbox', 'Indoors in winter').click();
-  await pressButton(t('common.save'));
+  await saveForm();
   await captureScreen('tag-empty');
   await pressButton(t('common.back'));
   for (const cardPattern of [/^Quarantine,/, /^Show plant,/]) {

@@ -6,35 +6,38 @@ const LONG_NOTE =
   'Only on its own roots and with locality data. Seen at the autumn fair, second hall, ' +
   'for twice what it should cost. Ask again in spring.';
 
-defineScreenshots('wishlist', async ({ t, openApp, pressButton, findByRole, captureScreen }) => {
-  const searchFor = (text: string) => findByRole('searchbox', t('common.search')).fill(text);
-  await openApp();
-  await pressButton(t('wishlist.title'));
-  await captureScreen('wishlist');
-  await pressButton(/^Parodia/);
-  await captureScreen('wish-edit');
-  await pressButton(t('common.cancel'));
-  await pressButton(t('wishlist.add'));
-  await findByRole('textbox', t('fields.name')).fill('Parodia magnifica');
-  await pressButton(t('common.save'));
-  await captureScreen('wish-repeated');
-  await findByRole('textbox', t('fields.name')).fill('Agave titanota');
-  await findByRole('textbox', t('common.note')).fill(LONG_NOTE);
-  await pressButton(t('common.save'));
-  await pressButton(t('common.back'));
+defineScreenshots(
+  'wishlist',
+  async ({ t, openApp, pressButton, saveForm, findByRole, captureScreen }) => {
+    const searchFor = (text: string) => findByRole('searchbox', t('common.search')).fill(text);
+    await openApp();
+    await pressButton(t('wishlist.title'));
+    await captureScreen('wishlist');
+    await pressButton(/^Parodia/);
+    await captureScreen('wish-edit');
+    await pressButton(t('common.cancel'));
+    await pressButton(t('wishlist.add'));
+    await findByRole('textbox', t('fields.name')).fill('Parodia magnifica');
+    await pressButton(t('common.save'));
+    await captureScreen('wish-repeated');
+    await findByRole('textbox', t('fields.name')).fill('Agave titanota');
+    await findByRole('textbox', t('common.note')).fill(LONG_NOTE);
+    await pressButton(t('common.save'));
+    await pressButton(t('common.back'));
 
-  await searchFor('Agave titanota');
-  await captureScreen('wish-search-owned');
-  await searchFor('Euphorbia obesa');
-  await captureScreen('wish-search-absent');
-  await searchFor('Echeveria agavoides');
-  await captureScreen('wish-search-similar');
-  await searchFor('Notocactus magnificus');
-  await captureScreen('wish-search');
-  await pressButton(`${t('wishlist.bought')}, Parodia magnifica`);
-  await pressButton(t('common.save'));
-  await captureScreen('wish-bought');
-});
+    await searchFor('Agave titanota');
+    await captureScreen('wish-search-owned');
+    await searchFor('Euphorbia obesa');
+    await captureScreen('wish-search-absent');
+    await searchFor('Echeveria agavoides');
+    await captureScreen('wish-search-similar');
+    await searchFor('Notocactus magnificus');
+    await captureScreen('wish-search');
+    await pressButton(`${t('wishlist.bought')}, Parodia magnifica`);
+    await saveForm();
+    await captureScreen('wish-bought');
+  },
+);
 
 defineScreenshots('wishlist without plants', async (driver) => {
   const { t, openApp, pressButton, findByRole, captureScreen } = driver;
