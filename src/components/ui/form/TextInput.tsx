@@ -5,6 +5,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { MIN_TOUCH_SIZE, TEXT_VARIANTS } from '../../../constants/theme';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { useTextStyle } from '../../../hooks/ui/useTextStyle';
 import { useTheme } from '../../../hooks/ui/useTheme';
 
@@ -15,6 +16,7 @@ export interface TextInputProps extends NativeProps {
 /** A themed input without a frame. Its container draws the focus indicator. */
 export function TextInput({ style, ...props }: TextInputProps): ReactElement {
   const { colors, colorScheme } = useTheme();
+  const isStacked = useIsStackedLayout();
   // On iOS, a line height shifts the text of a single-line input off centre.
   const { lineHeight, ...textStyle } = useTextStyle('body');
   return (
@@ -26,6 +28,7 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
       style={[
         styles.input,
         props.multiline && styles.multiline,
+        props.multiline && isStacked && styles.stackedMultiline,
         textStyle,
         { color: colors.text },
         style,
@@ -44,4 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
   },
   multiline: { minHeight: 96, maxHeight: 220, paddingTop: 12, textAlignVertical: 'top' },
+  stackedMultiline: { minHeight: 176 },
 });
