@@ -2,6 +2,8 @@ const LIGHT_COLORS = {
   background: '#F7F4ED',
   surface: '#FFFFFF',
   surfaceMuted: '#ECE8DD',
+  /** Lies on `surfaceMuted`, and is lighter than it in both themes. */
+  surfaceRaised: '#FFFFFF',
   border: '#E0DBCE',
   text: '#1C2620',
   textSecondary: '#59645C',
@@ -49,6 +51,7 @@ const DARK_COLORS: Colors = {
   background: '#111713',
   surface: '#1B231E',
   surfaceMuted: '#252F29',
+  surfaceRaised: '#3D4B42',
   border: '#2F3A33',
   text: '#EDF0E9',
   textSecondary: '#A3AFA6',

@@ -1,9 +1,12 @@
+import { expect } from '@playwright/test';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
 import { deleteBrowserFiles } from '../helpers/deleteBrowserFiles';
 import { defineScreenshots } from './screenshotTest';
 
-defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, captureScreen }) => {
+defineScreenshots('care', async (driver) => {
+  const { t, openApp, openTab, pressButton, findByRole, scrollBy, captureScreen } = driver;
   await openApp('scenario=demo', '/plant/demo-3');
+  await expect(findByRole('button', t('compare.title'))).toBeEnabled();
   await captureScreen('detail');
   await pressButton(t('watering.waterNow'));
   await captureScreen('suggestion');
@@ -29,10 +32,11 @@ defineScreenshots('care', async ({ t, openApp, openTab, pressButton, scrollBy, c
   await captureScreen('detail-location');
 });
 
-defineScreenshots('photos', async ({ t, openApp, pressButton, captureScreen }) => {
+defineScreenshots('photos', async ({ t, openApp, pressButton, findByRole, captureScreen }) => {
   await openApp('scenario=demo&photoAccess=cameraDenied', '/plant/demo-3');
   await pressButton(t('photos.add'));
   await pressButton(t('photos.sources.camera'));
+  await findByRole('button', t('common.openSystemSettings')).waitFor();
   await captureScreen('photo-camera-denied');
 });
 

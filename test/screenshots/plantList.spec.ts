@@ -8,12 +8,16 @@ defineScreenshots(
     await pressButton(t('sort.current', { key: t('fields.name') }));
     await captureScreen('list-sort');
     await findByRole('radio', t('fields.price')).click();
+    await findByRole('dialog', t('sort.title')).waitFor({ state: 'detached' });
+    await scrollBy(600);
     await captureScreen('list-by-price');
     await scrollBy(-2000);
     await pressButton(t('watering.waterAll'));
+    await findByRole('button', t('common.undo')).waitFor();
     await pressButton(t('plants.showGallery'));
     await captureScreen('list-gallery-undo');
     await findByRole('checkbox', t('status.given_away')).click();
+    await findByRole('heading', t('plants.noResultsTitle')).scrollIntoViewIfNeeded();
     await captureScreen('list-no-results');
   },
 );

@@ -25,7 +25,8 @@ defineScreenshots(
 
 defineScreenshots(
   'empty collection and long text',
-  async ({ t, openApp, openTab, pressButton, findByRole, captureScreen }) => {
+  async ({ t, openApp, openTab, pressButton, findByRole, scrollBy, captureScreen }) => {
+    const overlongText = /pseudomacrochele|Second shelf/;
     await openApp('scenario=empty');
     await captureScreen('empty');
     await openTab(t('calendar.title'));
@@ -40,23 +41,27 @@ defineScreenshots(
       'Second shelf from the top in the unheated greenhouse behind the garage',
     );
     await pressButton(t('common.save'));
+    await findByRole('button', t('watering.waterNow')).waitFor();
     await captureScreen('long-detail', { overlongText: /Second shelf/ });
     await pressButton(t('watering.waterNow'));
-    await captureScreen('suggestion-no-interval');
+    await findByRole('button', t('common.done')).waitFor();
+    await captureScreen('suggestion-no-interval', { overlongText });
     await pressButton(t('common.done'));
     await pressButton(t('common.back'));
-    await captureScreen('long-list', { overlongText: /Second shelf/ });
+    await captureScreen('long-list', { overlongText });
 
     await pressButton(/^Turbinicarpus/);
     await pressButton(new RegExp(`^${t('fields.status')}`));
-    await captureScreen('detail-status', { overlongText: /Second shelf/ });
+    await captureScreen('detail-status');
     await findByRole('radio', t('status.dead')).click();
-    await captureScreen('status-form');
+    await captureScreen('status-form', { overlongText });
     await pressButton(t('common.save'));
-    await captureScreen('detail-dead', { overlongText: /Second shelf/ });
-    await pressButton(t('common.back'));
+    await findByRole('button', t('common.undo')).waitFor();
+    await scrollBy(300);
+    await captureScreen('detail-dead', { overlongText });
+    await openApp('scenario=empty');
     await pressButton(t('common.more'));
-    await captureScreen('list-menu', { overlongText: /Second shelf/ });
+    await captureScreen('list-menu');
     await pressButton(t('trip.title'));
     await captureScreen('trip-no-plants');
   },
@@ -69,9 +74,12 @@ defineScreenshots('failures', async ({ openApp, captureScreen }) => {
   await captureScreen('database-error');
 });
 
-defineScreenshots('winter rest', async ({ page, openApp, scrollBy, captureScreen }) => {
+defineScreenshots('winter rest', async (driver) => {
+  const { page, t, openApp, scrollBy, scrollToButton, captureScreen } = driver;
   await page.clock.setSystemTime('2027-11-25T12:00');
   await openApp('scenario=demo', '/plant/demo-6');
+  await page.getByRole('button', { expanded: false }).click();
+  await scrollToButton(new RegExp(t('suggestion.restUntil', { date: '.+' })));
   await captureScreen('detail-rest-offer');
 
   await page.clock.setSystemTime('2028-02-28T12:00');

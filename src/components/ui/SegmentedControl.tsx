@@ -59,5 +59,5 @@ const useStyles = createThemedStyles((colors) => ({
   equalWidth: { flexBasis: 0 },
   touchTarget: { flexGrow: 1, maxWidth: '100%', minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADII.field - 3 },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceRaised },
 }));

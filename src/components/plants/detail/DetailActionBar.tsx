@@ -23,11 +23,14 @@ interface DetailActionBarProps {
   onShowTab: (tab: DetailTab) => void;
 }
 
-/** In a compact layout only the icon remains, which leaves the line to "Water now". */
-function SecondaryAction(
-  props: Required<Pick<ButtonProps, 'icon' | 'label' | 'accessibilityLabel' | 'onPress'>>,
-): ReactElement {
-  return useIsCompactLayout() ? (
+interface SecondaryActionProps extends Required<
+  Pick<ButtonProps, 'icon' | 'label' | 'accessibilityLabel' | 'onPress'>
+> {
+  isIconOnly: boolean;
+}
+
+function SecondaryAction({ isIconOnly, ...props }: SecondaryActionProps): ReactElement {
+  return isIconOnly ? (
     <IconButton icon={props.icon} label={props.accessibilityLabel} onPress={props.onPress} />
   ) : (
     <Button variant="tinted" style={styles.button} {...props} />
@@ -43,6 +46,9 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
   );
   const addPhotos = useAddPhotos();
   const [isSourceSheetOpen, setIsSourceSheetOpen] = useState(false);
+  const canWater = isActiveStatus(plant.status);
+  // In a compact layout, "Water now" needs most of the line.
+  const isIconOnly = useIsCompactLayout() && canWater;
 
   function addPickedPhotos(photos: PickedPhoto[]): void {
     onShowTab('photos');
@@ -64,7 +70,7 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
     <>
       <ActionBar>
         <View style={styles.buttons}>
-          {isActiveStatus(plant.status) && (
+          {canWater && (
             <Button
               tone="water"
               icon="water"
@@ -74,12 +80,14 @@ export function DetailActionBar({ plant, onShowTab }: DetailActionBarProps): Rea
             />
           )}
           <SecondaryAction
+            isIconOnly={isIconOnly}
             icon="camera-outline"
             label={t('plantDetail.photo')}
             accessibilityLabel={t('photos.add')}
             onPress={() => setIsSourceSheetOpen(true)}
           />
           <SecondaryAction
+            isIconOnly={isIconOnly}
             icon="plus"
             label={t('plantDetail.log')}
             accessibilityLabel={t('careLog.add')}

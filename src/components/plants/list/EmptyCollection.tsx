@@ -105,14 +105,16 @@ export function EmptyCollection(): ReactElement {
   return (
     <>
       <TabHeader title={t('plants.title')}>
-        <IconButton {...links.seeds} />
-        <IconButton {...links.wishlist} />
-        <IconButton
-          variant="filled"
-          icon="plus"
-          label={t('plants.new')}
-          onPress={openNewPlantForm}
-        />
+        <View style={styles.headerButtons}>
+          <IconButton {...links.seeds} />
+          <IconButton {...links.wishlist} />
+          <IconButton
+            variant="filled"
+            icon="plus"
+            label={t('plants.new')}
+            onPress={openNewPlantForm}
+          />
+        </View>
       </TabHeader>
       {(hasWishes || isSearching) && <SearchBar accessory={null} />}
       {searchText?.trim() ? <WishSearchResults searchText={searchText} /> : <Welcome />}
@@ -121,6 +123,7 @@ export function EmptyCollection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  headerButtons: { flexDirection: 'row', gap: 8 },
   introduction: { gap: 4, paddingTop: 12 },
   feature: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 16, padding: 12 },
   tile: { padding: 2, borderRadius: RADII.field },

@@ -39,6 +39,8 @@ export function CollapsibleFields({
   // A summary that changed its line count during editing would move the fields.
   const [collapsedSummary, setCollapsedSummary] = useState(summary);
   if (!isExpanded && collapsedSummary !== summary) setCollapsedSummary(summary);
+  const isSummaryOutdated = collapsedSummary !== summary;
+  const [textsHeight, setTextsHeight] = useState(0);
 
   return (
     <View>
@@ -55,15 +57,16 @@ export function CollapsibleFields({
             color={hasError ? 'danger' : 'primary'}
           />
         )}
-        <View style={styles.texts}>
+        <View
+          onLayout={({ nativeEvent }) => setTextsHeight(nativeEvent.layout.height)}
+          style={[styles.texts, isSummaryOutdated && { minHeight: textsHeight }]}
+        >
           <Text color={hasError ? 'danger' : 'text'}>{title}</Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            style={collapsedSummary !== summary && styles.outdated}
-          >
-            {collapsedSummary}
-          </Text>
+          {!isSummaryOutdated && (
+            <Text variant="caption" color="textSecondary">
+              {summary}
+            </Text>
+          )}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />
       </Touchable>
@@ -80,7 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 8,
   },
-  texts: { flex: 1 },
-  outdated: { opacity: 0 },
+  texts: { flex: 1, justifyContent: 'center' },
   fields: { gap: 12, padding: 14, paddingTop: 6 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { RADII } from '../../../constants/theme';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { Icon } from '../Icon';
 import { LiveText } from '../LiveText';
@@ -8,10 +9,11 @@ import { Text } from '../Text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
   const styles = useStyles();
+  const isStacked = useIsStackedLayout();
   if (message === undefined) return null;
   return (
     <View style={styles.error}>
-      <Icon name="alert-circle-outline" size={16} color="danger" />
+      {!isStacked && <Icon name="alert-circle-outline" size={16} color="danger" />}
       <LiveText variant="caption" color="danger" role="alert">
         {message}
       </LiveText>

@@ -2,10 +2,14 @@ import { type ReactElement, type ReactNode, useImperativeHandle, useRef, useStat
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInput as NativeTextInput, StyleProp, View, ViewStyle } from 'react-native';
+import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { getValidationMessage } from '../../../utils/localization/errorMessages';
 import { Field } from './Field';
 import { useFormScreen } from './FormScreenContext';
 import { TextInput, type TextInputProps } from './TextInput';
+
+/** The characters that a line holds in a stacked layout. A longer placeholder would be cut off. */
+const MAX_STACKED_PLACEHOLDER_LENGTH = 16;
 
 interface TextFieldProps extends TextInputProps {
   /** The name of a text value in the surrounding `FormProvider`. */
@@ -35,9 +39,11 @@ export function TextField({
   accessory,
   accessoryError,
   containerStyle,
+  placeholder = '',
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const { setFocus } = useFormContext();
   const { setActiveFieldName, scrollToView } = useFormScreen();
   const {
@@ -69,6 +75,8 @@ export function TextField({
         onSubmitEditing: () => setFocus(nextFieldName),
       }
     : { returnKeyType: inputProps.multiline || isNumberPad ? 'default' : 'done' };
+  const isPlaceholderTooLong =
+    isStacked && !inputProps.multiline && placeholder.length > MAX_STACKED_PLACEHOLDER_LENGTH;
   return (
     <Field
       ref={viewRef}
@@ -81,6 +89,7 @@ export function TextField({
       <TextInput
         ref={inputRef}
         aria-label={label}
+        placeholder={isPlaceholderTooLong ? '' : placeholder}
         value={value ?? ''}
         onChangeText={(text) => {
           setActiveFieldName(name);
