@@ -6,7 +6,7 @@ import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogI
 import { getDryPeriodEndDate } from '../../domain/care/keepDry';
 import { isAutoDateStale } from '../../domain/care/recalculateAutoDate';
 import type { SeasonConfig } from '../../domain/care/seasons';
-import { calculateAutoSchedule, isPlantDue } from '../../domain/care/watering';
+import { createAutoScheduler, isPlantDue } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import type { FollowUpRequest } from '../../domain/followUps/followUp';
 import { filterActivePlants, isActiveStatus, type Plant } from '../../domain/plants/plant';
@@ -52,9 +52,8 @@ function rescheduleWateredPlants(
   const affectedPlants = plants.filter(
     ({ lastWateringDate }) => lastWateringDate === null || lastWateringDate <= wateringDate,
   );
-  return savePlantEdits(transaction, affectedPlants, (plant) =>
-    calculateAutoSchedule(wateringDate, plant, transaction.settings),
-  );
+  const calculateSchedule = createAutoScheduler(wateringDate, transaction.settings);
+  return savePlantEdits(transaction, affectedPlants, calculateSchedule);
 }
 
 /** Adds a log to each plant and moves its next watering date. Completes no follow-up. */

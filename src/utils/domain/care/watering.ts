@@ -55,6 +55,23 @@ export function calculateAutoSchedule(
   };
 }
 
+/** `calculateAutoSchedule` for many plants watered on one date. It calculates each interval once. */
+export function createAutoScheduler(
+  wateringDate: CalendarDate,
+  seasonConfig: SeasonConfig,
+): (intervals: WateringIntervals) => WateringSchedule {
+  const season = getSeasonOfDate(wateringDate, seasonConfig);
+  const schedulesByInterval = new Map<number | null, WateringSchedule>();
+  return (intervals) => {
+    const interval = getSeasonInterval(intervals, season);
+    const schedule =
+      schedulesByInterval.get(interval) ??
+      calculateAutoSchedule(wateringDate, intervals, seasonConfig);
+    schedulesByInterval.set(interval, schedule);
+    return schedule;
+  };
+}
+
 /** The schedule for newly entered intervals. A plant without a watering counts from `today`. */
 export function calculateInitialSchedule(
   lastWateringDate: CalendarDate | null,
