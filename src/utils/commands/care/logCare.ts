@@ -70,7 +70,7 @@ export async function saveLogsAndSchedules(
   };
 }
 
-/** Adds the same log to each plant. With several plants, skips dead and given-away ones. */
+/** Adds the same log to each plant. With several plants, skips former ones. */
 export async function saveCareLogs(
   context: CommandContext,
   transaction: CollectionTransaction,

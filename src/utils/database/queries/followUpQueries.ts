@@ -50,7 +50,7 @@ export async function deleteFollowUpRows(session: Session, records: FollowUp[]):
   await session.delete(followUps).where(isInList(followUps.id, followUpIds));
 }
 
-/** Deletes and returns the follow-ups of dead and given-away plants. */
+/** Deletes and returns the follow-ups of former plants. */
 export async function deleteEndedFollowUps(session: Session): Promise<FollowUp[]> {
   const inactivePlantIds = session
     .select({ id: plants.id })

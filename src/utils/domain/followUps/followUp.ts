@@ -2,7 +2,7 @@ import { MAX_FOLLOW_UP_DAY_COUNT } from '../../../constants/followUps';
 import { addCalendarDays, type CalendarDate, countDaysBetween } from '../calendar/calendarDate';
 import type { CareType } from '../care/careLog';
 
-/** Care that is planned for a plant. A dead or given-away plant has none. */
+/** Care that is planned for a plant. A former plant has none. */
 export interface FollowUp {
   id: string;
   plantId: string;
