@@ -1,4 +1,3 @@
-import { capitalizeText } from '../../utils/common/text';
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
@@ -10,6 +9,7 @@ import { useDayRows } from '../../hooks/calendar/useDayRows';
 import { usePlannedCare } from '../../hooks/calendar/usePlannedCare';
 import { useSelectedDate } from '../../hooks/calendar/useSelectedDate';
 import { useFormatters } from '../../hooks/useFormatters';
+import { capitalizeText } from '../../utils/common/text';
 import { isCalendarFilterActive } from '../../utils/domain/calendar/calendarFilter';
 import type { DayRow } from '../../utils/domain/calendar/dayEntries';
 import { FollowUpRow } from '../followUps/FollowUpRow';

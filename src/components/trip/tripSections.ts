@@ -1,5 +1,5 @@
-import { capitalizeText } from '../../utils/common/text';
 import type { TFunction } from 'i18next';
+import { capitalizeText } from '../../utils/common/text';
 import type { CalendarDate } from '../../utils/domain/calendar/calendarDate';
 import { hasIntervals } from '../../utils/domain/care/watering';
 import { groupPlantsByLocation } from '../../utils/domain/locations/location';

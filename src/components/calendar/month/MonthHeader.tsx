@@ -1,10 +1,10 @@
-import { capitalizeText } from '../../../utils/common/text';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { capitalizeText } from '../../../utils/common/text';
 import { type CalendarMonth, getFirstDate } from '../../../utils/domain/calendar/calendarMonth';
 import { IconButton } from '../../ui/IconButton';
 import { LiveText } from '../../ui/LiveText';

@@ -1,9 +1,9 @@
-import { capitalizeText } from '../../../utils/common/text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { capitalizeText } from '../../../utils/common/text';
 import { MONTHS } from '../../../utils/domain/calendar/calendarMonth';
 import { IconButton } from '../../ui/IconButton';
 import { LiveText } from '../../ui/LiveText';

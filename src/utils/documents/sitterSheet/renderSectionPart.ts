@@ -1,5 +1,5 @@
-import { capitalizeText } from '../../common/text';
 import { MIN_PRINT_FONT_SIZE } from '../../../constants/paper';
+import { capitalizeText } from '../../common/text';
 import { formatBotanicalName } from '../../domain/names/formatBotanicalName';
 import { getFullName, type Plant } from '../../domain/plants/plant';
 import { isLastWateringBeforeRest, type TripPlan } from '../../domain/trip/tripPlan';

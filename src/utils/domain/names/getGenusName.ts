@@ -1,5 +1,5 @@
-import { capitalizeText } from '../../common/text';
 import { memoizeByText } from '../../common/memoizeByText';
+import { capitalizeText } from '../../common/text';
 import { isKnownGenus } from './genus';
 import { splitName } from './splitName';
 
