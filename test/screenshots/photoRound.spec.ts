@@ -29,12 +29,13 @@ defineScreenshots('photo round', async (driver) => {
   await captureScreen('photo-round-overview');
   await pressButton(t('photoRound.continue'));
   for (let index = 0; index < 6; index += 1) await pressButton(t('photoRound.shutter'));
+  await driver.page.getByText(t('photos.added', { count: 7 })).waitFor();
   await captureScreen('photo-round-summary');
 });
 
 defineScreenshots(
   'matching the last photo',
-  async ({ t, openApp, pressButton, findByRole, captureScreen }) => {
+  async ({ page, t, openApp, pressButton, findByRole, captureScreen }) => {
     await openApp('scenario=demo', '/plant/demo-1');
     await pressButton(t('plantForm.editTitle'));
     await findByRole('textbox', t('fields.name')).fill(LONG_NAME);
@@ -45,6 +46,7 @@ defineScreenshots(
     await pressButton(t('photoRound.matchLast'));
     await captureScreen('photo-match-long-name', { overlongText: /Gymnocalycium/ });
     await pressButton(t('photoRound.shutter'));
+    await page.getByText(t('photoRound.status.stored'), { exact: true }).waitFor();
     await captureScreen('photo-match-review', { overlongText: /Gymnocalycium/ });
   },
 );

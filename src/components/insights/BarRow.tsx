@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   content: { flex: 1, gap: 6, paddingBottom: 2 },
-  texts: { flexDirection: 'row', alignItems: 'flex-end', columnGap: 12 },
+  texts: { flexDirection: 'row', alignItems: 'baseline', columnGap: 12 },
   stackedTexts: { flexWrap: 'wrap' },
   value: { flexShrink: 0, marginLeft: 'auto' },
   bar: { minWidth: 6, height: 6, borderRadius: RADII.round },

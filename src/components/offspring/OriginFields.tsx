@@ -29,7 +29,6 @@ export function PropagationFields({
   return (
     <RowCard>
       <PlantSummary
-        isCompact
         plant={parent}
         details={joinDetails([t('lineage.parent'), describeAccessionNumber(parent)])}
       />

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', padding: 4 },
   // Two share a line, unless an amount needs more than half of it.
   column: { flexGrow: 1, minWidth: '49%', maxWidth: '100%' },
-  total: { padding: 10 },
+  total: { gap: 4, paddingHorizontal: 10, paddingVertical: 12 },
 });
