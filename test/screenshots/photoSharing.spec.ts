@@ -81,7 +81,8 @@ defineScreenshots('unreadable photo records', async (driver) => {
   await pressButton(new RegExp(`^${t('insights.period')}`));
   await findByRole('radio', t('insights.allTime')).click();
   await findByRole('heading', t('insights.size.title')).waitFor();
-  await page.evaluate(injectQueryFault, { state: 'query-error' });
+  const sqlFragment = 'from "photos" where';
+  await page.evaluate(injectQueryFault, { state: 'query-error', sqlFragment });
   await pairButton.click();
   await captureQueryStates(driver, 'compare');
 });

@@ -53,6 +53,8 @@ defineScreenshots('photo sorting', async (driver) => {
   await captureScreen('sort-photos-finished');
 
   await choosePhotos(driver, t('photoSorting.chooseMore'), 100);
+  const pendingTiles = page.getByRole('checkbox').filter({ hasNot: page.locator('img') });
+  await pendingTiles.first().waitFor({ state: 'detached' });
   await captureScreen('sort-photos');
   await selectPhoto(0);
   await selectPhoto(1);
@@ -73,6 +75,7 @@ defineScreenshots('photo sorting failures', async (driver) => {
   await choosePhotos(driver, t('photoSorting.choose'), 4);
   await page.getByRole('checkbox').first().click();
   await pressButton(/^Aeonium/);
+  await page.getByText(t('errors.storageFull')).waitFor();
   await captureScreen('sort-photos-storage-full');
 });
 
