@@ -35,6 +35,7 @@ defineScreenshots('export', async ({ page, t, openApp, openTab, pressButton, cap
   await pressButton(new RegExp(`^${t('archive.settings.export')}`));
   await captureScreen('export-no-space');
   await pressButton(t('archive.export.startAnyway'));
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await captureScreen('export-failed');
 });
 

@@ -20,13 +20,17 @@ defineScreenshots(
     await pressRow(t('fields.currency'));
     await captureScreen('settings-currency');
     await pressButton(t('common.cancel'));
+    await pressRow(t('settings.appearance'));
+    await captureScreen('settings-appearance');
+    await pressButton(t('common.close'));
+    await findByRole('dialog', t('settings.appearance')).waitFor({ state: 'detached' });
     await scrollBy(2000);
     await captureScreen('settings-general');
     await pressRow(t('about.title'));
     await captureScreen('settings-about');
     await openApp('scenario=demo&notifications=denied');
     await openTab(t('settings.title'));
-    await scrollBy(200);
+    await findByRole('button', t('common.openSystemSettings')).scrollIntoViewIfNeeded();
     await captureScreen('settings-notifications-denied');
   },
 );

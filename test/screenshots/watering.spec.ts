@@ -7,7 +7,7 @@ defineScreenshots('watering card', async (driver) => {
   const { page, t, openApp, pressButton, findByRole, scrollBy, captureScreen } = driver;
   await openApp('scenario=demo', '/plant/demo-1');
   await page.locator('[aria-expanded=false]').click();
-  await scrollBy(300);
+  await scrollBy(350);
   await captureScreen('watering-card-unfolded');
   await findByRole('switch', t('plantForm.remindMe')).click();
   await captureScreen('watering-card-reminder');
@@ -31,6 +31,7 @@ defineScreenshots('watering by genus', async (driver) => {
   ).setFiles({ name: 'plants.csv', mimeType: 'text/csv', buffer: Buffer.from(CSV) });
   await pressButton(t('common.preview'));
   await pressButton(t('spreadsheet.preview.import', { count: 6 }));
+  await driver.scrollToButton(t('genusWatering.title'));
   await captureScreen('watering-genus-offer');
   await pressButton(t('genusWatering.title'));
   await pressButton(t('genusWatering.useFor', { genus: 'Mammillaria' }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useTheme } from '../../hooks/ui/useTheme';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/feedback/EmptyState';
@@ -24,24 +25,29 @@ export function TaskProgressView({
 }: TaskProgressViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // Large text fills the screen, so the progress is then pinned above Cancel.
+  const isStacked = useIsStackedLayout();
+  const progress =
+    progressFraction === undefined ? (
+      <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
+    ) : (
+      <View style={styles.progress}>
+        <ProgressBar label={title} progressFraction={progressFraction} />
+        <Text variant="label" color="textSecondary" align="center" aria-hidden>
+          {t('common.percentage', { percentage: Math.round(progressFraction * 100) })}
+        </Text>
+      </View>
+    );
   return (
     <>
       <KeepAwake />
       <ScreenContent>
         <EmptyState title={title} message={t('archive.progress.message')}>
-          {progressFraction === undefined ? (
-            <ActivityIndicator size="large" color={colors.primary} aria-label={title} />
-          ) : (
-            <View style={styles.progress}>
-              <ProgressBar label={title} progressFraction={progressFraction} />
-              <Text variant="label" color="textSecondary" align="center" aria-hidden>
-                {t('common.percentage', { percentage: Math.round(progressFraction * 100) })}
-              </Text>
-            </View>
-          )}
+          {!isStacked && progress}
         </EmptyState>
       </ScreenContent>
       <ActionBar>
+        {isStacked && progress}
         {/* At 100% only the final write remains, and it cannot be interrupted. */}
         <Button
           variant="tinted"
