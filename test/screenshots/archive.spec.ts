@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 
 import { createArchive, createLongArchive, readArchiveFixture } from '../fixtures/zipFixtures';
 import { chooseArchive } from '../helpers/browserArchiveActions';
+import { injectQueryFault } from '../helpers/injectQueryFault';
 import { defineScreenshots } from './screenshotTest';
 
 const EDITED_ARCHIVE = createArchive({
@@ -78,6 +79,28 @@ defineScreenshots('import', async ({ page, t, openApp, openTab, pressButton, cap
     readArchiveFixture('format-1.zip'),
   );
   await captureScreen('import-preview-present');
+});
+
+defineScreenshots('an export and an import that are still running', async (driver) => {
+  const { page, t, openApp, openTab, pressButton, findByRole, captureScreen } = driver;
+  const suspendStatements = (sqlFragment: string) =>
+    page.evaluate(injectQueryFault, { state: 'loading', sqlFragment });
+  await openApp();
+  await openTab(t('settings.title'));
+  await pressButton(new RegExp(`^${t('archive.settings.export')}`));
+  await findByRole('button', t('archive.export.start')).waitFor();
+  await suspendStatements('from "care_logs" where rowid');
+  await pressButton(t('archive.export.start'));
+  await findByRole('button', t('common.cancel')).waitFor();
+  await captureScreen('export-progress');
+
+  await openApp('scenario=empty');
+  await chooseArchive(page, t('archive.importButton'), readArchiveFixture('format-1.zip'));
+  await suspendStatements('insert into "plants"');
+  await pressButton(t('archive.import.start'));
+  await findByRole('button', t('common.cancel')).waitFor();
+  await pressButton(t('common.back'));
+  await captureScreen('import-stop');
 });
 
 defineScreenshots(

@@ -1,8 +1,12 @@
+import { expect } from '@playwright/test';
+import { readArchiveFixture } from '../fixtures/zipFixtures';
+import { chooseArchive } from '../helpers/browserArchiveActions';
 import { test } from '../helpers/browserTest';
 import { injectQueryFault, QUERY_STATES } from '../helpers/injectQueryFault';
 import { defineScreenshots } from './screenshotTest';
 
 const PLANT_LIST_SQL = 'from "plants" order by rowid';
+const CSV_FILE = { name: 'Plants.csv', mimeType: 'text/csv', buffer: Buffer.from('Name\nAloe') };
 
 const SCREEN_OPENERS = {
   plant: ({ pressButton }) => pressButton(/^Mammillaria hahniana ·/),
@@ -13,6 +17,29 @@ const SCREEN_OPENERS = {
     await openTab(t('settings.title'));
     await pressButton(new RegExp(`^${t('archive.settings.export')}`));
   },
+  async import({ page, t, openTab }) {
+    await openTab(t('settings.title'));
+    const archive = readArchiveFixture('format-1.zip');
+    await chooseArchive(page, t('archive.settings.importArchive'), archive);
+  },
+  async spreadsheet({ page, t, openTab, pressButton }) {
+    await openTab(t('settings.title'));
+    const fileChooser = page.waitForEvent('filechooser');
+    await pressButton(new RegExp(`^${t('archive.settings.importSpreadsheet')}`));
+    await (await fileChooser).setFiles(CSV_FILE);
+    await pressButton(t('common.preview'));
+  },
+};
+
+/** A fault in every statement would also reach the commands that run at launch. */
+const SQL_FRAGMENTS = {
+  plant: 'from "plants"',
+  search: 'care_logs',
+  calendar: 'care_logs',
+  insights: 'care_logs',
+  export: 'care_logs',
+  import: 'original_plant_id',
+  spreadsheet: 'from "plants"',
 };
 
 for (const state of QUERY_STATES) {
@@ -25,11 +52,10 @@ for (const state of QUERY_STATES) {
     for (const [screen, openScreen] of Object.entries(SCREEN_OPENERS)) {
       await openApp();
       await findByRole('button', /^Mammillaria hahniana ·/).waitFor();
-      // A fault in every statement would also reach the commands that run at launch.
-      const sqlFragment = screen === 'plant' ? 'from "plants"' : 'care_logs';
-      await page.evaluate(injectQueryFault, { state, sqlFragment });
+      await page.evaluate(injectQueryFault, { state, sqlFragment: SQL_FRAGMENTS[screen] });
       await openScreen(driver);
-      await stateIndicator.scrollIntoViewIfNeeded();
+      // An import shows another spinner first, while it reads the file.
+      await expect(() => stateIndicator.scrollIntoViewIfNeeded()).toPass({ timeout: 60_000 });
       await captureScreen(`${state}-${screen}`);
     }
     await page.addInitScript(injectQueryFault, { state, sqlFragment: PLANT_LIST_SQL });

@@ -29,6 +29,18 @@ defineScreenshots('locations', async (driver) => {
   await captureScreen('location-merge', { overlongText: /Unheated/ });
 });
 
+defineScreenshots('locations before one is named', async (driver) => {
+  const { t, openApp, pressButton, findByRole, saveForm, captureScreen } = driver;
+  await openApp('scenario=empty');
+  await pressButton(t('plants.add'));
+  await findByRole('textbox', t('fields.name')).fill('Aloe vera');
+  await saveForm();
+  await pressButton(t('common.back'));
+  await pressButton(t('common.more'));
+  await pressButton(t('locations.title'));
+  await captureScreen('locations-hint');
+});
+
 defineScreenshots('watering round', async (driver) => {
   const { page, t, openApp, pressButton, findByRole, captureScreen } = driver;
   await openApp();

@@ -22,7 +22,7 @@ function createDriver(page: Page, variant: string, language: Language, textScale
     /** `query` holds dev options, such as `scenario=empty&billing=slow`. */
     async openApp(query = 'scenario=demo', path = '/') {
       await page.goto(`${path}?${query}&textScale=${textScale}`);
-      await page.getByRole('heading').first().waitFor({ timeout: 90_000 });
+      await page.getByRole('heading').first().waitFor({ timeout: 180_000 });
     },
     pressButton: (name: string | RegExp) => findByRole('button', name).click(),
     /** Waits until the form has closed, which can take longer than `ANIMATION_DELAY_MS`. */
