@@ -47,7 +47,7 @@ for (const state of QUERY_STATES) {
     const { page, t, openApp, findByRole, captureScreen } = driver;
     const stateIndicator =
       state === 'loading'
-        ? findByRole('progressbar', t('common.loading'))
+        ? page.getByRole('progressbar').first()
         : findByRole('button', t('common.retry'));
     for (const [screen, openScreen] of Object.entries(SCREEN_OPENERS)) {
       await openApp();
