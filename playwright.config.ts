@@ -30,7 +30,12 @@ export default defineConfig({
       workers: 1,
     },
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      timeout: 300_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: {
     command: `npm run -s expo -- export --platform web --output-dir "${previewDirectory}" dev && sirv "${previewDirectory}" --single --quiet --port ${port}`,

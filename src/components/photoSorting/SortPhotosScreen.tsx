@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_SORTING_PHOTO_COUNT } from '../../constants/photos';
+import { useIndexedPlants } from '../../hooks/plants/usePlantSearch';
 import type { RootScreenProps } from '../navigation/routes';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { Screen } from '../ui/layout/Screen';
@@ -10,6 +11,8 @@ import { SortingSession } from './SortingSession';
 
 function SortingIntroduction(): ReactElement {
   const { t } = useTranslation();
+  // Builds the index for file name matches while the user picks, so that the grid need not.
+  useIndexedPlants(true);
   return (
     <>
       <ScreenHeader title={t('photoSorting.title')} leading={<BackButton icon="close" />} />

@@ -40,31 +40,36 @@ export function PlantSummary({
       style={isMuted && styles.mutedThumbnail}
     />
   );
-  return (
-    <View style={[styles.summary, isCompact && styles.compactSummary]}>
-      {isStacked && name}
-      <View style={styles.row}>
-        {thumbnailBadge ? (
-          <View>
-            {thumbnail}
-            <View style={styles.badge}>{thumbnailBadge}</View>
-          </View>
-        ) : (
-          thumbnail
-        )}
-        <View style={styles.texts}>
-          {!isStacked && name}
-          <View style={styles.detailLine}>
-            {detailsPrefix}
-            {details ? (
-              <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 6 : 2}>
-                {details}
-              </Text>
-            ) : null}
-          </View>
+  const summaryStyle = [styles.summary, isCompact && styles.compactSummary];
+  const row = (
+    <View style={[!isStacked && summaryStyle, styles.row]}>
+      {thumbnailBadge ? (
+        <View>
+          {thumbnail}
+          <View style={styles.badge}>{thumbnailBadge}</View>
         </View>
-        {accessory}
+      ) : (
+        thumbnail
+      )}
+      <View style={styles.texts}>
+        {!isStacked && name}
+        <View style={styles.detailLine}>
+          {detailsPrefix}
+          {details ? (
+            <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 6 : 2}>
+              {details}
+            </Text>
+          ) : null}
+        </View>
       </View>
+      {accessory}
+    </View>
+  );
+  if (!isStacked) return row;
+  return (
+    <View style={summaryStyle}>
+      {name}
+      {row}
     </View>
   );
 }

@@ -18,7 +18,8 @@ import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { isLogExcerpt } from '../../../utils/domain/search/findExcerpt';
 import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PlantSummary } from '../../shared/PlantSummary';
-import { StatusBadge } from '../../shared/StatusBadge';
+import { STATUS_TONES, StatusBadge } from '../../shared/StatusBadge';
+import { Badge } from '../../ui/Badge';
 import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { CardSegment, type SegmentPosition } from '../../ui/layout/Card';
@@ -72,9 +73,10 @@ function StatusRowContent({
   const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'textSecondary';
   const date = plannedDate && formatDate(plannedDate, 'dayMonth');
   const isCompactLayout = useIsCompactLayout();
+  const statusLabel = t(`status.${plant.status}`);
   const label = joinDetails([
     getFullName(plant),
-    t(`status.${plant.status}`),
+    statusLabel,
     details,
     date && t(isResting ? 'watering.restingUntil' : 'watering.nextOn', { date }),
   ]);
@@ -93,7 +95,7 @@ function StatusRowContent({
         isMuted={!isActiveStatus(plant.status)}
         detailsPrefix={
           <>
-            <StatusBadge status={plant.status} />
+            <Badge label={statusLabel} tone={STATUS_TONES[plant.status]} />
             {isCompactLayout && dateLabel}
           </>
         }
