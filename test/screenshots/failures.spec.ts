@@ -33,7 +33,7 @@ const SCREEN_OPENERS = {
 
 /** A fault in every statement would also reach the commands that run at launch. */
 const SQL_FRAGMENTS = {
-  plant: 'from "plants"',
+  plant: 'from "photos"',
   search: 'care_logs',
   calendar: 'care_logs',
   insights: 'care_logs',
