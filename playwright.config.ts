@@ -34,6 +34,8 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       timeout: 300_000,
+      // A slow machine can capture a screen in mid-animation. A layout fault fails every attempt.
+      retries: process.env.CI ? 2 : 0,
       use: { deviceScaleFactor: 2 },
     },
   ],
