@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { capitalizeText } from '../../../utils/common/text';
 import { type CalendarMonth, getFirstDate } from '../../../utils/domain/calendar/calendarMonth';
-import { IconButton } from '../../ui/IconButton';
+import { MonthStepButton } from '../../shared/MonthStepButton';
 import { LiveText } from '../../ui/LiveText';
 
 interface MonthHeaderProps {
@@ -17,7 +16,6 @@ interface MonthHeaderProps {
 }
 
 export function MonthHeader({ month, action, onStep }: MonthHeaderProps): ReactElement {
-  const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const titleStyle = useIsCompactLayout() ? 'shortMonthYear' : 'monthYear';
   return (
@@ -28,20 +26,8 @@ export function MonthHeader({ month, action, onStep }: MonthHeaderProps): ReactE
         </LiveText>
       </View>
       {action}
-      <IconButton
-        isRepeatable
-        variant="plain"
-        icon="chevron-left"
-        label={t('calendar.previousMonth')}
-        onPress={() => onStep(-1)}
-      />
-      <IconButton
-        isRepeatable
-        variant="plain"
-        icon="chevron-right"
-        label={t('calendar.nextMonth')}
-        onPress={() => onStep(1)}
-      />
+      <MonthStepButton monthOffset={-1} onStep={onStep} />
+      <MonthStepButton monthOffset={1} onStep={onStep} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { capitalizeText } from '../../../utils/common/text';
 import { MONTHS } from '../../../utils/domain/calendar/calendarMonth';
-import { IconButton } from '../../ui/IconButton';
+import { MonthStepButton } from '../../shared/MonthStepButton';
 import { LiveText } from '../../ui/LiveText';
 
 /** `null` stands for all months. */
@@ -26,13 +26,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
 
   return (
     <View style={styles.stepper}>
-      <IconButton
-        isRepeatable
-        variant="plain"
-        icon="chevron-left"
-        label={t('calendar.previousMonth')}
-        onPress={() => stepMonth(-1)}
-      />
+      <MonthStepButton monthOffset={-1} onStep={stepMonth} />
       <View style={styles.title}>
         <LiveText variant="button" align="center">
           {month === null
@@ -40,13 +34,7 @@ export function MonthStepper({ month, onChange }: MonthStepperProps): ReactEleme
             : capitalizeText(formatMonthName(month, 'month'))}
         </LiveText>
       </View>
-      <IconButton
-        isRepeatable
-        variant="plain"
-        icon="chevron-right"
-        label={t('calendar.nextMonth')}
-        onPress={() => stepMonth(1)}
-      />
+      <MonthStepButton monthOffset={1} onStep={stepMonth} />
     </View>
   );
 }
