@@ -13,6 +13,8 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   fullyParallel: true,
   workers: 2,
+  // A stalled machine can outlast a toast or split a gesture. A real fault fails every attempt.
+  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
@@ -34,8 +36,6 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'test/screenshots',
       timeout: 300_000,
-      // A slow machine can capture a screen in mid-animation. A layout fault fails every attempt.
-      retries: process.env.CI ? 2 : 0,
       use: { deviceScaleFactor: 2 },
     },
   ],

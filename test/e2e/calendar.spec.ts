@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
+import { getSettledBox } from '../helpers/getSettledBox';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/?scenario=demo');
@@ -19,14 +20,14 @@ function findDay(page) {
 
 /** Leaves the pointer down. */
 async function dragMonthLeft(page) {
-  const { y } = await findDay(page).boundingBox();
+  const { y } = await getSettledBox(findDay(page));
   await page.mouse.move(300, y + 20);
   await page.mouse.down();
   await page.mouse.move(150, y + 20, { steps: 10 });
 }
 
 test('the month follows a drag', async ({ page }) => {
-  const { x: startX } = await findDay(page).boundingBox();
+  const { x: startX } = await getSettledBox(findDay(page));
 
   await dragMonthLeft(page);
 
@@ -43,7 +44,7 @@ test('a swipe that ends over a day shows the next month', async ({ page }) => {
 });
 
 test('each of 12 quick taps at the position of an arrow advances the month', async ({ page }) => {
-  const { x, y } = await page.getByRole('button', { name: 'Next month' }).boundingBox();
+  const { x, y } = await getSettledBox(page.getByRole('button', { name: 'Next month' }));
 
   await page.mouse.click(x + 22, y + 22, { clickCount: 12 });
 

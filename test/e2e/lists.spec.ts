@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
+import { getSettledBox } from '../helpers/getSettledBox';
 
 const ROW_SELECTOR = '[aria-label*=" · "]';
 
@@ -30,7 +31,7 @@ test.describe('on a touch screen', () => {
 
   /** Drags `locator` upward with a finger, and returns the distance by which it moved. */
   async function measureTouchScroll(page, locator) {
-    const { x, y } = await locator.boundingBox();
+    const { x, y } = await getSettledBox(locator);
     const session = await page.context().newCDPSession(page);
     const dispatchTouch = (type, ...touchPoints) =>
       session.send('Input.dispatchTouchEvent', { type, touchPoints });

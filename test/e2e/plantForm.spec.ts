@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
+import { getSettledBox } from '../helpers/getSettledBox';
 
 const FAIR_PLANT_NAMES = [
   'Aeonium tabuliforme',
@@ -21,7 +22,7 @@ function listControlBounds(page) {
     findControl(page, 'textbox', 'Price'),
     findControl(page, 'button', 'Save'),
   ];
-  return Promise.all(controls.map((control) => control.boundingBox()));
+  return Promise.all(controls.map(getSettledBox));
 }
 
 test.use({ viewport: { width: 390, height: 844 } });

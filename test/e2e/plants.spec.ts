@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
+import { getSettledBox } from '../helpers/getSettledBox';
 
 test('a plant and its watering survive a reload', async ({ page }) => {
   await page.goto('/?scenario=empty');
@@ -29,10 +30,9 @@ test.describe('on a touch screen', () => {
 
   test('a long press and a tap select two plants', async ({ page, context }) => {
     await page.goto('/?scenario=demo');
-    const { x, y } = await page
-      .getByRole('button', { name: /^Haworthiopsis/ })
-      .first()
-      .boundingBox();
+    const { x, y } = await getSettledBox(
+      page.getByRole('button', { name: /^Haworthiopsis/ }).first(),
+    );
     const session = await context.newCDPSession(page);
 
     await session.send('Input.dispatchTouchEvent', {

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
+import { getSettledBox } from '../helpers/getSettledBox';
 
 const findButton = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -49,7 +50,7 @@ test('the Close button closes a sheet', async ({ page }) => {
 });
 
 test('a second tap just above the tab bar waters the next plant', async ({ page }) => {
-  const button = await findButton(page, 'Water Haworthiopsis fasciata').boundingBox();
+  const button = await getSettledBox(findButton(page, 'Water Haworthiopsis fasciata'));
   const tabBar = await page.getByRole('tablist').boundingBox();
   const [x, y] = [button.x + button.width / 2, button.y + button.height / 2];
   await page.setViewportSize({ width: 390, height: Math.round(y + 44 + tabBar.height) });

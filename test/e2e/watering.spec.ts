@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
-
-const SHEET_ANIMATION_MS = 900;
+import { getSettledBox } from '../helpers/getSettledBox';
 
 test('two quick taps on + step into a season without an interval', async ({ page }) => {
   const pressButton = (name) => page.getByRole('button', { name, exact: true }).click();
@@ -15,13 +14,11 @@ test('two quick taps on + step into a season without an interval', async ({ page
   await page.getByLabel('Autumn interval in days').fill('7');
   await pressButton('Save');
   await pressButton('Water now');
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
   const laterButton = page.getByRole('button', { name: 'One day later' });
-  const initialBox = await laterButton.boundingBox();
+  const initialBox = await getSettledBox(laterButton);
 
   await laterButton.dblclick({ delay: 80 });
-  await page.waitForTimeout(SHEET_ANIMATION_MS);
 
   await expect(page.getByText(/6 December/)).toBeVisible();
-  expect(await laterButton.boundingBox()).toEqual(initialBox);
+  expect(await getSettledBox(laterButton)).toEqual(initialBox);
 });

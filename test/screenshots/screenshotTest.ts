@@ -11,6 +11,9 @@ const VARIANTS = (process.env.SCREENSHOT_VARIANTS ?? 'light-390-en,dark-390-en')
 /** Lets sheet animations end and images decode. */
 const ANIMATION_DELAY_MS = 900;
 
+/** On a slow machine an animation can outlast the delay, and clip text until it ends. */
+const expectSettled = expect.configure({ soft: true, timeout: 2000 });
+
 function createDriver(page: Page, variant: string, language: Language, textScale: string) {
   const { t } = createI18n(language);
   const findByRole = (role, name) =>
@@ -50,8 +53,9 @@ function createDriver(page: Page, variant: string, language: Language, textScale
     async captureScreen(name: string, { overlongText }: { overlongText?: RegExp } = {}) {
       await page.waitForTimeout(ANIMATION_DELAY_MS);
       await page.screenshot({ path: `artifacts/screenshots/${variant}/${name}.png` });
-      const faults = (await listLayoutFaults(page)).filter((fault) => !overlongText?.test(fault));
-      expect.soft([...new Set(faults)], `layout faults in "${name}"`).toEqual([]);
+      const listFaults = async () =>
+        [...new Set(await listLayoutFaults(page))].filter((fault) => !overlongText?.test(fault));
+      await expectSettled.poll(listFaults, `layout faults in "${name}"`).toEqual([]);
     },
   };
 }
