@@ -1,8 +1,10 @@
 import { type ComponentType, type ReactElement, useReducer } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorLogContext, useErrorRecording } from '../hooks/errorLog/useErrorLog';
+import { ScaledWindowWidthContext } from '../hooks/ui/useScaledWindowWidth';
 import type { Services } from '../utils/services/Services';
 import { CameraContext, type CameraProps } from './photos/camera/Camera';
 import { CollectionGate } from './startup/CollectionGate';
@@ -18,6 +20,7 @@ interface AppProps {
 export function App({ services, Camera, DateTimePicker }: AppProps): ReactElement {
   const [mountKey, remountApp] = useReducer((key: number) => key + 1, 0);
   const errorLog = useErrorRecording(services);
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <GestureHandlerRootView>
@@ -27,7 +30,9 @@ export function App({ services, Camera, DateTimePicker }: AppProps): ReactElemen
             <DateTimePickerContext value={DateTimePicker}>
               <CameraContext value={Camera}>
                 <ErrorLogContext value={errorLog}>
-                  <CollectionGate services={services} remountApp={remountApp} />
+                  <ScaledWindowWidthContext value={width / fontScale}>
+                    <CollectionGate services={services} remountApp={remountApp} />
+                  </ScaledWindowWidthContext>
                 </ErrorLogContext>
               </CameraContext>
             </DateTimePickerContext>

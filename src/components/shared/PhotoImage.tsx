@@ -19,14 +19,21 @@ interface PhotoImageProps extends Pick<
   contentFit?: 'cover' | 'contain';
   /** Keeps every pixel in memory, instead of those that the view can show. */
   isZoomable?: boolean;
+  /** Sets the size. By default the photo fills its parent. */
+  style?: ImageProps['style'];
   onError?: () => void;
 }
 
-export function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElement {
+const FILL_STYLE = { flex: 1 };
+
+export function MissingPhoto({
+  isFullSize,
+  style = FILL_STYLE,
+}: Pick<PhotoImageProps, 'isFullSize' | 'style'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View style={[styles.image, styles.background, styles.missing]}>
+    <View style={[styles.image, styles.background, styles.missing, style]}>
       <Icon name="image-broken-variant" size={isFullSize ? 48 : 24} color="textSecondary" />
       {isFullSize && (
         <Text variant="badge" color="textSecondary" align="center">
@@ -37,13 +44,14 @@ export function MissingPhoto({ isFullSize }: { isFullSize: boolean }): ReactElem
   );
 }
 
-/** Fills its parent with a stored photo, or marks a photo whose file is missing. */
+/** Shows a stored photo, or marks a photo whose file is missing. */
 export function PhotoImage({
   fileName,
   isFullSize = false,
   contentFit = 'cover',
   isZoomable = false,
   cachePolicy = 'memory',
+  style = FILL_STYLE,
   onError,
   ...imageProps
 }: PhotoImageProps): ReactElement {
@@ -56,7 +64,7 @@ export function PhotoImage({
   const photoUri = useImageUri(usesPhoto ? fileStore.getFileUri('photos', fileName) : null).data;
   const uri = usesPhoto ? photoUri : thumbnailUri;
 
-  if (uri === null) return <MissingPhoto isFullSize={isFullSize} />;
+  if (uri === null) return <MissingPhoto isFullSize={isFullSize} style={style} />;
   return (
     <Image
       {...imageProps}
@@ -73,13 +81,13 @@ export function PhotoImage({
         setFailedFileName(fileName);
         onError?.();
       }}
-      style={[styles.image, contentFit === 'cover' && styles.background]}
+      style={[styles.image, contentFit === 'cover' && styles.background, style]}
     />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  image: { flex: 1, pointerEvents: 'none' },
+  image: { overflow: 'hidden', pointerEvents: 'none' },
   background: { backgroundColor: colors.surfaceMuted },
   missing: { alignItems: 'center', justifyContent: 'center', gap: 8, padding: 8 },
 }));

@@ -1,5 +1,6 @@
+import type { ImageStyle } from 'expo-image';
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import type { StyleProp } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { getGrowthForm } from '../../utils/domain/plants/growthForm';
@@ -7,34 +8,39 @@ import type { Plant } from '../../utils/domain/plants/plant';
 import { GrowthFormImage } from '../ui/GrowthFormImage';
 import { PhotoImage } from './PhotoImage';
 
-type PicturedPlant = Pick<Plant, 'name' | 'coverFileName'>;
+interface PlantCoverProps {
+  plant: Pick<Plant, 'name' | 'coverFileName'>;
+  /** Sets the size. By default the cover fills its parent. */
+  style?: StyleProp<ImageStyle>;
+}
 
-/** Fills its parent with the cover's thumbnail, or with a drawing for a plant without photos. */
-export function PlantCover({ plant }: { plant: PicturedPlant }): ReactElement {
+/** Shows the cover's thumbnail, or a drawing for a plant without photos. */
+export function PlantCover({ plant, style }: PlantCoverProps): ReactElement {
   const styles = useStyles();
   return plant.coverFileName === null ? (
-    <GrowthFormImage form={getGrowthForm(plant.name)} style={styles.drawing} />
+    <GrowthFormImage
+      form={getGrowthForm(plant.name)}
+      style={[styles.drawing, style ?? styles.fill]}
+    />
   ) : (
-    <PhotoImage fileName={plant.coverFileName} />
+    <PhotoImage fileName={plant.coverFileName} style={style} />
   );
 }
 
-interface PlantThumbnailProps {
-  plant: PicturedPlant;
-  size: number;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function PlantThumbnail({ plant, size, style }: PlantThumbnailProps): ReactElement {
-  const styles = useStyles();
+export function PlantThumbnail({
+  plant,
+  size,
+  style,
+}: PlantCoverProps & { size: number }): ReactElement {
   return (
-    <View style={[styles.thumbnail, { width: size, height: size }, style]}>
-      <PlantCover plant={plant} />
-    </View>
+    <PlantCover
+      plant={plant}
+      style={[{ width: size, height: size, borderRadius: RADII.field }, style]}
+    />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  drawing: { flex: 1, backgroundColor: colors.surfaceMuted },
-  thumbnail: { borderRadius: RADII.field, overflow: 'hidden' },
+  drawing: { backgroundColor: colors.surfaceMuted },
+  fill: { flex: 1 },
 }));

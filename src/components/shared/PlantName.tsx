@@ -28,11 +28,15 @@ export function PlantName({
         maxFontSizeMultiplier={maxFontScale}
         {...textProps}
       >
-        {formatBotanicalName(plant).map(({ text, isItalic }, index) => (
-          <NativeText key={index} style={isItalic && styles.italic}>
-            {text}
-          </NativeText>
-        ))}
+        {formatBotanicalName(plant).map(({ text, isItalic }, index) =>
+          isItalic ? (
+            <NativeText key={index} style={styles.italic}>
+              {text}
+            </NativeText>
+          ) : (
+            text
+          ),
+        )}
       </Text>
     </SystemFontContext>
   );

@@ -32,7 +32,9 @@ export function PlantSummary({
 }: PlantSummaryProps): ReactElement {
   const isCompactLayout = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
-  const name = <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} />;
+  const name = (
+    <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} style={styles.name} />
+  );
   const thumbnail = (
     <PlantThumbnail
       plant={plant}
@@ -53,14 +55,12 @@ export function PlantSummary({
       )}
       <View style={styles.texts}>
         {!isStacked && name}
-        <View style={styles.detailLine}>
-          {detailsPrefix}
-          {details ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 6 : 2}>
-              {details}
-            </Text>
-          ) : null}
-        </View>
+        {detailsPrefix}
+        {details ? (
+          <Text variant="caption" color="textSecondary" numberOfLines={isStacked ? 6 : 2}>
+            {details}
+          </Text>
+        ) : null}
       </View>
       {accessory}
     </View>
@@ -80,12 +80,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   mutedThumbnail: { opacity: 0.5 },
   badge: { position: 'absolute', right: -4, bottom: -4 },
-  texts: { flex: 1, gap: 3 },
-  detailLine: {
+  name: { width: '100%' },
+  texts: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
-    rowGap: 2,
+    rowGap: 3,
   },
 });

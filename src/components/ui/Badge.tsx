@@ -1,28 +1,37 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { StyleProp, TextStyle } from 'react-native';
 import { RADII, type Tone } from '../../constants/theme';
-import { useTheme } from '../../hooks/ui/useTheme';
+import { createThemedStyles } from '../../hooks/ui/useTheme';
+import { mapValues } from '../../utils/common/mapValues';
 import { Text } from './Text';
 
 interface BadgeProps {
   label: string;
   /** `overlay` is for a badge on a photo. */
   tone: Tone | 'overlay';
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<TextStyle>;
 }
 
 export function Badge({ label, tone, style }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
-  const backgroundColor = tone === 'overlay' ? colors.scrim : colors[`${tone}Tint`];
+  const stylesByBackground = useStylesByBackground();
+  const isOverlay = tone === 'overlay';
   return (
-    <View style={[styles.badge, { backgroundColor }, style]}>
-      <Text variant="badge" color={tone === 'overlay' ? 'onScrim' : tone}>
-        {label}
-      </Text>
-    </View>
+    <Text
+      variant="badge"
+      color={isOverlay ? 'onScrim' : tone}
+      style={[stylesByBackground[isOverlay ? 'scrim' : (`${tone}Tint` as const)], style]}
+    >
+      {label}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: RADII.round },
-});
+const useStylesByBackground = createThemedStyles((colors) =>
+  mapValues(colors, (backgroundColor) => ({
+    flexShrink: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADII.round,
+    backgroundColor,
+  })),
+);

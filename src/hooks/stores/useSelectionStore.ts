@@ -37,6 +37,7 @@ export function useIsSelecting(): boolean {
   return useSelectionStore(({ selectedIds }) => selectedIds !== null);
 }
 
-export function useIsSelected(plantId: string): boolean {
-  return useSelectionStore(({ selectedIds }) => selectedIds?.has(plantId) ?? false);
+/** Returns whether the plant is selected, or `null` outside multi-select. */
+export function useIsSelected(plantId: string): boolean | null {
+  return useSelectionStore(({ selectedIds }) => selectedIds?.has(plantId) ?? null);
 }

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
 
 const MIN_SIDE_BY_SIDE_WIDTH = 270;
 
 /** True when text is so large that a long word needs the whole line, so rows become columns. */
 export function useIsStackedLayout(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
+  return useScaledWindowWidth() < MIN_SIDE_BY_SIDE_WIDTH;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADII, SCREEN_MARGIN } from '../../../constants/theme';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
-import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
+import { useIsSelected } from '../../../hooks/stores/useSelectionStore';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
 import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
@@ -26,8 +26,8 @@ const GalleryTile = memo(function GalleryTile({
   const styles = useStyles();
   const { t } = useTranslation();
   const details = useRowDetails(plant, extraField);
-  const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
+  const isSelecting = isSelected !== null;
   const isMuted = !isActiveStatus(plant.status);
   return (
     <SelectablePlant

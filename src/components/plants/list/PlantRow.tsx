@@ -6,7 +6,7 @@ import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
 import { useExcerpt } from '../../../hooks/search/useExcerpt';
-import { useIsSelected, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
+import { useIsSelected } from '../../../hooks/stores/useSelectionStore';
 import { useIsCompactLayout } from '../../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
@@ -186,15 +186,15 @@ export const PlantRow = memo(function PlantRow({
     extraField,
     leadingDetail,
   );
-  const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plant.id);
+  const isSelecting = isSelected !== null;
   const isDueRow = isWateringSection(sectionKey);
   // A stacked name needs the whole width, so the button then overlays the end of the details.
   const isButtonOverlaid = useIsStackedLayout() && isDueRow;
   const buttonSpacer = isButtonOverlaid ? <View style={styles.buttonSpacer} /> : null;
   const RowContent = ROW_CONTENTS[sectionKey];
   return (
-    <CardSegment {...position} isHighlighted={isSelected} style={styles.row}>
+    <CardSegment {...position} isHighlighted={isSelected === true} style={styles.row}>
       <RowContent
         plannedDate={plannedDate}
         isResting={isResting}

@@ -3,11 +3,7 @@ import * as Haptics from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import {
-  toggleSelection,
-  useIsSelected,
-  useIsSelecting,
-} from '../../../hooks/stores/useSelectionStore';
+import { toggleSelection, useIsSelected } from '../../../hooks/stores/useSelectionStore';
 import { Icon } from '../../ui/Icon';
 import { Touchable } from '../../ui/Touchable';
 import type { DetailTab } from '../detail/DetailTabs';
@@ -29,8 +25,8 @@ export function SelectablePlant({
   children,
 }: SelectablePlantProps): ReactElement {
   const navigation = useNavigation();
-  const isSelecting = useIsSelecting();
   const isSelected = useIsSelected(plantId);
+  const isSelecting = isSelected !== null;
 
   function togglePlant(): void {
     Keyboard.dismiss();
