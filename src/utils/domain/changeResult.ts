@@ -1,4 +1,4 @@
-import type { Plant } from './plants/plant';
+import type { ScheduledPlant } from './care/watering';
 import type { UndoRecord } from './undo';
 
 /** Each reason has a text under `skippedPlants` in the locale files. */
@@ -11,25 +11,25 @@ export type SkipReason =
   | 'resting'
   | 'unchanged';
 
-interface PlantPartition {
+interface PlantPartition<Item> {
   /** As they were before the command. */
-  changedPlants: Plant[];
+  changedPlants: Item[];
   skippedCounts: Map<SkipReason, number>;
 }
 
 /** The outcome of an undoable command on one plant or many. */
-export type ChangeResult = UndoRecord & PlantPartition;
+export type ChangeResult = UndoRecord & PlantPartition<ScheduledPlant>;
 
 export interface AddPlantsResult extends UndoRecord {
   createdPlantIds: [string, ...string[]];
 }
 
 /** `getSkipReason` returns `null` for a plant that the command changes. */
-export function partitionPlants(
-  plants: Plant[],
-  getSkipReason: (plant: Plant) => SkipReason | null,
-): PlantPartition {
-  const changedPlants: Plant[] = [];
+export function partitionPlants<Item>(
+  plants: Item[],
+  getSkipReason: (plant: Item) => SkipReason | null,
+): PlantPartition<Item> {
+  const changedPlants: Item[] = [];
   const skippedCounts = new Map<SkipReason, number>();
   for (const plant of plants) {
     const reason = getSkipReason(plant);

@@ -13,7 +13,11 @@ const COUNT_KEYS = {
 export type ChangeKind = keyof typeof COUNT_KEYS;
 
 /** Names a single plant, and counts several. */
-export function describeChange(kind: ChangeKind, plants: Plant[], t: TFunction): string {
+export function describeChange(
+  kind: ChangeKind,
+  plants: Pick<Plant, 'name' | 'variety'>[],
+  t: TFunction,
+): string {
   const [plant] = plants;
   return plant && plants.length === 1
     ? t(`changedPlant.${kind}`, { name: getFullName(plant) })

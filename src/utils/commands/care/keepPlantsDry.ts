@@ -1,8 +1,7 @@
 import { selectFollowUpsOfType } from '../../database/queries/followUpQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-import { getPlannedWateringDate } from '../../domain/care/watering';
+import { getPlannedWateringDate, type ScheduledPlant } from '../../domain/care/watering';
 import type { ChangeResult } from '../../domain/changeResult';
-import type { Plant } from '../../domain/plants/plant';
 import { mergeUndoRecords, type UndoRecord } from '../../domain/undo';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
@@ -21,7 +20,7 @@ export interface AddDryPeriodInput {
  */
 export async function keepPlantsDry(
   transaction: CollectionTransaction,
-  plants: Plant[],
+  plants: ScheduledPlant[],
   untilDate: CalendarDate,
 ): Promise<UndoRecord> {
   const { session, today, settings } = transaction;

@@ -1,21 +1,20 @@
 import { insertCareLogs } from '../../database/queries/careLogQueries';
-import { selectPlantsByIds } from '../../database/queries/plantQueries';
+import { selectScheduledPlants, updatePlants } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { type CareLogFields, EMPTY_CARE_LOG_DETAILS } from '../../domain/care/careLog';
 import { type CareLogInput, parseCareLogInput } from '../../domain/care/careLogInput';
 import { getDryPeriodEndDate } from '../../domain/care/keepDry';
 import { isAutoDateStale } from '../../domain/care/recalculateAutoDate';
 import type { SeasonConfig } from '../../domain/care/seasons';
-import { createAutoScheduler, isPlantDue } from '../../domain/care/watering';
+import { createAutoScheduler, isPlantDue, type ScheduledPlant } from '../../domain/care/watering';
 import { type ChangeResult, partitionPlants, type SkipReason } from '../../domain/changeResult';
 import type { FollowUpRequest } from '../../domain/followUps/followUp';
-import { filterActivePlants, isActiveStatus, type Plant } from '../../domain/plants/plant';
+import { filterActivePlants, isActiveStatus } from '../../domain/plants/plant';
 import { mergeUndoRecords, type PlantPatch, type UndoRecord } from '../../domain/undo';
 import { changeCollection, type CollectionTransaction } from '../changeCollection';
 import type { CommandContext } from '../CommandContext';
 import { createFollowUps } from '../followUps/createFollowUps';
 import { completeDueFollowUps } from '../followUps/saveFollowUpChange';
-import { savePlantEdits } from '../plants/savePlantEdits';
 import { keepPlantsDry } from './keepPlantsDry';
 
 interface CareLogsInput {
@@ -34,7 +33,7 @@ export interface LogCareInput extends CareLogsInput {
 async function createCareLogs(
   { generateId }: CommandContext,
   { session, now }: CollectionTransaction,
-  plants: Plant[],
+  plants: ScheduledPlant[],
   fields: CareLogInput,
 ): Promise<string[]> {
   const template = { ...EMPTY_CARE_LOG_DETAILS, ...fields, id: '', plantId: '', createdAt: now };
@@ -43,24 +42,40 @@ async function createCareLogs(
   return careLogs.map(({ id }) => id);
 }
 
-/** A watering older than a plant's latest one does not move its next watering date. */
-function rescheduleWateredPlants(
-  transaction: CollectionTransaction,
-  plants: Plant[],
+/**
+ * Returns the previous values of the plants whose latest watering this is. An older watering moves
+ * no date, and a former plant gets none.
+ */
+async function rescheduleWateredPlants(
+  { session, settings, now }: CollectionTransaction,
+  plants: ScheduledPlant[],
   wateringDate: CalendarDate,
 ): Promise<PlantPatch[]> {
   const affectedPlants = plants.filter(
     ({ lastWateringDate }) => lastWateringDate === null || lastWateringDate <= wateringDate,
   );
-  const calculateSchedule = createAutoScheduler(wateringDate, transaction.settings);
-  return savePlantEdits(transaction, affectedPlants, calculateSchedule);
+  const calculateSchedule = createAutoScheduler(wateringDate, settings);
+  await updatePlants(
+    session,
+    filterActivePlants(affectedPlants).map((plant) => ({
+      id: plant.id,
+      updatedAt: now,
+      ...calculateSchedule(plant),
+    })),
+  );
+  return affectedPlants.map(({ id, updatedAt, nextWateringDate, nextWateringSource }) => ({
+    id,
+    updatedAt,
+    nextWateringDate,
+    nextWateringSource,
+  }));
 }
 
 /** Adds a log to each plant and moves its next watering date. Completes no follow-up. */
 export async function saveLogsAndSchedules(
   context: CommandContext,
   transaction: CollectionTransaction,
-  plants: Plant[],
+  plants: ScheduledPlant[],
   fields: CareLogInput,
 ): Promise<UndoRecord> {
   const wateredPlants = fields.type === 'watering' ? plants : [];
@@ -79,8 +94,9 @@ export async function saveCareLogs(
   const { plantIds } = input;
   const { session, today } = transaction;
   const fields = parseCareLogInput(input.fields, today);
-  const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
-    plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive',
+  const partition = partitionPlants(
+    await selectScheduledPlants(session, plantIds, today),
+    (plant) => (plantIds.length === 1 || isActiveStatus(plant.status) ? null : 'inactive'),
   );
   const plants = partition.changedPlants;
   const undoRecord = mergeUndoRecords([
@@ -114,7 +130,7 @@ export function logCare(context: CommandContext, input: LogCareInput): Promise<C
 }
 
 function getWateringSkipReason(
-  plant: Plant,
+  plant: ScheduledPlant,
   today: CalendarDate,
   seasonConfig: SeasonConfig,
 ): SkipReason | null {
@@ -131,8 +147,9 @@ export async function saveWaterings(
   plantIds: string[],
 ): Promise<ChangeResult> {
   const { session, settings, today } = transaction;
-  const partition = partitionPlants(await selectPlantsByIds(session, plantIds, today), (plant) =>
-    getWateringSkipReason(plant, today, settings),
+  const partition = partitionPlants(
+    await selectScheduledPlants(session, plantIds, today),
+    (plant) => getWateringSkipReason(plant, today, settings),
   );
   const plants = partition.changedPlants;
   const unwateredPlants = plants.filter(({ lastWateringDate }) => lastWateringDate !== today);

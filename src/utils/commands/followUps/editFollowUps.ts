@@ -3,7 +3,7 @@ import {
   selectFollowUpsByIds,
   selectFollowUpsOfType,
 } from '../../database/queries/followUpQueries';
-import { selectPlantsByIds } from '../../database/queries/plantQueries';
+import { selectScheduledPlants } from '../../database/queries/plantQueries';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
 import { parseCareLogInput } from '../../domain/care/careLogInput';
 import type { ChangeResult } from '../../domain/changeResult';
@@ -49,7 +49,7 @@ export function completeFollowUps(
     const { type, note } = group;
     const fields = parseCareLogInput({ type, date: today, note }, today);
     const plantIds = listPlantIds(await requireFollowUps(session, group));
-    const plants = await selectPlantsByIds(session, plantIds, today);
+    const plants = await selectScheduledPlants(session, plantIds, today);
     const followUps = (await selectFollowUpsOfType(session, plantIds, type))
       .filter((followUp) => followUp.note === note)
       .filter(({ dueDate }) => dueDate === group.dueDate || dueDate <= today);

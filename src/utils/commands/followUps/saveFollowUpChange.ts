@@ -32,7 +32,7 @@ export function saveCompletions(
 /** Completes the plants' follow-ups of the log's type that are due by its date or in `earlyIds`. */
 export async function completeDueFollowUps(
   session: Session,
-  plants: Plant[],
+  plants: Pick<Plant, 'id'>[],
   { type, date }: CareLogFields,
   earlyIds: string[] = [],
 ): Promise<UndoRecord> {

@@ -1,8 +1,8 @@
-import { count, eq, getTableColumns, not, or, type SQL, sql } from 'drizzle-orm';
+import { count, eq, getTableColumns, not, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { MAX_CALENDAR_DATE } from '../../../constants/limits';
 import { appendValue } from '../../common/multimap';
 import type { CalendarDate } from '../../domain/calendar/calendarDate';
-
+import type { ScheduledPlant } from '../../domain/care/watering';
 import { AppError } from '../../domain/errors';
 import { isSameLocation } from '../../domain/locations/location';
 import { isActiveStatus, type Plant, type PlantRecord } from '../../domain/plants/plant';
@@ -16,18 +16,17 @@ import { selectEntitlement } from './entitlementQueries';
 // A clock that was set wrongly leaves logs dated after today. A query that takes `today` leaves
 // them out of `lastWateringDate`, so every caller that schedules or shows a watering passes it.
 
-async function selectPlantsWhere(
+function createLastWateringSql(today: CalendarDate): SQL {
+  return sql`(
+    select max(date) from care_logs
+    where plant_id = plants.id and type = 'watering' and date <= ${today})`;
+}
+
+async function selectFields<Result>(
   session: Session,
+  fields: Record<keyof Result, SQLWrapper>,
   condition: SQL | undefined,
-  today: CalendarDate = MAX_CALENDAR_DATE,
-): Promise<Plant[]> {
-  const fields = {
-    ...getTableColumns(plants),
-    lastWateringDate: sql`(
-      select max(date) from care_logs
-      where plant_id = plants.id and type = 'watering' and date <= ${today})`,
-    coverFileName: sql`(select file_name from photos where id = plants.cover_photo_id)`,
-  };
+): Promise<Result[]> {
   // The driver converts each value separately, which costs more than parsing one text per row.
   const json = sql<string>`json_array(${sql.join(Object.values(fields), sql`, `)})`;
   const rows = await session
@@ -36,10 +35,23 @@ async function selectPlantsWhere(
     .where(condition)
     .orderBy(sql`rowid`)
     .values();
-  return mapValuesToRows<Plant>(
+  return mapValuesToRows<Result>(
     fields,
     rows.map(([text]) => JSON.parse(text)),
   );
+}
+
+function selectPlantsWhere(
+  session: Session,
+  condition: SQL | undefined,
+  today: CalendarDate = MAX_CALENDAR_DATE,
+): Promise<Plant[]> {
+  const fields = {
+    ...getTableColumns(plants),
+    lastWateringDate: createLastWateringSql(today),
+    coverFileName: sql`(select file_name from photos where id = plants.cover_photo_id)`,
+  };
+  return selectFields<Plant>(session, fields, condition);
 }
 
 /** Returns every plant in insertion order. */
@@ -54,6 +66,29 @@ export function selectPlantsByIds(
   today?: CalendarDate,
 ): Promise<Plant[]> {
   return selectPlantsWhere(session, isInList(plants.id, plantIds), today);
+}
+
+/** Like `selectPlantsByIds`, with a third of its columns. */
+export function selectScheduledPlants(
+  session: Session,
+  plantIds: string[],
+  today: CalendarDate,
+): Promise<ScheduledPlant[]> {
+  const fields = {
+    id: plants.id,
+    name: plants.name,
+    variety: plants.variety,
+    status: plants.status,
+    intervalSpring: plants.intervalSpring,
+    intervalSummer: plants.intervalSummer,
+    intervalAutumn: plants.intervalAutumn,
+    intervalWinter: plants.intervalWinter,
+    nextWateringDate: plants.nextWateringDate,
+    nextWateringSource: plants.nextWateringSource,
+    updatedAt: plants.updatedAt,
+    lastWateringDate: createLastWateringSql(today),
+  };
+  return selectFields<ScheduledPlant>(session, fields, isInList(plants.id, plantIds));
 }
 
 /** Like `selectPlantsByIds`, but throws unless at least one of `plantIds` has a row. */

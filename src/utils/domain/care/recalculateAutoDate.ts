@@ -6,6 +6,7 @@ import {
   findRestEndAfter,
   getIntervalOnDate,
   hasIntervals,
+  type ScheduledPlant,
 } from './watering';
 
 interface ScheduleChange {
@@ -15,7 +16,7 @@ interface ScheduleChange {
 }
 
 /** True for an `auto` date that does not follow from `lastWateringDate`, as after a wrong clock. */
-export function isAutoDateStale(plant: Plant, seasonConfig: SeasonConfig): boolean {
+export function isAutoDateStale(plant: ScheduledPlant, seasonConfig: SeasonConfig): boolean {
   const { nextWateringDate, nextWateringSource, lastWateringDate } = plant;
   return (
     nextWateringSource === 'auto' &&

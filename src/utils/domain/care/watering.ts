@@ -17,6 +17,11 @@ import {
 
 export type WateringSchedule = Pick<PlantFields, 'nextWateringDate' | 'nextWateringSource'>;
 
+/** What the watering rules need of a plant, and what a change to its schedule reports. */
+export type ScheduledPlant = WateringIntervals &
+  WateringSchedule &
+  Pick<Plant, 'id' | 'name' | 'variety' | 'status' | 'lastWateringDate' | 'updatedAt'>;
+
 export function getSeasonInterval(intervals: WateringIntervals, season: Season): number | null {
   return intervals[SEASON_INTERVAL_FIELDS[season]];
 }
@@ -98,7 +103,7 @@ export function findNextWateringSeason(
  * means that the plant is ready to resume, as is one stored with neither a date nor a watering.
  */
 function calculateResumeDate(
-  plant: Plant,
+  plant: ScheduledPlant,
   today: CalendarDate,
   seasonConfig: SeasonConfig,
 ): CalendarDate | null {
@@ -117,7 +122,7 @@ function calculateResumeDate(
 
 /** Returns the next watering date or else the resume date. The result can precede `today`. */
 export function getPlannedWateringDate(
-  plant: Plant,
+  plant: ScheduledPlant,
   today: CalendarDate,
   seasonConfig: SeasonConfig,
 ): CalendarDate | null {
@@ -160,7 +165,7 @@ export function findRestEndDate(
   return findRestEndAfter(dueDate, plant, seasonConfig);
 }
 
-export function isPlantDue({ nextWateringDate }: Plant, today: CalendarDate): boolean {
+export function isPlantDue({ nextWateringDate }: ScheduledPlant, today: CalendarDate): boolean {
   return nextWateringDate !== null && nextWateringDate <= today;
 }
 

@@ -73,7 +73,9 @@ export function isActiveStatus(status: PlantStatus): boolean {
   return status !== 'dead' && status !== 'given_away' && status !== 'sold';
 }
 
-export function filterActivePlants<Fields extends PlantFields>(plants: Fields[]): Fields[] {
+export function filterActivePlants<Fields extends Pick<PlantFields, 'status'>>(
+  plants: Fields[],
+): Fields[] {
   return plants.filter(({ status }) => isActiveStatus(status));
 }
 
