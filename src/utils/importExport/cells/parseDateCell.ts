@@ -137,7 +137,7 @@ export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate 
   if (text.length > MAX_DATE_TEXT_LENGTH) return null;
   // Most dates are plain numbers, and folding them is slow on an interpreter.
   const numericDate = parseNumericDate(text, dateOrder);
-  if (numericDate) return numericDate;
+  if (numericDate || NUMERIC_DATE_PATTERN.test(text)) return numericDate;
 
   const dateText = removeWeekdaySuffix(foldDateText(text).replace(TIME_SUFFIX_PATTERN, ''));
   return (

@@ -1,7 +1,8 @@
 import { forEachInBatches } from '../../common/forEachInBatches';
+import { memoizeByText } from '../../common/memoizeByText';
 import type { TaskControl } from '../../common/taskControl';
 import type { SeasonConfig } from '../../domain/care/seasons';
-import { calculateInitialSchedule } from '../../domain/care/watering';
+import { createAutoScheduler } from '../../domain/care/watering';
 import { createPlantRecord } from '../../domain/plants/plant';
 import { createTagSpeller } from '../../domain/tags/tag';
 import type { WishlistItemFields } from '../../domain/wishlist/wishlistItem';
@@ -28,6 +29,7 @@ export async function planSheetImport(
   const completeRow = createRowCompleter(sheet, mapping);
   const convertRow = createRowConverter(sheetImport, today);
   const spellTags = createTagSpeller(tagsInUse);
+  const getScheduler = memoizeByText((date) => createAutoScheduler(date, seasonConfig));
   const plan: ImportPlan = {
     plants: [],
     careLogs: [],
@@ -45,8 +47,8 @@ export async function planSheetImport(
     const plantId = generateId();
     fields.tags = spellTags(fields.tags);
     if (fields.nextWateringSource === 'auto') {
-      const wateringDate = careLogs.find(({ type }) => type === 'watering')?.date ?? null;
-      Object.assign(fields, calculateInitialSchedule(wateringDate, fields, today, seasonConfig));
+      const wateringDate = careLogs.find(({ type }) => type === 'watering')?.date ?? today;
+      Object.assign(fields, getScheduler(wateringDate)(fields));
     }
     plan.plants.push({ fileName, rowNumber, record: createPlantRecord(plantId, fields, now) });
     for (const { type, date } of careLogs) {

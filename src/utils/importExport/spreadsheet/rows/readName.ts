@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../../../../constants/limits';
+import { memoizeByText } from '../../../common/memoizeByText';
 import { collapseWhitespace, hasLetter, truncateText } from '../../../common/text';
 import { startsWithEpithet, startsWithGenus } from '../botanicalWords';
 import type { ColumnField } from '../spreadsheet';
@@ -7,10 +8,17 @@ import type { RowReader } from './RowReader';
 const BOTANICAL_FIELDS = ['name', 'genus', 'species', 'subspecies'] as const;
 const FORMULA_ERROR_PATTERN = /^#(?:N\/?[ADV]|[A-Z/0]+[!?])$/;
 const BULLET_PATTERN = /^(?:[-–] |[•・] ?)/;
+const MAX_CACHE_SIZE = 1000;
 
 function isUsableName(text: string): boolean {
   return hasLetter(text) && !FORMULA_ERROR_PATTERN.test(text);
 }
+
+/** A list repeats its genera and epithets. Returns empty text for a cell that is no name. */
+const cleanNamePart = memoizeByText(
+  (text) => (isUsableName(text) ? collapseWhitespace(text).replace(BULLET_PATTERN, '') : ''),
+  MAX_CACHE_SIZE,
+);
 
 function containsWords(text: string, words: string): boolean {
   return ` ${text.toLowerCase()} `.includes(` ${words.toLowerCase()} `);
@@ -18,7 +26,7 @@ function containsWords(text: string, words: string): boolean {
 
 function peekNamePart(reader: RowReader, field: ColumnField): string {
   const text = reader.peekText(field);
-  return text && isUsableName(text) ? collapseWhitespace(text).replace(BULLET_PATTERN, '') : '';
+  return text && cleanNamePart(text);
 }
 
 /** `part` may repeat the start of the name: "Aloe" with "Aloe vera" or "A. vera". */

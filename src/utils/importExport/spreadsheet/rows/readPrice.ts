@@ -47,7 +47,7 @@ export function inferPriceFormat(
     ?.map((token) => parseCurrencyCell(token, defaultCurrency))
     .find(Boolean);
   const [separator, otherSeparator] = new Set(
-    texts.flatMap((text) => DECIMAL_SEPARATOR_PATTERN.exec(text)?.[1] ?? []),
+    [...new Set(texts)].flatMap((text) => DECIMAL_SEPARATOR_PATTERN.exec(text)?.[1] ?? []),
   );
   return {
     currency: headerCurrency ?? findMajorityCurrency(texts, defaultCurrency) ?? defaultCurrency,
