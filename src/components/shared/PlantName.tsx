@@ -16,20 +16,25 @@ interface PlantNameProps extends TextProps {
 export function PlantName({
   plant,
   variant = 'plantName',
+  style,
   ...textProps
 }: PlantNameProps): ReactElement {
   const maxFontScale = useMaxFontScale(variant, getFullName(plant));
   const lineLimit = useIsStackedLayout() ? undefined : 2;
+  const segments = formatBotanicalName(plant);
+  // Most names are italic throughout, and then need no nested text.
+  const isAllItalic = segments.every(({ isItalic }) => isItalic);
   return (
     <SystemFontContext value={false}>
       <Text
         variant={variant}
         numberOfLines={lineLimit}
         maxFontSizeMultiplier={maxFontScale}
+        style={[isAllItalic && styles.italic, style]}
         {...textProps}
       >
-        {formatBotanicalName(plant).map(({ text, isItalic }, index) =>
-          isItalic ? (
+        {segments.map(({ text, isItalic }, index) =>
+          isItalic && !isAllItalic ? (
             <NativeText key={index} style={styles.italic}>
               {text}
             </NativeText>
