@@ -1,7 +1,7 @@
 import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../../constants/theme';
+import { type ColorName, MIN_TOUCH_SIZE } from '../../../constants/theme';
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import type { PlantSectionKey } from '../../../hooks/plants/usePlantSections';
 import { useRowDetails } from '../../../hooks/plants/useRowDetails';
@@ -12,7 +12,7 @@ import { useIsStackedLayout } from '../../../hooks/ui/useIsStackedLayout';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useToday } from '../../../hooks/useToday';
 import type { CalendarDate } from '../../../utils/domain/calendar/calendarDate';
-import { isPlantOverdue } from '../../../utils/domain/care/watering';
+import { isPlantDue, isPlantOverdue } from '../../../utils/domain/care/watering';
 import { getFullName, isActiveStatus, type Plant } from '../../../utils/domain/plants/plant';
 import type { PlantSortKey } from '../../../utils/domain/plants/plantSort';
 import { isLogExcerpt } from '../../../utils/domain/search/findExcerpt';
@@ -37,10 +37,16 @@ interface RowContentProps {
   accessory: ReactElement | null;
 }
 
+function useDateColor(plant: Plant, defaultColor: ColorName): ColorName {
+  const today = useToday();
+  if (isPlantOverdue(plant, today)) return 'danger';
+  return isPlantDue(plant, today) ? 'water' : defaultColor;
+}
+
 function DueRowContent({ plant, details, accessory }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { describeDueDate } = usePlantFormatters();
-  const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'water';
+  const color = useDateColor(plant, 'water');
   const resumeText =
     plant.lastWateringDate === null ? t('watering.neverWatered') : t('watering.restOver');
   const dueText =
@@ -70,7 +76,7 @@ function StatusRowContent({
 }: RowContentProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const color = isPlantOverdue(plant, useToday()) ? 'danger' : 'textSecondary';
+  const color = useDateColor(plant, 'textSecondary');
   const date = plannedDate && formatDate(plannedDate, 'dayMonth');
   const isCompactLayout = useIsCompactLayout();
   const statusLabel = t(`status.${plant.status}`);
@@ -155,7 +161,8 @@ interface PlantRowProps extends SegmentPosition {
   leadingDetail?: string | null;
   /** For a list of one location. */
   isLocationHidden?: boolean;
-  onWater: (plantIds: string[]) => void;
+  /** Only the rows of a watering section have the button. */
+  onWater?: (plantIds: string[]) => void;
 }
 
 function WaterButton({ plant, onWater }: Pick<PlantRowProps, 'plant' | 'onWater'>): ReactElement {
@@ -165,7 +172,7 @@ function WaterButton({ plant, onWater }: Pick<PlantRowProps, 'plant' | 'onWater'
       variant="water"
       icon="water"
       label={t('watering.waterPlant', { name: getFullName(plant) })}
-      onPress={() => onWater([plant.id])}
+      onPress={() => onWater?.([plant.id])}
     />
   );
 }

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWaterPlantsWithUndo } from '../../../hooks/care/useWaterPlants';
 import { useSettings } from '../../../hooks/settings/useSettings';
 import { endSelection, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
@@ -43,7 +42,6 @@ export function PlantSubsetScreen({
   const { t } = useTranslation();
   const settings = useSettings();
   const today = useToday();
-  const waterPlants = useWaterPlantsWithUndo();
   const isSelecting = useIsSelecting();
 
   useBackButton(useIsFocused() && isSelecting, endSelection);
@@ -65,7 +63,6 @@ export function PlantSubsetScreen({
             extraField={null}
             leadingDetail={describePlant?.(plant)}
             isLocationHidden={isLocationHidden}
-            onWater={waterPlants}
             {...getSegmentPosition(index, plants.length)}
           />
         )}
