@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_PINNED_FONT_SCALE, MIN_TOUCH_SIZE, SCREEN_MARGIN } from '../../../constants/theme';
@@ -19,12 +19,35 @@ export function BackButton({
   return <IconButton icon={icon} label={label} onPress={() => navigation.goBack()} />;
 }
 
+interface TitleLineProps {
+  /** The width of the header's leading side minus that of its trailing side. */
+  sideWidthDifference: number;
+  children: ReactNode;
+}
+
+/**
+ * Centers a text on the screen, except in the stacked layout. A spacer widens the narrower side,
+ * and shrinks before the text wraps or is truncated.
+ */
+function TitleLine({ sideWidthDifference, children }: TitleLineProps): ReactNode {
+  const isStacked = useIsStackedLayout();
+  if (isStacked) return children;
+  return (
+    <View style={[styles.line, sideWidthDifference < 0 && styles.reversedLine]}>
+      <View style={styles.lineText}>{children}</View>
+      <View style={[styles.spacer, { width: Math.abs(sideWidthDifference) }]} />
+    </View>
+  );
+}
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: ReactNode;
   /** Defaults to a back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Keeps a short title beside `trailing` in the stacked layout, which saves a row. */
+  isTitleInline?: boolean;
 }
 
 /** The header of a pushed screen. */
@@ -33,35 +56,53 @@ export function ScreenHeader({
   subtitle,
   leading = <BackButton />,
   trailing,
+  isTitleInline = false,
 }: ScreenHeaderProps): ReactElement {
   const isStacked = useIsStackedLayout();
-  const hasTitlesBelow = isStacked && Boolean(trailing);
+  const [leadingWidth, setLeadingWidth] = useState(MIN_TOUCH_SIZE);
+  const [trailingWidth, setTrailingWidth] = useState(MIN_TOUCH_SIZE);
+  const hasTitlesBelow = isStacked && Boolean(trailing) && !isTitleInline;
   const align = isStacked ? undefined : 'center';
+  const sideWidthDifference = leadingWidth - trailingWidth;
   const titles = (
     <>
       {title !== undefined && (
-        <Text variant="button" role="heading" align={align} numberOfLines={3}>
-          {title}
-        </Text>
+        <TitleLine sideWidthDifference={sideWidthDifference}>
+          <Text variant="button" role="heading" align={align} numberOfLines={3}>
+            {title}
+          </Text>
+        </TitleLine>
       )}
       {subtitle !== undefined && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align={align}
-          numberOfLines={isStacked ? 2 : 1}
-        >
-          {subtitle}
-        </Text>
+        <TitleLine sideWidthDifference={sideWidthDifference}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align={align}
+            numberOfLines={isStacked ? 3 : 1}
+          >
+            {subtitle}
+          </Text>
+        </TitleLine>
       )}
     </>
   );
   return (
     <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
       <View style={styles.header}>
-        <View style={styles.side}>{leading}</View>
+        <View
+          onLayout={({ nativeEvent }) => setLeadingWidth(nativeEvent.layout.width)}
+          style={styles.side}
+        >
+          {leading}
+        </View>
         <View style={styles.titles}>{!hasTitlesBelow && titles}</View>
-        <View style={!isStacked && styles.side}>{trailing}</View>
+        <View
+          onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
+          style={!isStacked && styles.side}
+        >
+          {trailing}
+        </View>
       </View>
       {hasTitlesBelow && <View style={styles.titlesBelow}>{titles}</View>}
     </MaxFontScaleContext>
@@ -105,6 +146,10 @@ const styles = StyleSheet.create({
   wrappingHeader: { flexWrap: 'wrap', rowGap: 0 },
   side: { minWidth: MIN_TOUCH_SIZE },
   titles: { flex: 1 },
+  line: { flexDirection: 'row', justifyContent: 'center' },
+  reversedLine: { flexDirection: 'row-reverse' },
+  lineText: { maxWidth: '100%' },
+  spacer: { flexShrink: 1 },
   titlesBelow: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   tabTitle: { flexGrow: 1 },
 });
