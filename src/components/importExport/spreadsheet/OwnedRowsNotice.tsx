@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { usePlantFormatters } from '../../../hooks/plants/usePlantFormatters';
 import { getFullName, isActiveStatus } from '../../../utils/domain/plants/plant';
 import type { OwnedRow } from '../../../utils/importExport/spreadsheet/listOwnedRows';
 import { joinDetails } from '../../../utils/localization/joinDetails';
-import { Notice } from '../../ui/feedback/Notice';
-import { PagedLines } from '../PagedLines';
+import { RowListNotice } from './RowListNotice';
 
-/** Lists the rows that "Add only new" leaves out. Renders nothing when there are none. */
-export function OwnedRowsNotice({ ownedRows }: { ownedRows: OwnedRow[] }): ReactElement | null {
+/** Lists the rows that "Add only new" leaves out. */
+export function OwnedRowsNotice({ ownedRows }: { ownedRows: OwnedRow[] }): ReactElement {
   const { t } = useTranslation();
   const { describeAccessionNumber } = usePlantFormatters();
 
@@ -25,20 +23,14 @@ export function OwnedRowsNotice({ ownedRows }: { ownedRows: OwnedRow[] }): React
     ]);
   }
 
-  if (ownedRows.length === 0) return null;
   return (
-    <Notice
+    <RowListNotice
       icon="content-copy"
       tone="warning"
       title={t('spreadsheet.preview.ownedTitle', { count: ownedRows.length })}
       message={t('spreadsheet.preview.ownedMessage')}
-      detail={
-        <View style={styles.rows}>
-          <PagedLines items={ownedRows} formatItem={formatRow} />
-        </View>
-      }
+      rows={ownedRows}
+      formatRow={formatRow}
     />
   );
 }
-
-const styles = StyleSheet.create({ rows: { gap: 2, paddingTop: 6 } });

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../Icon';
 import { LiveText } from '../LiveText';
 import { Text } from '../Text';
 
-interface NoticeProps {
+export interface NoticeProps {
   icon: IconName;
   tone?: Tone;
   title: string;
