@@ -56,6 +56,19 @@ defineScreenshots('viewer', async ({ page, t, openApp, pressButton, captureScree
   await captureScreen('share-photo-long-name');
 });
 
+defineScreenshots('square share card', async (driver) => {
+  const { page, t, openApp, openTab, pressButton, captureScreen } = driver;
+  await openApp('scenario=demo', PLANT_PATH);
+  await pressButton(t('plantForm.editTitle'));
+  // With its cultivar, this name fits on one line although `countTextLines` returns 2.
+  await page.getByLabel(t('fields.name'), { exact: true }).fill('Echeveria derenbergii');
+  await driver.saveForm();
+  await pressButton(t('photos.cover'));
+  await pressButton(t('common.share'));
+  await openTab(t('shareImage.formats.square'));
+  await captureScreen('share-square');
+});
+
 defineScreenshots(
   'missing photo files',
   async ({ page, t, openApp, pressButton, captureScreen }) => {

@@ -35,3 +35,16 @@ describe.each(SHARE_FORMATS)('the %s format', (format) => {
     expect(layout.frameSize).toEqual({ width: CONTENT_WIDTH, height: CONTENT_WIDTH / 2 });
   });
 });
+
+it('gives the photo the height that the measured name leaves unused', () => {
+  const photo = { photoCount: 1, aspectRatio: 3 / 4 };
+  const oneLineLayout = calculateShareLayout('square', { ...photo, name: 'Aloe' });
+
+  const layout = calculateShareLayout('square', {
+    ...photo,
+    name: "Aeonium arboreum 'Zwartkop'",
+    nameHeight: oneLineLayout.name.lineHeight,
+  });
+
+  expect(layout.frameSize).toEqual(oneLineLayout.frameSize);
+});

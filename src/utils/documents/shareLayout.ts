@@ -26,6 +26,8 @@ const NAME_BOX = { height: 160, minFontSize: 30 };
 
 interface ShareContent {
   name: string;
+  /** The measured height of `name`. Without it, the layout reserves the estimated maximum. */
+  nameHeight?: number;
   photoCount: number;
   /** Of each photo's frame. */
   aspectRatio: number;
@@ -42,7 +44,7 @@ export interface ShareLayout {
 
 export function calculateShareLayout(
   format: ShareFormat,
-  { name, photoCount, aspectRatio }: ShareContent,
+  { name, nameHeight, photoCount, aspectRatio }: ShareContent,
 ): ShareLayout {
   const { margin, gap, headerGap, subtitle, date, markHeight } = SHARE_METRICS;
   const verticalMargin = VERTICAL_MARGINS[format];
@@ -58,7 +60,7 @@ export function calculateShareLayout(
     Math.floor(NAME_BOX.height / lineHeight),
   );
 
-  const headerHeight = nameLineCount * lineHeight + subtitle.lineHeight + headerGap;
+  const headerHeight = (nameHeight ?? nameLineCount * lineHeight) + subtitle.lineHeight + headerGap;
   const height = SHARE_IMAGE_SIZES[format].height - 2 * verticalMargin - headerHeight - markHeight;
   const frameBounds =
     photoCount === 1

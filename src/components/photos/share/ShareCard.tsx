@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FRAME_ASPECT_RATIO } from '../../../constants/photos';
@@ -47,8 +47,10 @@ export function ShareCard({
   const pixelRatio = useWindowDimensions().scale;
   const [olderPhoto, newerPhoto] = photos as [Photo, Photo?];
   const photoAspectRatio = usePhotoAspectRatio(olderPhoto.fileName);
+  const [nameHeight, setNameHeight] = useState<number>();
   const layout = calculateShareLayout(format, {
     name: getFullName(plant),
+    nameHeight,
     photoCount: photos.length,
     aspectRatio: newerPhoto ? FRAME_ASPECT_RATIO : (photoAspectRatio ?? FRAME_ASPECT_RATIO),
   });
@@ -79,6 +81,7 @@ export function ShareCard({
             <PlantName
               plant={plant}
               numberOfLines={layout.nameLineCount}
+              onLayout={({ nativeEvent }) => setNameHeight(nativeEvent.layout.height * pixelRatio)}
               {...getTextProps(layout.name)}
             />
             <Text color="textSecondary" {...getTextProps(SHARE_METRICS.subtitle)}>
