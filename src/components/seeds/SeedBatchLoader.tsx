@@ -9,15 +9,16 @@ import { Screen } from '../ui/layout/Screen';
 import { ScreenHeader } from '../ui/layout/ScreenHeader';
 
 interface SeedBatchLoaderProps {
+  title: string;
   seedBatchId: string;
   children: (batch: SeedBatchSummary) => ReactElement;
 }
 
-function DeletedBatchScreen(): ReactElement {
+function DeletedBatchScreen({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={title} />
       <EmptyState
         icon="seed-off-outline"
         tone="neutral"
@@ -29,13 +30,17 @@ function DeletedBatchScreen(): ReactElement {
 }
 
 /** Renders a screen for one batch, or its loading, error or deleted state. */
-export function SeedBatchLoader({ seedBatchId, children }: SeedBatchLoaderProps): ReactElement {
+export function SeedBatchLoader({
+  title,
+  seedBatchId,
+  children,
+}: SeedBatchLoaderProps): ReactElement {
   const batchesQuery = useSeedBatchesQuery();
   const plantsQuery = usePlantsQuery();
   const batch = batchesQuery.data?.find(({ id }) => id === seedBatchId);
   return (
-    <ScreenLoader queries={[batchesQuery, plantsQuery]}>
-      {batch ? children(batch) : <DeletedBatchScreen />}
+    <ScreenLoader title={title} queries={[batchesQuery, plantsQuery]}>
+      {batch ? children(batch) : <DeletedBatchScreen title={title} />}
     </ScreenLoader>
   );
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { useFormSubmission } from '../../../hooks/ui/useFormSubmission';
 import { useWishRemovalFeedback } from '../../../hooks/wishlist/useWishCommands';
 import type { AddPlantsResult } from '../../../utils/domain/changeResult';
 import { getFullName } from '../../../utils/domain/plants/plant';
+import type { PlantDraft } from '../../../utils/domain/plants/plantForm';
 import type { RootScreenProps } from '../../navigation/routes';
 import { PottingFields, PropagationFields } from '../../offspring/OriginFields';
 import { SellerField } from '../../shared/PlantTextFields';
@@ -38,6 +40,12 @@ function AddedPlantMessage({ name }: { name: string }): ReactElement {
   );
 }
 
+function getFormTitle({ plantId, parentPlantId, seedBatchId }: PlantDraft, t: TFunction): string {
+  if (plantId) return t('plantForm.editTitle');
+  if (parentPlantId) return t('lineage.propagate');
+  return seedBatchId ? t('seeds.potUp') : t('plants.new');
+}
+
 function PlantForm({
   navigation,
   route: { params: draft },
@@ -58,12 +66,6 @@ function PlantForm({
   const canAddAnother = !plant && !isOffspring && remainingCapacity > 1;
   const quantityProps = { otherPlants, hasPhotos: photos.length > 0 };
   const locationField = <TextField name="location" label={t('fields.location')} />;
-
-  function getTitle(): string {
-    if (plant) return t('plantForm.editTitle');
-    if (parent) return t('lineage.propagate');
-    return seedBatch ? t('seeds.potUp') : t('plants.new');
-  }
 
   function saveAndContinue(onSaved: (addition: AddPlantsResult | null) => void): void {
     submitForm((output) => savePlant(output, photos), onSaved);
@@ -102,7 +104,7 @@ function PlantForm({
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={getTitle()}
+        title={getFormTitle(draft, t)}
         subtitle={draft.previousPlantName && <AddedPlantMessage name={draft.previousPlantName} />}
         isSaveDisabled={isSaving}
         onSave={() => saveAndContinue(showResult)}
@@ -155,11 +157,14 @@ function PlantForm({
 
 /** The form reads its initial values from the loaded plants and seed batches. */
 export function PlantFormScreen(props: RootScreenProps<'PlantForm'>): ReactElement {
+  const draft = props.route.params;
+  const { t } = useTranslation();
   const plantsQuery = usePlantsQuery();
   const batchesQuery = useSeedBatchesQuery();
   return (
     <ScreenLoader
-      queries={props.route.params.seedBatchId ? [plantsQuery, batchesQuery] : [plantsQuery]}
+      title={getFormTitle(draft, t)}
+      queries={draft.seedBatchId ? [plantsQuery, batchesQuery] : [plantsQuery]}
     >
       <PlantForm {...props} />
     </ScreenLoader>

@@ -83,8 +83,9 @@ function SeedBatchDetail({ batch }: { batch: SeedBatchSummary }): ReactElement {
 }
 
 export function SeedBatchScreen({ route }: RootScreenProps<'SeedBatch'>): ReactElement {
+  const { t } = useTranslation();
   return (
-    <SeedBatchLoader seedBatchId={route.params.seedBatchId}>
+    <SeedBatchLoader title={t('seeds.batch')} seedBatchId={route.params.seedBatchId}>
       {(batch) => <SeedBatchDetail batch={batch} />}
     </SeedBatchLoader>
   );

@@ -91,6 +91,7 @@ function SeedBatchForm({ batch, initialFields }: SeedBatchFormProps): ReactEleme
 function NewSeedBatchForm({
   cross = {},
 }: Pick<RootStackParams['SeedBatchForm'], 'cross'>): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
   const plantsQuery = usePlantsQuery();
   const { seedParent, pollenParent } = useSeedBatchParents(cross);
@@ -98,7 +99,7 @@ function NewSeedBatchForm({
     ? createHarvestFields(seedParent, pollenParent, today)
     : createSeedBatchFields('');
   return (
-    <ScreenLoader queries={[plantsQuery]}>
+    <ScreenLoader title={t('seeds.new')} queries={[plantsQuery]}>
       <SeedBatchForm initialFields={fields} />
     </ScreenLoader>
   );
@@ -106,9 +107,10 @@ function NewSeedBatchForm({
 
 export function SeedBatchFormScreen({ route }: RootScreenProps<'SeedBatchForm'>): ReactElement {
   const { seedBatchId, cross } = route.params;
+  const { t } = useTranslation();
   if (seedBatchId === undefined) return <NewSeedBatchForm cross={cross} />;
   return (
-    <SeedBatchLoader seedBatchId={seedBatchId}>
+    <SeedBatchLoader title={t('seeds.edit')} seedBatchId={seedBatchId}>
       {(batch) => <SeedBatchForm batch={batch} initialFields={batch} />}
     </SeedBatchLoader>
   );

@@ -19,10 +19,11 @@ import { SeedBatchLoader } from '../SeedBatchLoader';
 import { SeedCountField, SeedDateField, SeedNotesField } from './SeedFields';
 
 interface StepProps {
+  title: string;
   batch: SeedBatchSummary;
 }
 
-function SowingStep({ batch }: StepProps): ReactElement {
+function SowingStep({ title, batch }: StepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { form, saveBatch } = useSeedBatchForm(batch, { ...batch, sowingDate: useToday() });
@@ -30,7 +31,7 @@ function SowingStep({ batch }: StepProps): ReactElement {
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={t('seeds.sow')}
+        title={title}
         isSaveDisabled={isSaving}
         onSave={() => submitForm(saveBatch, () => navigation.goBack())}
         accessory={<ActiveFieldSuggestions />}
@@ -53,7 +54,7 @@ function SowingStep({ batch }: StepProps): ReactElement {
   );
 }
 
-function CountingStep({ batch }: StepProps): ReactElement {
+function CountingStep({ title, batch }: StepProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -78,7 +79,7 @@ function CountingStep({ batch }: StepProps): ReactElement {
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={t('seeds.countSeedlings')}
+        title={title}
         isSaveDisabled={isSaving}
         onSave={() => submitForm(saveCount, () => navigation.goBack())}
       >
@@ -101,8 +102,12 @@ function CountingStep({ batch }: StepProps): ReactElement {
 /** Sow or Count seedlings: the few fields of the batch form that one step needs. */
 export function SeedBatchStepScreen({ route }: RootScreenProps<'SeedBatchStep'>): ReactElement {
   const { seedBatchId, step } = route.params;
+  const { t } = useTranslation();
+  const title = step === 'sow' ? t('seeds.sow') : t('seeds.countSeedlings');
   const Step = step === 'sow' ? SowingStep : CountingStep;
   return (
-    <SeedBatchLoader seedBatchId={seedBatchId}>{(batch) => <Step batch={batch} />}</SeedBatchLoader>
+    <SeedBatchLoader title={title} seedBatchId={seedBatchId}>
+      {(batch) => <Step title={title} batch={batch} />}
+    </SeedBatchLoader>
   );
 }

@@ -110,7 +110,7 @@ export function SeedsScreen({ navigation, route }: RootScreenProps<'Seeds'>): Re
   }
 
   return (
-    <ScreenLoader queries={[query]}>
+    <ScreenLoader title={t('seeds.title')} queries={[query]}>
       <Screen>
         <ScreenHeader
           title={t('seeds.title')}

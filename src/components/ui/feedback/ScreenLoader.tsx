@@ -5,17 +5,19 @@ import { ScreenHeader } from '../layout/ScreenHeader';
 import { QueryFallback } from './QueryStates';
 
 interface ScreenLoaderProps {
+  /** The title of the loaded screen. */
+  title: string;
   queries: Pick<UseQueryResult, 'data' | 'isError' | 'refetch'>[];
   children: ReactElement;
 }
 
 /** Renders a screen once all `queries` have data, and until then its loading or error state. */
-export function ScreenLoader({ queries, children }: ScreenLoaderProps): ReactElement {
+export function ScreenLoader({ title, queries, children }: ScreenLoaderProps): ReactElement {
   const unloadedQuery = queries.find(({ data }) => data === undefined);
   if (!unloadedQuery) return children;
   return (
     <Screen>
-      <ScreenHeader />
+      <ScreenHeader title={title} />
       <QueryFallback query={unloadedQuery} />
     </Screen>
   );
