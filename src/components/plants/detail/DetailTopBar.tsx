@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { SCREEN_MARGIN } from '../../../constants/theme';
+import { SCREEN_MARGIN, TEXT_VARIANTS } from '../../../constants/theme';
 import { createThemedStyles } from '../../../hooks/ui/useTheme';
-import type { Plant } from '../../../utils/domain/plants/plant';
+import { countTextLines } from '../../../utils/documents/fitFontSize';
+import { getFullName, type Plant } from '../../../utils/domain/plants/plant';
 import { SnoozeSheet } from '../../care/SnoozeSheet';
 import { PlantName } from '../../shared/PlantName';
 import { IconButton } from '../../ui/IconButton';
+import { MeasuredView } from '../../ui/layout/MeasuredView';
 import { PlantActionSheet } from './PlantActionSheet';
 
 /** Excludes the status bar and `children`. */
@@ -33,6 +35,18 @@ function StatusBarGradient(): ReactElement {
       </Svg>
     </View>
   );
+}
+
+/** Both fit in `TOP_BAR_HEIGHT`. */
+const REGULAR_NAME_PROPS = { variant: 'plantName', numberOfLines: 2 } as const;
+const LONG_NAME_PROPS = { variant: 'plantCaption', numberOfLines: 3 } as const;
+
+function TopBarName({ plant, width }: { plant: Plant; width: number }): ReactElement {
+  const lineCount = countTextLines(getFullName(plant), width, TEXT_VARIANTS.plantName.fontSize);
+  const nameProps =
+    lineCount > REGULAR_NAME_PROPS.numberOfLines ? LONG_NAME_PROPS : REGULAR_NAME_PROPS;
+  // Between three buttons, scaled text would be cut within the genus.
+  return <PlantName plant={plant} maxFontSizeMultiplier={1} {...nameProps} />;
 }
 
 interface DetailTopBarProps {
@@ -65,10 +79,9 @@ export function DetailTopBar({ plant, isOverCover, children }: DetailTopBarProps
           label={t('common.back')}
           onPress={() => navigation.goBack()}
         />
-        <View style={styles.title}>
-          {/* Between three buttons, larger text would be cut within the genus. */}
-          {!isOverCover && <PlantName plant={plant} numberOfLines={2} maxFontSizeMultiplier={1} />}
-        </View>
+        <MeasuredView style={styles.title}>
+          {({ width }) => !isOverCover && <TopBarName plant={plant} width={width} />}
+        </MeasuredView>
         <IconButton
           variant={variant}
           icon="pencil-outline"
@@ -119,5 +132,11 @@ const useStyles = createThemedStyles((colors) => ({
     pointerEvents: 'auto',
   },
   gradient: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  title: { flex: 1, paddingLeft: 4 },
+  title: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginLeft: 4,
+    pointerEvents: 'box-none',
+  },
 }));
