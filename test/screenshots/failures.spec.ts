@@ -3,13 +3,30 @@ import { readArchiveFixture } from '../fixtures/zipFixtures';
 import { chooseArchive } from '../helpers/browserArchiveActions';
 import { test } from '../helpers/browserTest';
 import { injectQueryFault, QUERY_STATES } from '../helpers/injectQueryFault';
+import { captureQueryStates } from './captureQueryStates';
 import { defineScreenshots } from './screenshotTest';
 
 const PLANT_LIST_SQL = 'from "plants" order by rowid';
 const CSV_FILE = { name: 'Plants.csv', mimeType: 'text/csv', buffer: Buffer.from('Name\nAloe') };
 
+function openPlant({ pressButton }) {
+  return pressButton(/^Mammillaria hahniana ·/);
+}
+
 const SCREEN_OPENERS = {
-  plant: ({ pressButton }) => pressButton(/^Mammillaria hahniana ·/),
+  plant: openPlant,
+  async 'care-log'(driver) {
+    await openPlant(driver);
+    await driver.openTab(driver.t('careLog.title'));
+  },
+  async details(driver) {
+    await openPlant(driver);
+    await driver.openTab(driver.t('plantDetail.details'));
+  },
+  async 'photo-round'({ t, pressButton }) {
+    await pressButton(t('common.more'));
+    await pressButton(t('photoRound.title'));
+  },
   search: ({ page }) => page.getByRole('searchbox').fill('mealybugs'),
   calendar: ({ t, openTab }) => openTab(t('calendar.title')),
   insights: ({ t, pressButton }) => pressButton(t('insights.title')),
@@ -34,6 +51,9 @@ const SCREEN_OPENERS = {
 /** A fault in every statement would also reach the commands that run at launch. */
 const SQL_FRAGMENTS = {
   plant: 'from "photos"',
+  'care-log': 'where "care_logs"."plant_id" = ? order by',
+  details: 'from "seed_batches" where',
+  'photo-round': 'from "photos" group by',
   search: 'care_logs',
   calendar: 'care_logs',
   insights: 'care_logs',
@@ -65,10 +85,23 @@ for (const state of QUERY_STATES) {
   });
 }
 
+defineScreenshots('unreadable plants', async (driver) => {
+  const { page, openApp, findByRole } = driver;
+  await openApp();
+  await findByRole('button', /^Mammillaria hahniana ·/).waitFor();
+  await page.evaluate(injectQueryFault, { state: 'query-error', sqlFragment: 'from "plants"' });
+  await openPlant(driver);
+  await captureQueryStates(driver, 'plant-record');
+
+  await page.addInitScript(injectQueryFault, { state: 'query-error', sqlFragment: PLANT_LIST_SQL });
+  await openApp('scenario=demo', '/plant/demo-1');
+  await captureQueryStates(driver, 'plant-link');
+});
+
 defineScreenshots('a deleted plant', async (driver) => {
   const { page, t, openApp, pressButton, findByRole, captureScreen } = driver;
   await openApp();
-  await SCREEN_OPENERS.plant(driver);
+  await openPlant(driver);
   await pressButton(t('common.more'));
   await pressButton(t('plantDeletion.action'));
   await captureScreen('delete-confirmation');

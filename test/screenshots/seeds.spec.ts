@@ -36,7 +36,7 @@ defineScreenshots('seed batch', async (driver) => {
   await findByRole('textbox', t('plantForm.quantity')).fill('45');
   await captureScreen('pot-up-above-count');
   await findByRole('textbox', t('plantForm.quantity')).fill('1');
-  await findByRole('textbox', t('fields.name')).fill('× Pachyveria');
+  await findByRole('textbox', t('fields.name')).fill("Echeveria 'Lola' × Pachyphytum oviferum");
   await saveForm();
   await captureScreen('pot-up-result');
   await pressButton(t('common.done'));
@@ -44,7 +44,7 @@ defineScreenshots('seed batch', async (driver) => {
 
   await pressButton(new RegExp(t('plants.count', { count: 1 })));
   await captureScreen('seed-batch-plants');
-  await pressButton(/Pachyveria/);
+  await pressButton(CROSS_PATTERN);
   await openTab(t('plantDetail.details'));
   await scrollBy(4000);
   await captureScreen('seedling-lineage');
@@ -58,7 +58,13 @@ defineScreenshots('seed batch', async (driver) => {
   await pressButton(t('seeds.edit'));
   await pressButton(t('seeds.deletion.action'));
   await pressButton(t('common.delete'));
-  for (let screenIndex = 0; screenIndex < 3; screenIndex += 1) await pressButton(t('common.back'));
+  await pressButton(t('common.back'));
+  await pressButton(t('common.more'));
+  await pressButton(t('plantDeletion.action'));
+  await pressButton(t('common.delete'));
+  await driver.page.getByText(t('lineage.allDeleted')).waitFor();
+  await captureScreen('seed-batch-plants-deleted');
+  await pressButton(t('common.back'));
   await findByRole('heading', t('seeds.deletedTitle')).waitFor();
   await captureScreen('seed-batch-deleted');
 });
@@ -116,10 +122,19 @@ defineScreenshots('no seed batches', async (driver) => {
 });
 
 defineScreenshots('unreadable seed batches', async (driver) => {
-  const sqlFragment = 'from "seed_batches"';
-  await driver.page.addInitScript(injectQueryFault, { state: 'query-error', sqlFragment });
-  await openSeeds(driver, 'scenario=empty');
+  const { page, t, openApp, openTab, pressButton } = driver;
+  // A plant's lineage reads its batches with a `where` clause, so it still links to them.
+  const sqlFragment = 'from "seed_batches" order by';
+  await page.addInitScript(injectQueryFault, { state: 'query-error', sqlFragment });
+  await openApp();
+  await pressButton(t('common.more'));
+  await pressButton(t('seeds.title'));
   await captureQueryStates(driver, 'seeds');
+
+  await openApp('scenario=demo', '/plant/demo-3');
+  await openTab(t('plantDetail.details'));
+  await pressButton(CROSS_PATTERN);
+  await captureQueryStates(driver, 'seed-batch');
 });
 
 defineScreenshots('many seed batches', async (driver) => {

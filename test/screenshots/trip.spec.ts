@@ -1,3 +1,5 @@
+import { injectQueryFault } from '../helpers/injectQueryFault';
+import { captureQueryStates } from './captureQueryStates';
 import { defineScreenshots, type ScreenDriver } from './screenshotTest';
 
 async function openTripScreen({ t, pressButton }: ScreenDriver) {
@@ -48,4 +50,14 @@ defineScreenshots('going away with 1,000 plants', async (driver) => {
   await captureScreen('trip-large');
   await scrollBy(500);
   await captureScreen('trip-large-dry-plants');
+});
+
+defineScreenshots('unreadable sitter sheet', async (driver) => {
+  await driver.page.addInitScript(injectQueryFault, {
+    state: 'query-error',
+    firstParameter: 'sitterSheet',
+  });
+  await driver.openApp();
+  await openTripScreen(driver);
+  await captureQueryStates(driver, 'trip');
 });
