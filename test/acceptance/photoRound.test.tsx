@@ -144,6 +144,7 @@ it('keeps the shots of a full disk across a restart, and then continues the roun
   await screen.findByText('The app was closed before it could finish.');
   await pressButton('Try again');
   await pressButton('Continue round');
+  await layOutStage('viewfinder');
 
   await waitForNamedPlant('Lithops');
   await waitForRows(restartedApp, PHOTOS_SQL, [
@@ -189,6 +190,7 @@ it.each([
 
   services.cameraAccess.permission = 'granted';
   await grantPermission();
+  await layOutStage('viewfinder');
 
   await waitForNamedPlant('Agave');
 });

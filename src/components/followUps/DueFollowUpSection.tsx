@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../constants/theme';
 import { useDueFollowUpGroups, useHasFollowUpError } from '../../hooks/followUps/useFollowUps';
 import { useIsSelecting } from '../../hooks/stores/useSelectionStore';
-import { useFormatters } from '../../hooks/useFormatters';
 import { PagedRowCard } from '../ui/layout/PagedRowCard';
 import { SectionHeader } from '../ui/layout/Section';
 import { FollowUpErrorNotice } from './FollowUpErrorNotice';
@@ -14,7 +13,6 @@ import { FollowUpRow } from './FollowUpRow';
 /** The section of the plant list below "Time to Water". Renders nothing while none is due. */
 export function DueFollowUpSection(): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const isSelecting = useIsSelecting();
   const hasError = useHasFollowUpError();
   const groups = useDueFollowUpGroups();
@@ -28,7 +26,7 @@ export function DueFollowUpSection(): ReactElement | null {
   if (groups.length === 0) return null;
   return (
     <View style={styles.section}>
-      <SectionHeader title={t('followUps.title')} detail={formatNumber(groups.length)} />
+      <SectionHeader title={t('followUps.title')} count={groups.length} />
       <PagedRowCard
         items={groups}
         renderRow={(group) => (

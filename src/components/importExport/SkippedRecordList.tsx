@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import { groupSkippedRecords } from '../../utils/importExport/groupSkippedRecords';
 import type { SkippedRecord } from '../../utils/importExport/importPlan';
 import { RowCard } from '../ui/layout/Card';
@@ -21,7 +20,6 @@ export function SkippedRecordList({
   skippedRecords,
 }: SkippedRecordListProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const groups = useMemo(() => [...groupSkippedRecords(skippedRecords)], [skippedRecords]);
 
   function formatRowLocation({ fileName, rowNumber, value }: SkippedRecord): string {
@@ -34,7 +32,7 @@ export function SkippedRecordList({
   if (groups.length === 0) return null;
   return (
     <View>
-      <SectionHeader title={title} detail={formatNumber(skippedRecords.length)} />
+      <SectionHeader title={title} count={skippedRecords.length} />
       <RowCard>
         {groups.map(([reason, records]) => (
           <WarningRow

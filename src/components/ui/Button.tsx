@@ -17,6 +17,8 @@ export interface ButtonProps {
   size?: 'large' | 'small';
   /** Omitted in the stacked layout, where the label needs the whole width. */
   icon?: IconName;
+  /** Keeps `icon` in the stacked layout, because it conveys something that `label` does not. */
+  isIconRequired?: boolean;
   isDisabled?: boolean;
   /** Shows a spinner in place of `icon` and ignores presses. */
   isBusy?: boolean;
@@ -31,12 +33,14 @@ export function Button({
   tone = 'primary',
   size = 'large',
   icon,
+  isIconRequired = false,
   isDisabled = false,
   isBusy = false,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const isStacked = useIsStackedLayout();
+  const isIconVisible = !isBusy && (!isStacked || isIconRequired);
   const contentColor = variant === 'filled' ? 'onPrimary' : tone;
   const backgroundColors = { filled: colors[tone], tinted: colors[`${tone}Tint`], text: undefined };
   return (
@@ -55,7 +59,7 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator color={colors[contentColor]} />}
-      {!isBusy && !isStacked && icon && <Icon name={icon} size={20} color={contentColor} />}
+      {isIconVisible && icon && <Icon name={icon} size={20} color={contentColor} />}
       <Text variant="button" color={contentColor} align="center">
         {label}
       </Text>

@@ -8,21 +8,29 @@ import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Above this, the labels of a single row would shrink to visibly different sizes. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.2;
+
 interface SegmentedControlProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** In the stacked layout, limits the text size instead of wrapping, to leave a photo more room. */
+  isSingleRow?: boolean;
 }
 
 export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  isSingleRow = false,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isStacked = useIsStackedLayout();
+  const isWrapping = isStacked && !isSingleRow;
+  const maxFontScale = isStacked && isSingleRow ? MAX_SINGLE_ROW_FONT_SCALE : MAX_PINNED_FONT_SCALE;
   return (
-    <View role="tablist" style={[styles.track, isStacked && styles.wrappingTrack]}>
+    <View role="tablist" style={[styles.track, isWrapping && styles.wrappingTrack]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -31,13 +39,13 @@ export function SegmentedControl<Value>({
             role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.touchTarget, !isStacked && styles.equalWidth]}
+            style={[styles.touchTarget, !isWrapping && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 // A change of weight would resize a wrapping segment under the finger.
-                variant={isSelected || isStacked ? 'button' : 'body'}
-                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                variant={isSelected || isWrapping ? 'button' : 'body'}
+                maxFontSizeMultiplier={maxFontScale}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
                 numberOfLines={1}

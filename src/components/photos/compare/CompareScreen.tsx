@@ -48,6 +48,7 @@ function PhotoComparison({ plant, photos, initialPhotoIds }: PhotoComparisonProp
   return (
     <>
       <ScreenHeader
+        isTitleInline
         title={t('compare.title')}
         subtitle={
           <PlantName plant={plant} variant="plantCaption" color="textSecondary" numberOfLines={0} />
@@ -57,6 +58,7 @@ function PhotoComparison({ plant, photos, initialPhotoIds }: PhotoComparisonProp
       />
       <View style={styles.views}>
         <SegmentedControl
+          isSingleRow
           options={VIEWS.map((value) => ({ value, label: t(`compare.views.${value}`) }))}
           value={view}
           onChange={setView}

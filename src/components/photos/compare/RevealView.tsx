@@ -15,8 +15,9 @@ import { AlignedPhoto } from './AlignedPhoto';
 
 const ACCESSIBILITY_STEP = 10;
 const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-/** Two dates in large text need this much, even where the frame is narrower. */
+/** Two dates in large text can need this much, even where the frame is narrower. */
 const MIN_DATE_ROW_WIDTH = 288;
+const DATE_INSET = 12;
 
 interface RevealViewProps {
   olderPhoto: Photo;
@@ -66,9 +67,11 @@ export function RevealView({ olderPhoto, newerPhoto, frameSize }: RevealViewProp
             <Icon name="unfold-more-vertical" size={24} color="background" />
           </View>
         </Animated.View>
-        <View style={[styles.dates, { width: Math.max(width, MIN_DATE_ROW_WIDTH) }]}>
-          <Badge tone="overlay" label={formatDateStamp(olderPhoto.takenAt)} />
-          <Badge tone="overlay" label={formatDateStamp(newerPhoto.takenAt)} />
+        <View style={[styles.dateRow, { width: Math.max(width, MIN_DATE_ROW_WIDTH) }]}>
+          <View style={[styles.dates, { minWidth: width - 2 * DATE_INSET }]}>
+            <Badge tone="overlay" label={formatDateStamp(olderPhoto.takenAt)} />
+            <Badge tone="overlay" label={formatDateStamp(newerPhoto.takenAt)} />
+          </View>
         </View>
       </View>
     </GestureDetector>
@@ -101,12 +104,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.onScrim,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.35)',
   },
-  dates: {
-    position: 'absolute',
-    bottom: 12,
-    alignSelf: 'center',
-    paddingHorizontal: 12,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
+  dateRow: { position: 'absolute', bottom: DATE_INSET, alignSelf: 'center', alignItems: 'center' },
+  dates: { flexDirection: 'row', justifyContent: 'space-between', gap: 4 },
 }));

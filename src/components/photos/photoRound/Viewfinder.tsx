@@ -60,6 +60,7 @@ export function Viewfinder({
           </View>
         )}
         {isCapturing && <View style={[styles.overlay, styles.captureMark]} />}
+        <View style={styles.banner}>{banner}</View>
       </View>
     );
   }
@@ -69,7 +70,6 @@ export function Viewfinder({
       <MeasuredView testID="viewfinder" style={styles.bounds}>
         {(bounds) => renderFrame(fitAspectRatio(FRAME_ASPECT_RATIO, bounds))}
       </MeasuredView>
-      <View style={styles.banner}>{banner}</View>
     </View>
   );
 }

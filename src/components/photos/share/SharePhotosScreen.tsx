@@ -84,6 +84,7 @@ function ShareEditor({ plant, photos }: ShareEditorProps): ReactElement {
           {renderPreview}
         </MeasuredView>
         <SegmentedControl
+          isSingleRow
           options={SHARE_FORMATS.map((value) => ({
             value,
             label: t(`shareImage.formats.${value}`),

@@ -26,6 +26,7 @@ export function SortButton(): ReactElement {
       <Button
         variant="text"
         icon={sortAsc ? 'arrow-up' : 'arrow-down'}
+        isIconRequired
         label={keyLabel}
         accessibilityLabel={t('sort.current', { key: keyLabel })}
         onPress={() => setIsSheetOpen(true)}

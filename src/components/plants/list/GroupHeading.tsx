@@ -21,7 +21,7 @@ export function GroupHeading({ group }: { group: PlantGroup }): ReactElement {
       <Text variant="calloutStrong" color="primary" role="heading">
         {getTitle()}
       </Text>
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" style={styles.count}>
         {formatNumber(group.plants.length)}
       </Text>
     </View>
@@ -31,11 +31,11 @@ export function GroupHeading({ group }: { group: PlantGroup }): ReactElement {
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 8,
     paddingHorizontal: SCREEN_MARGIN + 2,
     paddingTop: 12,
     paddingBottom: 6,
   },
+  count: { flexShrink: 0 },
 });

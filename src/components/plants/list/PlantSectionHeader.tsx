@@ -5,9 +5,7 @@ import { SCREEN_MARGIN } from '../../../constants/theme';
 import type { PlantSection } from '../../../hooks/plants/usePlantSections';
 import { useSettings, useUpdateSettings } from '../../../hooks/settings/useSettings';
 import { useIsSelecting } from '../../../hooks/stores/useSelectionStore';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { EMPTY_FILTER } from '../../../utils/domain/plants/plantFilter';
-import { joinDetails } from '../../../utils/localization/joinDetails';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SectionHeader } from '../../ui/layout/Section';
@@ -36,12 +34,11 @@ function NoFilterResults(): ReactElement {
 
 export function AllPlantsHeader({ plantCount }: { plantCount: number }): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   return (
     <View style={[styles.header, styles.allPlantsHeader]}>
       <SectionHeader
         title={t('plants.sections.all')}
-        detail={formatNumber(plantCount)}
+        count={plantCount}
         action={
           <View style={styles.actions}>
             <SortButton />
@@ -65,7 +62,6 @@ export function PlantSectionHeader({
   onWater,
 }: PlantSectionHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const { locationFilter } = useSettings();
   const isSelecting = useIsSelecting();
   const isWatering = isWateringSection(key);
@@ -73,7 +69,8 @@ export function PlantSectionHeader({
     <View style={styles.header}>
       <SectionHeader
         title={t(`plants.sections.${key}`)}
-        detail={joinDetails([formatNumber(plants.length), isWatering ? locationFilter : null])}
+        count={plants.length}
+        detail={isWatering && locationFilter ? locationFilter : undefined}
         action={
           isWatering && (
             <Button

@@ -39,10 +39,9 @@ function createListItems(group: SeedStageGroup): SeedListItem[] {
 
 function StageHeading({ stage, batches }: SeedStageGroup): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   return (
     <View style={styles.heading}>
-      <SectionHeader title={t(`seeds.stages.${stage}`)} detail={formatNumber(batches.length)} />
+      <SectionHeader title={t(`seeds.stages.${stage}`)} count={batches.length} />
     </View>
   );
 }
