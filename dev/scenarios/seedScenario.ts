@@ -17,6 +17,7 @@ import { DEAD_DEMO_PLANT, DEMO_PLANTS, type DemoPlant, EXTRA_DEMO_PLANT } from '
 import { insertGeneratedCollection, listShelfNames } from './generateCollection';
 import { insertDemoSeedBatches, insertGeneratedSeedBatches } from './seedBatchRecords';
 import { createDemoFollowUps, seedGeneratedFollowUps } from './seedFollowUps';
+import { seedGeneratedPhotos } from './seedGeneratedPhotos';
 import { seedDemoGrowthRecords, seedGeneratedGrowthRecords } from './seedGrowthRecords';
 import { seedGeneratedNotes } from './seedNotes';
 import { seedPhotoDetails } from './seedPhotoDetails';
@@ -34,7 +35,12 @@ export const SCENARIOS = [
 
 export type Scenario = (typeof SCENARIOS)[number];
 
-type CollectionSize = Record<'plantCount' | 'logsPerPlant' | 'locationCount', number>;
+interface CollectionOptions {
+  plantCount: number;
+  logsPerPlant: number;
+  locationCount: number;
+  hasPhotos?: boolean;
+}
 
 const LATEST_PHOTO_AGE_DAYS = 9;
 
@@ -79,7 +85,7 @@ async function seedDemoPlants(context: CommandContext, demoPlants: DemoPlant[]):
 /** The counts include the demo plants and their locations. */
 async function seedLargeCollection(
   context: CommandContext,
-  { plantCount, logsPerPlant, locationCount }: CollectionSize,
+  { plantCount, logsPerPlant, locationCount, hasPhotos }: CollectionOptions,
 ): Promise<void> {
   await seedDemoPlants(context, DEMO_PLANTS);
   await seedWishes(context, GENERATED_WISHES);
@@ -91,6 +97,7 @@ async function seedLargeCollection(
     locations: [...locations].slice(0, locationCount),
     firstAccessionNumber: DEMO_PLANTS.length + 1,
   });
+  if (hasPhotos) await seedGeneratedPhotos(context, plants);
   await seedGeneratedTags(context, plants);
   await seedGeneratedNotes(context, plants);
   await seedGeneratedFollowUps(context, plants);
@@ -107,7 +114,12 @@ const SEEDERS: Record<Scenario, (context: CommandContext) => Promise<void>> = {
   largeCollection: (context) =>
     seedLargeCollection(context, { plantCount: 1000, logsPerPlant: 20, locationCount: 14 }),
   benchmarkCollection: (context) =>
-    seedLargeCollection(context, { plantCount: 5000, logsPerPlant: 40, locationCount: 100 }),
+    seedLargeCollection(context, {
+      plantCount: 5000,
+      logsPerPlant: 40,
+      locationCount: 100,
+      hasPhotos: true,
+    }),
 };
 
 /** The database must not exist yet. */
