@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,7 +25,7 @@ interface FollowUpRowProps {
 }
 
 /** A row of a card. Done logs the care, and a tap elsewhere opens the other actions. */
-export function FollowUpRow({
+export const FollowUpRow = memo(function FollowUpRow({
   group,
   isOnPlantScreen = false,
   isDisabled = false,
@@ -100,7 +100,7 @@ export function FollowUpRow({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -44,32 +44,28 @@ export function MissingPhoto({
   );
 }
 
-/** Shows a stored photo, or marks a photo whose file is missing. */
-export function PhotoImage({
+interface ResolvedImageProps extends PhotoImageProps, Pick<ImageProps, 'placeholder'> {
+  /** `undefined` while it resolves, and `null` for a missing file. */
+  uri: string | null | undefined;
+}
+
+function ResolvedImage({
+  uri,
   fileName,
-  isFullSize = false,
+  isFullSize,
   contentFit = 'cover',
   isZoomable = false,
   cachePolicy = 'memory',
   style = FILL_STYLE,
   onError,
   ...imageProps
-}: PhotoImageProps): ReactElement {
+}: ResolvedImageProps): ReactElement {
   const styles = useStyles();
-  const { fileStore } = useServices();
-  const thumbnailUri = useThumbnailUri(fileName).data;
-  // A thumbnail that fails to load is replaced by the photo itself.
-  const [failedFileName, setFailedFileName] = useState<string | null>(null);
-  const usesPhoto = isFullSize || failedFileName === fileName;
-  const photoUri = useImageUri(usesPhoto ? fileStore.getFileUri('photos', fileName) : null).data;
-  const uri = usesPhoto ? photoUri : thumbnailUri;
-
   if (uri === null) return <MissingPhoto isFullSize={isFullSize} style={style} />;
   return (
     <Image
       {...imageProps}
       source={uri}
-      placeholder={isFullSize ? thumbnailUri : null}
       placeholderContentFit={contentFit}
       contentFit={contentFit}
       recyclingKey={fileName}
@@ -78,10 +74,36 @@ export function PhotoImage({
       accessible={false}
       onError={({ error: message }) => {
         reportError(new Error(message));
-        setFailedFileName(fileName);
         onError?.();
       }}
       style={[styles.image, contentFit === 'cover' && styles.background, style]}
+    />
+  );
+}
+
+function FullSizeImage(props: Omit<ResolvedImageProps, 'uri'>): ReactElement {
+  const { fileStore } = useServices();
+  const uri = useImageUri(fileStore.getFileUri('photos', props.fileName)).data;
+  return <ResolvedImage {...props} uri={uri} />;
+}
+
+/** Shows a stored photo, or marks a photo whose file is missing. */
+export function PhotoImage({ onError, ...props }: PhotoImageProps): ReactElement {
+  const { fileName, isFullSize } = props;
+  const thumbnailUri = useThumbnailUri(fileName).data;
+  // A thumbnail that fails to load is replaced by the photo itself.
+  const [failedFileName, setFailedFileName] = useState<string | null>(null);
+
+  if (isFullSize) return <FullSizeImage {...props} placeholder={thumbnailUri} onError={onError} />;
+  if (failedFileName === fileName) return <FullSizeImage {...props} onError={onError} />;
+  return (
+    <ResolvedImage
+      {...props}
+      uri={thumbnailUri}
+      onError={() => {
+        setFailedFileName(fileName);
+        onError?.();
+      }}
     />
   );
 }

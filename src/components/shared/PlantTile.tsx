@@ -41,10 +41,11 @@ export function PlantTile({
     >
       <View style={[styles.cover, isStacked && styles.wideCover]}>
         <View style={[styles.image, isDimmed && styles.dimmedImage]}>{image}</View>
-        <View style={styles.overlay}>
-          <View style={styles.mark}>{mark}</View>
-          {accessionNumber !== null && <Badge tone="overlay" label={accessionNumber} />}
-        </View>
+
+        <View style={styles.mark}>{mark}</View>
+        {accessionNumber !== null && (
+          <Badge tone="overlay" label={accessionNumber} style={styles.number} />
+        )}
       </View>
       <PlantName
         plant={plant}
@@ -62,11 +63,6 @@ const styles = StyleSheet.create({
   wideCover: { aspectRatio: 2.5 },
   image: { flex: 1 },
   dimmedImage: { opacity: 0.3 },
-  overlay: {
-    position: 'absolute',
-    inset: 6,
-    alignItems: 'flex-start',
-    justifyContent: 'space-between',
-  },
-  mark: { alignSelf: 'flex-end' },
+  mark: { position: 'absolute', top: 6, right: 6 },
+  number: { position: 'absolute', bottom: 6, left: 6, maxWidth: '90%' },
 });
