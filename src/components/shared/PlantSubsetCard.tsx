@@ -39,7 +39,7 @@ export function PlantSubsetCard({
       style={styles.card}
     >
       <View style={[styles.covers, isStacked && styles.wideCovers]}>
-        <View style={styles.mainCover}>{mainPlant && <PlantCover plant={mainPlant} />}</View>
+        {mainPlant && <PlantCover plant={mainPlant} style={styles.mainCover} />}
         {sidePlants.length > 0 && (
           <View style={styles.sideCovers}>
             {/* Index keys let FlashList recycle the covers with the card. */}
