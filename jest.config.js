@@ -15,22 +15,32 @@ const RENDERING_TESTS = ['**/*.test.tsx', '**/src/hooks/**/*.test.ts'];
 /** The native libraries resolve to different files per platform, so only these run twice. */
 const PLATFORM_TESTS = ['**/src/utils/native/**/*.test.ts'];
 
-/** Jest has no UI thread, so the packages' own worklets need no compilation. */
-const PACKAGE_BABEL_OPTIONS = {
-  test: './node_modules',
-  presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
-  sourceMaps: false,
-};
+/** A global lookup in Jest's sandbox is slow. `Date` is omitted because fake timers replace it. */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'JSON',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Set',
+  'String',
+  'Symbol',
+  'globalThis',
+];
 
 function createCommonOptions(platform) {
   // Without `engine`, the preset also compiles syntax that both Hermes and Node support.
   const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  // babel-jest enables source maps whatever babel.config.js specifies.
+  const overrides = [{ test: './node_modules', sourceMaps: false }];
   return {
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, overrides: [PACKAGE_BABEL_OPTIONS] }] },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller, overrides }] },
     modulePathIgnorePatterns: ['<rootDir>/artifacts'],
     setupFiles: ['<rootDir>/test/setup/emulateHermes.ts'],
-    // A global lookup in Jest's sandbox is slow, and React makes several per element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
