@@ -15,7 +15,10 @@ const RENDERING_TESTS = ['**/*.test.tsx', '**/src/hooks/**/*.test.ts'];
 /** The native libraries resolve to different files per platform, so only these run twice. */
 const PLATFORM_TESTS = ['**/src/utils/native/**/*.test.ts'];
 
-/** A global lookup in Jest's sandbox is slow. `Date` is omitted because fake timers replace it. */
+/**
+ * A global lookup in Jest's sandbox is slow. `Date` is omitted because fake timers replace it, and
+ * `Symbol` because react-native-svg declares a class of that name.
+ */
 const INJECTED_GLOBALS = [
   'Array',
   'Boolean',
@@ -27,7 +30,6 @@ const INJECTED_GLOBALS = [
   'Object',
   'Set',
   'String',
-  'Symbol',
   'globalThis',
 ];
 
@@ -39,7 +41,8 @@ function createCommonOptions(platform) {
   return {
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller, overrides }] },
     modulePathIgnorePatterns: ['<rootDir>/artifacts'],
-    setupFiles: ['<rootDir>/test/setup/emulateHermes.ts'],
+    testEnvironment: '<rootDir>/test/setup/SqlJsEnvironment.js',
+    setupFiles: ['<rootDir>/test/setup/emulateHermes.ts', '<rootDir>/test/setup/linkSqlJs.ts'],
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
@@ -55,6 +58,8 @@ function createPhoneProject(platform, testMatch) {
     displayName: platform,
     testMatch,
     preset: `jest-expo/${platform}`,
+    // The conditions of the preset's environment, which `testEnvironment` replaces.
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeLibraries.ts'],
   };

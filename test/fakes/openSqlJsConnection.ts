@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { isNativeError } from 'node:util/types';
 
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 
@@ -23,21 +24,30 @@ function prepareStatement(database: SqlJsDatabase, sql: string, params: SqlValue
   );
 }
 
+function runStatement(database: SqlJsDatabase, sql: string, params: SqlValue[]): SqlValue[][] {
+  const statement = prepareStatement(database, sql, params);
+  try {
+    const rows: SqlValue[][] = [];
+    while (statement.step()) {
+      rows.push(statement.get() as SqlValue[]);
+    }
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
 /** Opens SQLite in memory with the contents of `filePath`, and writes them back on close. */
 export async function openSqlJsConnection(filePath: string): Promise<SqlConnection> {
   const { Database } = await initSqlJs();
   const database = new Database(existsSync(filePath) ? readFileSync(filePath) : undefined);
   return {
     async executeSql(sql, params = []) {
-      const statement = prepareStatement(database, sql, params);
       try {
-        const rows: SqlValue[][] = [];
-        while (statement.step()) {
-          rows.push(statement.get() as SqlValue[]);
-        }
-        return rows;
-      } finally {
-        statement.free();
+        return runStatement(database, sql, params);
+      } catch (error) {
+        // Jest loads sql.js outside its sandbox, so the original fails `instanceof Error`.
+        throw isNativeError(error) ? new Error(error.message) : error;
       }
     },
     async writeCopy(fileName) {
