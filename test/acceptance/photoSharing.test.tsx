@@ -156,7 +156,7 @@ describe('a shared comparison', () => {
 
     await screen.findByRole('switch', { checked: false });
     const texts = within(screen.getByTestId('share-card')).getAllByText(/./);
-    expect(texts.map(({ props }) => props.children)).toEqual([
+    expect(texts.map(({ children }) => children.join(''))).toEqual([
       'Agave',
       '2 years, 4 months apart',
       '1 Mar 2025',
