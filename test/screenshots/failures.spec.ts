@@ -112,11 +112,21 @@ defineScreenshots('a deleted plant', async (driver) => {
   await captureScreen('deleted-plant');
 });
 
+/** Runs in the page. Only the calendar formats narrow weekdays, so no timer meets the fault. */
+function injectCalendarFault() {
+  Intl.DateTimeFormat = new Proxy(Intl.DateTimeFormat, {
+    construct(DateTimeFormat, [locale, options]) {
+      if (options?.weekday === 'narrow') throw new Error('Injected fault for weekday "narrow"');
+      return new DateTimeFormat(locale, options);
+    },
+  });
+}
+
 test.describe(() => {
   test.use({ isCrashExpected: true });
   defineScreenshots('a crash', async ({ page, t, openApp, openTab, findByRole, captureScreen }) => {
     await openApp();
-    await page.evaluate(() => delete Intl.DateTimeFormat.prototype.format);
+    await page.evaluate(injectCalendarFault);
     await openTab(t('calendar.title'));
     await findByRole('heading', t('failure.crashTitle')).waitFor();
     await captureScreen('crash');
