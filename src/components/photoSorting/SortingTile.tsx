@@ -8,7 +8,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import type { SortingPhoto } from '../../utils/domain/photoSorting/libraryPhoto';
 import type { SortingAction } from '../../utils/domain/photoSorting/sortingState';
 import { joinDetails } from '../../utils/localization/joinDetails';
-import { Badge } from '../ui/Badge';
+import { CornerBadge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { SortingImage } from './SortingImage';
@@ -52,10 +52,9 @@ export const SortingTile = memo(function SortingTile({
           </View>
         </View>
       )}
-      <Badge
+      <CornerBadge
         tone={takenAt ? 'overlay' : 'warning'}
         label={takenAt ? formatDateStamp(takenAt) : noDateText}
-        style={styles.date}
       />
     </Touchable>
   );
@@ -86,5 +85,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.background,
   },
   check: { padding: 5, borderRadius: RADII.round, backgroundColor: colors.primary },
-  date: { position: 'absolute', left: 4, bottom: 4, maxWidth: '94%', paddingHorizontal: 6 },
 }));

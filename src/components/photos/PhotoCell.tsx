@@ -6,7 +6,7 @@ import { RADII, SCREEN_MARGIN } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Photo } from '../../utils/domain/photos/photo';
 import { PhotoImage } from '../shared/PhotoImage';
-import { Badge } from '../ui/Badge';
+import { CornerBadge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
 
 const GAP = 4;
@@ -50,7 +50,7 @@ export const PhotoCell = memo(function PhotoCell({
     >
       <View style={styles.frame}>
         <PhotoImage fileName={photo.fileName} />
-        <Badge tone="overlay" label={formatDateStamp(photo.takenAt)} style={styles.date} />
+        <CornerBadge tone="overlay" label={formatDateStamp(photo.takenAt)} />
       </View>
     </Touchable>
   );
@@ -59,5 +59,4 @@ export const PhotoCell = memo(function PhotoCell({
 const styles = StyleSheet.create({
   cell: { paddingBottom: GAP },
   frame: { aspectRatio: 1, borderRadius: RADII.field, overflow: 'hidden' },
-  date: { position: 'absolute', left: 4, bottom: 4, maxWidth: '94%', paddingHorizontal: 6 },
 });

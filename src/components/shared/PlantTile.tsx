@@ -5,7 +5,7 @@ import { usePlantFormatters } from '../../hooks/plants/usePlantFormatters';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { getFullName, type Plant } from '../../utils/domain/plants/plant';
 import { joinDetails } from '../../utils/localization/joinDetails';
-import { Badge } from '../ui/Badge';
+import { CornerBadge } from '../ui/Badge';
 import { Touchable } from '../ui/Touchable';
 import { PlantCover } from './PlantCover';
 import { PlantName } from './PlantName';
@@ -41,10 +41,9 @@ export function PlantTile({
     >
       <View style={[styles.cover, isStacked && styles.wideCover]}>
         <View style={[styles.image, isDimmed && styles.dimmedImage]}>{image}</View>
-
         <View style={styles.mark}>{mark}</View>
         {accessionNumber !== null && (
-          <Badge tone="overlay" label={accessionNumber} style={styles.number} />
+          <CornerBadge tone="overlay" label={accessionNumber} style={styles.number} />
         )}
       </View>
       <PlantName
@@ -64,5 +63,5 @@ const styles = StyleSheet.create({
   image: { flex: 1 },
   dimmedImage: { opacity: 0.3 },
   mark: { position: 'absolute', top: 6, right: 6 },
-  number: { position: 'absolute', bottom: 6, left: 6, maxWidth: '90%' },
+  number: { margin: 6 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type TextStyle } from 'react-native';
 import { RADII, type Tone } from '../../constants/theme';
 import { createThemedStyles } from '../../hooks/ui/useTheme';
 import { mapValues } from '../../utils/common/mapValues';
@@ -25,6 +25,24 @@ export function Badge({ label, tone, style }: BadgeProps): ReactElement {
     </Text>
   );
 }
+
+/** A badge in the bottom left corner of its parent. */
+export function CornerBadge({ style, ...badgeProps }: BadgeProps): ReactElement {
+  return <Badge {...badgeProps} style={[styles.corner, style]} />;
+}
+
+const styles = StyleSheet.create({
+  // Margins limit the width. Yoga measures an absolute text without its `maxWidth`, which cuts off
+  // a line that wraps because of it.
+  corner: {
+    position: 'absolute',
+    left: 0,
+    bottom: 0,
+    margin: 4,
+    marginRight: 2,
+    paddingHorizontal: 6,
+  },
+});
 
 const useStylesByBackground = createThemedStyles((colors) =>
   mapValues(colors, (backgroundColor) => ({

@@ -12,7 +12,7 @@ import { joinDetails } from '../../../utils/localization/joinDetails';
 import { PhotoImage } from '../../shared/PhotoImage';
 import { PlantCover } from '../../shared/PlantCover';
 import { PlantName } from '../../shared/PlantName';
-import { Badge } from '../../ui/Badge';
+import { CornerBadge } from '../../ui/Badge';
 import { Touchable } from '../../ui/Touchable';
 import { InsightSection } from '../InsightSection';
 import { MAX_TILE_COUNT, TileScroller } from '../TileScroller';
@@ -40,7 +40,7 @@ function FloweringTile({ plant, fileName, month }: FloweringTileProps): ReactEle
     >
       <View style={[styles.frame, { height: PHOTO_HEIGHT * scale }]}>
         {fileName === null ? <PlantCover plant={plant} /> : <PhotoImage fileName={fileName} />}
-        <Badge tone="overlay" label={month} style={styles.month} />
+        <CornerBadge tone="overlay" label={month} />
       </View>
       <PlantName plant={plant} variant="plantCaption" numberOfLines={4} />
     </Touchable>
@@ -77,5 +77,4 @@ export function FloweringSection({
 
 const styles = StyleSheet.create({
   frame: { marginBottom: 6, borderRadius: RADII.field, overflow: 'hidden' },
-  month: { position: 'absolute', left: 4, bottom: 4, maxWidth: '94%' },
 });

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../utils/localization/joinDetails';
 import { describeTimeSpan } from '../../../utils/localization/timeSpan';
 import { PhotoImage } from '../../shared/PhotoImage';
 import { PlantLinkRow } from '../../shared/PlantLinkRow';
-import { Badge } from '../../ui/Badge';
+import { CornerBadge } from '../../ui/Badge';
 import { RowCard } from '../../ui/layout/Card';
 import { Touchable } from '../../ui/Touchable';
 import { InsightSection } from '../InsightSection';
@@ -42,7 +42,7 @@ export function PhotoPairSection({
           {photoPair.map(({ id, fileName, takenAt }) => (
             <View key={id} style={styles.photo}>
               <PhotoImage fileName={fileName} />
-              <Badge tone="overlay" label={formatDateStamp(takenAt)} style={styles.date} />
+              <CornerBadge tone="overlay" label={formatDateStamp(takenAt)} />
             </View>
           ))}
         </Touchable>
@@ -58,5 +58,4 @@ export function PhotoPairSection({
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 2 },
   photo: { flex: 1, aspectRatio: 1 },
-  date: { position: 'absolute', left: 6, bottom: 6, maxWidth: '94%' },
 });
