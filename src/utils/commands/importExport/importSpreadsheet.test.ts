@@ -80,6 +80,16 @@ describe('owned rows', () => {
     expect(await listOwnedLines(NUMBERED_PLANTS, ['1,Aloe', '2,Agave', '3,Sedum'])).toEqual([]);
   });
 
+  it('exclude a list numbered from 1 when the collection has only one plant', async () => {
+    const plants = [{ name: 'Rebutia', accessionNumber: '1' }];
+    expect(await listOwnedLines(plants, ['1,Aloe', '2,Agave', '3,Sedum'])).toEqual([]);
+  });
+
+  it('include a renamed plant in a list that has grown since its import', async () => {
+    const lines = ['1,Rebutia', '2,Lobivia', '3,Sedum', '4,Aloe', '5,Agave', '6,Lithops'];
+    expect(await listOwnedLines(NUMBERED_PLANTS, lines)).toContain('3,Sedum');
+  });
+
   it('start with the rows whose plant has another name', async () => {
     expect(await listOwnedLines(NUMBERED_PLANTS, ['1,Rebutia', '2,Lobivia', '3,Sedum'])).toEqual([
       '3,Sedum',

@@ -22,8 +22,8 @@ interface MatchRule {
   createLookup: (plants: PlantRecord[]) => PlantLookup;
 }
 
-/** Fewer conflicts between equal numbers are taken as plants that have been renamed. */
-const MIN_NUMBER_CONFLICT_COUNT = 3;
+/** With fewer rows of a new or conflicting number, a conflict is taken as a renamed plant. */
+const MIN_INDEPENDENT_ROW_COUNT = 3;
 
 /** Makes "007" and "7" equal, because a spreadsheet app drops the zeros when it saves a CSV file. */
 function getAccessionKey({ accessionNumber }: PlantRecord): string {
@@ -93,14 +93,16 @@ async function hasIndependentNumbers(
     listNumberedWords(plant).forEach((word) => existingWords.add(word));
   });
 
+  const numberedRecords = rows.map(({ record }) => record).filter(isNumbered);
   let matchCount = 0;
   let conflictCount = 0;
-  await forEachInBatches(rows, control, ({ record }) => {
+  await forEachInBatches(numberedRecords, control, (record) => {
     if (!existingNumbers.has(getAccessionKey(record))) return;
     if (listNumberedWords(record).some((word) => existingWords.has(word))) matchCount += 1;
     else conflictCount += 1;
   });
-  return conflictCount >= MIN_NUMBER_CONFLICT_COUNT && conflictCount > matchCount;
+  const unmatchedCount = numberedRecords.length - matchCount;
+  return conflictCount > matchCount && unmatchedCount >= MIN_INDEPENDENT_ROW_COUNT;
 }
 
 /** Removes each visited plant from its group, which keeps the total time linear. */
