@@ -2,18 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsCompactLayout } from '../../hooks/ui/useIsCompactLayout';
 import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
-import type { Plant } from '../../utils/domain/plants/plant';
+import { isActiveStatus, type Plant } from '../../utils/domain/plants/plant';
 import { Text } from '../ui/Text';
 import { PlantThumbnail } from './PlantCover';
 import { PlantName } from './PlantName';
 
 export interface PlantSummaryProps {
-  plant: Pick<Plant, 'name' | 'variety' | 'coverFileName'>;
+  /** A former plant is dimmed. A seed batch has no `status`. */
+  plant: Pick<Plant, 'name' | 'variety' | 'coverFileName'> & Partial<Pick<Plant, 'status'>>;
   /** Overlaps the thumbnail's lower corner. */
   thumbnailBadge?: ReactElement;
   isCompact?: boolean;
-  /** Dims the thumbnail and the name. */
-  isMuted?: boolean;
   /** Starts the line below the name: a badge or emphasised text. */
   detailsPrefix?: ReactNode;
   details?: string | null;
@@ -25,13 +24,13 @@ export function PlantSummary({
   plant,
   thumbnailBadge,
   isCompact,
-  isMuted,
   detailsPrefix,
   details,
   accessory,
 }: PlantSummaryProps): ReactElement {
   const isCompactLayout = useIsCompactLayout();
   const isStacked = useIsStackedLayout();
+  const isMuted = plant.status !== undefined && !isActiveStatus(plant.status);
   const name = (
     <PlantName plant={plant} color={isMuted ? 'textSecondary' : 'text'} style={styles.name} />
   );

@@ -98,7 +98,6 @@ function StatusRowContent({
     <SelectablePlant plantId={plant.id} label={label}>
       <PlantSummary
         plant={plant}
-        isMuted={!isActiveStatus(plant.status)}
         detailsPrefix={
           <>
             <Badge label={statusLabel} tone={STATUS_TONES[plant.status]} />
@@ -127,7 +126,6 @@ function ExcerptRowContent({ plant, accessory }: RowContentProps): ReactElement 
     <SelectablePlant plantId={plant.id} label={label} initialTab={initialTab}>
       <PlantSummary
         plant={plant}
-        isMuted={isFormer}
         detailsPrefix={
           <>
             {isFormer && <StatusBadge status={plant.status} />}
