@@ -12,6 +12,7 @@ import { useIsStackedLayout } from '../../hooks/ui/useIsStackedLayout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useToday } from '../../hooks/useToday';
 import { countDaysBetween } from '../../utils/domain/calendar/calendarDate';
+import { isPlantResting } from '../../utils/domain/care/snooze';
 import { findRestEndDate, hasIntervals, isPlantOverdue } from '../../utils/domain/care/watering';
 import type { Plant } from '../../utils/domain/plants/plant';
 import { Icon } from '../ui/Icon';
@@ -59,6 +60,13 @@ function LastWatering({ plant: { lastWateringDate } }: { plant: Plant }): ReactE
   );
 }
 
+function WateringIcon({ plant }: { plant: Plant }): ReactElement {
+  const today = useToday();
+  const isResting = isPlantResting(plant, today, useSettings());
+  if (isResting) return <IconBadge icon="weather-night" tone="dormant" />;
+  return <IconBadge icon="water" tone={isPlantOverdue(plant, today) ? 'danger' : 'water'} />;
+}
+
 /** One row that expands to show the seasons, snooze and reminder. */
 export function WateringCard({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation();
@@ -82,9 +90,7 @@ export function WateringCard({ plant }: { plant: Plant }): ReactElement {
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.summary}
           >
-            {!isStacked && (
-              <IconBadge icon="water" tone={isPlantOverdue(plant, today) ? 'danger' : 'water'} />
-            )}
+            {!isStacked && <WateringIcon plant={plant} />}
             <View style={styles.texts}>
               <WateringStatus plant={plant} />
               {!isExpanded && <ReminderLine {...reminder} />}
