@@ -69,6 +69,21 @@ describe('logCare', () => {
     expect((await readPlant()).nextWateringDate).toBe('2027-07-09');
   });
 
+  it('gives a former plant no date after a watering', async () => {
+    const { context, plantIds, readPlant } = await createWateredPlant({
+      status: 'sold',
+      nextWateringDate: null,
+    });
+    const fields = { type: 'watering', date: '2027-07-10', note: null };
+
+    await logCare(context, { plantIds, fields });
+
+    expect(await readPlant()).toMatchObject({
+      lastWateringDate: '2027-07-10',
+      nextWateringDate: null,
+    });
+  });
+
   it('rejects a date after today', async () => {
     const { context, plantIds } = await createWateredPlant();
     const fields = { type: 'watering', date: '2027-07-11', note: null };
