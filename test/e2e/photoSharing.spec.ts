@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import { test } from '../helpers/browserTest';
+import { clickWhenEnabled } from '../helpers/clickWhenEnabled';
 
 test.use({ deviceScaleFactor: 2.625 });
 
@@ -8,7 +9,7 @@ test.use({ deviceScaleFactor: 2.625 });
 async function shareComparison(page, { colorScheme = 'light', textScale = 1 } = {}) {
   await page.emulateMedia({ colorScheme });
   await page.goto(`/plant/demo-3?scenario=demo&textScale=${textScale}`);
-  await page.getByRole('button', { name: 'Compare' }).click();
+  await clickWhenEnabled(page.getByRole('button', { name: 'Compare' }));
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Share' }).click();
   await page.getByRole('button', { name: 'Share image' }).click();

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { SCREEN_MARGIN } from '../../src/constants/theme';
 import { JPEG_PATHS } from '../fixtures/photoFixtures';
 import { test } from '../helpers/browserTest';
+import { clickWhenEnabled } from '../helpers/clickWhenEnabled';
 
 const COMPARED_PLANT_URL = '/plant/demo-3?scenario=demo';
 
@@ -14,7 +15,7 @@ async function dragHorizontally(page, startX, endX) {
 
 async function openComparison(page) {
   await page.goto(COMPARED_PLANT_URL);
-  await page.getByRole('button', { name: 'Compare' }).click();
+  await clickWhenEnabled(page.getByRole('button', { name: 'Compare' }));
   await expect(page.getByTestId('compare-reveal')).toHaveCSS('width', '179px');
 }
 

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Language } from '../../src/constants/languages';
 import { createI18n } from '../../src/utils/localization/createI18n';
 import { test } from '../helpers/browserTest';
+import { clickWhenEnabled } from '../helpers/clickWhenEnabled';
 import { listLayoutFaults } from '../helpers/listLayoutFaults';
 
 // Example: SCREENSHOT_VARIANTS=light-320x2-de,dark-390-ja npm run screenshots
@@ -27,7 +28,7 @@ function createDriver(page: Page, variant: string, language: Language, textScale
       await page.goto(`${path}?${query}&textScale=${textScale}`);
       await page.getByRole('heading').first().waitFor({ timeout: 180_000 });
     },
-    pressButton: (name: string | RegExp) => findByRole('button', name).click(),
+    pressButton: (name: string | RegExp) => clickWhenEnabled(findByRole('button', name)),
     /** Waits until the form has closed, which can take longer than `ANIMATION_DELAY_MS`. */
     async saveForm() {
       const saveButton = findByRole('button', t('common.save'));
