@@ -6,6 +6,7 @@ export type SkipReason =
   | 'alreadyWatered'
   | 'inactive'
   | 'laterDate'
+  | 'noDate'
   | 'noPreviousLocation'
   | 'noRest'
   | 'resting'

@@ -40,6 +40,21 @@ it.each([
   },
 );
 
+it('does not make a plant without a planned watering due', async () => {
+  const { context, plantIds, readPlant } = await createWateredPlant({
+    intervalSpring: null,
+    intervalSummer: null,
+    intervalAutumn: null,
+    intervalWinter: null,
+    nextWateringDate: null,
+  });
+
+  const { skippedCounts } = await snoozePlants(context, { plantIds, target: { dayCount: 3 } });
+
+  expect([...skippedCounts]).toEqual([['noDate', 1]]);
+  expect((await readPlant()).nextWateringDate).toBeNull();
+});
+
 it('extends a rest to a later date', async () => {
   const { context, plantIds, readPlant } = await createWinterGrower('2027-06-05', null);
 

@@ -39,14 +39,13 @@ export function getSnoozeSkipReason(
   seasonConfig: SeasonConfig,
 ): SkipReason | null {
   if (!isActiveStatus(plant.status)) return 'inactive';
+  const plannedDate = getPlannedWateringDate(plant, today, seasonConfig);
   if (target !== 'restEnd' && 'untilDate' in target) {
-    const plannedDate = getPlannedWateringDate(plant, today, seasonConfig);
     return plannedDate !== null && plannedDate >= target.untilDate ? 'laterDate' : null;
   }
   if (isPlantResting(plant, today, seasonConfig)) return 'resting';
-  return target === 'restEnd' && findRestEndDate(plant, today, seasonConfig) === null
-    ? 'noRest'
-    : null;
+  if (target !== 'restEnd') return plannedDate === null ? 'noDate' : null;
+  return findRestEndDate(plant, today, seasonConfig) === null ? 'noRest' : null;
 }
 
 /** Returns the date that a snooze counts from: the planned date, or `today` if that is later. */
