@@ -92,6 +92,16 @@ describe('bulk actions', () => {
     await waitForLocations(app, ['Attic', 'Attic', 'Patio', null, 'Balcony']);
   });
 
+  it('waters all living plants of a location', async () => {
+    await renderApp({ plants });
+    await openLocation('Balcony');
+
+    await pressButton('Actions for all');
+    await pressButton('Water all');
+
+    expect(await screen.findByText('2 plants watered')).toBeOnTheScreen();
+  });
+
   it('waters a selection', async () => {
     await renderApp({ plants });
     await openLocation('Balcony');

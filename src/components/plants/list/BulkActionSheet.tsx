@@ -11,6 +11,8 @@ import { type MenuAction, MenuSheet } from '../../ui/sheet/MenuSheet';
 
 interface BulkActionSheetProps {
   plantIds: string[];
+  /** Omitted where a button beside the sheet's own waters the plants. */
+  onWater?: () => void;
   onSnooze: () => void;
   onMoveBack: () => void;
   onClose: () => void;
@@ -18,6 +20,7 @@ interface BulkActionSheetProps {
 
 export function BulkActionSheet({
   plantIds,
+  onWater,
   onSnooze,
   onMoveBack,
   onClose,
@@ -27,6 +30,9 @@ export function BulkActionSheet({
   const { permission } = useReminderPermission();
   const setReminders = useSetReminders();
   const plants = usePlantsWithIds(plantIds);
+  const waterActions: MenuAction[] = onWater
+    ? [{ icon: 'water', label: t('watering.waterAll'), onPress: onWater }]
+    : [];
   const moveBackAction: MenuAction = {
     icon: 'arrow-u-left-top',
     label: t('locations.moveBack'),
@@ -57,6 +63,7 @@ export function BulkActionSheet({
       title={t('plants.count', { count: plantIds.length })}
       actionGroups={[
         [
+          ...waterActions,
           {
             icon: 'plus',
             label: t('careLog.add'),

@@ -10,12 +10,14 @@ interface BulkActionsButtonProps extends Pick<ButtonProps, 'style'> {
   plantIds: string[];
   /** Without it, the button is an icon. */
   label?: string;
+  onWater?: () => void;
 }
 
 export function BulkActionsButton({
   plantIds,
   label,
   style,
+  onWater,
 }: BulkActionsButtonProps): ReactElement {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'actions' | 'snooze' | 'moveBack' | null>(null);
@@ -31,6 +33,7 @@ export function BulkActionsButton({
       {openSheet === 'actions' && (
         <BulkActionSheet
           {...sheetProps}
+          onWater={onWater}
           onSnooze={() => setOpenSheet('snooze')}
           onMoveBack={() => setOpenSheet('moveBack')}
         />

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWaterPlantsWithUndo } from '../../../hooks/care/useWaterPlants';
 import { useSettings } from '../../../hooks/settings/useSettings';
 import { endSelection, useIsSelecting } from '../../../hooks/stores/useSelectionStore';
 import { useBackButton } from '../../../hooks/ui/useBackButton';
@@ -43,6 +44,8 @@ export function PlantSubsetScreen({
   const settings = useSettings();
   const today = useToday();
   const isSelecting = useIsSelecting();
+  const waterPlants = useWaterPlantsWithUndo();
+  const plantIds = plants.map(({ id }) => id);
 
   useBackButton(useIsFocused() && isSelecting, endSelection);
   // The plant list shares the selection, and must not inherit the one made here.
@@ -74,9 +77,10 @@ export function PlantSubsetScreen({
         <ButtonBar>
           {footerButtons}
           <BulkActionsButton
-            plantIds={plants.map(({ id }) => id)}
+            plantIds={plantIds}
             label={t('locations.actionsForAll')}
             style={FOOTER_BUTTON_STYLE}
+            onWater={() => waterPlants(plantIds)}
           />
         </ButtonBar>
       )}
