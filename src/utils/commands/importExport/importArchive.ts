@@ -1,3 +1,4 @@
+import { createIdSequence } from '../../common/createIdSequence';
 import { createProgressCounter, type TaskControl, yieldIfDue } from '../../common/taskControl';
 import type { Session } from '../../database/Database';
 import { insertPendingFileDeletions } from '../../database/queries/fileJournalQueries';
@@ -66,7 +67,8 @@ export async function importArchive(
   { uri, preview, mode }: ImportArchiveInput,
   control: TaskControl = {},
 ): Promise<ImportResult> {
-  const { database, fileStore, generateId } = context;
+  const { database, fileStore } = context;
+  const generateId = createIdSequence(context.generateId());
   const target = await database.runRead(selectImportTarget);
   const resolvedImport = await resolveImport({ preview, target, mode, generateId }, control);
   const { photos } = resolvedImport.plan;

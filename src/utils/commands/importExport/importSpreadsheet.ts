@@ -1,4 +1,5 @@
 import type { TextEncoding } from '../../../constants/tables/textEncodings';
+import { createIdSequence } from '../../common/createIdSequence';
 import type { TaskControl } from '../../common/taskControl';
 import { selectPlants } from '../../database/queries/plantQueries';
 import { selectSettings } from '../../database/queries/settingsQueries';
@@ -47,7 +48,12 @@ export async function previewSheet(
   const seasonConfig = await database.runRead(selectSettings);
   const existingPlants = await database.runRead(selectPlants);
   const tagsInUse = existingPlants.flatMap(({ tags }) => tags);
-  const planningContext = { ...readClock(clock), seasonConfig, tagsInUse, generateId };
+  const planningContext = {
+    ...readClock(clock),
+    seasonConfig,
+    tagsInUse,
+    generateId: createIdSequence(generateId()),
+  };
   const plan = excludePresentWishes(
     await planSheetImport(planningContext, sheetImport, control),
     await database.runRead(selectWishes),
