@@ -34,6 +34,7 @@ import {
 } from './devOptions';
 import { DevPanel } from './DevPanel';
 import { emulateTextScaling, TextScaleContext } from './emulateTextScaling';
+import { limitHistoryUrls } from './limitHistoryUrls';
 import { emulatePhoneWindow, PhoneFrame } from './PhoneFrame';
 import './preview.css';
 
@@ -89,6 +90,7 @@ export async function loadBrowserApp(): Promise<ComponentType> {
   const textScale = Number(options.textScale);
   freezeDocumentTitle();
   emulateTextScaling();
+  limitHistoryUrls();
   emulatePhoneWindow(textScale);
 
   return function BrowserApp() {
