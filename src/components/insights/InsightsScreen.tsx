@@ -1,4 +1,5 @@
-import { memo, type ReactElement, useState } from 'react';
+// eslint-disable-next-line no-restricted-imports -- No section contains a FlashList.
+import { memo, type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Insights, useInsights } from '../../hooks/insights/useInsights';
@@ -45,16 +46,19 @@ export function InsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [year, setYear] = useState<number | null>(getDateParts(today).year);
-  const { data: insights, query } = useInsights(year);
+  const { data, query } = useInsights(year);
+  // React yields between the components of a deferred render, so the sections do not block input.
+  const insights = useDeferredValue(data ?? null, null);
+  const isPreviousPeriod = insights !== null && insights.period.year !== year;
   return (
     <Screen>
       <ScreenHeader
         title={t('insights.title')}
-        trailing={<YearChip insights={insights} year={year} onChange={setYear} />}
+        trailing={<YearChip insights={data} year={year} onChange={setYear} />}
       />
       <View
-        aria-busy={query.isPlaceholderData}
-        style={[styles.content, query.isPlaceholderData && styles.previousPeriod]}
+        aria-busy={isPreviousPeriod}
+        style={[styles.content, isPreviousPeriod && styles.previousPeriod]}
       >
         <ScreenContent>
           {insights ? <Sections {...insights} /> : <QueryFallback query={query} />}
