@@ -41,6 +41,19 @@ test('a tap on the backdrop closes a sheet', async ({ page }) => {
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a sheet that is dragged off the screen does not block the app', async ({ page }) => {
+  await findButton(page, /^Sort by/).click();
+  const { y } = await getSettledBox(page.getByRole('heading', { name: 'Sort by' }));
+  await page.mouse.move(195, y);
+  await page.mouse.down();
+  await page.mouse.move(195, 1000, { steps: 10 });
+  await page.mouse.up();
+
+  await page.mouse.click(195, 10);
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('the Close button closes a sheet', async ({ page }) => {
   await findButton(page, /^Sort by/).click();
 

@@ -2,10 +2,9 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
-  useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect } from 'react';
 import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import Animated, { Easing, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,11 +19,17 @@ import { SheetHeader, type SheetHeaderProps } from './SheetHeader';
 
 const ANIMATION_CONFIG = { duration: 250, easing: Easing.out(Easing.cubic) };
 
+const CloseContext = createContext<(() => void) | undefined>(undefined);
+
 // The library's own backdrop, background and handle carry English accessibility labels.
 
-/** A `Touchable` takes the tap, so that a double tap does not close the sheet that it opened. */
+/**
+ * A `Touchable` takes the tap, so that a double tap does not close the sheet that it opened. It is
+ * outside the library's backdrop: an interrupted animation can leave a sheet below the screen
+ * without a call to `onClose`, and that backdrop then ignores taps.
+ */
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
-  const sheet = useBottomSheet();
+  const closeSheet = use(CloseContext);
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <BottomSheetBackdrop
@@ -33,13 +38,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
         disappearsOnIndex={-1}
         pressBehavior="none"
         accessibilityRole={null}
-      >
-        <Touchable
-          focusable={false}
-          onPress={() => sheet.close()}
-          style={StyleSheet.absoluteFill}
-        />
-      </BottomSheetBackdrop>
+      />
+      <Touchable focusable={false} onPress={() => closeSheet?.()} style={StyleSheet.absoluteFill} />
     </View>
   );
 }
@@ -92,28 +92,30 @@ export function Sheet({
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
-        <BottomSheet
-          accessible={false}
-          accessibilityLabel={null}
-          accessibilityRole={null}
-          enablePanDownToClose
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          enableContentPanningGesture={isContentDraggable}
-          animationConfigs={ANIMATION_CONFIG}
-          topInset={insets.top + 24}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
-              <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <CloseContext value={onClose}>
+          <BottomSheet
+            accessible={false}
+            accessibilityLabel={null}
+            accessibilityRole={null}
+            enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            enableContentPanningGesture={isContentDraggable}
+            animationConfigs={ANIMATION_CONFIG}
+            topInset={insets.top + 24}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView>
+              <View style={[styles.content, { paddingBottom: insets.bottom + 16 }]}>
+                <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </CloseContext>
       </Animated.View>
     </Portal>
   );
