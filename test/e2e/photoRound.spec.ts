@@ -14,8 +14,9 @@ for (const viewport of [
     await page.getByRole('button', { name: 'Add photo' }).first().click();
     await page.getByRole('button', { name: 'Match last photo' }).click();
 
-    const overlayBox = await getSettledBox(page.getByTestId('last-photo'));
-    expect(await getSettledBox(page.locator('canvas'))).toEqual(overlayBox);
-    expect(overlayBox.width / overlayBox.height).toBeCloseTo(3 / 4);
+    await getSettledBox(page.getByTestId('last-photo'));
+    const overlayBox = await page.getByTestId('last-photo').boundingBox();
+    expect(await page.locator('canvas').boundingBox()).toEqual(overlayBox);
+    expect(overlayBox.width / overlayBox.height).toBeCloseTo(3 / 4, 3);
   });
 }
